@@ -1,0 +1,38 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+// Paths are relative to the document directory, whose absolute path changes with iOS app updates.
+const getFile = (path) => new File(Paths.document, path);
+const getDirectory = (path) => new Directory(Paths.document, path);
+
+export function createFileStorage() {
+  return {
+    readText: (path) => getFile(path).text(),
+    getUri: async (path) => getFile(path).uri,
+
+    /** Writes a string or Uint8Array and creates missing directories. The write is not atomic. */
+    async writeFile(path, content) {
+      const file = getFile(path);
+      file.create({ intermediates: true, overwrite: true });
+      await file.write(content);
+    },
+
+    /** Renames a file atomically. Rejects when `destinationPath` exists. */
+    moveFile: (sourcePath, destinationPath) => getFile(sourcePath).move(getFile(destinationPath)),
+
+    async deleteFile(path) {
+      const file = getFile(path);
+      if (file.exists) file.delete();
+    },
+
+    /** Returns the names of the direct children, or an empty array for a missing directory. */
+    async listDirectory(path) {
+      const directory = getDirectory(path);
+      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    },
+
+    async deleteDirectory(path) {
+      const directory = getDirectory(path);
+      if (directory.exists) directory.delete();
+    },
+  };
+}
