@@ -1,0 +1,62 @@
+export const joinSpans = (spans) => spans.reduce((text, span) => text + span.text, '');
+
+/** Returns `blocks` and all their descendants, in reading order. */
+export function flattenBlocks(blocks) {
+  const flatBlocks = [];
+  function visitBlock(block) {
+    flatBlocks.push(block);
+    block.blocks?.forEach(visitBlock);
+    block.items?.forEach((item) => item.blocks.forEach(visitBlock));
+  }
+  blocks.forEach(visitBlock);
+  return flatBlocks;
+}
+
+const formatAction = ({ challenge, response }) =>
+  response ? `${joinSpans(challenge)} … ${joinSpans(response)}` : joinSpans(challenge);
+
+const formatRow = ({ cells }) =>
+  cells
+    .map(({ content }) => joinSpans(content))
+    .filter(Boolean)
+    .join(' · ');
+
+function getOwnLines(block) {
+  switch (block.type) {
+    case 'action':
+      return formatAction(block);
+    case 'table':
+      return [block.title, ...block.rows.map(formatRow)];
+    default:
+      return block.content
+        ? joinSpans(block.content)
+        : (block.text ?? block.title ?? block.caption);
+  }
+}
+
+/** Returns the text of each paragraph, heading, action, table row and caption of `document`. */
+export const listTextLines = (document) =>
+  flattenBlocks(document.blocks).flatMap(getOwnLines).filter(Boolean);
+
+export const listEcamTexts = (document) =>
+  flattenBlocks(document.blocks)
+    .filter(({ type }) => type === 'ecamRef')
+    .map(({ text }) => text);
+
+/** Returns the spans and ECAM references of `document` that link: each has `text` and `documentIds`. */
+export function listLinks(document) {
+  const links = [];
+  function collectLink(candidate) {
+    if (candidate.documentIds) links.push(candidate);
+  }
+  for (const block of flattenBlocks(document.blocks)) {
+    collectLink(block);
+    block.content?.forEach(collectLink);
+    block.challenge?.forEach(collectLink);
+    block.response?.forEach(collectLink);
+    block.rows?.forEach(({ cells }) =>
+      cells.forEach(({ content }) => content.forEach(collectLink)),
+    );
+  }
+  return links;
+}

@@ -1,0 +1,91 @@
+import { normalizeMsn } from '../applicability.js';
+import { normalizePath } from '../archive/normalizePath.js';
+import { PackageError } from '../PackageError.js';
+import {
+  assertKnownAttributes,
+  createAttributeError,
+  readIdentifier,
+  readNumber,
+  readOptionalDate,
+  readOptionalText,
+  readRequiredText,
+} from '../xml/attributes.js';
+import { assertNoChildren, getChildElements } from '../xml/elements.js';
+import { assertUnique } from './assertUnique.js';
+import { isCustomTab, readTabId } from './tabIds.js';
+
+const FORMAT_VERSION = 1;
+const MSN_PATTERN = /^[a-z\d]+(-[a-z\d]+)*$/i;
+
+function assertFormatVersion(element) {
+  const formatVersion = readNumber(element, 'formatVersion');
+  if (formatVersion === FORMAT_VERSION) return;
+  const problem =
+    formatVersion > FORMAT_VERSION
+      ? 'is newer than this app supports; update the app'
+      : `must be ${FORMAT_VERSION}`;
+  throw createAttributeError(element, 'formatVersion', problem);
+}
+
+function parseAircraft(element) {
+  assertKnownAttributes(element, ['msn', 'registration', 'variant']);
+  const msn = readIdentifier(element, 'msn');
+  if (!MSN_PATTERN.test(msn)) throw createAttributeError(element, 'msn', 'is not a single MSN');
+  return {
+    msn,
+    registration: readOptionalText(element, 'registration'),
+    variant: readOptionalText(element, 'variant'),
+  };
+}
+
+function parseTab(element) {
+  assertKnownAttributes(element, ['id', 'title']);
+  const id = readTabId(element, 'id');
+  if (!isCustomTab(id))
+    throw createAttributeError(element, 'id', 'is a standard tab, which cannot be renamed');
+  return { id, title: readOptionalText(element, 'title') };
+}
+
+function parseFile(element) {
+  assertKnownAttributes(element, ['path']);
+  return readRequiredText(element, 'path');
+}
+
+export function parseManifest(element) {
+  // Checked first: a newer format would otherwise be reported as an unknown element or attribute.
+  assertFormatVersion(element);
+  assertKnownAttributes(element, ['formatVersion', 'aircraftType', 'qrhVersion', 'effectiveDate']);
+  const children = getChildElements(element, ['aircraft', 'tab', 'file']);
+  children.forEach(assertNoChildren);
+
+  const aircraft = children.filter(({ name }) => name === 'aircraft').map(parseAircraft);
+  const tabs = children.filter(({ name }) => name === 'tab').map(parseTab);
+  const documentPaths = children.filter(({ name }) => name === 'file').map(parseFile);
+  if (aircraft.length === 0) throw new PackageError('no <aircraft> is listed');
+  if (documentPaths.length === 0) throw new PackageError('no <file> is listed');
+  assertUnique(
+    aircraft,
+    ({ msn }) => normalizeMsn(msn),
+    ({ msn }) => `duplicate MSN "${msn}"`,
+  );
+  assertUnique(
+    aircraft.filter(({ registration }) => registration !== null),
+    ({ registration }) => registration.toUpperCase(),
+    ({ registration }) => `duplicate registration "${registration}"`,
+  );
+  assertUnique(
+    tabs,
+    ({ id }) => id,
+    ({ id }) => `duplicate tab "${id}"`,
+  );
+  assertUnique(documentPaths, normalizePath, (path) => `duplicate file "${path}"`);
+
+  return {
+    aircraftType: readIdentifier(element, 'aircraftType'),
+    qrhVersion: readRequiredText(element, 'qrhVersion'),
+    effectiveDate: readOptionalDate(element, 'effectiveDate'),
+    aircraft,
+    tabs,
+    documentPaths,
+  };
+}
