@@ -29,14 +29,16 @@ async function readXmlFile(archive, path, rootName, parseRoot) {
 
 function assertFilesMatchManifest(archive, documentPaths) {
   const missingPath = documentPaths.find((path) => !archive.findEntry(path));
-  if (missingPath)
+  if (missingPath) {
     throw new PackageError(`${missingPath} is listed in ${MANIFEST_PATH} but is missing`);
+  }
   const expectedEntries = new Set(
     [MANIFEST_PATH, TRIM_PATH, ...documentPaths].map(archive.findEntry),
   );
   const unlistedEntry = archive.xmlEntries.find((entry) => !expectedEntries.has(entry));
-  if (unlistedEntry)
+  if (unlistedEntry) {
     throw new PackageError(`${unlistedEntry.name} is not listed in ${MANIFEST_PATH}`);
+  }
 }
 
 async function readTrimTables(archive, { aircraft }) {

@@ -8,6 +8,10 @@ const TYPO_TOLERANT_TERM_PATTERN = /^\D{4,30}$/;
 /** Returns the terms of `text` with inner punctuation as a separator, and without: a, thr; athr. */
 const listSpellings = (text) => [splitTerms(text), splitTerms(normalizeText(text))];
 
+/** The title is included, so that a query may mix title and body words. */
+export const createSearchBody = (document) =>
+  normalizeText([document.title, ...listTextLines(document)].join(' '));
+
 /** Returns what is stored at import to search `document` without loading it. */
 export function createSearchEntry(document) {
   return {
@@ -15,7 +19,7 @@ export function createSearchEntry(document) {
     applicableMsns: document.applicableMsns,
     title: document.title,
     ecam: listEcamTexts(document).join('\n'),
-    body: normalizeText([document.title, ...listTextLines(document)].join(' ')),
+    body: createSearchBody(document),
   };
 }
 

@@ -8,7 +8,7 @@ const DEFAULT_AIRCRAFT = [
 const escapeAttribute = (value) =>
   String(value).replace(/[&<"]/g, (character) => `&#${character.charCodeAt(0)};`);
 
-const formatAttributes = (attributes) =>
+export const formatAttributes = (attributes) =>
   Object.entries(attributes)
     .filter(([, value]) => value !== undefined && value !== null)
     .map(([name, value]) => `${name}="${escapeAttribute(value)}"`)

@@ -71,9 +71,7 @@ export async function openArchive(zipBytes, timeSlicer) {
     async readEntry(entry) {
       const bytes = await inflateEntry(entry, timeSlicer);
       readByteCount += bytes.length;
-      await timeSlicer.yieldIfDue(
-        readByteCount < totalByteCount ? readByteCount / totalByteCount : 1,
-      );
+      await timeSlicer.yieldIfDue(readByteCount / Math.max(totalByteCount, 1));
       return bytes;
     },
   };

@@ -1,4 +1,4 @@
-import { normalizeMsn } from '../applicability.js';
+import { isApplicable, normalizeMsn, parseMsnRange } from '../applicability.js';
 import { normalizePath } from '../archive/normalizePath.js';
 import { PackageError } from '../PackageError.js';
 import {
@@ -38,11 +38,22 @@ function parseAircraft(element) {
   };
 }
 
+// In `msns`, an MSN such as 560-5001 also reads as a range, which must not cover another aircraft.
+function assertNoMsnCoversAnother(aircraft) {
+  for (const { msn } of aircraft.filter((entry) => parseMsnRange(entry.msn))) {
+    const covered = aircraft.find((other) => other.msn !== msn && isApplicable([msn], other.msn));
+    if (covered) {
+      throw new PackageError(`MSN "${msn}" reads as a range that includes MSN "${covered.msn}"`);
+    }
+  }
+}
+
 function parseTab(element) {
   assertKnownAttributes(element, ['id', 'title']);
   const id = readTabId(element, 'id');
-  if (!isCustomTab(id))
+  if (!isCustomTab(id)) {
     throw createAttributeError(element, 'id', 'is a standard tab, which cannot be renamed');
+  }
   return { id, title: readOptionalText(element, 'title') };
 }
 
@@ -78,6 +89,7 @@ export function parseManifest(element) {
     ({ id }) => id,
     ({ id }) => `duplicate tab "${id}"`,
   );
+  assertNoMsnCoversAnother(aircraft);
   assertUnique(documentPaths, normalizePath, (path) => `duplicate file "${path}"`);
 
   return {

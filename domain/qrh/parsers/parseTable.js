@@ -12,8 +12,9 @@ import { parseInline } from './parseInline.js';
 function readSpanCount(element, name) {
   const value = readOptionalText(element, name);
   if (value === null) return 1;
-  if (!/^0*[1-9]\d*$/.test(value))
+  if (!/^0*[1-9]\d*$/.test(value)) {
     throw createAttributeError(element, name, 'is not a whole number from 1 up');
+  }
   return Number(value);
 }
 

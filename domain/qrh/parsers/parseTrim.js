@@ -30,8 +30,9 @@ function parseTrimTable(element, aircraft) {
   const variant = readOptionalText(element, 'variant');
   assertVariantSpelling(variant, aircraft);
   const rows = getChildElements(element, ['row']).map(parseRow);
-  if (rows.length < 2)
+  if (rows.length < 2) {
     throw new PackageError(`the ${describeTable(variant)} needs at least two rows`);
+  }
   assertUnique(
     rows,
     ({ cgPercent }) => cgPercent,

@@ -7,10 +7,12 @@ function parseEntry(entry, element, aircraft) {
     return normalizeMsn(entry);
   }
   const range = parseMsnRange(entry);
-  if (!range)
+  if (!range) {
     throw createAttributeError(element, 'msns', `has "${entry}", which is not an MSN or a range`);
-  if (range.first > range.last)
+  }
+  if (range.first > range.last) {
     throw createAttributeError(element, 'msns', `has the reversed range "${entry}"`);
+  }
   return `${range.first}-${range.last}`;
 }
 

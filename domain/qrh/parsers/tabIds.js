@@ -7,7 +7,8 @@ export const isCustomTab = (tabId) => !STANDARD_TAB_IDS.includes(tabId);
 
 export function readTabId(element, name) {
   const tabId = readRequiredText(element, name).toUpperCase();
-  if (RESERVED_TAB_IDS.includes(tabId))
+  if (RESERVED_TAB_IDS.includes(tabId)) {
     throw createAttributeError(element, name, 'is a reserved tab');
+  }
   return tabId;
 }

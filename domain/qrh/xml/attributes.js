@@ -20,8 +20,9 @@ export function readOptionalText(element, name) {
 
 export function readRequiredText(element, name) {
   const value = readOptionalText(element, name);
-  if (value === null)
+  if (value === null) {
     throw new PackageError(`<${element.name}> is missing the attribute "${name}"`);
+  }
   return value;
 }
 

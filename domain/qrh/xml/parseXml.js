@@ -1,6 +1,7 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { MAX_NESTING_DEPTH } from '../limits.js';
 import { PackageError } from '../PackageError.js';
+import { assertSupportedMarkup, removeProcessingInstructions } from './markup.js';
 
 // The defaults regroup siblings, convert "1.10" to 1.1, drop spaces around inline elements and
 // leave character references undecoded.
@@ -11,17 +12,13 @@ export const XML_PARSER_OPTIONS = {
   htmlEntities: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  ignorePiTags: true,
   jPath: false,
 };
 
 const TEXT_KEY = '#text';
 const ATTRIBUTES_KEY = ':@';
+const ENCODING_REASON = 'the text is not UTF-8; save the file as UTF-8';
 const NESTING_REASON = `elements are nested more than ${MAX_NESTING_DEPTH} deep`;
-
-// Comments and CDATA are matched first, so that the groups capture only outside them.
-const UNSUPPORTED_MARKUP_PATTERN =
-  /<!--[^]*?-->|<!\[CDATA\[[^]*?\]\]>|(<![\w[-]*)|(&(?!(?:amp|lt|gt|quot|apos);)\w+;)/g;
 
 const parser = new XMLParser(XML_PARSER_OPTIONS);
 
@@ -29,16 +26,7 @@ function decodeUtf8(bytes) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {
-    throw new PackageError('the text is not UTF-8; save the file as UTF-8', { cause: error });
-  }
-}
-
-function assertSupportedMarkup(xml) {
-  for (const [, declaration, entity] of xml.matchAll(UNSUPPORTED_MARKUP_PATTERN)) {
-    if (declaration?.toUpperCase() === '<!DOCTYPE')
-      throw new PackageError('a DOCTYPE is not allowed');
-    if (declaration) throw new PackageError(`malformed XML at "${declaration}"`);
-    if (entity) throw new PackageError(`unknown entity "${entity}"; write the character itself`);
+    throw new PackageError(ENCODING_REASON, { cause: error });
   }
 }
 
@@ -55,7 +43,7 @@ function assertWellFormed(xml) {
 
 function parseNodes(xml) {
   try {
-    return parser.parse(xml);
+    return parser.parse(removeProcessingInstructions(xml));
   } catch (error) {
     const reason = /nested tags/.test(error.message)
       ? NESTING_REASON
@@ -77,10 +65,16 @@ function convertElement(node, depth) {
 /** Returns the root element as `{ name, attributes, children }`; a child is an element or a string. */
 export function parseXml(bytes, rootName) {
   const xml = decodeUtf8(bytes);
+  // ASCII text saved as UTF-16 without a byte order mark decodes, with a NUL per character.
+  if (xml.includes('\0')) throw new PackageError(ENCODING_REASON);
+  if (xml.trim() === '') throw new PackageError('the file is empty');
   assertSupportedMarkup(xml);
   assertWellFormed(xml);
   const roots = parseNodes(xml).filter((node) => node[TEXT_KEY]?.trim() !== '');
-  if (roots.length !== 1) throw new PackageError('malformed XML: content outside the root element');
+  // The validator misses content after a self-closing root.
+  if (roots.length !== 1 || !xml.trimEnd().endsWith('>')) {
+    throw new PackageError('malformed XML: content outside the root element');
+  }
   const root = convertElement(roots[0], 1);
   if (root.name !== rootName) {
     throw new PackageError(`the root element is <${root.name}>, expected <${rootName}>`);

@@ -1,0 +1,40 @@
+import { PackageError } from '../PackageError.js';
+
+// Comments, CDATA and processing instructions match first, so the groups capture only outside them.
+const OPAQUE_MARKUP_PATTERN = /<!--[^]*?-->|<!\[CDATA\[[^]*?\]\]>|<\?[^]*?\?>/g;
+const CHECKED_MARKUP_PATTERN = new RegExp(
+  `${OPAQUE_MARKUP_PATTERN.source}|(<[!?][\\w[-]*)|&(#?\\w+);`,
+  'g',
+);
+
+const PREDEFINED_ENTITIES = ['amp', 'lt', 'gt', 'quot', 'apos'];
+const CHARACTER_REFERENCE_PATTERN = /^#(\d{1,8}|x[\da-fA-F]{1,8})$/;
+
+// XML 1.0, section 2.2.
+const isXmlCharacter = (codePoint) =>
+  [0x9, 0xa, 0xd].includes(codePoint) ||
+  (codePoint >= 0x20 && codePoint <= 0xd7ff) ||
+  (codePoint >= 0xe000 && codePoint <= 0xfffd) ||
+  (codePoint >= 0x10000 && codePoint <= 0x10ffff);
+
+/** `name` is the text between "&" and ";". */
+const isKnownReference = (name) =>
+  PREDEFINED_ENTITIES.includes(name) ||
+  (CHARACTER_REFERENCE_PATTERN.test(name) && isXmlCharacter(Number(name.replace('#', '0'))));
+
+/** Refuses a DOCTYPE, and the references that the parser would drop or leave undecoded. */
+export function assertSupportedMarkup(xml) {
+  for (const [, declaration, referenceName] of xml.matchAll(CHECKED_MARKUP_PATTERN)) {
+    if (declaration?.toUpperCase() === '<!DOCTYPE') {
+      throw new PackageError('a DOCTYPE is not allowed');
+    }
+    if (declaration) throw new PackageError(`malformed XML at "${declaration}"`);
+    if (referenceName && !isKnownReference(referenceName)) {
+      throw new PackageError(`unknown character reference "&${referenceName};"`);
+    }
+  }
+}
+
+/** The parser reads an apostrophe in an instruction as a quote, and skips the content after it. */
+export const removeProcessingInstructions = (xml) =>
+  xml.replace(OPAQUE_MARKUP_PATTERN, (markup) => (markup.startsWith('<?') ? '' : markup));
