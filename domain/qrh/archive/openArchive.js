@@ -9,13 +9,20 @@ export const MANIFEST_PATH = 'manifest.xml';
 const MANIFEST_KEY_PATTERN = /^([^/]+\/)?manifest\.xml$/;
 const MACOS_METADATA_PATTERN = /(^|\/)(__macosx\/|\._)/;
 
+// JSZip passes over every byte before it refuses a file, which takes seconds for a large PDF.
+function assertZipSignature(zipBytes) {
+  if (String.fromCharCode(zipBytes[0], zipBytes[1]) !== 'PK') {
+    throw new PackageError('the file is not a ZIP archive');
+  }
+}
+
 async function loadEntries(zipBytes) {
   try {
     return Object.values((await JSZip.loadAsync(zipBytes)).files);
   } catch (error) {
     const reason = /encrypted/i.test(error.message)
       ? 'the ZIP file is password-protected'
-      : 'the file is not a ZIP archive, or is incomplete or damaged';
+      : 'the ZIP file is incomplete or damaged';
     throw new PackageError(reason, { cause: error });
   }
 }
@@ -51,6 +58,7 @@ function findRootPrefix(entriesByKey) {
 /** Reads the ZIP directory and checks the limits, without inflating any entry. */
 export async function openArchive(zipBytes, timeSlicer) {
   assertZipSize(zipBytes.byteLength);
+  assertZipSignature(zipBytes);
   const entries = await loadEntries(zipBytes);
   assertEntryCount(entries.length);
   const fileEntries = entries.filter((entry) => !entry.dir);

@@ -22,6 +22,11 @@ test('refuses a file that is not a ZIP', async () => {
   );
 });
 
+test('refuses a truncated ZIP', async () => {
+  const zipBytes = (await buildZip(FILES)).slice(0, -30);
+  await expect(readPackage(zipBytes)).rejects.toThrow('the ZIP file is incomplete or damaged');
+});
+
 test('refuses a changed digit by its CRC and names the file', async () => {
   const zipBytes = Buffer.from(await buildZip(FILES, { compression: 'STORE' }));
   zipBytes.write('115 kt', zipBytes.indexOf('215 kt'));
