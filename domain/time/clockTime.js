@@ -1,0 +1,20 @@
+import { DAY_MS, MINUTE_MS } from './units.js';
+
+/** Returns minutes after midnight for keypad digits ("815" is 08:15), or null when invalid. */
+export function parseClockDigits(digits) {
+  if (!/^\d{1,4}$/.test(digits)) return null;
+  const [hours, minutes] = formatClockDigits(digits).split(':').map(Number);
+  return hours < 24 && minutes < 60 ? hours * 60 + minutes : null;
+}
+
+/** Shows keypad digits as a clock time, filled from the right: "815" is "08:15". */
+export function formatClockDigits(digits) {
+  const paddedDigits = digits.padStart(4, digits === '' ? '–' : '0');
+  return `${paddedDigits.slice(0, 2)}:${paddedDigits.slice(2)}`;
+}
+
+/** Returns the instant of the midnight that starts the day of `instant` at `offsetMinutes`. */
+export function getStartOfDay(instant, offsetMinutes = 0) {
+  const offsetMs = offsetMinutes * MINUTE_MS;
+  return Math.floor((instant + offsetMs) / DAY_MS) * DAY_MS - offsetMs;
+}
