@@ -1,0 +1,49 @@
+// Checklist state is a set of last-write-wins changes. Applying the same changes in any order,
+// any number of times, gives the same state, so two devices converge by exchanging changes.
+//
+// Every change has `updatedAt` (epoch milliseconds), `updatedBy` (device id) and one `type`:
+//   item          { sectionId, itemId, checked }  A checked condition means "Does not apply".
+//   expansion     { sectionId, expanded }
+//   sectionReset  { sectionId }                   Removes the section's older item changes.
+//   fullReset     {}                              Removes every older change.
+import { isNewer } from '../sync/lastWriteWins.js';
+
+export const EMPTY_CHANGES = { items: {}, expansions: {}, sectionResets: {}, fullReset: null };
+
+const filterValues = (object, predicate) =>
+  Object.fromEntries(Object.entries(object).filter(([, value]) => predicate(value)));
+
+/** Returns `changes` with `change` merged in, or the same object when `change` is superseded. */
+export function applyChange(changes, change) {
+  const { items, expansions, sectionResets, fullReset } = changes;
+  const { sectionId, itemId } = change;
+  const isAfterChange = (otherChange) => isNewer(otherChange, change);
+  if (!isNewer(change, fullReset)) return changes;
+
+  switch (change.type) {
+    case 'item':
+      if (!isNewer(change, sectionResets[sectionId]) || !isNewer(change, items[itemId])) {
+        return changes;
+      }
+      return { ...changes, items: { ...items, [itemId]: change } };
+    case 'expansion':
+      if (!isNewer(change, expansions[sectionId])) return changes;
+      return { ...changes, expansions: { ...expansions, [sectionId]: change } };
+    case 'sectionReset':
+      if (!isNewer(change, sectionResets[sectionId])) return changes;
+      return {
+        ...changes,
+        items: filterValues(items, (item) => item.sectionId !== sectionId || isAfterChange(item)),
+        sectionResets: { ...sectionResets, [sectionId]: change },
+      };
+    case 'fullReset':
+      return {
+        items: filterValues(items, isAfterChange),
+        expansions: filterValues(expansions, isAfterChange),
+        sectionResets: filterValues(sectionResets, isAfterChange),
+        fullReset: change,
+      };
+    default:
+      throw new Error(`Unknown checklist change type: ${change.type}`);
+  }
+}

@@ -1,0 +1,49 @@
+import { layOutTable } from './layOutTable.js';
+
+// Deeper frames would leave no width for the text on a phone.
+const MAX_FRAME_DEPTH = 6;
+
+function addFrame(rows, type) {
+  return rows.map((row, index) => {
+    const frame = { type, isFirst: index === 0, isLast: index === rows.length - 1 };
+    return { ...row, frames: [frame, ...row.frames].slice(0, MAX_FRAME_DEPTH) };
+  });
+}
+
+function createBlockRows(block, key, collapsedSectionKeys) {
+  const row = { key, block, frames: [] };
+  const flattenChildren = () => listBlockRows(block.blocks, key, collapsedSectionKeys);
+
+  switch (block.type) {
+    case 'section':
+      if (collapsedSectionKeys.includes(key)) return [{ ...row, isExpanded: false }];
+      return [{ ...row, isExpanded: true }, ...flattenChildren()];
+    case 'condition':
+      return [row, ...addFrame(flattenChildren(), 'condition')];
+    case 'actionBlock':
+      if (block.memory) return addFrame([row, ...flattenChildren()], 'memory');
+      return block.title ? [row, ...flattenChildren()] : flattenChildren();
+    case 'table':
+      return layOutTable(block).map((page, index) => ({
+        ...row,
+        key: `${key}/${index}`,
+        block: page,
+      }));
+    default:
+      return [row];
+  }
+}
+
+function listBlockRows(blocks, parentKey, collapsedSectionKeys) {
+  return blocks.flatMap((block, index) =>
+    createBlockRows(block, `${parentKey}/${index}`, collapsedSectionKeys),
+  );
+}
+
+/**
+ * Flattens a document into rows `{ key, block, frames }` for a virtualised list. The row of a
+ * container block is its heading; `frames` lists the containers around a row, outermost first.
+ */
+export function flattenDocument(document, collapsedSectionKeys) {
+  return listBlockRows(document.blocks, `${document.id}:blocks`, collapsedSectionKeys);
+}

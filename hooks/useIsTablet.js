@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+import { TABLET_MIN_SIDE } from '../constants/layout.js';
+
+export function useIsTablet() {
+  const { width, height } = useWindowDimensions();
+  return Math.min(width, height) >= TABLET_MIN_SIDE;
+}

@@ -1,0 +1,11 @@
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
+
+/** Dispatched once, after the stored state has been loaded. */
+export const appLaunched = createAction('lifecycle/appLaunched');
+export const appForegrounded = createAction('lifecycle/appForegrounded');
+export const appBackgrounded = createAction('lifecycle/appBackgrounded');
+
+/** Dispatched when the root component unmounts. Listeners release their subscriptions on it. */
+export const appClosed = createAction('lifecycle/appClosed');
+
+export const isAppActivated = isAnyOf(appLaunched, appForegrounded);

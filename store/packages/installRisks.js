@@ -1,0 +1,24 @@
+import { selectHasChecklistEntries } from '../checklist/checklistSelectors.js';
+import { selectActivePackage, selectInstalledPackageOfType } from './packagesSlice.js';
+
+/** Whether installing `candidate` would replace the handbook in use with different content. */
+export function selectChangesHandbook(state, candidate) {
+  const activePackage = selectActivePackage(state);
+  return (
+    activePackage?.aircraftType === candidate.aircraftType &&
+    activePackage.checksum !== candidate.checksum
+  );
+}
+
+/** Returns the reasons to ask before installing `{ aircraftType, checksum, effectiveDate }`. */
+export function selectInstallRisks(state, candidate, now) {
+  const installedPackage = selectInstalledPackageOfType(state, candidate.aircraftType);
+  // A missing date parses to NaN, which makes both comparisons false.
+  const effectiveAt = Date.parse(candidate.effectiveDate);
+  const risks = {
+    clearsChecks: selectChangesHandbook(state, candidate) && selectHasChecklistEntries(state),
+    isEarlierRevision: effectiveAt < Date.parse(installedPackage?.effectiveDate),
+    isNotYetEffective: effectiveAt > now,
+  };
+  return Object.keys(risks).filter((risk) => risks[risk]);
+}

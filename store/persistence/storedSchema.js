@@ -1,0 +1,16 @@
+import { createMigrate } from 'redux-persist';
+
+export const STORED_STATE_VERSION = 1;
+
+export const PERSISTED_SLICE_NAMES = ['checklist', 'currentSteps', 'packages', 'settings'];
+
+/** Each entry upgrades the stored state to the version that is its key. */
+const MIGRATIONS = {};
+
+export async function migrateStoredState(storedState, currentVersion) {
+  const storedVersion = storedState?._persist.version;
+  if (storedVersion > currentVersion) {
+    throw new Error(`Stored state version ${storedVersion} is newer than ${currentVersion}`);
+  }
+  return createMigrate(MIGRATIONS)(storedState, currentVersion);
+}
