@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { TONES } from '../constants/colors.js';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../constants/layout.js';
+import { useTheme } from '../context/ThemeProvider.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+
+/** A message within a screen. `actions` is `[{ label, onPress }]`. */
+export function Banner({
+  tone = 'caution',
+  icon = TONES[tone].icon,
+  title,
+  message,
+  actions = [],
+  style,
+}) {
+  const { colors } = useTheme();
+  const { color, surface } = TONES[tone];
+
+  return (
+    <View role="alert" style={[styles.banner, { backgroundColor: colors[surface] }, style]}>
+      <Icon name={icon} color={color} />
+      <View style={styles.content}>
+        {title && (
+          <AppText weight="medium" color={color}>
+            {title}
+          </AppText>
+        )}
+        {message && <AppText variant="caption">{message}</AppText>}
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map(({ label, onPress }) => (
+              <Touchable key={label} onPress={onPress} style={styles.action}>
+                <AppText weight="medium" color="primary">
+                  {label}
+                </AppText>
+              </Touchable>
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.card },
+  content: { flex: 1, gap: 2 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
+    marginBottom: -SPACING.md,
+  },
+  action: {
+    minWidth: TOUCH_TARGET_SIZE,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+  },
+});

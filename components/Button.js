@@ -1,0 +1,56 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { RADIUS, SPACING } from '../constants/layout.js';
+import { useTheme } from '../context/ThemeProvider.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+
+const VARIANTS = {
+  primary: { color: 'onPrimary', surface: 'primary' },
+  secondary: { color: 'primary', surface: 'surfaceRaised' },
+  destructive: { color: 'warning', surface: 'warningSurface' },
+  plain: { color: 'primary' },
+};
+
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isBusy = false,
+  disabled,
+  style,
+  ...touchableProps
+}) {
+  const { colors } = useTheme();
+  const { color, surface } = VARIANTS[variant];
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      style={[styles.button, { backgroundColor: colors[surface] }, style]}
+      {...touchableProps}
+    >
+      {isBusy && <ActivityIndicator color={colors[color]} />}
+      {icon && !isBusy && <Icon name={icon} color={color} />}
+      <AppText weight="medium" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,27 @@
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenHeader } from './ScreenHeader.js';
+
+/**
+ * The frame of every screen: safe areas, keyboard avoidance and the header, which takes `title`,
+ * `subtitle` and `actions` and shows Back on a pushed screen. The tab bar covers the bottom inset.
+ */
+export function Screen({ children, ...headerProps }) {
+  const insets = useSafeAreaInsets();
+  const insetStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, insetStyle]}>
+      <ScreenHeader {...headerProps} />
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { COLUMN_MAX_WIDTH, SPACING } from '../constants/layout.js';
+import { useIsTablet } from '../hooks/useIsTablet.js';
+
+/** A scrolling column of cards, centred when the screen is wider than one column. */
+export function ScreenBody(scrollViewProps) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, styles.singleColumn]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+/** The same column for content that scrolls by itself, such as a virtualised list. */
+export function CentredColumn({ children }) {
+  return <View style={[styles.singleColumn, styles.fill]}>{children}</View>;
+}
+
+/** `primary` beside `secondary` on a tablet, and above it on a phone. */
+export function TwoColumnBody({ primary, secondary, ...scrollViewProps }) {
+  const isTablet = useIsTablet();
+  const columnStyle = [styles.column, isTablet && styles.fill];
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, isTablet && styles.twoColumns]}
+      {...scrollViewProps}
+    >
+      <View style={columnStyle}>{primary}</View>
+      <View style={columnStyle}>{secondary}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  singleColumn: { width: '100%', maxWidth: COLUMN_MAX_WIDTH, alignSelf: 'center' },
+  twoColumns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
+  column: { gap: SPACING.md },
+  fill: { flex: 1 },
+});

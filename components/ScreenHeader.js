@@ -1,0 +1,85 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { SPACING, TOUCH_TARGET_SIZE } from '../constants/layout.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { IconButton } from './IconButton.js';
+import { Touchable } from './Touchable.js';
+
+/** The subtitle has its own line so that actions never shorten it. */
+export function ScreenHeader({ title, subtitle, subtitleHint, onSubtitlePress, actions }) {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const hasBackButton = useNavigationState((state) => state.routes[0].key !== route.key);
+  const SubtitleContainer = onSubtitlePress ? Touchable : View;
+
+  return (
+    <View style={styles.header}>
+      {hasBackButton && (
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          onPress={() => navigation.goBack()}
+          style={styles.backButton}
+        />
+      )}
+      <View style={styles.content}>
+        <View style={styles.titleRow}>
+          {/* The title extends the subtitle's touch target. */}
+          <Pressable
+            accessible={false}
+            focusable={false}
+            onPress={onSubtitlePress}
+            style={styles.title}
+          >
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+          </Pressable>
+          {actions && <View style={styles.actions}>{actions}</View>}
+        </View>
+        {subtitle && (
+          <SubtitleContainer
+            onPress={onSubtitlePress}
+            accessibilityHint={subtitleHint}
+            style={styles.subtitleRow}
+          >
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.4}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </AppText>
+            {onSubtitlePress && <Icon name="chevron-down" size={14} color="primary" />}
+          </SubtitleContainer>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  backButton: { marginLeft: -SPACING.lg },
+  content: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center' },
+  title: { maxWidth: '100%', minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: 'auto',
+    marginRight: -SPACING.md,
+  },
+  subtitleRow: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginTop: -SPACING.sm,
+    paddingBottom: SPACING.sm,
+  },
+  subtitle: { flexShrink: 1 },
+});

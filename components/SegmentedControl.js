@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../constants/layout.js';
+import { useTheme } from '../context/ThemeProvider.js';
+import { AppText } from './AppText.js';
+import { Touchable } from './Touchable.js';
+
+const INSET = 3;
+
+/** `options` is `[{ value, label }]`. `label` is the accessibility label of the group. */
+export function SegmentedControl({ label, options, value, onChange }) {
+  const { colors } = useTheme();
+  // Segments are equal while their labels fit, and wrap when the text is enlarged.
+  const widthStyle = { minWidth: `${Math.floor(99 / options.length)}%` };
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { backgroundColor: colors.surfaceRaised }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.touchTarget, widthStyle]}
+          >
+            <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
+              <AppText weight="medium" color={isSelected ? 'onPrimary' : 'textSecondary'}>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.control + INSET },
+  touchTarget: { flexGrow: 1, maxWidth: '100%', padding: INSET },
+  segment: {
+    minHeight: TOUCH_TARGET_SIZE - 2 * INSET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { TONES } from '../constants/colors.js';
+import { RADIUS, SPACING } from '../constants/layout.js';
+import { useTheme } from '../context/ThemeProvider.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+
+export function StatusPill({ label, icon, tone = 'neutral', style }) {
+  const { colors } = useTheme();
+  const { color, surface } = TONES[tone];
+  return (
+    <View style={[styles.pill, { backgroundColor: colors[surface] }, style]}>
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <AppText variant="caption" weight="medium" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.sheet,
+  },
+  label: { flexShrink: 1 },
+});

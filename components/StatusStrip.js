@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { TONES } from '../constants/colors.js';
+import { SPACING, TOUCH_TARGET_SIZE } from '../constants/layout.js';
+import { useTheme } from '../context/ThemeProvider.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+
+/** A slim bar above the tab bar. It takes its own space, so it never covers a procedure. */
+export function StatusStrip({
+  tone = 'primary',
+  icon = TONES[tone].icon,
+  message,
+  actionLabel,
+  onPress,
+}) {
+  const { colors } = useTheme();
+  const { color, surface } = TONES[tone];
+
+  return (
+    <Touchable
+      aria-live="polite"
+      onPress={onPress}
+      style={[styles.strip, { backgroundColor: colors[surface], borderColor: colors.border }]}
+    >
+      <Icon name={icon} color={color} />
+      <AppText variant="caption" style={styles.message}>
+        {message}
+      </AppText>
+      <AppText weight="medium" color={color}>
+        {actionLabel}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderTopWidth: 1,
+  },
+  message: { flex: 1 },
+});

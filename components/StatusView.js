@@ -1,0 +1,34 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/layout.js';
+import { AppText } from './AppText.js';
+import { IconTile } from './IconTile.js';
+
+/** An empty, error or refused state. `children` are the buttons of the next action. */
+export function StatusView({ icon, tone, title, message, children }) {
+  return (
+    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
+      <IconTile icon={icon} tone={tone} size={72} />
+      <View style={styles.column}>
+        <AppText role="heading" variant="heading" style={styles.text}>
+          {title}
+        </AppText>
+        <AppText color="textSecondary" style={styles.text}>
+          {message}
+        </AppText>
+      </View>
+      {children && <View style={styles.column}>{children}</View>}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    padding: SPACING.xl,
+  },
+  column: { width: '100%', maxWidth: 340, gap: SPACING.sm },
+  text: { textAlign: 'center' },
+});

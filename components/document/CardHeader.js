@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+import { ROW_MIN_HEIGHT, SPACING } from '../../constants/layout.js';
+import { AppText } from '../AppText.js';
+import { CardSegment } from '../CardSegment.js';
+import { ExpandChevron } from '../ExpandChevron.js';
+import { Touchable } from '../Touchable.js';
+
+/** The top of a document's card. With `onToggle` it expands and collapses the card. */
+export function CardHeader({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  status,
+  divider,
+  isExpanded,
+  onToggle,
+  style,
+}) {
+  const content = (
+    <>
+      {icon}
+      <View style={styles.content}>
+        <View style={styles.titles}>
+          <AppText variant="subheading" color={titleColor}>
+            {title}
+          </AppText>
+          {subtitle && (
+            <AppText variant="small" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {status}
+      </View>
+    </>
+  );
+
+  return (
+    <CardSegment
+      isFirst
+      isLast={!isExpanded}
+      style={isExpanded ? styles.expanded : styles.collapsed}
+    >
+      {onToggle ? (
+        <Touchable aria-expanded={isExpanded} onPress={onToggle} style={[styles.header, style]}>
+          {content}
+          <ExpandChevron isExpanded={isExpanded} />
+        </Touchable>
+      ) : (
+        <View accessible role="heading" style={[styles.header, style]}>
+          {content}
+        </View>
+      )}
+      {isExpanded && divider}
+    </CardSegment>
+  );
+}
+
+const styles = StyleSheet.create({
+  expanded: { paddingBottom: 6 },
+  collapsed: { marginBottom: SPACING.md },
+  header: {
+    minHeight: ROW_MIN_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  titles: { maxWidth: '100%' },
+});

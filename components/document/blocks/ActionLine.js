@@ -1,0 +1,73 @@
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { SPACING } from '../../../constants/layout.js';
+import { TextScaleContext } from '../../../context/TextScaleContext.js';
+import { useTheme } from '../../../context/ThemeProvider.js';
+import { AppText } from '../../AppText.js';
+import { InlineContent } from '../InlineContent.js';
+
+const BASELINE_OFFSET = 15;
+
+function DotLeader() {
+  const { colors } = useTheme();
+  const textScale = useContext(TextScaleContext);
+  return (
+    <View style={[styles.leader, { marginTop: BASELINE_OFFSET * textScale }]}>
+      <Svg width="100%" height={2} style={StyleSheet.absoluteFill}>
+        <Line
+          x1={1}
+          y1={1}
+          x2="100%"
+          y2={1}
+          stroke={colors.dotLeader}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeDasharray="0.1 4.4"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+/** Challenge, dot leader and response. A response that does not fit wraps to its own line. */
+export function ActionLine({ action, challengeColor = 'text', responseColor = 'primary' }) {
+  return (
+    <View style={styles.line}>
+      <InlineContent content={action.challenge} color={challengeColor} style={styles.challenge} />
+      <View style={styles.responseGroup}>
+        {action.response && (
+          <>
+            <DotLeader />
+            <InlineContent
+              content={action.response}
+              weight="medium"
+              color={responseColor}
+              style={styles.response}
+            />
+          </>
+        )}
+        {action.crewRole && (
+          <AppText variant="caption" color="textSecondary" style={styles.crewRole}>
+            {action.crewRole}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  challenge: { maxWidth: '100%' },
+  responseGroup: {
+    maxWidth: '100%',
+    flexGrow: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: 6,
+  },
+  leader: { minWidth: SPACING.lg, height: 2, flexGrow: 1 },
+  response: { flexShrink: 1, textAlign: 'right' },
+  crewRole: { maxWidth: '50%', paddingTop: 2 },
+});

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { SPACING } from '../../../constants/layout.js';
+import { formatUtcDateTime } from '../../../domain/time/formatTime.js';
+import {
+  selectSectionHasChecks,
+  selectSectionProgress,
+} from '../../../store/checklist/checklistSelectors.js';
+import { resetSection } from '../../../store/checklist/checklistThunks.js';
+import { Button } from '../../Button.js';
+import { ConfirmSheet } from '../../ConfirmSheet.js';
+import { EndMarker } from '../EndMarker.js';
+
+export function SectionFooter({ document: section, nextDocument, onContinue }) {
+  const dispatch = useDispatch();
+  const completedAt = useSelector((state) => selectSectionProgress(state, section).completedAt);
+  const hasChecks = useSelector((state) => selectSectionHasChecks(state, section.id));
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const canContinue = Boolean(completedAt && nextDocument && onContinue);
+
+  return (
+    <View style={styles.footer}>
+      {completedAt ? (
+        <EndMarker label={`Complete ${formatUtcDateTime(completedAt)}`} color="success" />
+      ) : (
+        <EndMarker label="End of checklist" />
+      )}
+      {canContinue && (
+        <Button
+          label={`Next: ${nextDocument.title}`}
+          variant="secondary"
+          onPress={() => onContinue(section, nextDocument)}
+        />
+      )}
+      <Button
+        label="Reset section"
+        icon="refresh"
+        variant="plain"
+        disabled={!hasChecks}
+        onPress={() => setIsConfirmingReset(true)}
+      />
+      {isConfirmingReset && (
+        <ConfirmSheet
+          title={`Reset ${section.title}?`}
+          message="Every item in this section is unchecked."
+          confirmLabel="Reset"
+          onConfirm={() => dispatch(resetSection(section.id))}
+          onClose={() => setIsConfirmingReset(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { SPACING } from '../../../constants/layout.js';
+import { TextScaleContext } from '../../../context/TextScaleContext.js';
+import { findTrimTable, hasTrimCalculator } from '../../../domain/checklist/calculateTrim.js';
+import { useCatalog, useTabDocuments } from '../../../hooks/useHandbook.js';
+import { selectCgText } from '../../../store/checklist/checklistSelectors.js';
+import { enterCg } from '../../../store/checklist/checklistThunks.js';
+import { selectSelectedAircraft } from '../../../store/packages/packagesSlice.js';
+import { Banner } from '../../Banner.js';
+import { Keypad } from '../../Keypad.js';
+import { QueryFallback } from '../QueryFallback.js';
+import { TrimResult } from './TrimResult.js';
+
+const CG_DIGIT_COUNT = 4;
+
+export function TrimCalculator() {
+  const dispatch = useDispatch();
+  const cgText = useSelector(selectCgText);
+  const aircraft = useSelector(selectSelectedAircraft);
+  const { currentData: catalog } = useCatalog();
+  const sectionsQuery = useTabDocuments('CKL');
+  if (!catalog || !sectionsQuery.currentData) return <QueryFallback query={sectionsQuery} />;
+
+  const trimTable = findTrimTable(catalog.trimTables, aircraft.variant);
+  if (!trimTable) {
+    return (
+      <Banner
+        title="No trim data"
+        message={`This package has no trim table for MSN ${aircraft.msn}. Use the loadsheet.`}
+        style={styles.banner}
+      />
+    );
+  }
+
+  const trimSectionIds = sectionsQuery.currentData.filter(hasTrimCalculator).map(({ id }) => id);
+  return (
+    <TextScaleContext value={1}>
+      <View style={styles.calculator}>
+        <View style={styles.column}>
+          <TrimResult trimTable={trimTable} cgText={cgText} />
+        </View>
+        <View style={styles.column}>
+          <Keypad
+            text={cgText}
+            onChangeText={(text) => dispatch(enterCg(text, trimSectionIds))}
+            maxDigitCount={CG_DIGIT_COUNT}
+            extraKey="decimal"
+          />
+        </View>
+      </View>
+    </TextScaleContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginVertical: SPACING.sm },
+  calculator: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
+    rowGap: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+});
