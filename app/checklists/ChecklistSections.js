@@ -1,0 +1,72 @@
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { SectionStatus } from '../../components/document/checklist/SectionStatus.js';
+import { DocumentList } from '../../components/document/DocumentList.js';
+import { NoDocumentsView } from '../../components/document/NoDocumentsView.js';
+import { QueryFallback } from '../../components/document/QueryFallback.js';
+import { SidebarCard, SidebarLayout, SidebarRow } from '../../components/Sidebar.js';
+import { useTabDocuments } from '../../hooks/useHandbook.js';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { selectExpansions } from '../../store/checklist/checklistSelectors.js';
+import { setSectionExpanded } from '../../store/checklist/checklistThunks.js';
+
+export function ChecklistSections({ banners }) {
+  const dispatch = useDispatch();
+  const isTablet = useIsTablet();
+  const query = useTabDocuments('CKL');
+  const expansions = useSelector(selectExpansions);
+  const [scrollRequest, setScrollRequest] = useState(null);
+
+  const sections = query.currentData;
+  // The first section is open until the crew closes it.
+  const expandedIds = useMemo(
+    () =>
+      sections?.map(({ id }) => id).filter((id, index) => expansions[id]?.expanded ?? index === 0),
+    [sections, expansions],
+  );
+
+  if (!sections) return <QueryFallback query={query} />;
+  if (sections.length === 0) return <NoDocumentsView title="No checklists" />;
+
+  function openSection(section) {
+    dispatch(setSectionExpanded(section.id, true));
+    setScrollRequest({ documentId: section.id });
+  }
+
+  function continueToSection(completedSection, nextSection) {
+    dispatch(setSectionExpanded(completedSection.id, false));
+    openSection(nextSection);
+  }
+
+  const sidebar = (
+    <SidebarCard>
+      {sections.map((section) => (
+        <SidebarRow
+          key={section.id}
+          title={section.title}
+          trailing={<SectionStatus section={section} />}
+          isSelected={expandedIds.includes(section.id)}
+          onPress={() => openSection(section)}
+        />
+      ))}
+    </SidebarCard>
+  );
+
+  return (
+    <SidebarLayout sidebar={isTablet && sidebar}>
+      <ScrollView style={styles.banners}>{banners}</ScrollView>
+      <DocumentList
+        documents={sections}
+        expandedIds={expandedIds}
+        onToggleDocument={(id) => dispatch(setSectionExpanded(id, !expandedIds.includes(id)))}
+        onContinue={continueToSection}
+        scrollRequest={scrollRequest}
+      />
+    </SidebarLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { flexGrow: 0, maxHeight: '45%' },
+});

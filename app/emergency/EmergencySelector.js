@@ -1,0 +1,88 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { SeverityIcon } from '../../components/document/SeverityIcon.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { SidebarCard, SidebarRow } from '../../components/Sidebar.js';
+import { Touchable } from '../../components/Touchable.js';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout.js';
+import { useTheme } from '../../context/ThemeProvider.js';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
+
+const TOGGLE_OPTIONS = [
+  { value: 'evacuation', label: 'EVAC' },
+  { value: 'emergencyLanding', label: 'EMER LANDING' },
+];
+
+function ProcedureButton({ title, isSelected, onPress }) {
+  const { colors } = useTheme();
+  const backgroundColor = isSelected ? colors.primary : colors.surfaceRaised;
+  return (
+    <Touchable
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor }]}
+    >
+      <AppText variant="caption" weight="medium" color={isSelected ? 'onPrimary' : 'text'}>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The toggle and the other EMR documents. `selection` is `{ emergencyType }` or `{ documentId }`. */
+export function EmergencySelector({ summaries, selection, onSelect }) {
+  const isTablet = useIsTablet();
+  const otherSummaries = summaries.filter((summary) => !summary.emergencyType);
+  const hasOtherDocuments = otherSummaries.length > 0;
+  const DocumentButton = isTablet ? SidebarRow : ProcedureButton;
+
+  const toggle = (
+    <SegmentedControl
+      label="Emergency procedure"
+      options={TOGGLE_OPTIONS}
+      value={selection.emergencyType}
+      onChange={(emergencyType) => onSelect({ emergencyType })}
+    />
+  );
+  const buttons = otherSummaries.map(({ id, title, severity }) => (
+    <DocumentButton
+      key={id}
+      title={title}
+      leading={<SeverityIcon severity={severity} />}
+      isSelected={id === selection.documentId}
+      onPress={() => onSelect({ documentId: id })}
+    />
+  ));
+
+  if (isTablet)
+    return (
+      <>
+        {toggle}
+        {hasOtherDocuments && <SidebarCard>{buttons}</SidebarCard>}
+      </>
+    );
+  return (
+    <View style={styles.selector}>
+      <View style={styles.toggle}>{toggle}</View>
+      {hasOtherDocuments && (
+        <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.buttonRow}>
+          {buttons}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  selector: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  toggle: { paddingHorizontal: SPACING.lg },
+  buttonRow: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  button: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
+});

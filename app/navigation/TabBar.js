@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeProvider.js';
+import { useTabs } from '../../hooks/useTabs.js';
+import { OverflowTabsSheet } from './OverflowTabsSheet.js';
+import { TabButton } from './TabButton.js';
+
+export function TabBar({ state, navigation }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { barTabs } = useTabs();
+  const [isOverflowOpen, setIsOverflowOpen] = useState(false);
+  const activeTabId = state.routes[state.index].name;
+  const barStyle = {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  function openTab(tabId) {
+    const route = state.routes.find(({ name }) => name === tabId);
+    setIsOverflowOpen(false);
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(tabId);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, barStyle]}>
+      {barTabs.map((tab) => (
+        <TabButton
+          key={tab.id}
+          tab={tab}
+          isActive={tab.id === activeTabId}
+          onPress={() => openTab(tab.id)}
+          onLongPress={tab.id === 'SET' ? () => setIsOverflowOpen(true) : undefined}
+        />
+      ))}
+      {isOverflowOpen && (
+        <OverflowTabsSheet onSelectTab={openTab} onClose={() => setIsOverflowOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { Icon } from '../../components/Icon.js';
+import { Touchable } from '../../components/Touchable.js';
+import { ROW_MIN_HEIGHT } from '../../constants/layout.js';
+
+export function TabButton({ tab, isActive, onPress, onLongPress }) {
+  const color = isActive ? 'primary' : 'textSecondary';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={`${tab.id}, ${tab.title}`}
+      aria-selected={isActive}
+      accessibilityHint={onLongPress && 'Long press for more tabs'}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={styles.button}
+    >
+      <Icon name={isActive ? tab.icon : `${tab.icon}-outline`} size={24} color={color} />
+      <AppText
+        variant="small"
+        weight="medium"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {tab.id}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    minHeight: ROW_MIN_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+});

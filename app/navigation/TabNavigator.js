@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTabs } from '../../hooks/useTabs.js';
+import { getTabScreen } from './screens.js';
+import { ScreenStack } from './ScreenStack.js';
+import { StatusStrips } from './StatusStrips.js';
+import { TabBar } from './TabBar.js';
+
+const Tabs = createBottomTabNavigator();
+
+function TabStack({ route }) {
+  return <ScreenStack homeScreen={getTabScreen(route.name)} homeParams={{ tabId: route.name }} />;
+}
+
+function renderTabBar({ state, navigation }) {
+  return (
+    <>
+      <StatusStrips activeTabId={state.routes[state.index].name} />
+      <TabBar state={state} navigation={navigation} />
+    </>
+  );
+}
+
+export function TabNavigator() {
+  const { allTabs } = useTabs();
+
+  return (
+    <Tabs.Navigator
+      initialRouteName="EMR"
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={renderTabBar}
+    >
+      {allTabs.map(({ id }) => (
+        <Tabs.Screen key={id} name={id} component={TabStack} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

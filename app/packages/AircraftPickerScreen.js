@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { ConfirmSheet } from '../../components/ConfirmSheet.js';
+import { HandbookScreen } from '../../components/HandbookScreen.js';
+import { Screen } from '../../components/Screen.js';
+import { CentredColumn } from '../../components/ScreenBody.js';
+import { SearchField } from '../../components/SearchField.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { SPACING } from '../../constants/layout.js';
+import { selectHasChecklistEntries } from '../../store/checklist/checklistSelectors.js';
+import {
+  aircraftSelected,
+  selectActivePackageId,
+  selectInstalledPackages,
+  selectSelectedAircraft,
+} from '../../store/packages/packagesSlice.js';
+import { FleetList } from './FleetList.js';
+
+const TITLE = 'Select aircraft';
+
+export function AircraftPickerScreen({ navigation, route }) {
+  const dispatch = useDispatch();
+  const packages = useSelector(selectInstalledPackages);
+  const activePackageId = useSelector(selectActivePackageId);
+  const selectedAircraft = useSelector(selectSelectedAircraft);
+  const hasChecklistEntries = useSelector(selectHasChecklistEntries);
+  const [packageId, setPackageId] = useState(route.params?.packageId ?? activePackageId);
+  const [query, setQuery] = useState('');
+  const [pendingAircraft, setPendingAircraft] = useState(null);
+
+  const qrhPackage = packages.find(({ id }) => id === packageId) ?? packages.at(-1);
+  if (!qrhPackage) return <HandbookScreen title={TITLE} />;
+  const selectedMsn = qrhPackage.id === activePackageId ? selectedAircraft.msn : null;
+
+  function applyAircraft(aircraft) {
+    navigation.goBack();
+    dispatch(aircraftSelected({ packageId: qrhPackage.id, aircraft }));
+  }
+
+  function handleSelect(aircraft) {
+    if (aircraft.msn === selectedMsn) navigation.goBack();
+    else if (selectedAircraft && hasChecklistEntries) setPendingAircraft(aircraft);
+    else applyAircraft(aircraft);
+  }
+
+  return (
+    <Screen title={TITLE} subtitle={`${qrhPackage.aircraftType} · QRH ${qrhPackage.qrhVersion}`}>
+      <CentredColumn>
+        <View style={styles.filters}>
+          {packages.length > 1 && (
+            <SegmentedControl
+              label="Aircraft type"
+              options={packages.map(({ id, aircraftType }) => ({ value: id, label: aircraftType }))}
+              value={qrhPackage.id}
+              onChange={setPackageId}
+            />
+          )}
+          <SearchField placeholder="MSN or registration" value={query} onChangeText={setQuery} />
+        </View>
+        <FleetList
+          qrhPackage={qrhPackage}
+          query={query}
+          selectedMsn={selectedMsn}
+          onSelect={handleSelect}
+        />
+      </CentredColumn>
+      {pendingAircraft && (
+        <ConfirmSheet
+          title={`Change to MSN ${pendingAircraft.msn}?`}
+          message="Changing aircraft clears your checked items and the entered CG."
+          confirmLabel="Change aircraft"
+          onConfirm={() => applyAircraft(pendingAircraft)}
+          onClose={() => setPendingAircraft(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

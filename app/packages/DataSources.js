@@ -1,0 +1,5 @@
+import { ImportZipCard } from './ImportZipCard.js';
+
+export function DataSources() {
+  return <ImportZipCard />;
+}

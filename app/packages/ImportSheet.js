@@ -1,0 +1,50 @@
+import { AppText } from '../../components/AppText.js';
+import { Banner } from '../../components/Banner.js';
+import { Button } from '../../components/Button.js';
+import { ProgressBar } from '../../components/ProgressBar.js';
+import { Sheet } from '../../components/Sheet.js';
+import { InstallRiskList } from './InstallRiskList.js';
+
+export function ImportSheet({ importState, onRetry, onConfirm, onCancel }) {
+  const cancelButton = <Button label="Cancel" variant="secondary" onPress={onCancel} />;
+
+  switch (importState.status) {
+    case 'running':
+      return (
+        <Sheet title="Importing package" onClose={onCancel} footer={cancelButton}>
+          <ProgressBar label="Import progress" fraction={importState.fraction} />
+          <AppText color="textSecondary">
+            Checking every document · {Math.round(importState.fraction * 100)} %
+          </AppText>
+        </Sheet>
+      );
+    case 'confirming':
+      return (
+        <Sheet
+          title={`Install QRH ${importState.stagedPackage.qrhPackage.qrhVersion}?`}
+          onClose={onCancel}
+          footer={
+            <>
+              <Button label="Install" onPress={onConfirm} />
+              {cancelButton}
+            </>
+          }
+        >
+          <InstallRiskList risks={importState.risks} />
+        </Sheet>
+      );
+    case 'failed':
+      return (
+        <Sheet
+          title="Import failed"
+          onClose={onCancel}
+          footer={<Button label="Choose another file" onPress={onRetry} />}
+        >
+          <Banner tone="warning" message={importState.errorMessage} />
+          <AppText color="textSecondary">Nothing on this device has changed.</AppText>
+        </Sheet>
+      );
+    default:
+      return null;
+  }
+}

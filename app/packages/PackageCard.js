@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText.js';
+import { ConfirmSheet } from '../../components/ConfirmSheet.js';
+import { ListRow } from '../../components/ListRow.js';
+import { RowGroup } from '../../components/RowGroup.js';
+import { StatusPill } from '../../components/StatusPill.js';
+import { SPACING } from '../../constants/layout.js';
+import { formatCount } from '../../domain/text/formatNumber.js';
+import { formatDate, formatUtcDateTime } from '../../domain/time/formatTime.js';
+import { selectActivePackageId } from '../../store/packages/packagesSlice.js';
+import { removePackage } from '../../store/packages/packageThunks.js';
+
+const SOURCE_LABELS = { zip: 'From a ZIP file', server: 'From the airline server' };
+
+export function PackageCard({ qrhPackage }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { id, aircraftType, qrhVersion, effectiveDate, source, importedAt } = qrhPackage;
+  const isInUse = useSelector(selectActivePackageId) === id;
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const effectiveText = effectiveDate
+    ? ` · effective ${formatDate(Date.parse(effectiveDate))}`
+    : '';
+
+  return (
+    <>
+      <RowGroup>
+        <View style={styles.summary}>
+          <View style={styles.titleRow}>
+            <AppText variant="subheading">
+              {aircraftType} · QRH {qrhVersion}
+            </AppText>
+            {isInUse && <StatusPill label="In use" icon="checkmark" tone="success" />}
+          </View>
+          <AppText variant="caption" color="textSecondary">
+            {formatCount(qrhPackage.documentCount, 'document')}
+            {effectiveText}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {SOURCE_LABELS[source]}, {formatUtcDateTime(importedAt)}
+          </AppText>
+        </View>
+        <ListRow
+          icon="airplane-outline"
+          title="Select aircraft"
+          value={qrhPackage.aircraftCount}
+          valueColor="textSecondary"
+          onPress={() => navigation.navigate('AircraftPicker', { packageId: id })}
+        />
+        <ListRow
+          icon="trash-outline"
+          title="Remove from this device"
+          trailing={null}
+          onPress={() => setIsConfirmingRemoval(true)}
+        />
+      </RowGroup>
+      {isConfirmingRemoval && (
+        <ConfirmSheet
+          title={`Remove the ${aircraftType} handbook?`}
+          message="Its procedures and checklists are unavailable until you load it again."
+          confirmLabel="Remove"
+          onConfirm={() => dispatch(removePackage(id))}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 2, padding: SPACING.lg },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+});

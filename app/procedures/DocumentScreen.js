@@ -1,0 +1,30 @@
+import { HighlightContext } from '../../components/document/HighlightContext.js';
+import { NoDocumentsView } from '../../components/document/NoDocumentsView.js';
+import { QueryFallback } from '../../components/document/QueryFallback.js';
+import { SingleDocument } from '../../components/document/SingleDocument.js';
+import { HandbookScreen } from '../../components/HandbookScreen.js';
+import { CentredColumn } from '../../components/ScreenBody.js';
+import { findLinkTarget } from '../../domain/qrh/applicability.js';
+import { useCatalog } from '../../hooks/useHandbook.js';
+
+/** The target of a link or search result: the first of `documentIds` that applies to the MSN. */
+export function DocumentScreen({ route }) {
+  const { documentIds, highlightQuery = '' } = route.params;
+  const catalogQuery = useCatalog();
+  const catalog = catalogQuery.currentData;
+  const summary = catalog && findLinkTarget(documentIds, catalog.documents);
+
+  return (
+    <HandbookScreen title={summary?.category ?? 'Handbook'}>
+      {!catalog && <QueryFallback query={catalogQuery} />}
+      {catalog && !summary && <NoDocumentsView title="Not applicable" />}
+      {summary && (
+        <HighlightContext value={highlightQuery}>
+          <CentredColumn>
+            <SingleDocument summary={summary} />
+          </CentredColumn>
+        </HighlightContext>
+      )}
+    </HandbookScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useStore } from 'react-redux';
+import { DocumentList } from '../../components/document/DocumentList.js';
+import { NoDocumentsView } from '../../components/document/NoDocumentsView.js';
+import { QueryFallback } from '../../components/document/QueryFallback.js';
+import { useTabDocuments } from '../../hooks/useHandbook.js';
+import { useToggleList } from '../../hooks/useToggleList.js';
+import { selectCurrentStepId } from '../../store/handbook/currentStepsSlice.js';
+
+function CollapsibleDocuments({ documents }) {
+  const store = useStore();
+  const isInitiallyExpanded = ({ id }) =>
+    documents.length === 1 || selectCurrentStepId(store.getState(), id);
+  const [expandedIds, toggleDocument] = useToggleList(() =>
+    documents.filter(isInitiallyExpanded).map(({ id }) => id),
+  );
+  return (
+    <DocumentList
+      documents={documents}
+      expandedIds={expandedIds}
+      onToggleDocument={toggleDocument}
+    />
+  );
+}
+
+/** The documents of a tab, or of one of its categories, each collapsing on its own. */
+export function ProcedureList({ tabId, category }) {
+  const query = useTabDocuments(tabId, category);
+  const documents = query.currentData;
+
+  if (!documents) return <QueryFallback query={query} />;
+  if (documents.length === 0) return <NoDocumentsView />;
+  return <CollapsibleDocuments key={category} documents={documents} />;
+}

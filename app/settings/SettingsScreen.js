@@ -1,0 +1,36 @@
+import { RowGroup } from '../../components/RowGroup.js';
+import { Screen } from '../../components/Screen.js';
+import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { useTabs } from '../../hooks/useTabs.js';
+import packageManifest from '../../package.json' with { type: 'json' };
+import { TabLinkRow } from '../navigation/TabLinkRow.js';
+import { DisplaySettings } from './DisplaySettings.js';
+import { HandbookSettings } from './HandbookSettings.js';
+
+export function SettingsScreen({ navigation }) {
+  const { overflowTabs } = useTabs();
+
+  return (
+    <Screen title="Settings" subtitle={`Crosscheck ${packageManifest.version}`}>
+      <TwoColumnBody
+        primary={
+          <>
+            {overflowTabs.length > 0 && (
+              <RowGroup label="More tabs">
+                {overflowTabs.map((tab) => (
+                  <TabLinkRow key={tab.id} tab={tab} onPress={() => navigation.navigate(tab.id)} />
+                ))}
+              </RowGroup>
+            )}
+            <HandbookSettings />
+          </>
+        }
+        secondary={
+          <>
+            <DisplaySettings />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
