@@ -30,7 +30,7 @@ const createAppProject = (platform, directories) => ({
       'babel-jest',
       {
         presets: ['expo/internal/babel-preset'],
-        caller: { name: 'metro', bundler: 'metro', platform },
+        caller: { name: 'metro', bundler: 'jest', platform },
       },
     ],
   },

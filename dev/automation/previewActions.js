@@ -1,0 +1,59 @@
+// User actions on a Playwright page, shared by the end-to-end tests and the screenshot scenarios.
+// Screens under the current one stay in the document, so every locator filters for visibility.
+import { STORED_STATE_VERSION } from '../../store/persistence/storedSchema.js';
+
+export const getText = (page, text) =>
+  page.getByText(text, { exact: true }).filter({ visible: true }).last();
+
+export const getRole = (page, role, name) => page.getByRole(role, { name, exact: true }).last();
+
+export const pressText = (page, text) => getText(page, text).click();
+
+export const pressButton = (page, name) => getRole(page, 'button', name).click();
+
+const KEY_LABELS = { '.': 'Decimal point', '-': 'Plus or minus' };
+
+export async function pressKeys(page, text) {
+  for (const key of text) await pressButton(page, KEY_LABELS[key] ?? key);
+}
+
+/** Opens a tab from the bar, or from the long-press menu when it is not in the bar. */
+export async function openTab(page, tabId) {
+  const name = new RegExp(`^${tabId},`);
+  const settingsTab = getRole(page, 'tab', /^SET,/);
+  await settingsTab.waitFor();
+  if (await getRole(page, 'tab', name).isVisible()) return getRole(page, 'tab', name).click();
+  await settingsTab.click({ delay: 900 });
+  return getRole(page, 'link', name).click();
+}
+
+/** Starts the app again from a stored state that holds only `slices`. */
+export async function reloadWithState(page, slices) {
+  await getText(page, 'Import ZIP').waitFor();
+  const json = JSON.stringify({ ...slices, _persist: { version: STORED_STATE_VERSION } });
+  await page.evaluate(
+    (content) => window.previewServices.fileStorage.writeFile('state/1000.json', content),
+    json,
+  );
+  await page.reload();
+}
+
+/** Imports `zipBytes`, or the sample package, from a screen that offers "Import ZIP". */
+export async function importZip(page, zipBytes) {
+  await pressText(page, 'Import ZIP');
+  if (!zipBytes) return pressText(page, 'Use the sample package');
+  return page
+    .getByLabel('Package file')
+    .setInputFiles({
+      name: 'package.zip',
+      mimeType: 'application/zip',
+      buffer: Buffer.from(zipBytes),
+    });
+}
+
+/** Goes from first launch to the EMR tab of MSN 5678. */
+export async function loadSampleHandbook(page) {
+  await importZip(page);
+  await pressText(page, 'X-SAMB');
+  await getText(page, 'EMERGENCY EVACUATION').waitFor();
+}

@@ -1,0 +1,5 @@
+import { createServices } from '../services/createServices.js';
+
+export function createDeviceServices() {
+  return createServices();
+}

@@ -1,0 +1,41 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Crosscheck preview</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #0d1117;
+        color-scheme: dark;
+      }
+      #root {
+        display: flex;
+      }
+      dialog {
+        border: 0;
+        border-radius: 12px;
+        font: 16px system-ui;
+      }
+      dialog[open] {
+        display: grid;
+        gap: 12px;
+      }
+      dialog button,
+      dialog input {
+        min-height: 44px;
+        font: inherit;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
