@@ -16,9 +16,12 @@ export default {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: { NSAlarmKitUsageDescription: 'Crosscheck wakes you before your rest period ends.' },
   },
   android: {
     package: APPLICATION_ID,
+    permissions: ['android.permission.BLUETOOTH_ADVERTISE'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#1A365D' },
   },
   plugins: [
@@ -27,5 +30,34 @@ export default {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: DARK_BACKGROUND },
     ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: "Crosscheck scans the pairing code on the other pilot's device.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Crosscheck shows your GPS altitude beside the altitude table.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-widgets', {}],
+    [
+      'react-native-ble-plx',
+      {
+        bluetoothAlwaysPermission:
+          'Crosscheck syncs checklists and shares duty and holdover times with nearby crew.',
+      },
+    ],
+    'react-native-quick-crypto',
   ],
 };

@@ -6,6 +6,10 @@ export const BUILT_IN_TABS = [
   { id: 'CKL', title: 'Checklists', icon: 'checkbox' },
   { id: 'SOP', title: 'Standard procedures', icon: 'book' },
   { id: 'OEB', title: 'Engineering bulletins', icon: 'document-text' },
+  { id: 'ALT', title: 'Altitude', icon: 'layers' },
+  { id: 'FTL', title: 'Flight duty', icon: 'time' },
+  { id: 'HOT', title: 'Holdover', icon: 'snow' },
+  { id: 'VER', title: 'Versions', icon: 'apps' },
   { id: 'SET', title: 'Settings', icon: 'settings' },
 ];
 

@@ -1,16 +1,45 @@
 import quickCrypto from 'react-native-quick-crypto';
+import { createAirlineServer } from './airlineServer/createAirlineServer.js';
+import { createFirebaseClient } from './airlineServer/createFirebaseClient.js';
+import { fetchServerConfig } from './airlineServer/fetchServerConfig.js';
+import { createBilling } from './billing.js';
+import { createBluetooth } from './bluetooth/createBluetooth.js';
 import { createCrypto } from './crypto.js';
+import { createEntitlementServer } from './entitlementServer.js';
 import { createFilePicker } from './filePicker.js';
 import { createFileStorage } from './fileStorage.js';
 import { createHaptics } from './haptics.js';
 import { createKeepAwake } from './keepAwake.js';
+import { createLiveActivity } from './liveActivity/createLiveActivity.js';
+import { createLocation } from './location.js';
+import { createNotificationGateway } from './notificationGateway.js';
+import { QrScannerView } from './QrScannerView.js';
+import { createSecureStorage } from './secureStorage.js';
+import { createStoreLookup } from './storeLookup.js';
 
 export function createServices() {
+  const secureStorage = createSecureStorage();
+
   return {
+    airlineServer: createAirlineServer({
+      fetchServerConfig,
+      createFirebaseClient: (firebaseConfig) => createFirebaseClient(firebaseConfig, secureStorage),
+    }),
+    entitlementServer: createEntitlementServer({
+      projectId: process.env.EXPO_PUBLIC_PUBLISHER_PROJECT_ID,
+    }),
     crypto: createCrypto(quickCrypto),
     filePicker: createFilePicker(),
     fileStorage: createFileStorage(),
     haptics: createHaptics(),
     keepAwake: createKeepAwake(),
+    billing: createBilling(),
+    bluetooth: createBluetooth(),
+    liveActivity: createLiveActivity(),
+    location: createLocation(),
+    notificationGateway: createNotificationGateway(),
+    storeLookup: createStoreLookup(),
+    QrScannerView,
+    secureStorage,
   };
 }

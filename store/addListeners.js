@@ -1,7 +1,19 @@
+import { addCrewRestListeners } from './crewRest/crewRestListeners.js';
+import { addEntitlementListeners } from './entitlement/entitlementListeners.js';
 import { addHandbookListeners } from './handbook/handbookListeners.js';
+import { addHoldoverListeners } from './holdover/holdoverListeners.js';
+import { addPeerListeners } from './peers/peerListeners.js';
 import { addPersistenceListeners } from './persistence/persistenceListeners.js';
+import { addServerListeners } from './server/serverListeners.js';
+import { addVersionListeners } from './versions/versionListeners.js';
 
 export function addListeners(startListening) {
   addHandbookListeners(startListening);
   addPersistenceListeners(startListening);
+  addCrewRestListeners(startListening);
+  addEntitlementListeners(startListening);
+  addHoldoverListeners(startListening);
+  addPeerListeners(startListening);
+  addServerListeners(startListening);
+  addVersionListeners(startListening);
 }

@@ -1,18 +1,42 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { altitudeSlice } from './altitude/altitudeSlice.js';
 import { checklistSlice } from './checklist/checklistSlice.js';
+import { alarmStatusSlice } from './crewRest/alarmStatusSlice.js';
+import { crewRestSlice } from './crewRest/crewRestSlice.js';
+import { dutySlice } from './duty/dutySlice.js';
+import { entitlementSlice } from './entitlement/entitlementSlice.js';
 import { currentStepsSlice } from './handbook/currentStepsSlice.js';
 import { handbookApi } from './handbook/handbookApi.js';
+import { holdoverSlice } from './holdover/holdoverSlice.js';
 import { noticeSlice } from './notices/noticeSlice.js';
 import { packagesSlice } from './packages/packagesSlice.js';
+import { peersSlice } from './peers/peersSlice.js';
+import { peerStatusSlice } from './peers/peerStatusSlice.js';
 import { persistenceSlice } from './persistence/persistenceSlice.js';
+import { serverSlice } from './server/serverSlice.js';
+import { serverStatusSlice } from './server/serverStatusSlice.js';
 import { settingsSlice } from './settings/settingsSlice.js';
+import { versionsSlice } from './versions/versionsSlice.js';
+import { versionsStatusSlice } from './versions/versionsStatusSlice.js';
 
 export const rootReducer = combineSlices(
+  alarmStatusSlice,
+  altitudeSlice,
   checklistSlice,
+  crewRestSlice,
   currentStepsSlice,
+  dutySlice,
+  entitlementSlice,
   handbookApi,
+  holdoverSlice,
   noticeSlice,
   packagesSlice,
+  peerStatusSlice,
+  peersSlice,
   persistenceSlice,
+  serverSlice,
+  serverStatusSlice,
   settingsSlice,
+  versionsSlice,
+  versionsStatusSlice,
 );

@@ -3,10 +3,12 @@ import { ErrorBoundary } from '../../components/ErrorBoundary.js';
 import { StatusStrip } from '../../components/StatusStrip.js';
 import { selectHasWriteError } from '../../store/persistence/persistenceSlice.js';
 import { flushState } from '../../store/persistence/persistenceThunks.js';
+import { HoldoverStrip } from '../holdover/HoldoverStrip.js';
+import { UpdateStrip } from '../server/UpdateStrip.js';
 import { NoticeStrip } from './NoticeStrip.js';
 
 /** The slim bars between the screen and the tab bar. An error in one must not affect the tabs. */
-export function StatusStrips() {
+export function StatusStrips({ activeTabId }) {
   const dispatch = useDispatch();
   const hasWriteError = useSelector(selectHasWriteError);
 
@@ -21,6 +23,8 @@ export function StatusStrips() {
           onPress={() => dispatch(flushState())}
         />
       )}
+      <UpdateStrip activeTabId={activeTabId} />
+      <HoldoverStrip activeTabId={activeTabId} />
     </ErrorBoundary>
   );
 }

@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
 import { Touchable } from '../../components/Touchable.js';
 import { ROW_MIN_HEIGHT } from '../../constants/layout.js';
+import { TabBadge } from './TabBadge.js';
 
 export function TabButton({ tab, isActive, onPress, onLongPress }) {
   const color = isActive ? 'primary' : 'textSecondary';
@@ -27,11 +28,13 @@ export function TabButton({ tab, isActive, onPress, onLongPress }) {
       >
         {tab.id}
       </AppText>
+      <TabBadge tabId={tab.id} style={styles.badge} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: 6 },
   button: {
     flex: 1,
     minHeight: ROW_MIN_HEIGHT,

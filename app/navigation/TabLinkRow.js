@@ -1,4 +1,6 @@
+import { Icon } from '../../components/Icon.js';
 import { ListRow } from '../../components/ListRow.js';
+import { TabBadge } from './TabBadge.js';
 
 /** A row that opens a tab which is not in the bar. */
 export function TabLinkRow({ tab, onPress }) {
@@ -10,6 +12,12 @@ export function TabLinkRow({ tab, onPress }) {
       title={tab.title}
       value={tab.id}
       valueColor="textSecondary"
+      trailing={
+        <>
+          <TabBadge tabId={tab.id} />
+          <Icon name="chevron-forward" />
+        </>
+      }
       onPress={onPress}
     />
   );

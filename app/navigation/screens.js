@@ -1,20 +1,34 @@
+import { AltitudeScreen } from '../altitude/AltitudeScreen.js';
 import { ChecklistsScreen } from '../checklists/ChecklistsScreen.js';
+import { CrewRestScreen } from '../crewRest/CrewRestScreen.js';
+import { DutyHistoryScreen } from '../duty/DutyHistoryScreen.js';
+import { DutyScreen } from '../duty/DutyScreen.js';
 import { EmergencyScreen } from '../emergency/EmergencyScreen.js';
 import { AircraftPickerScreen } from '../packages/AircraftPickerScreen.js';
 import { PackagesScreen } from '../packages/PackagesScreen.js';
+import { WhatChangedScreen } from '../packages/WhatChangedScreen.js';
+import { PairingScreen } from '../pairing/PairingScreen.js';
 import { CategoriesScreen } from '../procedures/CategoriesScreen.js';
 import { CategoryScreen } from '../procedures/CategoryScreen.js';
 import { DocumentScreen } from '../procedures/DocumentScreen.js';
 import { ManualScreen } from '../procedures/ManualScreen.js';
+import { HoldoverTab } from '../purchase/HoldoverTab.js';
 import { SearchScreen } from '../search/SearchScreen.js';
+import { ServerScreen } from '../server/ServerScreen.js';
 import { SettingsScreen } from '../settings/SettingsScreen.js';
 import { TabOrderScreen } from '../settings/TabOrderScreen.js';
+import { VersionRecordScreen } from '../versions/VersionRecordScreen.js';
+import { VersionsScreen } from '../versions/VersionsScreen.js';
 
 const TAB_SCREENS = {
   EMR: EmergencyScreen,
   CKL: ChecklistsScreen,
   SOP: ManualScreen,
   OEB: ManualScreen,
+  ALT: AltitudeScreen,
+  FTL: DutyScreen,
+  HOT: HoldoverTab,
+  VER: VersionsScreen,
   SET: SettingsScreen,
 };
 
@@ -29,4 +43,10 @@ export const DETAIL_SCREENS = {
   Packages: PackagesScreen,
   Search: SearchScreen,
   TabOrder: TabOrderScreen,
+  CrewRest: CrewRestScreen,
+  DutyHistory: DutyHistoryScreen,
+  Pairing: PairingScreen,
+  Server: ServerScreen,
+  VersionRecord: VersionRecordScreen,
+  WhatChanged: WhatChangedScreen,
 };

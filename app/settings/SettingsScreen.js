@@ -3,7 +3,12 @@ import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
 import { useTabs } from '../../hooks/useTabs.js';
 import packageManifest from '../../package.json' with { type: 'json' };
+import { CrewRestSettings } from '../crewRest/CrewRestSettings.js';
+import { DutySettings } from '../duty/DutySettings.js';
 import { TabLinkRow } from '../navigation/TabLinkRow.js';
+import { PairingSettings } from '../pairing/PairingSettings.js';
+import { PurchaseSettings } from '../purchase/PurchaseSettings.js';
+import { ServerSettings } from '../server/ServerSettings.js';
 import { DisplaySettings } from './DisplaySettings.js';
 import { HandbookSettings } from './HandbookSettings.js';
 
@@ -23,11 +28,16 @@ export function SettingsScreen({ navigation }) {
               </RowGroup>
             )}
             <HandbookSettings />
+            <ServerSettings />
+            <PairingSettings />
           </>
         }
         secondary={
           <>
             <DisplaySettings />
+            <DutySettings />
+            <CrewRestSettings />
+            <PurchaseSettings />
           </>
         }
       />

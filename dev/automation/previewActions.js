@@ -42,13 +42,11 @@ export async function reloadWithState(page, slices) {
 export async function importZip(page, zipBytes) {
   await pressText(page, 'Import ZIP');
   if (!zipBytes) return pressText(page, 'Use the sample package');
-  return page
-    .getByLabel('Package file')
-    .setInputFiles({
-      name: 'package.zip',
-      mimeType: 'application/zip',
-      buffer: Buffer.from(zipBytes),
-    });
+  return page.getByLabel('Package file').setInputFiles({
+    name: 'package.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(zipBytes),
+  });
 }
 
 /** Goes from first launch to the EMR tab of MSN 5678. */

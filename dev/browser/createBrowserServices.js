@@ -1,20 +1,41 @@
 import { createCrypto } from '../../services/crypto.js';
 import { createFakeHaptics } from '../../test/fakes/haptics.js';
 import { createFakeKeepAwake } from '../../test/fakes/keepAwake.js';
+import { createFakeLiveActivity } from '../../test/fakes/liveActivity.js';
+import { createFakeNotificationGateway } from '../../test/fakes/notificationGateway.js';
+import { createDevAirlineServer } from '../standIns/airlineServer.js';
+import { createDevBilling } from '../standIns/billing.js';
+import { createDevEntitlementServer } from '../standIns/entitlementServer.js';
+import { createBrowserBluetooth } from './bluetooth.js';
+import { BrowserQrScannerView } from './BrowserQrScannerView.js';
 import { browserCryptoModule } from './cryptoModule.js';
 import { createBrowserFilePicker } from './filePicker.js';
 import { createBrowserFileStorage } from './fileStorage.js';
+import { createBrowserLocation } from './location.js';
+import { createBrowserSecureStorage } from './secureStorage.js';
+import { createBrowserStoreLookup } from './storeLookup.js';
 
 export function createBrowserServices() {
   // Each `?device=NAME` has its own storage, so two tabs can act as two devices.
   const deviceName = new URLSearchParams(window.location.search).get('device') ?? 'default';
+  const secureStorage = createBrowserSecureStorage(deviceName);
 
   const services = {
+    airlineServer: createDevAirlineServer(secureStorage),
+    billing: createDevBilling(secureStorage),
+    bluetooth: createBrowserBluetooth(deviceName),
+    entitlementServer: createDevEntitlementServer(),
     crypto: createCrypto(browserCryptoModule),
     filePicker: createBrowserFilePicker(),
     fileStorage: createBrowserFileStorage(deviceName),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
+    liveActivity: createFakeLiveActivity(),
+    location: createBrowserLocation(),
+    notificationGateway: createFakeNotificationGateway(),
+    QrScannerView: BrowserQrScannerView,
+    secureStorage,
+    storeLookup: createBrowserStoreLookup(),
   };
 
   // Screenshot scenarios and the browser console use this to put a stand-in into another state.

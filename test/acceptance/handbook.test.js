@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { buildSampleZip } from '../../dev/samplePackage/buildSampleZip.js';
 import {
+  fireAndSettle,
   openTab,
+  pressRole,
   pressKeys,
   pressText,
   renderApp,
@@ -39,4 +41,21 @@ test('acceptance 5: a CG of 27.5 between 25 = 1.0 UP and 30 = 0.0 gives 0.5 UP',
   await pressKeys('27.5');
 
   expect(screen.getByText('0.5° UP')).toBeOnTheScreen();
+});
+
+test('acceptance 12: with 8 tabs enabled a phone shows 6, and a long press on SET lists the other 2', async () => {
+  await renderAppWithHandbook();
+  await openTab('SET');
+  await pressText('Tab order and visibility');
+  for (const title of ['Engineering bulletins', 'Altitude', 'Versions', 'Cabin']) {
+    await pressRole('switch', `Show ${title}`);
+  }
+  expect(screen.getAllByRole('tab')).toHaveLength(6);
+
+  await fireAndSettle(screen.getByRole('tab', { name: /^SET/ }), 'longPress');
+
+  const overflowTabs = within(screen.getByLabelText('Enabled tabs')).getAllByRole('link');
+  expect(overflowTabs).toHaveLength(2);
+  expect(overflowTabs[0]).toHaveAccessibleName('OPS, Operational data');
+  expect(overflowTabs[1]).toHaveAccessibleName('SOP, Standard procedures');
 });

@@ -1,8 +1,18 @@
+import { createFakeAirlineServer } from './airlineServer.js';
+import { createFakeBilling } from './billing.js';
+import { createFakeBluetooth } from './bluetooth.js';
 import { createNodeCrypto } from './crypto.js';
+import { createFakeEntitlementServer } from './entitlementServer.js';
 import { createFakeFilePicker } from './filePicker.js';
 import { createFakeFileStorage } from './fileStorage.js';
 import { createFakeHaptics } from './haptics.js';
 import { createFakeKeepAwake } from './keepAwake.js';
+import { createFakeLiveActivity } from './liveActivity.js';
+import { createFakeLocation } from './location.js';
+import { createFakeNotificationGateway } from './notificationGateway.js';
+import { createFakeQrScannerView } from './qrScannerView.js';
+import { createFakeSecureStorage } from './secureStorage.js';
+import { createFakeStoreLookup } from './storeLookup.js';
 
 export function createFakeServices(overrides) {
   return {
@@ -11,6 +21,16 @@ export function createFakeServices(overrides) {
     fileStorage: createFakeFileStorage(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
+    billing: createFakeBilling(),
+    bluetooth: createFakeBluetooth(),
+    liveActivity: createFakeLiveActivity(),
+    location: createFakeLocation(),
+    notificationGateway: createFakeNotificationGateway(),
+    storeLookup: createFakeStoreLookup(),
+    airlineServer: createFakeAirlineServer(),
+    entitlementServer: createFakeEntitlementServer(),
+    QrScannerView: createFakeQrScannerView(),
+    secureStorage: createFakeSecureStorage(),
     ...overrides,
   };
 }

@@ -1,0 +1,3 @@
+export function DutyHistoryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DutySettings() {
+  return null;
+}

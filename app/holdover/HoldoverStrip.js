@@ -1,0 +1,3 @@
+export function HoldoverStrip() {
+  return null;
+}

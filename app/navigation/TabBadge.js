@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText.js';
+import { RADIUS } from '../../constants/layout.js';
+import { useTheme } from '../../context/ThemeProvider.js';
+import { selectOutdatedCount } from '../../store/versions/versionSelectors.js';
+
+/** The number of outdated records, shown wherever the VER tab is listed. */
+export function TabBadge({ tabId, style }) {
+  const { colors } = useTheme();
+  const outdatedCount = useSelector((state) => (tabId === 'VER' ? selectOutdatedCount(state) : 0));
+  if (outdatedCount === 0) return null;
+
+  return (
+    <View
+      aria-label={`${outdatedCount} outdated`}
+      style={[styles.badge, { backgroundColor: colors.caution }, style]}
+    >
+      <AppText variant="small" weight="semibold" color="onPrimary" maxFontSizeMultiplier={1.3}>
+        {outdatedCount}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: RADIUS.sheet,
+  },
+});

@@ -1,0 +1,3 @@
+export function WhatChangedScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HoldoverTab() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UpdateStrip() {
+  return null;
+}

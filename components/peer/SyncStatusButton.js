@@ -1,0 +1,3 @@
+export function SyncStatusButton() {
+  return null;
+}

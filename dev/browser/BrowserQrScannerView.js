@@ -1,0 +1,3 @@
+export function BrowserQrScannerView() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { createFunctions } from '../../functions/createFunctions.js';
+
+export const { getPackageDownloadUrl } = createFunctions({});

@@ -1,0 +1,3 @@
+import { createFunctions } from './createFunctions.js';
+
+export const { getPackageDownloadUrl } = createFunctions({});

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const altitudeSlice = createSlice({ name: 'altitude', initialState: {}, reducers: {} });

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const alarmStatusSlice = createSlice({
+  name: 'alarmStatus',
+  initialState: {},
+  reducers: {},
+});

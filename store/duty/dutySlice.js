@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const dutySlice = createSlice({ name: 'duty', initialState: {}, reducers: {} });

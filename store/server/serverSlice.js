@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const serverSlice = createSlice({ name: 'server', initialState: {}, reducers: {} });

@@ -1,0 +1,1 @@
+export const selectOutdatedCount = () => 0;

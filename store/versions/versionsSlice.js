@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const versionsSlice = createSlice({ name: 'versions', initialState: {}, reducers: {} });

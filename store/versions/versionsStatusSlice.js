@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const versionsStatusSlice = createSlice({
+  name: 'versionsStatus',
+  initialState: {},
+  reducers: {},
+});
