@@ -1,3 +1,27 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { DEFAULT_ALTITUDE_INPUTS } from '../../domain/altitude/altitudeInputs.js';
+import { isNewer } from '../../domain/sync/lastWriteWins.js';
 
-export const altitudeSlice = createSlice({ name: 'altitude', initialState: {}, reducers: {} });
+/** `inputs` maps the name of each input ever edited to `{ value, updatedAt, updatedBy }`. */
+export const altitudeSlice = createSlice({
+  name: 'altitude',
+  initialState: { inputs: {} },
+  reducers: {
+    altitudeInputChanged(state, { payload: { name, value, updatedAt, updatedBy } }) {
+      const input = { value, updatedAt, updatedBy };
+      if (isNewer(input, state.inputs[name])) state.inputs[name] = input;
+    },
+  },
+});
+
+export const { altitudeInputChanged } = altitudeSlice.actions;
+
+export const selectAltitudeInputChanges = createSelector(
+  [(state) => state.altitude.inputs],
+  (inputs) => Object.entries(inputs).map(([name, input]) => ({ name, ...input })),
+);
+
+export const selectAltitudeInputs = createSelector([selectAltitudeInputChanges], (changes) => ({
+  ...DEFAULT_ALTITUDE_INPUTS,
+  ...Object.fromEntries(changes.map(({ name, value }) => [name, value])),
+}));

@@ -1,0 +1,24 @@
+export const STANDARD_QNH_HPA = 1013;
+
+export const DEFAULT_ALTITUDE_INPUTS = {
+  isaDeviationC: 0,
+  qnhHpa: STANDARD_QNH_HPA,
+  scale: 'icao',
+  maxFlightLevel: 430,
+};
+
+export const ALTITUDE_INPUT_RANGES = {
+  isaDeviationC: { min: -70, max: 50 },
+  qnhHpa: { min: 870, max: 1090 },
+  maxFlightLevel: { min: 100, max: 510 },
+};
+
+const SCALES = ['icao', 'metric'];
+
+/** Accepts any `name` and `value`, since both can come from a paired device. */
+export function isValidAltitudeInput(name, value) {
+  if (name === 'scale') return SCALES.includes(value);
+  if (!Object.keys(ALTITUDE_INPUT_RANGES).includes(name)) return false;
+  const { min, max } = ALTITUDE_INPUT_RANGES[name];
+  return Number.isInteger(value) && value >= min && value <= max;
+}
