@@ -1,3 +1,8 @@
+import { useSelector } from 'react-redux';
+import { selectIsHoldoverUnlocked } from '../../store/entitlement/entitlementSlice.js';
+import { HoldoverScreen } from '../holdover/HoldoverScreen.js';
+
 export function HoldoverTab() {
-  return null;
+  const isUnlocked = useSelector(selectIsHoldoverUnlocked);
+  return isUnlocked ? <HoldoverScreen /> : null;
 }
