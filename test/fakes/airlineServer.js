@@ -1,3 +1,118 @@
+import { ServerError } from '../../domain/server/ServerError.js';
+
+export const FAKE_PASSWORD = 'correct-password';
+
+/** To start signed in, store it as `server.account`. */
+export const FAKE_ACCOUNT = {
+  userId: 'pilot',
+  email: 'pilot@airline.example',
+  airlineId: 'sample-air',
+  airlineName: 'Sample Air',
+  projectId: 'demo-crosscheck',
+};
+
+/** An in-memory airline server. The user id of a login is the part of its e-mail before "@". */
 export function createFakeAirlineServer() {
-  return {};
+  function assertAvailable() {
+    if (server.errorCode) throw new ServerError(server.errorCode);
+  }
+
+  function assertSignedIn() {
+    assertAvailable();
+    if (!server.userId) throw new ServerError('signInRequired');
+  }
+
+  function assertMember() {
+    assertSignedIn();
+    if (!server.airlineId) throw new ServerError('noAirline');
+  }
+
+  function assertWritable(id, ownerId) {
+    assertMember();
+    const storedRecord = server.versionRecords.get(id) ?? { ownerId };
+    const isOwner = ownerId === server.userId && storedRecord.ownerId === server.userId;
+    if (!isOwner || storedRecord.isPublished) throw new ServerError('refused');
+  }
+
+  const server = {
+    // While set, every network call rejects with a ServerError of this code.
+    errorCode: null,
+    // The signed-in user and that user's claim.
+    userId: FAKE_ACCOUNT.userId,
+    airlineId: FAKE_ACCOUNT.airlineId,
+    // Package id -> { listing, zipBytes }
+    packages: new Map(),
+    downloadCount: 0,
+    // Record id -> record, including its `id`
+    versionRecords: new Map(),
+    writeCount: 0,
+
+    restoreSession(session) {
+      server.userId = session?.userId ?? null;
+    },
+
+    async signIn({ email, password }) {
+      assertAvailable();
+      if (password !== FAKE_PASSWORD) throw new ServerError('invalidCredentials');
+      server.userId = email.split('@')[0];
+      return {
+        account: { ...FAKE_ACCOUNT, userId: server.userId, email, airlineId: server.airlineId },
+        firebaseConfig: { apiKey: 'key', projectId: FAKE_ACCOUNT.projectId, appId: 'app' },
+      };
+    },
+
+    async signOut() {
+      server.userId = null;
+    },
+
+    sendPasswordReset: async () => assertAvailable(),
+
+    async getIdToken() {
+      if (!server.userId) return null;
+      assertAvailable();
+      return `token-${server.userId}`;
+    },
+
+    async refreshAirlineId() {
+      assertSignedIn();
+      return server.airlineId;
+    },
+
+    async listPackages() {
+      assertMember();
+      return [...server.packages.values()].map(({ listing }) => listing);
+    },
+
+    async downloadPackage({ id }, { onProgress }) {
+      assertMember();
+      server.downloadCount += 1;
+      onProgress(1);
+      return server.packages.get(id).zipBytes;
+    },
+
+    async listVersionRecords() {
+      assertMember();
+      return [...server.versionRecords.values()].filter(
+        ({ airlineId, ownerId, isPublished }) =>
+          airlineId === server.airlineId && (isPublished || ownerId === server.userId),
+      );
+    },
+
+    async saveVersionRecord(record) {
+      const { id, ownerId, name, installed, latest, storeId, notes, archived, updatedAt } = record;
+      assertWritable(id, ownerId);
+      server.writeCount += 1;
+      server.versionRecords.set(id, {
+        ...{ id, airlineId: server.airlineId, ownerId, isPublished: false },
+        ...{ name, installed, latest, storeId, notes, archived, updatedAt },
+      });
+    },
+
+    async deleteVersionRecord(id, ownerId) {
+      assertWritable(id, ownerId);
+      server.writeCount += 1;
+      server.versionRecords.delete(id);
+    },
+  };
+  return server;
 }
