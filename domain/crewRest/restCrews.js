@@ -1,0 +1,50 @@
+// Minimum consecutive in-flight rest: CS FTL.1.205(c)(1)(ii).
+const MIN_REST_MINUTES = 90;
+const MIN_LANDING_PILOT_REST_MINUTES = 120;
+
+const LANDING_PILOT = { category: 'landingPilot', minMinutes: MIN_LANDING_PILOT_REST_MINUTES };
+const RELIEF_PILOT = { category: 'reliefPilot', minMinutes: MIN_REST_MINUTES };
+const CABIN = { category: 'cabin', minMinutes: MIN_REST_MINUTES };
+// Two pilots can only take controlled rest in their seats, which extends no FDP.
+const CONTROLLED_REST = { category: 'controlledRest', minMinutes: 0 };
+
+/** Who rests in a period. The rules read the role; `label` is only the default of `crewLabel`. */
+export const REST_ROLES = {
+  firstOfficerInSeat: { ...CONTROLLED_REST, label: 'First officer' },
+  captainInSeat: { ...CONTROLLED_REST, label: 'Captain' },
+  reliefPilot: { ...RELIEF_PILOT, label: 'Relief pilot' },
+  firstOfficer: { ...LANDING_PILOT, label: 'First officer' },
+  captain: { ...LANDING_PILOT, label: 'Captain' },
+  reliefCrew: { ...RELIEF_PILOT, label: 'Relief crew' },
+  landingCrew: { ...LANDING_PILOT, label: 'Landing crew' },
+  cabinGroup1Of2: { ...CABIN, label: 'Group 1' },
+  cabinGroup2Of2: { ...CABIN, label: 'Group 2' },
+  cabinGroup1Of3: { ...CABIN, label: 'Group 1' },
+  cabinGroup2Of3: { ...CABIN, label: 'Group 2' },
+  cabinGroup3Of3: { ...CABIN, label: 'Group 3' },
+};
+
+/** Each role belongs to one crew, and only one role of a crew may rest at a time. */
+export const REST_CREWS = {
+  twoPilots: { label: '2 pilots', roles: ['firstOfficerInSeat', 'captainInSeat'] },
+  threePilots: { label: '3 pilots', roles: ['reliefPilot', 'firstOfficer', 'captain'] },
+  fourPilots: { label: '4 pilots', roles: ['reliefCrew', 'landingCrew'] },
+  twoCabinGroups: { label: '2 cabin groups', roles: ['cabinGroup1Of2', 'cabinGroup2Of2'] },
+  threeCabinGroups: {
+    label: '3 cabin groups',
+    roles: ['cabinGroup1Of3', 'cabinGroup2Of3', 'cabinGroup3Of3'],
+  },
+};
+
+const CREW_ID_BY_AUGMENTATION = { none: 'twoPilots', '3FC': 'threePilots', '4FC': 'fourPilots' };
+const CABIN_CREW_IDS = ['twoCabinGroups', 'threeCabinGroups'];
+
+/** Returns the keys of REST_CREWS that fit `duty`; all of them when it is null. */
+export function listCrewIds(duty) {
+  if (!duty) return Object.keys(REST_CREWS);
+  return duty.crewType === 'CC' ? CABIN_CREW_IDS : [CREW_ID_BY_AUGMENTATION[duty.augmentation]];
+}
+
+/** Returns the key of REST_CREWS that `periods` were planned for, or undefined without periods. */
+export const findCrewId = (periods) =>
+  Object.keys(REST_CREWS).find((crewId) => REST_CREWS[crewId].roles.includes(periods[0]?.role));

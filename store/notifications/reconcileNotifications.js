@@ -1,0 +1,63 @@
+// Keyed by gateway, so two apps in one process share no state.
+const lastRunByGateway = new WeakMap();
+
+const COMPARED_FIELDS = ['id', 'at', 'title', 'body'];
+
+const includesEntry = (entries, entry) =>
+  entries.some((other) => COMPARED_FIELDS.every((field) => other[field] === entry[field]));
+
+async function filterPermitted(gateway, entries) {
+  const permissions = await Promise.all(entries.map(({ kind }) => gateway.getPermission(kind)));
+  return entries.filter((_entry, index) => permissions[index] === 'granted');
+}
+
+function isObsolete(scheduledEntry, expectedEntries, now) {
+  const expectedEntry = expectedEntries.find(({ id }) => id === scheduledEntry.id);
+  if (!expectedEntry) return true;
+  const isRinging = scheduledEntry.at <= now && expectedEntry.at <= now;
+  return !isRinging && !includesEntry(expectedEntries, scheduledEntry);
+}
+
+async function applyEntries(gateway, idPrefix, expectedEntries) {
+  const permittedEntries = await filterPermitted(gateway, expectedEntries);
+  const scheduledEntries = await gateway.listScheduled();
+  const now = Date.now();
+
+  // One rejected call must not block the others; the read-back below reports it.
+  await Promise.allSettled(
+    scheduledEntries
+      .filter((entry) => entry.id.startsWith(idPrefix) && isObsolete(entry, permittedEntries, now))
+      .map(({ id }) => gateway.cancel(id)),
+  );
+  await Promise.allSettled(
+    permittedEntries
+      .filter((entry) => entry.at > now && !includesEntry(scheduledEntries, entry))
+      .map(({ id, at, ...content }) => gateway.schedule(id, at, content)),
+  );
+
+  const confirmedEntries = await gateway.listScheduled();
+  function getStatus(entry) {
+    const isPermitted = permittedEntries.includes(entry);
+    if (isPermitted && includesEntry(confirmedEntries, entry)) return 'scheduled';
+    if (entry.at <= now) return 'past';
+    return isPermitted ? 'failed' : 'denied';
+  }
+  return expectedEntries.map((entry) => ({ id: entry.id, at: entry.at, status: getStatus(entry) }));
+}
+
+/**
+ * Makes the gateway's entries whose id starts with `idPrefix` equal to `expectedEntries`,
+ * `[{ id, at, kind, title, body }]`. Calls run one after another, never prompt and never reject.
+ *
+ * A past entry is not scheduled, but keep it in the list: omitting it silences its alarm.
+ *
+ * Resolves to `[{ id, at, status }]`, read back from the gateway. `status` is "scheduled" (or
+ * still ringing), "past", "denied" (no permission) or "failed".
+ */
+export function reconcileNotifications(gateway, idPrefix, expectedEntries) {
+  const run = Promise.resolve(lastRunByGateway.get(gateway))
+    .then(() => applyEntries(gateway, idPrefix, expectedEntries))
+    .catch(() => expectedEntries.map(({ id, at }) => ({ id, at, status: 'failed' })));
+  lastRunByGateway.set(gateway, run);
+  return run;
+}
