@@ -1,0 +1,28 @@
+import { formatSignedNumber } from '../text/formatNumber.js';
+
+const TYPE_NUMERALS = { 1: 'I', 2: 'II', 3: 'III', 4: 'IV' };
+
+/** "Type IV" */
+export const formatFluidType = (fluidType) => `Type ${TYPE_NUMERALS[fluidType]}`;
+
+/** "75/25" */
+export const formatDilution = (dilution) => `${dilution}/${100 - dilution}`;
+
+/** "−3 °C" */
+export const formatTemperature = (temperatureC) => `${formatSignedNumber(temperatureC)} °C`;
+
+/** "15–30 min", or "45 min" for equal limits. */
+export const formatHoldoverRange = ({ minMinutes, maxMinutes }) =>
+  minMinutes === maxMinutes ? `${maxMinutes} min` : `${minMinutes}–${maxMinutes} min`;
+
+/** "FAA 2026-27 · Table 20", or "FAA 2026-27" without a `tableNumber`. */
+export function formatTableName({ authority, season }, tableNumber) {
+  return tableNumber ? `${authority} ${season} · Table ${tableNumber}` : `${authority} ${season}`;
+}
+
+/** Transport Canada allows no contamination check in place of a new Type I treatment. */
+export function describeExpiryAction({ authority, fluidType }) {
+  return authority === 'TC' && fluidType === 1
+    ? 'A new treatment is required before takeoff.'
+    : 'A pre-takeoff contamination check or a new treatment is required.';
+}

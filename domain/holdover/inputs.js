@@ -1,0 +1,30 @@
+/**
+ * A null `fluidId` selects the generic table; any other null is an input that is not entered.
+ * `surface` and `rampTestSpeed` default to the values with the shorter times.
+ */
+export const DEFAULT_INPUTS = {
+  authority: 'FAA',
+  fluidType: null,
+  fluidId: null,
+  dilution: 100,
+  surface: 'composite',
+  rampTestSpeed: 'low',
+  weatherCondition: null,
+  oatC: null,
+  flapsDeployed: false,
+};
+
+export const FLUID_TYPES = [1, 2, 3, 4];
+export const DILUTIONS = [100, 75, 50];
+export const OAT_RANGE_C = { min: -50, max: 30 };
+
+/** Returns the names of the `inputs` that the pilot must enter before any time is shown. */
+export function listMissingInputs({ fluidType, fluidId, surface, oatC, weatherCondition }) {
+  return [
+    fluidType === null && 'fluidType',
+    fluidType === 3 && fluidId === null && 'fluidId',
+    fluidType === 1 && surface === null && 'surface',
+    oatC === null && 'oatC',
+    weatherCondition === null && 'weatherCondition',
+  ].filter(Boolean);
+}

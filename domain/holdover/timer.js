@@ -1,0 +1,65 @@
+// A timer is `{ startAt, holds, limits }`. `holds` are instants. `limits` is
+// `{ minMinutes, maxMinutes }`, or null while a shared timer lacks an input.
+import { getStartOfDay } from '../time/clockTime.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units.js';
+
+/** The longest published holdover time (FAA Table 1). */
+export const MAX_START_AGE_HOURS = 12;
+
+/** A lookup `result` with no time gives limits of 0 minutes, which expire the timer. */
+const getLimits = ({ minMinutes = 0, maxMinutes = 0 }) => ({ minMinutes, maxMinutes });
+
+/** Rounds `startAt` down, so that each limit coincides with a tick of the readout. */
+export function setTimerStart(timer, startAt) {
+  const roundedStartAt = startAt - (startAt % SECOND_MS);
+  const holds = timer.holds.filter((holdAt) => holdAt >= roundedStartAt);
+  return { ...timer, startAt: roundedStartAt, holds };
+}
+
+/** Returns a timer with the limits of the lookup `result`. */
+export function createTimer({ startAt, holds = [] }, result) {
+  const limits = result.reason === 'missingInput' ? null : getLimits(result);
+  return setTimerStart({ holds, limits }, startAt);
+}
+
+/** Applies the lookup `result` of changed inputs without lengthening either limit. */
+export function shortenTimer(timer, result) {
+  if (!timer.limits) return createTimer(timer, result);
+  const { minMinutes, maxMinutes } = getLimits(result);
+  const limits = {
+    minMinutes: Math.min(timer.limits.minMinutes, minMinutes),
+    maxMinutes: Math.min(timer.limits.maxMinutes, maxMinutes),
+  };
+  return { ...timer, limits };
+}
+
+/** Whether an earlier entry keeps `timer` shorter than the lookup `result` of the current inputs. */
+export const isTimerShortened = ({ limits }, result) =>
+  limits !== null &&
+  (limits.minMinutes < result.minMinutes || limits.maxMinutes < result.maxMinutes);
+
+export const getLimitInstants = ({ startAt, limits }) => ({
+  lowerLimitAt: startAt + limits.minMinutes * MINUTE_MS,
+  expiresAt: startAt + limits.maxMinutes * MINUTE_MS,
+});
+
+/** `phase` is "within", "pastLowerLimit" or "expired". `timer.limits` must be set. */
+export function getTimerStatus(timer, now) {
+  const { lowerLimitAt, expiresAt } = getLimitInstants(timer);
+  // A device clock that was set back must not give more than the published time.
+  const effectiveNow = Math.max(now, timer.startAt);
+  const remainingMs = expiresAt - effectiveNow;
+  const untilLowerLimitMs = lowerLimitAt - effectiveNow;
+  const runningPhase = untilLowerLimitMs > 0 ? 'within' : 'pastLowerLimit';
+  return { phase: remainingMs > 0 ? runningPhase : 'expired', remainingMs, untilLowerLimitMs };
+}
+
+/**
+ * Returns the latest instant up to `now` whose UTC time is `clockMinutes` after midnight. Returns
+ * null when that is more than MAX_START_AGE_HOURS ago, as it is for a time that is still ahead.
+ */
+export function resolvePastStart(clockMinutes, now) {
+  const todayAt = getStartOfDay(now) + clockMinutes * MINUTE_MS;
+  const startAt = todayAt <= now ? todayAt : todayAt - DAY_MS;
+  return now - startAt <= MAX_START_AGE_HOURS * HOUR_MS ? startAt : null;
+}
