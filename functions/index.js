@@ -1,3 +1,14 @@
 import { createFunctions } from './createFunctions.js';
+import { createAppStoreVerifier } from './entitlements/createAppStoreVerifier.js';
 
-export const { getPackageDownloadUrl } = createFunctions({});
+export const {
+  getAirlineEntitlement,
+  getPackageDownloadUrl,
+  receiveAppStoreNotification,
+  verifyPurchase,
+} = createFunctions({
+  purchaseVerifier: createAppStoreVerifier({
+    rootCertificate: process.env.APPLE_ROOT_CERTIFICATE,
+    appAppleId: Number(process.env.APP_APPLE_ID),
+  }),
+});

@@ -1,3 +1,8 @@
 import { createFunctions } from '../../functions/createFunctions.js';
 
-export const { getPackageDownloadUrl } = createFunctions({});
+// The billing stand-in sends its transactions as unsigned JSON.
+const purchaseVerifier = { verifyTransaction: async (json) => JSON.parse(json) };
+
+export const { getAirlineEntitlement, getPackageDownloadUrl, verifyPurchase } = createFunctions({
+  purchaseVerifier,
+});
