@@ -1,3 +1,55 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { isDutyEnded } from '../duty/dutySlice.js';
 
-export const crewRestSlice = createSlice({ name: 'crewRest', initialState: {}, reducers: {} });
+const findPeriod = (state, id) => state.periods.find((period) => period.id === id);
+
+export const crewRestSlice = createSlice({
+  name: 'crewRest',
+  initialState: {
+    /** `[{ id, role, crewLabel, startAt, endAt, alarmOn }]`, ordered by `startAt`. */
+    periods: [],
+    /** null, `{ isArmed: true }` to run from the planned start, or `{ startedAt }`. */
+    cruiseTimer: null,
+    restAlertMinutes: 5,
+  },
+  reducers: {
+    /** Alarms belong to this device: a period keeps its stored `alarmOn`, whatever the payload says. */
+    restPeriodsReplaced(state, { payload: periods }) {
+      state.periods = periods
+        .map((period) => ({ ...period, alarmOn: findPeriod(state, period.id)?.alarmOn ?? false }))
+        .sort((first, second) => first.startAt - second.startAt);
+      if (periods.length === 0) state.cruiseTimer = null;
+    },
+    restPlanRestored(state, { payload: { periods, cruiseTimer } }) {
+      Object.assign(state, { periods, cruiseTimer });
+    },
+    restAlarmToggled(state, { payload: { id, alarmOn } }) {
+      const period = findPeriod(state, id);
+      if (period) period.alarmOn = alarmOn;
+    },
+    restAlertChanged(state, { payload: restAlertMinutes }) {
+      state.restAlertMinutes = restAlertMinutes;
+    },
+    cruiseTimerArmed(state) {
+      state.cruiseTimer = { isArmed: true };
+    },
+    cruiseTimerStarted(state, { payload: { startedAt, periods } }) {
+      Object.assign(state, { periods, cruiseTimer: { startedAt } });
+    },
+    cruiseTimerStopped(state) {
+      state.cruiseTimer = null;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addMatcher(isDutyEnded, (state) => ({ ...state, periods: [], cruiseTimer: null })),
+});
+
+export const {
+  restPeriodsReplaced,
+  restPlanRestored,
+  restAlarmToggled,
+  restAlertChanged,
+  cruiseTimerArmed,
+  cruiseTimerStarted,
+  cruiseTimerStopped,
+} = crewRestSlice.actions;
