@@ -1,3 +1,57 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { ListRow } from '../../components/ListRow.js';
+import { NumberEntrySheet } from '../../components/NumberEntrySheet.js';
+import { RowGroup } from '../../components/RowGroup.js';
+import {
+  MAX_REST_ALERT_MINUTES,
+  TEST_ALARM_DELAY_SECONDS,
+} from '../../domain/alarms/restNotifications.js';
+import { cancelTestAlarm, scheduleTestAlarm } from '../../store/crewRest/alarmThunks.js';
+import { selectRestAlertMinutes } from '../../store/crewRest/crewRestSelectors.js';
+import { restAlertChanged } from '../../store/crewRest/crewRestSlice.js';
+import { TestAlarmSheet } from './TestAlarmSheet.js';
+
 export function CrewRestSettings() {
-  return null;
+  const dispatch = useDispatch();
+  const restAlertMinutes = useSelector(selectRestAlertMinutes);
+  const [isEditingAlert, setIsEditingAlert] = useState(false);
+  const [testAlarm, setTestAlarm] = useState(null);
+
+  function handleEndTest() {
+    dispatch(cancelTestAlarm());
+    setTestAlarm(null);
+  }
+
+  return (
+    <>
+      <RowGroup label="Crew rest">
+        <ListRow
+          icon="bed-outline"
+          title="Rest alert"
+          subtitle="Before a period ends"
+          value={`${restAlertMinutes} min`}
+          onPress={() => setIsEditingAlert(true)}
+        />
+        <ListRow
+          icon="alarm-outline"
+          title="Test alarm"
+          subtitle={`Rings after ${TEST_ALARM_DELAY_SECONDS} seconds`}
+          onPress={async () => setTestAlarm(await dispatch(scheduleTestAlarm()))}
+        />
+      </RowGroup>
+      {isEditingAlert && (
+        <NumberEntrySheet
+          title="Rest alert"
+          unit="min"
+          value={restAlertMinutes}
+          min={0}
+          max={MAX_REST_ALERT_MINUTES}
+          onSubmit={(minutes) => dispatch(restAlertChanged(minutes))}
+          onClose={() => setIsEditingAlert(false)}
+        />
+      )}
+      {testAlarm && <TestAlarmSheet alarm={testAlarm} onClose={handleEndTest} />}
+    </>
+  );
 }

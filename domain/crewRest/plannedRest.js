@@ -5,18 +5,27 @@ export const getDurationMinutes = ({ startAt, endAt }) => Math.floor((endAt - st
 
 export const isPlannedForDuty = (periods, duty) => listCrewIds(duty).includes(findCrewId(periods));
 
+export const listRolesWithoutRest = (periods) =>
+  REST_CREWS[findCrewId(periods)].roles.filter((role) =>
+    periods.every((period) => period.role !== role),
+  );
+
+/** A sector time that is not entered sets no bound. */
+export const isInsideSector = ({ startAt, endAt }, sector) =>
+  startAt >= (sector?.offBlocksAt ?? -Infinity) && endAt <= (sector?.onBlocksAt ?? Infinity);
+
 /**
- * Returns why `period` does not meet the in-flight rest rules, or null: "beforeReport",
- * "outsideSector", "overlap" or "tooShort". `duty`, `sector` and the sector's times may be absent.
+ * Returns why `period` does not meet the in-flight rest rules, or null: "noSector",
+ * "beforeReport", "outsideSector", "overlap" or "tooShort". `duty` may be null.
  */
 export function findPeriodViolation(period, { periods, duty, sector }) {
   const { id, role, startAt, endAt } = period;
   const isOverlapping = (other) =>
     other.id !== id && other.startAt < endAt && startAt < other.endAt;
 
+  if (duty && (!sector || sector.isPositioning)) return 'noSector';
   if (duty && startAt < duty.reportAt) return 'beforeReport';
-  if (startAt < (sector?.offBlocksAt ?? -Infinity)) return 'outsideSector';
-  if (endAt > (sector?.onBlocksAt ?? Infinity)) return 'outsideSector';
+  if (!isInsideSector(period, sector)) return 'outsideSector';
   if (periods.some(isOverlapping)) return 'overlap';
   return getDurationMinutes(period) < REST_ROLES[role].minMinutes ? 'tooShort' : null;
 }

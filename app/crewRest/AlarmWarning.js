@@ -1,0 +1,44 @@
+import { Banner } from '../../components/Banner.js';
+import { useServices } from '../../context/ServicesProvider.js';
+
+const WARNINGS = {
+  denied: {
+    tone: 'warning',
+    title: 'Alarms need notification permission',
+    settingsPage: 'notifications',
+  },
+  inexact: {
+    tone: 'warning',
+    title: 'Alarm not set',
+    message: 'Allow “Alarms & reminders” for Crosscheck, so that it can ring on time.',
+    settingsPage: 'exactTiming',
+  },
+  failed: {
+    tone: 'warning',
+    title: 'Alarm not set',
+    message: 'This device did not accept the alarm. Try again, or use its clock app.',
+  },
+  muted: {
+    tone: 'warning',
+    title: 'Alarm sound is off',
+    message:
+      'Allow sounds for Crosscheck and alarms in Do Not Disturb, and turn up the alarm volume.',
+    settingsPage: 'notifications',
+  },
+  silentMode: {
+    tone: 'caution',
+    icon: 'volume-mute',
+    title: 'Will not ring in silent mode',
+    message: 'Turn silent mode off and the ringer up before you rest.',
+  },
+  past: { tone: 'neutral', message: 'The alarm time has passed.' },
+};
+
+/** `warning` is a result of findAlarmWarning. */
+export function AlarmWarning({ warning }) {
+  const { notificationGateway } = useServices();
+  const { settingsPage, ...bannerProps } = WARNINGS[warning];
+  const openSettings = () => notificationGateway.openSettings(settingsPage);
+  const actions = settingsPage && [{ label: 'Open settings', onPress: openSettings }];
+  return <Banner actions={actions} {...bannerProps} />;
+}

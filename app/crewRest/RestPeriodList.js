@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { RowGroup } from '../../components/RowGroup.js';
+import { getAlarmState } from '../../domain/alarms/alarmState.js';
+import { findPeriodViolation } from '../../domain/crewRest/plannedRest.js';
+import { listRotationTimes } from '../../domain/crewRest/rotations.js';
+import { selectAlarmStatus } from '../../store/crewRest/alarmStatusSlice.js';
+import { toggleRestAlarm } from '../../store/crewRest/alarmThunks.js';
+import { selectRestAlertMinutes } from '../../store/crewRest/crewRestSelectors.js';
+import { RestPeriodRow } from './RestPeriodRow.js';
+import { RestPeriodSheet } from './RestPeriodSheet.js';
+import { useLastPassedInstant } from './useLastPassedInstant.js';
+
+export function RestPeriodList({ plan }) {
+  const { periods } = plan;
+  const dispatch = useDispatch();
+  const restAlertMinutes = useSelector(selectRestAlertMinutes);
+  const alarmStatus = useSelector(selectAlarmStatus);
+  const now = useLastPassedInstant(listRotationTimes(periods));
+  const [editedId, setEditedId] = useState(null);
+  const editedPeriod = periods.find(({ id }) => id === editedId);
+  const alertText = restAlertMinutes === 0 ? 'at' : `${restAlertMinutes} min before`;
+
+  return (
+    <>
+      <RowGroup label={`Rest periods • alarm ${alertText} the end`}>
+        {periods.map((period) => (
+          <RestPeriodRow
+            key={period.id}
+            period={period}
+            now={now}
+            violation={findPeriodViolation(period, plan)}
+            alarm={getAlarmState(period, { restAlertMinutes, alarmStatus, now })}
+            onPress={() => setEditedId(period.id)}
+            onToggleAlarm={(alarmOn) => dispatch(toggleRestAlarm(period.id, alarmOn))}
+          />
+        ))}
+      </RowGroup>
+      {editedPeriod && (
+        <RestPeriodSheet
+          period={editedPeriod}
+          periods={periods}
+          onClose={() => setEditedId(null)}
+        />
+      )}
+    </>
+  );
+}

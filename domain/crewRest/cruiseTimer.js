@@ -1,0 +1,11 @@
+import { MINUTE_MS } from '../time/units.js';
+
+/** Returns the instant that the timer counts from, or null when it is off. */
+export function getTimerStartAt({ periods, cruiseTimer }) {
+  if (!cruiseTimer) return null;
+  return cruiseTimer.isArmed ? periods[0].startAt : cruiseTimer.startedAt;
+}
+
+/** Returns the instant 1 minute before an armed timer starts, or null when it is not armed. */
+export const getNudgeAt = (crewRest) =>
+  crewRest.cruiseTimer?.isArmed ? getTimerStartAt(crewRest) - MINUTE_MS : null;

@@ -1,0 +1,57 @@
+import { findAlarmWarning } from '../../domain/alarms/alarmState.js';
+import {
+  createTestAlarm,
+  listRestNotifications,
+  REST_ID_PREFIX,
+  TEST_ALARM_ID,
+} from '../../domain/alarms/restNotifications.js';
+import { reconcileNotifications } from '../notifications/reconcileNotifications.js';
+import { restAlarmsReconciled } from './alarmStatusSlice.js';
+import { selectCrewRest } from './crewRestSelectors.js';
+import { cruiseTimerArmed, restAlarmToggled } from './crewRestSlice.js';
+
+export const reconcileRestAlarms =
+  () =>
+  async (dispatch, getState, { notificationGateway }) => {
+    const capabilities = await notificationGateway.getCapabilities();
+    // Read after the await, so the last run in the queue always has the latest state.
+    const entries = listRestNotifications(selectCrewRest(getState()));
+    const results = await reconcileNotifications(notificationGateway, REST_ID_PREFIX, entries);
+    dispatch(restAlarmsReconciled({ results, capabilities }));
+  };
+
+/** A refused request is stored too, so the alarm is set as soon as permission is granted. */
+export const toggleRestAlarm =
+  (id, alarmOn) =>
+  async (dispatch, _getState, { notificationGateway }) => {
+    if (alarmOn) await notificationGateway.requestPermission('alarm');
+    dispatch(restAlarmToggled({ id, alarmOn }));
+  };
+
+export const armCruiseTimer =
+  () =>
+  async (dispatch, _getState, { notificationGateway }) => {
+    dispatch(cruiseTimerArmed());
+    await notificationGateway.requestPermission('alert');
+    await dispatch(reconcileRestAlarms());
+  };
+
+/** Resolves to `{ at, isScheduled, warning }`, like getAlarmState. */
+export const scheduleTestAlarm =
+  () =>
+  async (_dispatch, _getState, { notificationGateway }) => {
+    await notificationGateway.requestPermission('alarm');
+    const entries = [createTestAlarm(Date.now())];
+    const [{ at, status }] = await reconcileNotifications(
+      notificationGateway,
+      TEST_ALARM_ID,
+      entries,
+    );
+    const warning = findAlarmWarning(status, await notificationGateway.getCapabilities());
+    return { at, isScheduled: status === 'scheduled', warning };
+  };
+
+export const cancelTestAlarm =
+  () =>
+  (_dispatch, _getState, { notificationGateway }) =>
+    reconcileNotifications(notificationGateway, TEST_ALARM_ID, []);

@@ -1,0 +1,32 @@
+import { getRestWindow } from '../../domain/crewRest/rotations.js';
+import { redividePeriods } from '../../domain/crewRest/splitCruise.js';
+import { formatUtcTime } from '../../domain/time/formatTime.js';
+import { MINUTE_MS } from '../../domain/time/units.js';
+import { noticeShown } from '../notices/noticeSlice.js';
+import { selectCrewRest } from './crewRestSelectors.js';
+import { cruiseTimerStarted, restPeriodsReplaced, restPlanRestored } from './crewRestSlice.js';
+
+export const startCruiseTimer = () => (dispatch, getState) => {
+  const crewRest = selectCrewRest(getState());
+  const startedAt = Date.now();
+  const periods = redividePeriods(crewRest.periods, startedAt - (startedAt % MINUTE_MS));
+  const endText = formatUtcTime(getRestWindow(crewRest.periods).endAt);
+  if (!periods) {
+    dispatch(noticeShown({ message: `No time is left to divide before ${endText}` }));
+    return;
+  }
+
+  dispatch(cruiseTimerStarted({ startedAt, periods }));
+  if (periods !== crewRest.periods) {
+    const undoAction = restPlanRestored(crewRest);
+    dispatch(noticeShown({ message: `Rest redivided up to ${endText}`, undoAction }));
+  }
+};
+
+export const deleteRestPeriods = (ids) => (dispatch, getState) => {
+  const crewRest = selectCrewRest(getState());
+  const periods = crewRest.periods.filter(({ id }) => !ids.includes(id));
+  const message = periods.length > 0 ? 'Rest period deleted' : 'Crew rest cleared';
+  dispatch(restPeriodsReplaced(periods));
+  dispatch(noticeShown({ message, undoAction: restPlanRestored(crewRest) }));
+};
