@@ -1,3 +1,67 @@
-export function AltitudeScreen() {
-  return null;
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { IconButton } from '../../components/IconButton.js';
+import { SyncStatusButton } from '../../components/peer/SyncStatusButton.js';
+import { Screen } from '../../components/Screen.js';
+import { SPACING } from '../../constants/layout.js';
+import { formatFlightLevel } from '../../domain/altitude/altitudeUnits.js';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { selectAltitudeInputs } from '../../store/altitude/altitudeSlice.js';
+import { AltitudeInputs } from './AltitudeInputs.js';
+import { AltitudeInputSheet } from './AltitudeInputSheet.js';
+import { GpsCard } from './GpsCard.js';
+import { LevelTable } from './LevelTable.js';
+import { useGpsAltitude } from './useGpsAltitude.js';
+
+function AltitudeBody({ onEdit }) {
+  const isTablet = useIsTablet();
+  const gps = useGpsAltitude();
+  const controls = (
+    <View style={styles.controls}>
+      <GpsCard {...gps} />
+      <AltitudeInputs onEdit={onEdit} />
+    </View>
+  );
+
+  if (!isTablet) return <LevelTable fix={gps.fix}>{controls}</LevelTable>;
+  // Each column scrolls by itself, so the readout stays beside any level.
+  return (
+    <View style={styles.columns}>
+      <View style={styles.controlColumn}>
+        <ScrollView>{controls}</ScrollView>
+      </View>
+      <LevelTable fix={gps.fix} />
+    </View>
+  );
 }
+
+export function AltitudeScreen() {
+  const { maxFlightLevel } = useSelector(selectAltitudeInputs);
+  const [editedInputName, setEditedInputName] = useState(null);
+  const editMaximum = () => setEditedInputName('maxFlightLevel');
+
+  return (
+    <Screen
+      title="Altitude"
+      subtitle={`Up to ${formatFlightLevel(maxFlightLevel)}`}
+      actions={
+        <>
+          <SyncStatusButton scope="altitude" />
+          <IconButton icon="options-outline" label="Maximum flight level" onPress={editMaximum} />
+        </>
+      }
+    >
+      <AltitudeBody onEdit={setEditedInputName} />
+      {editedInputName && (
+        <AltitudeInputSheet name={editedInputName} onClose={() => setEditedInputName(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.md, paddingBottom: SPACING.md },
+  columns: { flex: 1, flexDirection: 'row' },
+  controlColumn: { flex: 1, marginLeft: SPACING.lg },
+});

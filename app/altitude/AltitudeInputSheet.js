@@ -1,0 +1,26 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { NumberEntrySheet } from '../../components/NumberEntrySheet.js';
+import { ALTITUDE_INPUT_RANGES } from '../../domain/altitude/altitudeInputs.js';
+import { selectAltitudeInputs } from '../../store/altitude/altitudeSlice.js';
+import { setAltitudeInput } from '../../store/altitude/altitudeThunks.js';
+
+const INPUT_LABELS = {
+  isaDeviationC: { title: 'ISA deviation', unit: '°C' },
+  qnhHpa: { title: 'QNH', unit: 'hPa' },
+  maxFlightLevel: { title: 'Maximum flight level', unit: 'FL' },
+};
+
+/** Edits the numeric altitude input `name`. */
+export function AltitudeInputSheet({ name, onClose }) {
+  const dispatch = useDispatch();
+  const inputs = useSelector(selectAltitudeInputs);
+  return (
+    <NumberEntrySheet
+      {...INPUT_LABELS[name]}
+      {...ALTITUDE_INPUT_RANGES[name]}
+      value={inputs[name]}
+      onSubmit={(value) => dispatch(setAltitudeInput(name, value))}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { correctAltitude } from './correctAltitude.js';
+import flightLevels from './flightLevels.json' with { type: 'json' };
+
+const LEVELS_BY_SCALE = { icao: flightLevels.icaoLevels, metric: flightLevels.metricLevels };
+const FEET_PER_FLIGHT_LEVEL = 100;
+const NEAREST_LEVEL_TOLERANCE_FEET = 300;
+
+/** Returns `[{ flightLevel, feet, metres, direction, rvsm, correctedFeet }]`, highest first. */
+export function buildLevelTable({ scale, maxFlightLevel, isaDeviationC, qnhHpa }) {
+  return LEVELS_BY_SCALE[scale]
+    .map((level) => ({
+      ...level,
+      flightLevel: level.feet / FEET_PER_FLIGHT_LEVEL,
+      correctedFeet: correctAltitude(level.feet, { isaDeviationC, qnhHpa }),
+    }))
+    .filter((level) => level.flightLevel <= maxFlightLevel)
+    .reverse();
+}
+
+/** Returns the level whose corrected altitude is nearest to `trueFeet`, if it is within tolerance. */
+export function findNearestLevel(levels, trueFeet) {
+  const getDistanceFeet = (level) => Math.abs(level.correctedFeet - trueFeet);
+  return levels
+    .filter((level) => getDistanceFeet(level) <= NEAREST_LEVEL_TOLERANCE_FEET)
+    .sort((level, other) => getDistanceFeet(level) - getDistanceFeet(other))[0];
+}
