@@ -1,0 +1,29 @@
+import { compareVersions } from './compareVersions.js';
+import { isVersionOutdated } from './isVersionOutdated.js';
+import { getAppStoreId } from './storeId.js';
+
+function getStatus({ installed, latestVersion, appStoreId, isMissingFromStore }) {
+  if (!latestVersion) {
+    if (isMissingFromStore) return 'notFound';
+    return appStoreId ? 'unchecked' : 'latestUnknown';
+  }
+  if (!installed) return 'installedUnknown';
+  if (isVersionOutdated(installed, latestVersion)) return 'outdated';
+  return compareVersions(installed, latestVersion) === null ? 'notComparable' : 'current';
+}
+
+/**
+ * Adds `appStoreId`, `isMissingFromStore`, `latestVersion` and `status` to `record`.
+ * `storeVersions` maps each checked App Store id to its version, or to null when not found.
+ */
+export function assessRecord(record, storeVersions) {
+  const appStoreId = getAppStoreId(record.storeId);
+  const storeVersion = appStoreId ? storeVersions[appStoreId] : undefined;
+  const assessedRecord = {
+    ...record,
+    appStoreId,
+    isMissingFromStore: storeVersion === null,
+    latestVersion: storeVersion ?? record.latest,
+  };
+  return { ...assessedRecord, status: getStatus(assessedRecord) };
+}
