@@ -17,6 +17,7 @@ import { SectionHeader } from './checklist/SectionHeader.js';
 import { EndMarker } from './EndMarker.js';
 import { ProcedureHeader } from './ProcedureHeader.js';
 
+const END_LABELS = { OPS: 'End of data', OEB: 'End of bulletin' };
 const DRAW_DISTANCE = 800;
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -79,7 +80,7 @@ export function DocumentList({
                 onContinue={onContinue}
               />
             ) : (
-              <EndMarker label="End of procedure" />
+              <EndMarker label={END_LABELS[document.tab] ?? 'End of procedure'} />
             )}
           </CardSegment>
         );

@@ -3,16 +3,23 @@ import { joinSpans } from '../qrh/documentContent.js';
 // Widths are in characters; the renderer multiplies them by the width of a character.
 const MIN_COLUMN_WIDTH = 3;
 const MAX_PREFERRED_COLUMN_WIDTH = 32;
-const MAX_WRAPPED_COLUMN_WIDTH = 12;
+const MAX_WRAPPED_COLUMN_WIDTH = 16;
+const WRAPPED_LINE_COUNT = 3;
+// Keeps a figure and its unit, such as "215 kt", on one line.
+const UNWRAPPED_TEXT_LENGTH = 7;
 const ROWS_PER_PAGE = 25;
 
 function measureCell({ content }) {
   const text = joinSpans(content);
   const longestWordLength = Math.max(...text.split(/\s/).map((word) => word.length));
-  const getWidth = (maxWidth) => Math.max(longestWordLength, Math.min(text.length, maxWidth));
+  const wrappedWidth = Math.min(text.length / WRAPPED_LINE_COUNT, MAX_WRAPPED_COLUMN_WIDTH);
   return {
-    minWidth: getWidth(MAX_WRAPPED_COLUMN_WIDTH),
-    preferredWidth: getWidth(MAX_PREFERRED_COLUMN_WIDTH),
+    minWidth: Math.max(
+      longestWordLength,
+      wrappedWidth,
+      Math.min(text.length, UNWRAPPED_TEXT_LENGTH),
+    ),
+    preferredWidth: Math.min(text.length, MAX_PREFERRED_COLUMN_WIDTH),
   };
 }
 

@@ -9,7 +9,9 @@ export function ConditionHeading({ document, block }) {
   return (
     <View style={styles.row}>
       <View style={styles.condition}>
-        <Icon name="square" size={10} color="text" />
+        <AppText aria-hidden>
+          <Icon name="square" size={10} color="text" />
+        </AppText>
         <AppText weight="medium" style={styles.text}>
           <HighlightedText text={block.text} />
         </AppText>
@@ -28,6 +30,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
   },
-  condition: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  condition: { maxWidth: '100%', flexDirection: 'row', gap: SPACING.sm },
   text: { flexShrink: 1 },
 });

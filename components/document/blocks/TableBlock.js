@@ -1,62 +1,46 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '../../../constants/layout.js';
 import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { AppText } from '../../AppText.js';
 import { Icon } from '../../Icon.js';
-import { InlineContent } from '../InlineContent.js';
+import { CELL_PADDING, TableRow } from './TableRow.js';
 
-// A Rubik capital at the caption size, so that a word or figure never breaks across lines.
-const CHARACTER_WIDTH = 9.6;
-const CELL_PADDING = SPACING.sm;
+// Just over a Rubik digit at the caption size, so that a figure never breaks across lines.
+const CHARACTER_WIDTH = 9.2;
+const MAX_PINNED_WIDTH_SHARE = 0.45;
+const FADE_WIDTH = 40;
 
-const sumValues = (values) => values.reduce((total, value) => total + value, 0);
+function calculateColumnEdges(columns, availableWidth, scale) {
+  const getMinWidth = (column) => column.minWidth * CHARACTER_WIDTH * scale + 2 * CELL_PADDING;
+  const sumColumns = (getValue) => columns.reduce((total, column) => total + getValue(column), 0);
+  const spareWidth = Math.max(0, availableWidth - sumColumns(getMinWidth));
+  const growthFactor = spareWidth / sumColumns((column) => column.preferredWidth);
 
-function calculateColumnWidths(columns, availableWidth, scale) {
-  const minWidths = columns.map(
-    (column) => column.minWidth * CHARACTER_WIDTH * scale + 2 * CELL_PADDING,
-  );
-  const spareWidth = Math.max(0, availableWidth - sumValues(minWidths));
-  const totalPreferredWidth = sumValues(columns.map((column) => column.preferredWidth));
-  return columns.map(
-    (column, index) =>
-      minWidths[index] + (spareWidth * column.preferredWidth) / totalPreferredWidth,
-  );
-}
-
-function TableRow({ row, isFirst, columnWidths }) {
-  const { colors } = useTheme();
-  const getCellStyle = ({ columnIndex, colspan, isContinuation }) => ({
-    width: sumValues(columnWidths.slice(columnIndex, columnIndex + colspan)),
-    borderColor: colors.border,
-    borderLeftWidth: columnIndex === 0 ? 0 : 1,
-    borderTopWidth: isFirst || isContinuation ? 0 : 1,
-  });
-
-  return (
-    <View style={[styles.row, row.header && { backgroundColor: colors.surfaceRaised }]}>
-      {row.cells.map((cell) => (
-        <View key={cell.columnIndex} style={[styles.cell, getCellStyle(cell)]}>
-          <InlineContent
-            content={cell.content}
-            variant="caption"
-            weight={row.header ? 'medium' : undefined}
-            color={row.header ? 'textSecondary' : undefined}
-            style={cell.colspan > 1 && styles.spanningText}
-          />
-        </View>
-      ))}
-    </View>
-  );
+  const edges = [0];
+  for (const column of columns)
+    edges.push(edges.at(-1) + getMinWidth(column) + column.preferredWidth * growthFactor);
+  return edges;
 }
 
 export function TableBlock({ block }) {
   const { colors } = useTheme();
   const scale = useContext(TextScaleContext) * useWindowDimensions().fontScale;
   const [availableWidth, setAvailableWidth] = useState(0);
-  const columnWidths = calculateColumnWidths(block.columns, availableWidth, scale);
-  const isScrollable = availableWidth > 0 && sumValues(columnWidths) > availableWidth + 1;
+  const [scrollX] = useState(() => new Animated.Value(0));
+
+  const columnEdges = calculateColumnEdges(block.columns, availableWidth, scale);
+  const maxScrollX = columnEdges.at(-1) - availableWidth;
+  const isScrollable = availableWidth > 0 && maxScrollX > 1;
+  const pinsFirstColumn = isScrollable && columnEdges[1] < availableWidth * MAX_PINNED_WIDTH_SHARE;
+  // The fade keeps a figure that the edge cuts from being read as complete.
+  const fadeOpacity = scrollX.interpolate({
+    inputRange: [maxScrollX - CELL_PADDING, maxScrollX],
+    outputRange: [1, 0],
+    extrapolate: 'clamp',
+  });
 
   return (
     <View style={styles.table}>
@@ -66,18 +50,38 @@ export function TableBlock({ block }) {
         </AppText>
       )}
       <View style={[styles.frame, { borderColor: colors.border }]}>
-        <ScrollView
+        <Animated.ScrollView
           horizontal
           persistentScrollbar
           bounces={false}
+          scrollEventThrottle={1}
+          onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+            useNativeDriver: true,
+          })}
           onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
         >
           <View>
             {block.rows.map((row, index) => (
-              <TableRow key={index} row={row} isFirst={index === 0} columnWidths={columnWidths} />
+              <TableRow
+                key={index}
+                row={row}
+                isFirst={index === 0}
+                columnEdges={columnEdges}
+                scrollX={pinsFirstColumn && scrollX}
+              />
             ))}
           </View>
-        </ScrollView>
+        </Animated.ScrollView>
+        {isScrollable && (
+          <Animated.View style={[styles.fade, { opacity: fadeOpacity }]}>
+            <LinearGradient
+              colors={[`${colors.surface}00`, colors.surface]}
+              start={[0, 0]}
+              end={[1, 0]}
+              style={StyleSheet.absoluteFill}
+            />
+          </Animated.View>
+        )}
       </View>
       {isScrollable && (
         <View style={styles.scrollHint}>
@@ -94,9 +98,14 @@ export function TableBlock({ block }) {
 const styles = StyleSheet.create({
   table: { gap: 6, paddingVertical: SPACING.sm },
   frame: { borderWidth: 1, borderRadius: RADIUS.control, overflow: 'hidden' },
-  row: { flexDirection: 'row' },
-  cell: { padding: CELL_PADDING },
-  spanningText: { textAlign: 'center' },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: FADE_WIDTH,
+    pointerEvents: 'none',
+  },
   scrollHint: {
     flexDirection: 'row',
     alignItems: 'center',
