@@ -1,3 +1,5 @@
+import { STORED_STATE_VERSION } from './storedSchema.js';
+
 const STATE_DIRECTORY = 'state';
 const TEMPORARY_PATH = `${STATE_DIRECTORY}/pending.tmp`;
 const RETAINED_GENERATION_COUNT = 2;
@@ -33,8 +35,11 @@ export function createStateStorage(fileStorage) {
       const [generation] = await listGenerationsDescending();
       if (generation === undefined) return undefined;
       const state = JSON.parse(await fileStorage.readText(getGenerationPath(generation)));
-      if (!Number.isInteger(state?._persist?.version)) {
-        throw new Error(`${getGenerationPath(generation)} has no format version`);
+      const version = state?._persist?.version;
+      if (!Number.isInteger(version) || version > STORED_STATE_VERSION) {
+        throw new Error(
+          `${getGenerationPath(generation)} has unsupported format version ${version}`,
+        );
       }
       return state;
     },

@@ -19,10 +19,4 @@ export const PERSISTED_SLICE_NAMES = [
 /** Each entry upgrades the stored state to the version that is its key. */
 const MIGRATIONS = {};
 
-export async function migrateStoredState(storedState, currentVersion) {
-  const storedVersion = storedState?._persist.version;
-  if (storedVersion > currentVersion) {
-    throw new Error(`Stored state version ${storedVersion} is newer than ${currentVersion}`);
-  }
-  return createMigrate(MIGRATIONS)(storedState, currentVersion);
-}
+export const migrateStoredState = createMigrate(MIGRATIONS);

@@ -7,7 +7,8 @@ import { seedStoredState } from './storedState.js';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
-const SETTLE_MS = 50;
+const SETTLE_STEP_MS = 10;
+const SETTLE_STEP_COUNT = 5;
 const KEY_LABELS = { '.': 'Decimal point', '-': 'Plus or minus' };
 
 const appStateListeners = new Set();
@@ -18,14 +19,18 @@ AppState.addEventListener.mockImplementation((_type, listener) => {
 
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+// React renders at the end of each step, and each render can start another load.
+async function waitUntilSettled() {
+  for (let stepIndex = 0; stepIndex < SETTLE_STEP_COUNT; stepIndex += 1)
+    await advanceTime(SETTLE_STEP_MS);
+}
+
 /** Launches the whole app on whatever `services` has stored. Resolves to its queries and `services`. */
 export async function renderApp({ services = createFakeServices(), isTablet = false } = {}) {
   const window = isTablet ? TABLET_WINDOW : PHONE_WINDOW;
   act(() => Dimensions.set({ window, screen: window }));
   const view = render(<App services={services} />);
-  // The first wait loads the store and the second loads the first screen's documents.
-  await advanceTime(SETTLE_MS);
-  await advanceTime(SETTLE_MS);
+  await waitUntilSettled();
   return Object.assign(view, { services, isTablet });
 }
 
@@ -55,7 +60,7 @@ export async function renderAppWithHandbook({
 
 /** Closes `app` and launches it again, `downtimeMs` later, on the same storage. */
 export async function restartApp(app, downtimeMs = 0) {
-  await advanceTime(SETTLE_MS);
+  await waitUntilSettled();
   app.unmount();
   jest.setSystemTime(Date.now() + downtimeMs);
   return renderApp({ services: app.services, isTablet: app.isTablet });
@@ -64,7 +69,7 @@ export async function restartApp(app, downtimeMs = 0) {
 /** `appState` is "active" or "background". */
 export async function setAppState(appState) {
   act(() => [...appStateListeners].forEach((listener) => listener(appState)));
-  await advanceTime(SETTLE_MS);
+  await waitUntilSettled();
 }
 
 export async function fireAndSettle(element, eventName, ...eventArguments) {
@@ -72,7 +77,7 @@ export async function fireAndSettle(element, eventName, ...eventArguments) {
   await act(async () => {
     fireEvent(element, eventName, ...eventArguments);
   });
-  await advanceTime(SETTLE_MS);
+  await waitUntilSettled();
 }
 
 export const pressText = async (text, app = screen) =>
