@@ -9,7 +9,7 @@ const SEARCH_ENTRIES_FILE_NAME = 'search.json';
 // Matches only the property of an image block: inside a JSON string the quotes would be escaped.
 const IMAGE_FILE_NAME_PATTERN = /"fileName":"([^"]+)"/g;
 
-const getPackagePath = (packageId, ...segments) =>
+export const getPackagePath = (packageId, ...segments) =>
   [PACKAGES_DIRECTORY, packageId, ...segments].join('/');
 const getDocumentPath = (packageId, fileName) => getPackagePath(packageId, 'documents', fileName);
 export const getImagePath = (packageId, fileName) => getPackagePath(packageId, 'images', fileName);
