@@ -1,0 +1,8 @@
+import { createPeerLink } from './link/createPeerLink.js';
+import { createRadio } from './radio/createRadio.js';
+
+/** Creating these objects does not touch Bluetooth, so it shows no permission prompt. */
+export function createPeerServices({ bluetooth, crypto, secureStorage }) {
+  const radio = createRadio(bluetooth);
+  return { radio, peerLink: createPeerLink({ radio, crypto, secureStorage }) };
+}

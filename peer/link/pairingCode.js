@@ -1,0 +1,27 @@
+import { Buffer } from 'buffer';
+import { PROTOCOL_VERSION } from './handshake.js';
+
+export const PAIRING_CODE_PREFIX = 'crosscheck-pair';
+export const TOKEN_BYTES = 16;
+
+const PUBLIC_KEY_BYTES = 32;
+
+export const formatPairingCode = ({ publicKey, token }) =>
+  [
+    PAIRING_CODE_PREFIX,
+    PROTOCOL_VERSION,
+    publicKey.toString('base64'),
+    token.toString('base64'),
+  ].join(':');
+
+/** Returns `{ publicKey, token }`, or `{ error }`: "foreignCode", "olderPeer" or "newerPeer". */
+export function parsePairingCode(text) {
+  const [prefix, versionText, ...fields] = text.trim().split(':');
+  if (prefix !== PAIRING_CODE_PREFIX || !/^\d+$/.test(versionText)) return { error: 'foreignCode' };
+  if (Number(versionText) < PROTOCOL_VERSION) return { error: 'olderPeer' };
+  if (Number(versionText) > PROTOCOL_VERSION) return { error: 'newerPeer' };
+
+  const [publicKey, token] = fields.map((field) => Buffer.from(field, 'base64'));
+  const isComplete = publicKey?.length === PUBLIC_KEY_BYTES && token?.length === TOKEN_BYTES;
+  return isComplete ? { publicKey, token } : { error: 'foreignCode' };
+}

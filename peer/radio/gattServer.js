@@ -1,0 +1,66 @@
+import { createFrameAssembler, splitIntoFrames } from './framing.js';
+import { ATT_RESULT, GATT_SERVICES } from './gatt.js';
+
+const IDLE_TIMEOUT_MS = 15_000;
+
+/** The peripheral's side of the radio: reassembles written payloads and sends notifications. */
+export function createGattServer(bluetooth) {
+  const receivers = new Map();
+  const centrals = new Map();
+
+  // iOS reports no disconnection of a central that has not subscribed.
+  function deleteIdleCentrals() {
+    for (const [centralId, { lastWriteAt }] of centrals) {
+      if (Date.now() - lastWriteAt > IDLE_TIMEOUT_MS) centrals.delete(centralId);
+    }
+  }
+
+  function handleWrite({ centralId, characteristicUuid, offset, value, chunkSize }) {
+    const receiver = receivers.get(characteristicUuid);
+    if (!receiver) return ATT_RESULT.unexpectedFrame;
+    if (offset !== 0) return ATT_RESULT.invalidOffset;
+
+    deleteIdleCentrals();
+    const central = centrals.get(centralId) ?? { assemblers: {}, notifyQueue: Promise.resolve() };
+    centrals.set(centralId, Object.assign(central, { chunkSize, lastWriteAt: Date.now() }));
+    central.assemblers[characteristicUuid] ??= createFrameAssembler();
+
+    const { result, payload } = central.assemblers[characteristicUuid].addFrame(value);
+    return payload ? receiver.onPayload(payload, centralId) : result;
+  }
+
+  function dropCentral(centralId) {
+    centrals.delete(centralId);
+    [...receivers.values()].forEach((receiver) => receiver.onCentralDisconnected?.(centralId));
+  }
+
+  return {
+    start: () =>
+      bluetooth.startServer(GATT_SERVICES, {
+        onWrite: handleWrite,
+        onCentralDisconnected: dropCentral,
+      }),
+
+    receive(characteristic, receiver) {
+      receivers.set(characteristic.uuid, receiver);
+      return () => {
+        if (receivers.get(characteristic.uuid) === receiver) receivers.delete(characteristic.uuid);
+      };
+    },
+
+    async notify(centralId, characteristic, payload) {
+      const central = centrals.get(centralId);
+      if (!central) throw new Error(`Central ${centralId} is not connected`);
+      const delivery = central.notifyQueue.then(async () => {
+        for (const frame of splitIntoFrames(payload, central.chunkSize)) {
+          await bluetooth.notify(centralId, characteristic, frame);
+        }
+      });
+      // The caller receives the rejection; the queue continues with the next payload.
+      central.notifyQueue = delivery.catch(() => {});
+      return delivery;
+    },
+
+    dropCentrals: () => [...centrals.keys()].forEach(dropCentral),
+  };
+}
