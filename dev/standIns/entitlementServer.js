@@ -1,3 +1,13 @@
+import { connectFunctionsEmulator } from 'firebase/functions';
+import {
+  createEntitlementServer,
+  getPublisherFunctions,
+} from '../../services/entitlementServer.js';
+import { EMULATOR_PORTS, EMULATOR_PROJECT_ID } from '../emulators/emulatorConfig.js';
+import { getEmulatorHost } from '../emulators/getEmulatorHost.js';
+
 export function createDevEntitlementServer() {
-  return {};
+  const functions = getPublisherFunctions(EMULATOR_PROJECT_ID);
+  connectFunctionsEmulator(functions, getEmulatorHost(), EMULATOR_PORTS.functions);
+  return createEntitlementServer({ projectId: EMULATOR_PROJECT_ID });
 }

@@ -1,17 +1,13 @@
-/** An entitlement comes from an App Store purchase or from an airline's licence. */
-export const ENTITLEMENT_SOURCES = ['purchase', 'airline'];
-
+/** `source` is "purchase" or "airline". */
 export const getCacheKey = (source) => `entitlement.${source}`;
 
-/** Resolves to the cached entitlement, or null, of each source. */
-export async function readCachedEntitlements(secureStorage) {
-  const entries = await Promise.all(
-    ENTITLEMENT_SOURCES.map(async (source) => [
-      source,
-      JSON.parse(await secureStorage.getItem(getCacheKey(source))),
-    ]),
-  );
-  return Object.fromEntries(entries);
+/** Resolves to null for a missing or unreadable entry, which the server's next reply replaces. */
+export async function readCachedEntitlement(secureStorage, source) {
+  try {
+    return JSON.parse(await secureStorage.getItem(getCacheKey(source)));
+  } catch {
+    return null;
+  }
 }
 
 /** A null `entitlement` deletes the cached one. */

@@ -1,12 +1,49 @@
-import { appLaunched } from '../lifecycleActions.js';
-import { readCachedEntitlements } from './entitlementCache.js';
-import { entitlementCacheLoaded } from './entitlementSlice.js';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { isPurchaseSupported } from '../../domain/entitlement/isPurchaseSupported.js';
+import { isSameAirline } from '../../domain/entitlement/isSameAirline.js';
+import { appClosed, appForegrounded, appLaunched } from '../lifecycleActions.js';
+import { selectAccount, signedIn } from '../server/serverSlice.js';
+import { loadEntitlements } from './cacheThunks.js';
+import {
+  entitlementCacheLoaded,
+  selectIsEntitlementCacheLoaded,
+  selectPurchaseStatus,
+} from './entitlementSlice.js';
+import { refreshLicence } from './licenceThunks.js';
+import { verifyLatestPurchase } from './purchaseThunks.js';
+
+const isLicenceCheckDue = isAnyOf(entitlementCacheLoaded, appForegrounded, signedIn);
 
 export function addEntitlementListeners(startListening) {
   startListening({
     actionCreator: appLaunched,
-    async effect(_action, { dispatch, extra }) {
-      dispatch(entitlementCacheLoaded(await readCachedEntitlements(extra.secureStorage)));
+    effect: (_action, { dispatch }) => dispatch(loadEntitlements()),
+  });
+
+  startListening({
+    actionCreator: entitlementCacheLoaded,
+    async effect(_action, { dispatch, extra, take }) {
+      if (!isPurchaseSupported(extra)) return;
+      const unsubscribe = extra.billing.subscribeToPurchases(() =>
+        dispatch(verifyLatestPurchase()),
+      );
+      dispatch(verifyLatestPurchase());
+      await take(appClosed.match);
+      unsubscribe();
     },
+  });
+
+  startListening({
+    predicate: (action, state) =>
+      appForegrounded.match(action) && selectPurchaseStatus(state) === 'unverified',
+    effect: (_action, { dispatch }) => dispatch(verifyLatestPurchase()),
+  });
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      selectIsEntitlementCacheLoaded(state) &&
+      (isLicenceCheckDue(action) ||
+        !isSameAirline(selectAccount(state), selectAccount(previousState))),
+    effect: (_action, { dispatch }) => dispatch(refreshLicence()),
   });
 }

@@ -1,0 +1,42 @@
+import { Banner } from '../../components/Banner.js';
+import { Screen } from '../../components/Screen.js';
+import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { useServices } from '../../context/ServicesProvider.js';
+import { AddOnSummary } from './AddOnSummary.js';
+import { LicenceCard } from './LicenceCard.js';
+import { OfferCard } from './OfferCard.js';
+
+function UnlockOptions() {
+  const { billing, entitlementServer } = useServices();
+
+  if (!entitlementServer.isAvailable) {
+    return (
+      <Banner
+        title="Not available in this version"
+        message="This copy of Crosscheck cannot unlock holdover times. Install the version from the app store, or ask your airline."
+      />
+    );
+  }
+  return (
+    <>
+      {billing.isAvailable ? (
+        <OfferCard />
+      ) : (
+        <Banner
+          tone="primary"
+          title="Not sold on this device"
+          message="On this device, holdover times come with an airline licence, which covers all of the airline’s crew."
+        />
+      )}
+      <LicenceCard />
+    </>
+  );
+}
+
+export function PurchaseScreen() {
+  return (
+    <Screen title="Holdover" subtitle="Winter operations add-on">
+      <TwoColumnBody primary={<AddOnSummary />} secondary={<UnlockOptions />} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+/** The Banner props of each purchase status that leaves HOT locked. */
+export const PURCHASE_MESSAGES = {
+  pending: {
+    tone: 'primary',
+    icon: 'time',
+    title: 'Waiting for approval',
+    message: 'Holdover times unlock as soon as the App Store approves the payment.',
+  },
+  cancelled: { tone: 'neutral', title: 'Purchase cancelled', message: 'You were not charged.' },
+  failed: {
+    title: 'The purchase did not go through',
+    message: 'Check your connection and payment method, then try again.',
+  },
+  unverified: {
+    title: 'Purchase not confirmed yet',
+    message: 'Connect to the internet to confirm it. You will not be charged again.',
+  },
+  rejected: {
+    title: 'Purchase not accepted',
+    message: 'The App Store receipt could not be confirmed. Restore the purchase to get a new one.',
+  },
+  revoked: {
+    title: 'Purchase refunded or withdrawn',
+    message: 'Buy holdover times again, or use your airline’s licence.',
+  },
+  notFound: {
+    tone: 'neutral',
+    title: 'No purchase to restore',
+    message: 'Check that this device uses the Apple Account you bought it with.',
+  },
+  restoreFailed: {
+    title: 'Could not restore the purchase',
+    message: 'Check your connection and try again.',
+  },
+};
+
+/** The Banner props of each offer status that has no price. */
+export const OFFER_MESSAGES = {
+  unreachable: {
+    icon: 'cloud-offline',
+    title: 'Cannot reach the App Store',
+    message: 'Connect to the internet to see the price.',
+  },
+  unavailable: {
+    tone: 'primary',
+    title: 'Purchases are turned off on this device',
+    message: 'A company device gets holdover times with the airline’s licence.',
+  },
+};
