@@ -48,7 +48,10 @@ export default {
         motionUsagePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', sounds: ['./assets/sounds/rest_alarm.wav'] },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-widgets', {}],
     [

@@ -1,0 +1,116 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+const ALERT_CHANNEL_ID = 'alerts';
+const ALARM_SOUND = 'rest_alarm.wav';
+// A notification sounds once, so an alarm is a series. iOS keeps 64 pending notifications, which
+// holds three rest alarms, the test alarm and the alerts.
+const ALARM_REPEAT_COUNT = 12;
+const ALARM_REPEAT_INTERVAL_MS = 15_000;
+
+async function getForegroundBehavior({ request }) {
+  const isShown = !request.content.data.isHiddenInForeground;
+  return {
+    shouldShowBanner: isShown,
+    shouldShowList: isShown,
+    shouldPlaySound: isShown,
+    shouldSetBadge: false,
+  };
+}
+
+// Android shows no permission prompt until a channel exists.
+async function createAlertChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
+    name: 'Timer alerts',
+    importance: Notifications.AndroidImportance.HIGH,
+    lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+    enableVibrate: true,
+  });
+}
+
+async function getSoundOptions(kind) {
+  if (kind === 'alert') return { sound: true, interruptionLevel: 'timeSensitive' };
+  const { ios } = await Notifications.getPermissionsAsync();
+  return ios?.allowsCriticalAlerts
+    ? { sound: 'defaultCritical', interruptionLevel: 'critical' }
+    : { sound: ALARM_SOUND, interruptionLevel: 'timeSensitive' };
+}
+
+async function cancelNotifications(id) {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  await Promise.all(
+    requests
+      .filter(({ content }) => content.data.id === id)
+      .map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)),
+  );
+}
+
+async function scheduleNotifications(id, at, { kind, title, body, isHiddenInForeground = false }) {
+  await createAlertChannel();
+  // iOS reports a date trigger as an interval, so `data` carries the instant.
+  const data = { id, at, isHiddenInForeground };
+  const content = { title, body, data, ...(await getSoundOptions(kind)) };
+  const notificationCount = kind === 'alarm' ? ALARM_REPEAT_COUNT : 1;
+
+  for (let index = 0; index < notificationCount; index += 1) {
+    const trigger = {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: at + index * ALARM_REPEAT_INTERVAL_MS,
+      channelId: ALERT_CHANNEL_ID,
+    };
+    await Notifications.scheduleNotificationAsync({
+      identifier: `${id}#${index}`,
+      content,
+      trigger,
+    });
+  }
+}
+
+async function listScheduled() {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  const entriesById = new Map(
+    requests.map(({ content: { data, title, body } }) => [
+      data.id,
+      { id: data.id, at: data.at, title, body },
+    ]),
+  );
+  return [...entriesById.values()];
+}
+
+async function requestPermission() {
+  await createAlertChannel();
+  const { status } = await Notifications.requestPermissionsAsync({
+    android: {},
+    ios: { allowAlert: true, allowSound: true, allowCriticalAlerts: true },
+  });
+  return status === 'granted' ? 'granted' : 'denied';
+}
+
+async function getCapabilities() {
+  const { ios } = await Notifications.getPermissionsAsync();
+  const ringsInSilentMode = Boolean(ios?.allowsCriticalAlerts);
+  const isAlarmMuted = !ringsInSilentMode && ios?.allowsSound === false;
+  return { ringsInSilentMode, hasExactTiming: true, isAlarmMuted };
+}
+
+/** Alerts on every device, and alarms on iOS before 26. */
+export function createLocalNotifications() {
+  Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
+  // Opening one notification of an alarm stops the rest of its series.
+  Notifications.addNotificationResponseReceivedListener(async ({ notification }) => {
+    const { id, at } = notification.request.content.data;
+    const isRinging = (await listScheduled()).some((entry) => entry.id === id && entry.at === at);
+    if (isRinging) await cancelNotifications(id);
+  });
+
+  return {
+    schedule: scheduleNotifications,
+    cancel: cancelNotifications,
+    listScheduled,
+    requestPermission,
+    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    getCapabilities,
+  };
+}

@@ -1,0 +1,190 @@
+import { requireOptionalNativeModule } from 'expo';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { createNotificationGateway } from '../../services/notificationGateway.js';
+
+jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
+jest.mock('expo-notifications', () => ({
+  AndroidAudioUsage: { ALARM: 4 },
+  AndroidImportance: { HIGH: 6 },
+  AndroidNotificationVisibility: { PUBLIC: 1 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: async (identifier) => mockRequests.delete(identifier),
+  getAllScheduledNotificationsAsync: async () => [...mockRequests.values()],
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: async (request) => mockRequests.set(request.identifier, request),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const mockRequests = new Map();
+const AT = Date.parse('2027-01-13T02:55:00Z');
+const TEXT = { title: 'Rest ends 03:00 UTC', body: 'Captain' };
+const ALARM = { kind: 'alarm', ...TEXT };
+const ALERT = { kind: 'alert', ...TEXT };
+
+const createNativeModule = (overrides) => ({
+  isAvailable: () => true,
+  scheduleAlarm: jest.fn(),
+  cancelAlarm: jest.fn(),
+  listAlarms: async () => [],
+  ...overrides,
+});
+
+function createGateway(platform, nativeModule) {
+  jest.replaceProperty(Platform, 'OS', platform);
+  requireOptionalNativeModule.mockReturnValue(nativeModule);
+  return createNotificationGateway();
+}
+
+const listRequests = () => [...mockRequests.values()];
+
+beforeEach(() => {
+  mockRequests.clear();
+  Notifications.getPermissionsAsync.mockResolvedValue({
+    status: 'granted',
+    ios: { allowsSound: true },
+  });
+});
+
+describe('iOS 26', () => {
+  test('schedules an alarm with AlarmKit', async () => {
+    const nativeModule = createNativeModule();
+    await createGateway('ios', nativeModule).schedule('a', AT, ALARM);
+    expect(nativeModule.scheduleAlarm).toHaveBeenCalledWith('a', AT, TEXT.title, TEXT.body);
+  });
+
+  test('cancels an alarm with AlarmKit', async () => {
+    const nativeModule = createNativeModule();
+    await createGateway('ios', nativeModule).cancel('a');
+    expect(nativeModule.cancelAlarm).toHaveBeenCalledWith('a');
+  });
+
+  test('reads separate permissions for alarms and alerts', async () => {
+    const gateway = createGateway(
+      'ios',
+      createNativeModule({ getPermission: async () => 'denied' }),
+    );
+    expect(await gateway.getPermission('alarm')).toBe('denied');
+    expect(await gateway.getPermission('alert')).toBe('granted');
+  });
+
+  test('returns "denied" when the permission request rejects', async () => {
+    const requestPermission = () => Promise.reject(new Error('Not authorized'));
+    const gateway = createGateway('ios', createNativeModule({ requestPermission }));
+    expect(await gateway.requestPermission('alarm')).toBe('denied');
+  });
+
+  test('lists alarms and alerts together', async () => {
+    const alarm = { id: 'a', at: AT, ...TEXT };
+    const gateway = createGateway('ios', createNativeModule({ listAlarms: async () => [alarm] }));
+    await gateway.schedule('b', AT, ALERT);
+    expect(await gateway.listScheduled()).toEqual([alarm, { id: 'b', at: AT, ...TEXT }]);
+  });
+});
+
+describe('iOS before 26', () => {
+  let gateway;
+  beforeEach(() => {
+    gateway = createGateway('ios', createNativeModule({ isAvailable: () => false }));
+  });
+
+  test('schedules an alarm as a series that starts at its time', async () => {
+    await gateway.schedule('a', AT, ALARM);
+    expect(listRequests()).toHaveLength(12);
+    expect(listRequests()[0]).toMatchObject({
+      content: { sound: 'rest_alarm.wav', interruptionLevel: 'timeSensitive' },
+      trigger: { type: 'date', date: AT },
+    });
+  });
+
+  test('lists a series as one entry', async () => {
+    await gateway.schedule('a', AT, ALARM);
+    expect(await gateway.listScheduled()).toEqual([{ id: 'a', at: AT, ...TEXT }]);
+  });
+
+  test('cancels the whole series and nothing else', async () => {
+    await gateway.schedule('a', AT, ALARM);
+    await gateway.schedule('ab', AT, ALERT);
+    await gateway.cancel('a');
+    expect([...mockRequests.keys()]).toEqual(['ab#0']);
+  });
+
+  test('stops the series when the user opens one of its notifications', async () => {
+    await gateway.schedule('a', AT, ALARM);
+    const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+    await handleResponse({ notification: { request: listRequests()[0] } });
+    expect(listRequests()).toEqual([]);
+  });
+
+  test('keeps a moved alarm when the user opens a notification of its earlier time', async () => {
+    await gateway.schedule('a', AT, ALARM);
+    const [earlierRequest] = listRequests();
+    await gateway.schedule('a', AT + 600_000, ALARM);
+    const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+    await handleResponse({ notification: { request: earlierRequest } });
+    expect(listRequests()).toHaveLength(12);
+  });
+
+  test('reports that it cannot ring in silent mode', async () => {
+    expect((await gateway.getCapabilities()).ringsInSilentMode).toBe(false);
+  });
+
+  test('reports a muted alarm when notification sounds are off', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ ios: { allowsSound: false } });
+    expect((await gateway.getCapabilities()).isAlarmMuted).toBe(true);
+  });
+
+  test('uses critical alerts when they are allowed', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ ios: { allowsCriticalAlerts: true } });
+    await gateway.schedule('a', AT, ALARM);
+    expect(listRequests()[0].content).toMatchObject({
+      sound: 'defaultCritical',
+      interruptionLevel: 'critical',
+    });
+  });
+
+  test.each([true, false])('honours isHiddenInForeground %s', async (isHiddenInForeground) => {
+    await gateway.schedule('a', AT, { ...ALERT, isHiddenInForeground });
+    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+    expect(await handleNotification({ request: listRequests()[0] })).toMatchObject({
+      shouldShowBanner: !isHiddenInForeground,
+      shouldPlaySound: !isHiddenInForeground,
+    });
+  });
+});
+
+describe('Android', () => {
+  test('rejects an alarm when the native module is missing', async () => {
+    await expect(createGateway('android', null).schedule('a', AT, ALARM)).rejects.toThrow(
+      'RestAlarm',
+    );
+  });
+
+  test('reads exact timing and the alarm volume from the device', async () => {
+    const nativeModule = createNativeModule({
+      hasExactTiming: () => false,
+      isAlarmMuted: () => true,
+    });
+    expect(await createGateway('android', nativeModule).getCapabilities()).toEqual({
+      ringsInSilentMode: true,
+      hasExactTiming: false,
+      isAlarmMuted: true,
+    });
+  });
+
+  test('asks for the notification permission for an alarm', async () => {
+    Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
+    expect(await createGateway('android', createNativeModule()).requestPermission('alarm')).toBe(
+      'granted',
+    );
+  });
+
+  test('creates the channel that an alert names', async () => {
+    await createGateway('android', createNativeModule()).schedule('a', AT, ALERT);
+    const [channelId] = Notifications.setNotificationChannelAsync.mock.lastCall;
+    expect(listRequests()).toMatchObject([{ trigger: { channelId } }]);
+  });
+});
