@@ -1,4 +1,4 @@
-import { getAlarmAt, getAlarmId, listRestNotifications, NUDGE_ID } from './restNotifications.js';
+import { getAlarmAt, getAlarmId, NUDGE_ID } from './restNotifications.js';
 
 function findSoundWarning(capabilities) {
   if (capabilities.isAlarmMuted) return 'muted';
@@ -32,15 +32,13 @@ export function getAlarmState(period, { restAlertMinutes, alarmStatus, now }) {
   };
 }
 
-/** Returns the period whose pending alarm a change has moved into the past, if there is one. */
+/** Returns the period whose pending alarm a change has removed with it or moved into the past. */
 export function findPeriodWithDroppedAlarm(previousCrewRest, crewRest, now) {
-  const pendingIds = listRestNotifications(previousCrewRest)
-    .filter(({ at }) => at > now)
-    .map(({ id }) => id);
-  return crewRest.periods.find(
-    (period) =>
-      pendingIds.includes(getAlarmId(period)) &&
-      getAlarmAt(period, crewRest.restAlertMinutes) <= now,
+  const listPendingPeriods = ({ periods, restAlertMinutes }) =>
+    periods.filter((period) => getAlarmAt(period, restAlertMinutes) > now);
+  const pendingIds = listPendingPeriods(crewRest).map(({ id }) => id);
+  return listPendingPeriods(previousCrewRest).find(
+    ({ id, alarmOn }) => alarmOn && !pendingIds.includes(id),
   );
 }
 

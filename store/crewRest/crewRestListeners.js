@@ -22,7 +22,7 @@ function addAlarmListeners(startListening) {
   });
 
   startListening({
-    matcher: isCrewRestAction,
+    matcher: isAnyOf(isCrewRestAction, isDutyEnded),
     effect(_action, { dispatch, getOriginalState, getState }) {
       const period = findPeriodWithDroppedAlarm(
         selectCrewRest(getOriginalState()),
@@ -30,7 +30,7 @@ function addAlarmListeners(startListening) {
         Date.now(),
       );
       if (!period) return;
-      const message = `No alarm for ${period.crewLabel}: its new time has already passed`;
+      const message = `The alarm for ${period.crewLabel} is no longer set`;
       dispatch(noticeShown({ message }));
     },
   });

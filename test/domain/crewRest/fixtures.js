@@ -1,0 +1,31 @@
+import { splitCruise } from '../../../domain/crewRest/splitCruise.js';
+import { createDuty, createSector } from '../../../domain/ftl/createDuty.js';
+
+export const parseUtc = (clockTime, day = 13) => Date.parse(`2027-01-${day}T${clockTime}Z`);
+
+export const createRange = (start, end) => ({ startAt: parseUtc(start), endAt: parseUtc(end) });
+
+/** Three pilots who report at 22:30 on the 12th and fly one sector, from 23:45 to 09:00. */
+export const createNightDuty = (overrides) =>
+  createDuty({
+    id: 'duty',
+    reportAt: parseUtc('22:30', 12),
+    localOffsetMinutes: 0,
+    augmentation: '3FC',
+    sectors: [
+      createSector({
+        id: 'sector',
+        offBlocksAt: parseUtc('23:45', 12),
+        onBlocksAt: parseUtc('09:00'),
+        carriesCrewRest: true,
+      }),
+    ],
+    ...overrides,
+  });
+
+/** Relief pilot 00:30 to 03:00, first officer to 05:30 and captain to 08:00. */
+export const createPeriods = (overridesByRole = {}) =>
+  splitCruise('threePilots', createRange('00:30', '08:00')).map((period) => ({
+    ...period,
+    ...overridesByRole[period.role],
+  }));

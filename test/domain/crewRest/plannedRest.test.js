@@ -1,0 +1,95 @@
+import { calculatePlannedRestMinutes } from '../../../domain/crewRest/plannedRest.js';
+import { splitCruise } from '../../../domain/crewRest/splitCruise.js';
+import { createSector } from '../../../domain/ftl/createDuty.js';
+import { createNightDuty, createPeriods, createRange, parseUtc } from './fixtures.js';
+
+const NOT_PLANNED = {
+  landingPilotRestMinutes: null,
+  reliefPilotRestMinutes: null,
+  cabinRestMinutes: null,
+};
+
+function calculateRest(periods, dutyOverrides) {
+  const duty = createNightDuty(dutyOverrides);
+  const sector = duty.sectors.find(({ carriesCrewRest }) => carriesCrewRest);
+  return calculatePlannedRestMinutes({ periods, duty, sector });
+}
+
+const createUntimedSectors = (overrides) => ({
+  sectors: [createSector({ id: 'sector', carriesCrewRest: true, ...overrides })],
+});
+
+test('returns null for every category without periods', () => {
+  expect(calculateRest([])).toEqual(NOT_PLANNED);
+});
+
+test('returns null for every category when the periods are for another crew', () => {
+  expect(calculateRest(createPeriods(), { augmentation: '4FC' })).toEqual(NOT_PLANNED);
+});
+
+test('does not count the controlled rest of two pilots', () => {
+  const periods = splitCruise('twoPilots', createRange('01:00', '06:00'));
+  expect(calculateRest(periods, { augmentation: 'none' })).toEqual(NOT_PLANNED);
+});
+
+test('returns the rest of the less rested landing pilot', () => {
+  expect(calculateRest(createPeriods({ captain: { endAt: parseUtc('07:15') } }))).toEqual({
+    landingPilotRestMinutes: 105,
+    reliefPilotRestMinutes: 150,
+    cabinRestMinutes: null,
+  });
+});
+
+test('reads the role and ignores the label', () => {
+  const captain = { crewLabel: 'Relief pilot', endAt: parseUtc('07:00') };
+  expect(calculateRest(createPeriods({ captain })).landingPilotRestMinutes).toBe(90);
+});
+
+test('returns 0 when a landing pilot has no period', () => {
+  expect(calculateRest(createPeriods().slice(0, 2)).landingPilotRestMinutes).toBe(0);
+});
+
+test('does not count a period that ends after on-blocks', () => {
+  const periods = createPeriods({ captain: { endAt: parseUtc('09:01') } });
+  expect(calculateRest(periods).landingPilotRestMinutes).toBe(0);
+});
+
+test('does not count periods that leave one pilot on the flight deck', () => {
+  const periods = createPeriods({ reliefPilot: { endAt: parseUtc('03:01') } });
+  expect(calculateRest(periods)).toMatchObject({
+    landingPilotRestMinutes: 0,
+    reliefPilotRestMinutes: 0,
+  });
+});
+
+test('does not add two periods of one role', () => {
+  const periods = createPeriods({ reliefPilot: createRange('00:30', '01:30') });
+  periods.push({ ...periods[0], id: 'second', ...createRange('01:40', '03:00') });
+  expect(calculateRest(periods).reliefPilotRestMinutes).toBe(80);
+});
+
+test('counts typed periods when the sector has no times', () => {
+  expect(calculateRest(createPeriods(), createUntimedSectors()).landingPilotRestMinutes).toBe(150);
+});
+
+test('does not count a period that starts before the report', () => {
+  const periods = createPeriods({ reliefPilot: { startAt: parseUtc('22:00', 12) } });
+  expect(calculateRest(periods, createUntimedSectors()).reliefPilotRestMinutes).toBe(0);
+});
+
+test.each([{ isPositioning: true }, { carriesCrewRest: false }])(
+  'counts no rest on a sector with %j',
+  (overrides) => {
+    expect(
+      calculateRest(createPeriods(), createUntimedSectors(overrides)).landingPilotRestMinutes,
+    ).toBe(0);
+  },
+);
+
+test('returns the rest of the least rested cabin group', () => {
+  const periods = splitCruise('threeCabinGroups', createRange('01:00', '05:35'));
+  expect(calculateRest(periods, { crewType: 'CC' })).toEqual({
+    ...NOT_PLANNED,
+    cabinRestMinutes: 91,
+  });
+});
