@@ -1,4 +1,5 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { createPeerServices } from '../peer/createPeerServices.js';
 import { addListeners } from './addListeners.js';
 import { handbookApi } from './handbook/handbookApi.js';
 import { appLaunched } from './lifecycleActions.js';
@@ -9,11 +10,11 @@ import { selectDeviceId, settingsChanged } from './settings/settingsSlice.js';
 
 /**
  * Creates the store and loads the stored state into it.
- * Thunks and listeners receive the services, plus `persistence`, as their extra argument.
+ * Thunks and listeners receive the services, the peer layer and `persistence` as `extra`.
  */
 export async function createAppStore(services) {
   const persistence = createPersistence(services.fileStorage);
-  const extra = { ...services, persistence };
+  const extra = { ...services, ...createPeerServices(services), persistence };
   const listenerMiddleware = createListenerMiddleware({ extra });
   addListeners(listenerMiddleware.startListening);
 

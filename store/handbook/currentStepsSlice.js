@@ -6,6 +6,9 @@ import { isHandbookChanged } from '../packages/packagesSlice.js';
 // A mark left from an earlier flight would suggest that the steps above it are done.
 const MARK_LIFETIME_MS = 12 * HOUR_MS;
 
+const keepMarksAfter = (marks, instant) =>
+  Object.fromEntries(Object.entries(marks).filter(([, { markedAt }]) => markedAt > instant));
+
 /** The step that the reader marked in each procedure: `{ [documentId]: { itemId, markedAt } }`. */
 export const currentStepsSlice = createSlice({
   name: 'currentSteps',
@@ -15,14 +18,15 @@ export const currentStepsSlice = createSlice({
       if (state[documentId]?.itemId === itemId) delete state[documentId];
       else state[documentId] = { itemId, markedAt };
     },
-    expiredStepsCleared(state, { payload: now }) {
-      for (const [documentId, { markedAt }] of Object.entries(state)) {
-        if (now - markedAt > MARK_LIFETIME_MS) delete state[documentId];
-      }
-    },
+    expiredStepsCleared: (state, { payload: now }) => keepMarksAfter(state, now - MARK_LIFETIME_MS),
   },
   extraReducers: (builder) => {
-    builder.addMatcher(isHandbookChanged, () => ({})).addMatcher(isFullReset, () => ({}));
+    builder
+      .addMatcher(isHandbookChanged, () => ({}))
+      // A reset can arrive late from the paired device.
+      .addMatcher(isFullReset, (state, { payload: reset }) =>
+        keepMarksAfter(state, reset.updatedAt),
+      );
   },
   selectors: {
     selectCurrentStepId: (state, documentId) => state[documentId]?.itemId,
