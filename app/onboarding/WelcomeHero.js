@@ -2,47 +2,67 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText.js';
-import { BRAND_COLORS } from '../../constants/colors.js';
+import { BRAND_COLORS, LIGHT_COLORS } from '../../constants/colors.js';
 import { SPACING } from '../../constants/layout.js';
 
-const GRADIENT_COLORS = [BRAND_COLORS.navy, '#2B6CB0'];
+const GRADIENT_COLORS = [BRAND_COLORS.navy, LIGHT_COLORS.primary];
 const RANGE_RING_RADII = [70, 130, 190, 250, 310, 370];
-const ARTWORK_SIZE = 1200;
+const AIRCRAFT_SIZE = 40;
 
-export function WelcomeHero({ style }) {
+function FlightPathArtwork() {
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const x = width * 0.77;
+  const y = height * 0.3;
+  const aircraftPosition = { left: x - AIRCRAFT_SIZE / 2, top: y - AIRCRAFT_SIZE / 2 };
+
   return (
-    <LinearGradient
-      colors={GRADIENT_COLORS}
-      start={{ x: 0.2, y: 0 }}
-      end={{ x: 0.8, y: 1 }}
-      style={[styles.hero, style]}
+    <View
+      aria-hidden
+      style={StyleSheet.absoluteFill}
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
     >
-      {useIsFocused() && <StatusBar style="light" />}
-      <View aria-hidden style={styles.artwork}>
-        <Svg
-          width={ARTWORK_SIZE}
-          height={ARTWORK_SIZE}
-          viewBox="-600 -600 1200 1200"
-          fill="none"
-          style={StyleSheet.absoluteFill}
-        >
+      <Svg width={width} height={height}>
+        <G fill="none" stroke={BRAND_COLORS.white}>
           {RANGE_RING_RADII.map((radius) => (
-            <Circle key={radius} r={radius} stroke={BRAND_COLORS.white} strokeOpacity={0.12} />
+            <Circle key={radius} cx={x} cy={y} r={radius} strokeOpacity={0.12} />
           ))}
           <Path
-            d="M-26 18 Q-220 150 -600 130"
-            stroke={BRAND_COLORS.white}
+            d={`M${x - 26} ${y + 18} Q${x * 0.55} ${y + x * 0.32} 0 ${y + x * 0.35}`}
             strokeOpacity={0.65}
             strokeWidth={2}
             strokeDasharray="3 8"
             strokeLinecap="round"
           />
-        </Svg>
-        <Ionicons name="airplane" size={40} color={BRAND_COLORS.white} style={styles.aircraft} />
-      </View>
+        </G>
+      </Svg>
+      {width > 0 && (
+        <Ionicons
+          name="airplane"
+          size={AIRCRAFT_SIZE}
+          color={BRAND_COLORS.white}
+          style={[styles.aircraft, aircraftPosition]}
+        />
+      )}
+    </View>
+  );
+}
+
+export function WelcomeHero({ style }) {
+  const isFocused = useIsFocused();
+
+  return (
+    <LinearGradient
+      colors={GRADIENT_COLORS}
+      start={[0.2, 0]}
+      end={[0.8, 1]}
+      style={[styles.hero, style]}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <FlightPathArtwork />
       <AppText role="heading" variant="readout" weight="semibold" style={styles.text}>
         Crosscheck
       </AppText>
@@ -54,23 +74,7 @@ export function WelcomeHero({ style }) {
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    justifyContent: 'flex-end',
-    gap: SPACING.xs,
-    padding: SPACING.xl,
-    paddingTop: 150,
-    overflow: 'hidden',
-  },
-  artwork: {
-    position: 'absolute',
-    top: '32%',
-    right: 90,
-    width: ARTWORK_SIZE,
-    height: ARTWORK_SIZE,
-    margin: -ARTWORK_SIZE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  aircraft: { transform: [{ rotate: '-34deg' }] },
+  hero: { justifyContent: 'flex-end', gap: SPACING.xs, padding: SPACING.xl, paddingTop: 180 },
+  aircraft: { position: 'absolute', transform: [{ rotate: '-34deg' }] },
   text: { color: BRAND_COLORS.white },
 });

@@ -31,10 +31,12 @@ export async function openTab(page, tabId) {
 export async function reloadWithState(page, slices) {
   await getText(page, 'Import ZIP').waitFor();
   const json = JSON.stringify({ ...slices, _persist: { version: STORED_STATE_VERSION } });
-  await page.evaluate(
-    (content) => window.previewServices.fileStorage.writeFile('state/1000.json', content),
-    json,
-  );
+  await page.evaluate((content) => {
+    const { fileStorage } = window.previewServices;
+    // Keeps a save of the running app from superseding this state.
+    fileStorage.moveFile = async () => {};
+    return fileStorage.writeFile('state/1000.json', content);
+  }, json);
   await page.reload();
 }
 

@@ -19,6 +19,10 @@
       #root {
         display: flex;
       }
+      /* Phones do not move the scroll offset when content above it changes. */
+      * {
+        overflow-anchor: none;
+      }
       dialog {
         border: 0;
         border-radius: 12px;

@@ -4,16 +4,20 @@
  */
 export function emulateSystemFontScale() {
   function findMaxScale(element) {
-    const fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    return [fiber?.return, fiber?.return?.return, fiber?.return?.return?.return]
-      .map((ancestor) => ancestor?.memoizedProps?.maxFontSizeMultiplier)
-      .find(Boolean);
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    let fiber = element[fiberKey]?.return;
+    while (fiber && !fiber.stateNode && !fiber.memoizedProps?.maxFontSizeMultiplier)
+      fiber = fiber.return;
+    return fiber?.memoizedProps?.maxFontSizeMultiplier;
   }
 
   function scaleTexts() {
     for (const element of document.querySelectorAll('[dir=auto]:not([data-scaled])')) {
       element.dataset.scaled = '';
-      element.style.zoom = findMaxScale(element) ?? 1;
+      const scale = findMaxScale(element) ?? 1;
+      // Zoom would also scale the minimum height of an input.
+      if (element.matches('input, textarea')) element.style.fontSize = `${scale}rem`;
+      else element.style.zoom = scale;
     }
   }
 

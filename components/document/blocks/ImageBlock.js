@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ILLUSTRATION_BACKGROUND } from '../../../constants/colors.js';
-import { COLUMN_MAX_WIDTH, RADIUS, SPACING } from '../../../constants/layout.js';
+import { RADIUS, SPACING } from '../../../constants/layout.js';
 import { useGetImageUriQuery } from '../../../store/handbook/handbookApi.js';
 import { selectActivePackageId } from '../../../store/packages/packagesSlice.js';
 import { AppText } from '../../AppText.js';
@@ -64,7 +64,7 @@ export function ImageBlock({ block: { fileName, width, height, caption } }) {
 const styles = StyleSheet.create({
   figure: {
     width: '100%',
-    maxWidth: COLUMN_MAX_WIDTH,
+    maxWidth: 560,
     alignSelf: 'center',
     marginVertical: SPACING.sm,
   },
