@@ -1,3 +1,59 @@
+import { getLocales } from 'expo-localization';
+import { runWithTimeout } from '../domain/server/runWithTimeout.js';
+import { ServerError } from '../domain/server/ServerError.js';
+import { isBundleId } from '../domain/versions/storeId.js';
+
+const LOOKUP_URL = 'https://itunes.apple.com/lookup';
+const DEFAULT_COUNTRY = 'US';
+const MAX_BATCH_SIZE = 50;
+
+function getCountry() {
+  const [{ regionCode }] = getLocales();
+  // A region can be absent, or an area without a storefront such as "150" for Europe.
+  return /^[A-Z]{2}$/.test(regionCode) ? regionCode : DEFAULT_COUNTRY;
+}
+
+function createBatches(parameterName, ids) {
+  return Array.from({ length: Math.ceil(ids.length / MAX_BATCH_SIZE) }, (_, index) => ({
+    [parameterName]: ids.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE).join(','),
+  }));
+}
+
+async function fetchApps(batch, signal) {
+  const query = new URLSearchParams({
+    ...batch,
+    country: getCountry(),
+    entity: 'software',
+    // Apple's cache can be a day old, and a unique URL bypasses it.
+    timestamp: String(Date.now()),
+  });
+  const response = await fetch(`${LOOKUP_URL}?${query}`, { signal });
+  if (!response.ok) throw new ServerError('refused');
+  const { results } = await response.json();
+  if (!Array.isArray(results)) throw new ServerError('invalidResponse');
+  return results.filter((result) => result.wrapperType === 'software');
+}
+
 export function createStoreLookup() {
-  return {};
+  return {
+    /** Maps each App Store number or bundle id to its version, or to null when it is not found. */
+    async lookUpVersions(appStoreIds) {
+      const numericIds = appStoreIds.filter((id) => !isBundleId(id));
+      const batches = [
+        ...createBatches('id', numericIds),
+        ...createBatches('bundleId', appStoreIds.filter(isBundleId)),
+      ];
+      const replies = await runWithTimeout((signal) =>
+        Promise.all(batches.map((batch) => fetchApps(batch, signal))),
+      );
+
+      const versions = new Map();
+      for (const { trackId, bundleId, version } of replies.flat()) {
+        versions.set(String(trackId), version).set(bundleId.toLowerCase(), version);
+      }
+      return Object.fromEntries(
+        appStoreIds.map((id) => [id, versions.get(id.toLowerCase()) ?? null]),
+      );
+    },
+  };
 }

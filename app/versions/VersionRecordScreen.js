@@ -1,3 +1,65 @@
-export function VersionRecordScreen() {
-  return null;
+import { FormikProvider } from 'formik';
+import { Banner } from '../../components/Banner.js';
+import { Button } from '../../components/Button.js';
+import { Screen } from '../../components/Screen.js';
+import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { DiscardGuard } from './DiscardGuard.js';
+import { RecordActions } from './RecordActions.js';
+import { RecordFields, SyncModeField } from './RecordFields.js';
+import { RecordSummary } from './RecordSummary.js';
+import { useRecordEditor } from './useRecordEditor.js';
+
+function getHeaderTexts(record) {
+  if (!record) return { title: 'New record', subtitle: 'An EFB app or system' };
+  return { title: record.isPublished ? 'Airline record' : 'Edit record', subtitle: record.name };
+}
+
+export function VersionRecordScreen({ route }) {
+  const {
+    form,
+    record,
+    canSync,
+    isDetached,
+    hasUnsavedChanges,
+    handleToggleArchived,
+    handleDelete,
+  } = useRecordEditor(route.params?.recordId);
+
+  const fields = (
+    <>
+      {isDetached && (
+        <Banner
+          title="This record is no longer in your list"
+          message="It was deleted elsewhere or you signed out. Save keeps a copy on this device."
+        />
+      )}
+      {record && <RecordSummary record={record} />}
+      <RecordFields isPublished={record?.isPublished} />
+    </>
+  );
+  const options = !isDetached && (
+    <>
+      {!record?.isPublished && <SyncModeField canSync={canSync} />}
+      {record && (
+        <RecordActions
+          record={record}
+          onToggleArchived={handleToggleArchived}
+          onDelete={handleDelete}
+        />
+      )}
+    </>
+  );
+  // Save is in the header so that the keyboard never covers it.
+  const saveButton = (
+    <Button variant="plain" label="Save" disabled={form.isSubmitting} onPress={form.submitForm} />
+  );
+
+  return (
+    <Screen {...getHeaderTexts(record)} actions={saveButton}>
+      <FormikProvider value={form}>
+        <TwoColumnBody primary={fields} secondary={options} />
+      </FormikProvider>
+      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+    </Screen>
+  );
 }

@@ -1,3 +1,97 @@
-export function VersionsScreen() {
-  return null;
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { IconButton } from '../../components/IconButton.js';
+import { Screen } from '../../components/Screen.js';
+import { SearchField } from '../../components/SearchField.js';
+import { SidebarLayout } from '../../components/Sidebar.js';
+import { SPACING } from '../../constants/layout.js';
+import { formatUtcDateTime } from '../../domain/time/formatTime.js';
+import { filterRecords, sortRecords } from '../../domain/versions/recordList.js';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { refreshVersions } from '../../store/versions/refreshThunks.js';
+import { selectLastCheckAt, selectRecords } from '../../store/versions/versionSelectors.js';
+import { selectVersionsStatus } from '../../store/versions/versionsStatusSlice.js';
+import { ArchiveFilter, ArchiveFilterSidebar } from './ArchiveFilter.js';
+import { NoRecordsView } from './NoRecordsView.js';
+import { RecordList } from './RecordList.js';
+import { RefreshBanners } from './RefreshBanners.js';
+
+const SEARCH_MIN_RECORD_COUNT = 12;
+
+const describeLastCheck = (lastCheckAt) =>
+  lastCheckAt ? `Last check ${formatUtcDateTime(lastCheckAt)}` : 'No store check yet';
+
+export function VersionsScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const isTablet = useIsTablet();
+  const records = useSelector(selectRecords);
+  const lastCheckAt = useSelector(selectLastCheckAt);
+  const isRefreshing = useSelector((state) => selectVersionsStatus(state).isRefreshing);
+  const [isArchived, setIsArchived] = useState(false);
+  const [query, setQuery] = useState('');
+  const sortedRecords = useMemo(() => sortRecords(records), [records]);
+  const visibleRecords = useMemo(
+    () => filterRecords(sortedRecords, { isArchived, query }),
+    [sortedRecords, isArchived, query],
+  );
+
+  const isSearching = query !== '';
+  const hasSearch = isSearching || records.length >= SEARCH_MIN_RECORD_COUNT;
+  const filterProps = { isArchived, onChange: setIsArchived };
+  const handleRefresh = () => dispatch(refreshVersions());
+
+  function handleAdd() {
+    // A filter would hide the new record on return.
+    setIsArchived(false);
+    setQuery('');
+    navigation.navigate('VersionRecord');
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon="refresh"
+        label="Check for updates"
+        disabled={isRefreshing}
+        onPress={handleRefresh}
+      />
+      <IconButton icon="add" label="Add record" onPress={handleAdd} />
+    </>
+  );
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {!isTablet && <ArchiveFilter {...filterProps} />}
+      {hasSearch && (
+        <SearchField placeholder="Search records" value={query} onChangeText={setQuery} />
+      )}
+      <RefreshBanners />
+    </View>
+  );
+
+  return (
+    <Screen
+      title="Versions"
+      subtitle={isRefreshing ? 'Checking…' : describeLastCheck(lastCheckAt)}
+      actions={actions}
+    >
+      <SidebarLayout
+        sidebar={isTablet && <ArchiveFilterSidebar records={records} {...filterProps} />}
+      >
+        <RecordList
+          records={visibleRecords}
+          header={listHeader}
+          emptyView={
+            <NoRecordsView isSearching={isSearching} isArchived={isArchived} onAdd={handleAdd} />
+          }
+          isRefreshing={isRefreshing}
+          onRefresh={handleRefresh}
+        />
+      </SidebarLayout>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  listHeader: { gap: SPACING.md },
+});

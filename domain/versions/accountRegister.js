@@ -1,10 +1,15 @@
 /**
- * The synced records of one account. Every member is keyed by record id:
+ * The synced records of one account, last read at `syncedAt`. Each map is keyed by record id:
  * - `serverRecords`: the server's records as last seen.
  * - `pendingChanges`: `{ id, updatedAt, record }` to upload, where a null `record` is a deletion.
  * - `deviceFields`: this device's `{ installed, archived }` for a published record.
  */
-export const EMPTY_REGISTER = { serverRecords: {}, pendingChanges: {}, deviceFields: {} };
+export const EMPTY_REGISTER = {
+  serverRecords: {},
+  pendingChanges: {},
+  deviceFields: {},
+  syncedAt: null,
+};
 
 const DEFAULT_DEVICE_FIELDS = { installed: '', archived: false };
 
@@ -32,6 +37,6 @@ export function listSyncedRecords({ serverRecords, pendingChanges, deviceFields 
  * A write can commit although its reply is lost. `serverRecord` may be absent.
  */
 export function isUploadRequired(change, serverRecord) {
-  if (!serverRecord) return change.record !== null;
+  if (!serverRecord) return true;
   return !serverRecord.isPublished && change.updatedAt > serverRecord.updatedAt;
 }

@@ -1,1 +1,26 @@
-export function addVersionListeners() {}
+import { REHYDRATE } from 'redux-persist';
+import { isAppActivated } from '../lifecycleActions.js';
+import { syncRecords } from './refreshThunks.js';
+import { selectAccountKey } from './versionSelectors.js';
+import { changeQueued } from './versionsSlice.js';
+import { selectVersionsStatus } from './versionsStatusSlice.js';
+
+function isSyncTrigger(action, state, previousState) {
+  if (isAppActivated(action) || changeQueued.match(action)) return true;
+  // The stored account has no server session before appLaunched.
+  return action.type !== REHYDRATE && selectAccountKey(state) !== selectAccountKey(previousState);
+}
+
+const isSyncIdle = (state) => !selectVersionsStatus(state).isSyncing;
+
+export function addVersionListeners(startListening) {
+  startListening({
+    predicate: isSyncTrigger,
+    async effect(_action, { cancelActiveListeners, condition, dispatch, getState }) {
+      // Any number of triggers during a sync result in one more sync after it.
+      cancelActiveListeners();
+      if (!isSyncIdle(getState())) await condition((_nextAction, state) => isSyncIdle(state));
+      dispatch(syncRecords());
+    },
+  });
+}

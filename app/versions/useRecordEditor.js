@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormik } from 'formik';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  createFormValues,
+  parseFormValues,
+  recordFormSchema,
+} from '../../domain/versions/recordForm.js';
+import { noticeShown } from '../../store/notices/noticeSlice.js';
+import { createRecord, deleteRecord, updateRecord } from '../../store/versions/recordThunks.js';
+import { selectAccountKey, selectRecord } from '../../store/versions/versionSelectors.js';
+
+/**
+ * The form and actions of the record `recordId`, or of a new record when it is absent.
+ * `isDetached` means that a sync or a sign-out removed the record while its form was open.
+ */
+export function useRecordEditor(recordId) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const storedRecord = useSelector((state) => selectRecord(state, recordId));
+  const hasAirlineAccount = useSelector(selectAccountKey) !== null;
+  const [openedRecord] = useState(storedRecord);
+  const [isFinished, setIsFinished] = useState(false);
+
+  const isDetached = Boolean(openedRecord) && !storedRecord && !isFinished;
+  const canSync = hasAirlineAccount && !isDetached;
+
+  // Leaving in an effect lets DiscardGuard see that nothing is unsaved.
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  function handleSubmit(values) {
+    const fields = parseFormValues(canSync ? values : { ...values, syncMode: 'local' });
+    dispatch(storedRecord ? updateRecord(recordId, fields) : createRecord(fields));
+    setIsFinished(true);
+  }
+
+  function handleToggleArchived() {
+    const archived = !storedRecord.archived;
+    dispatch(updateRecord(recordId, { archived }));
+    dispatch(
+      noticeShown({ message: `${storedRecord.name} ${archived ? 'archived' : 'restored'}` }),
+    );
+    navigation.goBack();
+  }
+
+  function handleDelete() {
+    dispatch(deleteRecord(recordId));
+    setIsFinished(true);
+  }
+
+  const form = useFormik({
+    initialValues: createFormValues(openedRecord),
+    // The fields of a published record that the user cannot edit must not block saving.
+    validationSchema: openedRecord?.isPublished
+      ? recordFormSchema.pick(['installed'])
+      : recordFormSchema,
+    onSubmit: handleSubmit,
+  });
+
+  return {
+    form,
+    record: storedRecord ?? openedRecord,
+    canSync,
+    isDetached,
+    hasUnsavedChanges: form.dirty && !isFinished,
+    handleToggleArchived,
+    handleDelete,
+  };
+}
