@@ -7,7 +7,7 @@ import { setAltitudeInput } from '../../store/altitude/altitudeThunks.js';
 const INPUT_LABELS = {
   isaDeviationC: { title: 'ISA deviation', unit: '°C' },
   qnhHpa: { title: 'QNH', unit: 'hPa' },
-  maxFlightLevel: { title: 'Maximum flight level', unit: 'FL' },
+  maxAltitudeFeet: { title: 'Maximum altitude', unit: 'ft' },
 };
 
 /** Edits the numeric altitude input `name`. */

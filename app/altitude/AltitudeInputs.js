@@ -56,5 +56,5 @@ export const AltitudeInputs = memo(function AltitudeInputs({ onEdit }) {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: { flexGrow: 1, minWidth: '47%' },
-  card: { gap: 0, paddingVertical: SPACING.md },
+  card: { gap: 0, padding: SPACING.md },
 });

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { SyncStatusButton } from '../../components/peer/SyncStatusButton.js';
 import { Screen } from '../../components/Screen.js';
 import { SPACING } from '../../constants/layout.js';
-import { formatFlightLevel } from '../../domain/altitude/altitudeUnits.js';
+import { formatAltitude } from '../../domain/altitude/altitudeUnits.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { selectAltitudeInputs } from '../../store/altitude/altitudeSlice.js';
 import { AltitudeInputs } from './AltitudeInputs.js';
@@ -37,18 +37,18 @@ function AltitudeBody({ onEdit }) {
 }
 
 export function AltitudeScreen() {
-  const { maxFlightLevel } = useSelector(selectAltitudeInputs);
+  const { maxAltitudeFeet } = useSelector(selectAltitudeInputs);
   const [editedInputName, setEditedInputName] = useState(null);
-  const editMaximum = () => setEditedInputName('maxFlightLevel');
+  const editMaximum = () => setEditedInputName('maxAltitudeFeet');
 
   return (
     <Screen
       title="Altitude"
-      subtitle={`Up to ${formatFlightLevel(maxFlightLevel)}`}
+      subtitle={`Up to ${formatAltitude(maxAltitudeFeet)} ft`}
       actions={
         <>
           <SyncStatusButton scope="altitude" />
-          <IconButton icon="options-outline" label="Maximum flight level" onPress={editMaximum} />
+          <IconButton icon="options-outline" label="Maximum altitude" onPress={editMaximum} />
         </>
       }
     >

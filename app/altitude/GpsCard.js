@@ -63,7 +63,7 @@ function AltitudeReadout({ fix }) {
           ft
         </AppText>
       </View>
-      <AppText variant="heading" color={color}>
+      <AppText variant="subheading" color={color}>
         {metresText} m
       </AppText>
     </View>
@@ -75,7 +75,7 @@ export function GpsCard({ status, fix, restoreGps }) {
   const problem = PROBLEMS[status];
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.line}>
         <AppText variant="label">GPS MSL · advisory</AppText>
         <GpsStatusPill problem={problem} fix={fix} />
@@ -93,6 +93,7 @@ export function GpsCard({ status, fix, restoreGps }) {
 }
 
 const styles = StyleSheet.create({
+  card: { padding: SPACING.md },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -30,7 +30,7 @@ export function RecordFields({ isPublished }) {
       <TextField
         name="storeId"
         label="Store ID"
-        hint="Optional. A store link, App Store number or bundle ID."
+        hint="A store link, App Store number or bundle ID."
         inputMode="url"
         {...VERBATIM_INPUT_PROPS}
       />

@@ -29,6 +29,17 @@ export function RefreshBanners() {
   const signInAction = { label: 'Sign in', onPress: () => navigation.navigate('Server') };
   const lastSyncText = syncedAt ? `Last sync ${formatUtcDateTime(syncedAt)}.` : 'Not synced yet.';
 
+  if (storeError && hasSyncError && syncError.code === 'unreachable') {
+    return (
+      <Banner
+        icon="cloud-offline"
+        title="App Store and server unreachable"
+        message="Showing the last known versions. Your changes upload at the next sync."
+        actions={[retryAction]}
+      />
+    );
+  }
+
   return (
     <>
       {storeError && (
@@ -40,7 +51,7 @@ export function RefreshBanners() {
               : 'App Store unreachable'
           }
           message="Showing the last known versions."
-          actions={hasSyncError ? [] : [retryAction]}
+          actions={[retryAction]}
         />
       )}
       {hasSyncError && (

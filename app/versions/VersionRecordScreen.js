@@ -9,9 +9,15 @@ import { RecordFields, SyncModeField } from './RecordFields.js';
 import { RecordSummary } from './RecordSummary.js';
 import { useRecordEditor } from './useRecordEditor.js';
 
-function getHeaderTexts(record) {
-  if (!record) return { title: 'New record', subtitle: 'An EFB app or system' };
-  return { title: record.isPublished ? 'Airline record' : 'Edit record', subtitle: record.name };
+function getTitle(record) {
+  if (!record) return 'New record';
+  return record.isPublished ? 'Airline record' : 'Edit record';
+}
+
+function getSubtitle(record, form) {
+  // The invalid field can be scrolled out of view.
+  if (form.submitCount > 0 && !form.isValid) return 'Not saved: check the marked fields';
+  return record?.name ?? 'An EFB app or system';
 }
 
 export function VersionRecordScreen({ route }) {
@@ -55,7 +61,7 @@ export function VersionRecordScreen({ route }) {
   );
 
   return (
-    <Screen {...getHeaderTexts(record)} actions={saveButton}>
+    <Screen title={getTitle(record)} subtitle={getSubtitle(record, form)} actions={saveButton}>
       <FormikProvider value={form}>
         <TwoColumnBody primary={fields} secondary={options} />
       </FormikProvider>

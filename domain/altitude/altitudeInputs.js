@@ -4,13 +4,13 @@ export const DEFAULT_ALTITUDE_INPUTS = {
   isaDeviationC: 0,
   qnhHpa: STANDARD_QNH_HPA,
   scale: 'icao',
-  maxFlightLevel: 430,
+  maxAltitudeFeet: 43_000,
 };
 
 export const ALTITUDE_INPUT_RANGES = {
   isaDeviationC: { min: -70, max: 50 },
   qnhHpa: { min: 870, max: 1090 },
-  maxFlightLevel: { min: 100, max: 510 },
+  maxAltitudeFeet: { min: 10_000, max: 51_000 },
 };
 
 const SCALES = ['icao', 'metric'];

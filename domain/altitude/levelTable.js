@@ -6,14 +6,14 @@ const FEET_PER_FLIGHT_LEVEL = 100;
 const NEAREST_LEVEL_TOLERANCE_FEET = 300;
 
 /** Returns `[{ flightLevel, feet, metres, direction, rvsm, correctedFeet }]`, highest first. */
-export function buildLevelTable({ scale, maxFlightLevel, isaDeviationC, qnhHpa }) {
+export function buildLevelTable({ scale, maxAltitudeFeet, isaDeviationC, qnhHpa }) {
   return LEVELS_BY_SCALE[scale]
+    .filter((level) => level.feet <= maxAltitudeFeet)
     .map((level) => ({
       ...level,
       flightLevel: level.feet / FEET_PER_FLIGHT_LEVEL,
       correctedFeet: correctAltitude(level.feet, { isaDeviationC, qnhHpa }),
     }))
-    .filter((level) => level.flightLevel <= maxFlightLevel)
     .reverse();
 }
 

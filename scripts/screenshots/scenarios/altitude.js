@@ -31,8 +31,8 @@ export const altitude = {
     await getText(page, 'Fix ±8 m').waitFor();
     await capture('altitude-metric');
     await pressText(page, 'ICAO FL');
-    await pressButton(page, 'Maximum flight level');
-    await pressKeys(page, '390');
+    await pressButton(page, 'Maximum altitude');
+    await pressKeys(page, '39000');
     await capture('altitude-maximum');
     await pressButton(page, 'Done');
     await capture('altitude-fix');

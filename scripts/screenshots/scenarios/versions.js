@@ -89,7 +89,7 @@ export const syncedRecords = {
     await fillField(page, 'Installed version', '9.4.1.3');
     await pressButton(page, 'Save');
     await pressButton(page, 'Check for updates');
-    await getText(page, 'App Store unreachable').scrollIntoViewIfNeeded();
+    await getText(page, 'App Store and server unreachable').scrollIntoViewIfNeeded();
     await capture('versions-offline');
     await configureServer(page, 'refused');
     await pressButton(page, 'Check for updates');

@@ -1,0 +1,90 @@
+import { getLocales } from 'expo-localization';
+import { createStoreLookup } from '../../services/storeLookup.js';
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ regionCode: 'DE' }]) }));
+
+const CHARTS = {
+  wrapperType: 'software',
+  trackId: 11,
+  bundleId: 'com.example.Charts',
+  version: '2.1',
+};
+const WEATHER = {
+  wrapperType: 'software',
+  trackId: 22,
+  bundleId: 'com.example.wx',
+  version: '5.4',
+};
+
+const { lookUpVersions } = createStoreLookup();
+
+const mockReply = (body, { ok = true } = {}) =>
+  fetch.mockResolvedValue({ ok, json: async () => body });
+
+const getQueries = () =>
+  fetch.mock.calls.map(([url]) => Object.fromEntries(new URL(url).searchParams));
+
+beforeEach(() => {
+  global.fetch = jest.fn();
+  mockReply({ results: [WEATHER, CHARTS] });
+});
+
+test("looks up all numbers in one request for the device's country", async () => {
+  await lookUpVersions(['11', '22']);
+
+  expect(getQueries()).toMatchObject([{ id: '11,22', country: 'DE' }]);
+});
+
+test.each([null, '150'])('uses the US store for the region %p', async (regionCode) => {
+  getLocales.mockReturnValueOnce([{ regionCode }]);
+
+  await lookUpVersions(['11']);
+
+  expect(getQueries()).toMatchObject([{ country: 'US' }]);
+});
+
+test('sends bundle ids in their own request', async () => {
+  await lookUpVersions(['11', 'com.example.wx']);
+
+  expect(getQueries()).toMatchObject([{ id: '11' }, { bundleId: 'com.example.wx' }]);
+});
+
+test('sends at most 50 ids in a request', async () => {
+  await lookUpVersions(Array.from({ length: 101 }, (_, index) => String(index + 1)));
+
+  expect(getQueries().map(({ id }) => id.split(',').length)).toEqual([50, 50, 1]);
+});
+
+test('matches results by identifier, in any order and letter case', async () => {
+  expect(await lookUpVersions(['com.example.charts', '22'])).toEqual({
+    'com.example.charts': '2.1',
+    22: '5.4',
+  });
+});
+
+test('maps an id that is absent or is not an app to null', async () => {
+  mockReply({ results: [{ wrapperType: 'track', trackId: 33 }] });
+
+  expect(await lookUpVersions(['33', '44'])).toEqual({ 33: null, 44: null });
+});
+
+test('rejects an error status', async () => {
+  mockReply({ results: [] }, { ok: false });
+
+  await expect(lookUpVersions(['11'])).rejects.toMatchObject({ code: 'refused' });
+});
+
+test('rejects a reply without a result list', async () => {
+  mockReply({});
+
+  await expect(lookUpVersions(['11'])).rejects.toMatchObject({ code: 'invalidResponse' });
+});
+
+test('rejects after 15 s without a reply', async () => {
+  fetch.mockReturnValue(new Promise(() => {}));
+
+  const errorPromise = lookUpVersions(['11']).catch((error) => error);
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await errorPromise).toMatchObject({ code: 'unreachable' });
+});

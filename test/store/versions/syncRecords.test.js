@@ -1,0 +1,266 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { ServerError } from '../../../domain/server/ServerError.js';
+import { appForegrounded } from '../../../store/lifecycleActions.js';
+import { noticeSlice, selectNotice } from '../../../store/notices/noticeSlice.js';
+import { serverSlice, signedIn, signedOut } from '../../../store/server/serverSlice.js';
+import { createRecord, deleteRecord, updateRecord } from '../../../store/versions/recordThunks.js';
+import { refreshVersions } from '../../../store/versions/refreshThunks.js';
+import { addVersionListeners } from '../../../store/versions/versionListeners.js';
+import { selectOutdatedCount, selectRecords } from '../../../store/versions/versionSelectors.js';
+import { versionsSlice } from '../../../store/versions/versionsSlice.js';
+import { versionsStatusSlice } from '../../../store/versions/versionsStatusSlice.js';
+import { createFakeAirlineServer, FAKE_ACCOUNT } from '../../fakes/airlineServer.js';
+import { createNodeCrypto } from '../../fakes/crypto.js';
+import { createFakeStoreLookup } from '../../fakes/storeLookup.js';
+import {
+  buildPublishedRecord,
+  buildRecord,
+  buildServerRecord,
+} from '../../support/versionRecords.js';
+
+const createSyncedRecord = (name) => createRecord(buildRecord({ name, syncMode: 'server' }));
+
+/** A store that is signed in as FAKE_ACCOUNT and has synced `serverRecords`. */
+async function createDevice(serverRecords = [buildServerRecord()]) {
+  const server = createFakeAirlineServer();
+  serverRecords.forEach((record) => server.versionRecords.set(record.id, record));
+  const extraArgument = {
+    airlineServer: server,
+    crypto: createNodeCrypto(),
+    storeLookup: createFakeStoreLookup({ 11: '2.1' }),
+  };
+  const listeners = createListenerMiddleware();
+  addVersionListeners(listeners.startListening);
+  const store = configureStore({
+    reducer: combineSlices(noticeSlice, serverSlice, versionsSlice, versionsStatusSlice),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+
+  async function dispatch(action) {
+    store.dispatch(action);
+    await new Promise(setImmediate);
+  }
+
+  async function signIn(accountFields) {
+    const account = { ...FAKE_ACCOUNT, ...accountFields };
+    Object.assign(server, {
+      userId: account.userId,
+      airlineId: account.airlineId,
+      errorCode: null,
+    });
+    await dispatch(signedIn({ account }));
+  }
+
+  await signIn();
+  return {
+    server,
+    dispatch,
+    signIn,
+    getState: store.getState,
+    getRecords: () => selectRecords(store.getState()),
+    async dispatchOffline(action) {
+      server.errorCode = 'unreachable';
+      await dispatch(action);
+      server.errorCode = null;
+    },
+  };
+}
+
+/** Runs `callback` after the next call of `methodName` has taken effect and before it returns. */
+function runBeforeReply(server, methodName, callback) {
+  const method = server[methodName];
+  server[methodName] = async (...methodArguments) => {
+    server[methodName] = method;
+    const reply = await method(...methodArguments);
+    callback();
+    return reply;
+  };
+}
+
+describe('download', () => {
+  test('an offline refresh deletes no record', async () => {
+    const { server, dispatchOffline, getRecords } = await createDevice();
+    server.versionRecords.clear();
+
+    await dispatchOffline(refreshVersions());
+
+    expect(getRecords()).toMatchObject([{ name: 'Charts' }]);
+  });
+
+  test('removes a record that was deleted on another device', async () => {
+    const { server, dispatch, getRecords } = await createDevice();
+    server.versionRecords.clear();
+
+    await dispatch(refreshVersions());
+
+    expect(getRecords()).toEqual([]);
+  });
+
+  test('checks the store for an app that arrives in the same refresh', async () => {
+    const { server, dispatch, getState } = await createDevice([]);
+    server.versionRecords.set('charts', buildServerRecord({ storeId: '11' }));
+
+    await dispatch(refreshVersions());
+
+    expect(selectOutdatedCount(getState())).toBe(1);
+  });
+});
+
+describe('upload', () => {
+  test('uploads several offline edits of a record as one write', async () => {
+    const { server, dispatch, dispatchOffline } = await createDevice();
+    await dispatchOffline(updateRecord('charts', { installed: '2.1' }));
+    await dispatchOffline(updateRecord('charts', { notes: 'Europe' }));
+
+    await dispatch(appForegrounded());
+    await dispatch(refreshVersions());
+
+    expect(server.writeCount).toBe(1);
+    expect(server.versionRecords.get('charts')).toMatchObject({
+      installed: '2.1',
+      notes: 'Europe',
+    });
+  });
+
+  test('does not repeat a write whose reply was lost', async () => {
+    const { server, dispatch, getRecords } = await createDevice();
+    runBeforeReply(server, 'saveVersionRecord', () => {
+      throw new ServerError('unreachable');
+    });
+    await dispatch(updateRecord('charts', { installed: '2.1' }));
+
+    await dispatch(refreshVersions());
+
+    expect(server.writeCount).toBe(1);
+    expect(getRecords()[0]).not.toHaveProperty('isPending');
+  });
+
+  test('uploads an edit that was made during an upload', async () => {
+    const { server, dispatch } = await createDevice();
+    runBeforeReply(server, 'saveVersionRecord', () =>
+      dispatch(updateRecord('charts', { installed: '2.2' })),
+    );
+
+    await dispatch(updateRecord('charts', { installed: '2.1' }));
+
+    expect(server.versionRecords.get('charts').installed).toBe('2.2');
+  });
+
+  test('uploads an offline deletion', async () => {
+    const { server, dispatch, dispatchOffline } = await createDevice();
+    await dispatchOffline(deleteRecord('charts'));
+
+    await dispatch(appForegrounded());
+
+    expect(server.versionRecords.size).toBe(0);
+  });
+
+  test('keeps a refused change queued and uploads the next one', async () => {
+    const { server, dispatch, dispatchOffline, getRecords } = await createDevice();
+    await dispatchOffline(updateRecord('charts', { installed: '2.1' }));
+    server.versionRecords.set('charts', buildServerRecord({ ownerId: 'purser' }));
+
+    await dispatch(createSyncedRecord('Weather'));
+
+    expect(getRecords().filter((record) => record.isPending)).toMatchObject([{ name: 'Charts' }]);
+  });
+
+  test('reports that a later edit on the server replaced a queued one', async () => {
+    const { server, dispatch, dispatchOffline, getRecords, getState } = await createDevice();
+    await dispatchOffline(updateRecord('charts', { installed: '2.1' }));
+    server.versionRecords.set(
+      'charts',
+      buildServerRecord({ installed: '3.0', updatedAt: Date.now() + 1000 }),
+    );
+
+    await dispatch(refreshVersions());
+
+    expect(getRecords()).toMatchObject([{ installed: '3.0' }]);
+    expect(selectNotice(getState()).message).toMatch(/newer edit of Charts/);
+  });
+
+  test('removes a record from the server when it becomes standalone', async () => {
+    const { server, dispatch, getRecords } = await createDevice();
+
+    await dispatch(updateRecord('charts', { syncMode: 'local' }));
+
+    expect(server.versionRecords.size).toBe(0);
+    expect(getRecords()).toMatchObject([{ name: 'Charts', syncMode: 'local' }]);
+  });
+});
+
+describe('accounts', () => {
+  test.each([{ userId: 'purser' }, { airlineId: 'other-air' }, { projectId: 'other-project' }])(
+    'does not upload a queued edit for an account with %j',
+    async (accountFields) => {
+      const { server, dispatchOffline, signIn } = await createDevice([]);
+      await dispatchOffline(createSyncedRecord('Weather'));
+      const saveSpy = jest.spyOn(server, 'saveVersionRecord');
+
+      await signIn(accountFields);
+
+      expect(saveSpy).not.toHaveBeenCalled();
+    },
+  );
+
+  test('uploads a queued edit when its author signs in again', async () => {
+    const { server, dispatch, dispatchOffline, signIn } = await createDevice([]);
+    await dispatchOffline(createSyncedRecord('Weather'));
+    await dispatch(signedOut());
+    await signIn({ userId: 'purser' });
+
+    await signIn();
+
+    expect([...server.versionRecords.values()]).toMatchObject([
+      { name: 'Weather', ownerId: 'pilot' },
+    ]);
+  });
+
+  test('stops uploading when the account changes during a sync', async () => {
+    const { server, dispatch, dispatchOffline, signIn } = await createDevice([]);
+    await dispatchOffline(createSyncedRecord('Weather'));
+    await dispatchOffline(createSyncedRecord('Logbook'));
+    const saveSpy = jest.spyOn(server, 'saveVersionRecord');
+    runBeforeReply(server, 'saveVersionRecord', () => signIn({ userId: 'purser' }));
+
+    await dispatch(appForegrounded());
+
+    expect(saveSpy).toHaveBeenCalledTimes(1);
+  });
+
+  test("does not show the previous user's late reply", async () => {
+    const { server, dispatch, signIn, getRecords } = await createDevice();
+    runBeforeReply(server, 'listVersionRecords', () => {
+      signIn({ userId: 'purser' });
+      server.errorCode = 'unreachable';
+    });
+
+    await dispatch(appForegrounded());
+
+    expect(getRecords()).toEqual([]);
+  });
+});
+
+describe('published record', () => {
+  test("does not take the publisher's installed version as this device's", async () => {
+    const { getRecords } = await createDevice([buildPublishedRecord({ latest: '2.0' })]);
+
+    expect(getRecords()).toMatchObject([{ installed: '', status: 'installedUnknown' }]);
+  });
+
+  test('keeps the installed version on the device when the airline publishes again', async () => {
+    const { server, dispatch, getRecords } = await createDevice([buildPublishedRecord()]);
+    await dispatch(updateRecord('charts', { installed: '2613' }));
+    server.versionRecords.set('charts', buildPublishedRecord({ latest: '2701' }));
+
+    await dispatch(refreshVersions());
+
+    expect(getRecords()).toMatchObject([{ installed: '2613', status: 'outdated' }]);
+    expect(server.writeCount).toBe(0);
+  });
+});
