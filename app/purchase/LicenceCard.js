@@ -11,7 +11,7 @@ import { refreshLicence } from '../../store/entitlement/licenceThunks.js';
 import { selectAccount } from '../../store/server/serverSlice.js';
 
 function describeLicence(account, licenceStatus) {
-  if (!account) return 'Sign in if your airline provides it.';
+  if (!account) return 'Sign in if your airline has one.';
   const { airlineId, airlineName } = account;
   if (!airlineId) return 'Your login has no airline yet. Ask your administrator.';
 

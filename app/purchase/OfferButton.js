@@ -25,8 +25,10 @@ export function OfferButton({ offer, purchaseStatus }) {
   if (offer.status === 'unreachable') {
     return <Button label="Try again" icon="refresh" onPress={() => dispatch(loadOffer())} />;
   }
+  // StoreKit does not report a declined approval, so a pending purchase can be repeated.
   return (
     <Button
+      variant={['pending', 'rejected'].includes(purchaseStatus) ? 'secondary' : 'primary'}
       label={`Buy for ${offer.displayPrice}`}
       isBusy={purchaseStatus === 'purchasing'}
       disabled={purchaseStatus === 'restoring'}

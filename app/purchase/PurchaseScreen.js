@@ -25,7 +25,7 @@ function UnlockOptions() {
         <Banner
           tone="primary"
           title="Not sold on this device"
-          message="On this device, holdover times come with an airline licence, which covers all of the airline’s crew."
+          message="Holdover times come with your airline’s licence, which covers all its crew."
         />
       )}
       <LicenceCard />

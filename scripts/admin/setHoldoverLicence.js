@@ -3,7 +3,7 @@ import { getLicenceDocument } from '../../functions/entitlements/entitlementDocu
 import { airlineIdOption, runAdminCommand } from './runAdminCommand.js';
 
 await runAdminCommand({
-  usage: 'npm run admin:licence -- --project ID --airline-project ID --airline ID [--revoke]',
+  usage: 'npm run admin:set-licence -- --project ID --airline-project ID --airline ID [--revoke]',
   options: {
     'airline-project': string()
       .trim()

@@ -118,7 +118,7 @@ export const settings = {
     await openTab(page, 'SET');
     await pressText(page, 'Restore purchase');
     await getText(page, 'Purchase restored').waitFor();
-    await page.mouse.wheel(0, 200);
+    await getText(page, 'Restore purchase').scrollIntoViewIfNeeded();
     await capture('purchase-settings-restored');
   },
 };
