@@ -47,6 +47,7 @@ export function DocumentList({
   const scrollToDocument = useEffectEvent((documentId) => {
     listRef.current.scrollToIndex({
       index: rows.findIndex((row) => row.document.id === documentId),
+      animated: false,
     });
   });
   useEffect(() => {
