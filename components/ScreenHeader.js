@@ -6,6 +6,10 @@ import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { Touchable } from './Touchable.js';
 
+// Without enough width, a short title moves below the actions and a longer one wraps beside them.
+const SINGLE_LINE_TITLE_LENGTH = 12;
+const FULL_SIZE_TITLE_LENGTH = 22;
+
 /** The subtitle has its own line so that actions never shorten it. */
 export function ScreenHeader({ title, subtitle, subtitleHint, onSubtitlePress, actions }) {
   const navigation = useNavigation();
@@ -30,9 +34,12 @@ export function ScreenHeader({ title, subtitle, subtitleHint, onSubtitlePress, a
             accessible={false}
             focusable={false}
             onPress={onSubtitlePress}
-            style={styles.title}
+            style={[styles.title, title?.length > SINGLE_LINE_TITLE_LENGTH && styles.longTitle]}
           >
-            <AppText role="heading" variant="title">
+            <AppText
+              role="heading"
+              variant={title?.length > FULL_SIZE_TITLE_LENGTH ? 'heading' : 'title'}
+            >
               {title}
             </AppText>
           </Pressable>
@@ -65,7 +72,13 @@ const styles = StyleSheet.create({
   backButton: { marginLeft: -SPACING.lg },
   content: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center' },
-  title: { maxWidth: '100%', minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  title: {
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.sm,
+  },
+  longTitle: { flex: 1 },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',

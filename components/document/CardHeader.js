@@ -73,8 +73,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.xs,
   },
-  titles: { maxWidth: '100%' },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -7,7 +7,7 @@ export function ActionBlockHeading({ block }) {
     <View style={styles.heading}>
       {block.memory && <AppText variant="label">Memory items</AppText>}
       {block.title && (
-        <AppText role="heading" variant="caption" weight="medium" color="textSecondary">
+        <AppText role="heading" weight="medium">
           {block.title}
         </AppText>
       )}

@@ -27,7 +27,7 @@ export function TextBlock({ block: { content } }) {
 }
 
 const styles = StyleSheet.create({
-  paragraph: { paddingVertical: 6 },
+  paragraph: { paddingTop: 2, paddingBottom: 10 },
   link: {
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',

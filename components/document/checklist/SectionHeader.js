@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatUtcDateTime } from '../../../domain/time/formatTime.js';
 import { selectSectionProgress } from '../../../store/checklist/checklistSelectors.js';
@@ -16,7 +16,11 @@ export function SectionHeader({ document: section, isExpanded, onToggle }) {
     <CardHeader
       title={section.title}
       subtitle={completedAt && !isExpanded ? formatUtcDateTime(completedAt) : undefined}
-      status={<SectionStatus section={section} />}
+      status={
+        <View style={styles.status}>
+          <SectionStatus section={section} />
+        </View>
+      }
       divider={
         <ProgressBar
           label={`${section.title} progress`}
@@ -32,5 +36,7 @@ export function SectionHeader({ document: section, isExpanded, onToggle }) {
 }
 
 const styles = StyleSheet.create({
+  // Every status fits, so a new one never rewraps the title and moves the items under a finger.
+  status: { minWidth: 112, alignItems: 'flex-end' },
   progress: { height: 3, borderRadius: 0 },
 });
