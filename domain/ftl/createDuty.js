@@ -34,11 +34,11 @@ export function createDuty({ id, reportAt, localOffsetMinutes, ...overrides }) {
     delay: null,
     standby: null,
     restReductionMinutes: 0,
-    confirmedOnBlocksAt: null,
     postFlightMinutes: 30,
     restLocation: 'home',
     oneWayTravelMinutes: 30,
-    timeDifferenceMinutes: 0,
+    restOffsetMinutes: null,
+    rotationDifferenceMinutes: 0,
     rotationElapsedMinutes: null,
     sectors: Array.from({ length: DEFAULT_SECTOR_COUNT }, (_, index) =>
       createSector({ id: `${id}-${index + 1}` }),

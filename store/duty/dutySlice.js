@@ -11,48 +11,45 @@ const initialState = {
   presets: {},
 };
 
-function saveRecord(state, record) {
-  const index = state.history.findIndex(({ id }) => id === record.id);
-  if (index === -1) state.history.push(record);
-  else state.history[index] = record;
-}
-
-function endCurrentDuty(state) {
-  if (state.current && !state.current.needsConfirmation) {
-    const { crewType, postFlightMinutes } = state.current;
-    state.presets = { crewType, postFlightMinutes };
-  }
-  state.current = null;
-}
-
-function replaceCurrentDuty(state, { payload: duty }) {
-  endCurrentDuty(state);
-  state.current = duty;
+function updatePresets(state) {
+  const { needsConfirmation, crewType, postFlightMinutes } = state.current;
+  if (!needsConfirmation) state.presets = { crewType, postFlightMinutes };
 }
 
 export const dutySlice = createSlice({
   name: 'duty',
   initialState,
   reducers: {
-    dutyStarted: replaceCurrentDuty,
-    dutyReplaced: replaceCurrentDuty,
-    dutyDiscarded: endCurrentDuty,
-    dutyClosed(state, { payload: record }) {
-      saveRecord(state, record);
-      endCurrentDuty(state);
+    dutyStarted(state, { payload: duty }) {
+      state.current = duty;
+      updatePresets(state);
+    },
+    dutyReplaced(state, { payload: duty }) {
+      state.current = duty;
+    },
+    dutyDiscarded(state) {
+      state.current = null;
+    },
+    dutyClosed(state, { payload: records }) {
+      if (!state.current) return;
+      const otherRecords = state.history.filter(({ dutyId }) => dutyId !== state.current.id);
+      state.history = [...otherRecords, ...records];
+      state.current = null;
     },
     dutyEdited: {
       prepare: (changes) => ({ payload: { ...changes, savedAt: Date.now() } }),
       reducer(state, { payload: changes }) {
         // An undo action can outlive the duty that it was created for.
-        if (state.current?.id === changes.id) Object.assign(state.current, changes);
+        if (state.current?.id !== changes.id) return;
+        Object.assign(state.current, changes);
+        updatePresets(state);
       },
     },
     crewRestSectorSelected(state, { payload: sectorId }) {
       for (const sector of state.current.sectors) sector.carriesCrewRest = sector.id === sectorId;
     },
     historyRecordSaved(state, { payload: record }) {
-      saveRecord(state, record);
+      state.history = [...state.history.filter(({ id }) => id !== record.id), record];
     },
     historyRecordDeleted(state, { payload: recordId }) {
       state.history = state.history.filter(({ id }) => id !== recordId);

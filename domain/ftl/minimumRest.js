@@ -1,0 +1,111 @@
+import { DAY_MS } from '../time/units.js';
+import { getZoneDifferenceMinutes } from './acclimatisation.js';
+import { getDutyEndAt, getDutyStartAt } from './dutyPeriod.js';
+import { addMinutes, getMinutesBetween, getNextClockInstant } from './intervals.js';
+import { findDifferenceRow, findElapsedColumnIndex } from './tableLookup.js';
+import tables from './tables.json' with { type: 'json' };
+
+const RULES = tables.minimumRest;
+
+// ORO.FTL.105(16): a local night is 8 hours within 22:00–08:00.
+const LOCAL_NIGHT_LATEST_START_MINUTE = 0;
+const LOCAL_NIGHT_EARLIEST_END_MINUTE = 6 * 60;
+
+/** ORO.FTL.235. `location` is "home", "away" or "home_with_accommodation". */
+export function calculateMinimumRest({
+  location,
+  precedingDutyMinutes,
+  oneWayTravelMinutes = 0,
+  timeDifferenceMinutes = 0,
+  afterInFlightRest = false,
+  afterPlannedExtension = false,
+  preFlightRestIncreased = false,
+  restReductionMinutes = 0,
+}) {
+  const isAway = location === 'away';
+  const hasTimeDifference = isAway && timeDifferenceMinutes >= RULES.timeDifferenceFromMinutes;
+  const floorMinutes = Math.max(
+    location === 'home' ? RULES.homeBaseMinutes : RULES.awayMinutes,
+    afterInFlightRest ? RULES.afterInFlightRestMinutes : 0,
+    hasTimeDifference ? RULES.awayAfterTimeDifferenceMinutes : 0,
+  );
+
+  const [dividedAddition, wholeAddition] = tables.plannedExtension.addedRestOptions;
+  const { postFlightMinutes } = preFlightRestIncreased ? dividedAddition : wholeAddition;
+  const extensionAdditionMinutes = afterPlannedExtension ? postFlightMinutes : 0;
+  const excessTravelMinutes = Math.max(0, oneWayTravelMinutes - RULES.includedOneWayTravelMinutes);
+  const travelAdditionMinutes = isAway ? RULES.excessTravelMultiplier * excessTravelMinutes : 0;
+
+  return {
+    minRestMinutes:
+      Math.max(precedingDutyMinutes, floorMinutes) +
+      extensionAdditionMinutes +
+      travelAdditionMinutes +
+      restReductionMinutes,
+    floorMinutes,
+    extensionAdditionMinutes,
+    travelAdditionMinutes,
+  };
+}
+
+/** CS FTL.1.235(b)(3)(i): local nights at home base after a rotation. */
+export function calculateTimeZoneRest({ maxDifferenceMinutes, elapsedMinutes }) {
+  const table = tables.timeZoneRest;
+  const row = findDifferenceRow(table, maxDifferenceMinutes);
+  return { localNights: row ? row.localNights[findElapsedColumnIndex(table, elapsedMinutes)] : 0 };
+}
+
+function getLocalNightsEndAt(restStartAt, localNights, offsetMinutes) {
+  if (localNights === 0) return restStartAt;
+  const firstMidnightAt = getNextClockInstant(
+    restStartAt,
+    LOCAL_NIGHT_LATEST_START_MINUTE,
+    offsetMinutes,
+  );
+  return addMinutes(firstMidnightAt + (localNights - 1) * DAY_MS, LOCAL_NIGHT_EARLIEST_END_MINUTE);
+}
+
+/** The rest due after `duty`, or null until its last on-blocks is known. */
+export function calculateRestAfterDuty(
+  duty,
+  { homeBaseOffsetMinutes, afterInFlightRest, afterPlannedExtension },
+) {
+  const startAt = getDutyEndAt(duty);
+  if (startAt === null) return null;
+
+  const isAway = duty.restLocation === 'away';
+  const offsetMinutes =
+    (isAway ? duty.restOffsetMinutes : homeBaseOffsetMinutes) ?? duty.localOffsetMinutes;
+  const timeDifferenceMinutes = getZoneDifferenceMinutes(duty.localOffsetMinutes, offsetMinutes);
+  const precedingDutyMinutes = getMinutesBetween(getDutyStartAt(duty), startAt);
+  const minimumRest = calculateMinimumRest({
+    location: duty.restLocation,
+    oneWayTravelMinutes: duty.oneWayTravelMinutes,
+    preFlightRestIncreased: duty.preFlightRestIncreased,
+    restReductionMinutes: duty.restReductionMinutes,
+    precedingDutyMinutes,
+    timeDifferenceMinutes,
+    afterInFlightRest,
+    afterPlannedExtension,
+  });
+
+  // The reporting point was a place of rest. A rotation of unknown length counts as the longest.
+  const maxDifferenceMinutes = isAway
+    ? 0
+    : Math.max(duty.rotationDifferenceMinutes, timeDifferenceMinutes);
+  const elapsedMinutes = duty.rotationElapsedMinutes ?? Infinity;
+  const { localNights } = calculateTimeZoneRest({ maxDifferenceMinutes, elapsedMinutes });
+
+  return {
+    ...minimumRest,
+    startAt,
+    offsetMinutes,
+    precedingDutyMinutes,
+    timeDifferenceMinutes,
+    localNights,
+    earliestReportAt: Math.max(
+      addMinutes(startAt, minimumRest.minRestMinutes),
+      getLocalNightsEndAt(startAt, localNights, offsetMinutes),
+    ),
+  };
+}
