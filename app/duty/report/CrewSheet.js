@@ -1,0 +1,70 @@
+import { SheetRows } from '../../../components/RowGroup.js';
+import { SegmentedControl } from '../../../components/SegmentedControl.js';
+import { SelectRow } from '../../../components/SelectRow.js';
+import { PILOT_COUNT_LABELS } from '../dutyText.js';
+import { FieldsSheet } from '../entry/FieldsSheet.js';
+import { MinutesRow } from '../entry/MinutesRow.js';
+
+const CREW_TYPE_OPTIONS = [
+  { value: 'FC', label: 'Flight crew' },
+  { value: 'CC', label: 'Cabin crew' },
+];
+
+const PILOT_COUNT_OPTIONS = Object.entries(PILOT_COUNT_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
+
+const FACILITY_OPTIONS = [
+  { value: 1, label: 'Class 1', description: 'Bunk, apart from the flight deck and cabin' },
+  { value: 2, label: 'Class 2', description: 'Curtained seat, reclining 45°, 55 in pitch' },
+  { value: 3, label: 'Class 3', description: 'Curtained seat, reclining 40°, leg support' },
+];
+
+export function CrewSheet({ duty, onChange, onClose }) {
+  const isAugmented = duty.augmentation !== 'none';
+  const isCabinCrew = duty.crewType === 'CC';
+
+  return (
+    <FieldsSheet title="Crew" onClose={onClose}>
+      <SegmentedControl
+        label="Your role"
+        options={CREW_TYPE_OPTIONS}
+        value={duty.crewType}
+        onChange={(crewType) => onChange({ crewType })}
+      />
+      <SegmentedControl
+        label="Pilots on board"
+        options={PILOT_COUNT_OPTIONS}
+        value={duty.augmentation}
+        onChange={(augmentation) => onChange({ augmentation })}
+      />
+      <SheetRows>
+        {isAugmented && (
+          <SelectRow
+            title="Pilots’ rest facility"
+            options={FACILITY_OPTIONS}
+            value={duty.facilityClass}
+            onChange={(facilityClass) => onChange({ facilityClass })}
+          />
+        )}
+        {isAugmented && isCabinCrew && (
+          <SelectRow
+            title="Cabin rest facility"
+            options={FACILITY_OPTIONS}
+            value={duty.cabinFacilityClass}
+            onChange={(cabinFacilityClass) => onChange({ cabinFacilityClass })}
+          />
+        )}
+        {isCabinCrew && (
+          <MinutesRow
+            title="Pilots report later by"
+            minutes={duty.flightCrewReportDifferenceMinutes}
+            maxMinutes={180}
+            onChange={(minutes) => onChange({ flightCrewReportDifferenceMinutes: minutes })}
+          />
+        )}
+      </SheetRows>
+    </FieldsSheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { AppText } from '../../../components/AppText.js';
+import { Banner } from '../../../components/Banner.js';
+import { SheetRows } from '../../../components/RowGroup.js';
+import { SectionLabel } from '../../../components/SectionLabel.js';
+import { findReportError } from '../../../domain/ftl/reportTimes.js';
+import { FieldsSheet } from '../entry/FieldsSheet.js';
+import { MinutesRow } from '../entry/MinutesRow.js';
+import { DelayRows } from './DelayRows.js';
+import { StandbyFields } from './StandbyFields.js';
+
+export function DelayStandbySheet({ duty, onChange, onClose }) {
+  const errorMessage = findReportError(duty);
+
+  return (
+    <FieldsSheet title="Delay or standby" onClose={onClose}>
+      {errorMessage && <Banner message={errorMessage} />}
+      <SectionLabel>Delayed report</SectionLabel>
+      <AppText variant="caption" color="textSecondary">
+        Only if you were told before leaving your place of rest. A later delay does not move the
+        limit.
+      </AppText>
+      <DelayRows duty={duty} onChange={onChange} />
+      <SectionLabel>Standby before this duty</SectionLabel>
+      <StandbyFields duty={duty} onChange={onChange} />
+      <SectionLabel>Rest before this duty</SectionLabel>
+      <SheetRows>
+        <MinutesRow
+          title="Rest reduced by"
+          subtitle="Only under fatigue risk management"
+          minutes={duty.restReductionMinutes}
+          maxMinutes={600}
+          onChange={(restReductionMinutes) => onChange({ restReductionMinutes })}
+        />
+      </SheetRows>
+    </FieldsSheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { createDuty } from '../../../domain/ftl/createDuty.js';
+import {
+  dutySettingsChanged,
+  dutyStarted,
+  selectDutyPresets,
+} from '../../../store/duty/dutySlice.js';
+import { useHomeBaseSetting } from '../entry/useHomeBaseSetting.js';
+import { getDeviceOffsetMinutes } from '../getDeviceOffsetMinutes.js';
+import { useCloseDutyPrompt } from '../history/useCloseDutyPrompt.js';
+import { ReportSheet } from './ReportSheet.js';
+
+/** Asks what to do with the current duty, if there is one, and then opens an empty report. */
+export function NewDutySheet({ onClose }) {
+  const dispatch = useDispatch();
+  const presets = useSelector(selectDutyPresets);
+  const { value: homeBaseOffsetMinutes } = useHomeBaseSetting();
+  const prompt = useCloseDutyPrompt({ onCancel: onClose });
+  const [initialDuty] = useState(() =>
+    createDuty({
+      ...presets,
+      id: nanoid(),
+      reportAt: Date.now(),
+      localOffsetMinutes: getDeviceOffsetMinutes(),
+    }),
+  );
+
+  function startDuty(duty) {
+    // Storing the preset keeps the home base from following the device into another zone.
+    dispatch(dutySettingsChanged({ homeBaseOffsetMinutes }));
+    dispatch(dutyStarted({ ...duty, savedAt: Date.now() }));
+  }
+
+  return (
+    <ReportSheet
+      isNew
+      initialDuty={initialDuty}
+      prompt={prompt}
+      onSave={startDuty}
+      onClose={onClose}
+    />
+  );
+}

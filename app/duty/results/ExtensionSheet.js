@@ -1,0 +1,36 @@
+import { SheetRows } from '../../../components/RowGroup.js';
+import { ToggleRow } from '../../../components/Toggle.js';
+import { FieldsSheet } from '../entry/FieldsSheet.js';
+import { useEditDuty } from '../useEditDuty.js';
+import { OptionOutcome } from './OptionOutcome.js';
+
+export function ExtensionSheet({ duty, evaluation, onClose }) {
+  const editDuty = useEditDuty(duty);
+
+  return (
+    <FieldsSheet title="Extension" onClose={onClose}>
+      <OptionOutcome
+        duty={duty}
+        option={evaluation.extension}
+        isApplied={evaluation.fdp.appliedOption === 'plannedExtension'}
+        message="An extension applies only if it was rostered in advance. It cannot be added on the day."
+      />
+      <SheetRows>
+        <ToggleRow
+          title="Rostered with an extension"
+          subtitle={`${evaluation.input.otherExtensionCountIn7Days} of 2 used by other duties in 7 days`}
+          isOn={duty.plannedExtension}
+          onChange={(plannedExtension) => editDuty({ plannedExtension })}
+        />
+        {duty.plannedExtension && (
+          <ToggleRow
+            title="Rest before was 2:00 longer"
+            subtitle="The rest after grows by 2:00, not 4:00"
+            isOn={duty.preFlightRestIncreased}
+            onChange={(preFlightRestIncreased) => editDuty({ preFlightRestIncreased })}
+          />
+        )}
+      </SheetRows>
+    </FieldsSheet>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.js';
+import { Touchable } from '../../../components/Touchable.js';
+import { SPACING } from '../../../constants/layout.js';
+import { formatClockTime } from '../../../domain/time/formatTime.js';
+import { useEntryZone } from '../useEntryZone.js';
+import { DiscretionSheet } from './DiscretionSheet.js';
+import { ExtensionSheet } from './ExtensionSheet.js';
+import { REJECTION_TEXTS } from './rejectionTexts.js';
+import { SplitDutySheet } from './SplitDutySheet.js';
+
+function LimitOption({ title, limitAt, code, condition, isApplied, zone, onPress }) {
+  const allowedNote = isApplied ? 'In the limit' : condition;
+  const note = code ? REJECTION_TEXTS[code].summary : allowedNote;
+
+  return (
+    <Touchable
+      aria-label={`${title}, ${code ? 'not allowed' : zone.formatTime(limitAt)}, ${note}`}
+      onPress={onPress}
+      style={styles.option}
+    >
+      <AppText variant="caption" color="primary">
+        {title}
+      </AppText>
+      <View style={styles.time}>
+        <AppText variant="heading" color={code ? 'textSecondary' : 'text'}>
+          {code ? '–' : formatClockTime(limitAt, zone.offsetMinutes)}
+        </AppText>
+        {!code && (
+          <AppText variant="small" color="textSecondary">
+            {zone.label}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="small" color={isApplied ? 'success' : 'textSecondary'}>
+        {note}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function LimitOptions({ duty, evaluation }) {
+  const { fdp, extension, splitDuty } = evaluation;
+  const zone = useEntryZone(duty);
+  const [sheetName, setSheetName] = useState(null);
+  const sheetProps = { duty, evaluation, onClose: () => setSheetName(null) };
+
+  return (
+    <>
+      <View style={styles.options}>
+        <LimitOption
+          {...extension}
+          title="Extension"
+          condition="If rostered"
+          isApplied={fdp.appliedOption === 'plannedExtension'}
+          zone={zone}
+          onPress={() => setSheetName('extension')}
+        />
+        <LimitOption
+          {...splitDuty}
+          title="Split duty"
+          condition="With a room"
+          isApplied={fdp.appliedOption === 'splitDuty'}
+          zone={zone}
+          onPress={() => setSheetName('splitDuty')}
+        />
+        <LimitOption
+          title="Discretion"
+          limitAt={fdp.discretionLimitAt}
+          condition="Commander"
+          zone={zone}
+          onPress={() => setSheetName('discretion')}
+        />
+      </View>
+      {sheetName === 'extension' && <ExtensionSheet {...sheetProps} />}
+      {sheetName === 'splitDuty' && <SplitDutySheet {...sheetProps} />}
+      {sheetName === 'discretion' && <DiscretionSheet {...sheetProps} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap' },
+  time: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+  option: {
+    flexGrow: 1,
+    minWidth: '33%',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
+});

@@ -1,0 +1,59 @@
+import { ListRow } from '../../../components/ListRow.js';
+import { OptionRow } from '../../../components/OptionSheet.js';
+import { SheetRows } from '../../../components/RowGroup.js';
+import { findLongestGroundTime } from '../../../domain/ftl/sectors.js';
+import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
+import { formatClockTime } from '../../../domain/time/formatTime.js';
+import { FieldsSheet } from '../entry/FieldsSheet.js';
+import { MinutesRow } from '../entry/MinutesRow.js';
+import { useEditDuty } from '../useEditDuty.js';
+import { useEntryZone } from '../useEntryZone.js';
+import { OptionOutcome } from './OptionOutcome.js';
+
+const ACCOMMODATION_OPTIONS = [
+  { value: 'none', title: 'No split duty', subtitle: 'No accommodation during the break' },
+  { value: 'basic', title: 'Accommodation', subtitle: 'A quiet place to sleep, possibly shared' },
+  { value: 'suitable', title: 'Suitable accommodation', subtitle: 'Your own room with a bed' },
+];
+
+export function SplitDutySheet({ duty, evaluation, onClose }) {
+  const editDuty = useEditDuty(duty);
+  const zone = useEntryZone(duty);
+  const groundTime = findLongestGroundTime(duty.sectors);
+
+  return (
+    <FieldsSheet title="Split duty" onClose={onClose}>
+      <OptionOutcome
+        duty={duty}
+        option={evaluation.splitDuty}
+        isApplied={evaluation.fdp.appliedOption === 'splitDuty'}
+        message="Half of one break spent in accommodation is added to the maximum FDP."
+      />
+      <SheetRows>
+        {groundTime && (
+          <ListRow
+            title="Longest stop"
+            value={`${formatClockTime(groundTime.onBlocksAt, zone.offsetMinutes)} – ${zone.formatTime(groundTime.offBlocksAt)}`}
+            valueColor="text"
+          />
+        )}
+        {ACCOMMODATION_OPTIONS.map(({ value, ...texts }) => (
+          <OptionRow
+            key={value}
+            {...texts}
+            isSelected={value === duty.breakAccommodation}
+            onPress={() => editDuty({ breakAccommodation: value })}
+          />
+        ))}
+        <MinutesRow
+          title="Duties and travel"
+          subtitle="Deducted from the stop"
+          minutes={duty.breakExcludedMinutes}
+          minMinutes={tables.splitDuty.minExcludedMinutes}
+          maxMinutes={300}
+          onChange={(breakExcludedMinutes) => editDuty({ breakExcludedMinutes })}
+        />
+      </SheetRows>
+    </FieldsSheet>
+  );
+}
