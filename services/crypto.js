@@ -1,9 +1,9 @@
 import { Buffer } from 'buffer';
 
 const CIPHER = 'aes-256-gcm';
-const AUTH_TAG_BYTES = 16;
+export const AUTH_TAG_BYTES = 16;
 // The DER encoding of an X25519 public key, up to its 32 key bytes (RFC 8410).
-const X25519_SPKI_PREFIX = Buffer.from('302a300506032b656e032100', 'hex');
+export const X25519_SPKI_PREFIX = Buffer.from('302a300506032b656e032100', 'hex');
 
 /** `cryptoModule` has the API of node:crypto. On a device it is react-native-quick-crypto. */
 export function createCrypto(cryptoModule) {

@@ -1,3 +1,72 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { ActionCard } from '../../components/ActionCard.js';
+import { BluetoothBanner } from '../../components/peer/BluetoothBanner.js';
+import { SyncPausedBanner } from '../../components/peer/SyncPausedBanner.js';
+import { Screen } from '../../components/Screen.js';
+import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { selectPairing } from '../../store/peers/peerStatusSlice.js';
+import {
+  offerPairing,
+  requestBluetoothAccess,
+  startCodeScan,
+} from '../../store/peers/peerThunks.js';
+import { DeviceNameGroup } from './DeviceNameGroup.js';
+import { LinkStatusCard } from './LinkStatusCard.js';
+import { PairingSheet } from './PairingSheet.js';
+import { SavedPeersGroup } from './SavedPeersGroup.js';
+
 export function PairingScreen() {
-  return null;
+  const dispatch = useDispatch();
+  // Each tab can hold this screen, and only one may show the sheet.
+  const isFocused = useIsFocused();
+  const pairing = useSelector(selectPairing);
+  const [code, setCode] = useState(null);
+
+  async function showCode() {
+    await dispatch(requestBluetoothAccess());
+    setCode(dispatch(offerPairing()));
+  }
+
+  async function scanCode() {
+    await dispatch(requestBluetoothAccess());
+    setCode(null);
+    dispatch(startCodeScan());
+  }
+
+  return (
+    <Screen title="Pairing" subtitle="Over Bluetooth, without internet">
+      <TwoColumnBody
+        primary={
+          <>
+            <BluetoothBanner verb="sync" />
+            <LinkStatusCard />
+            <SyncPausedBanner />
+          </>
+        }
+        secondary={
+          <>
+            <ActionCard
+              icon="qr-code-outline"
+              title="Show my code"
+              subtitle="The other pilot scans it"
+              onPress={showCode}
+            />
+            <ActionCard
+              icon="scan-outline"
+              title="Scan a code"
+              subtitle="The other pilot shows it"
+              onPress={scanCode}
+            />
+            <DeviceNameGroup />
+            <SavedPeersGroup />
+          </>
+        }
+      />
+      {pairing && isFocused && (
+        <PairingSheet pairing={pairing} code={code} onRetry={code ? showCode : scanCode} />
+      )}
+    </Screen>
+  );
 }

@@ -47,3 +47,11 @@ export function applyChange(changes, change) {
       throw new Error(`Unknown checklist change type: ${change.type}`);
   }
 }
+
+/** Lists the resets first, so that a receiver removes superseded checks before it adds any. */
+export const listChanges = ({ items, expansions, sectionResets, fullReset }) => [
+  ...(fullReset ? [fullReset] : []),
+  ...Object.values(sectionResets),
+  ...Object.values(items),
+  ...Object.values(expansions),
+];

@@ -99,6 +99,7 @@ export function createSession({ crypto, keys, sendPayload, onOpened, onClosed })
     isDelivered,
 
     send(message) {
+      if (isClosed) return;
       outbox.push(message);
       flushOutbox();
     },

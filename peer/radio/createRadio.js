@@ -25,6 +25,7 @@ export function createRadio(bluetooth) {
     if (!isPoweredOn) {
       connectionPool.dropConnections();
       server.dropCentrals();
+      bluetooth.stopServer();
     }
     stateListeners.forEach((listener) => listener(state));
   }
@@ -70,10 +71,8 @@ export function createRadio(bluetooth) {
 
     close() {
       stateListeners.clear();
-      if (!stopWatchingState) return;
-      stopWatchingState();
+      stopWatchingState?.();
       setState('unknown');
-      bluetooth.stopServer();
     },
   };
 }

@@ -18,7 +18,7 @@ export function createScanner(bluetooth) {
     const scan = {
       durationMs: 0,
       hasFailed: false,
-      intervalId: setInterval(reviewScan, MIN_SCAN_DURATION_MS),
+      timeoutId: setTimeout(reviewScan, MIN_SCAN_DURATION_MS),
     };
     activeScan = scan;
     bluetooth.startScan(SERVICE_UUIDS, {
@@ -32,7 +32,7 @@ export function createScanner(bluetooth) {
 
   function stopScan() {
     if (!activeScan) return;
-    clearInterval(activeScan.intervalId);
+    clearTimeout(activeScan.timeoutId);
     activeScan = null;
     bluetooth.stopScan();
   }
@@ -40,8 +40,12 @@ export function createScanner(bluetooth) {
   function reviewScan() {
     activeScan.durationMs += MIN_SCAN_DURATION_MS;
     const needsRestart = activeScan.hasFailed || activeScan.durationMs >= MAX_SCAN_DURATION_MS;
-    if (needsRestart || listeners.size === 0) stopScan();
-    startScanIfNeeded();
+    if (needsRestart || listeners.size === 0) {
+      stopScan();
+      startScanIfNeeded();
+    } else {
+      activeScan.timeoutId = setTimeout(reviewScan, MIN_SCAN_DURATION_MS);
+    }
   }
 
   return {

@@ -3,6 +3,8 @@ import { calculateSectionProgress } from '../../domain/checklist/calculateSectio
 
 const selectItems = (state) => state.checklist.changes.items;
 
+export const selectChecklistChanges = (state) => state.checklist.changes;
+
 export const selectCgText = (state) => state.checklist.cgText;
 
 export const selectIsItemChecked = (state, itemId) => Boolean(selectItems(state)[itemId]?.checked);

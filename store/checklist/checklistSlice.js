@@ -5,20 +5,25 @@ import { isHandbookChanged } from '../packages/packagesSlice.js';
 function mergeChange(state, change) {
   const changes = applyChange(state.changes, change);
   const isNewSector = changes.fullReset !== state.changes.fullReset;
+  // The paired device's reset can arrive after this sector's CG has been entered.
+  const isCgOutdated = isNewSector && change.updatedAt >= state.cgEnteredAt;
   return {
+    ...state,
     changes,
-    cgText: isNewSector ? '' : state.cgText,
+    cgText: isCgOutdated ? '' : state.cgText,
     latestUpdatedAt: Math.max(state.latestUpdatedAt, change.updatedAt),
   };
 }
 
 export const checklistSlice = createSlice({
   name: 'checklist',
-  initialState: { changes: EMPTY_CHANGES, cgText: '', latestUpdatedAt: 0 },
+  initialState: { changes: EMPTY_CHANGES, cgText: '', cgEnteredAt: 0, latestUpdatedAt: 0 },
   reducers: {
     checklistChanged: (state, { payload: change }) => mergeChange(original(state), change),
-    cgTextChanged(state, { payload: cgText }) {
+    cgTextChanged(state, { payload: { cgText, now } }) {
       state.cgText = cgText;
+      state.latestUpdatedAt = Math.max(state.latestUpdatedAt, now);
+      state.cgEnteredAt = state.latestUpdatedAt;
     },
   },
   extraReducers: (builder) => {

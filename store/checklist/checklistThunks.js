@@ -1,11 +1,12 @@
 import { createStamp } from '../../domain/sync/lastWriteWins.js';
+import { getSharedTime } from '../peers/peersSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
 import { selectCgText, selectIsItemChecked, selectSectionHasChecks } from './checklistSelectors.js';
 import { cgTextChanged, checklistChanged } from './checklistSlice.js';
 
 const recordChange = (change) => (dispatch, getState) => {
   const { latestUpdatedAt } = getState().checklist;
-  const stamp = createStamp(selectDeviceId(getState()), Date.now(), latestUpdatedAt);
+  const stamp = createStamp(selectDeviceId(getState()), getSharedTime(getState()), latestUpdatedAt);
   dispatch(checklistChanged({ ...change, ...stamp }));
 };
 
@@ -28,7 +29,7 @@ export const startNextSector = () => recordChange({ type: 'fullReset' });
 /** Sets the CG and unchecks `trimSectionIds`, whose checks confirmed the trim of the previous CG. */
 export const enterCg = (cgText, trimSectionIds) => (dispatch, getState) => {
   if (cgText === selectCgText(getState())) return;
-  dispatch(cgTextChanged(cgText));
+  dispatch(cgTextChanged({ cgText, now: getSharedTime(getState()) }));
   trimSectionIds
     .filter((sectionId) => selectSectionHasChecks(getState(), sectionId))
     .forEach((sectionId) => dispatch(resetSection(sectionId)));

@@ -1,3 +1,61 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { formatDefaultDeviceName } from '../../domain/sync/deviceName.js';
+import { selectDeviceId } from '../settings/settingsSlice.js';
 
-export const peersSlice = createSlice({ name: 'peers', initialState: {}, reducers: {} });
+const findPeer = (state, deviceId) => state.saved.find((peer) => peer.deviceId === deviceId);
+const omitPeer = (state, deviceId) => state.saved.filter((peer) => peer.deviceId !== deviceId);
+
+export const peersSlice = createSlice({
+  name: 'peers',
+  initialState: {
+    // Null until the user edits it.
+    deviceName: null,
+    // { deviceId, name, role, pairedAt, lastSeenAt, clockOffsetMs }; `role` is this device's.
+    saved: [],
+    activePeerId: null,
+  },
+  reducers: {
+    deviceRenamed(state, { payload: name }) {
+      state.deviceName = name;
+    },
+    peerPaired(state, { payload: peer }) {
+      const savedPeer = { ...peer, lastSeenAt: peer.pairedAt, clockOffsetMs: 0 };
+      state.saved = [savedPeer, ...omitPeer(state, peer.deviceId)];
+      state.activePeerId = peer.deviceId;
+    },
+    peerUpdated(state, { payload: { deviceId, ...changedFields } }) {
+      const peer = findPeer(state, deviceId);
+      if (peer) Object.assign(peer, changedFields);
+    },
+    activePeerChanged(state, { payload: deviceId }) {
+      state.activePeerId = deviceId;
+    },
+    peerForgotten(state, { payload: deviceId }) {
+      state.saved = omitPeer(state, deviceId);
+      if (state.activePeerId === deviceId) state.activePeerId = null;
+    },
+  },
+  selectors: {
+    selectSavedPeers: (state) => state.saved,
+    selectActivePeer: (state) => findPeer(state, state.activePeerId),
+  },
+});
+
+export const { deviceRenamed, peerPaired, peerUpdated, activePeerChanged, peerForgotten } =
+  peersSlice.actions;
+export const { selectSavedPeers, selectActivePeer } = peersSlice.selectors;
+
+export const selectDeviceName = (state) =>
+  state.peers.deviceName ?? formatDefaultDeviceName(selectDeviceId(state));
+
+export const getDeviceProfile = (state) => ({
+  deviceId: selectDeviceId(state),
+  name: selectDeviceName(state),
+});
+
+/**
+ * The current time on the faster of the two paired clocks. Stamping changes with it orders them
+ * correctly even when they are made out of range.
+ */
+export const getSharedTime = (state) =>
+  Date.now() + Math.max(0, selectActivePeer(state)?.clockOffsetMs ?? 0);

@@ -1,0 +1,60 @@
+import { Linking } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button.js';
+import { LoadingView } from '../../components/LoadingView.js';
+import { BluetoothBanner } from '../../components/peer/BluetoothBanner.js';
+import { Sheet } from '../../components/Sheet.js';
+import { selectIsBluetoothBlocked } from '../../store/peers/peerSelectors.js';
+import { cancelPairing, confirmPairing } from '../../store/peers/peerThunks.js';
+import { PAIRING_FAILURES } from './pairingFailures.js';
+import { PairingMessage } from './PairingMessage.js';
+import { CodeStep, ConfirmStep, ScanStep } from './pairingSteps.js';
+
+function StepContent({ pairing, code }) {
+  const isBluetoothBlocked = useSelector(selectIsBluetoothBlocked);
+  if (isBluetoothBlocked) return <BluetoothBanner verb="pair" />;
+
+  switch (pairing.step) {
+    case 'showingCode':
+      return <CodeStep code={code} />;
+    case 'scanning':
+      return <ScanStep />;
+    case 'connecting':
+      return <LoadingView message="Connecting to the other device" />;
+    case 'confirming':
+      return (
+        <ConfirmStep peerName={pairing.peerName} verificationCode={pairing.verificationCode} />
+      );
+    default:
+      return <PairingMessage tone="caution" {...PAIRING_FAILURES[pairing.error]} />;
+  }
+}
+
+export function PairingSheet({ pairing, code, onRetry }) {
+  const dispatch = useDispatch();
+  const { step, error, isConfirmed } = pairing;
+  const handleClose = () => dispatch(cancelPairing());
+
+  const buttons = (
+    <>
+      {step === 'confirming' && (
+        <Button
+          label={isConfirmed ? 'Waiting for the other device' : 'Confirm pairing'}
+          isBusy={isConfirmed}
+          onPress={() => dispatch(confirmPairing())}
+        />
+      )}
+      {step === 'failed' && <Button label="Try again" onPress={onRetry} />}
+      {error === 'cameraRefused' && (
+        <Button label="Open settings" variant="secondary" onPress={() => Linking.openSettings()} />
+      )}
+      <Button label="Cancel" variant="secondary" onPress={handleClose} />
+    </>
+  );
+
+  return (
+    <Sheet title="Pair a device" onClose={handleClose} footer={buttons}>
+      <StepContent pairing={pairing} code={code} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { formatCount } from '../../domain/text/formatNumber.js';
+import { selectReceivedCheckCount } from '../../store/peers/peerSelectors.js';
+import { receivedChecksAccepted } from '../../store/peers/peerStatusSlice.js';
+import { Banner } from '../Banner.js';
+
+export function ReceivedChecksBanner({ onReset, style }) {
+  const dispatch = useDispatch();
+  const checkCount = useSelector(selectReceivedCheckCount);
+  if (checkCount === 0) return null;
+
+  return (
+    <Banner
+      title={`${formatCount(checkCount, 'check')} came from the other device`}
+      message="Checked before the devices connected. Reset if that was on an earlier sector."
+      actions={[
+        { label: 'Keep', onPress: () => dispatch(receivedChecksAccepted()) },
+        { label: 'Reset checklists', onPress: onReset },
+      ]}
+      style={style}
+    />
+  );
+}

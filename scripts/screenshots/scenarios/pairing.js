@@ -1,0 +1,93 @@
+import { openOtherDevice, openPairing } from '../../../dev/automation/pairingActions.js';
+import {
+  getText,
+  loadSampleHandbook,
+  openTab,
+  pressButton,
+  pressText,
+} from '../../../dev/automation/previewActions.js';
+
+const setBluetoothState = (page, state) =>
+  page.evaluate((value) => window.previewServices.bluetooth.setState(value), state);
+
+async function prepareOtherDevice(page) {
+  const otherPage = await openOtherDevice(page);
+  await loadSampleHandbook(otherPage);
+  await openTab(otherPage, 'CKL');
+  for (const index of [0, 1]) await otherPage.getByRole('checkbox').nth(index).click();
+  await openPairing(otherPage);
+  await pressText(otherPage, 'Name');
+  await otherPage.getByLabel('Device name').fill('Captain');
+  await pressButton(otherPage, 'Save');
+  await pressText(otherPage, 'Show my code');
+  return otherPage;
+}
+
+export const unpaired = {
+  state: { settings: { hasCompletedOnboarding: true } },
+  async run({ page, capture }) {
+    await openTab(page, 'SET');
+    await pressText(page, 'Paired device');
+    await capture('pairing-empty');
+    await pressText(page, 'Name');
+    await capture('pairing-name');
+    await pressButton(page, 'Close');
+
+    await pressText(page, 'Scan a code');
+    await capture('pairing-scan');
+    await page.evaluate(() => new BroadcastChannel('qr-code').postMessage({ text: 'Gate B12' }));
+    await capture('pairing-foreign-code');
+    await page.evaluate(() => {
+      window.previewServices.QrScannerView.isPermissionGranted = false;
+    });
+    await pressButton(page, 'Try again');
+    await capture('pairing-camera-refused');
+    await pressButton(page, 'Cancel');
+
+    await pressText(page, 'Show my code');
+    await capture('pairing-code');
+    for (const state of ['off', 'unauthorized', 'unsupported']) {
+      await setBluetoothState(page, state);
+      await capture(`pairing-bluetooth-${state}`);
+    }
+  },
+};
+
+export const paired = {
+  state: { peers: { deviceName: 'First officer' } },
+  async run({ page, capture }) {
+    async function captureAfterText(text, screenName) {
+      await getText(page, text).waitFor();
+      await capture(screenName);
+    }
+
+    await loadSampleHandbook(page);
+    const otherPage = await prepareOtherDevice(page);
+    await openPairing(page);
+    await pressText(page, 'Scan a code');
+    await captureAfterText('Confirm pairing', 'pairing-confirm');
+    await pressButton(page, 'Confirm pairing');
+    await capture('pairing-waiting');
+    await pressButton(otherPage, 'Confirm pairing');
+    await captureAfterText('Synced', 'pairing-connected');
+    await pressText(page, 'Connected now');
+    await capture('pairing-saved-device');
+    await pressButton(page, 'Forget');
+    await capture('pairing-forget');
+    await pressButton(page, 'Cancel');
+
+    await pressButton(page, 'Back');
+    await capture('pairing-checks-received');
+    await pressText(page, 'Keep');
+    await openTab(otherPage, 'SET');
+    await pressText(otherPage, 'Aircraft');
+    await pressText(otherPage, 'X-SAMA');
+    await pressButton(otherPage, /^Change aircraft/);
+    await captureAfterText('Paused', 'pairing-paused');
+
+    await otherPage.close();
+    await captureAfterText('No link', 'pairing-no-link');
+    await openPairing(page);
+    await capture('pairing-disconnected');
+  },
+};

@@ -1,0 +1,86 @@
+import { Buffer } from 'buffer';
+import { ScanMode } from 'react-native-ble-plx';
+
+const CONNECTION_OPTIONS = { requestMTU: 517, timeout: 10_000 };
+const SCAN_OPTIONS = { allowDuplicates: true, scanMode: ScanMode.Balanced };
+const ATT_HEADER_BYTES = 3;
+const MIN_CHUNK_SIZE = 20;
+const MAX_CHUNK_SIZE = 512;
+
+const getChunkSize = (mtu) =>
+  Math.max(MIN_CHUNK_SIZE, Math.min(mtu - ATT_HEADER_BYTES, MAX_CHUNK_SIZE));
+
+const decodeValue = ({ value }) => Buffer.from(value ?? '', 'base64');
+
+// Stopping rejects when the scan or connection has already ended.
+const ignoreError = () => {};
+
+async function connect(manager, address, onDisconnected) {
+  const cancelConnection = () => manager.cancelDeviceConnection(address).catch(ignoreError);
+  let device;
+  try {
+    await manager.connectToDevice(address, CONNECTION_OPTIONS);
+    // iOS reports the negotiated MTU only after discovery.
+    device = await manager.discoverAllServicesAndCharacteristicsForDevice(address);
+  } catch (error) {
+    await cancelConnection();
+    throw error;
+  }
+  const disconnection = manager.onDeviceDisconnected(address, () => {
+    disconnection.remove();
+    onDisconnected();
+  });
+
+  return {
+    chunkSize: getChunkSize(device.mtu),
+
+    read: async ({ serviceUuid, uuid }) =>
+      decodeValue(await manager.readCharacteristicForDevice(address, serviceUuid, uuid)),
+
+    /** Resolves to the peripheral's ATT result, which is 0 for success. */
+    async write({ serviceUuid, uuid }, value) {
+      const base64 = value.toString('base64');
+      try {
+        await manager.writeCharacteristicWithResponseForDevice(address, serviceUuid, uuid, base64);
+        return 0;
+      } catch (error) {
+        // Android reports results from 0x80 as `androidErrorCode`.
+        const result = error.attErrorCode ?? error.androidErrorCode;
+        if (!result) throw error;
+        return result;
+      }
+    },
+
+    subscribe({ serviceUuid, uuid }, onValue) {
+      const subscription = manager.monitorCharacteristicForDevice(
+        address,
+        serviceUuid,
+        uuid,
+        (_error, characteristic) => characteristic && onValue(decodeValue(characteristic)),
+      );
+      return () => subscription.remove();
+    },
+
+    disconnect() {
+      disconnection.remove();
+      return cancelConnection();
+    },
+  };
+}
+
+/** The central role, on the BleManager of react-native-ble-plx that `getManager` returns. */
+export function createCentral(getManager) {
+  return {
+    connect: (address, onDisconnected) => connect(getManager(), address, onDisconnected),
+
+    startScan(serviceUuids, { onAdvertisement, onError }) {
+      function handleScanResult(error, device) {
+        if (error) onError(error);
+        else onAdvertisement({ address: device.id, serviceUuids: device.serviceUUIDs ?? [] });
+      }
+      getManager().startDeviceScan(serviceUuids, SCAN_OPTIONS, handleScanResult).catch(onError);
+    },
+
+    stopScan: () => getManager().stopDeviceScan().catch(ignoreError),
+  };
+}

@@ -1,0 +1,94 @@
+import { shallowEqual } from 'react-redux';
+import { omitSenderId, restoreSenderId, splitIntoBatches } from '../../peer/link/messages.js';
+import { altitudeInputChanged, selectAltitudeInputChanges } from '../altitude/altitudeSlice.js';
+import { selectDeviceId } from '../settings/settingsSlice.js';
+import { createChecklistSync } from './checklistSync.js';
+import { getDeviceProfile, peerUpdated } from './peersSlice.js';
+import { selectSync, syncChanged } from './peerStatusSlice.js';
+
+/** Syncs the store over one open session with `peerId`. Returns the session's listener. */
+export function startSyncSession(session, peerId, { dispatch, getState }) {
+  const deviceId = selectDeviceId(getState());
+  const checklistSync = createChecklistSync({
+    dispatch,
+    getState,
+    sendMessage: session.send,
+    sendChanges,
+  });
+  let hasAltitudeInputs = false;
+  let isClosed = false;
+
+  const updatePeer = (fields) => dispatch(peerUpdated({ deviceId: peerId, ...fields }));
+  const sendProfile = () => session.send({ type: 'profile', ...getDeviceProfile(getState()) });
+
+  function sendChanges(type, changes) {
+    for (const batch of splitIntoBatches(omitSenderId(changes, deviceId))) {
+      session.send({ type, changes: batch });
+    }
+  }
+
+  // "synced" needs the other device's full state here, and every change from here applied there.
+  function publishStatus() {
+    if (isClosed) return;
+    const deliveryStatus = session.isDelivered() ? 'synced' : 'syncing';
+    const { checklist, ...handbooks } = checklistSync.getStatus();
+    const sync = {
+      ...handbooks,
+      checklist: checklist === 'synced' ? deliveryStatus : checklist,
+      altitude: hasAltitudeInputs ? deliveryStatus : 'syncing',
+    };
+    if (!shallowEqual(sync, selectSync(getState()))) dispatch(syncChanged(sync));
+  }
+
+  function announceHandbook() {
+    checklistSync.announceHandbook().then(publishStatus);
+    publishStatus();
+  }
+
+  const messageHandlers = {
+    clock: ({ now }) => updatePeer({ clockOffsetMs: now - Date.now() }),
+    profile: ({ name }) => updatePeer({ name }),
+    handbook: checklistSync.handleHandbook,
+    checklist: ({ changes }) => checklistSync.handleChanges(restoreSenderId(changes, peerId)),
+    snapshotEnd: checklistSync.handleSnapshotEnd,
+    altitude({ changes }) {
+      restoreSenderId(changes, peerId).forEach((change) => dispatch(altitudeInputChanged(change)));
+      hasAltitudeInputs = true;
+    },
+  };
+
+  updatePeer({ lastSeenAt: Date.now() });
+  session.send({ type: 'clock', now: Date.now() });
+  sendProfile();
+  const altitudeChanges = omitSenderId(selectAltitudeInputChanges(getState()), deviceId);
+  session.send({ type: 'altitude', changes: altitudeChanges });
+  announceHandbook();
+
+  return {
+    announceHandbook,
+    sendProfile,
+
+    sendChecklistChange(change) {
+      checklistSync.sendChange(change);
+      publishStatus();
+    },
+
+    sendAltitudeChange(change) {
+      sendChanges('altitude', [change]);
+      publishStatus();
+    },
+
+    onMessage(message) {
+      messageHandlers[message.type]?.(message);
+      publishStatus();
+    },
+
+    onDelivered: publishStatus,
+
+    onClosed() {
+      isClosed = true;
+      dispatch(syncChanged(null));
+      updatePeer({ lastSeenAt: Date.now() });
+    },
+  };
+}

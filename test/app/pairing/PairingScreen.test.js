@@ -1,0 +1,96 @@
+import { act, screen } from '@testing-library/react-native';
+import { pairApps, renderTwoApps } from '../../support/pairApps.js';
+import {
+  advanceTime,
+  fireAndSettle,
+  openTab,
+  pressButton,
+  pressText,
+  renderAppWithoutData,
+  restartApp,
+  typeText,
+} from '../../support/renderApp.js';
+
+async function openPairing() {
+  const app = await renderAppWithoutData();
+  await openTab('SET');
+  await pressText('Paired device');
+  return app.services;
+}
+
+test('a refused camera gets a message', async () => {
+  const { QrScannerView } = await openPairing();
+  QrScannerView.isPermissionGranted = false;
+
+  await pressText('Scan a code');
+
+  expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+});
+
+test('a foreign QR code gets a message', async () => {
+  const { QrScannerView } = await openPairing();
+  await pressText('Scan a code');
+
+  act(() => QrScannerView.scanText('https://example.com'));
+
+  expect(screen.getByText('Not a Crosscheck pairing code')).toBeOnTheScreen();
+});
+
+test('the code appears only once Bluetooth is on', async () => {
+  const { bluetooth } = await openPairing();
+  bluetooth.setState('off');
+
+  await pressText('Show my code');
+  expect(screen.getByText('Turn on Bluetooth to pair')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Pairing code')).toBeNull();
+
+  act(() => bluetooth.setState('on'));
+  expect(screen.getByLabelText('Pairing code')).toBeOnTheScreen();
+});
+
+test.each([
+  ['  Left seat ', 'Left seat'],
+  ['   ', 'Enter a name'],
+])('saving the device name "%s" shows "%s"', async (typedName, expectedText) => {
+  await openPairing();
+  await pressText('Name');
+
+  await typeText('Device name', typedName);
+  await pressButton('Save');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+describe('with a paired device', () => {
+  let apps;
+
+  beforeEach(async () => {
+    apps = await renderTwoApps();
+    await pairApps(apps);
+  });
+
+  test('a restarted app reconnects and says how many checks it received', async () => {
+    apps.network.isInRange = false;
+    await fireAndSettle(apps.captain.getAllByRole('checkbox')[0], 'press');
+
+    await restartApp(apps.firstOfficer);
+    apps.network.isInRange = true;
+    await advanceTime(10_000);
+    await openTab('CKL');
+
+    expect(screen.getByText('Synced')).toBeOnTheScreen();
+    expect(screen.getByText('1 check came from the other device')).toBeOnTheScreen();
+    expect(screen.getByText('Reset checklists')).toBeOnTheScreen();
+  });
+
+  test('forgetting it removes it from the saved devices', async () => {
+    await pressText('Synced');
+    await pressText('Connected now');
+
+    await pressButton('Forget');
+    await pressButton('Forget device');
+
+    expect(screen.queryByText('Saved devices')).toBeNull();
+    expect(screen.getByText('One checklist on two devices')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,167 @@
+import { selectAltitudeInputs } from '../../../store/altitude/altitudeSlice.js';
+import { setAltitudeInput } from '../../../store/altitude/altitudeThunks.js';
+import { selectCgText, selectExpansions } from '../../../store/checklist/checklistSelectors.js';
+import {
+  enterCg,
+  resetSection,
+  setSectionExpanded,
+  startNextSector,
+} from '../../../store/checklist/checklistThunks.js';
+import { packageRemoved } from '../../../store/packages/packagesSlice.js';
+import { selectReceivedCheckCount } from '../../../store/peers/peerSelectors.js';
+import { createPairedDevices, moveIntoRange, moveOutOfRange } from '../../support/peerDevices.js';
+
+const waitForDelivery = () => jest.advanceTimersByTimeAsync(3000);
+
+let network;
+let captain;
+let firstOfficer;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  ({ network, captain, firstOfficer } = await createPairedDevices());
+});
+afterEach(() => jest.clearAllTimers());
+
+test('syncs the expansion of a section', async () => {
+  firstOfficer.dispatch(setSectionExpanded('taxi', true));
+  await waitForDelivery();
+
+  expect(selectExpansions(captain.getState()).taxi.expanded).toBe(true);
+});
+
+test('a section reset clears that section on the peer, with a notice', async () => {
+  ['taxi:0', 'taxi:1', 'landing:0'].forEach(captain.toggleItem);
+  await waitForDelivery();
+
+  firstOfficer.dispatch(resetSection('taxi'));
+  await waitForDelivery();
+
+  expect(captain.getCheckedIds()).toEqual(['landing:0']);
+  expect(captain.getState().notice.message).toBe('A reset on First officer cleared 2 checks');
+});
+
+test("a full reset clears the peer's CG", async () => {
+  captain.dispatch(enterCg('27.5', []));
+
+  firstOfficer.dispatch(startNextSector());
+  await waitForDelivery();
+
+  expect(selectCgText(captain.getState())).toBe('');
+});
+
+describe('after a reconnection', () => {
+  beforeEach(async () => {
+    captain.toggleItem('taxi:0');
+    await waitForDelivery();
+    await moveOutOfRange(network);
+  });
+
+  test('both devices have the checks of both', async () => {
+    captain.toggleItem('taxi:1');
+    firstOfficer.toggleItem('taxi:2');
+    await moveIntoRange(network);
+
+    expect(captain.getCheckedIds()).toEqual(['taxi:0', 'taxi:1', 'taxi:2']);
+    expect(firstOfficer.getCheckedIds()).toEqual(captain.getCheckedIds());
+  });
+
+  test('only the checks that are new to a device count as received', async () => {
+    ['taxi:1', 'taxi:2'].forEach(captain.toggleItem);
+    await moveIntoRange(network);
+
+    expect(selectReceivedCheckCount(firstOfficer.getState())).toBe(2);
+    expect(selectReceivedCheckCount(captain.getState())).toBe(0);
+  });
+
+  test('older checks do not undo a reset', async () => {
+    firstOfficer.dispatch(startNextSector());
+    await moveIntoRange(network);
+
+    expect([...captain.getCheckedIds(), ...firstOfficer.getCheckedIds()]).toEqual([]);
+  });
+
+  test('a reset keeps the CG and checks that were entered after it', async () => {
+    firstOfficer.dispatch(startNextSector());
+    await jest.advanceTimersByTimeAsync(2000);
+    captain.dispatch(enterCg('27.5', []));
+    captain.toggleItem('taxi:1');
+    await moveIntoRange(network);
+
+    expect(selectCgText(captain.getState())).toBe('27.5');
+    expect(captain.getCheckedIds()).toEqual(['taxi:1']);
+  });
+
+  test('both devices have the altitude inputs of both', async () => {
+    captain.dispatch(setAltitudeInput('qnhHpa', 990));
+    firstOfficer.dispatch(setAltitudeInput('isaDeviationC', -20));
+    await moveIntoRange(network);
+
+    for (const { getState } of [captain, firstOfficer]) {
+      expect(selectAltitudeInputs(getState())).toMatchObject({ qnhHpa: 990, isaDeviationC: -20 });
+    }
+  });
+
+  test('a state above the payload limit is synced only once all of it has arrived', async () => {
+    for (let index = 1; index < 300; index += 1) captain.toggleItem(`taxi:${index}`);
+
+    await moveIntoRange(network);
+    expect([captain.getSyncStatus(), firstOfficer.getSyncStatus()]).toEqual(['syncing', 'syncing']);
+    await jest.advanceTimersByTimeAsync(70_000);
+
+    expect(firstOfficer.getSyncStatus()).toBe('synced');
+    expect(firstOfficer.getCheckedIds()).toHaveLength(300);
+  });
+});
+
+describe('with different handbooks', () => {
+  test.each([
+    ['aircraft type', { aircraftType: 'CX-300' }],
+    ['QRH version', { qrhVersion: '2027.2' }],
+    ['MSN', { msn: '1234' }],
+    ['checklist content', { response: 'UP' }],
+  ])('another %s pauses checklist sync', async (_description, handbookOptions) => {
+    await firstOfficer.installHandbook(handbookOptions);
+    captain.toggleItem('taxi:0');
+    await waitForDelivery();
+
+    expect([captain.getSyncStatus(), firstOfficer.getSyncStatus()]).toEqual(['paused', 'paused']);
+    expect(firstOfficer.getCheckedIds()).toEqual([]);
+  });
+
+  test('removing the package pauses checklist sync', async () => {
+    firstOfficer.dispatch(packageRemoved(firstOfficer.getState().packages.activePackageId));
+    await waitForDelivery();
+
+    expect(captain.getSyncStatus()).toBe('paused');
+  });
+
+  test('a check in transit is not applied to a newly selected aircraft', async () => {
+    captain.toggleItem('taxi:0');
+    firstOfficer.selectAircraft('1234');
+    await waitForDelivery();
+
+    expect(firstOfficer.getCheckedIds()).toEqual([]);
+  });
+
+  test('the altitude table stays in sync', async () => {
+    firstOfficer.selectAircraft('1234');
+    firstOfficer.dispatch(setAltitudeInput('qnhHpa', 990));
+    await waitForDelivery();
+
+    expect(selectAltitudeInputs(captain.getState()).qnhHpa).toBe(990);
+    expect(captain.getSyncStatus('altitude')).toBe('synced');
+  });
+
+  test('sync resumes with the missed checks once the handbooks match', async () => {
+    firstOfficer.selectAircraft('1234');
+    await waitForDelivery();
+    captain.toggleItem('taxi:0');
+
+    firstOfficer.selectAircraft('5678');
+    await waitForDelivery();
+
+    expect(firstOfficer.getSyncStatus()).toBe('synced');
+    expect(firstOfficer.getCheckedIds()).toEqual(['taxi:0']);
+  });
+});
