@@ -122,6 +122,10 @@ export function createFakeBluetooth({
       if (state !== 'on') bluetooth.stopServer();
       stateListener?.(state);
     },
+    // Android sends no event for a permission that is granted in the system settings.
+    grantPermission() {
+      state = 'on';
+    },
     async requestPermission() {
       bluetooth.permissionRequestCount += 1;
     },

@@ -1,26 +1,58 @@
-import { act } from '@testing-library/react-native';
+import { act, render, within } from '@testing-library/react-native';
+import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { App } from '../../app/App.js';
 import { createFakeBluetooth } from '../fakes/bluetooth.js';
 import { createFakeBluetoothNetwork } from '../fakes/bluetoothNetwork.js';
 import { createFakeServices } from '../fakes/createFakeServices.js';
-import { advanceTime, openTab, pressText, renderAppWithHandbook } from './renderApp.js';
+import { advanceTime, openTab, pressText } from './renderApp.js';
+import { seedHandbook } from './seedHandbook.js';
+import { seedStoredState } from './storedState.js';
 
+const LAUNCH_DURATION_MS = 100;
 const CONNECT_DURATION_MS = 5000;
 
-/** Launches two apps on one simulated link. Each argument holds options of renderAppWithHandbook. */
+async function seedDevice(network, deviceName, { state, ...handbookOptions } = {}) {
+  const bluetooth = createFakeBluetooth({ network, address: deviceName });
+  const services = createFakeServices({ bluetooth });
+  await seedHandbook(services, handbookOptions);
+  await seedStoredState(services, { ...state, peers: { deviceName } });
+  return { deviceName, services, launchCount: 0 };
+}
+
+// Testing Library fires events only in the latest root, so both apps share one.
+const renderDevices = (devices) => (
+  <View>
+    {devices.map(({ deviceName, services, launchCount }) => (
+      <View key={deviceName} testID={deviceName}>
+        <App key={launchCount} services={services} />
+      </View>
+    ))}
+  </View>
+);
+
+/**
+ * Launches two apps on one simulated link. Each argument is `{ zip, msn, state }`.
+ * An app has its own queries, `services` and `restart()`.
+ */
 export async function renderTwoApps(captainOptions, firstOfficerOptions) {
   const network = createFakeBluetoothNetwork({ chunkSize: 20 });
-  const renderDevice = (deviceName, options) =>
-    renderAppWithHandbook({
-      ...options,
-      services: createFakeServices({
-        bluetooth: createFakeBluetooth({ network, address: deviceName }),
-      }),
-      state: { ...options?.state, peers: { deviceName } },
-    });
+  const devices = [
+    await seedDevice(network, 'Captain', captainOptions),
+    await seedDevice(network, 'First officer', firstOfficerOptions),
+  ];
+  const view = render(renderDevices(devices));
+  await advanceTime(LAUNCH_DURATION_MS);
 
-  const captain = await renderDevice('Captain', captainOptions);
-  const firstOfficer = await renderDevice('First officer', firstOfficerOptions);
+  const [captain, firstOfficer] = devices.map((device) => ({
+    ...within(view.getByTestId(device.deviceName)),
+    services: device.services,
+    async restart() {
+      device.launchCount += 1;
+      view.rerender(renderDevices(devices));
+      await advanceTime(LAUNCH_DURATION_MS);
+    },
+  }));
   return { network, captain, firstOfficer };
 }
 

@@ -7,7 +7,7 @@ import {
   pressButton,
   pressText,
   renderAppWithoutData,
-  restartApp,
+  setAppState,
   typeText,
 } from '../../support/renderApp.js';
 
@@ -62,35 +62,50 @@ test.each([
 });
 
 describe('with a paired device', () => {
-  let apps;
+  let network;
+  let captain;
+  let firstOfficer;
 
   beforeEach(async () => {
-    apps = await renderTwoApps();
-    await pairApps(apps);
+    ({ network, captain, firstOfficer } = await renderTwoApps());
+    await pairApps({ captain, firstOfficer });
   });
 
   test('a restarted app reconnects and says how many checks it received', async () => {
-    apps.network.isInRange = false;
-    await fireAndSettle(apps.captain.getAllByRole('checkbox')[0], 'press');
+    network.isInRange = false;
+    await fireAndSettle(captain.getAllByRole('checkbox')[0], 'press');
 
-    await restartApp(apps.firstOfficer);
-    apps.network.isInRange = true;
+    await firstOfficer.restart();
+    network.isInRange = true;
     await advanceTime(10_000);
-    await openTab('CKL');
+    await openTab('CKL', firstOfficer);
 
-    expect(screen.getByText('Synced')).toBeOnTheScreen();
-    expect(screen.getByText('1 check came from the other device')).toBeOnTheScreen();
-    expect(screen.getByText('Reset checklists')).toBeOnTheScreen();
+    expect(firstOfficer.getByText('Synced')).toBeOnTheScreen();
+    expect(firstOfficer.getByText('1 check came from the other device')).toBeOnTheScreen();
+    expect(firstOfficer.getByText('Reset checklists')).toBeOnTheScreen();
+  });
+
+  test('sync resumes on return from granting the permission in the system settings', async () => {
+    const { bluetooth } = captain.services;
+    act(() => bluetooth.setState('unauthorized'));
+    await setAppState('background');
+    expect(captain.getByText('No link')).toBeOnTheScreen();
+
+    bluetooth.grantPermission();
+    await setAppState('active');
+    await advanceTime(10_000);
+
+    expect(captain.getByText('Synced')).toBeOnTheScreen();
   });
 
   test('forgetting it removes it from the saved devices', async () => {
-    await pressText('Synced');
-    await pressText('Connected now');
+    await pressText('Synced', captain);
+    await pressText('Connected now', captain);
 
-    await pressButton('Forget');
-    await pressButton('Forget device');
+    await pressText('Forget', captain);
+    await pressText('Forget device', captain);
 
-    expect(screen.queryByText('Saved devices')).toBeNull();
-    expect(screen.getByText('One checklist on two devices')).toBeOnTheScreen();
+    expect(captain.queryByText('Saved devices')).toBeNull();
+    expect(captain.getByText('One checklist on two devices')).toBeOnTheScreen();
   });
 });
