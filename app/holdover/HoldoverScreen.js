@@ -1,3 +1,63 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { Screen } from '../../components/Screen.js';
+import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { evaluateInputs } from '../../domain/holdover/evaluateInputs.js';
+import { formatTableName } from '../../domain/holdover/formatHoldover.js';
+import { loadGuidelines } from '../../domain/holdover/guidelines.js';
+import { isIcePelletCondition } from '../../domain/holdover/weatherConditions.js';
+import { selectHoldoverInputs, selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
+import { clearStaleConditions } from '../../store/holdover/holdoverThunks.js';
+import { HoldoverInputs } from './inputs/HoldoverInputs.js';
+import { AllowanceCard } from './result/AllowanceCard.js';
+import { ResultCard } from './result/ResultCard.js';
+import { ResultCautions } from './result/ResultCautions.js';
+import { SeasonBanner } from './result/SeasonBanner.js';
+import { UsageNotes } from './result/UsageNotes.js';
+import { StartControls } from './timer/StartControls.js';
+import { TimerPanel } from './timer/TimerPanel.js';
+
 export function HoldoverScreen() {
-  return null;
+  const dispatch = useDispatch();
+  const inputs = useSelector(selectHoldoverInputs);
+  const timer = useSelector(selectHoldoverTimer);
+  const guidelines = loadGuidelines(inputs.authority);
+  const result = evaluateInputs(inputs);
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(clearStaleConditions());
+    }, [dispatch]),
+  );
+
+  const resultColumn = (
+    <>
+      <SeasonBanner season={guidelines.season} />
+      {timer ? (
+        <TimerPanel timer={timer} inputs={inputs} result={result} />
+      ) : (
+        <>
+          <ResultCard inputs={inputs} result={result} />
+          <StartControls isBlocked={Boolean(result.reason)} />
+        </>
+      )}
+      {isIcePelletCondition(inputs.weatherCondition) && result.reason !== 'missingInput' && (
+        <AllowanceCard guidelines={guidelines} inputs={inputs} />
+      )}
+      <ResultCautions guidelines={guidelines} inputs={inputs} result={result} />
+    </>
+  );
+  const inputColumn = (
+    <>
+      <HoldoverInputs guidelines={guidelines} inputs={inputs} />
+      <UsageNotes guidelines={guidelines} inputs={inputs} />
+    </>
+  );
+
+  return (
+    <Screen title="Holdover" subtitle={formatTableName(guidelines, result.tableNumber)}>
+      <TwoColumnBody primary={resultColumn} secondary={inputColumn} />
+    </Screen>
+  );
 }

@@ -1,19 +1,7 @@
-import { splitTerms } from '../qrh/searchText.js';
 import { DEFAULT_INPUTS } from './inputs.js';
-
-const compactText = (text) => splitTerms(text).join('');
 
 export const findFluid = (guidelines, fluidId) =>
   guidelines.fluids.find(({ id }) => id === fluidId);
-
-/** Filters by parts of the name or manufacturer, ignoring case, spaces and punctuation. */
-export function searchFluids(fluids, searchText) {
-  const terms = searchText.split(/\s+/).map(compactText);
-  return fluids.filter(({ manufacturer, name }) => {
-    const fluidText = compactText(`${manufacturer} ${name}`);
-    return terms.every((term) => fluidText.includes(term));
-  });
-}
 
 /** Types II and IV use the LOUT of the high speed ramp test. */
 export const getRampTestSpeed = ({ fluidType, rampTestSpeed }) =>

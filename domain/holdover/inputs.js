@@ -1,3 +1,5 @@
+import { HOUR_MS } from '../time/units.js';
+
 /**
  * A null `fluidId` selects the generic table; any other null is an input that is not entered.
  * `surface` and `rampTestSpeed` default to the values with the shorter times.
@@ -17,6 +19,12 @@ export const DEFAULT_INPUTS = {
 export const FLUID_TYPES = [1, 2, 3, 4];
 export const DILUTIONS = [100, 75, 50];
 export const OAT_RANGE_C = { min: -50, max: 30 };
+
+const CONDITIONS_MAX_AGE_MS = HOUR_MS;
+
+/** Whether the weather and temperature entered at `enteredAt` are too old for a new timer. */
+export const areConditionsStale = (enteredAt, now) =>
+  enteredAt !== null && now - enteredAt > CONDITIONS_MAX_AGE_MS;
 
 /** Returns the names of the `inputs` that the pilot must enter before any time is shown. */
 export function listMissingInputs({ fluidType, fluidId, surface, oatC, weatherCondition }) {

@@ -9,9 +9,11 @@ export const MAX_START_AGE_HOURS = 12;
 /** A lookup `result` with no time gives limits of 0 minutes, which expire the timer. */
 const getLimits = ({ minMinutes = 0, maxMinutes = 0 }) => ({ minMinutes, maxMinutes });
 
+const floorToSecond = (instant) => instant - (instant % SECOND_MS);
+
 /** Rounds `startAt` down, so that each limit coincides with a tick of the readout. */
 export function setTimerStart(timer, startAt) {
-  const roundedStartAt = startAt - (startAt % SECOND_MS);
+  const roundedStartAt = floorToSecond(startAt);
   const holds = timer.holds.filter((holdAt) => holdAt >= roundedStartAt);
   return { ...timer, startAt: roundedStartAt, holds };
 }
@@ -38,6 +40,9 @@ export const isTimerShortened = ({ limits }, result) =>
   limits !== null &&
   (limits.minMinutes < result.minMinutes || limits.maxMinutes < result.maxMinutes);
 
+/** False while an input is missing, and after an entry with no holdover time. */
+export const hasHoldoverTime = ({ limits }) => limits !== null && limits.maxMinutes > 0;
+
 export const getLimitInstants = ({ startAt, limits }) => ({
   lowerLimitAt: startAt + limits.minMinutes * MINUTE_MS,
   expiresAt: startAt + limits.maxMinutes * MINUTE_MS,
@@ -47,12 +52,15 @@ export const getLimitInstants = ({ startAt, limits }) => ({
 export function getTimerStatus(timer, now) {
   const { lowerLimitAt, expiresAt } = getLimitInstants(timer);
   // A device clock that was set back must not give more than the published time.
-  const effectiveNow = Math.max(now, timer.startAt);
+  const effectiveNow = Math.max(floorToSecond(now), timer.startAt);
   const remainingMs = expiresAt - effectiveNow;
   const untilLowerLimitMs = lowerLimitAt - effectiveNow;
   const runningPhase = untilLowerLimitMs > 0 ? 'within' : 'pastLowerLimit';
   return { phase: remainingMs > 0 ? runningPhase : 'expired', remainingMs, untilLowerLimitMs };
 }
+
+export const isTimerExpired = (timer, now) =>
+  Boolean(timer?.limits) && getTimerStatus(timer, now).phase === 'expired';
 
 /**
  * Returns the latest instant up to `now` whose UTC time is `clockMinutes` after midnight. Returns

@@ -1,18 +1,28 @@
-/** `columns` lists the table columns that apply, where they differ from `id`. */
-export const HOLDOVER_CONDITIONS = [
+// `columns` lists the table columns that apply, where they differ from `id`. The column choices
+// and each `note` come from the notes of FAA Table 20.
+export const SNOW_CONDITIONS = [
   { id: 'veryLightSnow', title: 'Very light snow', columns: ['veryLightSnow', 'snow'] },
   { id: 'lightSnow', title: 'Light snow', columns: ['lightSnow', 'snow'] },
   { id: 'moderateSnow', title: 'Moderate snow', columns: ['moderateSnow', 'snow'] },
-  { id: 'snowWithFreezingFog', title: 'Snow with freezing fog' },
-  // FAA Table 20, note 8.
-  { id: 'lightSnowWithRain', title: 'Light snow with light rain', columns: ['lightFreezingRain'] },
+  { id: 'snowWithFreezingFog', title: 'Snow with freezing fog', note: 'Not for heavy snow' },
+  {
+    id: 'lightSnowWithRain',
+    title: 'Light snow with light rain',
+    note: 'Or with drizzle',
+    columns: ['lightFreezingRain'],
+  },
   { id: 'moderateSnowWithRain', title: 'Moderate snow with rain' },
-  { id: 'freezingFog', title: 'Freezing fog' },
-  { id: 'freezingDrizzle', title: 'Freezing drizzle' },
+];
+
+export const FREEZING_CONDITIONS = [
+  { id: 'freezingFog', title: 'Freezing fog', note: 'Or freezing mist, ice crystals' },
+  { id: 'freezingDrizzle', title: 'Freezing drizzle', note: 'If unsure, use light freezing rain' },
   { id: 'lightFreezingRain', title: 'Light freezing rain' },
   { id: 'rainOnColdSoakedWing', title: 'Rain on cold-soaked wing' },
   { id: 'activeFrost', title: 'Active frost' },
 ];
+
+export const HOLDOVER_CONDITIONS = [...SNOW_CONDITIONS, ...FREEZING_CONDITIONS];
 
 /** FAA Table 20, note 10. */
 export const NO_TIME_CONDITIONS = [

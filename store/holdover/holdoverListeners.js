@@ -1,1 +1,72 @@
-export function addHoldoverListeners() {}
+import {
+  buildLiveActivityContent,
+  listTimerNotifications,
+  NOTIFICATION_ID_PREFIX,
+} from '../../domain/holdover/timerAlerts.js';
+import { isAppActivated } from '../lifecycleActions.js';
+import { reconcileNotifications } from '../notifications/reconcileNotifications.js';
+import {
+  inputsChanged,
+  notificationsChecked,
+  selectHoldoverInputs,
+  selectHoldoverTimer,
+  timerChanged,
+} from './holdoverSlice.js';
+import { clearStaleConditions } from './holdoverThunks.js';
+
+async function findNotificationProblem(notificationGateway, outcomes) {
+  const statuses = outcomes.map(({ status }) => status);
+  if (statuses.includes('denied')) return 'denied';
+  if (statuses.includes('failed')) return 'failed';
+  if (!statuses.includes('scheduled')) return null;
+  const { hasExactTiming } = await notificationGateway.getCapabilities();
+  return hasExactTiming ? null : 'inexact';
+}
+
+async function syncNotifications({ dispatch, getState, extra: { notificationGateway } }) {
+  const entries = listTimerNotifications(
+    selectHoldoverTimer(getState()),
+    selectHoldoverInputs(getState()),
+  );
+  const outcomes = await reconcileNotifications(
+    notificationGateway,
+    NOTIFICATION_ID_PREFIX,
+    entries,
+  );
+  dispatch(notificationsChecked(await findNotificationProblem(notificationGateway, outcomes)));
+}
+
+function syncLiveActivity({ getState, extra: { liveActivity } }) {
+  const content = buildLiveActivityContent(selectHoldoverTimer(getState()), Date.now());
+  if (content) liveActivity.show('holdover', content);
+  else liveActivity.end('holdover');
+}
+
+const isTimerEdit = (action, state, previousState) =>
+  (inputsChanged.match(action) || timerChanged.match(action)) &&
+  selectHoldoverTimer(state) !== selectHoldoverTimer(previousState);
+
+export function addHoldoverListeners(startListening) {
+  startListening({
+    matcher: isAppActivated,
+    async effect(_action, listenerApi) {
+      listenerApi.dispatch(clearStaleConditions());
+      syncLiveActivity(listenerApi);
+      await syncNotifications(listenerApi);
+    },
+  });
+
+  startListening({
+    predicate: isTimerEdit,
+    async effect(_action, listenerApi) {
+      const { getState, extra } = listenerApi;
+      syncLiveActivity(listenerApi);
+      try {
+        if (selectHoldoverTimer(getState())) await extra.notificationGateway.requestPermission();
+      } finally {
+        // A rejected request must still cancel superseded notifications and report the problem.
+        await syncNotifications(listenerApi);
+      }
+    },
+  });
+}

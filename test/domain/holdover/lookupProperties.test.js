@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DEFAULT_INPUTS } from '../../../domain/holdover/inputs.js';
 import { lookUpAllowance } from '../../../domain/holdover/lookUpAllowance.js';
 import { lookUpHoldover } from '../../../domain/holdover/lookUpHoldover.js';

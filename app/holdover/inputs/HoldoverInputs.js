@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { ListRow } from '../../../components/ListRow.js';
+import { RowGroup } from '../../../components/RowGroup.js';
+import { SegmentedControl } from '../../../components/SegmentedControl.js';
+import { SelectRow } from '../../../components/SelectRow.js';
+import { ToggleRow } from '../../../components/Toggle.js';
+import { findFluid } from '../../../domain/holdover/fluids.js';
+import {
+  formatDilution,
+  formatFluidType,
+  formatTemperature,
+} from '../../../domain/holdover/formatHoldover.js';
+import { FLUID_TYPES, listMissingInputs } from '../../../domain/holdover/inputs.js';
+import { findWeatherCondition } from '../../../domain/holdover/weatherConditions.js';
+import { changeInputs } from '../../../store/holdover/holdoverThunks.js';
+import { FluidSheet } from './FluidSheet.js';
+import { TemperatureSheet } from './TemperatureSheet.js';
+import { WeatherSheet } from './WeatherSheet.js';
+
+const TYPE_OPTIONS = FLUID_TYPES.map((value) => ({ value, label: formatFluidType(value) }));
+const SURFACE_OPTIONS = [
+  { value: 'composite', label: 'Composite', description: 'The shorter times' },
+  { value: 'aluminum', label: 'Aluminium', description: 'Critical surfaces mainly of aluminium' },
+];
+const RAMP_TEST_OPTIONS = [
+  { value: 'low', label: 'Low speed', description: 'Use this if unsure' },
+  { value: 'middle', label: 'Middle speed', description: 'If the aircraft manufacturer says so' },
+  { value: 'high', label: 'High speed', description: 'If the aircraft manufacturer says so' },
+];
+const AUTHORITY_OPTIONS = [
+  { value: 'FAA', label: 'FAA' },
+  { value: 'TC', label: 'Transport Canada', description: 'Unverified third-party transcription' },
+];
+
+function describeFluid(guidelines, inputs) {
+  const missingInputs = listMissingInputs(inputs);
+  if (missingInputs.includes('fluidType') || missingInputs.includes('fluidId')) return 'Select';
+  const name = findFluid(guidelines, inputs.fluidId)?.name ?? 'Generic';
+  return `${name} · ${formatDilution(inputs.dilution)}`;
+}
+
+export function HoldoverInputs({ guidelines, inputs }) {
+  const dispatch = useDispatch();
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const applyChanges = (changes) => dispatch(changeInputs(changes));
+  const sheetProps = {
+    guidelines,
+    inputs,
+    onChange: applyChanges,
+    onClose: () => setOpenSheetName(null),
+  };
+
+  function handleChangeType(fluidType) {
+    if (fluidType !== inputs.fluidType) applyChanges({ fluidType, fluidId: null });
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label="Fluid type"
+        options={TYPE_OPTIONS}
+        value={inputs.fluidType}
+        onChange={handleChangeType}
+      />
+      <RowGroup>
+        {inputs.fluidType === 1 ? (
+          <SelectRow
+            title="Wing surface"
+            options={SURFACE_OPTIONS}
+            value={inputs.surface}
+            onChange={(surface) => applyChanges({ surface })}
+          />
+        ) : (
+          <ListRow
+            title="Fluid"
+            value={describeFluid(guidelines, inputs)}
+            onPress={() => setOpenSheetName('fluid')}
+          />
+        )}
+        {inputs.fluidType === 3 && (
+          <SelectRow
+            title="Ramp test"
+            options={RAMP_TEST_OPTIONS}
+            value={inputs.rampTestSpeed}
+            onChange={(rampTestSpeed) => applyChanges({ rampTestSpeed })}
+          />
+        )}
+        <ListRow
+          title="Temperature"
+          value={inputs.oatC === null ? 'Select' : formatTemperature(inputs.oatC)}
+          onPress={() => setOpenSheetName('temperature')}
+        />
+        <ListRow
+          title="Weather"
+          value={findWeatherCondition(inputs.weatherCondition)?.title ?? 'Select'}
+          onPress={() => setOpenSheetName('weather')}
+        />
+        <ToggleRow
+          title="Flaps/slats deployed"
+          isOn={inputs.flapsDeployed}
+          onChange={(flapsDeployed) => applyChanges({ flapsDeployed })}
+        />
+        <SelectRow
+          title="Tables"
+          options={AUTHORITY_OPTIONS}
+          value={inputs.authority}
+          onChange={(authority) => applyChanges({ authority })}
+        />
+      </RowGroup>
+      {openSheetName === 'fluid' && <FluidSheet {...sheetProps} />}
+      {openSheetName === 'temperature' && <TemperatureSheet {...sheetProps} />}
+      {openSheetName === 'weather' && <WeatherSheet {...sheetProps} />}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { Banner } from '../../../components/Banner.js';
+import { ListRow } from '../../../components/ListRow.js';
+import { Sheet } from '../../../components/Sheet.js';
+import { evaluateInputs } from '../../../domain/holdover/evaluateInputs.js';
+import { formatHoldoverRange, formatTemperature } from '../../../domain/holdover/formatHoldover.js';
+import {
+  FREEZING_CONDITIONS,
+  NO_TIME_CONDITIONS,
+  SNOW_CONDITIONS,
+} from '../../../domain/holdover/weatherConditions.js';
+import { ExpandChevron } from '../../../components/ExpandChevron.js';
+import { IcePelletOptions } from './IcePelletOptions.js';
+import { OptionSection } from './OptionSection.js';
+import { TemperatureSheet } from './TemperatureSheet.js';
+import { VisibilityOptions } from './VisibilityOptions.js';
+import { WeatherOptionRow } from './WeatherOptionRow.js';
+
+export function WeatherSheet({ guidelines, inputs, onChange, onClose }) {
+  const [isVisibilityExpanded, setIsVisibilityExpanded] = useState(false);
+  const [isTemperatureOpen, setIsTemperatureOpen] = useState(false);
+  const hasTemperature = inputs.oatC !== null;
+  const showsVisibility = isVisibilityExpanded && hasTemperature;
+
+  function handleSelect(weatherCondition) {
+    onChange({ weatherCondition });
+    onClose();
+  }
+
+  function toggleVisibility() {
+    setIsVisibilityExpanded(!showsVisibility);
+    if (!hasTemperature) setIsTemperatureOpen(true);
+  }
+
+  function renderCondition({ id, title, note }) {
+    const result = evaluateInputs({ ...inputs, weatherCondition: id });
+    const timeText = result.reason ? 'No time' : formatHoldoverRange(result);
+    return (
+      <WeatherOptionRow
+        key={id}
+        title={title}
+        subtitle={note}
+        resultText={result.reason === 'missingInput' ? null : timeText}
+        hasTime={!result.reason}
+        isSelected={id === inputs.weatherCondition}
+        onPress={() => handleSelect(id)}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={hasTemperature ? `Weather at ${formatTemperature(inputs.oatC)}` : 'Weather'}
+      onClose={onClose}
+    >
+      {!hasTemperature && (
+        <Banner
+          tone="primary"
+          message="Each condition shows its time once the fluid and temperature are set."
+          actions={[{ label: 'Enter temperature', onPress: () => setIsTemperatureOpen(true) }]}
+        />
+      )}
+      <OptionSection label="Snow, snow grains or snow pellets">
+        <ListRow
+          aria-expanded={showsVisibility}
+          icon="eye-outline"
+          title="Snow intensity from visibility"
+          titleColor="primary"
+          titleWeight="medium"
+          subtitle="Do not use the METAR’s intensity"
+          trailing={<ExpandChevron isExpanded={showsVisibility} />}
+          onPress={toggleVisibility}
+        />
+        {showsVisibility && (
+          <VisibilityOptions guidelines={guidelines} oatC={inputs.oatC} onSelect={handleSelect} />
+        )}
+        {SNOW_CONDITIONS.map(renderCondition)}
+      </OptionSection>
+      <OptionSection label="Fog, drizzle, rain and frost">
+        {FREEZING_CONDITIONS.map(renderCondition)}
+      </OptionSection>
+      <OptionSection label="Beyond the tables">
+        {NO_TIME_CONDITIONS.map(renderCondition)}
+      </OptionSection>
+      <IcePelletOptions guidelines={guidelines} inputs={inputs} onSelect={handleSelect} />
+      {isTemperatureOpen && (
+        <TemperatureSheet
+          inputs={inputs}
+          onChange={onChange}
+          onClose={() => setIsTemperatureOpen(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

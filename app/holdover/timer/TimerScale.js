@@ -1,0 +1,86 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.js';
+import { SPACING } from '../../../constants/layout.js';
+import { useTheme } from '../../../context/ThemeProvider.js';
+import { getLimitInstants } from '../../../domain/holdover/timer.js';
+import { formatClockTime, formatUtcTime } from '../../../domain/time/formatTime.js';
+import { MINUTE_MS } from '../../../domain/time/units.js';
+import { useTimerStatus } from './useTimerStatus.js';
+
+const formatPercent = (fraction) => `${Math.min(1, Math.max(0, fraction)) * 100}%`;
+
+function Segment({ lengthMinutes, elapsedMinutes, backgroundColor }) {
+  if (lengthMinutes === 0) return null;
+  const width = formatPercent(elapsedMinutes / lengthMinutes);
+  return (
+    <View style={[styles.segment, { flex: lengthMinutes }]}>
+      <View style={[StyleSheet.absoluteFill, styles.remainingPart, { backgroundColor }]} />
+      <View style={[styles.elapsedPart, { width, backgroundColor }]} />
+    </View>
+  );
+}
+
+function Track({ timer }) {
+  const { colors } = useTheme();
+  const { minMinutes, maxMinutes } = timer.limits;
+  const elapsedMinutes = maxMinutes - useTimerStatus(timer).remainingMs / MINUTE_MS;
+  const cursorStyle = {
+    left: formatPercent(elapsedMinutes / maxMinutes),
+    backgroundColor: colors.text,
+  };
+
+  return (
+    <View aria-hidden style={styles.track}>
+      <Segment
+        lengthMinutes={minMinutes}
+        elapsedMinutes={elapsedMinutes}
+        backgroundColor={colors.successGauge}
+      />
+      <Segment
+        lengthMinutes={maxMinutes - minMinutes}
+        elapsedMinutes={elapsedMinutes - minMinutes}
+        backgroundColor={colors.cautionGauge}
+      />
+      <View style={[styles.cursor, cursorStyle]} />
+    </View>
+  );
+}
+
+function ScaleLabel(textProps) {
+  return (
+    <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.3} {...textProps} />
+  );
+}
+
+/** The green and amber parts of the holdover time, with a cursor and their clock times. */
+export function TimerScale({ timer }) {
+  const { minMinutes, maxMinutes } = timer.limits;
+  const { lowerLimitAt, expiresAt } = getLimitInstants(timer);
+  const hasTwoSegments = minMinutes > 0 && minMinutes < maxMinutes;
+
+  return (
+    <View>
+      <Track timer={timer} />
+      <View style={styles.labels}>
+        <ScaleLabel style={[styles.startLabel, { flexGrow: minMinutes }]}>
+          {formatClockTime(timer.startAt)}
+        </ScaleLabel>
+        {hasTwoSegments && <ScaleLabel>{formatClockTime(lowerLimitAt)}</ScaleLabel>}
+        <ScaleLabel style={[styles.endLabel, { flexGrow: maxMinutes - minMinutes }]}>
+          {formatUtcTime(expiresAt)}
+        </ScaleLabel>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 24, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  segment: { height: 10, borderRadius: 5, overflow: 'hidden' },
+  remainingPart: { opacity: 0.35 },
+  elapsedPart: { height: '100%' },
+  cursor: { position: 'absolute', top: 0, bottom: 0, width: 2, marginLeft: -1 },
+  labels: { flexDirection: 'row', marginTop: SPACING.xs },
+  startLabel: { flexBasis: 0, minWidth: 52 },
+  endLabel: { flexBasis: 0, minWidth: 84, textAlign: 'right' },
+});
