@@ -27,10 +27,18 @@ export const areConditionsStale = (enteredAt, now) =>
   enteredAt !== null && now - enteredAt > CONDITIONS_MAX_AGE_MS;
 
 /** Returns the names of the `inputs` that the pilot must enter before any time is shown. */
-export function listMissingInputs({ fluidType, fluidId, surface, oatC, weatherCondition }) {
+export function listMissingInputs({
+  fluidType,
+  fluidId,
+  dilution,
+  surface,
+  oatC,
+  weatherCondition,
+}) {
   return [
     fluidType === null && 'fluidType',
     fluidType === 3 && fluidId === null && 'fluidId',
+    fluidType !== 1 && dilution === null && 'dilution',
     fluidType === 1 && surface === null && 'surface',
     oatC === null && 'oatC',
     weatherCondition === null && 'weatherCondition',

@@ -32,10 +32,10 @@ const AUTHORITY_OPTIONS = [
   { value: 'FAA', label: 'FAA' },
   { value: 'TC', label: 'Transport Canada', description: 'Unverified third-party transcription' },
 ];
+const FLUID_FIELDS = ['fluidType', 'fluidId', 'dilution'];
 
 function describeFluid(guidelines, inputs) {
-  const missingInputs = listMissingInputs(inputs);
-  if (missingInputs.includes('fluidType') || missingInputs.includes('fluidId')) return 'Select';
+  if (listMissingInputs(inputs).some((field) => FLUID_FIELDS.includes(field))) return 'Select';
   const name = findFluid(guidelines, inputs.fluidId)?.name ?? 'Generic';
   return `${name} · ${formatDilution(inputs.dilution)}`;
 }

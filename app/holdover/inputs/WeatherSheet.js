@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Banner } from '../../../components/Banner.js';
+import { ExpandChevron } from '../../../components/ExpandChevron.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { evaluateInputs } from '../../../domain/holdover/evaluateInputs.js';
@@ -9,7 +10,6 @@ import {
   NO_TIME_CONDITIONS,
   SNOW_CONDITIONS,
 } from '../../../domain/holdover/weatherConditions.js';
-import { ExpandChevron } from '../../../components/ExpandChevron.js';
 import { IcePelletOptions } from './IcePelletOptions.js';
 import { OptionSection } from './OptionSection.js';
 import { TemperatureSheet } from './TemperatureSheet.js';

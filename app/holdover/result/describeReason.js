@@ -8,6 +8,7 @@ import {
 const INPUT_NAMES = {
   fluidType: 'fluid',
   fluidId: 'fluid brand',
+  dilution: 'dilution',
   surface: 'wing surface',
   oatC: 'temperature',
   weatherCondition: 'weather',

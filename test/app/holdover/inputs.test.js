@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+import { DEFAULT_INPUTS } from '../../../domain/holdover/inputs.js';
+import { AEROCLEAR, LAUNCH } from '../../domain/holdover/fixtures.js';
+import { pressRole, pressText, typeText } from '../../support/renderApp.js';
+import { renderHoldover, selectWeather } from './renderHoldover.js';
+
+test('the default inputs show no time and name the missing entries', async () => {
+  await renderHoldover(DEFAULT_INPUTS);
+
+  expect(screen.getByText('Select the fluid, temperature and weather.')).toBeOnTheScreen();
+  expect(screen.queryByText(/\d min/)).toBeNull();
+});
+
+test.each([
+  [{ oatC: -11 }, /light freezing rain below −10 °C/],
+  [{ weatherCondition: 'rainOnColdSoakedWing' }, /cold-soaked wing at 0 °C and below/],
+  [{ ...AEROCLEAR, oatC: -17 }, /\(LOUT\) of −16 °C/],
+])('%j shows the reason and blocks the timer', async (overrides, expectedReason) => {
+  await renderHoldover(overrides);
+
+  expect(screen.getByText('No holdover time')).toBeOnTheScreen();
+  expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Start timer')).toBeDisabled();
+});
+
+test('the flaps switch selects and names the Appendix A table', async () => {
+  await renderHoldover();
+
+  await pressText('Flaps/slats deployed');
+
+  expect(screen.getByText('11–23 min')).toBeOnTheScreen();
+  expect(screen.getByText('FAA 2026-27 · Table ADJ-20')).toBeOnTheScreen();
+});
+
+test('a searched brand sets its own fluid type', async () => {
+  await renderHoldover({ fluidType: 2 });
+
+  await pressText('Fluid');
+  await typeText('Search brand or maker', 'launch plus');
+  await pressText('Safewing MP IV LAUNCH PLUS');
+
+  expect(screen.getByText('FAA 2026-27 · Table 34')).toBeOnTheScreen();
+});
+
+test('the last selected brand is listed first', async () => {
+  await renderHoldover();
+  await pressText('Fluid');
+  await pressText('ABC-S Plus');
+
+  await pressText('Fluid');
+
+  expect(screen.getAllByText(/^Type IV · /)[0]).toHaveTextContent(/Kilfrost/);
+});
+
+test('the weather picker shows the time of each condition', async () => {
+  await renderHoldover();
+
+  await pressText('Weather');
+
+  expect(screen.getByRole('radio', { name: 'Moderate snow' })).toHaveTextContent(/25–55 min/);
+  expect(screen.getByRole('radio', { name: 'Heavy snow' })).toHaveTextContent(/No time/);
+});
+
+test.each([
+  ['Night', 'Moderate snow'],
+  ['Day', 'Light snow'],
+])('a visibility of 1600 m with %s selected gives %s', async (period, expectedWeather) => {
+  await renderHoldover();
+
+  await selectWeather('Snow intensity from visibility');
+  await pressRole('radio', period);
+  await pressText('Over 1400 to 1800 m');
+
+  expect(screen.getByText(expectedWeather)).toBeOnTheScreen();
+});
+
+test('ice pellets show the allowance time beside "No holdover time"', async () => {
+  await renderHoldover({ ...LAUNCH, oatC: -11 });
+
+  await selectWeather('Light ice pellets');
+
+  expect(screen.getByText('No holdover time')).toBeOnTheScreen();
+  expect(screen.getByText('30 min')).toBeOnTheScreen();
+  expect(screen.getByText('FAA 2026-27 · Table 56')).toBeOnTheScreen();
+  expect(screen.getByText('Rotation speed of 115 kt or more.')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ authority: 'TC' }, /not compared with Transport Canada/],
+  [{ authority: 'TC', fluidType: 1 }, /limited to the FAA value/],
+  [{ fluidId: 'chemco-chemr-eg-iv' }, /qualification of ChemR EG IV has expired/],
+  [{ weatherCondition: 'freezingFog', oatC: -24 }, /must not be used below −23 °C/],
+])('%j shows the caution %s', async (overrides, expectedCaution) => {
+  await renderHoldover(overrides);
+
+  expect(screen.getByText(expectedCaution)).toBeOnTheScreen();
+});
+
+test('the tables are reported as out of date from 1 August 2027', async () => {
+  jest.setSystemTime(new Date('2027-08-01T00:00:00Z'));
+
+  await renderHoldover();
+
+  expect(screen.getByText('These tables are out of date')).toBeOnTheScreen();
+});

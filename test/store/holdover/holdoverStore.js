@@ -1,0 +1,38 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { addHoldoverListeners } from '../../../store/holdover/holdoverListeners.js';
+import { holdoverSlice } from '../../../store/holdover/holdoverSlice.js';
+import { changeInputs, startTimer } from '../../../store/holdover/holdoverThunks.js';
+import { FREEZING_RAIN_INPUTS } from '../../domain/holdover/fixtures.js';
+import { createFakeLiveActivity } from '../../fakes/liveActivity.js';
+import { createFakeNotificationGateway } from '../../fakes/notificationGateway.js';
+
+export const START_AT = Date.parse('2027-01-12T06:00:00Z');
+
+/** Returns the fake services, `dispatch` and `getHoldover` of a store with the holdover slice. */
+export function createHoldoverStore(gatewayFields) {
+  const extra = {
+    haptics: { playAlert: jest.fn(), playTick: jest.fn() },
+    liveActivity: createFakeLiveActivity(),
+    notificationGateway: Object.assign(createFakeNotificationGateway(), gatewayFields),
+  };
+  const { middleware, startListening } = createListenerMiddleware({ extra });
+  addHoldoverListeners(startListening);
+  const { dispatch, getState } = configureStore({
+    reducer: { holdover: holdoverSlice.reducer },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(middleware),
+  });
+  return { ...extra, dispatch, getHoldover: () => getState().holdover };
+}
+
+/** Starts a timer at START_AT for FREEZING_RAIN_INPUTS with the fields of `inputs`. */
+export function createStoreWithTimer({ inputs, gatewayFields } = {}) {
+  const store = createHoldoverStore(gatewayFields);
+  store.dispatch(changeInputs({ ...FREEZING_RAIN_INPUTS, ...inputs }));
+  store.dispatch(startTimer(START_AT));
+  return store;
+}

@@ -1,0 +1,137 @@
+import * as fc from 'fast-check';
+import { evaluateInputs } from '../../../domain/holdover/evaluateInputs.js';
+import { HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
+import {
+  acceptSharedHoldover,
+  changeInputs,
+  clearStaleConditions,
+  stopTimer,
+} from '../../../store/holdover/holdoverThunks.js';
+import {
+  FREEZING_RAIN_INPUTS,
+  inputChangeArbitrary,
+  inputsArbitrary,
+} from '../../domain/holdover/fixtures.js';
+import { createHoldoverStore, createStoreWithTimer, START_AT } from './holdoverStore.js';
+
+beforeEach(() => jest.useFakeTimers({ now: START_AT }));
+
+test('no sequence of changes lengthens a running timer or exceeds the current published time', () => {
+  const startableInputsArbitrary = inputsArbitrary.filter(
+    (inputs) => !evaluateInputs(inputs).reason,
+  );
+  const property = fc.property(
+    startableInputsArbitrary,
+    fc.array(inputChangeArbitrary, { minLength: 1 }),
+    (inputs, changeList) => {
+      const { dispatch, getHoldover } = createStoreWithTimer({ inputs });
+      for (const changes of changeList) {
+        const previousLimits = getHoldover().timer.limits;
+        dispatch(changeInputs(changes));
+
+        const { startAt, limits } = getHoldover().timer;
+        const result = evaluateInputs(getHoldover().inputs);
+        expect(startAt).toBe(START_AT);
+        for (const field of ['minMinutes', 'maxMinutes']) {
+          expect(limits[field]).toBeLessThanOrEqual(previousLimits[field]);
+          expect(limits[field]).toBeLessThanOrEqual(result[field] ?? 0);
+        }
+      }
+    },
+  );
+  fc.assert(property, { seed: 2027, numRuns: 300 });
+});
+
+test('startTimer does nothing for inputs with no holdover time', () => {
+  expect(createStoreWithTimer({ inputs: { oatC: -11 } }).getHoldover().timer).toBeNull();
+});
+
+test('a change that expires the timer plays one alert', () => {
+  const { dispatch, haptics } = createStoreWithTimer();
+
+  dispatch(changeInputs({ weatherCondition: 'heavySnow' }));
+  dispatch(changeInputs({ weatherCondition: 'hail' }));
+
+  expect(haptics.playAlert).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [HOUR_MS, { weatherCondition: 'lightFreezingRain', oatC: -3 }],
+  [HOUR_MS + 1, { weatherCondition: null, oatC: null }],
+])('stopTimer %d ms after the entry leaves %j', (ageMs, expectedConditions) => {
+  const { dispatch, getHoldover } = createStoreWithTimer();
+  jest.setSystemTime(START_AT + ageMs);
+
+  dispatch(stopTimer());
+
+  expect(getHoldover().inputs).toMatchObject(expectedConditions);
+});
+
+test('clearStaleConditions keeps the conditions of a timer', () => {
+  const { dispatch, getHoldover } = createStoreWithTimer();
+  jest.setSystemTime(START_AT + 2 * HOUR_MS);
+
+  dispatch(clearStaleConditions());
+
+  expect(getHoldover().inputs).toEqual(FREEZING_RAIN_INPUTS);
+});
+
+describe('acceptSharedHoldover', () => {
+  const startAt = START_AT - 5 * MINUTE_MS;
+  const holds = [startAt + MINUTE_MS];
+
+  function acceptShare({ inputs, ...fields } = {}, store = createHoldoverStore()) {
+    store.dispatch(
+      acceptSharedHoldover({
+        inputs: { ...FREEZING_RAIN_INPUTS, ...inputs },
+        startAt,
+        holds,
+        ...fields,
+      }),
+    );
+    return store;
+  }
+
+  test('starts the timer with the shared start and holds', () => {
+    expect(acceptShare().getHoldover().timer).toEqual({
+      startAt,
+      holds,
+      limits: { minMinutes: 15, maxMinutes: 30 },
+    });
+  });
+
+  test('leaves no timer for a null startAt', () => {
+    expect(acceptShare({ startAt: null }, createStoreWithTimer()).getHoldover().timer).toBeNull();
+  });
+
+  test('limits a future startAt to the current time', () => {
+    expect(acceptShare({ startAt: START_AT + HOUR_MS }).getHoldover().timer.startAt).toBe(START_AT);
+  });
+
+  test.each([
+    { weatherCondition: null },
+    { fluidType: null },
+    { dilution: null },
+    { fluidType: 1, surface: null },
+  ])('keeps the start without limits for %j', (inputs) => {
+    expect(acceptShare({ inputs }).getHoldover().timer).toEqual({ startAt, holds, limits: null });
+  });
+
+  test('sets the limits when the missing input is selected', () => {
+    const { dispatch, getHoldover } = acceptShare({ inputs: { weatherCondition: null } });
+
+    dispatch(changeInputs({ weatherCondition: 'moderateSnow' }));
+
+    expect(getHoldover().timer).toEqual({
+      startAt,
+      holds,
+      limits: { minMinutes: 25, maxMinutes: 55 },
+    });
+  });
+
+  test('takes the shorter of the shared and the published value of each limit', () => {
+    const { getHoldover } = acceptShare({ limits: { minMinutes: 11, maxMinutes: 90 } });
+
+    expect(getHoldover().timer.limits).toEqual({ minMinutes: 11, maxMinutes: 30 });
+  });
+});
