@@ -1,3 +1,35 @@
-export function createPackageFunctions() {
-  return {};
+import { HttpsError, onCall } from 'firebase-functions/v2/https';
+import { signUrl } from './signUrl.js';
+
+const PACKAGE_ID_PATTERN = /^[a-z0-9-]{1,40}_[^/]{1,200}$/;
+
+export function createPackageFunctions({ firestore }) {
+  const readDocument = async (collectionName, id) =>
+    (await firestore.collection(collectionName).doc(id).get()).data();
+
+  /** Takes `{ packageId }` and returns `{ url }`, signed for a member of the package's airline. */
+  const getPackageDownloadUrl = onCall(async ({ auth, data }) => {
+    if (!auth) throw new HttpsError('unauthenticated', 'The request has no ID token');
+    const { airlineId } = auth.token;
+    if (!airlineId) throw new HttpsError('permission-denied', 'The user has no airlineId claim');
+
+    const packageId = data?.packageId;
+    if (typeof packageId !== 'string' || !PACKAGE_ID_PATTERN.test(packageId)) {
+      throw new HttpsError('invalid-argument', 'packageId must be "<airlineId>_<aircraftType>"');
+    }
+
+    // One reply for both cases hides which packages other airlines have.
+    const listing = await readDocument('packages', packageId);
+    if (listing?.airlineId !== airlineId) {
+      throw new HttpsError('permission-denied', `Airline "${airlineId}" has no such package`);
+    }
+
+    const airline = await readDocument('airlines', airlineId);
+    if (!airline?.signingKey) {
+      throw new HttpsError('failed-precondition', `Airline "${airlineId}" has no signingKey`);
+    }
+    return { url: signUrl(listing.url, airline.signingKey, Date.now()) };
+  });
+
+  return { getPackageDownloadUrl };
 }

@@ -1,0 +1,71 @@
+import { createHash } from 'node:crypto';
+import { mkdir, readFile, stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { string } from 'yup';
+import { assertZipSize } from '../../domain/qrh/limits.js';
+import { readPackage } from '../../domain/qrh/readPackage.js';
+import { signUrl } from '../../functions/packages/signUrl.js';
+import { readAirline } from './readAirline.js';
+import { airlineIdOption, runAdminCommand } from './runAdminCommand.js';
+
+const computeChecksum = (bytes) => createHash('sha256').update(bytes).digest('hex');
+
+// npm runs scripts in the project root and passes the caller's directory as INIT_CWD.
+const resolvePath = (typedPath) => path.resolve(process.env.INIT_CWD ?? '', typedPath);
+
+/** Downloads `url` as a device does. Resolves to the reason of a failure, or null. */
+async function findDownloadFailure(url, signingKey, expectedChecksum) {
+  try {
+    const response = await fetch(signUrl(url, signingKey, Date.now()));
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    if (!response.ok) return `returned HTTP ${response.status}`;
+    return computeChecksum(bytes) === expectedChecksum ? null : 'returned different content';
+  } catch (error) {
+    return `is unreachable (${error.cause?.code ?? error.message})`;
+  }
+}
+
+await runAdminCommand({
+  usage:
+    'npm run admin:publish-package -- --project ID --airline ID --file FILE.zip --output-directory PATH',
+  options: {
+    airline: airlineIdOption,
+    file: string().required(),
+    'output-directory': string().required(),
+  },
+
+  async run({ airline: airlineId, file, 'output-directory': outputDirectory }, { firestore }) {
+    assertZipSize((await stat(resolvePath(file))).size);
+    const zipBytes = await readFile(resolvePath(file));
+    const { aircraftType, qrhVersion, effectiveDate } = await readPackage(zipBytes);
+    const { baseUrl, signingKey } = await readAirline(firestore, airlineId);
+
+    // A name derived from the content never replaces a revision that a device is downloading.
+    const checksum = computeChecksum(zipBytes);
+    const fileName = `${checksum}.zip`;
+    const outputPath = path.join(resolvePath(outputDirectory), fileName);
+    await mkdir(path.dirname(outputPath), { recursive: true });
+    await writeFile(outputPath, zipBytes);
+
+    const url = new URL(fileName, baseUrl).href;
+    const failure = await findDownloadFailure(url, signingKey, checksum);
+    if (failure) {
+      throw new Error(
+        `Not published: ${url} ${failure}.\nServe ${outputPath} at that URL and repeat the command.`,
+      );
+    }
+
+    const packageId = `${airlineId}_${encodeURIComponent(aircraftType)}`;
+    await firestore.collection('packages').doc(packageId).set({
+      airlineId,
+      aircraftType,
+      qrhVersion,
+      effectiveDate,
+      checksum,
+      sizeBytes: zipBytes.length,
+      url,
+      publishedAt: Date.now(),
+    });
+    return `Published ${aircraftType} QRH ${qrhVersion} for ${airlineId}`;
+  },
+});
