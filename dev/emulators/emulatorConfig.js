@@ -10,3 +10,5 @@ export const EMULATOR_PORTS = {
   functions: firebaseConfig.emulators.functions.port,
   fileHost: 5080,
 };
+
+export const SAMPLE_AIRLINE_ID = 'sample-air';

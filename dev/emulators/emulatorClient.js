@@ -1,0 +1,18 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore/lite';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { fetchServerConfig } from '../../services/airlineServer/fetchServerConfig.js';
+import { EMULATOR_PORTS } from './emulatorConfig.js';
+
+/** The local file host has no certificate. */
+export const fetchServerConfigOverHttp = (serverUrl, signal) =>
+  fetchServerConfig(serverUrl.replace(/^https:/, 'http:'), signal);
+
+export function connectToEmulators(client, host) {
+  connectAuthEmulator(client.auth, `http://${host}:${EMULATOR_PORTS.auth}`, {
+    disableWarnings: true,
+  });
+  connectFirestoreEmulator(client.firestore, host, EMULATOR_PORTS.firestore);
+  connectFunctionsEmulator(client.functions, host, EMULATOR_PORTS.functions);
+  return client;
+}

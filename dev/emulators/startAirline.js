@@ -1,0 +1,43 @@
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { LOOPBACK_HOST } from './emulatorConfig.js';
+import { runAdminScript } from './runAdminScript.js';
+import { startFileHost } from './startFileHost.js';
+import { createTestLogin } from './testLogins.js';
+
+const getHostDirectory = (airlineId) => path.resolve('.firebase/file-hosts', airlineId);
+
+export async function publishPackage(airlineId, zipBytes) {
+  const directory = getHostDirectory(airlineId);
+  const file = path.join(directory, 'source.zip');
+  await mkdir(directory, { recursive: true });
+  await writeFile(file, zipBytes);
+  return runAdminScript('publishPackage', {
+    airline: airlineId,
+    file,
+    'output-directory': directory,
+  });
+}
+
+export async function addMember(airlineId, email) {
+  await createTestLogin(email);
+  await runAdminScript('assignAirline', { airline: airlineId, email });
+}
+
+/**
+ * Starts a file host and creates its airline on the running emulators.
+ * `host` is the address at which devices reach this computer.
+ */
+export async function startAirline(airlineId, { host = LOOPBACK_HOST, port = 0 } = {}) {
+  const directory = getHostDirectory(airlineId);
+  await rm(directory, { recursive: true, force: true });
+  const fileHost = await startFileHost({ directory, port });
+  const address = `${host}:${fileHost.port}`;
+
+  const output = await runAdminScript('configureAirline', {
+    airline: airlineId,
+    'base-url': `http://${address}`,
+  });
+  fileHost.signingKey = /Signing key: (\w+)/.exec(output)[1];
+  return { address, fileHost };
+}
