@@ -50,6 +50,14 @@ export function PackageCard({ qrhPackage }) {
           valueColor="textSecondary"
           onPress={() => navigation.navigate('AircraftPicker', { packageId: id })}
         />
+        {Boolean(qrhPackage.previousQrhVersion) && (
+          <ListRow
+            icon="git-compare-outline"
+            title="What changed"
+            subtitle={`Since QRH ${qrhPackage.previousQrhVersion}`}
+            onPress={() => navigation.navigate('WhatChanged', { aircraftType })}
+          />
+        )}
         <ListRow
           icon="trash-outline"
           title="Remove from this device"

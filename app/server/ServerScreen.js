@@ -1,3 +1,23 @@
+import { useSelector } from 'react-redux';
+import { Screen } from '../../components/Screen.js';
+import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { selectAccount } from '../../store/server/serverSlice.js';
+import { selectIsLoginExpired } from '../../store/server/serverStatusSlice.js';
+import { AccountCard } from './AccountCard.js';
+import { PublishedPackages } from './PublishedPackages.js';
+import { ServerBenefits } from './ServerBenefits.js';
+import { SignInForm } from './SignInForm.js';
+
 export function ServerScreen() {
-  return null;
+  const account = useSelector(selectAccount);
+  const isLoginExpired = useSelector(selectIsLoginExpired);
+
+  return (
+    <Screen title="Airline server" subtitle={account?.airlineName ?? 'Sign in and stay current'}>
+      <TwoColumnBody
+        primary={account && !isLoginExpired ? <PublishedPackages /> : <SignInForm />}
+        secondary={account ? <AccountCard account={account} /> : <ServerBenefits />}
+      />
+    </Screen>
+  );
 }

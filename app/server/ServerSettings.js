@@ -1,3 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { ListRow } from '../../components/ListRow.js';
+import { RowGroup } from '../../components/RowGroup.js';
+import { TONES } from '../../constants/colors.js';
+import { MINUTE_MS } from '../../domain/time/units.js';
+import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { selectOverallStatus } from '../../store/server/serverSelectors.js';
+import { selectAccount } from '../../store/server/serverSlice.js';
+import { CheckFailureBanner } from './CheckFailureBanner.js';
+import { UpdateCheckRow } from './UpdateCheckRow.js';
+import { useStatusPill } from './useStatusPill.js';
+
 export function ServerSettings() {
-  return null;
+  const navigation = useNavigation();
+  const now = useCurrentTime(MINUTE_MS);
+  const account = useSelector(selectAccount);
+  const pill = useStatusPill(useSelector((state) => selectOverallStatus(state, now)));
+
+  return (
+    <>
+      <RowGroup label="Airline server">
+        <ListRow
+          icon="cloud-download-outline"
+          title={account?.airlineName ?? 'Connect airline server'}
+          subtitle={account?.email ?? 'Sign in and stay current'}
+          value={pill?.label}
+          valueColor={pill && TONES[pill.tone].color}
+          onPress={() => navigation.navigate('Server')}
+        />
+        {account && <UpdateCheckRow />}
+      </RowGroup>
+      <CheckFailureBanner />
+    </>
+  );
 }

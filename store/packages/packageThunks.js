@@ -6,11 +6,14 @@ import { flushState } from '../persistence/persistenceThunks.js';
 import { selectChangesHandbook } from './installRisks.js';
 import { deletePackageFiles, writePackageFiles } from './packageFiles.js';
 import {
+  downloadDiscarded,
   packageInstalled,
   packageRemoved,
   selectInstalledPackageOfType,
   selectSelectedAircraft,
+  selectStoredPackageIds,
 } from './packagesSlice.js';
+import { savePreviousRevision } from './previousRevision.js';
 
 const READ_PROGRESS_SHARE = 0.8;
 
@@ -21,9 +24,10 @@ const tryDeletePackageFiles = (fileStorage, packageId) =>
 // The stored state refers to the old files until the save succeeds.
 const deleteFilesAfterSave =
   (packageId) =>
-  async (dispatch, _getState, { fileStorage }) => {
+  async (dispatch, getState, { fileStorage }) => {
     const isSaved = await dispatch(flushState());
-    if (isSaved && packageId) await tryDeletePackageFiles(fileStorage, packageId);
+    const isUnused = packageId && !selectStoredPackageIds(getState()).includes(packageId);
+    if (isSaved && isUnused) await tryDeletePackageFiles(fileStorage, packageId);
   };
 
 /**
@@ -67,14 +71,21 @@ export const stagePackage =
 /** Makes a staged package the installed package of its aircraft type. */
 export const activatePackage =
   ({ qrhPackage, aircraft }) =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { fileStorage }) => {
     const replacedPackage = selectInstalledPackageOfType(getState(), qrhPackage.aircraftType);
+    const previousQrhVersion = await savePreviousRevision(fileStorage, replacedPackage, qrhPackage);
     const selectedAircraft = selectSelectedAircraft(getState());
     const retainedAircraft =
       aircraft.find(({ msn }) => selectedAircraft && isSameMsn(msn, selectedAircraft.msn)) ?? null;
     const changesHandbook = selectChangesHandbook(getState(), qrhPackage);
 
-    dispatch(packageInstalled({ qrhPackage, retainedAircraft, changesHandbook }));
+    dispatch(
+      packageInstalled({
+        qrhPackage: { ...qrhPackage, previousQrhVersion },
+        retainedAircraft,
+        changesHandbook,
+      }),
+    );
     await dispatch(deleteFilesAfterSave(replacedPackage?.id));
   };
 
@@ -85,5 +96,10 @@ export const discardStagedPackage =
 
 export const removePackage = (packageId) => async (dispatch) => {
   dispatch(packageRemoved(packageId));
+  await dispatch(deleteFilesAfterSave(packageId));
+};
+
+export const discardDownloadedPackage = (packageId) => async (dispatch) => {
+  dispatch(downloadDiscarded(packageId));
   await dispatch(deleteFilesAfterSave(packageId));
 };

@@ -43,6 +43,8 @@ export const packagesSlice = createSlice({
       }
     },
     packageDownloaded(state, { payload: qrhPackage }) {
+      // The same content can be imported from a ZIP file during the download.
+      if (state.installed.some(({ checksum }) => checksum === qrhPackage.checksum)) return;
       state.downloaded = [...excludeType(state.downloaded, qrhPackage.aircraftType), qrhPackage];
     },
     downloadDiscarded(state, { payload: packageId }) {

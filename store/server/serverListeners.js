@@ -1,1 +1,20 @@
-export function addServerListeners() {}
+import { isAnyOf } from '@reduxjs/toolkit';
+import { appLaunched, isAppActivated } from '../lifecycleActions.js';
+import { selectAccount, selectFirebaseConfig, signedIn } from './serverSlice.js';
+import { checkForUpdates } from './serverThunks.js';
+
+export function addServerListeners(startListening) {
+  startListening({
+    actionCreator: appLaunched,
+    effect(_action, { getState, extra }) {
+      const account = selectAccount(getState());
+      const firebaseConfig = selectFirebaseConfig(getState());
+      extra.airlineServer.restoreSession(account && { firebaseConfig, userId: account.userId });
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(isAppActivated, signedIn),
+    effect: (_action, { dispatch }) => dispatch(checkForUpdates({ isAutomatic: true })),
+  });
+}

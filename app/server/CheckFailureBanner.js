@@ -1,0 +1,13 @@
+import { useSelector } from 'react-redux';
+import { selectAccount } from '../../store/server/serverSlice.js';
+import { selectCheckFailure } from '../../store/server/serverStatusSlice.js';
+import { FailureBanner } from './FailureBanner.js';
+
+/** Says why the signed-in user gets no updates at present. */
+export function CheckFailureBanner() {
+  const hasNoAirline = useSelector((state) => selectAccount(state)?.airlineId === null);
+  const checkFailure = useSelector(selectCheckFailure);
+
+  if (checkFailure) return <FailureBanner failure={checkFailure} />;
+  return hasNoAirline ? <FailureBanner failure={{ code: 'noAirline' }} /> : null;
+}

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { IconButton } from '../../components/IconButton.js';
+import { ProgressBar } from '../../components/ProgressBar.js';
+import { SPACING } from '../../constants/layout.js';
+
+const STATUS_LABELS = { downloading: 'Downloading', verifying: 'Checking every document' };
+
+export function DownloadProgress({ download: { status, fraction }, onCancel }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.progress}>
+        <AppText variant="caption" color="textSecondary">
+          {STATUS_LABELS[status]} · {Math.round(fraction * 100)} %
+        </AppText>
+        <ProgressBar label="Download progress" fraction={fraction} />
+      </View>
+      <IconButton icon="close-circle-outline" label="Cancel download" onPress={onCancel} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  progress: { flex: 1, gap: SPACING.sm },
+});

@@ -1,0 +1,56 @@
+import { FormikProvider, useFormik } from 'formik';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { AppText } from '../../components/AppText.js';
+import { Banner } from '../../components/Banner.js';
+import { Button } from '../../components/Button.js';
+import { Sheet } from '../../components/Sheet.js';
+import { describeFailure } from '../../domain/server/describeFailure.js';
+import { passwordResetSchema } from '../../domain/server/signInSchema.js';
+import { sendPasswordReset } from '../../store/server/serverThunks.js';
+import { AccountFields } from './AccountFields.js';
+import { FailureBanner } from './FailureBanner.js';
+
+export function PasswordResetSheet({ initialValues, onClose }) {
+  const dispatch = useDispatch();
+  const [failure, setFailure] = useState(null);
+  const [isSent, setIsSent] = useState(false);
+
+  const form = useFormik({
+    initialValues,
+    validationSchema: passwordResetSchema,
+    async onSubmit(values) {
+      setFailure(null);
+      try {
+        await dispatch(sendPasswordReset(values));
+        setIsSent(true);
+      } catch (error) {
+        setFailure(describeFailure(error));
+      }
+    },
+  });
+
+  const footer = isSent ? (
+    <Button label="Done" onPress={onClose} />
+  ) : (
+    <Button label="Send link" isBusy={form.isSubmitting} onPress={form.submitForm} />
+  );
+
+  return (
+    <Sheet title="Reset password" onClose={onClose} footer={footer}>
+      {isSent ? (
+        <Banner
+          tone="success"
+          title="Check your inbox"
+          message={`If ${form.values.email.trim()} has an account, a link is on its way.`}
+        />
+      ) : (
+        <FormikProvider value={form}>
+          <AppText color="textSecondary">You get a link by e-mail to set a new password.</AppText>
+          <AccountFields returnKeyType="send" onSubmitEditing={form.submitForm} />
+          {failure && <FailureBanner failure={failure} />}
+        </FormikProvider>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { FormikProvider, useFormik } from 'formik';
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { IconButton } from '../../components/IconButton.js';
+import { TextField } from '../../components/TextField.js';
+import { SPACING } from '../../constants/layout.js';
+import { describeFailure } from '../../domain/server/describeFailure.js';
+import { formatServerAddress } from '../../domain/server/serverAddress.js';
+import { signInSchema } from '../../domain/server/signInSchema.js';
+import { selectAccount, selectServerUrl } from '../../store/server/serverSlice.js';
+import { selectCheckFailure } from '../../store/server/serverStatusSlice.js';
+import { signIn } from '../../store/server/serverThunks.js';
+import { AccountFields } from './AccountFields.js';
+import { FailureBanner } from './FailureBanner.js';
+import { PasswordResetSheet } from './PasswordResetSheet.js';
+
+export function SignInForm() {
+  const dispatch = useDispatch();
+  const serverUrl = useSelector(selectServerUrl);
+  const expiredAccount = useSelector(selectAccount);
+  const checkFailure = useSelector(selectCheckFailure);
+  const passwordRef = useRef(null);
+  const [failure, setFailure] = useState(null);
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const [isResettingPassword, setIsResettingPassword] = useState(false);
+
+  const form = useFormik({
+    initialValues: {
+      address: serverUrl ? formatServerAddress(serverUrl) : '',
+      email: expiredAccount?.email ?? '',
+      password: '',
+    },
+    validationSchema: signInSchema,
+    onSubmit(values) {
+      Keyboard.dismiss();
+      setFailure(null);
+      return dispatch(signIn(values)).catch((error) => setFailure(describeFailure(error)));
+    },
+  });
+
+  function submitForm() {
+    if (!form.isSubmitting) form.submitForm();
+  }
+
+  return (
+    <FormikProvider value={form}>
+      {checkFailure && <FailureBanner failure={checkFailure} />}
+      <Card style={styles.card}>
+        <AccountFields returnKeyType="next" onSubmitEditing={() => passwordRef.current.focus()} />
+        <TextField
+          ref={passwordRef}
+          name="password"
+          label="Password"
+          secureTextEntry={!isPasswordVisible}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="current-password"
+          returnKeyType="go"
+          onSubmitEditing={submitForm}
+          trailing={
+            <IconButton
+              icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
+              label={isPasswordVisible ? 'Hide password' : 'Show password'}
+              onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+            />
+          }
+        />
+        {failure && <FailureBanner failure={failure} />}
+        <Button label="Sign in" isBusy={form.isSubmitting} onPress={submitForm} />
+        <Button
+          label="Forgot password?"
+          variant="plain"
+          onPress={() => setIsResettingPassword(true)}
+        />
+      </Card>
+      {isResettingPassword && (
+        <PasswordResetSheet
+          initialValues={form.values}
+          onClose={() => setIsResettingPassword(false)}
+        />
+      )}
+    </FormikProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,17 @@
+import { compareRevisions } from '../../domain/server/compareRevisions.js';
+import { handbookApi } from '../handbook/handbookApi.js';
+import { readCatalog } from './packageFiles.js';
+import { readPreviousRevision } from './previousRevision.js';
+
+export const { useGetRevisionChangesQuery } = handbookApi.injectEndpoints({
+  endpoints: (build) => ({
+    getRevisionChanges: build.query({
+      query:
+        ({ packageId, aircraft }) =>
+        async (fileStorage) => {
+          const { catalog } = await readPreviousRevision(fileStorage, packageId);
+          return compareRevisions(catalog, await readCatalog(fileStorage, packageId), aircraft);
+        },
+    }),
+  }),
+});

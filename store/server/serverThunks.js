@@ -1,0 +1,84 @@
+import { describeFailure, isContentFailure } from '../../domain/server/describeFailure.js';
+import { parseServerAddress } from '../../domain/server/serverAddress.js';
+import { discardWithdrawnPackages, downloadPackage } from './downloadThunks.js';
+import { runInSession } from './runInSession.js';
+import { selectMissingUpdates } from './serverSelectors.js';
+import {
+  airlineIdRefreshed,
+  listingsReceived,
+  selectAccount,
+  signedIn,
+  signedOut,
+} from './serverSlice.js';
+import {
+  checkFailed,
+  checkStarted,
+  selectDownload,
+  selectIsChecking,
+} from './serverStatusSlice.js';
+
+/** Takes the values of signInSchema as typed. */
+export const signIn =
+  ({ address, email, password }) =>
+  async (dispatch, _getState, { airlineServer }) => {
+    const serverUrl = parseServerAddress(address);
+    const session = await airlineServer.signIn({ serverUrl, email: email.trim(), password });
+    dispatch(signedIn({ ...session, serverUrl }));
+  };
+
+export const sendPasswordReset =
+  ({ address, email }) =>
+  (_dispatch, _getState, { airlineServer }) =>
+    airlineServer.sendPasswordReset({
+      serverUrl: parseServerAddress(address),
+      email: email.trim(),
+    });
+
+/** Keeps the installed packages. Downloaded ones are deleted: a withdrawal would go unnoticed. */
+export const signOut =
+  () =>
+  async (dispatch, _getState, { airlineServer }) => {
+    // Tokens that fail to delete are never used again, because no stored account names their user.
+    const tokenDeletion = airlineServer.signOut().catch(() => {});
+    dispatch(signedOut());
+    await Promise.all([tokenDeletion, dispatch(discardWithdrawnPackages())]);
+  };
+
+/** Resolves to whether the listings were refreshed. */
+const refreshListings =
+  (signal) =>
+  async (dispatch, _getState, { airlineServer }) => {
+    dispatch(checkStarted());
+    try {
+      const airlineId = await airlineServer.refreshAirlineId();
+      const listings = airlineId ? await airlineServer.listPackages() : [];
+      if (signal.aborted) return false;
+      dispatch(airlineIdRefreshed(airlineId));
+      dispatch(listingsReceived({ listings, checkedAt: Date.now() }));
+      return true;
+    } catch (error) {
+      if (!signal.aborted) dispatch(checkFailed(describeFailure(error)));
+      return false;
+    }
+  };
+
+/**
+ * Refreshes the listings and downloads the updates of the installed aircraft types.
+ * An automatic check does not download a defective file a second time.
+ */
+export const checkForUpdates =
+  ({ isAutomatic = false } = {}) =>
+  async (dispatch, getState) => {
+    if (!selectAccount(getState()) || selectIsChecking(getState())) return;
+    const isRefreshed = await dispatch(runInSession((signal) => dispatch(refreshListings(signal))));
+    if (!isRefreshed) return;
+    await dispatch(discardWithdrawnPackages());
+
+    // One download at a time, because each is held in memory.
+    for (const listing of selectMissingUpdates(getState())) {
+      const failure = selectDownload(getState(), listing.checksum)?.failure;
+      const isSkipped = isAutomatic && failure && isContentFailure(failure);
+      const isStillMissing = selectMissingUpdates(getState()).includes(listing);
+      if (isStillMissing && !isSkipped) await dispatch(downloadPackage(listing));
+    }
+  };
