@@ -1,0 +1,175 @@
+import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '../../../domain/time/units.js';
+import { FAKE_ACCOUNT, FAKE_PASSWORD } from '../../fakes/airlineServer.js';
+import { createFakeServices } from '../../fakes/createFakeServices.js';
+import { buildRevisionZip } from '../../support/buildRevisionZip.js';
+import { publishOnFakeServer } from '../../support/publishOnFakeServer.js';
+import {
+  fireAndSettle,
+  openTab,
+  pressButton,
+  pressText,
+  renderAppWithHandbook,
+  restartApp,
+  setAppState,
+  typeText,
+} from '../../support/renderApp.js';
+import { runWithTimers } from '../../support/runWithTimers.js';
+
+const UPDATE_READY_TEXT = 'Update ready: CX-200 QRH 2';
+const CHANGES_SUBTITLE = 'MSN 5678 · QRH 1 to 2';
+let services;
+
+const publishRevision = (manifestOptions) =>
+  publishOnFakeServer(services, buildRevisionZip('2', manifestOptions));
+
+const renderSignedInApp = () =>
+  renderAppWithHandbook({
+    services,
+    zip: buildRevisionZip('1', { effectiveDate: '2027-01-04' }),
+    state: { server: { account: FAKE_ACCOUNT, serverUrl: 'https://qrh.airline.example' } },
+  });
+
+async function renderAppWithUpdate(manifestOptions) {
+  await publishRevision(manifestOptions);
+  const app = await renderSignedInApp();
+  await openTab('SET');
+  return app;
+}
+
+async function expectEvacuationText(expectedText) {
+  await openTab('EMR');
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+}
+
+beforeEach(() => {
+  services = createFakeServices();
+});
+
+test('start-up does not wait for the server', async () => {
+  services.airlineServer.refreshAirlineId = () => new Promise(() => {});
+  await renderSignedInApp();
+  expect(screen.getByText('Revision 1')).toBeOnTheScreen();
+});
+
+test('one tap installs a downloaded update', async () => {
+  await renderAppWithUpdate();
+  await pressText(UPDATE_READY_TEXT);
+  expect(screen.queryByText(UPDATE_READY_TEXT)).toBeNull();
+  await expectEvacuationText('Revision 2');
+});
+
+test('EMR does not offer the update', async () => {
+  await renderAppWithUpdate();
+  await screen.findByText(UPDATE_READY_TEXT);
+  await openTab('EMR');
+  expect(screen.queryByText(UPDATE_READY_TEXT)).toBeNull();
+});
+
+test.each([
+  ['a return to the foreground', () => setAppState('active')],
+  ['a check from the settings', () => pressText('Check for updates')],
+])('%s finds a new revision', async (_description, startCheck) => {
+  await publishRevision();
+  services.airlineServer.errorCode = 'unreachable';
+  await renderSignedInApp();
+  await openTab('SET');
+  services.airlineServer.errorCode = null;
+  await startCheck();
+  expect(await screen.findByText(UPDATE_READY_TEXT)).toBeOnTheScreen();
+});
+
+test('a downloaded update survives a restart and installs offline', async () => {
+  const app = await renderAppWithUpdate();
+  await screen.findByText(UPDATE_READY_TEXT);
+  services.airlineServer.errorCode = 'unreachable';
+  await restartApp(app);
+  await openTab('SET');
+  await pressText(UPDATE_READY_TEXT);
+  await expectEvacuationText('Revision 2');
+});
+
+test('an update is offered from its effective date', async () => {
+  const app = await renderAppWithUpdate({ effectiveDate: '2027-01-13' });
+  await screen.findByText('Update coming');
+  expect(screen.queryByText(UPDATE_READY_TEXT)).toBeNull();
+  await restartApp(app, DAY_MS);
+  await openTab('SET');
+  expect(screen.getByText(UPDATE_READY_TEXT)).toBeOnTheScreen();
+});
+
+test('asks before going back to an earlier effective date', async () => {
+  await renderAppWithUpdate({ effectiveDate: '2026-12-01' });
+  await pressText(UPDATE_READY_TEXT);
+  expect(screen.getByText(/earlier effective date/)).toBeOnTheScreen();
+  await pressButton('Later');
+  await expectEvacuationText('Revision 1');
+});
+
+test.each([
+  ['unreachable', 'Server unreachable'],
+  ['refused', 'Server refused the request'],
+])(
+  'a check that fails as %s shows a banner and the last answered check',
+  async (errorCode, expectedTitle) => {
+    const app = await renderSignedInApp();
+    services.airlineServer.errorCode = errorCode;
+    await restartApp(app, DAY_MS);
+    await openTab('SET');
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.getByText('Last check 12 Jan 06:00 UTC')).toBeOnTheScreen();
+  },
+);
+
+describe('an expired login', () => {
+  beforeEach(async () => {
+    services.airlineServer.errorCode = 'signInRequired';
+    await renderAppWithUpdate();
+  });
+
+  test('keeps the handbook', () => expectEvacuationText('Revision 1'));
+
+  test('is renewed with the password alone', async () => {
+    services.airlineServer.errorCode = null;
+    await pressText('Handbook updates are paused.');
+    await typeText('Password', FAKE_PASSWORD);
+    await fireAndSettle(screen.getByLabelText('Password'), 'submitEditing');
+    expect(await screen.findByText(UPDATE_READY_TEXT)).toBeOnTheScreen();
+  });
+});
+
+describe('What changed', () => {
+  test('opens a changed procedure after a server update', async () => {
+    await renderAppWithUpdate();
+    await pressText(UPDATE_READY_TEXT);
+    await pressText('EVACUATION');
+    expect(await screen.findByText('Revision 2')).toBeOnTheScreen();
+  });
+
+  test('follows a ZIP update', async () => {
+    services.filePicker.fileBytes = await runWithTimers(buildRevisionZip('2'));
+    await renderSignedInApp();
+    await openTab('SET');
+    await pressText('Installed packages');
+    await pressText('Import ZIP');
+    expect(await screen.findByText('Changed · 1')).toBeOnTheScreen();
+  });
+
+  test('opens again after a restart', async () => {
+    const app = await renderAppWithUpdate();
+    await pressText(UPDATE_READY_TEXT);
+    await restartApp(app);
+    await openTab('SET');
+    await pressText('Installed packages');
+    await pressText('What changed');
+    expect(screen.getByText(CHANGES_SUBTITLE)).toBeOnTheScreen();
+    expect(await screen.findByText('Changed · 1')).toBeOnTheScreen();
+  });
+
+  test('follows the choice of another aircraft when the update drops the selected MSN', async () => {
+    await renderAppWithUpdate({ aircraft: [{ msn: '1234', registration: 'X-SAMA' }] });
+    await pressText(UPDATE_READY_TEXT);
+    await pressText('X-SAMA');
+    expect(await screen.findByText('MSN 1234 · QRH 1 to 2')).toBeOnTheScreen();
+  });
+});
