@@ -1,9 +1,12 @@
+import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
 import { useServices } from '../../context/ServicesProvider.js';
+import { selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
 import { AddOnSummary } from './AddOnSummary.js';
 import { LicenceCard } from './LicenceCard.js';
+import { LockedTimer } from './LockedTimer.js';
 import { OfferCard } from './OfferCard.js';
 
 function UnlockOptions() {
@@ -34,9 +37,14 @@ function UnlockOptions() {
 }
 
 export function PurchaseScreen() {
+  const timer = useSelector(selectHoldoverTimer);
+
   return (
     <Screen title="Holdover" subtitle="Winter operations add-on">
-      <TwoColumnBody primary={<AddOnSummary />} secondary={<UnlockOptions />} />
+      <TwoColumnBody
+        primary={timer ? <LockedTimer timer={timer} /> : <AddOnSummary />}
+        secondary={<UnlockOptions />}
+      />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import {
   pressButton,
   pressText,
 } from '../../../dev/automation/previewActions.js';
+import { DEFAULT_INPUTS } from '../../../domain/holdover/inputs.js';
 import { FAKE_ACCOUNT } from '../../../test/fakes/airlineServer.js';
 import { FAKE_PURCHASE } from '../../../test/fakes/billing.js';
 
@@ -120,6 +121,25 @@ export const settings = {
     await getText(page, 'Purchase restored').waitFor();
     await getText(page, 'Restore purchase').scrollIntoViewIfNeeded();
     await capture('purchase-settings-restored');
+  },
+};
+
+export const lockedTimer = {
+  state: {
+    ...state,
+    holdover: {
+      inputs: { ...DEFAULT_INPUTS, fluidType: 4, weatherCondition: 'lightFreezingRain', oatC: -3 },
+      timer: {
+        startAt: Date.parse('2027-01-12T06:42:00Z'),
+        holds: [],
+        limits: { minMinutes: 15, maxMinutes: 30 },
+      },
+    },
+  },
+  async run({ page, capture }) {
+    await page.clock.setSystemTime('2027-01-12T06:51:20Z');
+    await openTab(page, 'HOT');
+    await capture('purchase-locked-timer');
   },
 };
 

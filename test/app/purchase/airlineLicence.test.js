@@ -9,12 +9,7 @@ import {
   setAppState,
 } from '../../support/renderApp.js';
 
-jest.mock('../../../app/holdover/HoldoverScreen.js', () => {
-  const { Text } = require('react-native');
-  return { HoldoverScreen: () => <Text>HoldoverScreen</Text> };
-});
-
-const isUnlocked = () => screen.queryByText('HoldoverScreen') !== null;
+const isUnlocked = () => screen.queryByText('Type IV') !== null;
 
 /** Launches signed in, on a device without billing. */
 async function openHoldover(licenceStatus) {

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DEFAULT_INPUTS } from '../../../domain/holdover/inputs.js';
 import { FAKE_PURCHASE } from '../../fakes/billing.js';
 import { createFakeServices } from '../../fakes/createFakeServices.js';
 import {
@@ -10,12 +11,7 @@ import {
   setAppState,
 } from '../../support/renderApp.js';
 
-jest.mock('../../../app/holdover/HoldoverScreen.js', () => {
-  const { Text } = require('react-native');
-  return { HoldoverScreen: () => <Text>HoldoverScreen</Text> };
-});
-
-const isUnlocked = () => screen.queryByText('HoldoverScreen') !== null;
+const isUnlocked = () => screen.queryByText('Type IV') !== null;
 const pressBuy = () => pressButton('Buy for €9.99');
 
 async function openHoldover({ billing, entitlementServer, secureStorage, state } = {}) {
@@ -170,6 +166,39 @@ test('editing the stored state does not unlock HOT', async () => {
 
   expect(isUnlocked()).toBe(false);
   expect(screen.getByText('Buy for €9.99')).toBeOnTheScreen();
+});
+
+describe('a timer without an entitlement', () => {
+  const openRunningTimer = () =>
+    openHoldover({
+      state: {
+        holdover: {
+          inputs: {
+            ...DEFAULT_INPUTS,
+            fluidType: 4,
+            weatherCondition: 'lightFreezingRain',
+            oatC: -3,
+          },
+          timer: { startAt: Date.now(), holds: [], limits: { minMinutes: 15, maxMinutes: 30 } },
+        },
+      },
+    });
+
+  test('stays readable without unlocking HOT', async () => {
+    await openRunningTimer();
+
+    expect(screen.getByText('15–30 min')).toBeOnTheScreen();
+    expect(isUnlocked()).toBe(false);
+  });
+
+  test('can be stopped', async () => {
+    await openRunningTimer();
+
+    await pressButton('Stop');
+    await pressButton('Stop timer');
+
+    expect(screen.queryByText('15–30 min')).toBeNull();
+  });
 });
 
 test('a restart leaves one subscription to the App Store', async () => {
