@@ -8,7 +8,6 @@ import { SheetRows } from '../../components/RowGroup.js';
 import { SelectRow } from '../../components/SelectRow.js';
 import { Sheet } from '../../components/Sheet.js';
 import {
-  listOperatedSectors,
   resolveTimeRange,
   suggestCruise,
   suggestRestSector,
@@ -21,6 +20,7 @@ import {
 import { findCrewId, listCrewIds, REST_CREWS } from '../../domain/crewRest/restCrews.js';
 import { findNextRotation, getRestWindow } from '../../domain/crewRest/rotations.js';
 import { getMinCruiseMinutes, splitCruise } from '../../domain/crewRest/splitCruise.js';
+import { listOperatedSectors } from '../../domain/ftl/sectors.js';
 import { formatDuration, formatUtcTime } from '../../domain/time/formatTime.js';
 import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
 import { crewRestSectorSelected } from '../../store/duty/dutySlice.js';
@@ -31,7 +31,7 @@ const listCrewOptions = (duty) =>
   listCrewIds(duty).map((crewId) => ({ value: crewId, label: REST_CREWS[crewId].label }));
 
 const listSectorOptions = (duty) =>
-  listOperatedSectors(duty).map((sector) => ({
+  listOperatedSectors(duty?.sectors ?? []).map((sector) => ({
     value: sector.id,
     label: `Sector ${duty.sectors.indexOf(sector) + 1}`,
     description: sector.offBlocksAt && `Off blocks ${formatUtcTime(sector.offBlocksAt)}`,

@@ -1,3 +1,4 @@
+import { getBlockMinutes, listOperatedSectors } from '../ftl/sectors.js';
 import { getStartOfDay, parseClockDigits } from '../time/clockTime.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units.js';
 
@@ -9,26 +10,21 @@ const MAX_RANGE_MS = 18 * HOUR_MS;
 // A start typed shortly before the reference must not roll a day on, and its alarms with it.
 const START_LOOKBACK_MS = 6 * HOUR_MS;
 
-const hasTimes = (sector) => Boolean(sector?.offBlocksAt && sector.onBlocksAt);
-const getBlockMs = (sector) => (hasTimes(sector) ? sector.onBlocksAt - sector.offBlocksAt : 0);
-
-export const listOperatedSectors = (duty) =>
-  duty?.sectors.filter((sector) => !sector.isPositioning) ?? [];
-
 /** Returns the sector that carries the rest, or else the longest one; undefined without sectors. */
 export function suggestRestSector(duty) {
-  const sectors = listOperatedSectors(duty);
-  const longestBlockMs = Math.max(...sectors.map(getBlockMs));
+  const sectors = listOperatedSectors(duty?.sectors ?? []);
+  const longestBlockMinutes = Math.max(...sectors.map(getBlockMinutes));
   return (
     sectors.find((sector) => sector.carriesCrewRest) ??
-    sectors.find((sector) => getBlockMs(sector) === longestBlockMs)
+    sectors.find((sector) => getBlockMinutes(sector) === longestBlockMinutes)
   );
 }
 
 /** Returns `{ startAt, endAt }`, both null when the crew has to type the times. */
 export function suggestCruise(sector, crewId) {
   // Controlled rest is short, so two pilots are not offered the whole cruise.
-  const isLongEnough = getBlockMs(sector) > CRUISE_START_OFFSET_MS + CRUISE_END_OFFSET_MS;
+  const isLongEnough =
+    sector && getBlockMinutes(sector) * MINUTE_MS > CRUISE_START_OFFSET_MS + CRUISE_END_OFFSET_MS;
   if (crewId === 'twoPilots' || !isLongEnough) return { startAt: null, endAt: null };
   return {
     startAt: sector.offBlocksAt + CRUISE_START_OFFSET_MS,

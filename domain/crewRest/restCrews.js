@@ -1,10 +1,11 @@
-// Minimum consecutive in-flight rest: CS FTL.1.205(c)(1)(ii).
-const MIN_REST_MINUTES = 90;
-const MIN_LANDING_PILOT_REST_MINUTES = 120;
+import tables from '../ftl/tables.json' with { type: 'json' };
 
-const LANDING_PILOT = { category: 'landingPilot', minMinutes: MIN_LANDING_PILOT_REST_MINUTES };
-const RELIEF_PILOT = { category: 'reliefPilot', minMinutes: MIN_REST_MINUTES };
-const CABIN = { category: 'cabin', minMinutes: MIN_REST_MINUTES };
+// Minimum consecutive in-flight rest: CS FTL.1.205(c)(1)(ii).
+const { minConsecutiveRestMinutes, minLandingPilotRestMinutes } = tables.inFlightRest;
+
+const LANDING_PILOT = { category: 'landingPilot', minMinutes: minLandingPilotRestMinutes };
+const RELIEF_PILOT = { category: 'reliefPilot', minMinutes: minConsecutiveRestMinutes };
+const CABIN = { category: 'cabin', minMinutes: minConsecutiveRestMinutes };
 // Two pilots can only take controlled rest in their seats, which extends no FDP.
 const CONTROLLED_REST = { category: 'controlledRest', minMinutes: 0 };
 

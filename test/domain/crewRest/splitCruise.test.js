@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getDurationMinutes } from '../../../domain/crewRest/plannedRest.js';
 import { REST_CREWS, REST_ROLES } from '../../../domain/crewRest/restCrews.js';
 import { formatTimeRange } from '../../../domain/crewRest/rotations.js';

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { createSector } from '../../../domain/ftl/createDuty.js';
+import { createNightDuty, createPeriods, parseUtc } from '../../domain/crewRest/fixtures.js';
+import { pressButton, pressKeys, pressRole, pressText, typeText } from '../../support/renderApp.js';
+import { renderCrewRest } from './renderCrewRest.js';
+
+const createUntimedDuty = (overrides) =>
+  createNightDuty({ sectors: [createSector({ id: 'sector' })], ...overrides });
+
+test('shows the next rotation with who rests and who returns', async () => {
+  await renderCrewRest({ time: '02:18' });
+
+  expect(screen.getByText('in 42 min')).toBeOnTheScreen();
+  expect(screen.getByText('First officer rests, Relief pilot returns')).toBeOnTheScreen();
+});
+
+test('splits typed times between three cabin groups', async () => {
+  await renderCrewRest({ duty: createUntimedDuty({ crewType: 'CC' }), periods: [] });
+  await pressButton('Plan crew rest');
+  await pressKeys('01000700');
+  await pressText('Crew');
+  await pressText('3 cabin groups');
+  await pressButton('Split the cruise');
+
+  expect(screen.getByRole('button', { name: /Group 3/ })).toHaveTextContent(/05:00 – 07:00/);
+});
+
+test('splits typed times between two pilots as controlled rest', async () => {
+  await renderCrewRest({ duty: createUntimedDuty({ augmentation: 'none' }), periods: [] });
+  await pressButton('Plan crew rest');
+  await pressKeys('01000220');
+  await pressButton('Split the cruise');
+
+  expect(screen.getByText('01:40 – 02:20')).toBeOnTheScreen();
+  expect(screen.getByText(/does not extend the FDP/)).toBeOnTheScreen();
+});
+
+test('refuses to split without an end time', async () => {
+  await renderCrewRest({ duty: createUntimedDuty(), periods: [] });
+  await pressButton('Plan crew rest');
+  await pressKeys('0100');
+  await pressButton('Split the cruise');
+
+  expect(screen.getByText('Enter an end from 00:00 to 23:59')).toBeOnTheScreen();
+});
+
+test('renames a period', async () => {
+  await renderCrewRest();
+  await pressText('Captain');
+  await typeText('Name', ' Left seat ');
+  await pressButton('Save');
+
+  expect(screen.getByRole('switch', { name: 'Alarm for Left seat' })).toBeOnTheScreen();
+});
+
+test('refuses an edit that leaves another pilot no rest', async () => {
+  await renderCrewRest();
+  await pressText('Relief pilot');
+  await pressRole('radio', 'End 03:00');
+  await pressKeys('600');
+  await pressButton('Save');
+
+  expect(screen.getByText('That leaves no rest for First officer')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Below the 2:00 minimum', { periods: createPeriods({ captain: { endAt: parseUtc('07:29') } }) }],
+  [
+    'Outside the sector: does not count',
+    { periods: createPeriods({ captain: { endAt: parseUtc('09:30') } }) },
+  ],
+  ['No rest for Captain', { periods: createPeriods().slice(0, 2) }],
+  ['Planned for 3 pilots', { duty: createNightDuty({ augmentation: '4FC' }) }],
+])('warns "%s"', async (expectedText, options) => {
+  await renderCrewRest(options);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  ['07:30', '15:00'],
+  ['07:29', '11:00'],
+])('a captain’s rest from 05:30 to %s gives a maximum FDP of %s', async (end, expectedFdp) => {
+  await renderCrewRest({ periods: createPeriods({ captain: { endAt: parseUtc(end) } }) });
+  await pressButton('Back');
+
+  expect(screen.getByText(`Max FDP ${expectedFdp}`)).toBeOnTheScreen();
+});
