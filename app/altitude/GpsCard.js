@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.xs,
   },
-  readout: { alignItems: 'baseline' },
+  readout: { alignItems: 'baseline', columnGap: SPACING.lg },
   feet: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
 });

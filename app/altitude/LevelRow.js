@@ -67,14 +67,12 @@ export const LevelRow = memo(function LevelRow({ level, isMetric, isNearest, isL
     <CardSegment isLast={isLast} style={isNearest && { backgroundColor: colors.primarySurface }}>
       <View accessible aria-label={labelParts.filter(Boolean).join(', ')} style={styles.row}>
         <View style={styles.level}>
-          <View>
-            <CellText weight="medium">{isMetric ? metresText : flightLevelText}</CellText>
-            {isMetric && (
-              <CellText variant="caption" color="textSecondary">
-                {flightLevelText}
-              </CellText>
-            )}
-          </View>
+          {isMetric && (
+            <CellText weight="medium" style={styles.metres}>
+              {metresText}
+            </CellText>
+          )}
+          <CellText weight={isMetric ? 'regular' : 'medium'}>{flightLevelText}</CellText>
           <CellText variant="caption" color="textSecondary" style={styles.direction}>
             {DIRECTION_LETTERS[level.direction]}
           </CellText>
@@ -117,6 +115,7 @@ const styles = StyleSheet.create({
   },
   indicated: { flex: 25, alignItems: 'flex-end' },
   corrected: { flex: 29, alignItems: 'flex-end' },
+  metres: { width: '100%' },
   direction: { minWidth: 20, textAlign: 'center' },
   rvsmMarker: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: RADIUS.sheet },
   nearestMarker: { position: 'absolute', top: 0, bottom: 0, left: 0, width: SPACING.xs },

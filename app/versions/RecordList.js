@@ -19,7 +19,7 @@ function groupRecords(records) {
 }
 
 const renderRecord = ({ item, index, section }) => (
-  <RecordRow record={item} isFirst={index === 0} isLast={index === section.data.length - 1} />
+  <RecordRow {...item} isFirst={index === 0} isLast={index === section.data.length - 1} />
 );
 
 const renderSectionHeader = ({ section }) => (

@@ -25,7 +25,8 @@ function listDetails({ installed, latestVersion, status, isMissingFromStore, isP
   ].filter(Boolean);
 }
 
-export const RecordRow = memo(function RecordRow({ record, isFirst, isLast }) {
+// Assessed records are new objects after any change, so `memo` compares their fields as props.
+export const RecordRow = memo(function RecordRow({ isFirst, isLast, ...record }) {
   const navigation = useNavigation();
   const details = listDetails(record);
   const isCurrent = record.status === 'current';
