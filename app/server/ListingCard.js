@@ -50,6 +50,7 @@ export function ListingCard({ listing }) {
           label="Download"
           aria-label={`Download ${aircraftType}`}
           icon="cloud-download-outline"
+          variant={activePackageId && !installedPackage ? 'secondary' : 'primary'}
           onPress={startDownload}
         />
       )}

@@ -8,7 +8,7 @@ import { useStatusPill } from './useStatusPill.js';
 
 const BYTES_PER_MB = 1024 * 1024;
 
-const formatSize = (sizeBytes) => `${Math.max(0.1, sizeBytes / BYTES_PER_MB).toFixed(1)} MB`;
+const formatSize = (sizeBytes) => `${Math.max(0.1, sizeBytes / BYTES_PER_MB).toFixed(1)}\u00A0MB`;
 
 export function ListingHeader({ listing, status, installedPackage }) {
   const { aircraftType, qrhVersion, effectiveDate, sizeBytes } = listing;

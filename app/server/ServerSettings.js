@@ -16,18 +16,26 @@ export function ServerSettings() {
   const now = useCurrentTime(MINUTE_MS);
   const account = useSelector(selectAccount);
   const pill = useStatusPill(useSelector((state) => selectOverallStatus(state, now)));
+  const openServerScreen = () => navigation.navigate('Server');
 
   return (
     <>
       <RowGroup label="Airline server">
         <ListRow
-          icon="cloud-download-outline"
+          icon={account ? 'person-circle-outline' : 'cloud-download-outline'}
           title={account?.airlineName ?? 'Connect airline server'}
           subtitle={account?.email ?? 'Sign in and stay current'}
-          value={pill?.label}
-          valueColor={pill && TONES[pill.tone].color}
-          onPress={() => navigation.navigate('Server')}
+          onPress={openServerScreen}
         />
+        {pill && (
+          <ListRow
+            icon="book-outline"
+            title="Handbook"
+            value={pill.label}
+            valueColor={TONES[pill.tone].color}
+            onPress={openServerScreen}
+          />
+        )}
         {account && <UpdateCheckRow />}
       </RowGroup>
       <CheckFailureBanner />
