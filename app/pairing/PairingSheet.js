@@ -33,6 +33,7 @@ function StepContent({ pairing, code }) {
 export function PairingSheet({ pairing, code, onRetry }) {
   const dispatch = useDispatch();
   const { step, error, isConfirmed } = pairing;
+  const isCameraRefused = error === 'cameraRefused';
   const handleClose = () => dispatch(cancelPairing());
 
   const buttons = (
@@ -44,9 +45,13 @@ export function PairingSheet({ pairing, code, onRetry }) {
           onPress={() => dispatch(confirmPairing())}
         />
       )}
-      {step === 'failed' && <Button label="Try again" onPress={onRetry} />}
-      {error === 'cameraRefused' && (
-        <Button label="Open settings" variant="secondary" onPress={() => Linking.openSettings()} />
+      {isCameraRefused && <Button label="Open settings" onPress={() => Linking.openSettings()} />}
+      {step === 'failed' && (
+        <Button
+          label="Try again"
+          variant={isCameraRefused ? 'secondary' : 'primary'}
+          onPress={onRetry}
+        />
       )}
       <Button label="Cancel" variant="secondary" onPress={handleClose} />
     </>

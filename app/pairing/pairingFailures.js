@@ -13,7 +13,7 @@ export const PAIRING_FAILURES = {
   foreignCode: {
     icon: 'qr-code-outline',
     title: 'Not a Crosscheck pairing code',
-    message: 'On the other device, open Pairing and tap Show my code.',
+    message: 'On the other device, open Pairing and tap “Show my code”.',
   },
   olderPeer: {
     icon: 'download-outline',

@@ -18,10 +18,7 @@ export function CodeStep({ code }) {
   const deviceName = useSelector(selectDeviceName);
 
   return (
-    <PairingMessage
-      title={deviceName}
-      message="On the other device, open Pairing and tap Scan a code."
-    >
+    <PairingMessage title={deviceName} message="Tap “Scan a code” on the other device.">
       <View accessible role="img" aria-label="Pairing code" testID={code} style={styles.square}>
         {code && (
           <QRCode
@@ -50,7 +47,7 @@ export function ScanStep() {
   return (
     <PairingMessage
       title="Point the camera at the code"
-      message="On the other device, open Pairing and tap Show my code."
+      message="Tap “Show my code” on the other device."
     >
       <View style={[styles.square, { backgroundColor: colors.surfaceRaised }]}>
         <QrScannerView

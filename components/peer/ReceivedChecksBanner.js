@@ -12,7 +12,7 @@ export function ReceivedChecksBanner({ onReset, style }) {
   return (
     <Banner
       title={`${formatCount(checkCount, 'check')} came from the other device`}
-      message="Checked before the devices connected. Reset if that was on an earlier sector."
+      message="From an earlier sector?"
       actions={[
         { label: 'Keep', onPress: () => dispatch(receivedChecksAccepted()) },
         { label: 'Reset checklists', onPress: onReset },

@@ -1,7 +1,7 @@
 import { createStamp } from '../../domain/sync/lastWriteWins.js';
 import { getSharedTime } from '../peers/peersSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
-import { selectCgText, selectIsItemChecked, selectSectionHasChecks } from './checklistSelectors.js';
+import { selectCgText, selectIsItemChecked } from './checklistSelectors.js';
 import { cgTextChanged, checklistChanged } from './checklistSlice.js';
 
 const recordChange = (change) => (dispatch, getState) => {
@@ -30,7 +30,6 @@ export const startNextSector = () => recordChange({ type: 'fullReset' });
 export const enterCg = (cgText, trimSectionIds) => (dispatch, getState) => {
   if (cgText === selectCgText(getState())) return;
   dispatch(cgTextChanged({ cgText, now: getSharedTime(getState()) }));
-  trimSectionIds
-    .filter((sectionId) => selectSectionHasChecks(getState(), sectionId))
-    .forEach((sectionId) => dispatch(resetSection(sectionId)));
+  // Also without local checks, since the paired device may hold one that has not arrived.
+  trimSectionIds.forEach((sectionId) => dispatch(resetSection(sectionId)));
 };

@@ -92,6 +92,15 @@ describe('after a reconnection', () => {
     expect(captain.getCheckedIds()).toEqual(['taxi:1']);
   });
 
+  test('a trim check from before a CG edit is unchecked', async () => {
+    firstOfficer.toggleItem('trim:0');
+    await jest.advanceTimersByTimeAsync(2000);
+    captain.dispatch(enterCg('27.5', ['trim']));
+    await moveIntoRange(network);
+
+    expect(firstOfficer.getCheckedIds()).toEqual(['taxi:0']);
+  });
+
   test('both devices have the altitude inputs of both', async () => {
     captain.dispatch(setAltitudeInput('qnhHpa', 990));
     firstOfficer.dispatch(setAltitudeInput('isaDeviationC', -20));
