@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
+import { ConfirmSheet } from '../../components/ConfirmSheet.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
@@ -8,7 +9,7 @@ import { StatusView } from '../../components/StatusView.js';
 import { findCrewId, REST_CREWS } from '../../domain/crewRest/restCrews.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { selectRestPlan } from '../../store/crewRest/crewRestSelectors.js';
-import { deleteRestPeriods } from '../../store/crewRest/crewRestThunks.js';
+import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
 import { CruiseTimerCard } from './CruiseTimerCard.js';
 import { NextRotationCard } from './NextRotationCard.js';
 import { RestPeriodList } from './RestPeriodList.js';
@@ -29,6 +30,7 @@ export function CrewRestScreen() {
   const isTablet = useIsTablet();
   const plan = useSelector(selectRestPlan);
   const [isSplitSheetOpen, setIsSplitSheetOpen] = useState(false);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const { periods } = plan;
   const hasPeriods = periods.length > 0;
   const openSplitSheet = () => setIsSplitSheetOpen(true);
@@ -39,7 +41,7 @@ export function CrewRestScreen() {
       <IconButton
         icon="trash-outline"
         label="Clear crew rest"
-        onPress={() => dispatch(deleteRestPeriods(periods.map(({ id }) => id)))}
+        onPress={() => setIsConfirmingClear(true)}
       />
     </>
   );
@@ -73,6 +75,15 @@ export function CrewRestScreen() {
       )}
       {isSplitSheetOpen && (
         <SplitCruiseSheet plan={plan} onClose={() => setIsSplitSheetOpen(false)} />
+      )}
+      {isConfirmingClear && (
+        <ConfirmSheet
+          title="Clear crew rest?"
+          message="This removes every period, cancels the alarms and stops the cruise timer."
+          confirmLabel="Clear"
+          onConfirm={() => dispatch(restPeriodsReplaced([]))}
+          onClose={() => setIsConfirmingClear(false)}
+        />
       )}
     </Screen>
   );

@@ -10,7 +10,7 @@ import { resolveTimeRange } from '../../domain/crewRest/cruiseTimes.js';
 import { editPeriod } from '../../domain/crewRest/editPeriod.js';
 import { REST_ROLES } from '../../domain/crewRest/restCrews.js';
 import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
-import { deleteRestPeriods } from '../../store/crewRest/crewRestThunks.js';
+import { deleteRestPeriod } from '../../store/crewRest/crewRestThunks.js';
 import { EMPTY_RANGE_DIGITS, TimeRangeEntry } from './TimeRangeEntry.js';
 
 const MAX_LABEL_LENGTH = 30;
@@ -41,7 +41,7 @@ export function RestPeriodSheet({ period, periods, onClose }) {
   }
 
   function handleDelete() {
-    dispatch(deleteRestPeriods([period.id]));
+    dispatch(deleteRestPeriod(period.id));
     onClose();
   }
 

@@ -1,12 +1,13 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { findPeriodWithDroppedAlarm } from '../../domain/alarms/alarmState.js';
 import { NUDGE_TITLE } from '../../domain/alarms/restNotifications.js';
-import { getNudgeAt } from '../../domain/crewRest/cruiseTimer.js';
+import { getNudgeAt, getTimerStartAt } from '../../domain/crewRest/cruiseTimer.js';
 import { buildRestActivity } from '../../domain/crewRest/restActivity.js';
 import { isDutyEnded } from '../duty/dutySlice.js';
 import { appBackgrounded, appClosed, isAppActivated } from '../lifecycleActions.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { reconcileRestAlarms } from './alarmThunks.js';
+import { createDeadlineTimer } from './createDeadlineTimer.js';
 import { selectCrewRest, selectRestPeriods } from './crewRestSelectors.js';
 import { crewRestSlice } from './crewRestSlice.js';
 
@@ -38,32 +39,33 @@ function addAlarmListeners(startListening) {
 
 /** The nudge of the open app; otherwise the scheduled notification gives it. */
 function addNudgeListeners(startListening) {
-  let timeoutId;
+  const { setDeadline, clearDeadline } = createDeadlineTimer();
 
   startListening({
     matcher: needsDeviceUpdate,
     effect(_action, { dispatch, getState, extra: { haptics } }) {
-      clearTimeout(timeoutId);
-      const nudgeAt = getNudgeAt(selectCrewRest(getState()));
+      clearDeadline();
+      const crewRest = selectCrewRest(getState());
+      const nudgeAt = getNudgeAt(crewRest);
       if (nudgeAt === null || nudgeAt <= Date.now()) return;
-      timeoutId = setTimeout(() => {
+      setDeadline(nudgeAt, () => {
+        if (Date.now() >= getTimerStartAt(crewRest)) return;
         haptics.playAlert();
         dispatch(noticeShown({ message: NUDGE_TITLE }));
-      }, nudgeAt - Date.now());
+      });
     },
   });
-  startListening({ matcher: isAppDeactivated, effect: () => clearTimeout(timeoutId) });
+  startListening({ matcher: isAppDeactivated, effect: clearDeadline });
 }
 
 function addLiveActivityListeners(startListening) {
-  let timeoutId;
+  const { setDeadline, clearDeadline } = createDeadlineTimer();
 
   function updateLiveActivity(liveActivity, periods) {
-    clearTimeout(timeoutId);
-    const now = Date.now();
-    const content = buildRestActivity(periods, now);
+    clearDeadline();
+    const content = buildRestActivity(periods, Date.now());
     if (!content) return liveActivity.end('crewRest');
-    timeoutId = setTimeout(() => updateLiveActivity(liveActivity, periods), content.endAt - now);
+    setDeadline(content.endAt, () => updateLiveActivity(liveActivity, periods));
     return liveActivity.show('crewRest', content);
   }
 
@@ -72,7 +74,7 @@ function addLiveActivityListeners(startListening) {
     effect: (_action, { getState, extra: { liveActivity } }) =>
       updateLiveActivity(liveActivity, selectRestPeriods(getState())),
   });
-  startListening({ matcher: isAppDeactivated, effect: () => clearTimeout(timeoutId) });
+  startListening({ matcher: isAppDeactivated, effect: clearDeadline });
 }
 
 export function addCrewRestListeners(startListening) {

@@ -20,8 +20,13 @@ export const crewRestSlice = createSlice({
         .sort((first, second) => first.startAt - second.startAt);
       if (periods.length === 0) state.cruiseTimer = null;
     },
+    /** The undo of a deletion or a start. It does not undo an alarm that was toggled since. */
     restPlanRestored(state, { payload: { periods, cruiseTimer } }) {
-      Object.assign(state, { periods, cruiseTimer });
+      state.periods = periods.map((period) => ({
+        ...period,
+        alarmOn: findPeriod(state, period.id)?.alarmOn ?? period.alarmOn,
+      }));
+      state.cruiseTimer = cruiseTimer;
     },
     restAlarmToggled(state, { payload: { id, alarmOn } }) {
       const period = findPeriod(state, id);

@@ -23,10 +23,9 @@ export const startCruiseTimer = () => (dispatch, getState) => {
   }
 };
 
-export const deleteRestPeriods = (ids) => (dispatch, getState) => {
+export const deleteRestPeriod = (periodId) => (dispatch, getState) => {
   const crewRest = selectCrewRest(getState());
-  const periods = crewRest.periods.filter(({ id }) => !ids.includes(id));
-  const message = periods.length > 0 ? 'Rest period deleted' : 'Crew rest cleared';
+  const periods = crewRest.periods.filter(({ id }) => id !== periodId);
   dispatch(restPeriodsReplaced(periods));
-  dispatch(noticeShown({ message, undoAction: restPlanRestored(crewRest) }));
+  dispatch(noticeShown({ message: 'Rest period deleted', undoAction: restPlanRestored(crewRest) }));
 };

@@ -20,6 +20,7 @@ const createState = (crewRest, dutyOverrides) => ({
 
 async function openCrewRestAt(page, time) {
   await page.clock.setSystemTime(parseUtc(time));
+  await page.reload();
   await openTab(page, 'FTL');
   await pressButton(page, 'Crew rest');
 }
@@ -54,7 +55,6 @@ export const running = {
     await openCrewRestAt(page, '02:18');
     await pressAlarmToggle(page, 'Relief pilot');
     await capture('crew-rest-running');
-    await pressButton(page, 'Back');
     await openCrewRestAt(page, '08:10');
     await capture('crew-rest-over');
   },
@@ -99,6 +99,7 @@ export const twoPilots = {
     await openCrewRestAt(page, '00:10');
     await capture('crew-rest-other-crew');
     await pressButton(page, 'Clear crew rest');
+    await pressButton(page, 'Clear');
     await pressButton(page, 'Plan crew rest');
     await pressKeys(page, '02000320');
     await pressButton(page, 'Split the cruise');

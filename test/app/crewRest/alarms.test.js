@@ -109,6 +109,16 @@ test('cancels the alarm of a deleted period, and restores it on undo', async () 
   expect(listScheduledTimes(services)).toEqual(['07:55']);
 });
 
+test('cancels the alarms when the crew rest is cleared', async () => {
+  const { services } = await renderCrewRest({ cruiseTimer: { isArmed: true } });
+  await pressAlarmToggle('Captain');
+  await pressButton('Clear crew rest');
+  await pressButton('Clear');
+
+  expect(screen.getByText('No rest planned')).toBeOnTheScreen();
+  expect(listScheduledTimes(services)).toEqual([]);
+});
+
 test('moves the alarm when the rest alert changes', async () => {
   const { services } = await renderCrewRest();
   await pressAlarmToggle('Captain');

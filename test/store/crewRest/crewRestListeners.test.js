@@ -80,6 +80,13 @@ describe('the nudge of an armed timer', () => {
     ]);
   });
 
+  test('follows a correction of the device clock', async () => {
+    jest.setSystemTime(parseUtc('00:20'));
+    await advanceTo('00:29');
+
+    expect(services.haptics.playedEffects).toEqual(['alert']);
+  });
+
   test('is cancelled when the timer is disarmed', async () => {
     await dispatchAndSettle(cruiseTimerStopped());
     await advanceTo('00:31');
