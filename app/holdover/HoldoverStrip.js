@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { StatusStrip } from '../../components/StatusStrip.js';
 import { formatTimer } from '../../domain/time/formatTime.js';
+import { selectIsHoldoverUnlocked } from '../../store/entitlement/entitlementSlice.js';
 import { selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
 import { TIMER_PHASES } from './timer/timerPhases.js';
 import { useTimerStatus } from './timer/useTimerStatus.js';
@@ -11,6 +12,10 @@ const TAB_IDS_WITHOUT_STRIP = ['EMR', 'HOT'];
 function CountdownStrip({ timer, onPress }) {
   const { phase, remainingMs } = useTimerStatus(timer);
   const { tone, label } = TIMER_PHASES[phase];
+  const isUnlocked = useSelector(selectIsHoldoverUnlocked);
+
+  // A locked HOT tab has no Stop button that could remove the strip.
+  if (phase === 'expired' && !isUnlocked) return null;
   return (
     <StatusStrip
       tone={tone}

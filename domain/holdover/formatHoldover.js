@@ -11,9 +11,12 @@ export const formatDilution = (dilution) => `${dilution}/${100 - dilution}`;
 /** "−3 °C" */
 export const formatTemperature = (temperatureC) => `${formatSignedNumber(temperatureC)} °C`;
 
-/** "15–30 min", or "45 min" for equal limits. */
-export const formatHoldoverRange = ({ minMinutes, maxMinutes }) =>
-  minMinutes === maxMinutes ? `${maxMinutes} min` : `${minMinutes}–${maxMinutes} min`;
+/** "15–30", or "45" for equal limits. */
+export const formatLimitMinutes = ({ minMinutes, maxMinutes }) =>
+  minMinutes === maxMinutes ? `${maxMinutes}` : `${minMinutes}–${maxMinutes}`;
+
+/** "15–30 min" */
+export const formatHoldoverRange = (limits) => `${formatLimitMinutes(limits)} min`;
 
 /** "FAA 2026-27 · Table 20", or "FAA 2026-27" without a `tableNumber`. */
 export function formatTableName({ authority, season }, tableNumber) {

@@ -9,6 +9,9 @@ const GENERIC_FLUIDS = [2, 4].map((fluidType) => ({
 
 const compactText = (text) => splitTerms(text).join('');
 
+const compareNames = (first, second) =>
+  first.name.toLowerCase() < second.name.toLowerCase() ? -1 : 1;
+
 /**
  * Returns the choices of the fluid picker. `searchText` matches parts of the name or manufacturer,
  * ignoring case, spaces and punctuation. Searches and `recentFluids` cover every type; otherwise
@@ -16,7 +19,8 @@ const compactText = (text) => splitTerms(text).join('');
  */
 export function groupFluids(guidelines, { fluidType, recentFluidIds, searchText }) {
   const terms = searchText.split(/\s+/).map(compactText).filter(Boolean);
-  const matches = [...GENERIC_FLUIDS, ...guidelines.fluids].filter(({ manufacturer, name }) => {
+  const brands = [...guidelines.fluids].sort(compareNames);
+  const matches = [...GENERIC_FLUIDS, ...brands].filter(({ manufacturer, name }) => {
     const fluidText = compactText(`${manufacturer} ${name}`);
     return terms.every((term) => fluidText.includes(term));
   });

@@ -1,9 +1,11 @@
 // `columns` lists the table columns that apply, where they differ from `id`. The column choices
-// and each `note` come from the notes of FAA Table 20.
+// and each `note` come from the notes of FAA Table 20. A condition with `hasNoTime` is listed
+// beside the milder one that could otherwise be selected instead.
 export const SNOW_CONDITIONS = [
   { id: 'veryLightSnow', title: 'Very light snow', columns: ['veryLightSnow', 'snow'] },
   { id: 'lightSnow', title: 'Light snow', columns: ['lightSnow', 'snow'] },
   { id: 'moderateSnow', title: 'Moderate snow', columns: ['moderateSnow', 'snow'] },
+  { id: 'heavySnow', title: 'Heavy snow', hasNoTime: true },
   { id: 'snowWithFreezingFog', title: 'Snow with freezing fog', note: 'Not for heavy snow' },
   {
     id: 'lightSnowWithRain',
@@ -18,19 +20,16 @@ export const FREEZING_CONDITIONS = [
   { id: 'freezingFog', title: 'Freezing fog', note: 'Or freezing mist, ice crystals' },
   { id: 'freezingDrizzle', title: 'Freezing drizzle', note: 'If unsure, use light freezing rain' },
   { id: 'lightFreezingRain', title: 'Light freezing rain' },
+  { id: 'moderateFreezingRain', title: 'Moderate freezing rain', hasNoTime: true },
+  { id: 'heavyFreezingRain', title: 'Heavy freezing rain', hasNoTime: true },
   { id: 'rainOnColdSoakedWing', title: 'Rain on cold-soaked wing' },
   { id: 'activeFrost', title: 'Active frost' },
+  { id: 'hail', title: 'Hail', hasNoTime: true },
 ];
 
-export const HOLDOVER_CONDITIONS = [...SNOW_CONDITIONS, ...FREEZING_CONDITIONS];
-
-/** FAA Table 20, note 10. */
-export const NO_TIME_CONDITIONS = [
-  { id: 'heavySnow', title: 'Heavy snow' },
-  { id: 'moderateFreezingRain', title: 'Moderate freezing rain' },
-  { id: 'heavyFreezingRain', title: 'Heavy freezing rain' },
-  { id: 'hail', title: 'Hail' },
-];
+export const HOLDOVER_CONDITIONS = [...SNOW_CONDITIONS, ...FREEZING_CONDITIONS].filter(
+  ({ hasNoTime }) => !hasNoTime,
+);
 
 /** These have no holdover time. Each `id` is a METAR code of a row in the allowance tables. */
 export const ICE_PELLET_CONDITIONS = [
@@ -50,8 +49,8 @@ export const ICE_PELLET_CONDITIONS = [
 ];
 
 export const WEATHER_CONDITIONS = [
-  ...HOLDOVER_CONDITIONS,
-  ...NO_TIME_CONDITIONS,
+  ...SNOW_CONDITIONS,
+  ...FREEZING_CONDITIONS,
   ...ICE_PELLET_CONDITIONS,
 ];
 

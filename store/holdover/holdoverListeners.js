@@ -61,12 +61,8 @@ export function addHoldoverListeners(startListening) {
     async effect(_action, listenerApi) {
       const { getState, extra } = listenerApi;
       syncLiveActivity(listenerApi);
-      try {
-        if (selectHoldoverTimer(getState())) await extra.notificationGateway.requestPermission();
-      } finally {
-        // A rejected request must still cancel superseded notifications and report the problem.
-        await syncNotifications(listenerApi);
-      }
+      if (selectHoldoverTimer(getState())) await extra.notificationGateway.requestPermission();
+      await syncNotifications(listenerApi);
     },
   });
 }

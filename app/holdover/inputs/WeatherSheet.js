@@ -7,7 +7,6 @@ import { evaluateInputs } from '../../../domain/holdover/evaluateInputs.js';
 import { formatHoldoverRange, formatTemperature } from '../../../domain/holdover/formatHoldover.js';
 import {
   FREEZING_CONDITIONS,
-  NO_TIME_CONDITIONS,
   SNOW_CONDITIONS,
 } from '../../../domain/holdover/weatherConditions.js';
 import { IcePelletOptions } from './IcePelletOptions.js';
@@ -76,11 +75,8 @@ export function WeatherSheet({ guidelines, inputs, onChange, onClose }) {
         )}
         {SNOW_CONDITIONS.map(renderCondition)}
       </OptionSection>
-      <OptionSection label="Fog, drizzle, rain and frost">
+      <OptionSection label="Fog, rain, frost or hail">
         {FREEZING_CONDITIONS.map(renderCondition)}
-      </OptionSection>
-      <OptionSection label="Beyond the tables">
-        {NO_TIME_CONDITIONS.map(renderCondition)}
       </OptionSection>
       <IcePelletOptions guidelines={guidelines} inputs={inputs} onSelect={handleSelect} />
       {isTemperatureOpen && (

@@ -12,6 +12,7 @@ import { describeReason } from './describeReason.js';
 // The cautions and notes of FAA Tables 54 to 56.
 function listConditionsOfUse({ minRotationSpeedKt, forbidsOatDecrease }, { fluidType }) {
   return [
+    'Counts from the start of the final application.',
     `Rotation speed of ${minRotationSpeedKt} kt or more.`,
     fluidType === 3 ? 'Undiluted fluid, applied unheated.' : 'Undiluted fluid only.',
     'An inspection cannot extend this time.',

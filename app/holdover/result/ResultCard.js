@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
-import { formatHoldoverRange } from '../../../domain/holdover/formatHoldover.js';
+import { TEXT_VARIANTS } from '../../../constants/typography.js';
+import { formatLimitMinutes } from '../../../domain/holdover/formatHoldover.js';
 import { CardHeading } from './CardHeading.js';
 import { NoTimeSummary } from './NoTimeSummary.js';
 
@@ -15,8 +16,11 @@ export function ResultCard({ inputs, result }) {
           <NoTimeSummary inputs={inputs} result={result} />
         ) : (
           <>
-            <AppText variant={result.maxMinutes < 100 ? 'result' : 'readout'}>
-              {formatHoldoverRange(result)}
+            <AppText variant="result">
+              {formatLimitMinutes(result)}
+              <AppText variant="title" color="textSecondary" style={styles.unit}>
+                {' min'}
+              </AppText>
             </AppText>
             <AppText variant="caption" color="textSecondary">
               From the start of the final application
@@ -30,5 +34,7 @@ export function ResultCard({ inputs, result }) {
 
 const styles = StyleSheet.create({
   // The inputs below stay in position when the result changes.
-  content: { minHeight: 84, justifyContent: 'center' },
+  content: { minHeight: 96, justifyContent: 'center' },
+  // Android applies the line height of a nested text to the whole line.
+  unit: { lineHeight: TEXT_VARIANTS.result.lineHeight },
 });

@@ -63,7 +63,7 @@ export function TimerPanel({ timer, inputs, result }) {
             message={
               hasHoldoverTime(timer)
                 ? describeExpiryAction(inputs)
-                : 'Do not rely on this treatment. Follow your operator’s procedure.'
+                : 'No holdover time covers this treatment. Follow your operator’s procedure.'
             }
             actions={[{ label: 'New treatment', onPress: () => setOpenSheetName('newTreatment') }]}
           />

@@ -6,6 +6,7 @@ import {
   pressKeys,
   pressRole,
   pressText,
+  renderAppWithoutData,
   restartApp,
 } from '../../support/renderApp.js';
 import {
@@ -139,4 +140,23 @@ test('EMR has no strip', async () => {
   await openTab('EMR');
 
   expect(screen.queryByText(/\d left$/)).toBeNull();
+});
+
+test('an expired timer stays in the strip', async () => {
+  await renderRunningTimer();
+  await openTab('CKL');
+
+  await resumeAppAt('06:30:00');
+
+  expect(screen.getByText('Holdover expired')).toBeOnTheScreen();
+});
+
+test('an expired timer has no strip while HOT is locked', async () => {
+  const timer = { startAt: Date.now(), holds: [], limits: { minMinutes: 15, maxMinutes: 30 } };
+  await renderAppWithoutData({ state: { holdover: { timer } } });
+  await openTab('CKL');
+
+  await resumeAppAt('06:30:00');
+
+  expect(screen.queryByText('Holdover expired')).toBeNull();
 });
