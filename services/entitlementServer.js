@@ -11,9 +11,9 @@ export const getPublisherFunctions = (projectId) =>
  * Each method resolves to `{ id, status }`: "active", "revoked" or "none".
  * Without `projectId`, `isAvailable` is false and no method may be called.
  */
-export function createEntitlementServer({ projectId }) {
+export function createEntitlementServer({ projectId, timeoutMs = SERVER_TIMEOUT_MS }) {
   async function callFunction(functionName, parameters) {
-    const options = { timeout: SERVER_TIMEOUT_MS };
+    const options = { timeout: timeoutMs };
     const callable = httpsCallable(getPublisherFunctions(projectId), functionName, options);
     const { data } = await callable(parameters);
     return parseEntitlementReply(data);

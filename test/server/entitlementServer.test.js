@@ -1,9 +1,13 @@
+import { signInWithEmailAndPassword } from 'firebase/auth';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import {
   EMULATOR_PORTS,
   EMULATOR_PROJECT_ID,
   LOOPBACK_HOST,
 } from '../../dev/emulators/emulatorConfig.js';
+import { runAdminScript } from '../../dev/emulators/runAdminScript.js';
+import { addMember } from '../../dev/emulators/startAirline.js';
+import { TEST_PASSWORD } from '../../dev/emulators/testLogins.js';
 import { createDevBilling } from '../../dev/standIns/billing.js';
 import { HOLDOVER_PRODUCT_ID } from '../../domain/entitlement/holdoverProduct.js';
 import {
@@ -11,13 +15,15 @@ import {
   getPublisherFunctions,
 } from '../../services/entitlementServer.js';
 import { createFakeSecureStorage } from '../fakes/secureStorage.js';
+import { createEmulatorClient } from '../support/emulatorClients.js';
 
 connectFunctionsEmulator(
   getPublisherFunctions(EMULATOR_PROJECT_ID),
   LOOPBACK_HOST,
   EMULATOR_PORTS.functions,
 );
-const server = createEntitlementServer({ projectId: EMULATOR_PROJECT_ID });
+// The timeout includes the start of the emulator's function runtime.
+const server = createEntitlementServer({ projectId: EMULATOR_PROJECT_ID, timeoutMs: 90_000 });
 
 async function purchaseAndVerify(productId) {
   const { purchase } = await createDevBilling(createFakeSecureStorage()).purchaseProduct(productId);
@@ -39,6 +45,32 @@ test('getAirlineEntitlement resolves to "none" for an airline without a licence'
   const credentials = { projectId: 'demo-airline', airlineId: 'unlicensed', idToken: 'token' };
 
   expect(await server.getAirlineEntitlement(credentials)).toMatchObject({ status: 'none' });
+});
+
+test('getAirlineEntitlement resolves to "active" for signed-in crew of a licensed airline', async () => {
+  const airlineId = 'licensed-air';
+  const email = 'pilot@licensed-air.example';
+  await runAdminScript('configureAirline', {
+    airline: airlineId,
+    'base-url': 'https://licensed-air.example',
+  });
+  await addMember(airlineId, email);
+  await runAdminScript('setHoldoverLicence', {
+    'airline-project': EMULATOR_PROJECT_ID,
+    airline: airlineId,
+  });
+  const { user } = await signInWithEmailAndPassword(
+    createEmulatorClient().auth,
+    email,
+    TEST_PASSWORD,
+  );
+  const credentials = {
+    projectId: EMULATOR_PROJECT_ID,
+    airlineId,
+    idToken: await user.getIdToken(),
+  };
+
+  expect(await server.getAirlineEntitlement(credentials)).toMatchObject({ status: 'active' });
 });
 
 test.each([undefined, ''])('is unavailable when projectId is %p', (projectId) => {
