@@ -41,7 +41,7 @@ export function RestPeriodRow({ period, now, violation, alarm, onPress, onToggle
             {isRunning ? `${period.crewLabel} • resting` : period.crewLabel}
           </AppText>
           <View style={styles.times}>
-            <AppText variant="subheading" color={textColor}>
+            <AppText variant="subheading" color={textColor} style={styles.timeRange}>
               {formatTimeRange(period)}
             </AppText>
             <AppText variant="caption" color="textSecondary">
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   summary: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  timeRange: { maxWidth: '100%' },
   alarm: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   alarmTime: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   violation: { alignSelf: 'flex-start' },
