@@ -4,8 +4,6 @@ import { useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
-import { findLastOperatedIndex } from '../../domain/ftl/sectors.js';
-import { getOnBlocksIndex } from '../../domain/ftl/sectorTimes.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { selectDutyEvaluation } from '../../store/duty/dutySelectors.js';
 import { CloseDutySheet } from './history/CloseDutySheet.js';
@@ -32,8 +30,6 @@ export function CurrentDuty({ duty, onNewDuty }) {
   const openReport = () => setSheet({ name: 'report' });
   const openCloseDuty = () => setSheet({ name: 'closeDuty' });
   const openSectorTime = (timeIndex) => setSheet({ name: 'sectorTimes', timeIndex });
-  const openLastOnBlocks = () =>
-    openSectorTime(getOnBlocksIndex(findLastOperatedIndex(duty.sectors)));
 
   const totals = evaluation && (
     <RowGroup label="Cumulative limits">
@@ -55,7 +51,7 @@ export function CurrentDuty({ duty, onNewDuty }) {
         <DutyResults
           duty={duty}
           evaluation={evaluation}
-          onEnterOnBlocks={openLastOnBlocks}
+          onEditTime={openSectorTime}
           onCloseDuty={openCloseDuty}
         />
       )}

@@ -25,7 +25,7 @@ export function createDuty({ id, reportAt, localOffsetMinutes, ...overrides }) {
     cabinFacilityClass: 3,
     flightCrewReportDifferenceMinutes: 0,
     // null until answered, then `{ type: 'local' }`, `{ type: 'unknown' }` or
-    // `{ type: 'otherZone', acclimatisedOffsetMinutes, elapsedMinutes }`.
+    // `{ type: 'otherZone', acclimatisedOffsetMinutes, elapsedMinutes }`; `elapsedMinutes` can be null.
     acclimatisation: null,
     plannedExtension: false,
     preFlightRestIncreased: false,

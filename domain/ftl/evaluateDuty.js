@@ -7,7 +7,8 @@ import { getActualReportAt, resolveFdpStart } from './delayedReporting.js';
 import { countExtensions } from './history.js';
 import { getMinutesBetween } from './intervals.js';
 import { calculateRestAfterDuty } from './minimumRest.js';
-import { findPreviousTime } from './sectorTimes.js';
+import { findLastOperatedIndex } from './sectors.js';
+import { findPreviousTime, getOnBlocksIndex } from './sectorTimes.js';
 import tables from './tables.json' with { type: 'json' };
 
 /** The limit that `request` for `option` would give, or the code that rejects it. */
@@ -44,6 +45,12 @@ function exceedsStandbyDuration(duty) {
   );
 }
 
+/** Without the last on-blocks there is no margin, but an earlier time can already be too late. */
+function isIncompleteDutyPastLimit(duty, { limitAt, marginMinutes }) {
+  if (limitAt === null || marginMinutes !== null) return false;
+  return findPreviousTime(duty, getOnBlocksIndex(findLastOperatedIndex(duty.sectors))) > limitAt;
+}
+
 /**
  * Every result of a stored duty. Returns null while the user must confirm a received duty or give
  * their state of acclimatisation.
@@ -69,8 +76,9 @@ export function evaluateDuty({ duty, history, plannedRest, homeBaseOffsetMinutes
   const historyChecks = checkHistoryLimits({ duty, history: otherRecords, input, fdp });
   const violations = [
     ...historyChecks.violations,
-    ...(exceedsStandbyDuration(duty) ? ['standbyDuration'] : []),
-  ];
+    exceedsStandbyDuration(duty) && 'standbyDuration',
+    isIncompleteDutyPastLimit(duty, fdp) && 'sectorPastLimit',
+  ].filter(Boolean);
 
   return {
     ...historyChecks,

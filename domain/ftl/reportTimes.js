@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '../time/units.js';
 import { getActualReportAt, resolveFdpStart } from './delayedReporting.js';
 import { findFirstTime, shiftSectorTimes } from './sectorTimes.js';
 
-// Sectors are not left in place without asking when the report moves this much earlier.
+// A report that moves this much earlier no longer belongs to the entered sector times.
 const LARGE_SHIFT_MS = 12 * HOUR_MS;
 // A longer delay is a time typed out of order, or a new duty.
 const MAX_DELAY_MS = 20 * HOUR_MS;
@@ -29,11 +29,22 @@ export const shiftDuty = (duty, shiftMs) => ({
   sectors: shiftSectorTimes(duty.sectors, { firstTimeIndex: 0, shiftMs }),
 });
 
-/** Moves the report, with its delay and standby, by whole days. Sectors stay in place. */
-export const shiftReportByDays = (duty, dayCount) => ({
-  ...shiftDuty(duty, dayCount * DAY_MS),
-  sectors: duty.sectors,
-});
+/**
+ * Moves the report, with its delay and standby, by whole days. Sectors keep their times. The time
+ * elapsed since leaving another zone no longer holds, so it is cleared.
+ */
+export function shiftReportByDays(duty, dayCount) {
+  if (dayCount === 0) return duty;
+  const { sectors, acclimatisation } = duty;
+  return {
+    ...shiftDuty(duty, dayCount * DAY_MS),
+    sectors,
+    acclimatisation:
+      acclimatisation?.type === 'otherZone'
+        ? { ...acclimatisation, elapsedMinutes: null }
+        : acclimatisation,
+  };
+}
 
 /** Returns `{ firstTimeIndex, shiftMs }` when the sectors no longer fit the edited report. */
 export function findReportConflict(savedDuty, editedDuty) {
@@ -49,6 +60,9 @@ function findDelayError({ reportAt, delay }) {
   const isValidDelay = (instant) => instant > reportAt && instant - reportAt <= MAX_DELAY_MS;
   if (!isValidDelay(delayedReportAt) || (finalReportAt && !isValidDelay(finalReportAt))) {
     return 'A delayed report must be within 20 hours after the original report.';
+  }
+  if (finalReportAt && finalReportAt <= delayedReportAt) {
+    return 'The second delayed report must be after the first.';
   }
   if (Boolean(secondNotificationAt) !== Boolean(finalReportAt)) {
     return 'Enter when you were told of the second delay.';

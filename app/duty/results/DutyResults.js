@@ -1,12 +1,16 @@
 import { Banner } from '../../../components/Banner.js';
+import { findLastOperatedIndex } from '../../../domain/ftl/sectors.js';
+import { getOnBlocksIndex, listSectorTimes } from '../../../domain/ftl/sectorTimes.js';
 import { HomeBaseBanner } from '../report/HomeBaseBanner.js';
 import { TimelineCard } from '../timeline/TimelineCard.js';
 import { LimitBanners } from './LimitBanners.js';
 import { OnBlocksBanner } from './OnBlocksBanner.js';
 import { ResultCard } from './ResultCard.js';
 
-export function DutyResults({ duty, evaluation, onEnterOnBlocks, onCloseDuty }) {
+export function DutyResults({ duty, evaluation, onEditTime, onCloseDuty }) {
   const { input, fdp } = evaluation;
+  const editFirstMissingTime = () => onEditTime(listSectorTimes(duty.sectors).indexOf(null));
+  const editLastOnBlocks = () => onEditTime(getOnBlocksIndex(findLastOperatedIndex(duty.sectors)));
 
   if (input.sectorCount === 0) {
     return (
@@ -29,11 +33,11 @@ export function DutyResults({ duty, evaluation, onEnterOnBlocks, onCloseDuty }) 
 
   return (
     <>
-      <ResultCard duty={duty} evaluation={evaluation} />
+      <ResultCard duty={duty} evaluation={evaluation} onEnterTimes={editFirstMissingTime} />
       <OnBlocksBanner
         duty={duty}
         evaluation={evaluation}
-        onEnterOnBlocks={onEnterOnBlocks}
+        onEnterOnBlocks={editLastOnBlocks}
         onCloseDuty={onCloseDuty}
       />
       <LimitBanners duty={duty} evaluation={evaluation} />

@@ -18,9 +18,15 @@ import { TimeLeft } from './TimeLeft.js';
 
 const STATUS_TONES = { green: 'success', amber: 'caution', red: 'warning' };
 
-function MarginPill({ evaluation }) {
+function MarginPill({ evaluation, onEnterTimes }) {
   const { marginMinutes, marginStatus } = evaluation.fdp;
-  if (marginMinutes === null) return <StatusPill label="Add times for the margin" />;
+  if (marginMinutes === null) {
+    return (
+      <Touchable onPress={onEnterTimes} style={styles.pillButton}>
+        <StatusPill tone="primary" icon="add" label="Enter sector times" />
+      </Touchable>
+    );
+  }
 
   const label = `${formatDuration(Math.abs(marginMinutes))} ${marginMinutes < 0 ? 'over the limit' : 'margin'}`;
   // A margin must not look safe while another limit is exceeded.
@@ -29,7 +35,7 @@ function MarginPill({ evaluation }) {
   return <StatusPill tone={tone} icon={TONES[tone].icon} label={label} />;
 }
 
-export function ResultCard({ duty, evaluation }) {
+export function ResultCard({ duty, evaluation, onEnterTimes }) {
   const { fdp, status, violations } = evaluation;
   const zone = useEntryZone(duty);
   const [isExplaining, setIsExplaining] = useState(false);
@@ -65,6 +71,8 @@ export function ResultCard({ duty, evaluation }) {
             </AppText>
           </View>
         </View>
+      </Touchable>
+      <View style={styles.status}>
         {violations.map((violation) => (
           <StatusPill
             key={violation}
@@ -75,11 +83,11 @@ export function ResultCard({ duty, evaluation }) {
           />
         ))}
         <View style={styles.spacedRow}>
-          <MarginPill evaluation={evaluation} />
+          <MarginPill evaluation={evaluation} onEnterTimes={onEnterTimes} />
           <TimeLeft evaluation={evaluation} />
         </View>
         <MarginScale status={status} marginMinutes={fdp.marginMinutes} />
-      </Touchable>
+      </View>
       <Divider />
       <LimitOptions duty={duty} evaluation={evaluation} />
       {isExplaining && (
@@ -94,7 +102,9 @@ export function ResultCard({ duty, evaluation }) {
 }
 
 const styles = StyleSheet.create({
-  result: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.md },
+  result: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: 0 },
+  status: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  pillButton: { maxWidth: '100%', paddingVertical: SPACING.md, marginVertical: -SPACING.md },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   time: {
-    minWidth: 56,
+    minWidth: 68,
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -74,7 +74,7 @@ export const firstDuty = createScenario(
     await captureSheet('3 pilots', 'duty-report-crew');
     await pressButton(page, 'Done');
     await capture('duty-rest-not-planned');
-    await pressButton(page, /^Sector 1 off-blocks/);
+    await pressText(page, 'Enter sector times');
     await pressKeys(page, '18151800');
     await capture('duty-sector-out-of-order');
   },

@@ -116,7 +116,7 @@ describe('sector times', () => {
   test('follow one another without a tap between them', async () => {
     await openDutyTab(buildDuty());
 
-    await pressButton(/^Sector 1 off-blocks/);
+    await pressText('Enter sector times');
     await pressKeys(['0900', '1030', '1110', '1240'].join(''));
     await pressButton('Done');
 

@@ -94,6 +94,13 @@ test('previews a split duty without adding it to the limit', () => {
   });
 });
 
+test('is red when a time passes the limit before the last on-blocks is entered', () => {
+  expect(evaluateFields({ sectorTimes: [['09:00', '21:01'], []] })).toMatchObject({
+    status: 'red',
+    violations: ['sectorPastLimit'],
+  });
+});
+
 test('reports home standby above 16:00 as a violation', () => {
   const standby = { type: 'other', startAt: parseTime('15:59-1'), contactAt: null };
   expect(evaluateFields({ standby }).violations).toEqual(['standbyDuration']);

@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
 import { addMinutes } from '../../../domain/ftl/intervals.js';
-import { findReportConflict, findReportError } from '../../../domain/ftl/reportTimes.js';
+import {
+  findReportConflict,
+  findReportError,
+  shiftReportByDays,
+} from '../../../domain/ftl/reportTimes.js';
 import {
   clearSectorTimes,
   enterSectorTime,
@@ -69,6 +73,17 @@ test.each([
     { delay: { delayedReportAt: parseTime('09:00'), finalReportAt: parseTime('10:00') } },
     /second delay/,
   ],
+  [
+    'a second delayed report before the first',
+    {
+      delay: {
+        delayedReportAt: parseTime('12:00'),
+        secondNotificationAt: parseTime('09:00'),
+        finalReportAt: parseTime('09:30'),
+      },
+    },
+    /after the first/,
+  ],
   ['a standby without a start', { standby: { type: 'airport', startAt: null } }, /standby started/],
   [
     'a standby after the report',
@@ -82,6 +97,14 @@ test.each([
   ],
 ])('refuses %s', (_input, fields, expectedMessage) => {
   expect(findReportError(buildDuty(fields))).toMatch(expectedMessage);
+});
+
+test('changing the report day clears the elapsed time of the acclimatisation answer', () => {
+  const acclimatisation = { type: 'otherZone', acclimatisedOffsetMinutes: 300, elapsedMinutes: 0 };
+
+  expect(
+    shiftReportByDays(buildDuty({ acclimatisation }), 1).acclimatisation.elapsedMinutes,
+  ).toBeNull();
 });
 
 test('sector times never run backwards after any sequence of edits', () => {
