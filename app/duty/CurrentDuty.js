@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { selectDutyEvaluation } from '../../store/duty/dutySelectors.js';
 import { CloseDutySheet } from './history/CloseDutySheet.js';
 import { CumulativeBars } from './history/CumulativeBars.js';
@@ -21,7 +20,6 @@ import { useEditDuty } from './useEditDuty.js';
 
 export function CurrentDuty({ duty, onNewDuty }) {
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
   const editDuty = useEditDuty(duty);
   const evaluation = useSelector(selectDutyEvaluation);
   const [sheet, setSheet] = useState(null);
@@ -31,16 +29,6 @@ export function CurrentDuty({ duty, onNewDuty }) {
   const openCloseDuty = () => setSheet({ name: 'closeDuty' });
   const openSectorTime = (timeIndex) => setSheet({ name: 'sectorTimes', timeIndex });
 
-  const totals = evaluation && (
-    <RowGroup label="Cumulative limits">
-      <CumulativeBars cumulative={evaluation.cumulative} includesDuty />
-      <ListRow
-        icon="calendar-outline"
-        title="Duty history"
-        onPress={() => navigation.navigate('DutyHistory')}
-      />
-    </RowGroup>
-  );
   const results = (
     <>
       <StaleDutyBanner duty={duty} onNewDuty={onNewDuty} />
@@ -55,7 +43,6 @@ export function CurrentDuty({ duty, onNewDuty }) {
           onCloseDuty={openCloseDuty}
         />
       )}
-      {isTablet && totals}
     </>
   );
   const details = (
@@ -64,7 +51,16 @@ export function CurrentDuty({ duty, onNewDuty }) {
       {evaluation && (
         <AfterDutyCard duty={duty} rest={evaluation.rest} onCloseDuty={openCloseDuty} />
       )}
-      {!isTablet && totals}
+      {evaluation && (
+        <RowGroup label="Cumulative limits">
+          <CumulativeBars cumulative={evaluation.cumulative} includesDuty />
+          <ListRow
+            icon="calendar-outline"
+            title="Duty history"
+            onPress={() => navigation.navigate('DutyHistory')}
+          />
+        </RowGroup>
+      )}
     </>
   );
 
