@@ -112,6 +112,17 @@ test('planned rest periods give the in-flight rest maximum', async () => {
   expect(screen.getByText('Max FDP 18:00')).toBeOnTheScreen();
 });
 
+test('cabin crew extend their limit by planning cabin rest from the result', async () => {
+  await openDutyTab({ ...AUGMENTED_DUTY, crewType: 'CC', cabinFacilityClass: 3 });
+
+  await pressText('Plan cabin rest');
+  await pressButton('Plan crew rest');
+  await pressButton('Split the cruise');
+  await pressButton('Back');
+
+  expect(screen.getByText('Max FDP 16:00')).toBeOnTheScreen();
+});
+
 describe('a received duty with every line checked', () => {
   beforeEach(async () => {
     await openDutyTab(buildDuty({ needsConfirmation: true }));
