@@ -16,6 +16,7 @@ import { persistenceSlice } from './persistence/persistenceSlice.js';
 import { serverSlice } from './server/serverSlice.js';
 import { serverStatusSlice } from './server/serverStatusSlice.js';
 import { settingsSlice } from './settings/settingsSlice.js';
+import { shareSlice } from './share/shareSlice.js';
 import { versionsSlice } from './versions/versionsSlice.js';
 import { versionsStatusSlice } from './versions/versionsStatusSlice.js';
 
@@ -37,6 +38,7 @@ export const rootReducer = combineSlices(
   serverSlice,
   serverStatusSlice,
   settingsSlice,
+  shareSlice,
   versionsSlice,
   versionsStatusSlice,
 );

@@ -5,6 +5,7 @@ import { selectHasWriteError } from '../../store/persistence/persistenceSlice.js
 import { flushState } from '../../store/persistence/persistenceThunks.js';
 import { HoldoverStrip } from '../holdover/HoldoverStrip.js';
 import { UpdateStrip } from '../server/UpdateStrip.js';
+import { OfferStrips } from '../share/OfferStrips.js';
 import { NoticeStrip } from './NoticeStrip.js';
 
 /** The slim bars between the screen and the tab bar. An error in one must not affect the tabs. */
@@ -24,6 +25,7 @@ export function StatusStrips({ activeTabId }) {
         />
       )}
       <UpdateStrip activeTabId={activeTabId} />
+      <OfferStrips activeTabId={activeTabId} />
       <HoldoverStrip activeTabId={activeTabId} />
     </ErrorBoundary>
   );

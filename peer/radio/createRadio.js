@@ -59,7 +59,7 @@ export function createRadio(bluetooth) {
 
     /**
      * `receive(characteristic, { onPayload, onCentralDisconnected })` returns a stop function.
-     * `onPayload(payload, centralId)` returns the ATT result of the last write.
+     * `onPayload(payload, centralId, firstFrameAt)` returns the ATT result of the last write.
      */
     receive: server.receive,
 

@@ -40,6 +40,7 @@ export function splitIntoFrames(payload, chunkSize) {
 export function createFrameAssembler() {
   let parts = null;
   let missingByteCount = 0;
+  let firstFrameAt;
 
   function refuseFrame(result) {
     parts = null;
@@ -54,7 +55,7 @@ export function createFrameAssembler() {
 
     const payload = Buffer.concat(parts);
     parts = null;
-    return { result: ATT_RESULT.accepted, payload };
+    return { result: ATT_RESULT.accepted, payload, firstFrameAt };
   }
 
   function startPayload(frame) {
@@ -62,11 +63,12 @@ export function createFrameAssembler() {
     if (length === 0 || length > MAX_PAYLOAD_BYTES) return refuseFrame(ATT_RESULT.invalidLength);
     parts = [];
     missingByteCount = length;
+    firstFrameAt = Date.now();
     return appendPart(frame.subarray(FIRST_HEADER_BYTES));
   }
 
   return {
-    /** Returns `{ result }`, an ATT result, and also `payload` for the last frame. */
+    /** Returns `{ result }`, an ATT result, and also `payload` and `firstFrameAt` for the last frame. */
     addFrame(frame) {
       if (frame[0] === FIRST_FRAME) return startPayload(frame);
       const isContinuation = parts !== null && frame[0] === CONTINUATION_FRAME && frame.length > 1;

@@ -31,4 +31,6 @@ export const ATT_RESULT = {
   unexpectedFrame: 0x0e,
   refused: 0x80,
   incompatible: 0x81,
+  // Not part of the companion protocol: the user has not answered the previous share.
+  busy: 0x82,
 };

@@ -25,8 +25,9 @@ export function createGattServer(bluetooth) {
     centrals.set(centralId, Object.assign(central, { chunkSize, lastWriteAt: Date.now() }));
     central.assemblers[characteristicUuid] ??= createFrameAssembler();
 
-    const { result, payload } = central.assemblers[characteristicUuid].addFrame(value);
-    return payload ? receiver.onPayload(payload, centralId) : result;
+    const { result, payload, firstFrameAt } =
+      central.assemblers[characteristicUuid].addFrame(value);
+    return payload ? receiver.onPayload(payload, centralId, firstFrameAt) : result;
   }
 
   function dropCentral(centralId) {

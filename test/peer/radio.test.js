@@ -43,7 +43,7 @@ test("answers the last write with the receiver's result", async () => {
   receiver.radio.receive(inbox, { onPayload });
 
   expect(await runWithTimers(sendToInbox(sender, receiver))).toBe(0x81);
-  expect(onPayload).toHaveBeenCalledWith(PAYLOAD, 'sender');
+  expect(onPayload).toHaveBeenCalledWith(PAYLOAD, 'sender', expect.any(Number));
 });
 
 test('serves a read value that is longer than a chunk', async () => {

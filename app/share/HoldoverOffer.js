@@ -1,0 +1,69 @@
+import { useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner.js';
+import { evaluateInputs } from '../../domain/holdover/evaluateInputs.js';
+import { formatTableName } from '../../domain/holdover/formatHoldover.js';
+import { loadGuidelines } from '../../domain/holdover/guidelines.js';
+import {
+  createTimer,
+  getLimitInstants,
+  hasHoldoverTime,
+  isTimerExpired,
+  shortenTimer,
+} from '../../domain/holdover/timer.js';
+import {
+  isHoldoverOfferExpired,
+  OFFER_MAX_AGE_MINUTES,
+} from '../../domain/share/holdoverPayload.js';
+import { formatUtcTime } from '../../domain/time/formatTime.js';
+import { SECOND_MS } from '../../domain/time/units.js';
+import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
+import { listInputRows, listTimerRows } from './holdoverRows.js';
+import { SummaryList } from './SummaryList.js';
+
+function describeOwnTimer(timer, now) {
+  const startText = `Yours began at ${formatUtcTime(timer.startAt)}`;
+  if (!hasHoldoverTime(timer)) return `${startText} and has no holdover time.`;
+  const verb = isTimerExpired(timer, now) ? 'expired' : 'expires';
+  return `${startText} and ${verb} at ${formatUtcTime(getLimitInstants(timer).expiresAt)}.`;
+}
+
+function createOfferedTimer(offer) {
+  const timer = createTimer(offer, evaluateInputs(offer.inputs));
+  return offer.limits ? shortenTimer(timer, offer.limits) : timer;
+}
+
+/** A received timer and its conditions, below what accepting them replaces. */
+export function HoldoverOffer({ offer }) {
+  const now = useCurrentTime(SECOND_MS);
+  const ownTimer = useSelector(selectHoldoverTimer);
+  const guidelines = loadGuidelines(offer.inputs.authority);
+  const hasTimer = offer.startAt !== null;
+
+  if (isHoldoverOfferExpired(offer, now)) {
+    return (
+      <Banner
+        title="Too old to use"
+        message={`This arrived over ${OFFER_MAX_AGE_MINUTES} minutes ago and the weather may have changed. Dismiss it and ask for it again.`}
+      />
+    );
+  }
+
+  return (
+    <>
+      {ownTimer && (
+        <Banner
+          title={hasTimer ? 'Replaces your timer' : 'Stops your timer'}
+          message={describeOwnTimer(ownTimer, now)}
+        />
+      )}
+      {hasTimer && (
+        <SummaryList title="Timer" rows={listTimerRows(createOfferedTimer(offer), now)} />
+      )}
+      <SummaryList
+        title={`Conditions · ${formatTableName(guidelines)}`}
+        rows={listInputRows(guidelines, offer.inputs)}
+      />
+    </>
+  );
+}

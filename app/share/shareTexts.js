@@ -1,0 +1,40 @@
+export const SHARE_TEXTS = {
+  duty: {
+    title: 'Share duty',
+    offerTitle: 'Duty',
+    emptyMessage: 'You have no duty to send, but you can receive one.',
+    searchHint: 'Tap Share in FTL on the other device.',
+  },
+  holdover: {
+    title: 'Share holdover',
+    offerTitle: 'Holdover',
+    emptyMessage: 'To send, first select the fluid, temperature and weather.',
+    searchHint: 'Tap Share in HOT on the other device, or open No-ICE.',
+  },
+};
+
+const INCOMPATIBILITY_TEXTS = {
+  remoteOutdated: 'Update required on the other device',
+  localOutdated: 'Update required on this device',
+  differentSeasons: 'The holdover tables are from different winters. Update both apps.',
+};
+
+/** Why a share from this device was not delivered. */
+export const FAILURE_TEXTS = {
+  ...INCOMPATIBILITY_TEXTS,
+  busy: 'The other device has not answered the last share yet.',
+  connectionLost: 'The connection was lost. Move closer and try again.',
+  notReceiving: 'Share is no longer open on the other device.',
+  refused: 'The other device could not use these entries. Check them and try again.',
+  shortenedTimer: 'Earlier weather shortened this timer. That app would show a longer time.',
+};
+
+/** Why this device refused a share. */
+export const REFUSAL_TEXTS = {
+  ...INCOMPATIBILITY_TEXTS,
+  invalidValues: 'It had a missing or impossible value. Ask the sender to check it.',
+  unreadable: 'It could not be read. Ask the sender to try again.',
+};
+
+export const formatOfferTitle = (kind, { senderName }) =>
+  `${SHARE_TEXTS[kind].offerTitle} from ${senderName}`;

@@ -1,0 +1,78 @@
+// The payload of the companion protocol, which ignores unknown keys.
+import { array, boolean, number, object, string } from 'yup';
+import { DILUTIONS, FLUID_TYPES } from '../holdover/inputs.js';
+import { MAX_START_AGE_HOURS } from '../holdover/timer.js';
+import { WEATHER_CONDITIONS } from '../holdover/weatherConditions.js';
+import { DAY_MS, SECOND_MS } from '../time/units.js';
+import {
+  createEnumSchema,
+  createIntegerSchema,
+  instantSchema,
+  versionSchema,
+} from './payloadFields.js';
+
+export const PAYLOAD_TYPE = 'noice.share';
+
+const secondsSchema = number()
+  .required()
+  .min(0)
+  .max(DAY_MS / SECOND_MS);
+const limitMinutesSchema = createIntegerSchema(0, MAX_START_AGE_HOURS * 60);
+
+const fluidSchema = object({
+  typeId: createEnumSchema(FLUID_TYPES),
+  table: string().required(),
+  entryTempC: object({ lower: number().required(), upper: number().required() }).required(),
+  ratio: string().required(),
+});
+
+const timerSchema = object({
+  state: createEnumSchema(['idle', 'running', 'paused']),
+  // A default of 0 would give the longest possible time.
+  startedSecAgo: secondsSchema.when('state', {
+    is: 'idle',
+    then: (schema) => schema.notRequired(),
+  }),
+  holdMarksSec: array(secondsSchema).nullable(),
+});
+
+const exactInputsSchema = object({
+  fluidType: createEnumSchema(FLUID_TYPES),
+  fluidId: string().defined().nullable(),
+  dilution: createEnumSchema(DILUTIONS),
+  // Null on a device that received a Type I fluid and then selected another type.
+  surface: createEnumSchema(['aluminum', 'composite']).nullable(),
+  rampTestSpeed: createEnumSchema(['low', 'middle', 'high']),
+  weatherCondition: createEnumSchema(WEATHER_CONDITIONS.map(({ id }) => id)),
+});
+
+const extensionSchema = object({
+  inputs: exactInputsSchema.required().noUnknown(),
+  timer: object({
+    startAt: instantSchema,
+    minMinutes: limitMinutesSchema,
+    maxMinutes: limitMinutesSchema,
+  })
+    .defined()
+    .nullable(),
+});
+
+export const holdoverHeaderSchema = object({
+  type: createEnumSchema([PAYLOAD_TYPE]),
+  v: versionSchema,
+  crosscheck: object({ v: versionSchema }),
+});
+
+export const holdoverPayloadSchema = object({
+  source: createEnumSchema(['FAA', 'TCA']),
+  weather: object({ condition: string().nullable() }).required(),
+  temperature: object({
+    c: number().required(),
+    value: number().required(),
+    unit: createEnumSchema(['C', 'F']),
+  }).required(),
+  fluid: fluidSchema.nullable(),
+  flapsExtended: boolean().required(),
+  timer: timerSchema.required(),
+  crosscheck: extensionSchema,
+});

@@ -1,0 +1,26 @@
+import { mixed, number } from 'yup';
+import { deviceNameSchema } from '../sync/deviceName.js';
+
+const MIN_INSTANT = Date.UTC(2000, 0);
+const MAX_INSTANT = Date.UTC(2100, 0);
+
+export const createIntegerSchema = (min, max) => number().required().integer().min(min).max(max);
+
+export const createEnumSchema = (values) => mixed().required().oneOf(values);
+
+export const instantSchema = createIntegerSchema(MIN_INSTANT, MAX_INSTANT);
+
+export const versionSchema = number().required().integer();
+
+/** Validates without casting, so the text "5" is not a number. */
+export const matchesSchema = (value, schema) => schema.isValidSync(value, { strict: true });
+
+/** Returns "remoteOutdated", "localOutdated", or null for equal versions. */
+export function findVersionError(remoteVersion, localVersion) {
+  if (remoteVersion === localVersion) return null;
+  return remoteVersion < localVersion ? 'remoteOutdated' : 'localOutdated';
+}
+
+/** The companion app's device name is optional and has no length limit. */
+export const readDeviceName = (name) =>
+  deviceNameSchema.isValidSync(name) ? deviceNameSchema.cast(name) : 'Nearby device';

@@ -1,0 +1,72 @@
+import { Buffer } from 'buffer';
+import { mixed } from 'yup';
+import { decodeJson, encodeJson } from '../radio/framing.js';
+import { ATT_RESULT } from '../radio/gatt.js';
+import { readInfo, startDiscovery } from './discovery.js';
+import { SHARE_PROTOCOLS } from './protocols.js';
+
+const STATUS_BY_ATT_RESULT = {
+  [ATT_RESULT.accepted]: 'delivered',
+  [ATT_RESULT.unexpectedFrame]: 'notReceiving',
+  [ATT_RESULT.refused]: 'refused',
+  [ATT_RESULT.incompatible]: 'differentSeasons',
+  [ATT_RESULT.busy]: 'busy',
+};
+
+/** Sends and receives shares between devices that need not be paired. */
+export function createNearbyShare({ radio, crypto }) {
+  let launchId;
+
+  /**
+   * Makes this device visible for shares of `kind` and looks for others. `onShare(share)` returns
+   * whether it has taken the share. Returns a stop function.
+   */
+  function start(kind, { deviceName, onDevicesChanged, onShare, onRefused }) {
+    const { service, buildInfo, readPayload } = SHARE_PROTOCOLS[kind];
+    const { info, inbox } = service.characteristics;
+
+    // The sender measures its timer before the first frame. Counting from the last frame would
+    // add the transfer time to the holdover time.
+    function handlePayload(payload, _centralId, firstFrameAt) {
+      const { share, error } = readPayload(decodeJson(payload, mixed()), firstFrameAt);
+      if (share) return onShare(share) ? ATT_RESULT.accepted : ATT_RESULT.busy;
+      onRefused(error);
+      return error === 'differentSeasons' ? ATT_RESULT.incompatible : ATT_RESULT.refused;
+    }
+
+    launchId ??= crypto.createUuid();
+    radio.setReadValue(info, encodeJson(buildInfo({ id: launchId, name: deviceName })));
+    const stopFunctions = [
+      radio.receive(inbox, { onPayload: handlePayload }),
+      radio.advertise(service),
+      startDiscovery(radio, service, onDevicesChanged),
+    ];
+
+    return () => {
+      stopFunctions.forEach((stop) => stop());
+      radio.setReadValue(info, Buffer.alloc(0));
+    };
+  }
+
+  /** Resolves to "delivered" or to the name of the failure. */
+  async function send(kind, address, share) {
+    const { service, findIncompatibility, buildPayload } = SHARE_PROTOCOLS[kind];
+    let connection;
+    try {
+      connection = await radio.connect(address);
+      const info = await readInfo(connection, service);
+      const error = info ? findIncompatibility(info, share) : 'notReceiving';
+      if (error) return error;
+
+      const payload = encodeJson(buildPayload(share, Date.now()));
+      const result = await connection.send(service.characteristics.inbox, payload);
+      return STATUS_BY_ATT_RESULT[result] ?? 'connectionLost';
+    } catch {
+      return 'connectionLost';
+    } finally {
+      connection?.release();
+    }
+  }
+
+  return { start, send };
+}

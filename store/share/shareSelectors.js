@@ -1,0 +1,39 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { listMissingInputs } from '../../domain/holdover/inputs.js';
+import { selectRestPeriods } from '../crewRest/crewRestSelectors.js';
+import { selectDuty } from '../duty/dutySlice.js';
+import { selectIsHoldoverUnlocked } from '../entitlement/entitlementSlice.js';
+import { selectHoldoverInputs, selectHoldoverTimer } from '../holdover/holdoverSlice.js';
+
+const selectOutgoingDuty = createSelector([selectDuty, selectRestPeriods], (duty, periods) =>
+  duty || periods.length > 0 ? { duty, periods } : null,
+);
+
+const selectOutgoingHoldover = createSelector(
+  [selectHoldoverInputs, selectHoldoverTimer],
+  (inputs, timer) => (listMissingInputs(inputs).length === 0 ? { inputs, timer } : null),
+);
+
+/** What this device would send, or null when it has nothing complete. */
+export const selectOutgoingShare = (state, kind) =>
+  kind === 'duty' ? selectOutgoingDuty(state) : selectOutgoingHoldover(state);
+
+/** A holdover offer is hidden while HOT is locked. */
+export const selectPendingOffer = (state, kind) =>
+  kind === 'holdover' && !selectIsHoldoverUnlocked(state) ? null : state.share.offers[kind];
+
+export const selectActiveShareKind = (state) => state.share.activeKind;
+
+export const selectRefusal = (state) => state.share.refusal;
+
+/** Returns `[{ device, status? }]`. A device that has left stays listed with its delivery. */
+export const selectRecipients = createSelector(
+  [(state) => state.share.devices, (state) => state.share.deliveries],
+  (devices, deliveries) => [
+    ...devices.map((device) => ({
+      device,
+      status: deliveries.find((delivery) => delivery.device.id === device.id)?.status,
+    })),
+    ...deliveries.filter(({ device }) => devices.every(({ id }) => id !== device.id)),
+  ],
+);

@@ -1,0 +1,61 @@
+import { noticeShown } from '../notices/noticeSlice.js';
+import { selectDeviceName } from '../peers/peersSlice.js';
+import { requestBluetoothAccess } from '../peers/peerThunks.js';
+import {
+  selectActiveShareKind,
+  selectOutgoingShare,
+  selectPendingOffer,
+} from './shareSelectors.js';
+import {
+  deliveryChanged,
+  deliveryRemoved,
+  devicesChanged,
+  offerReceived,
+  payloadRefused,
+  sharingStarted,
+  sharingStopped,
+} from './shareSlice.js';
+
+/** Lists nearby devices and receives offers of `kind`. Returns a stop function. */
+export const startSharing =
+  (kind) =>
+  (dispatch, getState, { nearbyShare, haptics }) => {
+    // A second share must not replace the offer that the user is reading.
+    function handleShare(offer) {
+      if (selectPendingOffer(getState(), kind)) return false;
+      dispatch(offerReceived({ kind, offer }));
+      haptics.playTick();
+      return true;
+    }
+
+    dispatch(sharingStarted(kind));
+    dispatch(requestBluetoothAccess());
+    const stopNearbyShare = nearbyShare.start(kind, {
+      deviceName: selectDeviceName(getState()),
+      onDevicesChanged: (devices) => dispatch(devicesChanged(devices)),
+      onShare: handleShare,
+      onRefused: (refusal) => dispatch(payloadRefused(refusal)),
+    });
+
+    return () => {
+      stopNearbyShare();
+      dispatch(sharingStopped());
+    };
+  };
+
+export const sendShare =
+  (kind, device) =>
+  async (dispatch, getState, { nearbyShare }) => {
+    const senderName = selectDeviceName(getState());
+    const share = { ...selectOutgoingShare(getState(), kind), senderName };
+    dispatch(deliveryChanged({ device, status: 'sending' }));
+    const status = await nearbyShare.send(kind, device.address, share);
+
+    if (selectActiveShareKind(getState()) === kind) {
+      dispatch(deliveryChanged({ device, status }));
+    } else {
+      const outcome = status === 'delivered' ? 'Delivered' : 'Not delivered';
+      dispatch(deliveryRemoved(device.id));
+      dispatch(noticeShown({ message: `${outcome} to ${device.name}` }));
+    }
+  };
