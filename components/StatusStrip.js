@@ -19,12 +19,11 @@ export function StatusStrip({
 
   return (
     <Touchable
-      aria-live="polite"
       onPress={onPress}
       style={[styles.strip, { backgroundColor: colors[surface], borderColor: colors.border }]}
     >
       <Icon name={icon} color={color} />
-      <AppText variant="caption" style={styles.message}>
+      <AppText aria-live="polite" variant="caption" style={styles.message}>
         {message}
       </AppText>
       <AppText weight="medium" color={color}>

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  titles: { maxWidth: '100%', flexGrow: 1 },
 });

@@ -2,6 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { HOUR_MS } from '../../domain/time/units.js';
 import { isFullReset } from '../checklist/checklistSlice.js';
 import { isHandbookChanged } from '../packages/packagesSlice.js';
+import { getSharedTime } from '../peers/peersSlice.js';
 
 // A mark left from an earlier flight would suggest that the steps above it are done.
 const MARK_LIFETIME_MS = 12 * HOUR_MS;
@@ -35,3 +36,6 @@ export const currentStepsSlice = createSlice({
 
 export const { currentStepToggled, expiredStepsCleared } = currentStepsSlice.actions;
 export const { selectCurrentStepId } = currentStepsSlice.selectors;
+
+export const toggleCurrentStep = (documentId, itemId) => (dispatch, getState) =>
+  dispatch(currentStepToggled({ documentId, itemId, markedAt: getSharedTime(getState()) }));

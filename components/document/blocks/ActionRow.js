@@ -3,8 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/layout.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import {
-  currentStepToggled,
   selectCurrentStepId,
+  toggleCurrentStep,
 } from '../../../store/handbook/currentStepsSlice.js';
 import { Touchable } from '../../Touchable.js';
 import { ChecklistItemRow } from '../checklist/ChecklistItemRow.js';
@@ -23,7 +23,7 @@ function ProcedureStepRow({ documentId, action }) {
     <Touchable
       aria-selected={isCurrent}
       accessibilityHint="Marks the current step"
-      onPress={() => dispatch(currentStepToggled({ documentId, itemId, markedAt: Date.now() }))}
+      onPress={() => dispatch(toggleCurrentStep(documentId, itemId))}
       style={[styles.step, isCurrent && currentStyle]}
     >
       <ActionLine action={action} />
