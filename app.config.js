@@ -22,9 +22,15 @@ export default {
   android: {
     package: APPLICATION_ID,
     permissions: ['android.permission.BLUETOOTH_ADVERTISE'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#1A365D' },
   },
   plugins: [
+    './plugins/withoutPushEntitlement.cjs',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
@@ -53,7 +59,10 @@ export default {
       { icon: './assets/notification-icon.png', sounds: ['./assets/sounds/rest_alarm.wav'] },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-widgets', {}],
+    [
+      'expo-widgets',
+      { bundleIdentifier: `${APPLICATION_ID}.widgets`, groupIdentifier: `group.${APPLICATION_ID}` },
+    ],
     [
       'react-native-ble-plx',
       {
@@ -61,6 +70,7 @@ export default {
           'Crosscheck syncs checklists and shares duty and holdover times with nearby crew.',
       },
     ],
+    './plugins/withBluetoothScanFlag.cjs',
     'react-native-quick-crypto',
   ],
 };
