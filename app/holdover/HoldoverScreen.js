@@ -9,6 +9,7 @@ import { loadGuidelines } from '../../domain/holdover/guidelines.js';
 import { isIcePelletCondition } from '../../domain/holdover/weatherConditions.js';
 import { selectHoldoverInputs, selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
 import { clearStaleConditions } from '../../store/holdover/holdoverThunks.js';
+import { ShareButton } from '../share/ShareButton.js';
 import { HoldoverInputs } from './inputs/HoldoverInputs.js';
 import { AllowanceCard } from './result/AllowanceCard.js';
 import { ResultCard } from './result/ResultCard.js';
@@ -56,7 +57,11 @@ export function HoldoverScreen() {
   );
 
   return (
-    <Screen title="Holdover" subtitle={formatTableName(guidelines, result.tableNumber)}>
+    <Screen
+      title="Holdover"
+      subtitle={formatTableName(guidelines, result.tableNumber)}
+      actions={<ShareButton kind="holdover" />}
+    >
       <TwoColumnBody primary={resultColumn} secondary={inputColumn} />
     </Screen>
   );

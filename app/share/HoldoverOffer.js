@@ -28,7 +28,20 @@ function describeOwnTimer(timer, now) {
   return `${startText} and ${verb} at ${formatUtcTime(getLimitInstants(timer).expiresAt)}.`;
 }
 
+function ReplacedTimerBanner({ ownTimer, offeredTimer, now }) {
+  const message = describeOwnTimer(ownTimer, now);
+  if (!offeredTimer) return <Banner title="Stops your timer" message={message} />;
+
+  const isLonger =
+    ownTimer.limits &&
+    offeredTimer.limits &&
+    getLimitInstants(offeredTimer).expiresAt > getLimitInstants(ownTimer).expiresAt;
+  const title = isLonger ? 'Replaces your timer with a longer one' : 'Replaces your timer';
+  return <Banner title={title} message={message} />;
+}
+
 function createOfferedTimer(offer) {
+  if (offer.startAt === null) return null;
   const timer = createTimer(offer, evaluateInputs(offer.inputs));
   return offer.limits ? shortenTimer(timer, offer.limits) : timer;
 }
@@ -38,7 +51,7 @@ export function HoldoverOffer({ offer }) {
   const now = useCurrentTime(SECOND_MS);
   const ownTimer = useSelector(selectHoldoverTimer);
   const guidelines = loadGuidelines(offer.inputs.authority);
-  const hasTimer = offer.startAt !== null;
+  const offeredTimer = createOfferedTimer(offer);
 
   if (isHoldoverOfferExpired(offer, now)) {
     return (
@@ -52,14 +65,9 @@ export function HoldoverOffer({ offer }) {
   return (
     <>
       {ownTimer && (
-        <Banner
-          title={hasTimer ? 'Replaces your timer' : 'Stops your timer'}
-          message={describeOwnTimer(ownTimer, now)}
-        />
+        <ReplacedTimerBanner ownTimer={ownTimer} offeredTimer={offeredTimer} now={now} />
       )}
-      {hasTimer && (
-        <SummaryList title="Timer" rows={listTimerRows(createOfferedTimer(offer), now)} />
-      )}
+      {offeredTimer && <SummaryList title="Timer" rows={listTimerRows(offeredTimer, now)} />}
       <SummaryList
         title={`Conditions · ${formatTableName(guidelines)}`}
         rows={listInputRows(guidelines, offer.inputs)}

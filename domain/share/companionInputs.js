@@ -15,6 +15,8 @@ const CONDITION_TITLES = {
 // The displayed `value` is rounded to a whole degree.
 const MAX_DISPLAY_ERROR_C = 1;
 
+const UNMATCHED_FLUID = { fluidType: null, dilution: null };
+
 const formatTableKey = ({ fluidType, tableNumber }) => `${fluidType}-${tableNumber}`;
 
 // The companion app gives both Type I tables one number, and derives the times for deployed flaps.
@@ -41,7 +43,8 @@ function buildFluid({ authority, fluidType, fluidId, rampTestSpeed, dilution, oa
 }
 
 function readFluid({ typeId, table: tableKey, entryTempC, ratio }, authority) {
-  if (typeId === 1) return tableKey.startsWith('1-') ? { fluidType: 1, surface: null } : null;
+  if (typeId === 1)
+    return tableKey.startsWith('1-') ? { fluidType: 1, surface: null } : UNMATCHED_FLUID;
 
   const table = listMatchableTables(authority).find(
     (candidate) => candidate.fluidType === typeId && formatTableKey(candidate) === tableKey,
@@ -53,7 +56,7 @@ function readFluid({ typeId, table: tableKey, entryTempC, ratio }, authority) {
       [null, entryTempC.lower].includes(oatMinC) &&
       [null, entryTempC.upper].includes(oatBelowC),
   );
-  if (!row) return null;
+  if (!row) return UNMATCHED_FLUID;
   return {
     fluidType: typeId,
     fluidId: table.fluidId,
@@ -86,7 +89,7 @@ export function readCompanionFields({ source, weather, temperature, fluid, flaps
   );
   return {
     ...DEFAULT_INPUTS,
-    ...(fluid && readFluid(fluid, authority)),
+    ...(fluid ? readFluid(fluid, authority) : UNMATCHED_FLUID),
     authority,
     weatherCondition: weatherCondition ?? null,
     oatC: readTemperature(temperature),

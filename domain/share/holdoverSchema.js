@@ -39,8 +39,8 @@ const timerSchema = object({
 const exactInputsSchema = object({
   fluidType: createEnumSchema(FLUID_TYPES),
   fluidId: string().defined().nullable(),
-  dilution: createEnumSchema(DILUTIONS),
-  // Null on a device that received a Type I fluid and then selected another type.
+  // These two can be null when `fluidType` does not use them.
+  dilution: createEnumSchema(DILUTIONS).nullable(),
   surface: createEnumSchema(['aluminum', 'composite']).nullable(),
   rampTestSpeed: createEnumSchema(['low', 'middle', 'high']),
   weatherCondition: createEnumSchema(WEATHER_CONDITIONS.map(({ id }) => id)),

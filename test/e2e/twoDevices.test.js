@@ -1,6 +1,13 @@
 import { launchPreview } from '../../dev/automation/launchPreview.js';
 import { openOtherDevice, pairPages } from '../../dev/automation/pairingActions.js';
-import { getText, loadSampleHandbook, openTab } from '../../dev/automation/previewActions.js';
+import {
+  getText,
+  loadSampleHandbook,
+  openTab,
+  pressButton,
+  pressKeys,
+  pressText,
+} from '../../dev/automation/previewActions.js';
 
 let preview;
 let captain;
@@ -36,4 +43,23 @@ test('a reloaded tab reconnects and syncs again', async () => {
   await openTab(firstOfficer, 'CKL');
 
   await expectCheckToSync(firstOfficer, captain, 1);
+});
+
+test('a duty shared from one tab gives the same limit on the other', async () => {
+  for (const page of [captain, firstOfficer]) await openTab(page, 'FTL');
+  await pressButton(captain, 'Enter report time');
+  await pressKeys(captain, '0800');
+  await pressButton(captain, 'Done');
+  for (const page of [captain, firstOfficer]) await pressButton(page, 'Share duty');
+
+  await pressText(captain, 'Send');
+  await getText(captain, 'Delivered').waitFor();
+  await pressButton(firstOfficer, 'Accept');
+  for (const title of ['Report time', 'Acclimatisation', 'Standby', 'Rest']) {
+    await pressText(firstOfficer, title);
+  }
+  await pressButton(firstOfficer, 'Show my limit');
+
+  await getText(firstOfficer, 'Latest on-blocks').waitFor();
+  expect(await getText(firstOfficer, '21:00').isVisible()).toBe(true);
 });
