@@ -4,6 +4,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
 import { Screen } from '../../components/Screen.js';
 import { selectDuty } from '../../store/duty/dutySlice.js';
+import { ShareButton } from '../share/ShareButton.js';
 import { CurrentDuty } from './CurrentDuty.js';
 import { useEntryZoneSetting } from './entry/useEntryZoneSetting.js';
 import { getDeviceOffsetMinutes } from './getDeviceOffsetMinutes.js';
@@ -32,6 +33,7 @@ export function DutyScreen({ navigation }) {
             label="Crew rest"
             onPress={() => navigation.navigate('CrewRest')}
           />
+          <ShareButton kind="duty" />
           <IconButton icon="add-circle-outline" label="New duty" onPress={openNewDuty} />
         </>
       }

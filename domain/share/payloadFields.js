@@ -1,6 +1,6 @@
 import { mixed, number } from 'yup';
-import { deviceNameSchema } from '../sync/deviceName.js';
 
+const MAX_NAME_LENGTH = 40;
 const MIN_INSTANT = Date.UTC(2000, 0);
 const MAX_INSTANT = Date.UTC(2100, 0);
 
@@ -13,7 +13,14 @@ export const instantSchema = createIntegerSchema(MIN_INSTANT, MAX_INSTANT);
 export const versionSchema = number().required().integer();
 
 /** Validates without casting, so the text "5" is not a number. */
-export const matchesSchema = (value, schema) => schema.isValidSync(value, { strict: true });
+export function matchesSchema(value, schema) {
+  try {
+    return schema.isValidSync(value, { strict: true });
+  } catch {
+    // Yup overflows the stack when it formats the message for a deeply nested value.
+    return false;
+  }
+}
 
 /** Returns "remoteOutdated", "localOutdated", or null for equal versions. */
 export function findVersionError(remoteVersion, localVersion) {
@@ -22,5 +29,7 @@ export function findVersionError(remoteVersion, localVersion) {
 }
 
 /** The companion app's device name is optional and has no length limit. */
-export const readDeviceName = (name) =>
-  deviceNameSchema.isValidSync(name) ? deviceNameSchema.cast(name) : 'Nearby device';
+export function readDeviceName(name) {
+  const trimmedName = typeof name === 'string' ? name.trim() : '';
+  return trimmedName.slice(0, MAX_NAME_LENGTH) || 'Nearby device';
+}

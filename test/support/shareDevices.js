@@ -11,7 +11,7 @@ import { runWithTimers } from './runWithTimers.js';
 import { seedEntitlement } from './seedEntitlement.js';
 import { seedStoredState } from './storedState.js';
 
-export const DISCOVERY_DURATION_MS = 1000;
+const DISCOVERY_DURATION_MS = 1000;
 
 /** Resolves to the store of an app with `state` stored and the share sheet of `kind` open. */
 export async function createSharingDevice(network, deviceName, kind, state) {

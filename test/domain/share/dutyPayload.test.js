@@ -81,3 +81,16 @@ test.each([
 
   expect(readDutyPayload(payload)).toEqual({ error: 'invalidValues' });
 });
+
+test('a deeply nested value is refused', () => {
+  const duty = JSON.parse(`${'['.repeat(8000)}${']'.repeat(8000)}`);
+
+  expect(readDutyPayload({ ...createPayload(null), duty })).toEqual({ error: 'invalidValues' });
+});
+
+test.each(Object.keys(createPayload(buildDuty()).duty))('a duty without %s is refused', (field) => {
+  const payload = createPayload(buildDuty());
+  delete payload.duty[field];
+
+  expect(readDutyPayload(payload)).toEqual({ error: 'invalidValues' });
+});

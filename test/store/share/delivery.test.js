@@ -1,5 +1,6 @@
 import { encodeJson } from '../../../peer/radio/framing.js';
 import { ATT_RESULT } from '../../../peer/radio/gatt.js';
+import { entitlementChanged } from '../../../store/entitlement/entitlementSlice.js';
 import { acceptHoldoverOffer } from '../../../store/share/offerThunks.js';
 import { selectPendingOffer, selectRecipients } from '../../../store/share/shareSelectors.js';
 import { sendShare } from '../../../store/share/shareThunks.js';
@@ -121,6 +122,17 @@ test('a shortened timer has the same start and limits on the receiver', async ()
     holds: [],
     limits: SHORTENED_LIMITS,
   });
+});
+
+test('a holdover offer cannot be seen or accepted once HOT is locked', async () => {
+  const receiver = await createReceiver('holdover');
+  await deliverShare(await createSender('holdover'));
+
+  receiver.dispatch(entitlementChanged({ source: 'purchase', entitlement: null }));
+  receiver.dispatch(acceptHoldoverOffer());
+
+  expect(selectPendingOffer(receiver.getState(), 'holdover')).toBeNull();
+  expect(receiver.getState().holdover.timer).toBeNull();
 });
 
 describe('with the companion app', () => {

@@ -121,9 +121,10 @@ test('a mutated duty is read as sent, or is refused by name and changes nothing'
   const payload = buildDutyPayload({ senderName: 'Captain', duty, periods: createPeriods() });
 
   await checkMutations('duty', payload, ({ dispatch, getState }, json) => {
+    const expectedDuty = json.duty ?? getState().duty.current;
     dispatch(acceptDutyOffer());
     expect(getState().duty.current).toEqual({
-      ...json.duty,
+      ...expectedDuty,
       crewType: 'FC',
       needsConfirmation: true,
     });
@@ -131,8 +132,8 @@ test('a mutated duty is read as sent, or is refused by name and changes nothing'
       new Set(json.periods.map((period) => ({ ...period, alarmOn: false }))),
     );
 
-    dispatch(dutyEdited({ id: json.duty.id, needsConfirmation: false }));
-    expect(selectDutyEvaluation(getState()).fdp.limitAt).toBeGreaterThan(json.duty.reportAt);
+    dispatch(dutyEdited({ id: expectedDuty.id, needsConfirmation: false }));
+    expect(selectDutyEvaluation(getState()).fdp.limitAt).toBeGreaterThan(expectedDuty.reportAt);
   });
 });
 
