@@ -1,11 +1,13 @@
+import { Icon } from '../../components/Icon.js';
 import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
-import { FAILURE_TEXTS } from './shareTexts.js';
+import { DELIVERY_TEXTS } from './shareTexts.js';
 
 const APPEARANCES = {
   unsent: { icon: 'phone-portrait-outline', tone: 'primary', label: 'Send' },
   sending: { icon: 'radio-outline', tone: 'primary', label: 'Sending…' },
   delivered: { icon: 'checkmark-circle', tone: 'success', label: 'Delivered' },
+  deliveredPartly: { icon: 'alert-circle', tone: 'caution', label: 'Partly delivered' },
 };
 const FAILURE_APPEARANCE = { icon: 'alert-circle', tone: 'caution', label: 'Not delivered' };
 
@@ -19,10 +21,10 @@ export function RecipientRow({ name, status = 'unsent', onSend }) {
       leading={<IconTile icon={icon} tone={tone} />}
       title={name}
       titleWeight="medium"
-      subtitle={FAILURE_TEXTS[status]}
+      subtitle={DELIVERY_TEXTS[status]}
       value={label}
       valueColor={tone}
-      trailing={null}
+      trailing={status in APPEARANCES ? null : <Icon name="refresh" color="primary" />}
       onPress={status === 'sending' ? undefined : onSend}
     />
   );

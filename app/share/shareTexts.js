@@ -1,15 +1,13 @@
 export const SHARE_TEXTS = {
   duty: {
     title: 'Share duty',
-    offerTitle: 'Duty',
     emptyMessage: 'You have no duty to send, but you can receive one.',
     searchHint: 'Tap Share in FTL on the other device.',
   },
   holdover: {
     title: 'Share holdover',
-    offerTitle: 'Holdover',
     emptyMessage: 'To send, first select the fluid, temperature and weather.',
-    searchHint: 'Tap Share in HOT on the other device, or open No-ICE.',
+    searchHint: 'Tap Share in HOT on the other device. The No-ICE app works too.',
   },
 };
 
@@ -19,11 +17,12 @@ const INCOMPATIBILITY_TEXTS = {
   differentSeasons: 'The holdover tables are from different winters. Update both apps.',
 };
 
-/** Why a share from this device was not delivered. */
-export const FAILURE_TEXTS = {
+/** Why a share from this device was not delivered in full. */
+export const DELIVERY_TEXTS = {
   ...INCOMPATIBILITY_TEXTS,
   busy: 'The other device has not answered the last share yet.',
   connectionLost: 'The connection was lost. Move closer and try again.',
+  deliveredPartly: 'Select the fluid and weather on the other device.',
   notReceiving: 'Share is no longer open on the other device.',
   refused: 'The other device could not use these entries. Check them and try again.',
   shortenedTimer: 'Earlier weather shortened this timer. That app would show a longer time.',
@@ -36,5 +35,7 @@ export const REFUSAL_TEXTS = {
   unreadable: 'It could not be read. Ask the sender to try again.',
 };
 
-export const formatOfferTitle = (kind, { senderName }) =>
-  `${SHARE_TEXTS[kind].offerTitle} from ${senderName}`;
+export function formatOfferTitle(kind, offer) {
+  if (kind === 'holdover') return `Holdover from ${offer.senderName}`;
+  return `${offer.duty ? 'Duty' : 'Crew rest'} from ${offer.senderName}`;
+}

@@ -45,6 +45,10 @@ export function findHoldoverIncompatibility(info, { inputs, timer }) {
   return findHeaderError(info) ?? (losesLimits ? 'shortenedTimer' : null);
 }
 
+/** Whether the device that published `info` will find no fluid or no weather in `payload`. */
+export const isHoldoverPayloadPartial = (info, { fluid, weather }) =>
+  !info.crosscheck && !(fluid && weather.condition);
+
 function buildTimer(timer, now) {
   if (!timer) return { state: 'idle' };
   const getElapsedSeconds = (instant) => Math.max(0, instant - timer.startAt) / SECOND_MS;

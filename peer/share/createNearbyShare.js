@@ -5,8 +5,7 @@ import { ATT_RESULT } from '../radio/gatt.js';
 import { readInfo, startDiscovery } from './discovery.js';
 import { SHARE_PROTOCOLS } from './protocols.js';
 
-const STATUS_BY_ATT_RESULT = {
-  [ATT_RESULT.accepted]: 'delivered',
+const FAILURE_BY_ATT_RESULT = {
   [ATT_RESULT.unexpectedFrame]: 'notReceiving',
   [ATT_RESULT.refused]: 'refused',
   [ATT_RESULT.incompatible]: 'differentSeasons',
@@ -48,9 +47,9 @@ export function createNearbyShare({ radio, crypto }) {
     };
   }
 
-  /** Resolves to "delivered" or to the name of the failure. */
+  /** Resolves to "delivered", "deliveredPartly" or the name of the failure. */
   async function send(kind, address, share) {
-    const { service, findIncompatibility, buildPayload } = SHARE_PROTOCOLS[kind];
+    const { service, findIncompatibility, buildPayload, isPayloadPartial } = SHARE_PROTOCOLS[kind];
     let connection;
     try {
       connection = await radio.connect(address);
@@ -58,9 +57,10 @@ export function createNearbyShare({ radio, crypto }) {
       const error = info ? findIncompatibility(info, share) : 'notReceiving';
       if (error) return error;
 
-      const payload = encodeJson(buildPayload(share, Date.now()));
-      const result = await connection.send(service.characteristics.inbox, payload);
-      return STATUS_BY_ATT_RESULT[result] ?? 'connectionLost';
+      const payload = buildPayload(share, Date.now());
+      const result = await connection.send(service.characteristics.inbox, encodeJson(payload));
+      if (result !== ATT_RESULT.accepted) return FAILURE_BY_ATT_RESULT[result] ?? 'connectionLost';
+      return isPayloadPartial(info, payload) ? 'deliveredPartly' : 'delivered';
     } catch {
       return 'connectionLost';
     } finally {

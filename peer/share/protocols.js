@@ -8,6 +8,7 @@ import {
   buildHoldoverInfo,
   buildHoldoverPayload,
   findHoldoverIncompatibility,
+  isHoldoverPayloadPartial,
   readHoldoverPayload,
 } from '../../domain/share/holdoverPayload.js';
 import { COMPANION_SERVICE, CROSSCHECK_SERVICE } from '../radio/gatt.js';
@@ -19,6 +20,7 @@ export const SHARE_PROTOCOLS = {
     buildInfo: buildDutyInfo,
     findIncompatibility: findDutyIncompatibility,
     buildPayload: buildDutyPayload,
+    isPayloadPartial: () => false,
     readPayload: readDutyPayload,
   },
   holdover: {
@@ -26,6 +28,7 @@ export const SHARE_PROTOCOLS = {
     buildInfo: buildHoldoverInfo,
     findIncompatibility: findHoldoverIncompatibility,
     buildPayload: buildHoldoverPayload,
+    isPayloadPartial: isHoldoverPayloadPartial,
     readPayload: readHoldoverPayload,
   },
 };

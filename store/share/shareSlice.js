@@ -8,7 +8,7 @@ export const shareSlice = createSlice({
     activeKind: null,
     // { id, name, address }
     devices: [],
-    // { device, status }; `status` is "sending", "delivered" or the name of a failure.
+    // { device, status }; `status` is "sending" or the result of nearbyShare.send.
     deliveries: [],
     // Why the last incoming payload was refused, or null.
     refusal: null,

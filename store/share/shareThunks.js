@@ -16,6 +16,8 @@ import {
   sharingStopped,
 } from './shareSlice.js';
 
+const OUTCOME_LABELS = { delivered: 'Delivered', deliveredPartly: 'Partly delivered' };
+
 /** Lists nearby devices and receives offers of `kind`. Returns a stop function. */
 export const startSharing =
   (kind) =>
@@ -54,7 +56,7 @@ export const sendShare =
     if (selectActiveShareKind(getState()) === kind) {
       dispatch(deliveryChanged({ device, status }));
     } else {
-      const outcome = status === 'delivered' ? 'Delivered' : 'Not delivered';
+      const outcome = OUTCOME_LABELS[status] ?? 'Not delivered';
       dispatch(deliveryRemoved(device.id));
       dispatch(noticeShown({ message: `${outcome} to ${device.name}` }));
     }

@@ -145,6 +145,14 @@ describe('with the companion app', () => {
     ]);
   });
 
+  test('a condition with no published title is reported as partly delivered', async () => {
+    createForeignDevice(network, 'holdover', COMPANION_INFO);
+    const holdover = { inputs: { ...FREEZING_RAIN_INPUTS, weatherCondition: 'lightSnow' } };
+    const sender = await createSharingDevice(network, 'Sender', 'holdover', { holdover });
+
+    expect(await deliverShare(sender)).toBe('deliveredPartly');
+  });
+
   test('a shortened timer is not sent', async () => {
     const companion = createForeignDevice(network, 'holdover', COMPANION_INFO);
 
