@@ -10,6 +10,7 @@ import { findCrewId, REST_CREWS } from '../../domain/crewRest/restCrews.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { selectRestPlan } from '../../store/crewRest/crewRestSelectors.js';
 import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
+import { ShareButton } from '../share/ShareButton.js';
 import { CruiseTimerCard } from './CruiseTimerCard.js';
 import { NextRotationCard } from './NextRotationCard.js';
 import { RestPeriodList } from './RestPeriodList.js';
@@ -35,7 +36,7 @@ export function CrewRestScreen() {
   const hasPeriods = periods.length > 0;
   const openSplitSheet = () => setIsSplitSheetOpen(true);
 
-  const actions = hasPeriods && (
+  const planActions = hasPeriods && (
     <>
       <IconButton icon="create-outline" label="Split again" onPress={openSplitSheet} />
       <IconButton
@@ -43,6 +44,12 @@ export function CrewRestScreen() {
         label="Clear crew rest"
         onPress={() => setIsConfirmingClear(true)}
       />
+    </>
+  );
+  const actions = (
+    <>
+      {planActions}
+      <ShareButton kind="duty" />
     </>
   );
 

@@ -7,7 +7,7 @@ export const SHARE_TEXTS = {
   holdover: {
     title: 'Share holdover',
     emptyMessage: 'To send, first select the fluid, temperature and weather.',
-    searchHint: 'Tap Share in HOT on the other device. The No-ICE app works too.',
+    searchHint: 'Tap Share in HOT, or open No-ICE, on the other device.',
   },
 };
 

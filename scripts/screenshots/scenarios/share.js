@@ -18,6 +18,7 @@ import {
   parseUtc,
 } from '../../../test/domain/crewRest/fixtures.js';
 import { createCompanionPayload } from '../../../test/domain/share/fixtures.js';
+import { buildDutyState } from '../../../test/fixtures/ftlDuties.js';
 
 const createState = (deviceName, slices) => ({
   settings: { hasCompletedOnboarding: true },
@@ -26,7 +27,7 @@ const createState = (deviceName, slices) => ({
 });
 
 const createDutySlices = (firstOfficerPeriod) => ({
-  duty: { current: createNightDuty(), homeBaseOffsetMinutes: 0, isHomeBaseConfirmed: true },
+  ...buildDutyState(createNightDuty()),
   crewRest: { periods: createPeriods({ firstOfficer: firstOfficerPeriod }) },
 });
 

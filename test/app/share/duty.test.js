@@ -153,3 +153,12 @@ test('the share sheet asks to turn on Bluetooth', async () => {
 
   expect(screen.getByText('Turn on Bluetooth to share')).toBeOnTheScreen();
 });
+
+test('the crew rest screen opens the share sheet to receive', async () => {
+  await openDutyTab(null);
+  await pressButton('Crew rest');
+
+  await pressButton('Share duty');
+
+  expect(screen.getByText('You have no duty to send, but you can receive one.')).toBeOnTheScreen();
+});
