@@ -1,3 +1,4 @@
+import { mapInstants } from '../time/mapInstants.js';
 import { resolveFdpStart } from './delayedReporting.js';
 import { applyFdpOptions } from './fdpOptions.js';
 import { addMinutes, getMinutesBetween } from './intervals.js';
@@ -59,12 +60,7 @@ function calculateMargin(limitAt, plannedOnBlocksAt) {
   return { marginMinutes, marginStatus: marginMinutes < GREEN_MARGIN_MINUTES ? 'amber' : 'green' };
 }
 
-/**
- * Calculates the maximum flight duty period by the procedure in docs/duty-rules.md.
- * `reportAt`, `referenceOffsetMinutes` and `sectorCount` are required. Besides the limits and the
- * rejection `codes`, the result holds each intermediate value.
- */
-export function calculateFdp(partialInput) {
+function calculateLimits(partialInput) {
   const input = { ...DEFAULT_INPUT, ...partialInput };
   const { fdpStartAt, lookupInstants, delayRule } = resolveFdpStart(input);
   const { cabinCreditMinutes, codes } = calculateCabinCredit(input);
@@ -117,4 +113,17 @@ export function calculateFdp(partialInput) {
     discretionBaseMinutes,
     discretionMinutes,
   };
+}
+
+/**
+ * Calculates the maximum flight duty period by the procedure in docs/duty-rules.md.
+ * `reportAt`, `referenceOffsetMinutes` and `sectorCount` are required. Besides the limits and the
+ * rejection `codes`, the result holds each intermediate value.
+ *
+ * Instants are epoch milliseconds or ISO 8601 text; the result uses the form of `reportAt`.
+ */
+export function calculateFdp(input) {
+  if (typeof input.reportAt !== 'string') return calculateLimits(input);
+  const result = calculateLimits(mapInstants(input, Date.parse));
+  return mapInstants(result, (instant) => new Date(instant).toISOString().replace('.000Z', 'Z'));
 }

@@ -12,13 +12,8 @@ const CALCULATORS = {
   cumulative: calculateCumulativeTotals,
 };
 
-const parseInstants = (fields) =>
-  JSON.parse(JSON.stringify(fields), (name, value) =>
-    name.endsWith('At') && value !== null ? Date.parse(value) : value,
-  );
-
 test.each(workedCases.cases)('$id: $description', ({ kind, input, expected }) => {
-  const result = CALCULATORS[kind](parseInstants({ ...workedCases.defaults[kind], ...input }));
+  const result = CALCULATORS[kind]({ ...workedCases.defaults[kind], ...input });
 
-  expect(result).toMatchObject(parseInstants(expected));
+  expect(result).toMatchObject(expected);
 });
