@@ -14,7 +14,7 @@ export function DutySettings() {
 
   return (
     <RowGroup label="Flight duty">
-      <SelectRow icon="home-outline" subtitle="Update for summer time" {...homeBaseSetting} />
+      <SelectRow icon="home-outline" {...homeBaseSetting} />
       <SelectRow icon="globe-outline" {...entryZoneSetting} />
       <ToggleRow
         icon="pulse-outline"

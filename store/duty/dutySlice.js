@@ -1,9 +1,10 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { getZoneOffsetMinutes } from '../../domain/time/timeZones.js';
 
 const initialState = {
   current: null,
   history: [],
-  homeBaseOffsetMinutes: null,
+  homeBaseTimeZone: null,
   isHomeBaseConfirmed: false,
   hasFrm: false,
   isUtcEntry: false,
@@ -64,7 +65,7 @@ export const dutySlice = createSlice({
       state.current?.sectors.find((sector) => sector.carriesCrewRest),
     selectDutyHistory: (state) => state.history,
     selectDutyPresets: (state) => state.presets,
-    selectHomeBaseOffsetMinutes: (state) => state.homeBaseOffsetMinutes,
+    selectHomeBaseTimeZone: (state) => state.homeBaseTimeZone,
     selectIsHomeBaseConfirmed: (state) => state.isHomeBaseConfirmed,
     selectHasFrm: (state) => state.hasFrm,
     selectIsUtcEntry: (state) => state.isUtcEntry,
@@ -88,10 +89,16 @@ export const {
   selectCrewRestSector,
   selectDutyHistory,
   selectDutyPresets,
-  selectHomeBaseOffsetMinutes,
+  selectHomeBaseTimeZone,
   selectIsHomeBaseConfirmed,
   selectHasFrm,
   selectIsUtcEntry,
 } = dutySlice.selectors;
+
+/** The home base's UTC offset at the report of the current duty, or null without either. */
+export const selectHomeBaseOffsetMinutes = createSelector(
+  [selectHomeBaseTimeZone, (state) => selectDuty(state)?.reportAt],
+  (timeZone, reportAt) => (timeZone && reportAt ? getZoneOffsetMinutes(timeZone, reportAt) : null),
+);
 
 export const isDutyEnded = isAnyOf(dutyClosed, dutyDiscarded, dutyStarted, dutyReplaced);

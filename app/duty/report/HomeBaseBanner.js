@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
 import { OptionSheet } from '../../../components/OptionSheet.js';
-import { formatUtcOffset } from '../../../domain/time/formatTime.js';
+import { formatZoneCity } from '../../../domain/time/timeZones.js';
 import { selectIsHomeBaseConfirmed } from '../../../store/duty/dutySlice.js';
 import { useHomeBaseSetting } from '../entry/useHomeBaseSetting.js';
 
@@ -18,7 +18,7 @@ export function HomeBaseBanner() {
       <Banner
         tone="primary"
         icon="home"
-        title={`Is your home base in ${formatUtcOffset(setting.value)}?`}
+        title={`Is your home base on ${formatZoneCity(setting.value)} time?`}
         message="Over 2 hours from home, the limit depends on acclimatisation."
         actions={[
           { label: 'Yes', onPress: () => onChange(setting.value) },

@@ -7,7 +7,7 @@ import {
   dutyStarted,
   selectDutyPresets,
 } from '../../../store/duty/dutySlice.js';
-import { useHomeBaseSetting } from '../entry/useHomeBaseSetting.js';
+import { useHomeBaseTimeZone } from '../entry/useHomeBaseSetting.js';
 import { getDeviceOffsetMinutes } from '../getDeviceOffsetMinutes.js';
 import { useCloseDutyPrompt } from '../history/useCloseDutyPrompt.js';
 import { ReportSheet } from './ReportSheet.js';
@@ -16,7 +16,7 @@ import { ReportSheet } from './ReportSheet.js';
 export function NewDutySheet({ onClose }) {
   const dispatch = useDispatch();
   const presets = useSelector(selectDutyPresets);
-  const { value: homeBaseOffsetMinutes } = useHomeBaseSetting();
+  const homeBaseTimeZone = useHomeBaseTimeZone();
   const prompt = useCloseDutyPrompt({ onCancel: onClose });
   const [initialDuty] = useState(() =>
     createDuty({
@@ -29,7 +29,7 @@ export function NewDutySheet({ onClose }) {
 
   function startDuty(duty) {
     // Storing the preset keeps the home base from following the device into another zone.
-    dispatch(dutySettingsChanged({ homeBaseOffsetMinutes }));
+    dispatch(dutySettingsChanged({ homeBaseTimeZone }));
     dispatch(dutyStarted({ ...duty, savedAt: Date.now() }));
   }
 

@@ -1,11 +1,12 @@
+import { useSelector } from 'react-redux';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SelectRow } from '../../../components/SelectRow.js';
 import { getZoneDifferenceMinutes } from '../../../domain/ftl/acclimatisation.js';
 import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
 import { formatDuration } from '../../../domain/time/formatTime.js';
+import { selectHomeBaseOffsetMinutes } from '../../../store/duty/dutySlice.js';
 import { listElapsedOptions } from '../entry/listElapsedOptions.js';
 import { MinutesRow } from '../entry/MinutesRow.js';
-import { useHomeBaseSetting } from '../entry/useHomeBaseSetting.js';
 import { UTC_OFFSET_OPTIONS } from '../entry/utcOffsetOptions.js';
 import { useEditDuty } from '../useEditDuty.js';
 import { PostFlightRow } from './PostFlightRow.js';
@@ -24,7 +25,7 @@ const findDifferenceIndex = (minutes) =>
 
 export function RestRows({ duty }) {
   const editDuty = useEditDuty(duty);
-  const { value: homeBaseOffsetMinutes } = useHomeBaseSetting();
+  const homeBaseOffsetMinutes = useSelector(selectHomeBaseOffsetMinutes) ?? duty.localOffsetMinutes;
   const isAway = duty.restLocation === 'away';
   // The rotation's time difference is at least that of the reporting point.
   const minIndex = findDifferenceIndex(

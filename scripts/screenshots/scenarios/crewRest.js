@@ -14,7 +14,7 @@ import {
 
 const createState = (crewRest, dutyOverrides) => ({
   settings: { hasCompletedOnboarding: true },
-  duty: { current: createNightDuty(dutyOverrides), homeBaseOffsetMinutes: 0 },
+  duty: { current: createNightDuty(dutyOverrides), homeBaseTimeZone: 'UTC' },
   crewRest,
 });
 

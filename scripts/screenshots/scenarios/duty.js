@@ -37,7 +37,7 @@ function createScenario({ dutyFields, sliceFields, periods = [], time = '21:40' 
     : null;
   return {
     state: {
-      ...buildDutyState(duty, { homeBaseOffsetMinutes: OFFSET_MINUTES, ...sliceFields }),
+      ...buildDutyState(duty, { homeBaseTimeZone: 'Europe/Paris', ...sliceFields }),
       crewRest: { periods },
       settings: { hasCompletedOnboarding: true },
     },

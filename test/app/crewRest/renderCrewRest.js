@@ -18,7 +18,7 @@ export async function renderCrewRest({
   jest.setSystemTime(parseUtc(time));
   const app = await renderAppWithoutData({
     state: {
-      duty: { current: duty, homeBaseOffsetMinutes: 0 },
+      duty: { current: duty, homeBaseTimeZone: 'UTC' },
       crewRest: { periods, cruiseTimer },
     },
   });

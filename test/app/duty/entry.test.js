@@ -102,7 +102,7 @@ test('a new duty takes the offset that the device has on the report date', async
     .mockImplementation(function getOffset() {
       return this.getTime() < parseTime('01:00+1') ? -60 : -120;
     });
-  await openDutyTab(null, { homeBaseOffsetMinutes: 60 });
+  await openDutyTab(null, { homeBaseTimeZone: 'Europe/Paris' });
 
   await pressButton('Enter report time');
   await pressKeys('800');

@@ -75,7 +75,7 @@ test('a cumulative breach is named and turns the scale red', async () => {
 
 test('a report far from home base shows a limit only after the acclimatisation answer', async () => {
   await openDutyTab(buildDuty({ report: '11:00', localOffsetMinutes: -300 }), {
-    homeBaseOffsetMinutes: 60,
+    homeBaseTimeZone: 'Europe/Paris',
   });
   expect(screen.queryByText('Latest on-blocks')).toBeNull();
 
