@@ -49,6 +49,7 @@ export default [
       'no-nested-ternary': 'error',
       'no-shadow': 'error',
       'prefer-const': 'error',
+      'import/named': 'error',
       'import/no-restricted-paths': ['error', { zones: importZones }],
       // The resolver does not read package export maps, so it checks project files only.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],

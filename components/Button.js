@@ -29,6 +29,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
+      isDimmed={Boolean(disabled) && !isBusy}
       style={[styles.button, { backgroundColor: colors[surface] }, style]}
       {...touchableProps}
     >

@@ -1,8 +1,9 @@
 export const BRAND_COLORS = {
   blue: '#3182CE',
-  navy: '#1A365D',
   white: '#FFFFFF',
 };
+
+export const BRAND_GRADIENT_COLORS = ['#1A365D', '#2B6CB0'];
 
 /** Black and white lines of a transparent illustration are both visible on this grey. */
 export const ILLUSTRATION_BACKGROUND = '#718096';

@@ -6,10 +6,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText.js';
-import { BRAND_COLORS, LIGHT_COLORS } from '../../constants/colors.js';
+import { BRAND_COLORS, BRAND_GRADIENT_COLORS } from '../../constants/colors.js';
 import { SPACING } from '../../constants/layout.js';
 
-const GRADIENT_COLORS = [BRAND_COLORS.navy, LIGHT_COLORS.primary];
 const RANGE_RING_RADII = [70, 130, 190, 250, 310, 370];
 const AIRCRAFT_SIZE = 40;
 
@@ -56,7 +55,7 @@ export function WelcomeHero({ style }) {
 
   return (
     <LinearGradient
-      colors={GRADIENT_COLORS}
+      colors={BRAND_GRADIENT_COLORS}
       start={[0.2, 0]}
       end={[0.8, 1]}
       style={[styles.hero, style]}

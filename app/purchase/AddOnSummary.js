@@ -2,11 +2,9 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
-import { BRAND_COLORS, LIGHT_COLORS } from '../../constants/colors.js';
+import { BRAND_COLORS, BRAND_GRADIENT_COLORS } from '../../constants/colors.js';
 import { RADIUS, SPACING } from '../../constants/layout.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
-
-const GRADIENT_COLORS = [BRAND_COLORS.navy, LIGHT_COLORS.primary];
 
 const FEATURES = [
   { icon: 'grid-outline', text: 'FAA and Transport Canada tables' },
@@ -20,7 +18,7 @@ export function AddOnSummary() {
 
   return (
     <LinearGradient
-      colors={GRADIENT_COLORS}
+      colors={BRAND_GRADIENT_COLORS}
       start={{ x: 0.2, y: 0 }}
       end={{ x: 0.8, y: 1 }}
       style={[styles.card, isTablet && styles.tabletCard]}

@@ -1,4 +1,5 @@
 import { initializeApp } from 'firebase/app';
+// eslint-disable-next-line import/named -- only the package's React Native entry exports it.
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 // Firestore Lite has no cache and no write queue, so an offline read rejects instead of resolving
 // empty, and a failed write is never sent later.

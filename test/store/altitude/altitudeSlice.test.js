@@ -6,10 +6,15 @@ import {
   selectAltitudeInputs,
 } from '../../../store/altitude/altitudeSlice.js';
 import { setAltitudeInput } from '../../../store/altitude/altitudeThunks.js';
+import { peersSlice } from '../../../store/peers/peersSlice.js';
 
 function reduceActions(...actions) {
   const store = configureStore({
-    reducer: { altitude: altitudeSlice.reducer, settings: () => ({ deviceId: 'captain' }) },
+    reducer: {
+      altitude: altitudeSlice.reducer,
+      peers: peersSlice.reducer,
+      settings: () => ({ deviceId: 'captain' }),
+    },
   });
   actions.forEach((action) => store.dispatch(action));
   return store.getState();
