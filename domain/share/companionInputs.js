@@ -7,6 +7,7 @@ import { isOatInBand } from '../holdover/isOatInBand.js';
 
 // The companion app publishes no other titles.
 const CONDITION_TITLES = {
+  freezingDrizzle: 'Freezing drizzle',
   lightFreezingRain: 'Light freezing rain',
   moderateSnowWithRain: 'Moderate snow mixed with rain',
   snowWithFreezingFog: 'Snow mixed with freezing fog',
@@ -33,23 +34,25 @@ function buildFluid({ authority, fluidType, fluidId, rampTestSpeed, dilution, oa
       [null, rampTestSpeed].includes(candidate.rampTestSpeed),
   );
   const row = table?.rows.find((band) => band.dilution === dilution && isOatInBand(oatC, band));
-  if (!row) return null;
+  // The companion app matches both bounds exactly, and publishes none for an open-ended row.
+  if (!row || row.oatMinC === null || row.oatBelowC === null) return null;
   return {
     typeId: fluidType,
     table: formatTableKey(table),
-    entryTempC: { lower: row.oatMinC ?? OAT_RANGE_C.min, upper: row.oatBelowC ?? OAT_RANGE_C.max },
+    entryTempC: { lower: row.oatMinC, upper: row.oatBelowC },
     ratio: formatDilution(dilution),
   };
 }
 
 function readFluid({ typeId, table: tableKey, entryTempC, ratio }, authority) {
-  if (typeId === 1)
+  if (typeId === 1) {
     return tableKey.startsWith('1-') ? { fluidType: 1, surface: null } : UNMATCHED_FLUID;
+  }
 
   const table = listMatchableTables(authority).find(
     (candidate) => candidate.fluidType === typeId && formatTableKey(candidate) === tableKey,
   );
-  // The companion app's bounds of open-ended rows are not published.
+  // The open end of a row matches any bound.
   const row = table?.rows.find(
     ({ dilution, oatMinC, oatBelowC }) =>
       formatDilution(dilution) === ratio &&

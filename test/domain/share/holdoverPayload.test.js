@@ -91,8 +91,12 @@ describe('to the companion app', () => {
     expect(createPayload({ weatherCondition: 'lightSnow' }).weather).toEqual({});
   });
 
+  test('a fluid in an open-ended row is omitted, since its bounds are not published', () => {
+    expect(createPayload({ ...LAUNCH_PLUS, oatC: -3 }).fluid).toBeNull();
+  });
+
   test('a Type I fluid is omitted, since its table does not identify the surface', () => {
-    expect(createPayload({ fluidType: 1 }).fluid).toBeNull();
+    expect(createPayload({ fluidType: 1, oatC: -5 }).fluid).toBeNull();
   });
 
   test('the protocol keys name the same fluid and condition, or none', () => {
@@ -116,6 +120,12 @@ describe('from the companion app', () => {
       startAt: NOW - 300_000,
       holds: [NOW - 209_500],
     });
+  });
+
+  test('freezing drizzle is matched', () => {
+    const { inputs } = readCompanionShare({ weather: { condition: 'Freezing drizzle' } });
+
+    expect(inputs.weatherCondition).toBe('freezingDrizzle');
   });
 
   test('a paused timer keeps counting', () => {
