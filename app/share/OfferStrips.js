@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { StatusStrip } from '../../components/StatusStrip.js';
@@ -6,17 +5,10 @@ import { selectActiveShareKind, selectPendingOffer } from '../../store/share/sha
 import { ShareSheet } from './ShareSheet.js';
 import { formatOfferTitle } from './shareTexts.js';
 
-function OfferStrip({ kind, tabId }) {
-  const navigation = useNavigation();
+function OfferStrip({ kind }) {
   const offer = useSelector((state) => selectPendingOffer(state, kind));
   const activeKind = useSelector(selectActiveShareKind);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  // The sheet opens on its own tab, so that it never covers a procedure or checklist.
-  function openOffer() {
-    navigation.navigate(tabId);
-    setIsSheetOpen(true);
-  }
 
   return (
     <>
@@ -25,7 +17,7 @@ function OfferStrip({ kind, tabId }) {
           icon="bluetooth"
           message={formatOfferTitle(kind, offer)}
           actionLabel="Review"
-          onPress={openOffer}
+          onPress={() => setIsSheetOpen(true)}
         />
       )}
       {isSheetOpen && <ShareSheet kind={kind} onClose={() => setIsSheetOpen(false)} />}
@@ -33,13 +25,15 @@ function OfferStrip({ kind, tabId }) {
   );
 }
 
-/** The offers that were unanswered when their share sheet closed. */
+/**
+ * The offers that were unanswered when their share sheet closed. Any nearby device can send one,
+ * so each waits on its own tab and never appears beside a procedure or checklist.
+ */
 export function OfferStrips({ activeTabId }) {
-  if (activeTabId === 'EMR') return null;
   return (
     <>
-      <OfferStrip kind="duty" tabId="FTL" />
-      <OfferStrip kind="holdover" tabId="HOT" />
+      {activeTabId === 'FTL' && <OfferStrip kind="duty" />}
+      {activeTabId === 'HOT' && <OfferStrip kind="holdover" />}
     </>
   );
 }
