@@ -1,10 +1,10 @@
 import { Buffer } from 'buffer';
-import { gcm } from '@noble/ciphers/aes';
-import { equalBytes } from '@noble/ciphers/utils';
-import { x25519 } from '@noble/curves/ed25519';
-import { hkdf } from '@noble/hashes/hkdf';
-import { sha256 } from '@noble/hashes/sha2';
-import { randomBytes } from '@noble/hashes/utils';
+import { gcm } from '@noble/ciphers/aes.js';
+import { equalBytes } from '@noble/ciphers/utils.js';
+import { x25519 } from '@noble/curves/ed25519.js';
+import { hkdf } from '@noble/hashes/hkdf.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { randomBytes } from '@noble/hashes/utils.js';
 import { AUTH_TAG_BYTES, X25519_SPKI_PREFIX } from '../../services/crypto.js';
 
 const NO_BYTES = new Uint8Array();
@@ -45,11 +45,11 @@ export const browserCryptoModule = {
   timingSafeEqual: equalBytes,
   createHash: () => ({
     update: (content) => ({
-      digest: (encoding) => Buffer.from(sha256(content)).toString(encoding),
+      digest: (encoding) => Buffer.from(sha256(Buffer.from(content))).toString(encoding),
     }),
   }),
   hkdfSync: (_digest, keyMaterial, salt, label, byteCount) =>
-    hkdf(sha256, keyMaterial, salt, label, byteCount),
+    hkdf(sha256, keyMaterial, salt, Buffer.from(label), byteCount),
   generateKeyPairSync,
   createPublicKey: ({ key }) => key.subarray(X25519_SPKI_PREFIX.length),
   diffieHellman: ({ privateKey, publicKey }) => x25519.getSharedSecret(privateKey, publicKey),
