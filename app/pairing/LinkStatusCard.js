@@ -40,7 +40,7 @@ export function LinkStatusCard() {
         subtitle={
           isConnected
             ? 'Connected and encrypted'
-            : 'Reconnects when it is nearby, with Crosscheck open and paired to this device.'
+            : 'Reconnects when it is nearby with Crosscheck open. If it does not, pair again.'
         }
       />
       <ScopeRow title="Checklists" scope="checklist" />

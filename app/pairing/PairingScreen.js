@@ -59,8 +59,8 @@ export function PairingScreen() {
               subtitle="The other pilot shows it"
               onPress={scanCode}
             />
-            <DeviceNameGroup />
             <SavedPeersGroup />
+            <DeviceNameGroup />
           </>
         }
       />

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { formatCount } from '../../domain/text/formatNumber.js';
 import { selectReceivedCheckCount } from '../../store/peers/peerSelectors.js';
-import { receivedChecksAccepted } from '../../store/peers/peerStatusSlice.js';
+import { receivedChecksAccepted } from '../../store/peers/peersSlice.js';
 import { Banner } from '../Banner.js';
 
 export function ReceivedChecksBanner({ onReset, style }) {

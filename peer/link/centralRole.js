@@ -5,13 +5,15 @@ const MAX_RETRY_DELAY_MS = 15_000;
 
 /**
  * Tries each advertising device until one knows `secret`, and again whenever the session ends.
- * Addresses rotate, so only the handshake identifies the peer. Returns a stop function.
+ * Addresses rotate, so only the handshake identifies the peer. Attempts run concurrently, so a
+ * device that does not answer cannot delay the peer. Returns a stop function.
  */
 export function startCentralRole({ radio, onOpened, ...handshakeOptions }) {
   const failureCounts = new Map();
   const retryTimeoutIds = new Map();
-  let endAttempt = null;
+  const endFunctions = new Map();
   let isStopped = false;
+  // Null while a session is open.
   let stopScan = radio.scan(handleAdvertisement);
 
   function delayRetry(address) {
@@ -24,30 +26,40 @@ export function startCentralRole({ radio, onOpened, ...handshakeOptions }) {
     );
   }
 
+  function endAttemptsExcept(retainedAddress) {
+    for (const [address, endAttempt] of endFunctions) {
+      if (address !== retainedAddress) endAttempt();
+    }
+  }
+
   function handleAdvertisement({ address }) {
-    if (endAttempt || retryTimeoutIds.has(address)) return;
-    endAttempt = startCentralAttempt(address, {
+    if (endFunctions.has(address) || retryTimeoutIds.has(address)) return;
+    let hasOpened = false;
+    const endAttempt = startCentralAttempt(address, {
       ...handshakeOptions,
       radio,
       onOpened(session) {
+        hasOpened = true;
         failureCounts.delete(address);
         stopScan();
         stopScan = null;
+        endAttemptsExcept(address);
         return onOpened(session);
       },
       onEnded() {
-        endAttempt = null;
+        endFunctions.delete(address);
         if (isStopped) return;
         delayRetry(address);
-        stopScan ??= radio.scan(handleAdvertisement);
+        if (hasOpened) stopScan = radio.scan(handleAdvertisement);
       },
     });
+    endFunctions.set(address, endAttempt);
   }
 
   return () => {
     isStopped = true;
     stopScan?.();
-    endAttempt?.();
+    endAttemptsExcept(null);
     retryTimeoutIds.forEach((timeoutId) => clearTimeout(timeoutId));
   };
 }

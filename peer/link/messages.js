@@ -1,6 +1,7 @@
 // The JSON messages inside an encrypted session. docs/bluetooth.md describes each one.
 import { array, boolean, lazy, mixed, number, object, string } from 'yup';
 import { isValidAltitudeInput } from '../../domain/altitude/altitudeInputs.js';
+import { isFarFuture } from '../../domain/sync/clockSkew.js';
 import { deviceNameSchema } from '../../domain/sync/deviceName.js';
 import { decodeJson, encodeJson } from '../radio/framing.js';
 
@@ -11,7 +12,14 @@ const MAX_DATE_MS = 8.64e15;
 const countSchema = number().required().integer().min(0);
 const instantSchema = countSchema.max(MAX_DATE_MS);
 const textSchema = string().required();
-const STAMP_FIELDS = { updatedAt: instantSchema, updatedBy: string() };
+const STAMP_FIELDS = {
+  updatedAt: instantSchema.test(
+    'future',
+    'updatedAt is far in the future',
+    (updatedAt) => !isFarFuture(updatedAt, Date.now()),
+  ),
+  updatedBy: string(),
+};
 
 function createUnionSchema(fieldsByType) {
   const schemas = new Map(
@@ -24,12 +32,12 @@ function createUnionSchema(fieldsByType) {
 const checklistChangeSchema = createUnionSchema({
   item: {
     ...STAMP_FIELDS,
-    sectionId: textSchema,
-    itemId: textSchema,
+    sectionIndex: countSchema,
+    itemKey: textSchema,
     checked: boolean().required(),
   },
-  expansion: { ...STAMP_FIELDS, sectionId: textSchema, expanded: boolean().required() },
-  sectionReset: { ...STAMP_FIELDS, sectionId: textSchema },
+  expansion: { ...STAMP_FIELDS, sectionIndex: countSchema, expanded: boolean().required() },
+  sectionReset: { ...STAMP_FIELDS, sectionIndex: countSchema },
   fullReset: STAMP_FIELDS,
 });
 
@@ -52,7 +60,7 @@ const messageSchema = createUnionSchema({
   confirm: {},
   decline: {},
   clock: { now: instantSchema },
-  handbook: { revision: countSchema, handbook: handbookSchema.defined().nullable() },
+  handbook: { revision: countSchema, handbook: handbookSchema.nullable() },
   checklist: { changes: array(checklistChangeSchema).required() },
   snapshotEnd: { revision: countSchema },
   altitude: { changes: array(altitudeChangeSchema).required() },

@@ -5,6 +5,8 @@ import { decodeMessage } from './messages.js';
 // A loss in one direction is detected after the sum of both, which must stay below 5 s.
 const HEARTBEAT_INTERVAL_MS = 1000;
 const ACK_TIMEOUT_MS = 3500;
+// Each session compares the two clocks once, so a clock that is set needs a new session.
+const MAX_CLOCK_JUMP_MS = 60_000;
 const NONCE_BYTES = 12;
 
 function createNonce(counter) {
@@ -28,6 +30,7 @@ export function createSession({ crypto, keys, sendPayload, onOpened, onClosed })
   let acknowledgedCount = 0;
   let requiredAckCount = 0;
   let lastAckAt = 0;
+  let lastReceivedAt = Date.now();
   let isAckDue = false;
   let isSending = false;
   let isEnding = false;
@@ -113,10 +116,13 @@ export function createSession({ crypto, keys, sendPayload, onOpened, onClosed })
       if (isClosed) return;
       const plaintext = crypto.decrypt(keys.receiveKey, createNonce(receivedCount), payload);
       const message = plaintext && decodeMessage(plaintext);
-      if (!message) {
+      const isAckInvalid = message?.type === 'ack' && message.count > sentCount;
+      const hasClockJumped = Math.abs(Date.now() - lastReceivedAt) > MAX_CLOCK_JUMP_MS;
+      if (!message || isAckInvalid || hasClockJumped) {
         close();
         return;
       }
+      lastReceivedAt = Date.now();
       receivedCount += 1;
       listener ??= onOpened(session);
       if (message.type === 'ack') {

@@ -9,8 +9,11 @@ import { activePeerChanged, deviceRenamed, peerPaired } from './peersSlice.js';
 import { bluetoothStateChanged, selectBluetoothState } from './peerStatusSlice.js';
 import { startSyncSession } from './syncSession.js';
 
-const isLocalChange = (actionCreator) => (action, state) =>
-  actionCreator.match(action) && action.payload.updatedBy === selectDeviceId(state);
+// The peer can return a change from this device. One that is already known is not sent again.
+const isLocalChange = (actionCreator) => (action, state, previousState) =>
+  actionCreator.match(action) &&
+  state !== previousState &&
+  action.payload.updatedBy === selectDeviceId(state);
 
 const hasPeerChanged = (action, state, previousState) =>
   peerPaired.match(action) ||

@@ -1,11 +1,6 @@
 import { selectIsItemChecked } from '../checklist/checklistSelectors.js';
-import { selectActivePeer } from './peersSlice.js';
-import {
-  selectBluetoothState,
-  selectPairing,
-  selectReceivedItemIds,
-  selectSync,
-} from './peerStatusSlice.js';
+import { selectActivePeer, selectReceivedItemIds } from './peersSlice.js';
+import { selectBluetoothState, selectPairing, selectSync } from './peerStatusSlice.js';
 
 const RADIO_PAIRING_STEPS = ['showingCode', 'connecting', 'confirming'];
 
@@ -29,8 +24,7 @@ export const selectReceivedCheckCount = (state) =>
 
 export function selectSyncPause(state) {
   if (selectSyncStatus(state, 'checklist') !== 'paused') return null;
-  const { localHandbook, remoteHandbook } = selectSync(state);
-  return { peerName: selectActivePeer(state).name, localHandbook, remoteHandbook };
+  return { ...selectSync(state), peerName: selectActivePeer(state).name };
 }
 
 export const selectIsBluetoothBlocked = (state) =>

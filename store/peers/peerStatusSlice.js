@@ -1,6 +1,4 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { isFullReset } from '../checklist/checklistSlice.js';
-import { isHandbookChanged } from '../packages/packagesSlice.js';
+import { createSlice } from '@reduxjs/toolkit';
 import { peerPaired } from './peersSlice.js';
 
 export const peerStatusSlice = createSlice({
@@ -9,10 +7,9 @@ export const peerStatusSlice = createSlice({
     bluetoothState: 'unknown',
     // Null, or `{ step }` with "showingCode", "scanning", "connecting", "confirming" or "failed".
     pairing: null,
-    // Null without a session, otherwise `{ checklist, altitude, localHandbook, remoteHandbook }`.
+    // Null without a session. Otherwise the status of `checklist` and of `altitude`, with either
+    // `localHandbook` and `remoteHandbook`, or `excessiveClockOffsetMs`.
     sync: null,
-    // The items that the other device had checked while the two were not in sync.
-    receivedItemIds: [],
   },
   reducers: {
     bluetoothStateChanged(state, { payload: bluetoothState }) {
@@ -24,42 +21,20 @@ export const peerStatusSlice = createSlice({
     syncChanged(state, { payload: sync }) {
       state.sync = sync;
     },
-    checkReceived(state, { payload: itemId }) {
-      if (!state.receivedItemIds.includes(itemId)) state.receivedItemIds.push(itemId);
-    },
-    receivedChecksAccepted(state) {
-      state.receivedItemIds = [];
-    },
   },
   extraReducers: (builder) => {
-    builder
-      .addCase(peerPaired, (state) => {
-        state.pairing = null;
-      })
-      .addMatcher(isAnyOf(isFullReset, isHandbookChanged), (state) => {
-        state.receivedItemIds = [];
-      });
+    builder.addCase(peerPaired, (state) => {
+      state.pairing = null;
+    });
   },
   selectors: {
     selectBluetoothState: (state) => state.bluetoothState,
     selectPairing: (state) => state.pairing,
     selectSync: (state) => state.sync,
     selectIsConnected: (state) => state.sync !== null,
-    selectReceivedItemIds: (state) => state.receivedItemIds,
   },
 });
 
-export const {
-  bluetoothStateChanged,
-  pairingChanged,
-  syncChanged,
-  checkReceived,
-  receivedChecksAccepted,
-} = peerStatusSlice.actions;
-export const {
-  selectBluetoothState,
-  selectPairing,
-  selectSync,
-  selectIsConnected,
-  selectReceivedItemIds,
-} = peerStatusSlice.selectors;
+export const { bluetoothStateChanged, pairingChanged, syncChanged } = peerStatusSlice.actions;
+export const { selectBluetoothState, selectPairing, selectSync, selectIsConnected } =
+  peerStatusSlice.selectors;

@@ -1,5 +1,7 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { formatDefaultDeviceName } from '../../domain/sync/deviceName.js';
+import { checklistChanged, isFullReset } from '../checklist/checklistSlice.js';
+import { isHandbookChanged } from '../packages/packagesSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
 
 const findPeer = (state, deviceId) => state.saved.find((peer) => peer.deviceId === deviceId);
@@ -13,6 +15,8 @@ export const peersSlice = createSlice({
     // { deviceId, name, role, pairedAt, lastSeenAt, clockOffsetMs }; `role` is this device's.
     saved: [],
     activePeerId: null,
+    // The items that a peer had checked while the two were not in sync, until the user keeps them.
+    receivedItemIds: [],
   },
   reducers: {
     deviceRenamed(state, { payload: name }) {
@@ -34,16 +38,40 @@ export const peersSlice = createSlice({
       state.saved = omitPeer(state, deviceId);
       if (state.activePeerId === deviceId) state.activePeerId = null;
     },
+    checkReceived(state, { payload: itemId }) {
+      if (!state.receivedItemIds.includes(itemId)) state.receivedItemIds.push(itemId);
+    },
+    receivedChecksAccepted(state) {
+      state.receivedItemIds = [];
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(checklistChanged, (state, { payload: { itemId } }) => {
+        const index = state.receivedItemIds.indexOf(itemId);
+        if (index >= 0) state.receivedItemIds.splice(index, 1);
+      })
+      .addMatcher(isAnyOf(isFullReset, isHandbookChanged), (state) => {
+        state.receivedItemIds = [];
+      });
   },
   selectors: {
+    selectReceivedItemIds: (state) => state.receivedItemIds,
     selectSavedPeers: (state) => state.saved,
     selectActivePeer: (state) => findPeer(state, state.activePeerId),
   },
 });
 
-export const { deviceRenamed, peerPaired, peerUpdated, activePeerChanged, peerForgotten } =
-  peersSlice.actions;
-export const { selectSavedPeers, selectActivePeer } = peersSlice.selectors;
+export const {
+  deviceRenamed,
+  peerPaired,
+  peerUpdated,
+  activePeerChanged,
+  peerForgotten,
+  checkReceived,
+  receivedChecksAccepted,
+} = peersSlice.actions;
+export const { selectSavedPeers, selectActivePeer, selectReceivedItemIds } = peersSlice.selectors;
 
 export const selectDeviceName = (state) =>
   state.peers.deviceName ?? formatDefaultDeviceName(selectDeviceId(state));

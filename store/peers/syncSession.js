@@ -1,4 +1,5 @@
 import { shallowEqual } from 'react-redux';
+import { isClockOffsetAllowed } from '../../domain/sync/clockSkew.js';
 import { omitSenderId, restoreSenderId, splitIntoBatches } from '../../peer/link/messages.js';
 import { altitudeInputChanged, selectAltitudeInputChanges } from '../altitude/altitudeSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
@@ -6,15 +7,15 @@ import { createChecklistSync } from './checklistSync.js';
 import { getDeviceProfile, peerUpdated } from './peersSlice.js';
 import { selectSync, syncChanged } from './peerStatusSlice.js';
 
-/** Syncs the store over one open session with `peerId`. Returns the session's listener. */
+/**
+ * Syncs the store over one open session with `peerId`. Changes are exchanged only once the two
+ * clocks are known to agree. Returns the session's listener.
+ */
 export function startSyncSession(session, peerId, { dispatch, getState }) {
   const deviceId = selectDeviceId(getState());
-  const checklistSync = createChecklistSync({
-    dispatch,
-    getState,
-    sendMessage: session.send,
-    sendChanges,
-  });
+  const checklistSync = createChecklistSync(session, { dispatch, getState, sendChanges });
+  let doClocksAgree = false;
+  let excessiveClockOffsetMs = null;
   let hasAltitudeInputs = false;
   let isClosed = false;
 
@@ -22,31 +23,53 @@ export function startSyncSession(session, peerId, { dispatch, getState }) {
   const sendProfile = () => session.send({ type: 'profile', ...getDeviceProfile(getState()) });
 
   function sendChanges(type, changes) {
+    if (!doClocksAgree) return;
     for (const batch of splitIntoBatches(omitSenderId(changes, deviceId))) {
       session.send({ type, changes: batch });
     }
   }
 
   // "synced" needs the other device's full state here, and every change from here applied there.
-  function publishStatus() {
-    if (isClosed) return;
+  function getStatus() {
+    if (excessiveClockOffsetMs !== null) {
+      return { checklist: 'paused', altitude: 'paused', excessiveClockOffsetMs };
+    }
     const deliveryStatus = session.isDelivered() ? 'synced' : 'syncing';
     const { checklist, ...handbooks } = checklistSync.getStatus();
-    const sync = {
+    return {
       ...handbooks,
       checklist: checklist === 'synced' ? deliveryStatus : checklist,
       altitude: hasAltitudeInputs ? deliveryStatus : 'syncing',
     };
-    if (!shallowEqual(sync, selectSync(getState()))) dispatch(syncChanged(sync));
+  }
+
+  function publishStatus() {
+    const sync = getStatus();
+    if (!isClosed && !shallowEqual(sync, selectSync(getState()))) dispatch(syncChanged(sync));
   }
 
   function announceHandbook() {
+    if (isClosed || !doClocksAgree) return;
     checklistSync.announceHandbook().then(publishStatus);
     publishStatus();
   }
 
+  function handleClock({ now }) {
+    const clockOffsetMs = now - Date.now();
+    doClocksAgree = isClockOffsetAllowed(clockOffsetMs);
+    if (!doClocksAgree) {
+      excessiveClockOffsetMs = clockOffsetMs;
+      return;
+    }
+    updatePeer({ clockOffsetMs });
+    // Sent even when empty, since it completes the peer's altitude state.
+    const altitudeChanges = omitSenderId(selectAltitudeInputChanges(getState()), deviceId);
+    session.send({ type: 'altitude', changes: altitudeChanges });
+    announceHandbook();
+  }
+
   const messageHandlers = {
-    clock: ({ now }) => updatePeer({ clockOffsetMs: now - Date.now() }),
+    clock: handleClock,
     profile: ({ name }) => updatePeer({ name }),
     handbook: checklistSync.handleHandbook,
     checklist: ({ changes }) => checklistSync.handleChanges(restoreSenderId(changes, peerId)),
@@ -60,9 +83,7 @@ export function startSyncSession(session, peerId, { dispatch, getState }) {
   updatePeer({ lastSeenAt: Date.now() });
   session.send({ type: 'clock', now: Date.now() });
   sendProfile();
-  const altitudeChanges = omitSenderId(selectAltitudeInputChanges(getState()), deviceId);
-  session.send({ type: 'altitude', changes: altitudeChanges });
-  announceHandbook();
+  publishStatus();
 
   return {
     announceHandbook,

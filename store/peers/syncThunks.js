@@ -9,26 +9,30 @@ import { checklistChanged } from '../checklist/checklistSlice.js';
 import { handbookApi, selectHandbookKey } from '../handbook/handbookApi.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { selectActivePackage, selectSelectedAircraft } from '../packages/packagesSlice.js';
-import { selectActivePeer } from './peersSlice.js';
-import { checkReceived } from './peerStatusSlice.js';
+import { checkReceived, selectActivePeer } from './peersSlice.js';
 
-/** Resolves to what two devices compare, or to null without a readable handbook. */
+const NO_HANDBOOK = { handbook: null, sectionIds: [] };
+
+/** Resolves to the `handbook` that two devices compare, and the ids of its checklist sections. */
 export const describeHandbook =
   () =>
   async (dispatch, getState, { crypto }) => {
     const aircraft = selectSelectedAircraft(getState());
-    if (!aircraft) return null;
+    if (!aircraft) return NO_HANDBOOK;
     const { aircraftType, qrhVersion } = selectActivePackage(getState());
     const { getCatalog } = handbookApi.endpoints;
     const { data: catalog } = await dispatch(
       getCatalog.initiate(selectHandbookKey(getState()), { subscribe: false }),
     );
-    if (!catalog) return null;
+    if (!catalog) return NO_HANDBOOK;
 
     const checklists = catalog.documents.filter(({ tab }) => tab === 'CKL');
     const contentHashes = checklists.map(({ contentHash }) => contentHash);
     const checklistHash = crypto.computeSha256(contentHashes.join());
-    return { aircraftType, qrhVersion, msn: aircraft.msn, checklistHash };
+    return {
+      handbook: { aircraftType, qrhVersion, msn: aircraft.msn, checklistHash },
+      sectionIds: checklists.map(({ id }) => id),
+    };
   };
 
 const mergeReset = (reset) => (dispatch, getState) => {

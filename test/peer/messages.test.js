@@ -1,7 +1,7 @@
 import { decodeMessage } from '../../peer/link/messages.js';
 import { encodeJson } from '../../peer/radio/framing.js';
 
-const CHECK = { type: 'item', sectionId: 'taxi', itemId: 'taxi:0', checked: true, updatedAt: 1 };
+const CHECK = { type: 'item', sectionIndex: 2, itemKey: '0', checked: true, updatedAt: 1 };
 const createChecklistMessage = (fields) => ({
   type: 'checklist',
   changes: [{ ...CHECK, ...fields }],
@@ -21,6 +21,7 @@ test.each([
   ['an unknown change type', createChecklistMessage({ type: 'note' })],
   ['a check without a time', createChecklistMessage({ updatedAt: undefined })],
   ['a time outside the range of Date', createChecklistMessage({ updatedAt: 1e17 })],
+  ['a time far in the future', createChecklistMessage({ updatedAt: Date.UTC(2100, 0) })],
   ['text in place of a boolean', createChecklistMessage({ checked: 'true' })],
   ['a null checklist change', { type: 'checklist', changes: [null] }],
   ['a null altitude change', { type: 'altitude', changes: [null] }],

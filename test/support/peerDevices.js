@@ -5,6 +5,7 @@ import { altitudeSlice } from '../../store/altitude/altitudeSlice.js';
 import { selectCheckedItems } from '../../store/checklist/checklistSelectors.js';
 import { checklistSlice } from '../../store/checklist/checklistSlice.js';
 import { toggleItem } from '../../store/checklist/checklistThunks.js';
+import { currentStepsSlice } from '../../store/handbook/currentStepsSlice.js';
 import { handbookApi } from '../../store/handbook/handbookApi.js';
 import { appLaunched } from '../../store/lifecycleActions.js';
 import { noticeSlice } from '../../store/notices/noticeSlice.js';
@@ -36,10 +37,12 @@ import { buildPackageZip } from './buildPackageZip.js';
 import { runWithTimers } from './runWithTimers.js';
 
 const CONNECT_DURATION_MS = 5000;
+const SECTION_IDS = ['trim', 'taxi', 'landing'];
 
 const reducer = combineSlices(
   altitudeSlice,
   checklistSlice,
+  currentStepsSlice,
   handbookApi,
   noticeSlice,
   packagesSlice,
@@ -50,10 +53,12 @@ const reducer = combineSlices(
 
 const advanceJestTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 
-function buildHandbookZip({ response = 'SET', ...manifestFields }) {
+function buildHandbookZip({ response = 'SET', sectionIds = SECTION_IDS, ...manifestFields }) {
   const action = `<action><challenge>Flaps</challenge><response>${response}</response></action>`;
-  const checklist = `<document id="taxi" tab="CKL" category="Departure" title="Taxi">${action}</document>`;
-  return buildPackageZip({ documents: [checklist], ...manifestFields });
+  const documents = sectionIds.map(
+    (id) => `<document id="${id}" tab="CKL" category="Normal" title="${id}">${action}</document>`,
+  );
+  return buildPackageZip({ documents, ...manifestFields });
 }
 
 export function createPeerDevice(

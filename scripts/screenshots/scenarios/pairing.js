@@ -6,6 +6,7 @@ import {
   pressButton,
   pressText,
 } from '../../../dev/automation/previewActions.js';
+import { HOUR_MS } from '../../../domain/time/units.js';
 
 const setBluetoothState = (page, state) =>
   page.evaluate((value) => window.previewServices.bluetooth.setState(value), state);
@@ -84,6 +85,12 @@ export const paired = {
     await pressText(otherPage, 'X-SAMA');
     await pressButton(otherPage, /^Change aircraft/);
     await captureAfterText('Paused', 'pairing-paused');
+
+    await otherPage.evaluate((offsetMs) => {
+      const getTime = Date.now;
+      Date.now = () => getTime() + offsetMs;
+    }, 2 * HOUR_MS);
+    await captureAfterText('Sync paused: different clocks', 'pairing-paused-clocks');
 
     await otherPage.close();
     await captureAfterText('No link', 'pairing-no-link');

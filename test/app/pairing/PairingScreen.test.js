@@ -85,6 +85,19 @@ describe('with a paired device', () => {
     expect(firstOfficer.getByText('Reset checklists')).toBeOnTheScreen();
   });
 
+  test('the question about received checks survives a restart', async () => {
+    network.isInRange = false;
+    await fireAndSettle(captain.getAllByRole('checkbox')[0], 'press');
+    await advanceTime(5000);
+    network.isInRange = true;
+    await advanceTime(10_000);
+
+    await firstOfficer.restart();
+    await openTab('CKL', firstOfficer);
+
+    expect(firstOfficer.getByText('1 check came from the other device')).toBeOnTheScreen();
+  });
+
   test('sync resumes on return from granting the permission in the system settings', async () => {
     const { bluetooth } = captain.services;
     act(() => bluetooth.setState('unauthorized'));

@@ -1,6 +1,13 @@
-import { createFrameAssembler } from '../../../peer/radio/framing.js';
+import { createFrameAssembler, encodeJson } from '../../../peer/radio/framing.js';
+import { COMPANION_SERVICE, CROSSCHECK_SERVICE } from '../../../peer/radio/gatt.js';
 import { forgetPeer } from '../../../store/peers/peerThunks.js';
-import { createPairedDevices, moveIntoRange, moveOutOfRange } from '../../support/peerDevices.js';
+import {
+  createPairedDevices,
+  createPeerDevice,
+  moveIntoRange,
+  moveOutOfRange,
+} from '../../support/peerDevices.js';
+import { runWithTimers } from '../../support/runWithTimers.js';
 
 let network;
 let captain;
@@ -135,6 +142,34 @@ test('failed connection attempts back off', async () => {
   const delays = attemptTimes.slice(1).map((time, index) => time - attemptTimes[index]);
   expect(delays.map((delayMs) => Math.floor(delayMs / 1000))).toEqual([1, 2, 4]);
 });
+
+test('nearby devices that do not answer do not delay the reconnection', async () => {
+  await moveOutOfRange(network);
+  for (const from of ['Truck 1', 'Truck 2', 'Truck 3']) {
+    const advertisement = { type: 'advertisement', from, serviceUuid: COMPANION_SERVICE.uuid };
+    setInterval(() => network.sendPacket(advertisement), 20);
+  }
+
+  await moveIntoRange(network);
+
+  expect(getStatuses()).toEqual(['synced', 'synced']);
+});
+
+test.each(['inbox', 'hello', 'uplink'])(
+  'a write from an unpaired device to %s changes no state',
+  async (characteristicName) => {
+    const state = captain.getState();
+    const { radio } = createPeerDevice(network, 'Other crew');
+    const characteristic = CROSSCHECK_SERVICE.characteristics[characteristicName];
+
+    const connection = await runWithTimers(radio.connect('Captain'));
+    await runWithTimers(connection.send(characteristic, encodeJson({ type: 'crosscheck.duty' })));
+    connection.release();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(captain.getState()).toBe(state);
+  },
+);
 
 test('no checklist data, name or device id crosses the link in clear text', async () => {
   captain.toggleItem('taxi:0');

@@ -7,9 +7,17 @@ import {
   setSectionExpanded,
   startNextSector,
 } from '../../../store/checklist/checklistThunks.js';
+import { appClosed } from '../../../store/lifecycleActions.js';
 import { packageRemoved } from '../../../store/packages/packagesSlice.js';
 import { selectReceivedCheckCount } from '../../../store/peers/peerSelectors.js';
-import { createPairedDevices, moveIntoRange, moveOutOfRange } from '../../support/peerDevices.js';
+import { settingsChanged } from '../../../store/settings/settingsSlice.js';
+import {
+  createPairedDevices,
+  createPeerDevice,
+  moveIntoRange,
+  moveOutOfRange,
+  pairDevices,
+} from '../../support/peerDevices.js';
 
 const waitForDelivery = () => jest.advanceTimersByTimeAsync(3000);
 
@@ -28,6 +36,27 @@ test('syncs the expansion of a section', async () => {
   await waitForDelivery();
 
   expect(selectExpansions(captain.getState()).taxi.expanded).toBe(true);
+});
+
+test('syncs the "Does not apply" mark of a condition', async () => {
+  firstOfficer.toggleItem('taxi:condition0');
+  await waitForDelivery();
+
+  expect(captain.getCheckedIds()).toEqual(['taxi:condition0']);
+});
+
+test('two devices restored from one backup do not send a change back and forth', async () => {
+  const { deviceId } = captain.getState().settings;
+  firstOfficer.dispatch(settingsChanged({ deviceId }));
+  await pairDevices(captain, firstOfficer);
+
+  captain.dispatch(setAltitudeInput('qnhHpa', 990));
+  await waitForDelivery();
+
+  expect([captain, firstOfficer].map((device) => device.getSyncStatus('altitude'))).toEqual([
+    'synced',
+    'synced',
+  ]);
 });
 
 test('a section reset clears that section on the peer, with a notice', async () => {
@@ -79,6 +108,35 @@ describe('after a reconnection', () => {
     await moveIntoRange(network);
 
     expect([...captain.getCheckedIds(), ...firstOfficer.getCheckedIds()]).toEqual([]);
+  });
+
+  test('own checks that return after a change of aircraft and back count as received', async () => {
+    ['1234', '5678'].forEach(captain.selectAircraft);
+    await moveIntoRange(network);
+
+    expect(selectReceivedCheckCount(captain.getState())).toBe(1);
+  });
+
+  test('a received check that the crew checks again no longer counts as received', async () => {
+    captain.toggleItem('taxi:1');
+    await moveIntoRange(network);
+
+    firstOfficer.dispatch(resetSection('taxi'));
+    firstOfficer.toggleItem('taxi:1');
+
+    expect(selectReceivedCheckCount(firstOfficer.getState())).toBe(0);
+  });
+
+  test('a reinstalled app pairs again and counts every check as received', async () => {
+    firstOfficer.dispatch(appClosed());
+    const reinstalledDevice = createPeerDevice(network, 'First officer');
+    await reinstalledDevice.installHandbook();
+    await moveIntoRange(network);
+
+    await pairDevices(captain, reinstalledDevice);
+
+    expect(captain.getSyncStatus()).toBe('synced');
+    expect(selectReceivedCheckCount(reinstalledDevice.getState())).toBe(1);
   });
 
   test('a reset keeps the CG and checks that were entered after it', async () => {
@@ -151,6 +209,16 @@ describe('with different handbooks', () => {
     await waitForDelivery();
 
     expect(firstOfficer.getCheckedIds()).toEqual([]);
+  });
+
+  test('a check is not reported as synced while the peer reads another handbook', async () => {
+    firstOfficer.fileStorage.readText = () => new Promise(() => {});
+    firstOfficer.selectAircraft('1234');
+
+    captain.toggleItem('taxi:0');
+    await waitForDelivery();
+
+    expect(captain.getSyncStatus()).toBe('syncing');
   });
 
   test('the altitude table stays in sync', async () => {

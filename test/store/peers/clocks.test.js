@@ -1,0 +1,99 @@
+import { DAY_MS, MINUTE_MS } from '../../../domain/time/units.js';
+import { setAltitudeInput } from '../../../store/altitude/altitudeThunks.js';
+import { selectCgText, selectOldestCheckAt } from '../../../store/checklist/checklistSelectors.js';
+import { enterCg, startNextSector } from '../../../store/checklist/checklistThunks.js';
+import { pairDevicesWithClocks } from '../../support/deviceClocks.js';
+import { moveIntoRange, moveOutOfRange } from '../../support/peerDevices.js';
+
+const YEAR_MS = 365 * DAY_MS;
+
+let network;
+let captain;
+let firstOfficer;
+
+async function pairDevices(clockOffsetMs) {
+  ({ network, captain, firstOfficer } = await pairDevicesWithClocks(clockOffsetMs));
+}
+
+const waitForDelivery = () => jest.advanceTimersByTimeAsync(2000);
+const waitForReconnection = () => jest.advanceTimersByTimeAsync(10_000);
+const getStatuses = (scope) => [captain.getSyncStatus(scope), firstOfficer.getSyncStatus(scope)];
+
+afterEach(() => jest.clearAllTimers());
+
+describe.each([10, -10])('with a clock that is %i minutes ahead', (offsetMinutes) => {
+  beforeEach(() => pairDevices(offsetMinutes * MINUTE_MS));
+
+  test('a device can uncheck an item that the peer has checked', async () => {
+    for (const device of [captain, firstOfficer]) {
+      device.toggleItem('taxi:0');
+      await waitForDelivery();
+    }
+
+    expect(captain.getCheckedIds()).toEqual([]);
+  });
+
+  test('a reset out of range clears only what the peer entered before it', async () => {
+    await moveOutOfRange(network);
+
+    captain.toggleItem('taxi:0');
+    await jest.advanceTimersByTimeAsync(2000);
+    firstOfficer.dispatch(startNextSector());
+    await jest.advanceTimersByTimeAsync(2000);
+    captain.toggleItem('taxi:1');
+    captain.dispatch(enterCg('27.5', []));
+    await moveIntoRange(network);
+
+    expect(captain.getCheckedIds()).toEqual(['taxi:1']);
+    expect(selectCgText(captain.getState())).toBe('27.5');
+  });
+});
+
+describe.each([1, -1])('with a clock that is %i year ahead', (offsetYears) => {
+  beforeEach(() => pairDevices(offsetYears * YEAR_MS));
+
+  test.each(['checklist', 'altitude'])('%s sync is paused', (scope) => {
+    expect(getStatuses(scope)).toEqual(['paused', 'paused']);
+  });
+
+  test('no change reaches the peer', async () => {
+    const { checklist, altitude } = captain.getState();
+
+    firstOfficer.toggleItem('taxi:0');
+    firstOfficer.dispatch(setAltitudeInput('qnhHpa', 990));
+    await waitForDelivery();
+
+    expect(captain.getState()).toEqual(expect.objectContaining({ checklist, altitude }));
+  });
+
+  test('both devices stamp the true time once it is corrected out of range', async () => {
+    await moveOutOfRange(network);
+    firstOfficer.clock.offsetMs = 0;
+
+    for (const device of [captain, firstOfficer]) {
+      device.toggleItem('taxi:0');
+      expect(selectOldestCheckAt(device.getState())).toBe(jest.now());
+    }
+  });
+
+  test('sync resumes once it is corrected', async () => {
+    captain.toggleItem('taxi:0');
+
+    firstOfficer.clock.offsetMs = 0;
+    await waitForReconnection();
+
+    expect(getStatuses()).toEqual(['synced', 'synced']);
+    expect(firstOfficer.getCheckedIds()).toEqual(['taxi:0']);
+  });
+});
+
+test('a clock that jumps a year ahead during a session pauses sync', async () => {
+  await pairDevices(0);
+
+  firstOfficer.clock.offsetMs = YEAR_MS;
+  firstOfficer.toggleItem('taxi:0');
+  await waitForReconnection();
+
+  expect(getStatuses()).toEqual(['paused', 'paused']);
+  expect(captain.getCheckedIds()).toEqual([]);
+});
