@@ -4,6 +4,8 @@ import { SPACING } from '../constants/layout.js';
 import { CardSegment } from './CardSegment.js';
 import { Divider } from './Divider.js';
 
+const RENDERED_SCREEN_COUNT = 3;
+
 /** A virtualised card of rows. It scrolls back to the top whenever `query` changes. */
 export function CardList({ data, query, renderRow, ...listProps }) {
   const listRef = useRef(null);
@@ -22,6 +24,7 @@ export function CardList({ data, query, renderRow, ...listProps }) {
         </CardSegment>
       )}
       ItemSeparatorComponent={Divider}
+      windowSize={RENDERED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       {...listProps}
