@@ -9,6 +9,14 @@ function mapDocumentsById({ documents }, aircraft) {
   );
 }
 
+function hasDocumentChanged(previousSummary, currentSummary, aircraft) {
+  if (previousSummary.contentHash !== currentSummary.contentHash) return true;
+  // For one aircraft, a change of applicability is an addition, a removal or no change.
+  return (
+    !aircraft && previousSummary.applicableMsns.join() !== currentSummary.applicableMsns.join()
+  );
+}
+
 function serializeTrimData({ trimTables, aircraft: fleet }, aircraft) {
   if (!aircraft) return JSON.stringify(trimTables);
   // A revision can change the variant of an MSN, and with it the table that applies.
@@ -28,8 +36,9 @@ export function compareRevisions(previousCatalog, currentCatalog, aircraft) {
   return {
     added: currentSummaries.filter(({ id }) => !previousById.has(id)),
     changed: currentSummaries.filter(
-      ({ id, contentHash }) =>
-        previousById.has(id) && previousById.get(id).contentHash !== contentHash,
+      (summary) =>
+        previousById.has(summary.id) &&
+        hasDocumentChanged(previousById.get(summary.id), summary, aircraft),
     ),
     removed: [...previousById.values()].filter(({ id }) => !currentById.has(id)),
     hasTrimChanged:

@@ -16,10 +16,14 @@ export const getImagePath = (packageId, fileName) => getPackagePath(packageId, '
 
 const readJson = async (fileStorage, path) => JSON.parse(await fileStorage.readText(path));
 
-/** Image file names depend on the rest of the package, so each is hashed as its image's digest. */
-function computeContentHash(crypto, documentJson, imageHashes) {
+/**
+ * Hashes what the reader of a document sees, so `applicableMsns` is left out. Image file names
+ * depend on the rest of the package, so each is hashed as its image's digest.
+ */
+function computeContentHash(crypto, { applicableMsns, ...content }, imageHashes) {
+  const json = JSON.stringify(content);
   return crypto.computeSha256(
-    documentJson.replace(IMAGE_FILE_NAME_PATTERN, (_, fileName) => imageHashes.get(fileName)),
+    json.replace(IMAGE_FILE_NAME_PATTERN, (_, fileName) => imageHashes.get(fileName)),
   );
 }
 
@@ -46,12 +50,11 @@ export async function writePackageFiles(
   for (const [index, document] of documents.entries()) {
     const { blocks, ...metadata } = document;
     const fileName = `${index}.json`;
-    const json = JSON.stringify(document);
-    await fileStorage.writeFile(getDocumentPath(packageId, fileName), json);
+    await fileStorage.writeFile(getDocumentPath(packageId, fileName), JSON.stringify(document));
     summaries.push({
       ...metadata,
       fileName,
-      contentHash: computeContentHash(crypto, json, imageHashes),
+      contentHash: computeContentHash(crypto, document, imageHashes),
     });
     searchEntries.push(createSearchEntry(document));
     await timeSlicer.yieldIfDue((images.length + summaries.length) / fileCount);

@@ -54,6 +54,19 @@ test('lists a document that no longer applies to the MSN as removed', () => {
   expect(compareFields(previous, current)).toEqual({ ...NO_CHANGES, removed: previous.documents });
 });
 
+describe('a document that gains an MSN', () => {
+  const previous = { documents: [createSummary('fire', 'a', ['5678'])] };
+  const current = { documents: [createSummary('fire', 'a', ['1234', '5678'])] };
+
+  test('is unchanged for the MSN that had it', () => {
+    expect(compareFields(previous, current)).toEqual(NO_CHANGES);
+  });
+
+  test('is changed when aircraft is null', () => {
+    expect(compareFields(previous, current, null).changed).toEqual(current.documents);
+  });
+});
+
 describe('hasTrimChanged', () => {
   const trimTables = [createTrimTable('A', 1), createTrimTable('B', 2)];
 

@@ -94,6 +94,11 @@ describe('contentHash', () => {
     );
   });
 
+  test('is unchanged when the document applies to another aircraft too', async () => {
+    const documents = [STALL_XML.replace('1234', '1234 5678')];
+    expect(await computeStallHash({ documents })).toBe(await computeStallHash());
+  });
+
   test('changes with the text of the document', async () => {
     const documents = [STALL_XML.replace('Schéma', 'Profile')];
     expect(await computeStallHash({ documents })).not.toBe(await computeStallHash());
