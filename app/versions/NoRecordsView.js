@@ -24,7 +24,7 @@ export function NoRecordsView({ isSearching, isArchived, onAdd }) {
     <StatusView
       icon="apps-outline"
       title="No active records"
-      message="Add your EFB apps and systems to see which are outdated before you fly."
+      message="Add your EFB apps and systems to see which are outdated."
     >
       <Button icon="add" label="Add an app or system" onPress={onAdd} />
     </StatusView>

@@ -3,27 +3,22 @@ import { RefreshControl, SectionList, StyleSheet } from 'react-native';
 import { SectionLabel } from '../../components/SectionLabel.js';
 import { SPACING } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeProvider.js';
+import { groupRecords } from '../../domain/versions/recordList.js';
 import { RecordRow } from './RecordRow.js';
 
-const SECTION_TITLES = { local: 'On this device', server: 'Synced with your airline' };
+const SECTION_TITLES = {
+  outdated: 'Update available',
+  local: 'On this device',
+  server: 'Synced with your airline',
+};
 const RENDERED_SCREEN_COUNT = 7;
-
-function groupRecords(records) {
-  return Object.entries(SECTION_TITLES)
-    .map(([key, title]) => ({
-      key,
-      title,
-      data: records.filter(({ syncMode }) => syncMode === key),
-    }))
-    .filter((section) => section.data.length > 0);
-}
 
 const renderRecord = ({ item, index, section }) => (
   <RecordRow {...item} isFirst={index === 0} isLast={index === section.data.length - 1} />
 );
 
 const renderSectionHeader = ({ section }) => (
-  <SectionLabel style={styles.sectionLabel}>{section.title}</SectionLabel>
+  <SectionLabel style={styles.sectionLabel}>{SECTION_TITLES[section.key]}</SectionLabel>
 );
 
 export function RecordList({ records, header, emptyView, isRefreshing, onRefresh }) {

@@ -6,8 +6,8 @@ import { RecordStatus } from './RecordStatus.js';
 
 const STATUS_ADVICE = {
   notFound:
-    "Your country's App Store has no public app with this ID. Check the ID, or enter the latest version.",
-  notComparable: 'The two versions are not plain numbers, so compare them yourself.',
+    'Your country’s App Store has no public app with this ID. Check the ID, or enter the latest version.',
+  notComparable: 'It is not certain which version is later, so compare them yourself.',
   unchecked: 'Pull down on the list to check the App Store.',
   latestUnknown: 'Enter the latest version, or an App Store ID to have it checked.',
   installedUnknown: 'Enter the version that is installed on this device.',

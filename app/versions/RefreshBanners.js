@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { formatUtcDateTime } from '../../domain/time/formatTime.js';
+import { selectAccount } from '../../store/server/serverSlice.js';
 import { refreshVersions } from '../../store/versions/refreshThunks.js';
 import {
   selectAccountKey,
-  selectHasSignedOutRecords,
+  selectHasHiddenRecords,
   selectRegister,
 } from '../../store/versions/versionSelectors.js';
 import { selectVersionsStatus } from '../../store/versions/versionsStatusSlice.js';
@@ -14,6 +15,7 @@ const SYNC_ERROR_TITLES = {
   unreachable: 'Server unreachable',
   refused: 'The server refused to sync',
   signInRequired: 'Your login has expired',
+  accountDisabled: 'Your account is disabled',
   noAirline: 'Your account has no airline',
 };
 
@@ -23,7 +25,8 @@ export function RefreshBanners() {
   const { storeError, syncError } = useSelector(selectVersionsStatus);
   const { syncedAt } = useSelector(selectRegister);
   const hasSyncError = useSelector(selectAccountKey) !== null && syncError !== null;
-  const hasSignedOutRecords = useSelector(selectHasSignedOutRecords);
+  const hasHiddenRecords = useSelector(selectHasHiddenRecords);
+  const isSignedIn = useSelector(selectAccount) !== null;
 
   const retryAction = { label: 'Try again', onPress: () => dispatch(refreshVersions()) };
   const signInAction = { label: 'Sign in', onPress: () => navigation.navigate('Server') };
@@ -62,7 +65,13 @@ export function RefreshBanners() {
           actions={[syncError.code === 'signInRequired' ? signInAction : retryAction]}
         />
       )}
-      {hasSignedOutRecords && (
+      {hasHiddenRecords && isSignedIn && (
+        <Banner
+          title={SYNC_ERROR_TITLES.noAirline}
+          message="Synced records return when your airline’s data administrator adds you."
+        />
+      )}
+      {hasHiddenRecords && !isSignedIn && (
         <Banner
           tone="primary"
           message="Synced records and their unsent changes return when you sign in again."

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   createFormValues,
+  parseChangedValues,
   parseFormValues,
   recordFormSchema,
 } from '../../domain/versions/recordForm.js';
@@ -23,6 +24,7 @@ export function useRecordEditor(recordId) {
   const [openedRecord] = useState(storedRecord);
   const [isFinished, setIsFinished] = useState(false);
 
+  const initialValues = createFormValues(openedRecord);
   const isDetached = Boolean(openedRecord) && !storedRecord && !isFinished;
   const canSync = hasAirlineAccount && !isDetached;
 
@@ -32,8 +34,11 @@ export function useRecordEditor(recordId) {
   }, [isFinished, navigation]);
 
   function handleSubmit(values) {
-    const fields = parseFormValues(canSync ? values : { ...values, syncMode: 'local' });
-    dispatch(storedRecord ? updateRecord(recordId, fields) : createRecord(fields));
+    if (storedRecord) {
+      dispatch(updateRecord(recordId, parseChangedValues(values, initialValues)));
+    } else {
+      dispatch(createRecord(parseFormValues(canSync ? values : { ...values, syncMode: 'local' })));
+    }
     setIsFinished(true);
   }
 
@@ -52,7 +57,7 @@ export function useRecordEditor(recordId) {
   }
 
   const form = useFormik({
-    initialValues: createFormValues(openedRecord),
+    initialValues,
     // The fields of a published record that the user cannot edit must not block saving.
     validationSchema: openedRecord?.isPublished
       ? recordFormSchema.pick(['installed'])

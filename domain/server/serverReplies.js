@@ -1,4 +1,4 @@
-import { array, number, object, string } from 'yup';
+import { array, boolean, number, object, string } from 'yup';
 import { ServerError } from './ServerError.js';
 
 const serverConfigSchema = object({
@@ -29,6 +29,23 @@ const listingsSchema = array(
   }),
 );
 
+// The rules do not validate what an administrator writes in the Firebase console.
+const versionRecordsSchema = array(
+  object({
+    id: string().required(),
+    airlineId: string().required(),
+    ownerId: string().nullable().default(null),
+    isPublished: boolean().required(),
+    name: string().required(),
+    installed: string().ensure(),
+    latest: string().nullable().default(null),
+    storeId: string().nullable().default(null),
+    notes: string().ensure(),
+    archived: boolean().default(false),
+    updatedAt: number().default(0),
+  }),
+);
+
 function parseReply(schema, reply, errorCode) {
   try {
     return schema.validateSync(reply, { stripUnknown: true });
@@ -44,3 +61,6 @@ export const parseServerConfig = (text) =>
 /** A listing is a `packages` document: the description of one published package. */
 export const parseListings = (documents) =>
   parseReply(listingsSchema, documents, 'invalidResponse');
+
+export const parseVersionRecords = (documents) =>
+  parseReply(versionRecordsSchema, documents, 'invalidResponse');

@@ -2,6 +2,10 @@ import { compareVersions } from './compareVersions.js';
 import { isVersionOutdated } from './isVersionOutdated.js';
 import { getAppStoreId } from './storeId.js';
 
+// The App Store's reply can lag behind a version that the airline or the user entered.
+const getLatestVersion = (storeVersion, enteredVersion) =>
+  !storeVersion || isVersionOutdated(storeVersion, enteredVersion) ? enteredVersion : storeVersion;
+
 function getStatus({ installed, latestVersion, appStoreId, isMissingFromStore }) {
   if (!latestVersion) {
     if (isMissingFromStore) return 'notFound';
@@ -23,7 +27,7 @@ export function assessRecord(record, storeVersions) {
     ...record,
     appStoreId,
     isMissingFromStore: storeVersion === null,
-    latestVersion: storeVersion ?? record.latest,
+    latestVersion: getLatestVersion(storeVersion, record.latest),
   };
   return { ...assessedRecord, status: getStatus(assessedRecord) };
 }

@@ -1,27 +1,20 @@
 import { object, string } from 'yup';
-import { normalizeStoreId } from './storeId.js';
+import { isValidStoreIdText, normalizeStoreId } from './storeId.js';
 
-const MAX_STORE_ID_LENGTH = 160;
-const MAX_STORE_LINK_LENGTH = 2000;
+// firestore.rules enforces the same limits.
+export const MAX_FIELD_LENGTHS = { name: 80, installed: 40, latest: 40, notes: 1000 };
 
 const createTextSchema = (maxLength) =>
-  string().trim().max(maxLength, `Use at most ${maxLength} characters`);
-
-function isValidStoreIdText(text) {
-  if (!text) return true;
-  if (text.length > MAX_STORE_LINK_LENGTH) return false;
-  const storeId = normalizeStoreId(text);
-  return storeId !== null && storeId.length <= MAX_STORE_ID_LENGTH;
-}
+  string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
 
 export const recordFormSchema = object({
-  name: createTextSchema(80).required('Enter a name'),
-  installed: createTextSchema(40),
-  latest: createTextSchema(40),
+  name: createTextSchema(MAX_FIELD_LENGTHS.name).required('Enter a name.'),
+  installed: createTextSchema(MAX_FIELD_LENGTHS.installed),
+  latest: createTextSchema(MAX_FIELD_LENGTHS.latest),
   storeId: string()
     .trim()
-    .test('storeId', 'Enter a store link, App Store number or bundle ID', isValidStoreIdText),
-  notes: createTextSchema(1000),
+    .test('storeId', 'Enter a store link, App Store number or bundle ID.', isValidStoreIdText),
+  notes: createTextSchema(MAX_FIELD_LENGTHS.notes),
 });
 
 /** `record` is absent for a new record. */
@@ -43,3 +36,11 @@ export const parseFormValues = ({ name, installed, latest, storeId, notes, syncM
   notes: notes.trim(),
   syncMode,
 });
+
+/** Returns the parsed fields that the user edited, so that saving keeps a concurrent edit of the others. */
+export const parseChangedValues = (values, initialValues) =>
+  Object.fromEntries(
+    Object.entries(parseFormValues(values)).filter(
+      ([name]) => values[name] !== initialValues[name],
+    ),
+  );

@@ -1,12 +1,18 @@
-const getSortRank = (record) => (record.status === 'outdated' ? 0 : 1);
+const GROUP_KEYS = ['outdated', 'local', 'server'];
 
-/** Returns outdated records first, then by name. */
+const getGroupKey = ({ status, syncMode }) => (status === 'outdated' ? 'outdated' : syncMode);
+
 export function sortRecords(records) {
   const collator = new Intl.Collator('en', { numeric: true });
-  return [...records].sort(
-    (record, other) =>
-      getSortRank(record) - getSortRank(other) || collator.compare(record.name, other.name),
-  );
+  return [...records].sort((record, other) => collator.compare(record.name, other.name));
+}
+
+/** Returns the non-empty `{ key, data }` groups: the outdated records, then the others by `syncMode`. */
+export function groupRecords(records) {
+  return GROUP_KEYS.map((key) => ({
+    key,
+    data: records.filter((record) => getGroupKey(record) === key),
+  })).filter(({ data }) => data.length > 0);
 }
 
 /** Returns the active or archived records whose name contains `query`. */

@@ -1,4 +1,6 @@
 const GOOGLE_PLAY_URL_PREFIX = 'https://play.google.com/store/apps/details?id=';
+const MAX_STORE_ID_LENGTH = 160;
+const MAX_STORE_LINK_LENGTH = 2000;
 
 const NUMERIC_ID_PATTERN = /^(?:id)?\s*([1-9]\d{0,14})$/i;
 const BUNDLE_ID_PATTERN = /^[a-z][\w-]*(?:\.[\w-]+)+$/i;
@@ -19,6 +21,14 @@ export function normalizeStoreId(text) {
 
   const googlePlayMatch = GOOGLE_PLAY_LINK_PATTERN.exec(trimmedText);
   return googlePlayMatch && GOOGLE_PLAY_URL_PREFIX + googlePlayMatch[1];
+}
+
+/** The store id is optional, so empty text is valid. */
+export function isValidStoreIdText(text) {
+  if (!text) return true;
+  if (text.length > MAX_STORE_LINK_LENGTH) return false;
+  const storeId = normalizeStoreId(text);
+  return storeId !== null && storeId.length <= MAX_STORE_ID_LENGTH;
 }
 
 /** Returns the number or bundle id to look up, or null. Google Play has no version API. */

@@ -1,4 +1,5 @@
 import { createAsyncThunk } from '@reduxjs/toolkit';
+import { parseVersionRecords } from '../../domain/server/serverReplies.js';
 import { isUploadRequired } from '../../domain/versions/accountRegister.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { selectAccount } from '../server/serverSlice.js';
@@ -37,7 +38,7 @@ export const syncRecords = createAsyncThunk(
     const accountKey = selectAccountKey(getState());
     const hasAccountChanged = () => selectAccountKey(getState()) !== accountKey;
 
-    const records = await airlineServer.listVersionRecords();
+    const records = parseVersionRecords(await airlineServer.listVersionRecords());
     if (hasAccountChanged()) return;
     dispatch(serverRecordsReceived({ accountKey, records, receivedAt: Date.now() }));
 

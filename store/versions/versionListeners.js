@@ -1,12 +1,13 @@
 import { REHYDRATE } from 'redux-persist';
 import { isAppActivated } from '../lifecycleActions.js';
+import { signedIn } from '../server/serverSlice.js';
 import { syncRecords } from './refreshThunks.js';
 import { selectAccountKey } from './versionSelectors.js';
 import { changeQueued } from './versionsSlice.js';
 import { selectVersionsStatus } from './versionsStatusSlice.js';
 
 function isSyncTrigger(action, state, previousState) {
-  if (isAppActivated(action) || changeQueued.match(action)) return true;
+  if (isAppActivated(action) || signedIn.match(action) || changeQueued.match(action)) return true;
   // The stored account has no server session before appLaunched.
   return action.type !== REHYDRATE && selectAccountKey(state) !== selectAccountKey(previousState);
 }

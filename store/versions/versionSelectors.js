@@ -42,8 +42,9 @@ export const selectLastCheckAt = (state) =>
     ? state.versions.storeCheckedAt
     : selectRegister(state).syncedAt;
 
-export const selectHasSignedOutRecords = (state) =>
-  !selectAccount(state) &&
+/** Whether synced records are hidden, because of a sign-out or an account without an airline. */
+export const selectHasHiddenRecords = (state) =>
+  selectAccountKey(state) === null &&
   Object.values(state.versions.registers).some(
     ({ serverRecords, pendingChanges }) =>
       Object.keys(serverRecords).length + Object.keys(pendingChanges).length > 0,

@@ -32,8 +32,9 @@ export const versionsSlice = createSlice({
     changeSettled(state, { payload: { accountKey, change, isUploaded } }) {
       const { serverRecords, pendingChanges } = getRegister(state, accountKey);
       // An edit made during the upload stays queued.
-      if (pendingChanges[change.id].updatedAt === change.updatedAt)
+      if (pendingChanges[change.id].updatedAt === change.updatedAt) {
         delete pendingChanges[change.id];
+      }
       if (!isUploaded) return;
       if (change.record) serverRecords[change.id] = change.record;
       else delete serverRecords[change.id];

@@ -111,7 +111,7 @@ describe('form', () => {
     await typeText('Name', '  ');
     await pressText('Save');
 
-    expect(screen.getByText('Enter a name')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
   });
 
   test('keeps typed text when the user declines to discard it', async () => {
@@ -190,6 +190,28 @@ describe('synced records', () => {
     expect(screen.getByLabelText('Installed version')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Name')).toBeNull();
     expect(screen.queryByText('Delete')).toBeNull();
+  });
+
+  test('saving keeps a field that another device changed while the form was open', async () => {
+    const { services } = await openVersions({ serverRecords: [buildServerRecord()] });
+    const { versionRecords } = services.airlineServer;
+    await pressText('Charts');
+    await typeText('Installed version', '2.2');
+    versionRecords.set('charts', buildServerRecord({ notes: 'Europe', updatedAt: 2 }));
+    await setAppState('active');
+
+    await pressText('Save');
+
+    expect(versionRecords.get('charts')).toMatchObject({ installed: '2.2', notes: 'Europe' });
+  });
+
+  test('explains why the records are hidden when the account loses its airline', async () => {
+    const { services } = await openVersions({ serverRecords: [buildServerRecord()] });
+
+    services.airlineServer.airlineId = null;
+    await setAppState('active');
+
+    expect(screen.getByText('Your account has no airline')).toBeOnTheScreen();
   });
 
   test('saves a standalone copy of a record that was removed while its form was open', async () => {

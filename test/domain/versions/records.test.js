@@ -1,6 +1,6 @@
 import { assessRecord } from '../../../domain/versions/assessRecord.js';
 import { createFormValues, recordFormSchema } from '../../../domain/versions/recordForm.js';
-import { sortRecords } from '../../../domain/versions/recordList.js';
+import { groupRecords, sortRecords } from '../../../domain/versions/recordList.js';
 import { buildRecord } from '../../support/versionRecords.js';
 
 const STORE_VERSIONS = { 11: '2.1', 22: null };
@@ -8,6 +8,7 @@ const STORE_VERSIONS = { 11: '2.1', 22: null };
 test.each([
   ['outdated', { storeId: '11' }],
   ['outdated', { storeId: '11', latest: '2.0' }],
+  ['outdated', { storeId: '11', installed: '2.1', latest: '2.2' }],
   ['outdated', { storeId: '22', latest: '2.1' }],
   ['current', { latest: '2.0.0' }],
   ['notFound', { storeId: '22' }],
@@ -37,12 +38,18 @@ test.each([
   expect([maxLength, maxLength + 1].map(isValidLength)).toEqual([true, false]);
 });
 
-test('sorts outdated records first, then by name', () => {
-  const records = [
-    { name: 'Weather', status: 'outdated' },
-    { name: 'charts 2', status: 'current' },
-    { name: 'Charts 10', status: 'current' },
-  ];
+test('sorts by name, ignoring case and reading digits as numbers', () => {
+  const records = [{ name: 'charts 2' }, { name: 'Charts 10' }, { name: 'Weather' }];
 
   expect(sortRecords(records.toReversed())).toEqual(records);
+});
+
+test('groups an outdated synced record before the standalone records', () => {
+  const currentRecord = { status: 'current', syncMode: 'local' };
+  const outdatedRecord = { status: 'outdated', syncMode: 'server' };
+
+  expect(groupRecords([currentRecord, outdatedRecord])).toEqual([
+    { key: 'outdated', data: [outdatedRecord] },
+    { key: 'local', data: [currentRecord] },
+  ]);
 });

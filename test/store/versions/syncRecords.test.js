@@ -8,7 +8,10 @@ import { refreshVersions } from '../../../store/versions/refreshThunks.js';
 import { addVersionListeners } from '../../../store/versions/versionListeners.js';
 import { selectOutdatedCount, selectRecords } from '../../../store/versions/versionSelectors.js';
 import { versionsSlice } from '../../../store/versions/versionsSlice.js';
-import { versionsStatusSlice } from '../../../store/versions/versionsStatusSlice.js';
+import {
+  selectVersionsStatus,
+  versionsStatusSlice,
+} from '../../../store/versions/versionsStatusSlice.js';
 import { createFakeAirlineServer, FAKE_ACCOUNT } from '../../fakes/airlineServer.js';
 import { createNodeCrypto } from '../../fakes/crypto.js';
 import { createFakeStoreLookup } from '../../fakes/storeLookup.js';
@@ -99,6 +102,25 @@ describe('download', () => {
     await dispatch(refreshVersions());
 
     expect(getRecords()).toEqual([]);
+  });
+
+  test('reads a record that was entered in the Firebase console', async () => {
+    const { id, airlineId, isPublished } = buildPublishedRecord();
+    const { getRecords } = await createDevice([
+      { id, airlineId, isPublished, name: 'Charts', latest: 2701, storeId: 11 },
+    ]);
+
+    expect(getRecords()).toMatchObject([{ latest: '2701', appStoreId: '11', notes: '' }]);
+  });
+
+  test('keeps the records when the reply has a record without a name', async () => {
+    const { server, dispatch, getRecords, getState } = await createDevice();
+    server.versionRecords.set('charts', { ...buildServerRecord(), name: undefined });
+
+    await dispatch(refreshVersions());
+
+    expect(getRecords()).toMatchObject([{ name: 'Charts' }]);
+    expect(selectVersionsStatus(getState()).syncError.code).toBe('invalidResponse');
   });
 
   test('checks the store for an app that arrives in the same refresh', async () => {
@@ -219,6 +241,16 @@ describe('accounts', () => {
     expect([...server.versionRecords.values()]).toMatchObject([
       { name: 'Weather', ownerId: 'pilot' },
     ]);
+  });
+
+  test('uploads a queued edit when an expired login is renewed', async () => {
+    const { server, dispatch, signIn } = await createDevice([]);
+    server.errorCode = 'signInRequired';
+    await dispatch(createSyncedRecord('Weather'));
+
+    await signIn();
+
+    expect(server.writeCount).toBe(1);
   });
 
   test('stops uploading when the account changes during a sync', async () => {
