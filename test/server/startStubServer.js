@@ -19,6 +19,7 @@ export async function startStubServer(handleRequest) {
 
 /** Sends the later Firestore requests of `client` to `handleRequest`. */
 export async function stubFirestore(client, handleRequest) {
-  client.firestore = getFirestore(client.auth.app, 'stub');
-  connectFirestoreEmulator(client.firestore, LOOPBACK_HOST, await startStubServer(handleRequest));
+  const port = await startStubServer(handleRequest);
+  client.firestore = getFirestore(client.auth.app, `stub-${port}`);
+  connectFirestoreEmulator(client.firestore, LOOPBACK_HOST, port);
 }
