@@ -25,8 +25,9 @@ await runAdminCommand({
       await auth.setCustomUserClaims(uid, { ...otherClaims, airlineId });
       return `${email} is a member of ${airlineId}`;
     }
-    if (currentAirlineId !== airlineId)
+    if (currentAirlineId !== airlineId) {
       throw new Error(`${email} is not a member of ${airlineId}.`);
+    }
     await auth.setCustomUserClaims(uid, otherClaims);
     return `${email} is no longer a member of ${airlineId}`;
   },

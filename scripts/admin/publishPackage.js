@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { mkdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { string } from 'yup';
 import { assertZipSize } from '../../domain/qrh/limits.js';
@@ -12,6 +13,13 @@ const computeChecksum = (bytes) => createHash('sha256').update(bytes).digest('he
 
 // npm runs scripts in the project root and passes the caller's directory as INIT_CWD.
 const resolvePath = (typedPath) => path.resolve(process.env.INIT_CWD ?? '', typedPath);
+
+async function readZipFile(zipPath) {
+  const stats = statSync(zipPath, { throwIfNoEntry: false });
+  if (!stats?.isFile()) throw new Error(`--file ${zipPath} is not a file.`);
+  assertZipSize(stats.size);
+  return readFile(zipPath);
+}
 
 /** Downloads `url` as a device does. Resolves to the reason of a failure, or null. */
 async function findDownloadFailure(url, signingKey, expectedChecksum) {
@@ -35,8 +43,7 @@ await runAdminCommand({
   },
 
   async run({ airline: airlineId, file, 'output-directory': outputDirectory }, { firestore }) {
-    assertZipSize((await stat(resolvePath(file))).size);
-    const zipBytes = await readFile(resolvePath(file));
+    const zipBytes = await readZipFile(resolvePath(file));
     const { aircraftType, qrhVersion, effectiveDate } = await readPackage(zipBytes);
     const { baseUrl, signingKey } = await readAirline(firestore, airlineId);
 
@@ -56,7 +63,9 @@ await runAdminCommand({
     }
 
     const packageId = `${airlineId}_${encodeURIComponent(aircraftType)}`;
-    await firestore.collection('packages').doc(packageId).set({
+    const reference = firestore.collection('packages').doc(packageId);
+    const previousQrhVersion = (await reference.get()).get('qrhVersion');
+    await reference.set({
       airlineId,
       aircraftType,
       qrhVersion,
@@ -66,6 +75,9 @@ await runAdminCommand({
       url,
       publishedAt: Date.now(),
     });
-    return `Published ${aircraftType} QRH ${qrhVersion} for ${airlineId}`;
+    const effect = previousQrhVersion
+      ? `in place of QRH ${previousQrhVersion}`
+      : 'as a new aircraft type';
+    return `Published ${aircraftType} QRH ${qrhVersion} for ${airlineId} ${effect}`;
   },
 });

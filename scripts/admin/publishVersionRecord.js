@@ -1,4 +1,6 @@
 import { boolean, string } from 'yup';
+import { MAX_FIELD_LENGTHS } from '../../domain/versions/recordForm.js';
+import { isValidStoreIdText, normalizeStoreId } from '../../domain/versions/storeId.js';
 import { readAirline } from './readAirline.js';
 import { airlineIdOption, runAdminCommand } from './runAdminCommand.js';
 
@@ -7,10 +9,14 @@ await runAdminCommand({
     'npm run admin:publish-version -- --project ID --airline ID --name NAME [--latest VERSION] [--store-id ID] [--notes TEXT] [--remove]',
   options: {
     airline: airlineIdOption,
-    name: string().trim().required().max(80),
-    latest: string().trim().max(40).default(''),
-    'store-id': string().trim().max(160).default(''),
-    notes: string().trim().max(1000).default(''),
+    name: string().trim().required().max(MAX_FIELD_LENGTHS.name),
+    latest: string().trim().max(MAX_FIELD_LENGTHS.latest),
+    'store-id': string().test(
+      'storeId',
+      '${path} must be a store link, an App Store number or a bundle id',
+      isValidStoreIdText,
+    ),
+    notes: string().trim().max(MAX_FIELD_LENGTHS.notes),
     remove: boolean(),
   },
 
@@ -21,11 +27,12 @@ await runAdminCommand({
     const reference = firestore
       .collection('versionRecords')
       .doc(`published_${airlineId}_${encodeURIComponent(name.toLowerCase())}`);
+    const previousRecord = (await reference.get()).data();
 
     if (remove) {
-      if (!(await reference.get()).exists) throw new Error(`"${name}" is not published.`);
+      if (!previousRecord) throw new Error(`"${name}" is not published.`);
       await reference.delete();
-      return `Removed ${name} for ${airlineId}`;
+      return `Removed "${name}" for ${airlineId}`;
     }
     await reference.set({
       airlineId,
@@ -33,12 +40,12 @@ await runAdminCommand({
       isPublished: true,
       name,
       installed: '',
-      latest: latest || null,
-      storeId: storeId || null,
-      notes,
+      latest: (latest ?? previousRecord?.latest) || null,
+      storeId: normalizeStoreId(storeId ?? previousRecord?.storeId ?? ''),
+      notes: notes ?? previousRecord?.notes ?? '',
       archived: false,
       updatedAt: Date.now(),
     });
-    return `Published ${name} for ${airlineId}`;
+    return `${previousRecord ? 'Updated' : 'Published the new record'} "${name}" for ${airlineId}`;
   },
 });

@@ -19,9 +19,10 @@ function parseOptions(optionSchemas, usage) {
       options: mapSchemas(({ type }) => ({ type: type === 'boolean' ? type : 'string' })),
     });
     const labelledSchemas = mapSchemas((schema, name) => schema.label(`--${name}`));
-    return object(labelledSchemas).validateSync({ ...values });
+    return object(labelledSchemas).validateSync({ ...values }, { abortEarly: false });
   } catch (error) {
-    throw new Error(`${error.message}\nUsage: ${usage}`, { cause: error });
+    const messages = error.errors ?? [error.message];
+    throw new Error([...messages, `Usage: ${usage}`].join('\n'), { cause: error });
   }
 }
 
@@ -31,6 +32,11 @@ function parseOptions(optionSchemas, usage) {
  * of a rejection is printed with exit code 1.
  */
 export async function runAdminCommand({ usage, options, run }) {
+  if (process.argv.includes('--help')) {
+    console.log(`Usage: ${usage}`);
+    return;
+  }
+
   try {
     const values = parseOptions(options, usage);
     const app = initializeApp({ projectId: values.project });

@@ -53,6 +53,17 @@ test('an aircraft type with a slash is published and downloaded', async () => {
   );
 });
 
+test('a publication says whether it adds an aircraft type or replaces a revision', async () => {
+  const publishRevision = async (qrhVersion) =>
+    publishPackage(AIRLINE_ID, await buildRevisionZip(qrhVersion, { aircraftType: 'CX-500' }));
+  expect(await publishRevision('1')).toContain('as a new aircraft type');
+  expect(await publishRevision('2')).toContain('in place of QRH 1');
+});
+
+test('--help prints the usage', async () => {
+  expect(await runAdminScript('assignAirline', { help: true })).toMatch(/^Usage: npm run admin:/);
+});
+
 test('configuring an airline again keeps its signing key', async () => {
   const options = { airline: AIRLINE_ID, 'base-url': `http://${airline.address}` };
   expect(await runAdminScript('configureAirline', options)).toContain(airline.fileHost.signingKey);
@@ -60,9 +71,13 @@ test('configuring an airline again keeps its signing key', async () => {
 
 test.each([
   ['configureAirline', { 'base-url': 'http://files.example' }, '--base-url must be an HTTPS URL'],
+  ['configureAirline', { 'base-url': 'https://files.example/qrh?a=1' }, 'without a query'],
   ['assignAirline', { email: MEMBER, airline: 'unknown-air' }, '"unknown-air" does not exist'],
   ['assignAirline', { email: 'unknown@admin-air.example' }, 'No user has the e-mail address'],
+  ['publishPackage', { file: 'missing.zip', 'output-directory': '.' }, 'missing.zip is not a file'],
+  ['publishPackage', { file: 'docs', 'output-directory': '.' }, 'docs is not a file'],
   ['publishVersionRecord', {}, '--name is a required field'],
+  ['publishVersionRecord', { name: 'Charts', 'store-id': 'Charts' }, '--store-id must be a store'],
 ])('%s refuses %j', (scriptName, options, expectedMessage) =>
   expectFailure(runAdminScript(scriptName, { airline: AIRLINE_ID, ...options }), expectedMessage),
 );

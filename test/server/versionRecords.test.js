@@ -101,6 +101,14 @@ test('publishing a name again replaces the record for every member', async () =>
   ]);
 });
 
+test('publishing a name again keeps the value of an omitted option', async () => {
+  await publishRecord({ name: 'Weather', latest: '5.4', 'store-id': 'id11' });
+  await publishRecord({ name: 'Weather', notes: 'Europe' });
+  expect(await listRecordsNamed(colleague, 'Weather')).toMatchObject([
+    { latest: '5.4', storeId: '11', notes: 'Europe' },
+  ]);
+});
+
 test('removing a published record ends its listing', async () => {
   await publishRecord({ name: 'Performance' });
   await publishRecord({ name: 'Performance', remove: true });
