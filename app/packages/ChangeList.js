@@ -17,6 +17,8 @@ const CHANGE_TYPES = [
   { key: 'added', label: 'Added', icon: 'add', tone: 'success' },
   { key: 'removed', label: 'Removed', icon: 'remove', tone: 'neutral' },
 ];
+const TRIM_TITLE = 'Takeoff trim table changed';
+const TRIM_MESSAGE = 'The same CG can give a different trim.';
 
 /** `aircraft` is null for a package that is not in use, whose documents cannot be opened. */
 export function ChangeList({ packageId, aircraft }) {
@@ -28,13 +30,23 @@ export function ChangeList({ packageId, aircraft }) {
   const sections = CHANGE_TYPES.map((type) => ({ ...type, data: changes[type.key] })).filter(
     ({ data }) => data.length > 0,
   );
-  if (sections.length === 0 && !changes.hasTrimChanged) {
+  if (sections.length === 0 && changes.hasTrimChanged) {
+    return (
+      <StatusView
+        icon="speedometer-outline"
+        tone="caution"
+        title={TRIM_TITLE}
+        message={`${TRIM_MESSAGE} No procedure changed.`}
+      />
+    );
+  }
+  if (sections.length === 0) {
     return (
       <StatusView
         icon="checkmark-circle-outline"
         tone="success"
         title="No procedure changed"
-        message={`This revision changes nothing for ${aircraft ? `MSN ${aircraft.msn}` : 'this type'}.`}
+        message={`This revision changes nothing for ${aircraft ? `MSN\u00A0${aircraft.msn}` : 'this type'}.`}
       />
     );
   }
@@ -55,9 +67,7 @@ export function ChangeList({ packageId, aircraft }) {
     );
   }
 
-  const trimBanner = (
-    <Banner title="Takeoff trim table changed" message="The same CG can give a different trim." />
-  );
+  const trimBanner = <Banner title={TRIM_TITLE} message={TRIM_MESSAGE} />;
 
   return (
     <CentredColumn>

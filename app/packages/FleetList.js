@@ -16,7 +16,7 @@ export function FleetList({ qrhPackage, query, selectedMsn, onSelect }) {
       <StatusView
         icon="search-outline"
         title="No aircraft found"
-        message={`Check the MSN or registration. Only ${qrhPackage.aircraftType} aircraft are listed.`}
+        message={`Check the MSN or registration.\nOnly ${qrhPackage.aircraftType} aircraft are listed.`}
       />
     );
   }

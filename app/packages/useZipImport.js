@@ -41,6 +41,8 @@ export function useZipImport(onInstalled) {
   }
 
   async function startImport() {
+    // The system rejects a second file picker while one is open.
+    if (abortControllerRef.current) return;
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     try {
@@ -49,13 +51,16 @@ export function useZipImport(onInstalled) {
     } catch (error) {
       const errorMessage = error instanceof PackageError ? error.message : FILE_ERROR_MESSAGE;
       setImportState(signal.aborted ? IDLE_STATE : { status: 'failed', errorMessage });
+    } finally {
+      abortControllerRef.current = null;
     }
   }
 
   function cancelImport() {
-    abortControllerRef.current.abort();
-    if (importState.status === 'confirming')
+    abortControllerRef.current?.abort();
+    if (importState.status === 'confirming') {
       dispatch(discardStagedPackage(importState.stagedPackage));
+    }
     if (importState.status !== 'running') setImportState(IDLE_STATE);
   }
 

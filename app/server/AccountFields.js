@@ -10,7 +10,7 @@ export function AccountFields(emailProps) {
       <TextField
         name="address"
         label="Server address"
-        placeholder="qrh.airline.example"
+        hint="For example qrh.airline.example"
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
@@ -22,7 +22,6 @@ export function AccountFields(emailProps) {
         ref={emailRef}
         name="email"
         label="E-mail"
-        placeholder="name@airline.example"
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}

@@ -59,3 +59,11 @@ export function FailureBanner({ failure }) {
   const { icon, title, message } = BANNERS_BY_CODE[failure.code];
   return <Banner icon={icon} title={title} message={failure.message ?? message} />;
 }
+
+/** For a form with a server address, where a typing error also makes the server unreachable. */
+export function FormFailureBanner({ failure }) {
+  const message = 'Check the server address and your connection.';
+  return (
+    <FailureBanner failure={failure.code === 'unreachable' ? { ...failure, message } : failure} />
+  );
+}

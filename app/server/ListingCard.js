@@ -11,9 +11,9 @@ import {
   selectDownloadedPackageOfType,
   selectInstalledPackageOfType,
 } from '../../store/packages/packagesSlice.js';
-import { downloadPackage } from '../../store/server/downloadThunks.js';
 import { selectListingStatus } from '../../store/server/serverSelectors.js';
 import { downloadCancelled, selectDownload } from '../../store/server/serverStatusSlice.js';
+import { downloadCurrentPackage } from '../../store/server/serverThunks.js';
 import { DownloadProgress } from './DownloadProgress.js';
 import { FailureBanner } from './FailureBanner.js';
 import { InstallSheet } from './InstallSheet.js';
@@ -37,7 +37,7 @@ export function ListingCard({ listing }) {
   const activePackageId = useSelector(selectActivePackageId);
 
   async function startDownload() {
-    const qrhPackage = await dispatch(downloadPackage(listing));
+    const qrhPackage = await dispatch(downloadCurrentPackage(listing));
     // A first download replaces nothing, so it continues to the aircraft picker.
     if (qrhPackage && !installedPackage && navigation.isFocused()) requestInstall(qrhPackage);
   }

@@ -9,7 +9,7 @@ import { describeFailure } from '../../domain/server/describeFailure.js';
 import { passwordResetSchema } from '../../domain/server/signInSchema.js';
 import { sendPasswordReset } from '../../store/server/serverThunks.js';
 import { AccountFields } from './AccountFields.js';
-import { FailureBanner } from './FailureBanner.js';
+import { FormFailureBanner } from './FailureBanner.js';
 
 export function PasswordResetSheet({ initialValues, onClose }) {
   const dispatch = useDispatch();
@@ -48,7 +48,7 @@ export function PasswordResetSheet({ initialValues, onClose }) {
         <FormikProvider value={form}>
           <AppText color="textSecondary">You get a link by e-mail to set a new password.</AppText>
           <AccountFields returnKeyType="send" onSubmitEditing={form.submitForm} />
-          {failure && <FailureBanner failure={failure} />}
+          {failure && <FormFailureBanner failure={failure} />}
         </FormikProvider>
       )}
     </Sheet>

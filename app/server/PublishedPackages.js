@@ -1,7 +1,6 @@
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { RowGroup } from '../../components/RowGroup.js';
-import { SectionLabel } from '../../components/SectionLabel.js';
 import {
   selectAccount,
   selectLastCheckAt,
@@ -18,7 +17,9 @@ export function PublishedPackages() {
 
   return (
     <>
-      <SectionLabel>Handbooks</SectionLabel>
+      <RowGroup label="Handbooks">
+        <UpdateCheckRow />
+      </RowGroup>
       <CheckFailureBanner />
       {hasAirline && hasChecked && listings.length === 0 && (
         <Banner
@@ -30,9 +31,6 @@ export function PublishedPackages() {
       {listings.map((listing) => (
         <ListingCard key={listing.id} listing={listing} />
       ))}
-      <RowGroup>
-        <UpdateCheckRow />
-      </RowGroup>
     </>
   );
 }

@@ -14,7 +14,7 @@ import { selectAccount, selectServerUrl } from '../../store/server/serverSlice.j
 import { selectCheckFailure } from '../../store/server/serverStatusSlice.js';
 import { signIn } from '../../store/server/serverThunks.js';
 import { AccountFields } from './AccountFields.js';
-import { FailureBanner } from './FailureBanner.js';
+import { FailureBanner, FormFailureBanner } from './FailureBanner.js';
 import { PasswordResetSheet } from './PasswordResetSheet.js';
 
 export function SignInForm() {
@@ -68,7 +68,7 @@ export function SignInForm() {
             />
           }
         />
-        {failure && <FailureBanner failure={failure} />}
+        {failure && <FormFailureBanner failure={failure} />}
         <Button label="Sign in" isBusy={form.isSubmitting} onPress={submitForm} />
         <Button
           label="Forgot password?"

@@ -1,18 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { StatusStrip } from '../../components/StatusStrip.js';
-import { isEffective } from '../../domain/server/packageUpdates.js';
+import { findReadyUpdate } from '../../domain/server/packageUpdates.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { selectDownloadedPackages } from '../../store/packages/packagesSlice.js';
-import { selectIsLoginExpired } from '../../store/server/serverStatusSlice.js';
+import {
+  selectActivePackage,
+  selectDownloadedPackages,
+} from '../../store/packages/packagesSlice.js';
+import { FailureStrip } from './FailureStrip.js';
 import { InstallSheet } from './InstallSheet.js';
 import { useInstallPrompt } from './useInstallPrompt.js';
 
 function ReadyUpdateStrip({ downloadedPackages }) {
   const now = useCurrentTime(MINUTE_MS);
   const { prompt, requestInstall } = useInstallPrompt();
-  const readyPackage = downloadedPackages.find((qrhPackage) => isEffective(qrhPackage, now));
+  const activePackage = useSelector(selectActivePackage);
+  const readyPackage = findReadyUpdate(downloadedPackages, activePackage?.aircraftType, now);
   if (!readyPackage) return null;
 
   return (
@@ -30,21 +33,12 @@ function ReadyUpdateStrip({ downloadedPackages }) {
 
 /** Hidden on EMR, where a stray tap must never replace the procedure being read. */
 export function UpdateStrip({ activeTabId }) {
-  const navigation = useNavigation();
   const downloadedPackages = useSelector(selectDownloadedPackages);
-  const isLoginExpired = useSelector(selectIsLoginExpired);
   if (activeTabId === 'EMR') return null;
 
   return (
     <>
-      {isLoginExpired && (
-        <StatusStrip
-          tone="caution"
-          message="Handbook updates are paused."
-          actionLabel="Sign in"
-          onPress={() => navigation.navigate('Server')}
-        />
-      )}
+      <FailureStrip />
       {downloadedPackages.length > 0 && (
         <ReadyUpdateStrip downloadedPackages={downloadedPackages} />
       )}

@@ -10,3 +10,7 @@ export function describeFailure(error) {
 
 /** Whether the published file is at fault, so that downloading it again would fail again. */
 export const isContentFailure = ({ code }) => ['invalidPackage', 'checksumMismatch'].includes(code);
+
+/** Whether the received bytes differ from their listing in checksum or size. */
+export const isListingMismatch = ({ code }) =>
+  ['checksumMismatch', 'downloadInterrupted'].includes(code);

@@ -4,6 +4,15 @@ const hasChecksum = (entries, checksum) => entries.some((entry) => entry.checksu
 export const isEffective = ({ effectiveDate }, now) =>
   !effectiveDate || Date.parse(effectiveDate) <= now;
 
+/** Returns an effective package of `downloadedPackages`, that of `activeAircraftType` first. */
+export function findReadyUpdate(downloadedPackages, activeAircraftType, now) {
+  const readyPackages = downloadedPackages.filter((qrhPackage) => isEffective(qrhPackage, now));
+  return (
+    readyPackages.find(({ aircraftType }) => aircraftType === activeAircraftType) ??
+    readyPackages[0]
+  );
+}
+
 /** Returns the listings of installed aircraft types whose content is not on the device. */
 export function listMissingUpdates({ listings, installed, downloaded }) {
   return listings.filter(

@@ -1,5 +1,9 @@
 import { selectHasChecklistEntries } from '../checklist/checklistSelectors.js';
+import { currentStepsSlice } from '../handbook/currentStepsSlice.js';
 import { selectActivePackage, selectInstalledPackageOfType } from './packagesSlice.js';
+
+const selectHasMarkedSteps = (state) =>
+  Object.keys(currentStepsSlice.selectSlice(state)).length > 0;
 
 /** Whether installing `candidate` would replace the handbook in use with different content. */
 export function selectChangesHandbook(state, candidate) {
@@ -15,8 +19,10 @@ export function selectInstallRisks(state, candidate, now) {
   const installedPackage = selectInstalledPackageOfType(state, candidate.aircraftType);
   // A missing date parses to NaN, which makes both comparisons false.
   const effectiveAt = Date.parse(candidate.effectiveDate);
+  const changesHandbook = selectChangesHandbook(state, candidate);
   const risks = {
-    clearsChecks: selectChangesHandbook(state, candidate) && selectHasChecklistEntries(state),
+    clearsChecks: changesHandbook && selectHasChecklistEntries(state),
+    clearsMarkedSteps: changesHandbook && selectHasMarkedSteps(state),
     isEarlierRevision: effectiveAt < Date.parse(installedPackage?.effectiveDate),
     isNotYetEffective: effectiveAt > now,
   };

@@ -1,6 +1,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { appLaunched, isAppActivated } from '../lifecycleActions.js';
+import { packageRemoved } from '../packages/packagesSlice.js';
+import { selectMissingUpdates } from './serverSelectors.js';
 import { selectAccount, selectFirebaseConfig, signedIn } from './serverSlice.js';
+import { downloadCancelled } from './serverStatusSlice.js';
 import { checkForUpdates } from './serverThunks.js';
 
 export function addServerListeners(startListening) {
@@ -16,5 +19,16 @@ export function addServerListeners(startListening) {
   startListening({
     matcher: isAnyOf(isAppActivated, signedIn),
     effect: (_action, { dispatch }) => dispatch(checkForUpdates({ isAutomatic: true })),
+  });
+
+  startListening({
+    actionCreator: packageRemoved,
+    effect(_action, { dispatch, getOriginalState, getState }) {
+      const remainingUpdates = selectMissingUpdates(getState());
+      const obsoleteUpdate = selectMissingUpdates(getOriginalState()).find(
+        (listing) => !remainingUpdates.includes(listing),
+      );
+      if (obsoleteUpdate) dispatch(downloadCancelled(obsoleteUpdate.checksum));
+    },
   });
 }

@@ -4,13 +4,14 @@ import {
   listMissingUpdates,
 } from '../../domain/server/packageUpdates.js';
 import {
+  selectActivePackage,
   selectDownloadedPackageOfType,
   selectDownloadedPackages,
   selectInstalledPackageOfType,
   selectInstalledPackages,
 } from '../packages/packagesSlice.js';
 import { selectListings } from './serverSlice.js';
-import { selectDownload } from './serverStatusSlice.js';
+import { selectCheckFailure, selectDownload } from './serverStatusSlice.js';
 
 export const selectMissingUpdates = (state) =>
   listMissingUpdates({
@@ -18,6 +19,16 @@ export const selectMissingUpdates = (state) =>
     installed: selectInstalledPackages(state),
     downloaded: selectDownloadedPackages(state),
   });
+
+/** Returns the listing of an update of the handbook in use that a failure keeps off the device. */
+export function selectFailedUpdate(state) {
+  const activeType = selectActivePackage(state)?.aircraftType;
+  return selectMissingUpdates(state).find(({ aircraftType, checksum }) => {
+    const download = selectDownload(state, checksum);
+    const hasFailed = download ? download.status === 'failed' : selectCheckFailure(state) !== null;
+    return aircraftType === activeType && hasFailed;
+  });
+}
 
 export const selectListingStatus = (state, listing, now) =>
   getListingStatus(listing, {

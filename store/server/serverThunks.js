@@ -1,4 +1,8 @@
-import { describeFailure, isContentFailure } from '../../domain/server/describeFailure.js';
+import {
+  describeFailure,
+  isContentFailure,
+  isListingMismatch,
+} from '../../domain/server/describeFailure.js';
 import { parseServerAddress } from '../../domain/server/serverAddress.js';
 import { discardWithdrawnPackages, downloadPackage } from './downloadThunks.js';
 import { runInSession } from './runInSession.js';
@@ -7,6 +11,7 @@ import {
   airlineIdRefreshed,
   listingsReceived,
   selectAccount,
+  selectListings,
   signedIn,
   signedOut,
 } from './serverSlice.js';
@@ -44,8 +49,7 @@ export const signOut =
     await Promise.all([tokenDeletion, dispatch(discardWithdrawnPackages())]);
   };
 
-/** Resolves to whether the listings were refreshed. */
-const refreshListings =
+const fetchListings =
   (signal) =>
   async (dispatch, _getState, { airlineServer }) => {
     dispatch(checkStarted());
@@ -62,6 +66,30 @@ const refreshListings =
     }
   };
 
+/** Resolves to whether the listings were refreshed. */
+const refreshListings = () => async (dispatch, getState) => {
+  if (!selectAccount(getState()) || selectIsChecking(getState())) return false;
+  const isRefreshed = await dispatch(runInSession((signal) => dispatch(fetchListings(signal))));
+  if (isRefreshed) await dispatch(discardWithdrawnPackages());
+  return isRefreshed;
+};
+
+/**
+ * Resolves as downloadPackage does. The server sends the file of its current listing, which does
+ * not match `listing` when a publication has replaced that since the last check.
+ */
+export const downloadCurrentPackage = (listing) => async (dispatch, getState) => {
+  const qrhPackage = await dispatch(downloadPackage(listing));
+  const failure = selectDownload(getState(), listing.checksum)?.failure;
+  if (!failure || !isListingMismatch(failure)) return qrhPackage;
+
+  await dispatch(refreshListings());
+  const replacement = selectListings(getState()).find(
+    ({ id, checksum }) => id === listing.id && checksum !== listing.checksum,
+  );
+  return replacement ? dispatch(downloadPackage(replacement)) : null;
+};
+
 /**
  * Refreshes the listings and downloads the updates of the installed aircraft types.
  * An automatic check does not download a defective file a second time.
@@ -69,10 +97,8 @@ const refreshListings =
 export const checkForUpdates =
   ({ isAutomatic = false } = {}) =>
   async (dispatch, getState) => {
-    if (!selectAccount(getState()) || selectIsChecking(getState())) return;
-    const isRefreshed = await dispatch(runInSession((signal) => dispatch(refreshListings(signal))));
+    const isRefreshed = await dispatch(refreshListings());
     if (!isRefreshed) return;
-    await dispatch(discardWithdrawnPackages());
 
     // One download at a time, because each is held in memory.
     for (const listing of selectMissingUpdates(getState())) {

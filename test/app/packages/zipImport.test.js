@@ -102,6 +102,17 @@ test('cancelling an import keeps the prior data', async () => {
   await expectVersionInUse('1');
 });
 
+test('a double tap on "Import ZIP" opens one file picker', async () => {
+  const app = await renderInstalledApp();
+  const pickFile = jest.spyOn(app.services.filePicker, 'pickFile');
+  pickFile.mockReturnValue(new Promise(() => {}));
+  await importFile(app);
+
+  await pressText('Import ZIP');
+
+  expect(pickFile).toHaveBeenCalledTimes(1);
+});
+
 test('a version without the selected MSN asks for another aircraft', async () => {
   await importFile(
     await renderInstalledApp(),

@@ -43,6 +43,15 @@ test('a first launch goes from the sign-in to the evacuation procedure', async (
   expect(await screen.findByText('Revision 1')).toBeOnTheScreen();
 });
 
+test('downloads the revision that replaced the listed one after the last check', async () => {
+  await publishOnFakeServer(services, buildRevisionZip('1'));
+  await submitForm();
+  await publishOnFakeServer(services, buildRevisionZip('2'));
+  await pressButton('Download CX-200');
+  await pressText('X-SAMB');
+  expect(await screen.findByText('Revision 2')).toBeOnTheScreen();
+});
+
 test('normalises the address and the e-mail but not the password', async () => {
   const signIn = jest.spyOn(services.airlineServer, 'signIn');
   await submitForm({

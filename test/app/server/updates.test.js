@@ -23,11 +23,14 @@ let services;
 const publishRevision = (manifestOptions) =>
   publishOnFakeServer(services, buildRevisionZip('2', manifestOptions));
 
-const renderSignedInApp = () =>
+const renderSignedInApp = (state) =>
   renderAppWithHandbook({
     services,
     zip: buildRevisionZip('1', { effectiveDate: '2027-01-04' }),
-    state: { server: { account: FAKE_ACCOUNT, serverUrl: 'https://qrh.airline.example' } },
+    state: {
+      server: { account: FAKE_ACCOUNT, serverUrl: 'https://qrh.airline.example' },
+      ...state,
+    },
   });
 
 async function renderAppWithUpdate(manifestOptions) {
@@ -106,6 +109,45 @@ test('asks before going back to an earlier effective date', async () => {
   await expectEvacuationText('Revision 1');
 });
 
+test('asks before clearing the marked step of a procedure', async () => {
+  await publishRevision();
+  await renderSignedInApp({ currentSteps: { evacuation: { itemId: '1', markedAt: Date.now() } } });
+  await openTab('ABN');
+  await pressText(UPDATE_READY_TEXT);
+  expect(screen.getByText(/clears the step that you marked/)).toBeOnTheScreen();
+});
+
+describe('an update whose download failed', () => {
+  const NOT_DOWNLOADED_TEXT = 'Update not downloaded: CX-200 QRH 2027.2';
+
+  async function renderAppWithFailedDownload(listingFields) {
+    const checksum = '0'.repeat(64);
+    await publishOnFakeServer(services, buildRevisionZip('2'), { checksum, ...listingFields });
+    const app = await renderSignedInApp();
+    await openTab('ABN');
+    return app;
+  }
+
+  test('is reported on the handbook tabs, with a link to the reason', async () => {
+    await renderAppWithFailedDownload();
+    await pressText(NOT_DOWNLOADED_TEXT);
+    expect(screen.getByText('Download damaged')).toBeOnTheScreen();
+  });
+
+  test('is still reported after an offline restart', async () => {
+    const app = await renderAppWithFailedDownload();
+    services.airlineServer.errorCode = 'unreachable';
+    await restartApp(app);
+    await openTab('ABN');
+    expect(screen.getByText(NOT_DOWNLOADED_TEXT)).toBeOnTheScreen();
+  });
+
+  test('is not reported before its effective date', async () => {
+    await renderAppWithFailedDownload({ effectiveDate: '2027-01-13' });
+    expect(screen.queryByText(NOT_DOWNLOADED_TEXT)).toBeNull();
+  });
+});
+
 test.each([
   ['unreachable', 'Server unreachable'],
   ['refused', 'Server refused the request'],
@@ -128,6 +170,11 @@ describe('an expired login', () => {
   });
 
   test('keeps the handbook', () => expectEvacuationText('Revision 1'));
+
+  test('leaves the form as the only "Sign in" control on the server screen', async () => {
+    await pressText('Handbook updates are paused.');
+    expect(screen.getAllByText('Sign in')).toHaveLength(1);
+  });
 
   test('is renewed with the password alone', async () => {
     services.airlineServer.errorCode = null;

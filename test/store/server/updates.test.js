@@ -4,6 +4,7 @@ import {
   selectActivePackage,
   selectDownloadedPackages,
 } from '../../../store/packages/packagesSlice.js';
+import { removePackage } from '../../../store/packages/packageThunks.js';
 import { installDownloadedPackage } from '../../../store/server/downloadThunks.js';
 import { selectListings } from '../../../store/server/serverSlice.js';
 import {
@@ -106,6 +107,14 @@ test('a cancelled download leaves no files and no failure', async () => {
   await checkWithCallbackInDownload(() => store.dispatch(downloadCancelled(checksum)));
   expect(selectDownload(store.getState(), checksum)).toBeUndefined();
   await expectOnlyRevision('1');
+});
+
+test('removing a package cancels the download of its update', async () => {
+  const { checksum } = await publishOnFakeServer(services, buildRevisionZip('2'));
+  const { id } = selectActivePackage(store.getState());
+  await checkWithCallbackInDownload(() => store.dispatch(removePackage(id)));
+  expect(selectDownload(store.getState(), checksum)).toBeUndefined();
+  expect(listDownloadedVersions()).toEqual([]);
 });
 
 test.each([
