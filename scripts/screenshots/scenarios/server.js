@@ -50,7 +50,7 @@ async function stubAirlineServer({ listings, zipBytes }) {
     })),
     sendPasswordReset: createStub(() => {}),
     refreshAirlineId: createStub(() => window.serverAirlineId),
-    listPackages: createStub(() => listings),
+    listPackages: createStub(() => window.serverListings ?? listings),
     // The download of the second listing never completes.
     downloadPackage: createStub(({ id }, { onProgress }) =>
       id === listings[0].id ? new Uint8Array(zipBytes) : new Promise(() => onProgress(0.42)),
@@ -85,6 +85,9 @@ export const serverSignIn = {
     await setServerState(page, { serverErrorCode: 'invalidCredentials' });
     await submitSignIn(page);
     await capture('server-sign-in-refused');
+    await setServerState(page, { serverErrorCode: 'unreachable' });
+    await pressButton(page, 'Sign in');
+    await capture('server-sign-in-unreachable');
 
     await setServerState(page, { serverErrorCode: null, serverAirlineId: null });
     await pressButton(page, 'Forgot password?');
@@ -95,7 +98,10 @@ export const serverSignIn = {
 
     await pressButton(page, 'Sign in');
     await capture('server-no-airline');
-    await setServerState(page, { serverAirlineId: 'sample-air' });
+    await setServerState(page, { serverAirlineId: 'sample-air', serverListings: [] });
+    await pressText(page, 'Check for updates');
+    await capture('server-nothing-published');
+    await setServerState(page, { serverListings: null });
     await pressText(page, 'Check for updates');
     await pressButton(page, 'Download CX-400');
     await capture('server-downloading');
@@ -136,5 +142,27 @@ export const serverUpdate = {
     await pressText(page, 'Check for updates');
     await pressText(page, 'Handbook updates are paused.');
     await capture('server-update-login-expired');
+  },
+};
+
+export const serverPendingUpdate = {
+  async run({ page, capture }) {
+    await loadSampleHandbook(page);
+    await openTab(page, 'SET');
+    await openServerScreen(page);
+    const damagedListing = { ...REVISION_LISTING, checksum: '1'.repeat(64) };
+    await setServerState(page, { serverListings: [damagedListing] });
+    await submitSignIn(page);
+    await getText(page, 'Download damaged').waitFor();
+    await capture('server-update-damaged');
+    await openTab(page, 'ABN');
+    await capture('server-update-not-downloaded');
+
+    await page.clock.setFixedTime(Date.parse('2026-01-01T06:00Z'));
+    await setServerState(page, { serverListings: null });
+    await pressText(page, 'Details');
+    await pressButton(page, 'Try again');
+    await getText(page, 'Update coming').waitFor();
+    await capture('server-update-not-effective');
   },
 };
