@@ -1,6 +1,7 @@
 import JSZip from 'jszip';
 import { assertEntryCount, assertUnpackedSize, assertZipSize } from '../limits.js';
 import { PackageError } from '../PackageError.js';
+import { listDeclaredNames } from './listDeclaredNames.js';
 import { normalizePath } from './normalizePath.js';
 import { getDeclaredSize, inflateEntry } from './zipEntry.js';
 
@@ -9,6 +10,8 @@ export const MANIFEST_PATH = 'manifest.xml';
 const MANIFEST_KEY_PATTERN = /^([^/]+\/)?manifest\.xml$/;
 const MACOS_METADATA_PATTERN = /(^|\/)(__macosx\/|\._)/;
 
+const isXmlName = (name) => /\.xml$/i.test(name);
+
 // JSZip passes over every byte before it refuses a file, which takes seconds for a large PDF.
 function assertZipSignature(zipBytes) {
   if (String.fromCharCode(zipBytes[0], zipBytes[1]) !== 'PK') {
@@ -16,9 +19,20 @@ function assertZipSignature(zipBytes) {
   }
 }
 
+// JSZip omits or renames an entry with a damaged header, which would lose the optional trim.xml.
+function assertAllXmlEntriesLoaded(zipBytes, entries) {
+  const declaredCount = listDeclaredNames(zipBytes).filter(isXmlName).length;
+  const loadedCount = entries.filter(({ name }) => isXmlName(name)).length;
+  if (loadedCount < declaredCount) {
+    throw new Error(`JSZip loaded ${loadedCount} of ${declaredCount} declared XML entries`);
+  }
+}
+
 async function loadEntries(zipBytes) {
   try {
-    return Object.values((await JSZip.loadAsync(zipBytes)).files);
+    const entries = Object.values((await JSZip.loadAsync(zipBytes)).files);
+    assertAllXmlEntriesLoaded(zipBytes, entries);
+    return entries;
   } catch (error) {
     const reason = /encrypted/i.test(error.message)
       ? 'the ZIP file is password-protected'
@@ -70,7 +84,7 @@ export async function openArchive(zipBytes, timeSlicer) {
   let readByteCount = 0;
 
   return {
-    xmlEntries: [...entriesByKey.values()].filter((entry) => /\.xml$/i.test(entry.name)),
+    xmlEntries: [...entriesByKey.values()].filter(({ name }) => isXmlName(name)),
 
     /** Returns the JSZip entry at `path` from the package root, or undefined. */
     findEntry: (path) => entriesByKey.get(rootPrefix + normalizePath(path)),

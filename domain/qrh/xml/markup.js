@@ -3,7 +3,7 @@ import { PackageError } from '../PackageError.js';
 // Comments, CDATA and processing instructions match first, so the groups capture only outside them.
 const OPAQUE_MARKUP_PATTERN = /<!--[^]*?-->|<!\[CDATA\[[^]*?\]\]>|<\?[^]*?\?>/g;
 const CHECKED_MARKUP_PATTERN = new RegExp(
-  `${OPAQUE_MARKUP_PATTERN.source}|(<[!?][\\w[-]*)|&(#?\\w+);`,
+  `${OPAQUE_MARKUP_PATTERN.source}|(<[!?][\\w[-]*|</[^<>]*/>)|&(#?\\w+);`,
   'g',
 );
 
@@ -22,13 +22,16 @@ const isKnownReference = (name) =>
   PREDEFINED_ENTITIES.includes(name) ||
   (CHARACTER_REFERENCE_PATTERN.test(name) && isXmlCharacter(Number(name.replace('#', '0'))));
 
-/** Refuses a DOCTYPE, and the references that the parser would drop or leave undecoded. */
+/**
+ * Refuses a DOCTYPE, and what the validator accepts but the parser drops or leaves undecoded:
+ * unknown references, and tags of the form `</name/>`.
+ */
 export function assertSupportedMarkup(xml) {
-  for (const [, declaration, referenceName] of xml.matchAll(CHECKED_MARKUP_PATTERN)) {
-    if (declaration?.toUpperCase() === '<!DOCTYPE') {
+  for (const [, markup, referenceName] of xml.matchAll(CHECKED_MARKUP_PATTERN)) {
+    if (markup?.toUpperCase() === '<!DOCTYPE') {
       throw new PackageError('a DOCTYPE is not allowed');
     }
-    if (declaration) throw new PackageError(`malformed XML at "${declaration}"`);
+    if (markup) throw new PackageError(`malformed XML at "${markup}"`);
     if (referenceName && !isKnownReference(referenceName)) {
       throw new PackageError(`unknown character reference "&${referenceName};"`);
     }
