@@ -55,7 +55,6 @@ export function ChecklistSections({ banners }) {
 
   return (
     <SidebarLayout sidebar={isTablet && sidebar}>
-      <ScrollView style={styles.banners}>{banners}</ScrollView>
       <DocumentList
         documents={sections}
         expandedIds={expandedIds}
@@ -63,6 +62,8 @@ export function ChecklistSections({ banners }) {
         onContinue={continueToSection}
         scrollRequest={scrollRequest}
       />
+      {/* Below the list, a banner that appears or closes moves no row. */}
+      <ScrollView style={styles.banners}>{banners}</ScrollView>
     </SidebarLayout>
   );
 }

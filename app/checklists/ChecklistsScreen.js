@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmSheet } from '../../components/ConfirmSheet.js';
+import { useSelector } from 'react-redux';
 import { HandbookScreen } from '../../components/HandbookScreen.js';
 import { IconButton } from '../../components/IconButton.js';
 import { ReceivedChecksBanner } from '../../components/peer/ReceivedChecksBanner.js';
@@ -9,24 +8,20 @@ import { SyncPausedBanner } from '../../components/peer/SyncPausedBanner.js';
 import { SyncStatusButton } from '../../components/peer/SyncStatusButton.js';
 import { SPACING } from '../../constants/layout.js';
 import { selectSectorStartedAt } from '../../store/checklist/checklistSelectors.js';
-import { startNextSector } from '../../store/checklist/checklistThunks.js';
-import { selectActivePeer } from '../../store/peers/peersSlice.js';
 import { ChecklistSections } from './ChecklistSections.js';
+import { NextSectorSheet } from './NextSectorSheet.js';
 import { StaleChecksBanner } from './StaleChecksBanner.js';
 
 export function ChecklistsScreen() {
-  const dispatch = useDispatch();
   const sectorStartedAt = useSelector(selectSectorStartedAt);
-  const peerName = useSelector((state) => selectActivePeer(state)?.name);
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const requestReset = () => setIsConfirmingReset(true);
-  const resetScope = peerName ? `, here and on ${peerName}` : '';
 
   const banners = (
     <>
       <SyncPausedBanner style={styles.banner} />
       <ReceivedChecksBanner onReset={requestReset} style={styles.banner} />
-      <StaleChecksBanner onReset={requestReset} />
+      <StaleChecksBanner />
     </>
   );
 
@@ -38,19 +33,11 @@ export function ChecklistsScreen() {
     >
       {/* The key makes each sector start at the first checklist. */}
       <ChecklistSections key={sectorStartedAt} banners={banners} />
-      {isConfirmingReset && (
-        <ConfirmSheet
-          title="Next sector"
-          message={`Every checklist is unchecked and the CG is cleared${resetScope}.`}
-          confirmLabel="Reset for next sector"
-          onConfirm={() => dispatch(startNextSector())}
-          onClose={() => setIsConfirmingReset(false)}
-        />
-      )}
+      {isConfirmingReset && <NextSectorSheet onClose={() => setIsConfirmingReset(false)} />}
     </HandbookScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+  banner: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
 });

@@ -1,29 +1,55 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { SPACING } from '../../constants/layout.js';
+import { MAX_ENTRY_AGE_MS } from '../../domain/checklist/entryAge.js';
 import { formatUtcDateTime } from '../../domain/time/formatTime.js';
-import { HOUR_MS, MINUTE_MS } from '../../domain/time/units.js';
+import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { selectOldestCheckAt } from '../../store/checklist/checklistSelectors.js';
+import {
+  selectCgEnteredAt,
+  selectOldestCheckAt,
+} from '../../store/checklist/checklistSelectors.js';
+import { NextSectorSheet } from './NextSectorSheet.js';
 
-const MAX_CHECK_AGE_MS = 12 * HOUR_MS;
+function describeStaleEntries({ oldestCheckAt, cgEnteredAt, now }) {
+  if (now - oldestCheckAt > MAX_ENTRY_AGE_MS) {
+    return {
+      title: 'Checks from an earlier flight?',
+      message: `The first item was checked on ${formatUtcDateTime(oldestCheckAt)}, more than 12 hours ago.`,
+    };
+  }
+  if (now - cgEnteredAt > MAX_ENTRY_AGE_MS) {
+    return {
+      title: 'CG from an earlier flight?',
+      message: `The CG was entered on ${formatUtcDateTime(cgEnteredAt)}, more than 12 hours ago.`,
+    };
+  }
+  return null;
+}
 
-export function StaleChecksBanner({ onReset }) {
+export function StaleChecksBanner() {
   const oldestCheckAt = useSelector(selectOldestCheckAt);
+  const cgEnteredAt = useSelector(selectCgEnteredAt);
   const now = useCurrentTime(MINUTE_MS);
-  if (now - oldestCheckAt <= MAX_CHECK_AGE_MS) return null;
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const texts = describeStaleEntries({ oldestCheckAt, cgEnteredAt, now });
 
   return (
-    <Banner
-      title="Checks from an earlier flight?"
-      message={`The first item was checked on ${formatUtcDateTime(oldestCheckAt)}, more than 12 hours ago.`}
-      actions={[{ label: 'Reset checklists', onPress: onReset }]}
-      style={styles.banner}
-    />
+    <>
+      {texts && (
+        <Banner
+          {...texts}
+          actions={[{ label: 'Reset checklists', onPress: () => setIsConfirmingReset(true) }]}
+          style={styles.banner}
+        />
+      )}
+      {isConfirmingReset && <NextSectorSheet onClose={() => setIsConfirmingReset(false)} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+  banner: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
 });

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../constants/layout.js';
 import { PROCEDURE_TEXT_SCALES, TABLET_TEXT_SCALE } from '../../constants/typography.js';
@@ -12,21 +12,27 @@ import { selectSettings } from '../../store/settings/settingsSlice.js';
 import { CardSegment } from '../CardSegment.js';
 import { SectionLabel } from '../SectionLabel.js';
 import { BlockRow } from './BlockRow.js';
+import { PinnedSectionHeader } from './checklist/PinnedSectionHeader.js';
 import { SectionFooter } from './checklist/SectionFooter.js';
 import { SectionHeader } from './checklist/SectionHeader.js';
 import { EndMarker } from './EndMarker.js';
 import { ProcedureHeader } from './ProcedureHeader.js';
+import { useDocumentScroll } from './useDocumentScroll.js';
 
 const END_LABELS = { OPS: 'End of data', OEB: 'End of bulletin' };
 const DRAW_DISTANCE = 800;
-const SCROLL_ANCHORING = { disabled: true };
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.block?.type ?? row.type;
 
+// The row above an action often holds its condition or caution.
+const findContextRowIndex = (rows, itemId) =>
+  Math.max(0, rows.findIndex((row) => row.block?.itemId === itemId) - 1);
+
 /**
  * The document renderer: one card per document, virtualised by block. Cards collapse when
  * `onToggleDocument` is given. Each new `scrollRequest`, `{ documentId }`, scrolls to that card.
+ * With `initialItemId` the list opens at that action.
  */
 export function DocumentList({
   documents,
@@ -34,8 +40,8 @@ export function DocumentList({
   onToggleDocument,
   onContinue,
   scrollRequest,
+  initialItemId,
 }) {
-  const listRef = useRef(null);
   const textSize = useSelector((state) => selectSettings(state).procedureTextSize);
   const textScale = PROCEDURE_TEXT_SCALES[textSize] * (useIsTablet() ? TABLET_TEXT_SCALE : 1);
   const [collapsedSectionKeys, toggleSection] = useToggleList();
@@ -43,16 +49,7 @@ export function DocumentList({
     () => buildListRows(documents, expandedIds, collapsedSectionKeys),
     [documents, expandedIds, collapsedSectionKeys],
   );
-
-  const scrollToDocument = useEffectEvent((documentId) => {
-    listRef.current.scrollToIndex({
-      index: rows.findIndex((row) => row.document.id === documentId),
-      animated: false,
-    });
-  });
-  useEffect(() => {
-    if (scrollRequest) scrollToDocument(scrollRequest.documentId);
-  }, [scrollRequest]);
+  const { scrolledDocument, listProps } = useDocumentScroll(rows, scrollRequest);
 
   function renderRow({ item: row }) {
     const { document } = row;
@@ -95,22 +92,26 @@ export function DocumentList({
   }
 
   return (
-    <TextScaleContext value={textScale}>
-      <FlashList
-        ref={listRef}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={getRowKey}
-        getItemType={getRowType}
-        drawDistance={DRAW_DISTANCE}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        contentContainerStyle={styles.list}
-      />
-    </TextScaleContext>
+    <View style={styles.container}>
+      <TextScaleContext value={textScale}>
+        <FlashList
+          {...listProps}
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={getRowKey}
+          getItemType={getRowType}
+          initialScrollIndex={initialItemId && findContextRowIndex(rows, initialItemId)}
+          drawDistance={DRAW_DISTANCE}
+          contentContainerStyle={styles.list}
+        />
+      </TextScaleContext>
+      {scrolledDocument?.tab === 'CKL' && <PinnedSectionHeader section={scrolledDocument} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   list: { paddingHorizontal: SPACING.lg },
   category: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   body: { paddingHorizontal: SPACING.lg },

@@ -4,7 +4,7 @@ import { DocumentList } from './DocumentList.js';
 import { QueryFallback } from './QueryFallback.js';
 
 /** Loads and shows the document of a catalog `summary`, always expanded. */
-export function SingleDocument({ summary }) {
+export function SingleDocument({ summary, initialItemId }) {
   const query = useDocument(summary.fileName);
   const document = query.currentData;
   const listProps = useMemo(
@@ -14,5 +14,5 @@ export function SingleDocument({ summary }) {
 
   if (!document) return <QueryFallback query={query} />;
   // The key makes each document start at its first step.
-  return <DocumentList key={document.id} {...listProps} />;
+  return <DocumentList key={document.id} initialItemId={initialItemId} {...listProps} />;
 }

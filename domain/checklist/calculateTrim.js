@@ -24,6 +24,13 @@ export function calculateTrim({ rows }, cgPercent) {
   return roundToTenth(lowerRow.thsDeg + fraction * (upperRow.thsDeg - lowerRow.thsDeg));
 }
 
+/** Returns "noTable", "missing", "outOfRange" or "valid". `trimTable` may be undefined. */
+export function getCgStatus(trimTable, cgText) {
+  if (!trimTable) return 'noTable';
+  if (cgText === '') return 'missing';
+  return calculateTrim(trimTable, Number(cgText)) === null ? 'outOfRange' : 'valid';
+}
+
 /** Returns "UP", "DN", or an empty string for neutral trim. */
 export function getTrimDirection(thsDeg) {
   if (thsDeg === 0) return '';

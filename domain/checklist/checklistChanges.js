@@ -2,13 +2,15 @@
 // any number of times, gives the same state, so two devices converge by exchanging changes.
 //
 // Every change has `updatedAt` (epoch milliseconds), `updatedBy` (device id) and one `type`:
-//   item          { sectionId, itemId, checked }  A checked condition means "Does not apply".
+//   item          { sectionId, itemId, checked }  Checks an action or a condition.
 //   expansion     { sectionId, expanded }
 //   sectionReset  { sectionId }                   Removes the section's older item changes.
 //   fullReset     {}                              Removes every older change.
 import { isNewer } from '../sync/lastWriteWins.js';
 
 export const EMPTY_CHANGES = { items: {}, expansions: {}, sectionResets: {}, fullReset: null };
+
+const SIMULTANEOUS_CHECK_WINDOW_MS = 1500;
 
 const filterValues = (object, predicate) =>
   Object.fromEntries(Object.entries(object).filter(([, value]) => predicate(value)));
@@ -47,6 +49,12 @@ export function applyChange(changes, change) {
       throw new Error(`Unknown checklist change type: ${change.type}`);
   }
 }
+
+/** Whether `item` is a check that another device made moments before `now`. */
+export const isSimultaneousCheck = (item, deviceId, now) =>
+  Boolean(item?.checked) &&
+  item.updatedBy !== deviceId &&
+  Math.abs(now - item.updatedAt) < SIMULTANEOUS_CHECK_WINDOW_MS;
 
 /** Lists the resets first, so that a receiver removes superseded checks before it adds any. */
 export const listChanges = ({ items, expansions, sectionResets, fullReset }) => [

@@ -1,11 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { HOUR_MS } from '../../domain/time/units.js';
+import { MAX_ENTRY_AGE_MS } from '../../domain/checklist/entryAge.js';
 import { isFullReset } from '../checklist/checklistSlice.js';
 import { isHandbookChanged } from '../packages/packagesSlice.js';
 import { getSharedTime } from '../peers/peersSlice.js';
-
-// A mark left from an earlier flight would suggest that the steps above it are done.
-const MARK_LIFETIME_MS = 12 * HOUR_MS;
 
 const keepMarksAfter = (marks, instant) =>
   Object.fromEntries(Object.entries(marks).filter(([, { markedAt }]) => markedAt > instant));
@@ -19,7 +16,8 @@ export const currentStepsSlice = createSlice({
       if (state[documentId]?.itemId === itemId) delete state[documentId];
       else state[documentId] = { itemId, markedAt };
     },
-    expiredStepsCleared: (state, { payload: now }) => keepMarksAfter(state, now - MARK_LIFETIME_MS),
+    // A mark left from an earlier flight would suggest that the steps above it are done.
+    expiredStepsCleared: (state, { payload: now }) => keepMarksAfter(state, now - MAX_ENTRY_AGE_MS),
   },
   extraReducers: (builder) => {
     builder
@@ -31,11 +29,14 @@ export const currentStepsSlice = createSlice({
   },
   selectors: {
     selectCurrentStepId: (state, documentId) => state[documentId]?.itemId,
+    /** Infinity when no step is marked. */
+    selectNextStepExpiryAt: (state) =>
+      Math.min(...Object.values(state).map(({ markedAt }) => markedAt)) + MAX_ENTRY_AGE_MS,
   },
 });
 
 export const { currentStepToggled, expiredStepsCleared } = currentStepsSlice.actions;
-export const { selectCurrentStepId } = currentStepsSlice.selectors;
+export const { selectCurrentStepId, selectNextStepExpiryAt } = currentStepsSlice.selectors;
 
 export const toggleCurrentStep = (documentId, itemId) => (dispatch, getState) =>
   dispatch(currentStepToggled({ documentId, itemId, markedAt: getSharedTime(getState()) }));

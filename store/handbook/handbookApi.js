@@ -100,3 +100,10 @@ export const selectHandbookKey = createSelector(
   [selectActivePackageId, selectSelectedAircraft],
   (packageId, aircraft) => (aircraft ? { packageId, msn: aircraft.msn } : skipToken),
 );
+
+const selectCatalogQuerySelector = createSelector([selectHandbookKey], (handbookKey) =>
+  handbookApi.endpoints.getCatalog.select(handbookKey),
+);
+
+/** The catalog of the handbook in use, or undefined until a query has loaded it. */
+export const selectCatalog = (state) => selectCatalogQuerySelector(state)(state).data;

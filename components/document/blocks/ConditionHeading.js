@@ -1,11 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/layout.js';
+import { isTextOnlyCondition } from '../../../domain/checklist/calculateSectionProgress.js';
 import { AppText } from '../../AppText.js';
 import { Icon } from '../../Icon.js';
+import { ChecklistItemRow } from '../checklist/ChecklistItemRow.js';
 import { DoesNotApplyButton } from '../checklist/DoesNotApplyButton.js';
 import { HighlightedText } from '../HighlightedText.js';
 
+const createNotedAction = ({ itemId, text }) => ({
+  itemId,
+  challenge: [{ text, bold: true }],
+  response: [{ text: 'NOTED' }],
+});
+
 export function ConditionHeading({ document, block }) {
+  const isChecklist = document.tab === 'CKL';
+  if (isChecklist && isTextOnlyCondition(block))
+    return <ChecklistItemRow section={document} action={createNotedAction(block)} />;
+
   return (
     <View style={styles.row}>
       <View style={styles.condition}>
@@ -16,7 +28,7 @@ export function ConditionHeading({ document, block }) {
           <HighlightedText text={block.text} />
         </AppText>
       </View>
-      {document.tab === 'CKL' && <DoesNotApplyButton section={document} condition={block} />}
+      {isChecklist && <DoesNotApplyButton section={document} condition={block} />}
     </View>
   );
 }

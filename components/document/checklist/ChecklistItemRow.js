@@ -3,34 +3,20 @@ import { useDispatch, useSelector } from 'react-redux';
 import { RADIUS, ROW_MIN_HEIGHT, SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { selectSectionProgress } from '../../../store/checklist/checklistSelectors.js';
-import { toggleItem } from '../../../store/checklist/checklistThunks.js';
-import { AppText } from '../../AppText.js';
+import { pressItem } from '../../../store/checklist/checklistThunks.js';
 import { Icon } from '../../Icon.js';
 import { Touchable } from '../../Touchable.js';
 import { ActionLine } from '../blocks/ActionLine.js';
+import { SkippedMark } from './SkippedMark.js';
+
+const ICON_SIZE = 28;
+const TEXT_OFFSET = SPACING.sm + ICON_SIZE + SPACING.md;
 
 const STATUS_APPEARANCES = {
   open: { icon: 'ellipse-outline' },
   checked: { icon: 'checkmark-circle', color: 'success' },
   notApplicable: { icon: 'remove-circle-outline', color: 'textSecondary' },
 };
-
-// One check can pass over many items. The mark subscribes by itself, so their rows do not render.
-function SkippedMark({ section, itemId }) {
-  const isSkipped = useSelector((state) =>
-    selectSectionProgress(state, section).skippedItemIds.includes(itemId),
-  );
-  if (!isSkipped) return null;
-
-  return (
-    <View style={styles.skippedMark}>
-      <Icon name="alert-circle" size={14} color="caution" />
-      <AppText variant="small" weight="medium" color="caution">
-        Skipped
-      </AppText>
-    </View>
-  );
-}
 
 export function ChecklistItemRow({ section, action }) {
   const { colors } = useTheme();
@@ -51,13 +37,13 @@ export function ChecklistItemRow({ section, action }) {
       aria-checked={status === 'checked'}
       accessibilityHint={isNext ? 'Next item' : undefined}
       disabled={status === 'notApplicable'}
-      onPress={() => dispatch(toggleItem(section.id, itemId))}
+      onPress={() => dispatch(pressItem(section, itemId))}
       style={[styles.row, isNext && nextStyle]}
     >
-      <Icon name={icon} size={28} color={isNext ? 'primary' : color} />
+      <SkippedMark section={section} itemId={itemId} labelOffset={TEXT_OFFSET} />
+      <Icon name={icon} size={ICON_SIZE} color={isNext ? 'primary' : color} />
       <View style={styles.content}>
         <ActionLine action={action} challengeColor={color} responseColor={color} />
-        <SkippedMark section={section} itemId={itemId} />
       </View>
     </Touchable>
   );
@@ -71,11 +57,9 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     marginHorizontal: -10,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: 6,
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: RADIUS.control,
   },
-  content: { flex: 1 },
-  skippedMark: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  content: { flex: 1, paddingVertical: SPACING.lg },
 });

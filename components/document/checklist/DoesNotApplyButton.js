@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { TOUCH_TARGET_SIZE } from '../../../constants/layout.js';
 import { selectIsItemChecked } from '../../../store/checklist/checklistSelectors.js';
-import { toggleItem } from '../../../store/checklist/checklistThunks.js';
+import { requestItemToggle } from '../../../store/checklist/checklistThunks.js';
 import { StatusPill } from '../../StatusPill.js';
 import { Touchable } from '../../Touchable.js';
 
@@ -15,7 +15,7 @@ export function DoesNotApplyButton({ section, condition }) {
       role="checkbox"
       aria-label={`Does not apply: ${condition.text}`}
       aria-checked={isMarked}
-      onPress={() => dispatch(toggleItem(section.id, condition.itemId))}
+      onPress={() => dispatch(requestItemToggle(section.id, condition.itemId))}
       style={styles.button}
     >
       <StatusPill

@@ -14,10 +14,11 @@ import { EndMarker } from '../EndMarker.js';
 
 export function SectionFooter({ document: section, nextDocument, onContinue }) {
   const dispatch = useDispatch();
-  const completedAt = useSelector((state) => selectSectionProgress(state, section).completedAt);
+  const { completedAt, requiredCount } = useSelector((state) =>
+    selectSectionProgress(state, section),
+  );
   const hasChecks = useSelector((state) => selectSectionHasChecks(state, section.id));
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
-  const canContinue = Boolean(completedAt && nextDocument && onContinue);
 
   return (
     <View style={styles.footer}>
@@ -26,10 +27,11 @@ export function SectionFooter({ document: section, nextDocument, onContinue }) {
       ) : (
         <EndMarker label="End of checklist" />
       )}
-      {canContinue && (
+      {nextDocument && onContinue && (
         <Button
           label={`Next: ${nextDocument.title}`}
           variant="secondary"
+          disabled={!completedAt && requiredCount > 0}
           onPress={() => onContinue(section, nextDocument)}
         />
       )}

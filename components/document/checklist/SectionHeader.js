@@ -1,34 +1,36 @@
-import { StyleSheet, View } from 'react-native';
+import { useContext } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { TEXT_VARIANTS } from '../../../constants/typography.js';
+import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import { formatUtcDateTime } from '../../../domain/time/formatTime.js';
 import { selectSectionProgress } from '../../../store/checklist/checklistSelectors.js';
-import { ProgressBar } from '../../ProgressBar.js';
 import { CardHeader } from '../CardHeader.js';
+import { SectionProgressBar } from './SectionProgressBar.js';
 import { SectionStatus } from './SectionStatus.js';
 
+// Every status fits, so a new one never rewraps the title and moves the items under a finger.
+const STATUS_WIDTH = 120;
+const STATUS_HEIGHT = 28;
+
 export function SectionHeader({ document: section, isExpanded, onToggle }) {
-  const { checkedCount, requiredCount, completedAt } = useSelector((state) =>
-    selectSectionProgress(state, section),
+  const completedAt = useSelector((state) => selectSectionProgress(state, section).completedAt);
+  const scale = Math.min(
+    useContext(TextScaleContext) * useWindowDimensions().fontScale,
+    TEXT_VARIANTS.caption.maxScale,
   );
-  const fraction = completedAt ? 1 : checkedCount / Math.max(1, requiredCount);
+  const statusSize = { minWidth: STATUS_WIDTH * scale, minHeight: STATUS_HEIGHT * scale };
 
   return (
     <CardHeader
       title={section.title}
       subtitle={completedAt && !isExpanded ? formatUtcDateTime(completedAt) : undefined}
       status={
-        <View style={styles.status}>
+        <View style={[styles.status, statusSize]}>
           <SectionStatus section={section} />
         </View>
       }
-      divider={
-        <ProgressBar
-          label={`${section.title} progress`}
-          fraction={fraction}
-          color="successGauge"
-          style={styles.progress}
-        />
-      }
+      divider={<SectionProgressBar section={section} />}
       isExpanded={isExpanded}
       onToggle={onToggle}
     />
@@ -36,7 +38,5 @@ export function SectionHeader({ document: section, isExpanded, onToggle }) {
 }
 
 const styles = StyleSheet.create({
-  // Every status fits, so a new one never rewraps the title and moves the items under a finger.
-  status: { minWidth: 112, alignItems: 'flex-end' },
-  progress: { height: 3, borderRadius: 0 },
+  status: { alignItems: 'flex-end', justifyContent: 'center', marginLeft: 'auto' },
 });

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SPACING } from '../../../constants/layout.js';
 import { TextScaleContext } from '../../../context/TextScaleContext.js';
-import { findTrimTable, hasTrimCalculator } from '../../../domain/checklist/calculateTrim.js';
-import { useCatalog, useTabDocuments } from '../../../hooks/useHandbook.js';
-import { selectCgText } from '../../../store/checklist/checklistSelectors.js';
+import { hasTrimCalculator } from '../../../domain/checklist/calculateTrim.js';
+import { useTabDocuments } from '../../../hooks/useHandbook.js';
+import { selectCgText, selectTrimTable } from '../../../store/checklist/checklistSelectors.js';
 import { enterCg } from '../../../store/checklist/checklistThunks.js';
 import { selectSelectedAircraft } from '../../../store/packages/packagesSlice.js';
 import { Banner } from '../../Banner.js';
@@ -18,11 +18,11 @@ export function TrimCalculator() {
   const dispatch = useDispatch();
   const cgText = useSelector(selectCgText);
   const aircraft = useSelector(selectSelectedAircraft);
-  const { currentData: catalog } = useCatalog();
+  const trimTable = useSelector(selectTrimTable);
+  // This query also loads the catalog, which holds the trim tables.
   const sectionsQuery = useTabDocuments('CKL');
-  if (!catalog || !sectionsQuery.currentData) return <QueryFallback query={sectionsQuery} />;
+  if (!sectionsQuery.currentData) return <QueryFallback query={sectionsQuery} />;
 
-  const trimTable = findTrimTable(catalog.trimTables, aircraft.variant);
   if (!trimTable) {
     return (
       <Banner

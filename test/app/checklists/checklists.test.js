@@ -8,6 +8,7 @@ import {
   pressRole,
   renderAppWithHandbook,
   restartApp,
+  typeText,
 } from '../../support/renderApp.js';
 
 const SECTIONS = [
@@ -125,4 +126,19 @@ test.each([
   await restartOnChecklists(ageHours * HOUR_MS);
 
   expect(screen.queryAllByText('Checks from an earlier flight?')).toHaveLength(expectedCount);
+});
+
+test('a checklist opened from search also offers to reset old checks', async () => {
+  await toggleItems('Doors');
+  await restartApp(app, 13 * HOUR_MS);
+
+  await pressButton('Search');
+  await typeText('Search procedures and ECAM', 'before start');
+  await pressRole('link', /Before start/);
+
+  expect(screen.getByText('Checks from an earlier flight?')).toBeOnTheScreen();
+});
+
+test('the button to the next section holds its space until the section is complete', () => {
+  expect(screen.getByRole('button', { name: 'Next: Taxi' })).toBeDisabled();
 });

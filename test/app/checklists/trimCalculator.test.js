@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { HOUR_MS } from '../../../domain/time/units.js';
 import { buildPackageZip } from '../../support/buildPackageZip.js';
-import { createChecklistXml } from '../../support/documentXml.js';
+import { createActionXml, createChecklistXml } from '../../support/documentXml.js';
 import {
   openTab,
   pressButton,
@@ -60,4 +61,51 @@ test('says when the aircraft has no trim table', async () => {
   await openTab('CKL');
 
   expect(await screen.findByText('No trim data')).toBeOnTheScreen();
+});
+
+test.each([
+  ['no CG', ''],
+  ['a CG out of range', '40.1'],
+])('refuses the trim check with %s', async (_description, cgText) => {
+  await enterCg(cgText);
+
+  await pressRole('checkbox', /Pitch trim/);
+
+  expect(screen.getByRole('checkbox', { name: /Pitch trim/ })).not.toBeChecked();
+  expect(screen.getByText('Enter a CG within the table first.')).toBeOnTheScreen();
+});
+
+test('the request for a CG closes when one is entered', async () => {
+  await enterCg('');
+  await pressRole('checkbox', /Pitch trim/);
+
+  await pressKeys('27');
+
+  expect(screen.queryByText('Enter a CG within the table first.')).toBeNull();
+});
+
+test('the trim check completes its section with a CG in range', async () => {
+  await enterCg('27');
+
+  await pressRole('checkbox', /Pitch trim/);
+
+  expect(screen.getByText('Complete')).toBeOnTheScreen();
+});
+
+test('the trim check needs no CG when the aircraft has no trim table', async () => {
+  const section = createChecklistXml(`<trimCalculator/>${createActionXml('Pitch trim')}`);
+  await renderAppWithHandbook({ zip: buildPackageZip({ documents: [section] }) });
+  await openTab('CKL');
+
+  await pressRole('checkbox', /Pitch trim/);
+
+  expect(screen.getByText('Complete')).toBeOnTheScreen();
+});
+
+test('a CG that is 13 hours old offers the reset', async () => {
+  await restartApp(await enterCg('27'), 13 * HOUR_MS);
+
+  await openTab('CKL');
+
+  expect(await screen.findByText('CG from an earlier flight?')).toBeOnTheScreen();
 });
