@@ -12,6 +12,7 @@ import {
   usePrefetch,
 } from '../../store/handbook/handbookApi.js';
 import { EmergencySelector } from './EmergencySelector.js';
+import { ResumeStrip } from './ResumeStrip.js';
 import { useEvacuationShortcut } from './useEvacuationShortcut.js';
 
 const MISSING_PROCEDURE_TITLES = {
@@ -19,7 +20,7 @@ const MISSING_PROCEDURE_TITLES = {
   emergencyLanding: 'No emergency landing procedure',
 };
 
-function EmergencyProcedures() {
+function EmergencyProcedures({ interruptedDocumentId }) {
   const isTablet = useIsTablet();
   const handbookKey = useSelector(selectHandbookKey);
   const indexQuery = useGetEmergencyIndexQuery(handbookKey);
@@ -31,7 +32,7 @@ function EmergencyProcedures() {
     ({ id, emergencyType }) =>
       id === selection.documentId || emergencyType === selection.emergencyType,
   );
-  useEvacuationShortcut(openSummary?.id);
+  useEvacuationShortcut(openSummary);
 
   useEffect(() => {
     summaries
@@ -51,14 +52,17 @@ function EmergencyProcedures() {
       ) : (
         <NoDocumentsView title={MISSING_PROCEDURE_TITLES[selection.emergencyType]} />
       )}
+      {interruptedDocumentId && interruptedDocumentId !== openSummary?.id && (
+        <ResumeStrip documentId={interruptedDocumentId} />
+      )}
     </SidebarLayout>
   );
 }
 
-export function EmergencyScreen() {
+export function EmergencyScreen({ route }) {
   return (
     <HandbookScreen title="Emergency">
-      <EmergencyProcedures />
+      <EmergencyProcedures interruptedDocumentId={route.params?.interruptedDocumentId} />
     </HandbookScreen>
   );
 }

@@ -4,24 +4,32 @@ import { useStore } from 'react-redux';
 import { selectCurrentStepId } from '../../store/handbook/currentStepsSlice.js';
 
 /**
- * Makes a tap on the EMR tab open EVAC. The exception is a return from another tab to a
- * procedure with a marked step, which the crew is still working through.
+ * Makes a tap on the EMR tab open EVAC. If that closes a procedure with a marked step, its id
+ * becomes the route parameter `interruptedDocumentId`.
  */
-export function useEvacuationShortcut(openDocumentId) {
+export function useEvacuationShortcut(openSummary) {
   const navigation = useNavigation();
   const store = useStore();
 
   useEffect(() => {
     const tabNavigation = navigation.getParent();
+    const hasMarkedStep = (documentId) => selectCurrentStepId(store.getState(), documentId);
+
     return tabNavigation.addListener('tabPress', () => {
-      const linkedDocumentIds = navigation
-        .getState()
-        .routes.flatMap((route) => route.params?.documentIds ?? []);
-      const hasMarkedStep = [openDocumentId, ...linkedDocumentIds].some((documentId) =>
-        selectCurrentStepId(store.getState(), documentId),
-      );
-      if (hasMarkedStep && !tabNavigation.isFocused()) return;
-      navigation.reset({ routes: [{ name: 'Home' }] });
+      const [homeRoute, ...pushedRoutes] = navigation.getState().routes;
+      const isEvacuationInProgress =
+        pushedRoutes.length === 0 &&
+        openSummary?.emergencyType === 'evacuation' &&
+        hasMarkedStep(openSummary.id);
+      // A return from another tab then keeps the scroll position.
+      if (isEvacuationInProgress && !tabNavigation.isFocused()) return;
+
+      const interruptedDocumentId = [
+        homeRoute.params?.interruptedDocumentId,
+        openSummary?.id,
+        ...pushedRoutes.flatMap((route) => route.params?.documentIds ?? []),
+      ].findLast(hasMarkedStep);
+      navigation.reset({ routes: [{ name: 'Home', params: { interruptedDocumentId } }] });
     });
-  }, [navigation, openDocumentId, store]);
+  }, [navigation, openSummary, store]);
 }

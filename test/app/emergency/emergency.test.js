@@ -3,6 +3,7 @@ import { HOUR_MS } from '../../../domain/time/units.js';
 import { buildPackageZip } from '../../support/buildPackageZip.js';
 import { createActionXml, createChecklistXml } from '../../support/documentXml.js';
 import {
+  advanceTime,
   openTab,
   pressButton,
   pressText,
@@ -30,15 +31,30 @@ test('the EMR tab opens EVAC from another tab', async () => {
   expect(screen.getByRole('radio', { name: 'EVAC' })).toBeChecked();
 });
 
-test('the EMR tab returns to a procedure with a marked step', async () => {
-  await renderAppWithHandbook();
-  await pressText('SMOKE / FUMES');
-  await pressButton(/Crew oxygen masks/);
-  await openTab('CKL');
+describe('on return to EMR after a step was marked in another procedure', () => {
+  beforeEach(async () => {
+    await renderAppWithHandbook();
+    await pressText('SMOKE / FUMES');
+    await pressButton(/Crew oxygen masks/);
+    await openTab('CKL');
+    await openTab('EMR');
+  });
 
-  await openTab('EMR');
+  test('EVAC is open', () => {
+    expect(screen.getByRole('radio', { name: 'EVAC' })).toBeChecked();
+  });
 
-  expect(await findStep(/Crew oxygen masks/)).toBeSelected();
+  test('"Resume" opens the marked step', async () => {
+    await pressText('Resume');
+
+    expect(await findStep(/Crew oxygen masks/)).toBeSelected();
+  });
+
+  test('"Resume" stays after another tap on the tab', async () => {
+    await openTab('EMR');
+
+    expect(screen.getByText('Resume')).toBeOnTheScreen();
+  });
 });
 
 test('a tap on the active EMR tab opens EVAC even with a marked step', async () => {
@@ -65,6 +81,15 @@ test('a marked step is gone after 12 hours', async () => {
   await pressButton(/Parking brake/);
 
   await restartApp(app, 13 * HOUR_MS);
+
+  expect(await findStep(/Parking brake/)).not.toBeSelected();
+});
+
+test('a marked step is gone after 12 hours in an app that stays open', async () => {
+  await renderAppWithHandbook();
+  await pressButton(/Parking brake/);
+
+  await advanceTime(12 * HOUR_MS);
 
   expect(await findStep(/Parking brake/)).not.toBeSelected();
 });
