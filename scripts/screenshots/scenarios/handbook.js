@@ -7,6 +7,8 @@ import {
   pressButton,
   pressText,
 } from '../../../dev/automation/previewActions.js';
+import { buildPackageZip } from '../../../test/support/buildPackageZip.js';
+import { createActionXml, createChecklistXml } from '../../../test/support/documentXml.js';
 
 async function searchHandbook(page, query) {
   await pressButton(page, 'Search');
@@ -39,6 +41,10 @@ export const procedures = {
     await pressText(page, 'SMOKE / FUMES');
     await page.getByRole('button', { name: /masks/i }).first().click();
     await capture('emergency-marked-step');
+    await openTab(page, 'EMR');
+    await capture('emergency-resume-offer');
+    await pressText(page, 'Resume');
+    await capture('emergency-resumed');
     await openTab(page, 'ABN');
     await capture('abnormal-categories');
     await pressText(page, 'Engines');
@@ -52,6 +58,10 @@ export const procedures = {
       .first()
       .click();
     await capture('manual-oeb');
+    await openTab(page, 'OPS');
+    await capture('operational-data');
+    await openTab(page, 'CAB');
+    await capture('custom-tab');
   },
 };
 
@@ -73,5 +83,74 @@ export const search = {
     await capture('document-illustration');
     await pressButton(page, /^Enlarge/);
     await capture('document-illustration-full-screen');
+  },
+};
+
+export const revision = {
+  async run({ page, capture }) {
+    const zipBytes = await buildPackageZip({
+      qrhVersion: '2027.2',
+      aircraft: [{ msn: '9012', registration: 'X-SAMZ' }],
+      documents: [createChecklistXml(createActionXml('Beacon'))],
+    });
+    await loadSampleHandbook(page);
+    await openTab(page, 'CKL');
+    await page.getByRole('checkbox').first().click();
+    await openTab(page, 'SET');
+    await pressText(page, 'Installed packages');
+    await page.evaluate(() => {
+      const { fileStorage } = window.previewServices;
+      const { writeFile } = fileStorage;
+      const resumed = new Promise((resolve) => {
+        window.resumeWrites = resolve;
+      });
+      fileStorage.writeFile = (path, content) => resumed.then(() => writeFile(path, content));
+    });
+    await importZip(page, zipBytes);
+    await capture('packages-import-progress');
+    await page.evaluate(() => window.resumeWrites());
+    await getText(page, 'Install').waitFor();
+    await capture('packages-install-confirmation');
+    await pressButton(page, 'Install');
+    await getText(page, 'X-SAMZ').waitFor();
+    await openTab(page, 'EMR');
+    await capture('emergency-select-aircraft');
+    await pressButton(page, 'Select aircraft');
+    await page.getByText('X-SAMZ').first().click();
+    await getText(page, 'No evacuation procedure').waitFor();
+    await capture('emergency-no-evacuation');
+  },
+};
+
+export const faults = {
+  async run({ page, capture }) {
+    await loadSampleHandbook(page);
+    await page.evaluate(() => {
+      const { fileStorage } = window.previewServices;
+      const { readText } = fileStorage;
+      fileStorage.readText = async (path) =>
+        (await readText(path)).replaceAll('"type":"action"', '"type":"unknown"');
+    });
+    await openTab(page, 'CKL');
+    await getText(page, 'This screen could not be shown').waitFor();
+    await capture('fault-rendering');
+    await page.reload();
+    await getText(page, 'EMERGENCY EVACUATION').waitFor();
+
+    await page.evaluate(async () => {
+      const { fileStorage } = window.previewServices;
+      await fileStorage.writeFile('state/9000.json', '{');
+      fileStorage.writeFile = () => Promise.reject(new Error('ENOSPC'));
+      fileStorage.readText = () => Promise.reject(new Error('EIO'));
+    });
+    await openTab(page, 'ABN');
+    await capture('fault-document-read');
+    await openTab(page, 'EMR');
+    await pressButton(page, /^Parking brake/);
+    await getText(page, 'Retry').waitFor();
+    await capture('fault-save');
+    await page.reload();
+    await getText(page, 'Saved data could not be read').waitFor();
+    await capture('fault-unreadable-state');
   },
 };

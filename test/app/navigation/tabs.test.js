@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import * as ChecklistSectionsModule from '../../../app/checklists/ChecklistSections.js';
+import { buildPackageZip, formatAttributes } from '../../support/buildPackageZip.js';
 import {
   fireAndSettle,
   openTab,
@@ -68,6 +69,19 @@ test('a custom tab opens from its row in settings', async () => {
 
   expect(await screen.findByText('Equipment')).toBeOnTheScreen();
 });
+
+test.each(['7', 'Home', '__proto__', 'Cabin & galley, aft', 'ÉTOPS/2'])(
+  'a custom tab with the id "%s" opens its document',
+  async (tab) => {
+    const attributes = formatAttributes({ id: 'custom', tab, title: 'Galley' });
+    const documents = [`<document ${attributes}><text>Stow the carts.</text></document>`];
+    await renderAppWithHandbook({ zip: buildPackageZip({ documents }) });
+
+    await openTab(tab.toUpperCase());
+
+    expect(await screen.findByText('Stow the carts.')).toBeOnTheScreen();
+  },
+);
 
 test('a rendering error in one tab leaves EMR working', async () => {
   const spies = [
