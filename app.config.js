@@ -51,7 +51,8 @@ export default {
           'Crosscheck shows your GPS altitude beside the altitude table.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, and App Store Connect rejects a build without this text.
+        motionUsagePermission: 'Crosscheck does not read your motion or fitness activity.',
       },
     ],
     [

@@ -48,6 +48,8 @@ test('iOS has a usage text for exactly the capabilities in use', () => {
     // Added by expo-dev-client, whose build phase removes it from release builds.
     'NSLocalNetworkUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    // Never shown, but required because expo-location links Core Motion.
+    'NSMotionUsageDescription',
   ]);
 });
 
@@ -80,7 +82,7 @@ test('the Android app declares exactly the permissions in use', () => {
 test('the rest-alarm module declares exactly the permissions in use', () => {
   expect(readPermissionNames('modules/rest-alarm/android')).toEqual([
     'FOREGROUND_SERVICE',
-    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+    'FOREGROUND_SERVICE_SPECIAL_USE',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'SCHEDULE_EXACT_ALARM',
