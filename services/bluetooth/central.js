@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import { ScanMode } from 'react-native-ble-plx';
+import { BleAndroidErrorCode, BleErrorCode, ScanMode } from 'react-native-ble-plx';
 
 const CONNECTION_OPTIONS = { requestMTU: 517, timeout: 10_000 };
 const SCAN_OPTIONS = { allowDuplicates: true, scanMode: ScanMode.Balanced };
@@ -14,6 +14,15 @@ const decodeValue = ({ value }) => Buffer.from(value ?? '', 'base64');
 
 // Stopping rejects when the scan or connection has already ended.
 const ignoreError = () => {};
+
+/** Returns null for a link failure, whose status Android reports in the same two fields. */
+function findAttResult({ errorCode, attErrorCode, androidErrorCode }) {
+  const isLinkFailure =
+    errorCode !== BleErrorCode.CharacteristicWriteFailed ||
+    androidErrorCode === BleAndroidErrorCode.Error;
+  // Android reports results from 0x80 as `androidErrorCode`.
+  return isLinkFailure ? null : (attErrorCode ?? androidErrorCode);
+}
 
 async function connect(manager, address, onDisconnected) {
   const cancelConnection = () => manager.cancelDeviceConnection(address).catch(ignoreError);
@@ -44,8 +53,7 @@ async function connect(manager, address, onDisconnected) {
         await manager.writeCharacteristicWithResponseForDevice(address, serviceUuid, uuid, base64);
         return 0;
       } catch (error) {
-        // Android reports results from 0x80 as `androidErrorCode`.
-        const result = error.attErrorCode ?? error.androidErrorCode;
+        const result = findAttResult(error);
         if (!result) throw error;
         return result;
       }

@@ -90,6 +90,18 @@ test.each([0x00, 0x0d, 0x81])(
   },
 );
 
+test.each([
+  ['a disconnection', { errorCode: 201, attErrorCode: 0x08 }],
+  ["Android's generic GATT error", { errorCode: 401, androidErrorCode: 0x85 }],
+])('a write rejects after %s', async (_cause, nativeError) => {
+  const { connection } = await connectAdapters();
+  jest
+    .spyOn(NativeModules.BlePlx, 'writeCharacteristicForDevice')
+    .mockRejectedValue(new Error(JSON.stringify(nativeError)));
+
+  await expect(connection.write(inbox, Buffer.from([1]))).rejects.toMatchObject(nativeError);
+});
+
 test('answers the parts of a long write once, with the first error', async () => {
   const { native } = await connectAdapters({ onWrite: ({ offset }) => (offset ? 0x07 : 0) });
   const writes = [0, 18].map((offset) => ({ offset, value: 'AQ==' }));
