@@ -2,9 +2,16 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 const LOCK_TAG = 'crosscheck';
 
+// On Android this rejects, and keeps the tag, when the activity has been destroyed.
+const releaseLock = () => deactivateKeepAwake(LOCK_TAG).catch(() => {});
+
 export function createKeepAwake() {
   return {
-    activate: () => activateKeepAwakeAsync(LOCK_TAG),
-    deactivate: () => deactivateKeepAwake(LOCK_TAG),
+    activate() {
+      // While it holds the tag of an earlier activity, the library ignores an activation.
+      releaseLock();
+      return activateKeepAwakeAsync(LOCK_TAG);
+    },
+    deactivate: releaseLock,
   };
 }

@@ -1,0 +1,43 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { createKeepAwake } from '../../services/keepAwake.js';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+
+let activity;
+
+// The Android module outlives its activity, and sets the window flag only for the first tag.
+beforeEach(() => {
+  const tags = new Set();
+  activity = { keepsScreenOn: false };
+  activateKeepAwakeAsync.mockImplementation(async (tag) => {
+    if (tags.size === 0) activity.keepsScreenOn = true;
+    tags.add(tag);
+  });
+  deactivateKeepAwake.mockImplementation(async (tag) => {
+    if (!activity) throw new Error('The current activity is no longer available');
+    if (tags.delete(tag)) activity.keepsScreenOn = false;
+  });
+});
+
+test('lets the screen turn off after deactivation', async () => {
+  const keepAwake = createKeepAwake();
+
+  await Promise.all([keepAwake.activate(), keepAwake.deactivate()]);
+
+  expect(activity.keepsScreenOn).toBe(false);
+});
+
+test('keeps the screen on after Android has recreated the activity', async () => {
+  const keepAwake = createKeepAwake();
+  await keepAwake.activate();
+  activity = null;
+  await keepAwake.deactivate();
+  activity = { keepsScreenOn: false };
+
+  await keepAwake.activate();
+
+  expect(activity.keepsScreenOn).toBe(true);
+});
