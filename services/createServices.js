@@ -1,4 +1,3 @@
-import quickCrypto from 'react-native-quick-crypto';
 import { createAirlineServer } from './airlineServer/createAirlineServer.js';
 import { createFirebaseClient } from './airlineServer/createFirebaseClient.js';
 import { fetchServerConfig } from './airlineServer/fetchServerConfig.js';
@@ -17,6 +16,12 @@ import { QrScannerView } from './QrScannerView.js';
 import { createSecureStorage } from './secureStorage.js';
 import { createStoreLookup } from './storeLookup.js';
 
+// The library loads at its first use, because opening the handbook needs no cryptography.
+const lazyQuickCrypto = new Proxy(
+  {},
+  { get: (_target, functionName) => require('react-native-quick-crypto')[functionName] },
+);
+
 export function createServices() {
   const secureStorage = createSecureStorage();
 
@@ -28,7 +33,7 @@ export function createServices() {
     entitlementServer: createEntitlementServer({
       projectId: process.env.EXPO_PUBLIC_PUBLISHER_PROJECT_ID,
     }),
-    crypto: createCrypto(quickCrypto),
+    crypto: createCrypto(lazyQuickCrypto),
     filePicker: createFilePicker(),
     fileStorage: createFileStorage(),
     haptics: createHaptics(),

@@ -1,9 +1,12 @@
-import { requireOptionalNativeModule } from 'expo';
+import { requireNativeModule, requireOptionalNativeModule } from 'expo';
 import * as Widgets from 'expo-widgets';
 import { Platform } from 'react-native';
 import { createLiveActivity } from '../../services/liveActivity/createLiveActivity.js';
 
-jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
+jest.mock('expo', () => ({
+  requireNativeModule: jest.fn(),
+  requireOptionalNativeModule: jest.fn(),
+}));
 jest.mock('expo-widgets', () => ({
   after: (date) => ({ after: date }),
   createLiveActivity: jest.fn(),
@@ -77,6 +80,13 @@ describe('iOS', () => {
     await liveActivity.show('crewRest', FINAL_CONTENT);
     await liveActivity.show('crewRest', { ...FINAL_CONTENT, title: 'Other' });
     expect(instances).toMatchObject([{ dismissal: 'immediate' }, { props: { title: 'Other' } }]);
+  });
+
+  test('resolves to false when a native module is missing', async () => {
+    requireNativeModule.mockImplementationOnce((name) => {
+      throw new Error(`Cannot find native module '${name}'`);
+    });
+    expect(await liveActivity.show('crewRest', CONTENT)).toBe(false);
   });
 
   test('resolves to false when live activities are disabled', async () => {
