@@ -9,7 +9,10 @@ import {
   padding,
 } from '@expo/ui/swift-ui/modifiers';
 
-/** Babel turns this function into a string, so it can use only its arguments and these imports. */
+/**
+ * Babel turns this function into a string, so it can use only its arguments and these imports.
+ * It must contain no escape sequence, because Babel does not escape backslashes in that string.
+ */
 export function CountdownActivity(props, environment) {
   'widget';
   const timerInterval = { lower: new Date(props.startAt), upper: new Date(props.endAt) };
@@ -33,9 +36,7 @@ export function CountdownActivity(props, environment) {
 
   const icon = <Image systemName={props.symbolName} size={18} />;
   const title = <Text modifiers={[font({ size: 16, weight: 'semibold' })]}>{props.title}</Text>;
-  const details = (
-    <Text modifiers={[font({ size: 15 }), monospacedDigit()]}>{props.lines.join('\n')}</Text>
-  );
+  const details = <Text modifiers={[font({ size: 15 }), monospacedDigit()]}>{props.text}</Text>;
 
   return {
     banner: (

@@ -16,8 +16,8 @@ function createActivity(name, symbolName) {
     await instance?.end('immediate').catch(() => {});
   }
 
-  async function show(content) {
-    const props = { ...content, symbolName };
+  async function show({ lines, ...content }) {
+    const props = { ...content, text: lines.join('\n'), symbolName };
     const json = JSON.stringify(props);
     if (dismissing?.json === json) return true;
 

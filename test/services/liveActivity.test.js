@@ -50,7 +50,7 @@ describe('iOS', () => {
   test('starts an activity that becomes stale at endAt and has no timed dismissal', async () => {
     await liveActivity.show('holdover', CONTENT);
     expect(instances).toMatchObject([
-      { props: CONTENT, staleDate: new Date(END_AT), dismissal: null },
+      { props: { text: 'One\nTwo', endAt: END_AT }, staleDate: new Date(END_AT), dismissal: null },
     ]);
   });
 
