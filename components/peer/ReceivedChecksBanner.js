@@ -15,7 +15,7 @@ export function ReceivedChecksBanner({ onReset, style }) {
       message="From an earlier sector?"
       actions={[
         { label: 'Keep', onPress: () => dispatch(receivedChecksAccepted()) },
-        { label: 'Reset checklists', onPress: onReset },
+        { label: 'Reset', onPress: onReset },
       ]}
       style={style}
     />

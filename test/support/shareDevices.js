@@ -4,6 +4,7 @@ import { encodeJson } from '../../peer/radio/framing.js';
 import { ATT_RESULT } from '../../peer/radio/gatt.js';
 import { SHARE_PROTOCOLS } from '../../peer/share/protocols.js';
 import { createAppStore } from '../../store/createAppStore.js';
+import { appClosed } from '../../store/lifecycleActions.js';
 import { startSharing } from '../../store/share/shareThunks.js';
 import { createFakeBluetooth } from '../fakes/bluetooth.js';
 import { createFakeServices } from '../fakes/createFakeServices.js';
@@ -13,6 +14,10 @@ import { seedStoredState } from './storedState.js';
 
 const DISCOVERY_DURATION_MS = 1000;
 
+const openStores = [];
+
+afterEach(() => openStores.splice(0).forEach((store) => store.dispatch(appClosed())));
+
 /** Resolves to the store of an app with `state` stored and the share sheet of `kind` open. */
 export async function createSharingDevice(network, deviceName, kind, state) {
   const bluetooth = createFakeBluetooth({ network, address: deviceName });
@@ -20,6 +25,7 @@ export async function createSharingDevice(network, deviceName, kind, state) {
   await seedEntitlement(services);
   await seedStoredState(services, { ...state, peers: { deviceName } });
   const store = await runWithTimers(createAppStore(services));
+  openStores.push(store);
   const stopSharing = store.dispatch(startSharing(kind));
   await jest.advanceTimersByTimeAsync(DISCOVERY_DURATION_MS);
   return { ...store, services, stopSharing };

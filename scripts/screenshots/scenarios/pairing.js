@@ -7,9 +7,20 @@ import {
   pressText,
 } from '../../../dev/automation/previewActions.js';
 import { HOUR_MS } from '../../../domain/time/units.js';
+import { formatPairingCode, TOKEN_BYTES } from '../../../peer/link/pairingCode.js';
+
+const UNANSWERED_CODE = formatPairingCode({
+  publicKey: Buffer.alloc(32),
+  token: Buffer.alloc(TOKEN_BYTES),
+});
 
 const setBluetoothState = (page, state) =>
   page.evaluate((value) => window.previewServices.bluetooth.setState(value), state);
+
+async function scanText(page, text) {
+  await getText(page, 'Point the camera at the code').waitFor();
+  await page.evaluate((message) => new BroadcastChannel('qr-code').postMessage(message), { text });
+}
 
 async function prepareOtherDevice(page) {
   const otherPage = await openOtherDevice(page);
@@ -36,7 +47,11 @@ export const unpaired = {
 
     await pressText(page, 'Scan a code');
     await capture('pairing-scan');
-    await page.evaluate(() => new BroadcastChannel('qr-code').postMessage({ text: 'Gate B12' }));
+    await scanText(page, UNANSWERED_CODE);
+    await capture('pairing-connecting');
+    await pressButton(page, 'Cancel');
+    await pressText(page, 'Scan a code');
+    await scanText(page, 'Gate B12');
     await capture('pairing-foreign-code');
     await page.evaluate(() => {
       window.previewServices.QrScannerView.isPermissionGranted = false;

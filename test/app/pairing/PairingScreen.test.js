@@ -82,7 +82,7 @@ describe('with a paired device', () => {
 
     expect(firstOfficer.getByText('Synced')).toBeOnTheScreen();
     expect(firstOfficer.getByText('1 check came from the other device')).toBeOnTheScreen();
-    expect(firstOfficer.getByText('Reset checklists')).toBeOnTheScreen();
+    expect(firstOfficer.getByText('Reset')).toBeOnTheScreen();
   });
 
   test('the question about received checks survives a restart', async () => {
