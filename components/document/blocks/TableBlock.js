@@ -1,11 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useContext, useState } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../../constants/layout.js';
-import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { AppText } from '../../AppText.js';
 import { Icon } from '../../Icon.js';
+import { useCaptionScale } from '../useCaptionScale.js';
 import { CELL_PADDING, TableRow } from './TableRow.js';
 
 // Just over a Rubik digit at the caption size, so that a figure never breaks across lines.
@@ -27,7 +27,7 @@ function calculateColumnEdges(columns, availableWidth, scale) {
 
 export function TableBlock({ block }) {
   const { colors } = useTheme();
-  const scale = useContext(TextScaleContext) * useWindowDimensions().fontScale;
+  const scale = useCaptionScale();
   const [availableWidth, setAvailableWidth] = useState(0);
   const [scrollX] = useState(() => new Animated.Value(0));
 

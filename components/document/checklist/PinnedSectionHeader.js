@@ -17,7 +17,7 @@ export function PinnedSectionHeader({ section }) {
           <AppText
             weight="medium"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.4}
             style={styles.title}
           >
             {section.title}

@@ -1,11 +1,9 @@
-import { useContext } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { TEXT_VARIANTS } from '../../../constants/typography.js';
-import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import { formatUtcDateTime } from '../../../domain/time/formatTime.js';
 import { selectSectionProgress } from '../../../store/checklist/checklistSelectors.js';
 import { CardHeader } from '../CardHeader.js';
+import { useCaptionScale } from '../useCaptionScale.js';
 import { SectionProgressBar } from './SectionProgressBar.js';
 import { SectionStatus } from './SectionStatus.js';
 
@@ -15,10 +13,7 @@ const STATUS_HEIGHT = 28;
 
 export function SectionHeader({ document: section, isExpanded, onToggle }) {
   const completedAt = useSelector((state) => selectSectionProgress(state, section).completedAt);
-  const scale = Math.min(
-    useContext(TextScaleContext) * useWindowDimensions().fontScale,
-    TEXT_VARIANTS.caption.maxScale,
-  );
+  const scale = useCaptionScale();
   const statusSize = { minWidth: STATUS_WIDTH * scale, minHeight: STATUS_HEIGHT * scale };
 
   return (
