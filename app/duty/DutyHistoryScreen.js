@@ -12,9 +12,12 @@ import { StatusView } from '../../components/StatusView.js';
 import { SPACING } from '../../constants/layout.js';
 import { calculateCumulativeTotals } from '../../domain/ftl/cumulativeLimits.js';
 import { createHistoryRecord } from '../../domain/ftl/history.js';
+import { getZoneOffsetMinutes } from '../../domain/time/timeZones.js';
+import { HOUR_MS } from '../../domain/time/units.js';
+import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { selectDutyEvaluation, selectHistoryNewestFirst } from '../../store/duty/dutySelectors.js';
-import { getDeviceOffsetMinutes } from './getDeviceOffsetMinutes.js';
+import { useHomeBaseTimeZone } from './entry/useHomeBaseSetting.js';
 import { CumulativeBars } from './history/CumulativeBars.js';
 import { HistoryRecordSheet } from './history/HistoryRecordSheet.js';
 import { HistoryRow } from './history/HistoryRow.js';
@@ -24,7 +27,9 @@ export function DutyHistoryScreen() {
   const isTablet = useIsTablet();
   const history = useSelector(selectHistoryNewestFirst);
   const evaluation = useSelector(selectDutyEvaluation);
-  const today = useToday(getDeviceOffsetMinutes());
+  const now = useCurrentTime(HOUR_MS);
+  const homeBaseTimeZone = useHomeBaseTimeZone();
+  const today = useToday(getZoneOffsetMinutes(homeBaseTimeZone, now));
   const [editedRecord, setEditedRecord] = useState(null);
   // Days are usually added in sequence, so a new one starts from the last one saved.
   const [lastSavedDate, setLastSavedDate] = useState(null);
@@ -44,7 +49,7 @@ export function DutyHistoryScreen() {
   return (
     <Screen
       title="Duty history"
-      subtitle="Local days, divided at midnight"
+      subtitle="Divided at midnight at home base"
       actions={<IconButton icon="add-circle-outline" label="Add day" onPress={addDay} />}
     >
       {history.length === 0 ? (

@@ -20,6 +20,7 @@ export const CUMULATIVE_LIMIT_TEXTS = {
 
 const VIOLATION_TEXTS = {
   consecutiveNightSectors: 'More than 4 sectors on consecutive night duties',
+  minimumRest: 'Too little rest before this duty',
   sectorPastLimit: 'A sector time is past the limit',
   standbyDuration: 'Standby over 16 h',
 };

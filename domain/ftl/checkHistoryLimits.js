@@ -6,10 +6,10 @@ import { addMinutes } from './intervals.js';
 import { findPreviousTime } from './sectorTimes.js';
 import tables from './tables.json' with { type: 'json' };
 
-function calculateTotalsUntil(endAt, duty, history) {
-  const days = splitDutyIntoDays(duty, endAt);
+function calculateTotalsUntil(endAt, { duty, history, historyOffsetMinutes }) {
+  const days = splitDutyIntoDays(duty, endAt, historyOffsetMinutes);
   return calculateCumulativeTotals({
-    date: days[0]?.date ?? getCalendarDate(endAt, duty.localOffsetMinutes),
+    date: days[0]?.date ?? getCalendarDate(endAt, historyOffsetMinutes),
     lastDate: days.at(-1)?.date,
     history: [...history, ...days],
   });
@@ -25,40 +25,46 @@ function exceedsNightSectorLimit(history, lastDate, sectorCount) {
   );
 }
 
-/** The rest after the preceding duty when `duty` starts before that rest ends, otherwise null. */
-function findUnfinishedRest(history, duty, endAt) {
-  const rest = findPrecedingRest(history, endAt);
-  const isUnfinished =
-    rest && addMinutes(getDutyStartAt(duty), duty.restReductionMinutes) < rest.earliestReportAt;
-  return isUnfinished ? rest : null;
+/** The earliest instant at which `duty` or its standby may start after `precedingRest`. */
+function calculateEarliestStartAt(precedingRest, { duty, fdp }) {
+  // CS FTL.1.235(c): no reduced rest is shorter than the minimum away from home base.
+  const restEndAt = Math.max(
+    addMinutes(precedingRest.earliestReportAt, -duty.restReductionMinutes),
+    addMinutes(precedingRest.startAt, tables.minimumRest.awayMinutes),
+  );
+  // ORO.FTL.205(d)(1).
+  const [{ preFlightMinutes }] = tables.plannedExtension.addedRestOptions;
+  const isIncreased = fdp.appliedOption === 'plannedExtension' && duty.preFlightRestIncreased;
+  return isIncreased ? addMinutes(restEndAt, preFlightMinutes) : restEndAt;
 }
 
 /**
  * The checks that need other duties. `violations` are limits that the entered times exceed, and
  * `limitsAtRisk` are the further cumulative limits that an FDP up to `fdp.limitAt` would exceed.
  */
-export function checkHistoryLimits({ duty, history, input, fdp }) {
+export function checkHistoryLimits(context) {
+  const { duty, history, historyOffsetMinutes, input, fdp } = context;
   const enteredEndAt = addMinutes(findPreviousTime(duty), duty.postFlightMinutes);
   const latestEndAt =
     fdp.limitAt === null ? enteredEndAt : addMinutes(fdp.limitAt, duty.postFlightMinutes);
-  const cumulative = calculateTotalsUntil(enteredEndAt, duty, history);
+  const cumulative = calculateTotalsUntil(enteredEndAt, context);
   const violations = [...cumulative.exceededLimits];
-  const limitsAtRisk = calculateTotalsUntil(latestEndAt, duty, history).exceededLimits.filter(
+  const limitsAtRisk = calculateTotalsUntil(latestEndAt, context).exceededLimits.filter(
     (limit) => !violations.includes(limit),
   );
 
   const endAt = getDutyEndAt(duty) ?? Math.max(enteredEndAt, latestEndAt);
   const isNight = isNightDuty(duty, endAt, input.referenceOffsetMinutes);
-  const lastDate = getCalendarDate(endAt, duty.localOffsetMinutes);
+  const lastDate = getCalendarDate(endAt, historyOffsetMinutes);
   if (isNight && exceedsNightSectorLimit(history, lastDate, input.sectorCount)) {
     violations.push('consecutiveNightSectors');
   }
 
-  return {
-    cumulative,
-    violations,
-    limitsAtRisk,
-    isNightDuty: isNight,
-    unfinishedRest: findUnfinishedRest(history, duty, endAt),
-  };
+  const precedingRest = findPrecedingRest(history, endAt);
+  const earliestStartAt = precedingRest && calculateEarliestStartAt(precedingRest, context);
+  // ORO.FTL.105(21): standby of either type ends a rest period.
+  const startAt = duty.standby?.startAt ?? getDutyStartAt(duty);
+  if (earliestStartAt !== null && startAt < earliestStartAt) violations.push('minimumRest');
+
+  return { cumulative, violations, limitsAtRisk, isNightDuty: isNight, earliestStartAt };
 }

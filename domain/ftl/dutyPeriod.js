@@ -21,16 +21,19 @@ function getOverlapMinutes(day, startAt, endAt) {
   return Math.max(0, getMinutesBetween(Math.max(day.startAt, startAt), Math.min(day.endAt, endAt)));
 }
 
-/** Divides a duty that ends at `endAt` at local midnight: `[{ date, dutyMinutes, flightMinutes }]`. */
-export function splitDutyIntoDays(duty, endAt) {
-  const { standby, localOffsetMinutes } = duty;
+/**
+ * Divides a duty that ends at `endAt` at each midnight of `offsetMinutes`.
+ * Returns `[{ date, dutyMinutes, flightMinutes }]`.
+ */
+export function splitDutyIntoDays(duty, endAt, offsetMinutes) {
+  const { standby } = duty;
   const { fdpStartAt } = resolveFdpStart(duty);
   const startAt = standby?.startAt ?? fdpStartAt;
   const standbyFraction = standby ? tables.standby[standby.type].dutyPercent / 100 : 0;
   const flights = listOperatedSectors(duty.sectors).filter(hasSectorTimes);
 
-  return listWindowOverlaps({ startAt, endAt }, WHOLE_DAY, localOffsetMinutes).map((day) => ({
-    date: getCalendarDate(day.startAt, localOffsetMinutes),
+  return listWindowOverlaps({ startAt, endAt }, WHOLE_DAY, offsetMinutes).map((day) => ({
+    date: getCalendarDate(day.startAt, offsetMinutes),
     dutyMinutes:
       Math.ceil(getOverlapMinutes(day, startAt, fdpStartAt) * standbyFraction) +
       getOverlapMinutes(day, fdpStartAt, endAt),

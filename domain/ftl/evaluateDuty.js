@@ -61,8 +61,10 @@ export function evaluateDuty({ duty, history, plannedRest, homeBaseOffsetMinutes
 
   // A duty that is received again after it was closed must not count twice.
   const otherRecords = history.filter((record) => record.dutyId !== duty.id);
+  // Dates from different zones would make 7 consecutive days shorter than 168 hours.
+  const historyOffsetMinutes = homeBaseOffsetMinutes ?? duty.localOffsetMinutes;
   const dates = [resolveFdpStart(duty).fdpStartAt, findPreviousTime(duty)].map((instant) =>
-    getCalendarDate(instant, duty.localOffsetMinutes),
+    getCalendarDate(instant, historyOffsetMinutes),
   );
   const otherExtensionCountIn7Days = countExtensions(otherRecords, dates);
   const input = buildFdpInput(duty, {
@@ -72,8 +74,13 @@ export function evaluateDuty({ duty, history, plannedRest, homeBaseOffsetMinutes
     otherExtensionCountIn7Days,
   });
   const fdp = calculateFdp(input);
-  const limitWithRestAt = previewUnplannedRest(duty, input, plannedRest);
-  const historyChecks = checkHistoryLimits({ duty, history: otherRecords, input, fdp });
+  const historyChecks = checkHistoryLimits({
+    duty,
+    history: otherRecords,
+    historyOffsetMinutes,
+    input,
+    fdp,
+  });
   const violations = [
     ...historyChecks.violations,
     exceedsStandbyDuration(duty) && 'standbyDuration',
@@ -82,16 +89,20 @@ export function evaluateDuty({ duty, history, plannedRest, homeBaseOffsetMinutes
 
   return {
     ...historyChecks,
+    historyOffsetMinutes,
     input,
     fdp,
     violations,
     status: violations.length > 0 ? 'red' : fdp.marginStatus,
     extension: previewOption(input, 'plannedExtension', true),
     splitDuty: previewSplitDuty(duty, input),
-    limitWithRestAt,
+    limitWithRestAt: previewUnplannedRest(duty, input, plannedRest),
     rest: calculateRestAfterDuty(duty, {
       homeBaseOffsetMinutes,
-      afterInFlightRest: fdp.appliedOption === 'inFlightRest' || limitWithRestAt !== null,
+      // A missing or outdated rest plan does not show that the crew took no in-flight rest.
+      afterInFlightRest:
+        fdp.appliedOption === 'inFlightRest' ||
+        fdp.rejections.inFlightRest === 'in_flight_rest_too_short',
       afterPlannedExtension: fdp.appliedOption === 'plannedExtension',
     }),
   };

@@ -52,8 +52,9 @@ function evaluateSplitDuty(context, appliedOption) {
   const rules = tables.splitDuty;
   if (appliedOption) return { code: 'split_combination_not_allowed' };
   if (acclimatisation === 'unknown') return { code: 'split_requires_frm' };
-  if (!['basic', 'suitable'].includes(splitDuty.accommodation))
+  if (!['basic', 'suitable'].includes(splitDuty.accommodation)) {
     return { code: 'split_accommodation_missing' };
+  }
 
   const { onBlocksAt: startAt, offBlocksAt: endAt, excludedMinutes = 0 } = splitDuty;
   const breakMinutes =
@@ -79,10 +80,12 @@ function evaluatePlannedExtension(context, appliedOption) {
   const { fdpStartAt, cabinCreditMinutes, referenceOffsetMinutes } = context;
   const rules = tables.plannedExtension;
   if (appliedOption) return { code: 'extension_combination_not_allowed' };
-  if (context.acclimatisation !== 'acclimatised')
+  if (context.acclimatisation !== 'acclimatised') {
     return { code: 'extension_requires_acclimatisation' };
-  if (context.otherExtensionCountIn7Days >= rules.maxCountIn7Days)
+  }
+  if (context.otherExtensionCountIn7Days >= rules.maxCountIn7Days) {
     return { code: 'extension_count_exceeded' };
+  }
 
   const { minutes: fdpMinutes } = findLowestCell(rules, context);
   if (fdpMinutes === null) return { code: 'extension_not_in_table' };

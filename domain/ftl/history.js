@@ -1,4 +1,4 @@
-// A history record holds one local calendar day of one duty. The records of a duty share `dutyId`.
+// A history record holds one calendar day of one duty. The records of a duty share `dutyId`.
 import { MINUTES_PER_DAY } from '../time/units.js';
 import { addDays, filterByDateRange, listDayRanges } from './calendarDates.js';
 import { splitDutyIntoDays } from './dutyPeriod.js';
@@ -25,9 +25,9 @@ export function createHistoryRecord({ id, date, ...overrides }) {
 }
 
 /** The records of a duty whose sector times are complete. `evaluation` is from evaluateDuty. */
-export function createDutyRecords(duty, { input, fdp, rest, isNightDuty }) {
+export function createDutyRecords(duty, { input, fdp, rest, isNightDuty, historyOffsetMinutes }) {
   const { startAt, earliestReportAt, offsetMinutes } = rest;
-  const days = splitDutyIntoDays(duty, startAt);
+  const days = splitDutyIntoDays(duty, startAt, historyOffsetMinutes);
   const lastDayFields = {
     discretionMinutes: Math.max(0, -(fdp.marginMinutes ?? 0)),
     rest: { startAt, earliestReportAt, offsetMinutes },
@@ -73,10 +73,18 @@ export function findPrecedingRest(history, instant = Infinity) {
     .reduce((latest, rest) => (latest && latest.startAt > rest.startAt ? latest : rest), null);
 }
 
+/** The recorded rest follows from the end of the duty, so another date or duty time removes it. */
+export function removeOutdatedRest(editedRecord, savedRecord) {
+  const hasSameEnd =
+    editedRecord.date === savedRecord.date && editedRecord.dutyMinutes === savedRecord.dutyMinutes;
+  return hasSameEnd ? editedRecord : { ...editedRecord, rest: null };
+}
+
 /** Returns a message for the user when `record` cannot be saved into `history`. */
 export function findRecordError(record, history) {
-  if (record.dutyMinutes === null || record.flightMinutes === null)
+  if (record.dutyMinutes === null || record.flightMinutes === null) {
     return 'Enter each duration from 0:00 to 23:59.';
+  }
   if (record.dutyMinutes === 0) return 'Enter the duty time.';
   if (record.flightMinutes > record.dutyMinutes) return 'Flight time cannot exceed duty time.';
   const dayTotalMinutes = history

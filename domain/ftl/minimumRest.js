@@ -76,7 +76,11 @@ export function calculateRestAfterDuty(
   const isAway = duty.restLocation === 'away';
   const offsetMinutes =
     (isAway ? duty.restOffsetMinutes : homeBaseOffsetMinutes) ?? duty.localOffsetMinutes;
-  const timeDifferenceMinutes = getZoneDifferenceMinutes(duty.localOffsetMinutes, offsetMinutes);
+  // An unknown zone away from home base counts as distant, which gives the longer rest.
+  const isZoneUnknown = isAway && duty.restOffsetMinutes === null;
+  const timeDifferenceMinutes = isZoneUnknown
+    ? RULES.timeDifferenceFromMinutes
+    : getZoneDifferenceMinutes(duty.localOffsetMinutes, offsetMinutes);
   const precedingDutyMinutes = getMinutesBetween(getDutyStartAt(duty), startAt);
   const minimumRest = calculateMinimumRest({
     location: duty.restLocation,
@@ -101,7 +105,7 @@ export function calculateRestAfterDuty(
     startAt,
     offsetMinutes,
     precedingDutyMinutes,
-    timeDifferenceMinutes,
+    isZoneUnknown,
     localNights,
     earliestReportAt: Math.max(
       addMinutes(startAt, minimumRest.minRestMinutes),

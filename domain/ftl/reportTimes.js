@@ -73,8 +73,13 @@ function findDelayError({ reportAt, delay }) {
 function findStandbyError(duty) {
   const { type, startAt, contactAt } = duty.standby;
   if (startAt === null) return 'Enter when the standby started.';
-  if (startAt > resolveFdpStart(duty).fdpStartAt)
+  if (startAt > resolveFdpStart(duty).fdpStartAt) {
     return 'The standby must start before the report.';
+  }
+  // CS FTL.1.205(d) applies only before the crew member has left the place of rest.
+  if (type === 'airport' && duty.delay) {
+    return 'A delayed report does not apply on airport standby. Remove the delay, and enter the start of your flight duty as the report.';
+  }
   if (
     type === 'other' &&
     contactAt &&

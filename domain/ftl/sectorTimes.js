@@ -24,6 +24,14 @@ export const findPreviousTime = (duty, timeIndex = Infinity) =>
 export const findFirstTime = (sectors, timeIndex = 0) =>
   listSectorTimes(sectors).slice(timeIndex).find(isEntered) ?? null;
 
+/** The interval that contains `sector`. The neighbouring times bound a time that is not entered. */
+export function getSectorBounds(duty, sector) {
+  const onBlocksIndex = getOnBlocksIndex(duty.sectors.indexOf(sector));
+  const startAt = findPreviousTime(duty, onBlocksIndex);
+  const endAt = findFirstTime(duty.sectors, onBlocksIndex) ?? startAt + MAX_INTERVAL_MS;
+  return { startAt, endAt };
+}
+
 const mapSectorTimes = (sectors, mapTime) =>
   sectors.map((sector, index) => ({
     ...sector,

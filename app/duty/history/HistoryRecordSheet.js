@@ -8,7 +8,7 @@ import { ListRow } from '../../../components/ListRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { ToggleRow } from '../../../components/Toggle.js';
-import { findRecordError } from '../../../domain/ftl/history.js';
+import { findRecordError, removeOutdatedRest } from '../../../domain/ftl/history.js';
 import { parseClockDigits } from '../../../domain/time/clockTime.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import {
@@ -50,11 +50,11 @@ export function HistoryRecordSheet({ initialRecord, maxDate, onSaved, onClose })
       return message ? { record: message } : {};
     },
     onSubmit(formValues) {
-      const record = buildRecord(formValues);
-      // The recorded rest follows from the original end of the duty.
-      const isRestCurrent =
-        record.date === initialRecord.date && record.dutyMinutes === initialRecord.dutyMinutes;
-      dispatch(historyRecordSaved({ ...record, rest: isRestCurrent ? record.rest : null }));
+      const record = removeOutdatedRest(buildRecord(formValues), initialRecord);
+      dispatch(historyRecordSaved(record));
+      if (record.rest === null && initialRecord.rest !== null) {
+        dispatch(noticeShown({ message: 'The minimum rest after this duty is no longer checked' }));
+      }
       onSaved(record);
       onClose();
     },

@@ -2,7 +2,11 @@ import { Banner } from '../../../components/Banner.js';
 import { SectionLabel } from '../../../components/SectionLabel.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { formatCount } from '../../../domain/text/formatNumber.js';
-import { formatDuration, formatUtcDateTime } from '../../../domain/time/formatTime.js';
+import {
+  formatDuration,
+  formatUtcDateTime,
+  formatUtcOffset,
+} from '../../../domain/time/formatTime.js';
 import { joinTexts } from '../dutyText.js';
 import { FieldsSheet } from '../entry/FieldsSheet.js';
 import { SheetRow } from '../entry/SheetRow.js';
@@ -41,6 +45,18 @@ function MinimumRestSheet({ duty, rest, onClose }) {
           message="Only if the operator provides your own room at home base."
         />
       )}
+      {rest?.isZoneUnknown && (
+        <Banner
+          title="In which zone do you rest?"
+          message="Until you choose, the rest is at least 14:00, as after crossing 4 time zones."
+          actions={[
+            {
+              label: `Same as the report, ${formatUtcOffset(duty.localOffsetMinutes)}`,
+              onPress: () => editDuty({ restOffsetMinutes: duty.localOffsetMinutes }),
+            },
+          ]}
+        />
+      )}
       <RestRows duty={duty} />
       {rest && (
         <>
@@ -60,7 +76,11 @@ export function MinimumRestRow({ duty, rest }) {
       title="Minimum rest"
       subtitle={
         rest
-          ? joinTexts([label, rest.localNights > 0 && formatCount(rest.localNights, 'local night')])
+          ? joinTexts([
+              label,
+              rest.isZoneUnknown && 'Zone not chosen',
+              rest.localNights > 0 && formatCount(rest.localNights, 'local night'),
+            ])
           : 'Needs the last on-blocks'
       }
       value={rest ? formatDuration(rest.minRestMinutes) : undefined}

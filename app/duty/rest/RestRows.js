@@ -40,7 +40,7 @@ export function RestRows({ duty }) {
         <SelectRow
           title="Zone where you rest"
           options={UTC_OFFSET_OPTIONS}
-          value={duty.restOffsetMinutes ?? duty.localOffsetMinutes}
+          value={duty.restOffsetMinutes}
           onChange={(restOffsetMinutes) => editDuty({ restOffsetMinutes })}
         />
       )}

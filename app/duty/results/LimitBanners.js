@@ -6,7 +6,7 @@ import { REJECTION_TEXTS } from './rejectionTexts.js';
 
 /** The inputs that the limit could not count, and the limits that may end the duty earlier. */
 export function LimitBanners({ duty, evaluation }) {
-  const { fdp, limitsAtRisk, unfinishedRest } = evaluation;
+  const { fdp, violations, limitsAtRisk, earliestStartAt } = evaluation;
   const zone = useEntryZone(duty);
   const rejections = [
     { title: 'The extension does not count', code: fdp.rejections.plannedExtension },
@@ -29,10 +29,11 @@ export function LimitBanners({ duty, evaluation }) {
           message={`${limitsAtRisk.map(formatViolation).join('. ')} if this duty runs to the latest on-blocks.`}
         />
       )}
-      {unfinishedRest && (
+      {violations.includes('minimumRest') && (
         <Banner
+          tone="warning"
           title="Minimum rest is not complete"
-          message={`After your last recorded duty, the earliest report is ${zone.formatWeekdayTime(unfinishedRest.earliestReportAt)}.`}
+          message={`After your last recorded duty, the earliest report or standby is ${zone.formatWeekdayTime(earliestStartAt)}.`}
         />
       )}
     </>

@@ -5,8 +5,9 @@ import { REJECTION_TEXTS } from './rejectionTexts.js';
 /** The limit that an option gives, or why it is not allowed. `option` is `{ limitAt, code }`. */
 export function OptionOutcome({ duty, option, isApplied, message }) {
   const zone = useEntryZone(duty);
-  if (option.code)
+  if (option.code) {
     return <Banner title="Not allowed" message={REJECTION_TEXTS[option.code].reason} />;
+  }
 
   return (
     <Banner

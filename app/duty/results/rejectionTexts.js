@@ -10,7 +10,7 @@ export const REJECTION_TEXTS = {
     reason: 'Everyone needs 1:30 without a break during the flight, and each landing pilot 2:00.',
   },
   split_combination_not_allowed: {
-    summary: 'In-flight rest',
+    summary: 'Can’t combine',
     reason: 'Split duty cannot be combined with in-flight rest.',
   },
   split_requires_frm: {

@@ -64,8 +64,9 @@ export function SectorTimesSheet({ duty, initialTimeIndex, onClose }) {
   function handleChangeDigits(nextDigits) {
     setDigits(nextDigits);
     setIsOutOfOrder(false);
-    if (nextDigits.length === COMPLETE_DIGIT_COUNT && !isLastTime)
+    if (nextDigits.length === COMPLETE_DIGIT_COUNT && !isLastTime) {
       submitDigits(timeIndex + 1, nextDigits);
+    }
   }
 
   const prompt =

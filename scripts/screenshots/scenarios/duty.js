@@ -149,6 +149,35 @@ export const cumulativeBreach = createScenario(
   ({ capture }) => capture('duty-breach'),
 );
 
+export const shortRest = createScenario(
+  {
+    dutyFields: { sectorTimes: NIGHT_SECTORS, restLocation: 'away' },
+    sliceFields: {
+      history: [
+        buildRecord(0, {
+          rest: {
+            startAt: parseLocalTime('08:00'),
+            earliestReportAt: parseLocalTime('20:00'),
+            offsetMinutes: OFFSET_MINUTES,
+          },
+        }),
+      ],
+    },
+  },
+  async ({ capture, captureSheet }) => {
+    await capture('duty-short-rest');
+    await captureSheet('Minimum rest', 'duty-minimum-rest-away');
+  },
+);
+
+export const positioningOnly = createScenario(
+  {
+    dutyFields: { sectorTimes: [['18:15', '22:25', { isPositioning: true }]] },
+    sliceFields: { history: buildHistory(660) },
+  },
+  ({ capture }) => capture('duty-positioning-only'),
+);
+
 export const distantZone = createScenario(
   { dutyFields: { localOffsetMinutes: -300 } },
   ({ capture }) => capture('duty-acclimatisation'),

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildDuty, buildRecord } from '../../fixtures/ftlDuties.js';
+import { buildDuty, buildRecord, parseTime } from '../../fixtures/ftlDuties.js';
 import { pressButton, pressKeys, pressRole, pressText } from '../../support/renderApp.js';
 import { readStoredState } from '../../support/storedState.js';
 import { openDutyTab } from './openDutyTab.js';
@@ -50,6 +50,7 @@ test('resting away moves the earliest next report', async () => {
 
   await pressText('Minimum rest');
   await pressText('Away');
+  await pressText('Same as the report, UTC');
   await pressButton('Done');
 
   expect(screen.getByText('Wed 13 Jan 03:30 (UTC)')).toBeOnTheScreen();
@@ -74,6 +75,21 @@ test('an edited day changes the totals', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('9:32 / 60 h')).toBeOnTheScreen();
+});
+
+test('another duty time on a closed duty reports that its rest is no longer checked', async () => {
+  const rest = {
+    startAt: parseTime('21:00-1'),
+    earliestReportAt: parseTime('09:00'),
+    offsetMinutes: 0,
+  };
+  await openHistory([buildRecord(1, { rest })]);
+
+  await pressText('Mon 11 Jan 2027');
+  await pressKeys('932');
+  await pressButton('Save');
+
+  expect(screen.getByText(/minimum rest after this duty is no longer checked/)).toBeOnTheScreen();
 });
 
 test('a day with more flight time than duty time is refused', async () => {

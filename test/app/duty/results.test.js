@@ -73,6 +73,27 @@ test('a cumulative breach is named and turns the scale red', async () => {
   expect(screen.getByLabelText('Margin scale: red')).toBeOnTheScreen();
 });
 
+test('a cumulative breach is named on a duty of positioning only', async () => {
+  const history = [1, 2, 3, 4, 5].map((dayCount) => buildRecord(dayCount, { dutyMinutes: 660 }));
+  const sectorTimes = [['09:00', '14:00', { isPositioning: true }]];
+
+  await openDutyTab(buildDuty({ sectorTimes }), { history });
+
+  expect(screen.getByText('Duty over 60 h in 7 days')).toBeOnTheScreen();
+});
+
+test('a report within the minimum rest names the earliest report', async () => {
+  const rest = {
+    startAt: parseTime('21:00-1'),
+    earliestReportAt: parseTime('09:00'),
+    offsetMinutes: 0,
+  };
+
+  await openDutyTab(buildDuty(), { history: [buildRecord(1, { rest })] });
+
+  expect(screen.getByText(/the earliest report or standby is Tue 09:00 local/)).toBeOnTheScreen();
+});
+
 test('a report far from home base shows a limit only after the acclimatisation answer', async () => {
   await openDutyTab(buildDuty({ report: '11:00', localOffsetMinutes: -300 }), {
     homeBaseTimeZone: 'Europe/Paris',
@@ -126,8 +147,9 @@ test('cabin crew extend their limit by planning cabin rest from the result', asy
 describe('a received duty with every line checked', () => {
   beforeEach(async () => {
     await openDutyTab(buildDuty({ needsConfirmation: true }));
-    for (const title of ['Report time', 'Acclimatisation', 'Standby', 'Rest'])
+    for (const title of ['Report time', 'Acclimatisation', 'Standby', 'Rest']) {
       await pressText(title);
+    }
   });
 
   test('shows a limit only after the confirmation', async () => {

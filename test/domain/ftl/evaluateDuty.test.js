@@ -118,6 +118,16 @@ describe('rest after the duty', () => {
     expect(evaluateFields({ sectorTimes, standby }).rest.minRestMinutes).toBe(810);
   });
 
+  test('is 14:00 for an augmented crew whose planned rest no longer counts', () => {
+    const plannedRest = { landingPilotRestMinutes: 0, reliefPilotRestMinutes: 120 };
+    const { rest } = evaluateFields({ sectorTimes, augmentation: '3FC' }, { plannedRest });
+    expect(rest.minRestMinutes).toBe(840);
+  });
+
+  test('is 14:00 away until the zone is chosen', () => {
+    expect(evaluateFields({ sectorTimes, restLocation: 'away' }).rest.minRestMinutes).toBe(840);
+  });
+
   test('is 14:00 in a zone 4 hours from the report', () => {
     expect(
       evaluateFields({ sectorTimes, restLocation: 'away', restOffsetMinutes: 240 }).rest

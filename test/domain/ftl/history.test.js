@@ -11,10 +11,17 @@ import {
 const calculateTotals = (history) => calculateCumulativeTotals({ date: DUTY_DATE, history });
 const evaluateAfter = (history, fields) => evaluateWithDefaults(buildDuty(fields), { history });
 
-function recordDuty(fields) {
+function recordDuty(fields, context) {
   const duty = buildDuty(fields);
-  return createDutyRecords(duty, evaluateWithDefaults(duty));
+  return createDutyRecords(duty, evaluateWithDefaults(duty, context));
 }
+
+// The report is at 22:00 on the previous day at home base.
+const FAR_EAST_REPORT = {
+  report: '07:00',
+  localOffsetMinutes: 540,
+  acclimatisation: { type: 'local' },
+};
 
 describe('cumulative limits', () => {
   test('twenty duties of 9:32 in 28 days total 190:40 and breach', () => {
@@ -62,6 +69,12 @@ describe('cumulative limits', () => {
     });
   });
 
+  test('a report east of home base does not shorten the 7 days', () => {
+    const history = [3, 4, 5, 6, 7].map((dayCount) => buildRecord(dayCount, { dutyMinutes: 710 }));
+    const fields = { ...FAR_EAST_REPORT, sectorTimes: [['08:00', '11:00']] };
+    expect(evaluateAfter(history, fields).violations).toEqual(['duty7Days']);
+  });
+
   test('the records of the current duty do not count twice', () => {
     const fields = { sectorTimes: [['09:00', '11:30']] };
     expect(evaluateAfter(recordDuty(fields), fields).cumulative.totalMinutes.duty7Days).toBe(240);
@@ -80,6 +93,12 @@ describe('an extension', () => {
 
   test('is allowed when the first of two others is 7 days back', () => {
     expect(evaluateAfter([buildExtension(2), buildExtension(7)]).extension.code).toBeNull();
+  });
+
+  test('east of home base is rejected while two others are within 7 days at home base', () => {
+    expect(
+      evaluateAfter([buildExtension(4), buildExtension(7)], FAR_EAST_REPORT).extension.code,
+    ).toBe('extension_count_exceeded');
   });
 
   test('across midnight counts once', () => {
@@ -118,9 +137,12 @@ describe('a night duty of 5 sectors', () => {
 });
 
 describe('a closed duty', () => {
-  test('is divided at local midnight and includes post-flight duty', () => {
+  test('is divided at midnight at home base and includes post-flight duty', () => {
     expect(
-      recordDuty({ report: '22:00', localOffsetMinutes: 60, sectorTimes: [['23:30', '01:10+1']] }),
+      recordDuty(
+        { report: '22:00', localOffsetMinutes: 60, sectorTimes: [['23:30', '01:10+1']] },
+        { homeBaseOffsetMinutes: 60 },
+      ),
     ).toMatchObject([
       { date: '2027-01-12', dutyMinutes: 120, flightMinutes: 30 },
       { date: '2027-01-13', dutyMinutes: 100, flightMinutes: 70 },
@@ -139,13 +161,41 @@ describe('a closed duty', () => {
       { discretionMinutes: 40 },
     ]);
   });
+});
+
+describe('a minimum rest from 17:30 to 05:30', () => {
+  const history = recordDuty({ id: 'closed', sectorTimes: [['09:00', '17:00']] });
+
+  test('makes a report at 05:29 red despite its margin', () => {
+    const fields = { report: '05:29+1', sectorTimes: [['06:30+1', '08:00+1']] };
+    expect(evaluateAfter(history, fields)).toMatchObject({
+      status: 'red',
+      violations: ['minimumRest'],
+    });
+  });
+
+  test('allows a report at 05:30', () => {
+    expect(evaluateAfter(history, { report: '05:30+1' }).violations).toEqual([]);
+  });
+
+  test('is ended by home standby', () => {
+    const standby = { type: 'other', startAt: parseTime('04:00+1'), contactAt: null };
+    expect(evaluateAfter(history, { report: '08:00+1', standby }).violations).toEqual([
+      'minimumRest',
+    ]);
+  });
+
+  test('lasts until 07:30 when 2:00 of the rest for an extension is taken before it', () => {
+    const fields = { report: '07:00+1', plannedExtension: true, preFlightRestIncreased: true };
+    expect(evaluateAfter(history, fields).earliestStartAt).toBe(parseTime('07:30+1'));
+  });
 
   test.each([
-    ['05:29+1', true],
-    ['05:30+1', false],
-  ])('with rest until 05:30 makes a report at %s too early: %s', (report, expected) => {
-    const history = recordDuty({ id: 'closed', sectorTimes: [['09:00', '17:00']] });
-    expect(evaluateAfter(history, { report }).unfinishedRest !== null).toBe(expected);
+    [60, '04:30+1'],
+    [240, '03:30+1'],
+  ])('reduced by %i minutes lasts until %s', (restReductionMinutes, expectedTime) => {
+    const fields = { report: '02:00+1', restReductionMinutes };
+    expect(evaluateAfter(history, fields).earliestStartAt).toBe(parseTime(expectedTime));
   });
 });
 

@@ -91,6 +91,14 @@ test.each([
     /before the report/,
   ],
   [
+    'a delayed report on airport standby',
+    {
+      standby: { type: 'airport', startAt: parseTime('07:00') },
+      delay: { delayedReportAt: parseTime('11:00') },
+    },
+    /airport standby/,
+  ],
+  [
     'a call before the standby',
     { standby: { type: 'other', startAt: parseTime('05:00'), contactAt: parseTime('04:00') } },
     /The call/,
