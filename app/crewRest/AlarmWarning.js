@@ -31,10 +31,15 @@ const WARNINGS = {
     title: 'Will not ring in silent mode',
     message: 'Turn silent mode off and the ringer up before you rest.',
   },
+  laterDay: {
+    tone: 'warning',
+    title: 'Rings in more than 24 hours',
+    message: 'If you rest sooner, correct the day of your report and split the cruise again.',
+  },
   past: { tone: 'neutral', message: 'The alarm time has passed.' },
 };
 
-/** `warning` is a result of findAlarmWarning. */
+/** `warning` is from getAlarmState or findAlarmWarning. */
 export function AlarmWarning({ warning }) {
   const { notificationGateway } = useServices();
   const { settingsPage, ...bannerProps } = WARNINGS[warning];

@@ -8,8 +8,14 @@ import { SPACING } from '../../constants/layout.js';
 import { useServices } from '../../context/ServicesProvider.js';
 import { isNudgeBlocked } from '../../domain/alarms/alarmState.js';
 import { getTimerStartAt } from '../../domain/crewRest/cruiseTimer.js';
+import { MAX_CRUISE_MS } from '../../domain/crewRest/cruiseTimes.js';
 import { getRestWindow } from '../../domain/crewRest/rotations.js';
-import { formatClockTime, formatTimer, formatUtcTime } from '../../domain/time/formatTime.js';
+import {
+  formatClockTime,
+  formatTimer,
+  formatUtcDateTime,
+  formatUtcTime,
+} from '../../domain/time/formatTime.js';
 import { SECOND_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { selectAlarmStatus } from '../../store/crewRest/alarmStatusSlice.js';
@@ -87,22 +93,26 @@ function ArmedTimerCard({ startAt }) {
   );
 }
 
-function IdleTimerCard({ restWindow, canArm }) {
+function IdleTimerCard({ restWindow, canStart, canArm }) {
   const dispatch = useDispatch();
 
   return (
     <Card>
       <AppText variant="label">Cruise timer</AppText>
       <AppText variant="caption" color="textSecondary">
-        {`Starting now redivides the rest up to ${formatUtcTime(restWindow.endAt)} and moves the alarms.`}
+        {canStart
+          ? `Starting now redivides the rest up to ${formatUtcTime(restWindow.endAt)} and moves the alarms.`
+          : `The rest is planned from ${formatUtcDateTime(restWindow.startAt)}.`}
       </AppText>
       <View style={styles.buttons}>
-        <Button
-          label="Start now"
-          icon="play"
-          onPress={() => dispatch(startCruiseTimer())}
-          style={styles.button}
-        />
+        {canStart && (
+          <Button
+            label="Start now"
+            icon="play"
+            onPress={() => dispatch(startCruiseTimer())}
+            style={styles.button}
+          />
+        )}
         {canArm && (
           <Button
             label={`Arm for ${formatClockTime(restWindow.startAt)}`}
@@ -120,7 +130,12 @@ export function CruiseTimerCard() {
   const crewRest = useSelector(selectCrewRest);
   const restWindow = getRestWindow(crewRest.periods);
   const startAt = getTimerStartAt(crewRest);
-  const now = useLastPassedInstant([startAt ?? restWindow.startAt, restWindow.endAt]);
+  const earliestStartAt = restWindow.endAt - MAX_CRUISE_MS;
+  const now = useLastPassedInstant([
+    earliestStartAt,
+    startAt ?? restWindow.startAt,
+    restWindow.endAt,
+  ]);
 
   if (startAt !== null) {
     return now < startAt ? (
@@ -130,7 +145,13 @@ export function CruiseTimerCard() {
     );
   }
   if (now >= restWindow.endAt) return null;
-  return <IdleTimerCard restWindow={restWindow} canArm={now < restWindow.startAt} />;
+  return (
+    <IdleTimerCard
+      restWindow={restWindow}
+      canStart={now >= earliestStartAt}
+      canArm={now < restWindow.startAt}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

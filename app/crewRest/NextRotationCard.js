@@ -8,7 +8,7 @@ import {
   getRestWindow,
   listRotationTimes,
 } from '../../domain/crewRest/rotations.js';
-import { formatClockTime } from '../../domain/time/formatTime.js';
+import { formatClockTime, formatWeekday } from '../../domain/time/formatTime.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { RestTimeline } from './RestTimeline.js';
@@ -24,25 +24,24 @@ function CountdownPill({ at }) {
 export function NextRotationCard({ periods }) {
   const now = useLastPassedInstant(listRotationTimes(periods));
   const rotation = findNextRotation(periods, now);
+  const shownAt = rotation?.at ?? getRestWindow(periods).endAt;
 
   return (
     <Card>
       <View>
-        <AppText variant="label">{rotation ? 'Next rotation' : 'Rest ended'}</AppText>
-        <View style={styles.resultRow}>
-          <View style={styles.time}>
-            <AppText variant="result">
-              {formatClockTime(rotation?.at ?? getRestWindow(periods).endAt)}
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              UTC
-            </AppText>
-          </View>
+        <View style={styles.header}>
+          <AppText variant="label">{rotation ? 'Next rotation' : 'Rest ended'}</AppText>
           {rotation ? (
             <CountdownPill at={rotation.at} />
           ) : (
             <StatusPill tone="success" icon="checkmark-circle" label="Complete" />
           )}
+        </View>
+        <View style={styles.time}>
+          <AppText variant="result">{formatClockTime(shownAt)}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {`${formatWeekday(shownAt)}, UTC`}
+          </AppText>
         </View>
         <AppText>{rotation?.description ?? 'All rest periods are over'}</AppText>
       </View>
@@ -52,12 +51,12 @@ export function NextRotationCard({ periods }) {
 }
 
 const styles = StyleSheet.create({
-  resultRow: {
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginBottom: SPACING.xs,
+    gap: SPACING.xs,
   },
-  time: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  time: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
 });

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { RowGroup } from '../../components/RowGroup.js';
 import { getAlarmState } from '../../domain/alarms/alarmState.js';
+import { getAlarmAt } from '../../domain/alarms/restNotifications.js';
 import { findPeriodViolation } from '../../domain/crewRest/plannedRest.js';
 import { listRotationTimes } from '../../domain/crewRest/rotations.js';
+import { DAY_MS } from '../../domain/time/units.js';
 import { selectAlarmStatus } from '../../store/crewRest/alarmStatusSlice.js';
 import { toggleRestAlarm } from '../../store/crewRest/alarmThunks.js';
 import { selectRestAlertMinutes } from '../../store/crewRest/crewRestSelectors.js';
@@ -16,14 +18,17 @@ export function RestPeriodList({ plan }) {
   const dispatch = useDispatch();
   const restAlertMinutes = useSelector(selectRestAlertMinutes);
   const alarmStatus = useSelector(selectAlarmStatus);
-  const now = useLastPassedInstant(listRotationTimes(periods));
+  const laterDayWarningEndTimes = periods.map(
+    (period) => getAlarmAt(period, restAlertMinutes) - DAY_MS,
+  );
+  const now = useLastPassedInstant([...listRotationTimes(periods), ...laterDayWarningEndTimes]);
   const [editedId, setEditedId] = useState(null);
   const editedPeriod = periods.find(({ id }) => id === editedId);
   const alertText = restAlertMinutes === 0 ? 'at' : `${restAlertMinutes} min before`;
 
   return (
     <>
-      <RowGroup label={`Rest periods • alarm ${alertText} the end`}>
+      <RowGroup label={`Rest periods · alarm ${alertText} the end`}>
         {periods.map((period) => (
           <RestPeriodRow
             key={period.id}

@@ -26,7 +26,10 @@ function describeViolation(violation, role) {
 export function RestPeriodRow({ period, now, violation, alarm, onPress, onToggleAlarm }) {
   const { colors } = useTheme();
   const isRunning = isPeriodRunning(period, now);
-  const textColor = period.endAt <= now ? 'textSecondary' : 'text';
+  const hasEnded = period.endAt <= now;
+  // The toggle of an ended period remains only to stop an alarm that is still ringing.
+  const hasAlarmToggle = !hasEnded || alarm.isScheduled;
+  const textColor = hasEnded ? 'textSecondary' : 'text';
   const alarmColor = alarm.isScheduled ? 'primary' : 'textSecondary';
 
   return (
@@ -38,7 +41,7 @@ export function RestPeriodRow({ period, now, violation, alarm, onPress, onToggle
           style={styles.summary}
         >
           <AppText weight="medium" color={textColor}>
-            {isRunning ? `${period.crewLabel} • resting` : period.crewLabel}
+            {isRunning ? `${period.crewLabel} · resting` : period.crewLabel}
           </AppText>
           <View style={styles.times}>
             <AppText variant="subheading" color={textColor} style={styles.timeRange}>
@@ -49,23 +52,25 @@ export function RestPeriodRow({ period, now, violation, alarm, onPress, onToggle
             </AppText>
           </View>
         </Touchable>
-        <View style={styles.alarm}>
-          <View style={styles.alarmTime}>
-            <Icon
-              name={alarm.isScheduled ? 'alarm' : 'alarm-outline'}
-              size={16}
-              color={alarmColor}
+        {hasAlarmToggle && (
+          <View style={styles.alarm}>
+            <View style={styles.alarmTime}>
+              <Icon
+                name={alarm.isScheduled ? 'alarm' : 'alarm-outline'}
+                size={16}
+                color={alarmColor}
+              />
+              <AppText variant="caption" color={alarmColor} maxFontSizeMultiplier={1.3}>
+                {formatClockTime(alarm.at)}
+              </AppText>
+            </View>
+            <Toggle
+              label={`Alarm for ${period.crewLabel}`}
+              isOn={alarm.isScheduled}
+              onChange={onToggleAlarm}
             />
-            <AppText variant="caption" color={alarmColor} maxFontSizeMultiplier={1.3}>
-              {formatClockTime(alarm.at)}
-            </AppText>
           </View>
-          <Toggle
-            label={`Alarm for ${period.crewLabel}`}
-            isOn={alarm.isScheduled}
-            onChange={onToggleAlarm}
-          />
-        </View>
+        )}
       </View>
       {violation && (
         <StatusPill

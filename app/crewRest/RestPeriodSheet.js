@@ -4,13 +4,13 @@ import { useDispatch } from 'react-redux';
 import { object, string } from 'yup';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
-import { Sheet } from '../../components/Sheet.js';
 import { TextField } from '../../components/TextField.js';
 import { resolveTimeRange } from '../../domain/crewRest/cruiseTimes.js';
 import { editPeriod } from '../../domain/crewRest/editPeriod.js';
 import { REST_ROLES } from '../../domain/crewRest/restCrews.js';
 import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
 import { deleteRestPeriod } from '../../store/crewRest/crewRestThunks.js';
+import { DraftSheet } from '../duty/entry/DraftSheet.js';
 import { EMPTY_RANGE_DIGITS, TimeRangeEntry } from './TimeRangeEntry.js';
 
 const MAX_LABEL_LENGTH = 30;
@@ -59,7 +59,12 @@ export function RestPeriodSheet({ period, periods, onClose }) {
   );
 
   return (
-    <Sheet title={`${REST_ROLES[period.role].label} rest`} onClose={onClose} footer={footer}>
+    <DraftSheet
+      title={`${REST_ROLES[period.role].label} rest`}
+      hasChanges={form.dirty || digits !== EMPTY_RANGE_DIGITS}
+      onClose={onClose}
+      footer={footer}
+    >
       <FormikProvider value={form}>
         <TextField
           name="crewLabel"
@@ -72,6 +77,6 @@ export function RestPeriodSheet({ period, periods, onClose }) {
       </FormikProvider>
       <TimeRangeEntry range={range} digits={digits} onChangeDigits={handleChangeDigits} />
       <Button label="Delete period" variant="destructive" onPress={handleDelete} />
-    </Sheet>
+    </DraftSheet>
   );
 }

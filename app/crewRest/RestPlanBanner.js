@@ -1,12 +1,18 @@
 import { Banner } from '../../components/Banner.js';
-import { isPlannedForDuty, listRolesWithoutRest } from '../../domain/crewRest/plannedRest.js';
+import {
+  isInsideSector,
+  isPlannedForDuty,
+  listRolesWithoutRest,
+} from '../../domain/crewRest/plannedRest.js';
 import { findCrewId, REST_CREWS, REST_ROLES } from '../../domain/crewRest/restCrews.js';
+import { getRestWindow } from '../../domain/crewRest/rotations.js';
 
 export const CONTROLLED_REST_MESSAGE =
   'Two pilots can only take controlled rest, within your operator’s limits. It does not extend the FDP.';
 
 /** Says why the plan as a whole does not extend the FDP. */
-export function RestPlanBanner({ plan: { periods, duty }, onSplitAgain }) {
+export function RestPlanBanner({ plan, onSplitAgain }) {
+  const { periods, duty } = plan;
   const crewId = findCrewId(periods);
   const actions = [{ label: 'Split the cruise again', onPress: onSplitAgain }];
 
@@ -15,6 +21,15 @@ export function RestPlanBanner({ plan: { periods, duty }, onSplitAgain }) {
       <Banner
         title={`Planned for ${REST_CREWS[crewId].label}`}
         message="The duty now has another crew, so this rest does not count."
+        actions={actions}
+      />
+    );
+  }
+  if (!isInsideSector(getRestWindow(periods), plan)) {
+    return (
+      <Banner
+        title="This rest does not fit the flight"
+        message="Rest periods and alarms do not move when the duty’s times change."
         actions={actions}
       />
     );

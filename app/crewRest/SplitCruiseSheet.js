@@ -6,24 +6,20 @@ import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { SheetRows } from '../../components/RowGroup.js';
 import { SelectRow } from '../../components/SelectRow.js';
-import { Sheet } from '../../components/Sheet.js';
 import {
+  getCruiseDefaults,
   resolveTimeRange,
-  suggestCruise,
   suggestRestSector,
 } from '../../domain/crewRest/cruiseTimes.js';
-import {
-  getDurationMinutes,
-  isInsideSector,
-  isPlannedForDuty,
-} from '../../domain/crewRest/plannedRest.js';
+import { getDurationMinutes, isPlannedForDuty } from '../../domain/crewRest/plannedRest.js';
 import { findCrewId, listCrewIds, REST_CREWS } from '../../domain/crewRest/restCrews.js';
-import { findNextRotation, getRestWindow } from '../../domain/crewRest/rotations.js';
+import { getRestWindow } from '../../domain/crewRest/rotations.js';
 import { getMinCruiseMinutes, splitCruise } from '../../domain/crewRest/splitCruise.js';
 import { listOperatedSectors } from '../../domain/ftl/sectors.js';
 import { formatDuration, formatUtcTime } from '../../domain/time/formatTime.js';
 import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
 import { crewRestSectorSelected } from '../../store/duty/dutySlice.js';
+import { DraftSheet } from '../duty/entry/DraftSheet.js';
 import { CONTROLLED_REST_MESSAGE } from './RestPlanBanner.js';
 import { EMPTY_RANGE_DIGITS, TimeRangeEntry } from './TimeRangeEntry.js';
 
@@ -68,12 +64,9 @@ export function SplitCruiseSheet({ plan: { periods, duty }, onClose }) {
   const [errorMessage, setErrorMessage] = useState(null);
 
   const sector = duty?.sectors.find(({ id }) => id === sectorId);
-  const keepsPlannedTimes =
-    findNextRotation(periods, openedAt) !== null && isInsideSector(getRestWindow(periods), sector);
   const range = resolveTimeRange({
     digits,
-    preset: keepsPlannedTimes ? getRestWindow(periods) : suggestCruise(sector, crewId),
-    referenceAt: sector?.offBlocksAt ?? duty?.reportAt ?? openedAt,
+    ...getCruiseDefaults({ periods, duty, sector }, { crewId, now: openedAt }),
   });
   const splitPeriods = range.errorMessage ? null : splitCruise(crewId, range, periods);
 
@@ -101,7 +94,12 @@ export function SplitCruiseSheet({ plan: { periods, duty }, onClose }) {
   );
 
   return (
-    <Sheet title="Cruise time for rest" onClose={onClose} footer={footer}>
+    <DraftSheet
+      title="Cruise time for rest"
+      hasChanges={digits !== EMPTY_RANGE_DIGITS}
+      onClose={onClose}
+      footer={footer}
+    >
       <TimeRangeEntry range={range} digits={digits} onChangeDigits={handleChangeDigits} />
       <SheetRows>
         {crewOptions.length > 1 && (
@@ -117,7 +115,7 @@ export function SplitCruiseSheet({ plan: { periods, duty }, onClose }) {
         )}
       </SheetRows>
       {crewId === 'twoPilots' && <Banner tone="primary" message={CONTROLLED_REST_MESSAGE} />}
-    </Sheet>
+    </DraftSheet>
   );
 }
 

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { ClockTimeEntry } from '../../components/ClockTimeEntry.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { formatClockDigits, parseClockDigits } from '../../domain/time/clockTime.js';
-import { formatClockTime, formatDayAndMonth, formatWeekday } from '../../domain/time/formatTime.js';
+import { formatClockTime } from '../../domain/time/formatTime.js';
+import { formatDay } from '../duty/dutyText.js';
 
 export const EMPTY_RANGE_DIGITS = { startAt: '', endAt: '' };
 
@@ -42,7 +43,7 @@ export function TimeRangeEntry({ range, digits, onChangeDigits }) {
         digits={isTyping ? digits[field] : ''}
         onChangeDigits={handleChangeDigits}
         currentText={formatTime(at)}
-        hint={at === null ? 'UTC' : `${formatWeekday(at)} ${formatDayAndMonth(at)}, UTC`}
+        hint={at === null ? 'UTC' : `${formatDay(at)}, UTC`}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../time/units.js';
 import { getAlarmAt, getAlarmId, NUDGE_ID } from './restNotifications.js';
 
 function findSoundWarning(capabilities) {
@@ -17,6 +18,8 @@ export function findAlarmWarning(status, capabilities) {
 /**
  * Returns `{ at, isScheduled, warning }` for the toggle of `period`. `isScheduled` needs the
  * device's confirmation of this exact time; `period.alarmOn` is only the user's request.
+ * `warning` is a result of findAlarmWarning, or "laterDay" while the clock time of `at` will pass
+ * once more before the alarm rings.
  */
 export function getAlarmState(period, { restAlertMinutes, alarmStatus, now }) {
   const at = getAlarmAt(period, restAlertMinutes);
@@ -25,9 +28,11 @@ export function getAlarmState(period, { restAlertMinutes, alarmStatus, now }) {
   );
   if (!period.alarmOn || !result) return { at, isScheduled: false, warning: null };
 
+  const isScheduled = result.status === 'scheduled';
+  if (isScheduled && now < at - DAY_MS) return { at, isScheduled, warning: 'laterDay' };
   return {
     at,
-    isScheduled: result.status === 'scheduled',
+    isScheduled,
     warning: now < period.endAt ? findAlarmWarning(result.status, alarmStatus.capabilities) : null,
   };
 }

@@ -1,12 +1,16 @@
+import { getMinuteOfDay, getNextClockInstant } from '../ftl/intervals.js';
 import { getBlockMinutes, listOperatedSectors } from '../ftl/sectors.js';
-import { getStartOfDay, parseClockDigits } from '../time/clockTime.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units.js';
+import { getSectorBounds } from '../ftl/sectorTimes.js';
+import { parseClockDigits } from '../time/clockTime.js';
+import { HOUR_MS, MINUTE_MS } from '../time/units.js';
+import { isInsideSector } from './plannedRest.js';
+import { findNextRotation, getRestWindow } from './rotations.js';
 
 // Editable presets for taxi and climb, and for briefing, descent and taxi. They are not limits.
 const CRUISE_START_OFFSET_MS = 45 * MINUTE_MS;
 const CRUISE_END_OFFSET_MS = 60 * MINUTE_MS;
 // The longest FDP of CS FTL.1.205(c).
-const MAX_RANGE_MS = 18 * HOUR_MS;
+export const MAX_CRUISE_MS = 18 * HOUR_MS;
 // A start typed shortly before the reference must not roll a day on, and its alarms with it.
 const START_LOOKBACK_MS = 6 * HOUR_MS;
 
@@ -32,13 +36,25 @@ export function suggestCruise(sector, crewId) {
   };
 }
 
+/**
+ * Returns the `preset` and `referenceAt` of resolveTimeRange for a split of `plan`, which is
+ * `{ periods, duty, sector }`. Unfinished periods that still fit the sector keep their window.
+ */
+export function getCruiseDefaults(plan, { crewId, now }) {
+  const { periods, duty, sector } = plan;
+  const keepsWindow =
+    findNextRotation(periods, now) !== null && isInsideSector(getRestWindow(periods), plan);
+  return {
+    preset: keepsWindow ? getRestWindow(periods) : suggestCruise(sector, crewId),
+    referenceAt: sector ? getSectorBounds(duty, sector).startAt : now,
+  };
+}
+
 /** Returns the first instant from `earliestAt` with the typed UTC time, or else that of `presetAt`. */
 function resolveClockTime(digits, presetAt, earliestAt) {
-  const clockMinutes = parseClockDigits(digits);
-  if (digits === '' ? presetAt === null : clockMinutes === null) return null;
-  const timeOfDayMs = digits === '' ? presetAt % DAY_MS : clockMinutes * MINUTE_MS;
-  const at = getStartOfDay(earliestAt) + timeOfDayMs;
-  return at < earliestAt ? at + DAY_MS : at;
+  const usesPreset = digits === '' && presetAt !== null;
+  const minuteOfDay = usesPreset ? getMinuteOfDay(presetAt, 0) : parseClockDigits(digits);
+  return minuteOfDay === null ? null : getNextClockInstant(earliestAt, minuteOfDay, 0);
 }
 
 /**
@@ -55,7 +71,7 @@ export function resolveTimeRange({ digits, preset, referenceAt }) {
 
   if (startAt === null) return { ...range, errorMessage: 'Enter a start from 00:00 to 23:59' };
   if (endAt === null) return { ...range, errorMessage: 'Enter an end from 00:00 to 23:59' };
-  if (endAt === startAt || endAt - startAt > MAX_RANGE_MS) {
+  if (endAt === startAt || endAt - startAt > MAX_CRUISE_MS) {
     return { ...range, errorMessage: 'The end must be after the start, by 18:00 at most' };
   }
   return range;

@@ -1,3 +1,5 @@
+import { getActualReportAt } from '../ftl/delayedReporting.js';
+import { getSectorBounds } from '../ftl/sectorTimes.js';
 import { MINUTE_MS } from '../time/units.js';
 import { findCrewId, listCrewIds, REST_CREWS, REST_ROLES } from './restCrews.js';
 
@@ -10,9 +12,12 @@ export const listRolesWithoutRest = (periods) =>
     periods.every((period) => period.role !== role),
   );
 
-/** A sector time that is not entered sets no bound. */
-export const isInsideSector = ({ startAt, endAt }, sector) =>
-  startAt >= (sector?.offBlocksAt ?? -Infinity) && endAt <= (sector?.onBlocksAt ?? Infinity);
+/** Returns true without a `duty`, and false for a `duty` without a `sector` that carries the rest. */
+export function isInsideSector({ startAt, endAt }, { duty, sector }) {
+  if (!sector) return !duty;
+  const bounds = getSectorBounds(duty, sector);
+  return startAt >= bounds.startAt && endAt <= bounds.endAt;
+}
 
 /**
  * Returns why `period` does not meet the in-flight rest rules, or null: "noSector",
@@ -24,8 +29,8 @@ export function findPeriodViolation(period, { periods, duty, sector }) {
     other.id !== id && other.startAt < endAt && startAt < other.endAt;
 
   if (duty && (!sector || sector.isPositioning)) return 'noSector';
-  if (duty && startAt < duty.reportAt) return 'beforeReport';
-  if (!isInsideSector(period, sector)) return 'outsideSector';
+  if (duty && startAt < getActualReportAt(duty)) return 'beforeReport';
+  if (!isInsideSector(period, { duty, sector })) return 'outsideSector';
   if (periods.some(isOverlapping)) return 'overlap';
   return getDurationMinutes(period) < REST_ROLES[role].minMinutes ? 'tooShort' : null;
 }

@@ -12,11 +12,11 @@ export function buildRestActivity(periods, now) {
   if (!rotation) return null;
 
   return {
-    title: `Crew rest • rotation ${formatUtcTime(rotation.at)}`,
+    title: `Crew rest · rotation ${formatUtcTime(rotation.at)}`,
     // The activity cannot advance while the app is closed, so it lists every remaining period.
     lines: periods
       .filter(({ endAt }) => endAt > now)
-      .map((period) => `${formatTimeRange(period)} UTC • ${period.crewLabel}`),
+      .map((period) => `${formatTimeRange(period)} UTC · ${period.crewLabel}`),
     startAt: listRotationTimes(periods).findLast((at) => at <= now) ?? now,
     endAt: rotation.at,
     staleText: 'Passed',

@@ -101,4 +101,4 @@ export const selectHomeBaseOffsetMinutes = createSelector(
   (timeZone, reportAt) => (timeZone && reportAt ? getZoneOffsetMinutes(timeZone, reportAt) : null),
 );
 
-export const isDutyEnded = isAnyOf(dutyClosed, dutyDiscarded, dutyStarted, dutyReplaced);
+export const isDutyEnded = isAnyOf(dutyClosed, dutyDiscarded, dutyReplaced);

@@ -1,5 +1,18 @@
+import { suggestRestSector } from '../../domain/crewRest/cruiseTimes.js';
+import { findNextRotation } from '../../domain/crewRest/rotations.js';
+import { selectRestPeriods } from '../crewRest/crewRestSelectors.js';
+import { restPeriodsReplaced } from '../crewRest/crewRestSlice.js';
 import { noticeDismissed, selectNotice } from '../notices/noticeSlice.js';
-import { dutyEdited } from './dutySlice.js';
+import { crewRestSectorSelected, dutyEdited, dutyStarted } from './dutySlice.js';
+
+/** Unfinished crew rest that was planned without a duty is assigned to `duty`, with its alarms. */
+export const startDuty = (duty) => (dispatch, getState) => {
+  const now = Date.now();
+  dispatch(dutyStarted({ ...duty, savedAt: now }));
+  const hasUnfinishedRest = findNextRotation(selectRestPeriods(getState()), now) !== null;
+  if (hasUnfinishedRest) dispatch(crewRestSectorSelected(suggestRestSector(duty).id));
+  else dispatch(restPeriodsReplaced([]));
+};
 
 /** Stores `changes` and withdraws the undo of an earlier edit, which would overwrite them. */
 export const editDuty = (changes) => (dispatch, getState) => {

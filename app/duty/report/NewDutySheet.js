@@ -2,11 +2,8 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { createDuty } from '../../../domain/ftl/createDuty.js';
-import {
-  dutySettingsChanged,
-  dutyStarted,
-  selectDutyPresets,
-} from '../../../store/duty/dutySlice.js';
+import { dutySettingsChanged, selectDutyPresets } from '../../../store/duty/dutySlice.js';
+import { startDuty } from '../../../store/duty/dutyThunks.js';
 import { useHomeBaseTimeZone } from '../entry/useHomeBaseSetting.js';
 import { getDeviceOffsetMinutes } from '../getDeviceOffsetMinutes.js';
 import { useCloseDutyPrompt } from '../history/useCloseDutyPrompt.js';
@@ -27,10 +24,10 @@ export function NewDutySheet({ onClose }) {
     }),
   );
 
-  function startDuty(duty) {
+  function handleSave(duty) {
     // Storing the preset keeps the home base from following the device into another zone.
     dispatch(dutySettingsChanged({ homeBaseTimeZone }));
-    dispatch(dutyStarted({ ...duty, savedAt: Date.now() }));
+    dispatch(startDuty(duty));
   }
 
   return (
@@ -38,7 +35,7 @@ export function NewDutySheet({ onClose }) {
       isNew
       initialDuty={initialDuty}
       prompt={prompt}
-      onSave={startDuty}
+      onSave={handleSave}
       onClose={onClose}
     />
   );

@@ -18,8 +18,8 @@ const createState = (crewRest, dutyOverrides) => ({
   crewRest,
 });
 
-async function openCrewRestAt(page, time) {
-  await page.clock.setSystemTime(parseUtc(time));
+async function openCrewRestAt(page, time, day) {
+  await page.clock.setSystemTime(parseUtc(time, day));
   await page.reload();
   await openTab(page, 'FTL');
   await pressButton(page, 'Crew rest');
@@ -104,5 +104,20 @@ export const twoPilots = {
     await pressKeys(page, '02000320');
     await pressButton(page, 'Split the cruise');
     await capture('crew-rest-two-pilots');
+  },
+};
+
+export const mismatchedDuty = {
+  state: createState(
+    { periods: createPeriods() },
+    {
+      reportAt: parseUtc('22:30', 11),
+      sectors: [createSector({ id: 'sector', carriesCrewRest: true })],
+    },
+  ),
+  async run({ page, capture }) {
+    await openCrewRestAt(page, '00:10', 12);
+    await pressAlarmToggle(page, 'Relief pilot');
+    await capture('crew-rest-later-day');
   },
 };

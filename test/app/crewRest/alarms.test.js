@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '../../../domain/time/units.js';
 import { parseUtc } from '../../domain/crewRest/fixtures.js';
 import {
+  advanceTime,
   openTab,
   pressButton,
   pressKeys,
@@ -133,6 +135,33 @@ test('says so when a longer rest alert moves a pending alarm into the past', asy
   await setRestAlert('30');
 
   expect(screen.getByText('The alarm for Relief pilot is no longer set')).toBeOnTheScreen();
+});
+
+test('warns about an alarm until it is less than 24 hours away', async () => {
+  await renderCrewRest({ time: '02:54', day: 12 });
+  await pressAlarmToggle('Relief pilot');
+  expect(screen.getByText('Rings in more than 24 hours')).toBeOnTheScreen();
+
+  await advanceTime(MINUTE_MS);
+  expect(screen.queryByText('Rings in more than 24 hours')).toBeNull();
+});
+
+test('offers no alarm for a period that has ended', async () => {
+  await renderCrewRest({ time: '03:00' });
+
+  expect(screen.queryByRole('switch', { name: 'Alarm for Relief pilot' })).toBeNull();
+});
+
+test('keeps an alarm that was set before the duty is entered', async () => {
+  const { services } = await renderCrewRest({ duty: null });
+  await pressAlarmToggle('Captain');
+
+  await pressButton('Back');
+  await pressButton('Enter report time');
+  await pressKeys('0005');
+  await pressButton('Done');
+
+  expect(listScheduledTimes(services)).toEqual(['07:55']);
 });
 
 test('keeps a ringing alarm when the app is opened', async () => {

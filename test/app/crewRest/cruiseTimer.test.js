@@ -54,6 +54,13 @@ test('a late start redivides the rest up to the same end and moves the alarms', 
   expect(listScheduledTimes(services)).toEqual(['03:15']);
 });
 
+test('rest that is planned for the next day cannot start now', async () => {
+  await renderCrewRest({ day: 12 });
+
+  expect(screen.getByText('The rest is planned from 13 Jan 00:30 UTC.')).toBeOnTheScreen();
+  expect(screen.queryByText('Start now')).toBeNull();
+});
+
 test('undo after a start restores the planned periods', async () => {
   await renderCrewRest({ time: '01:00' });
   await pressButton('Start now');

@@ -44,6 +44,37 @@ test('refuses to split without an end time', async () => {
   expect(screen.getByText('Enter an end from 00:00 to 23:59')).toBeOnTheScreen();
 });
 
+test('dates a typed start from a delayed report', async () => {
+  const duty = createUntimedDuty({ delay: { delayedReportAt: parseUtc('15:00') } });
+  await renderCrewRest({ duty, periods: [] });
+  await pressButton('Plan crew rest');
+  await pressKeys('17002300');
+  await pressButton('Split the cruise');
+
+  expect(screen.getByText('in 16 h 50 min')).toBeOnTheScreen();
+});
+
+test('keeps typed times when the split is closed by mistake', async () => {
+  await renderCrewRest({ duty: createUntimedDuty(), periods: [] });
+  await pressButton('Plan crew rest');
+  await pressKeys('01000700');
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByRole('radio', { name: 'End 07:00' })).toBeOnTheScreen();
+});
+
+test('a new duty removes finished rest that was planned without a duty', async () => {
+  await renderCrewRest({ time: '10:00', duty: null });
+  await pressButton('Back');
+  await pressButton('Enter report time');
+  await pressKeys('2200');
+  await pressButton('Done');
+  await pressButton('Crew rest');
+
+  expect(screen.getByText('No rest planned')).toBeOnTheScreen();
+});
+
 test('renames a period', async () => {
   await renderCrewRest();
   await pressText('Captain');
@@ -68,6 +99,10 @@ test.each([
   [
     'Outside the sector: does not count',
     { periods: createPeriods({ captain: { endAt: parseUtc('09:30') } }) },
+  ],
+  [
+    'This rest does not fit the flight',
+    { periods: createPeriods({ reliefPilot: { startAt: parseUtc('23:30', 12) } }) },
   ],
   ['No rest for Captain', { periods: createPeriods().slice(0, 2) }],
   ['Planned for 3 pilots', { duty: createNightDuty({ augmentation: '4FC' }) }],

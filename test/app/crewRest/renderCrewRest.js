@@ -11,11 +11,12 @@ export async function openCrewRest() {
 /** Launches the app at the UTC `time` of the night duty and opens the crew rest card. */
 export async function renderCrewRest({
   time = '00:10',
+  day,
   duty = createNightDuty(),
   periods = createPeriods(),
   cruiseTimer = null,
 } = {}) {
-  jest.setSystemTime(parseUtc(time));
+  jest.setSystemTime(parseUtc(time, day));
   const app = await renderAppWithoutData({
     state: {
       duty: { current: duty, homeBaseTimeZone: 'UTC' },

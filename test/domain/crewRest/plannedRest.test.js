@@ -77,6 +77,30 @@ test('does not count a period that starts before the report', () => {
   expect(calculateRest(periods, createUntimedSectors()).reliefPilotRestMinutes).toBe(0);
 });
 
+test('does not count a period that starts before a delayed report', () => {
+  const overrides = { ...createUntimedSectors(), delay: { delayedReportAt: parseUtc('01:00') } };
+  expect(calculateRest(createPeriods(), overrides).reliefPilotRestMinutes).toBe(0);
+});
+
+test('does not count periods after the report has moved to the previous day', () => {
+  const overrides = { ...createUntimedSectors(), reportAt: parseUtc('22:30', 11) };
+  expect(calculateRest(createPeriods(), overrides).reliefPilotRestMinutes).toBe(0);
+});
+
+describe('on a sector without times', () => {
+  const [restSector] = createUntimedSectors().sectors;
+
+  test('does not count a period that starts before the previous on-blocks', () => {
+    const sectors = [createSector({ id: 'previous', onBlocksAt: parseUtc('01:00') }), restSector];
+    expect(calculateRest(createPeriods(), { sectors }).reliefPilotRestMinutes).toBe(0);
+  });
+
+  test('does not count a period that ends after the next off-blocks', () => {
+    const sectors = [restSector, createSector({ id: 'next', offBlocksAt: parseUtc('07:00') })];
+    expect(calculateRest(createPeriods(), { sectors }).landingPilotRestMinutes).toBe(0);
+  });
+});
+
 test.each([{ isPositioning: true }, { carriesCrewRest: false }])(
   'counts no rest on a sector with %j',
   (overrides) => {

@@ -101,8 +101,8 @@ describe('the live activity', () => {
     await advanceTo('03:00');
 
     expect(getActivity()).toMatchObject({
-      title: 'Crew rest • rotation 05:30 UTC',
-      lines: ['03:00 – 05:30 UTC • First officer', '05:30 – 08:00 UTC • Captain'],
+      title: 'Crew rest · rotation 05:30 UTC',
+      lines: ['03:00 – 05:30 UTC · First officer', '05:30 – 08:00 UTC · Captain'],
       endAt: parseUtc('05:30'),
       dismissAt: parseUtc('08:00'),
     });
