@@ -23,7 +23,7 @@ function formatSubtitle({ periods, duty, sector }) {
     REST_CREWS[findCrewId(periods)]?.label,
     'All times UTC',
   ];
-  return parts.filter(Boolean).join(' • ');
+  return parts.filter(Boolean).join(' · ');
 }
 
 export function CrewRestScreen() {

@@ -6,10 +6,10 @@ import { addMinutes } from './intervals.js';
 import { findPreviousTime } from './sectorTimes.js';
 import tables from './tables.json' with { type: 'json' };
 
-function calculateTotalsUntil(endAt, { duty, history, historyOffsetMinutes }) {
-  const days = splitDutyIntoDays(duty, endAt, historyOffsetMinutes);
+function calculateTotalsUntil(endAt, { duty, history, homeBaseOffsetMinutes }) {
+  const days = splitDutyIntoDays(duty, endAt, homeBaseOffsetMinutes);
   return calculateCumulativeTotals({
-    date: days[0]?.date ?? getCalendarDate(endAt, historyOffsetMinutes),
+    date: days[0]?.date ?? getCalendarDate(endAt, homeBaseOffsetMinutes),
     lastDate: days.at(-1)?.date,
     history: [...history, ...days],
   });
@@ -43,7 +43,7 @@ function calculateEarliestStartAt(precedingRest, { duty, fdp }) {
  * `limitsAtRisk` are the further cumulative limits that an FDP up to `fdp.limitAt` would exceed.
  */
 export function checkHistoryLimits(context) {
-  const { duty, history, historyOffsetMinutes, input, fdp } = context;
+  const { duty, history, homeBaseOffsetMinutes, input, fdp } = context;
   const enteredEndAt = addMinutes(findPreviousTime(duty), duty.postFlightMinutes);
   const latestEndAt =
     fdp.limitAt === null ? enteredEndAt : addMinutes(fdp.limitAt, duty.postFlightMinutes);
@@ -55,7 +55,7 @@ export function checkHistoryLimits(context) {
 
   const endAt = getDutyEndAt(duty) ?? Math.max(enteredEndAt, latestEndAt);
   const isNight = isNightDuty(duty, endAt, input.referenceOffsetMinutes);
-  const lastDate = getCalendarDate(endAt, historyOffsetMinutes);
+  const lastDate = getCalendarDate(endAt, homeBaseOffsetMinutes);
   if (isNight && exceedsNightSectorLimit(history, lastDate, input.sectorCount)) {
     violations.push('consecutiveNightSectors');
   }

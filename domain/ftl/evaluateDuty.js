@@ -1,3 +1,4 @@
+import { getZoneOffsetMinutes } from '../time/timeZones.js';
 import { resolveAcclimatisation } from './acclimatisation.js';
 import { buildFdpInput, buildSplitDuty, MINIMUM_IN_FLIGHT_REST } from './buildFdpInput.js';
 import { calculateFdp } from './calculateFdp.js';
@@ -55,16 +56,18 @@ function isIncompleteDutyPastLimit(duty, { limitAt, marginMinutes }) {
  * Every result of a stored duty. Returns null while the user must confirm a received duty or give
  * their state of acclimatisation.
  */
-export function evaluateDuty({ duty, history, plannedRest, homeBaseOffsetMinutes, hasFrm }) {
+export function evaluateDuty({ duty, history, plannedRest, homeBaseTimeZone, hasFrm }) {
+  const getHomeBaseOffsetMinutes = (instant) =>
+    homeBaseTimeZone ? getZoneOffsetMinutes(homeBaseTimeZone, instant) : duty.localOffsetMinutes;
+  const homeBaseOffsetMinutes = getHomeBaseOffsetMinutes(duty.reportAt);
   const acclimatisation = resolveAcclimatisation(duty, homeBaseOffsetMinutes);
   if (duty.needsConfirmation || acclimatisation === null) return null;
 
   // A duty that is received again after it was closed must not count twice.
   const otherRecords = history.filter((record) => record.dutyId !== duty.id);
-  // Dates from different zones would make 7 consecutive days shorter than 168 hours.
-  const historyOffsetMinutes = homeBaseOffsetMinutes ?? duty.localOffsetMinutes;
+  // History is dated at home base: dates from several zones would shorten 7 consecutive days.
   const dates = [resolveFdpStart(duty).fdpStartAt, findPreviousTime(duty)].map((instant) =>
-    getCalendarDate(instant, historyOffsetMinutes),
+    getCalendarDate(instant, homeBaseOffsetMinutes),
   );
   const otherExtensionCountIn7Days = countExtensions(otherRecords, dates);
   const input = buildFdpInput(duty, {
@@ -77,7 +80,7 @@ export function evaluateDuty({ duty, history, plannedRest, homeBaseOffsetMinutes
   const historyChecks = checkHistoryLimits({
     duty,
     history: otherRecords,
-    historyOffsetMinutes,
+    homeBaseOffsetMinutes,
     input,
     fdp,
   });
@@ -89,7 +92,7 @@ export function evaluateDuty({ duty, history, plannedRest, homeBaseOffsetMinutes
 
   return {
     ...historyChecks,
-    historyOffsetMinutes,
+    homeBaseOffsetMinutes,
     input,
     fdp,
     violations,
@@ -98,7 +101,7 @@ export function evaluateDuty({ duty, history, plannedRest, homeBaseOffsetMinutes
     splitDuty: previewSplitDuty(duty, input),
     limitWithRestAt: previewUnplannedRest(duty, input, plannedRest),
     rest: calculateRestAfterDuty(duty, {
-      homeBaseOffsetMinutes,
+      getHomeBaseOffsetMinutes,
       // A missing or outdated rest plan does not show that the crew took no in-flight rest.
       afterInFlightRest:
         fdp.appliedOption === 'inFlightRest' ||

@@ -25,9 +25,9 @@ export function createHistoryRecord({ id, date, ...overrides }) {
 }
 
 /** The records of a duty whose sector times are complete. `evaluation` is from evaluateDuty. */
-export function createDutyRecords(duty, { input, fdp, rest, isNightDuty, historyOffsetMinutes }) {
+export function createDutyRecords(duty, { input, fdp, rest, isNightDuty, homeBaseOffsetMinutes }) {
   const { startAt, earliestReportAt, offsetMinutes } = rest;
-  const days = splitDutyIntoDays(duty, startAt, historyOffsetMinutes);
+  const days = splitDutyIntoDays(duty, startAt, homeBaseOffsetMinutes);
   const lastDayFields = {
     discretionMinutes: Math.max(0, -(fdp.marginMinutes ?? 0)),
     rest: { startAt, earliestReportAt, offsetMinutes },

@@ -55,32 +55,37 @@ export function calculateTimeZoneRest({ maxDifferenceMinutes, elapsedMinutes }) 
   return { localNights: row ? row.localNights[findElapsedColumnIndex(table, elapsedMinutes)] : 0 };
 }
 
-function getLocalNightsEndAt(restStartAt, localNights, offsetMinutes) {
+function getLocalNightsEndAt(restStartAt, localNights, getOffsetMinutes) {
   if (localNights === 0) return restStartAt;
+  const offsetMinutes = getOffsetMinutes(restStartAt);
   const firstMidnightAt = getNextClockInstant(
     restStartAt,
     LOCAL_NIGHT_LATEST_START_MINUTE,
     offsetMinutes,
   );
-  return addMinutes(firstMidnightAt + (localNights - 1) * DAY_MS, LOCAL_NIGHT_EARLIEST_END_MINUTE);
+  const lastMidnightAt = firstMidnightAt + (localNights - 1) * DAY_MS;
+  const endAt = addMinutes(lastMidnightAt, LOCAL_NIGHT_EARLIEST_END_MINUTE);
+  // The end of summer time makes the last night end later; its start never shortens the rest.
+  return addMinutes(endAt, Math.max(0, offsetMinutes - getOffsetMinutes(endAt)));
 }
 
 /** The rest due after `duty`, or null until its last on-blocks is known. */
 export function calculateRestAfterDuty(
   duty,
-  { homeBaseOffsetMinutes, afterInFlightRest, afterPlannedExtension },
+  { getHomeBaseOffsetMinutes, afterInFlightRest, afterPlannedExtension },
 ) {
   const startAt = getDutyEndAt(duty);
   if (startAt === null) return null;
 
   const isAway = duty.restLocation === 'away';
-  const offsetMinutes =
-    (isAway ? duty.restOffsetMinutes : homeBaseOffsetMinutes) ?? duty.localOffsetMinutes;
+  const getOffsetMinutes = isAway
+    ? () => duty.restOffsetMinutes ?? duty.localOffsetMinutes
+    : getHomeBaseOffsetMinutes;
   // An unknown zone away from home base counts as distant, which gives the longer rest.
   const isZoneUnknown = isAway && duty.restOffsetMinutes === null;
   const timeDifferenceMinutes = isZoneUnknown
     ? RULES.timeDifferenceFromMinutes
-    : getZoneDifferenceMinutes(duty.localOffsetMinutes, offsetMinutes);
+    : getZoneDifferenceMinutes(duty.localOffsetMinutes, getOffsetMinutes(duty.reportAt));
   const precedingDutyMinutes = getMinutesBetween(getDutyStartAt(duty), startAt);
   const minimumRest = calculateMinimumRest({
     location: duty.restLocation,
@@ -99,17 +104,18 @@ export function calculateRestAfterDuty(
     : Math.max(duty.rotationDifferenceMinutes, timeDifferenceMinutes);
   const elapsedMinutes = duty.rotationElapsedMinutes ?? Infinity;
   const { localNights } = calculateTimeZoneRest({ maxDifferenceMinutes, elapsedMinutes });
+  const earliestReportAt = Math.max(
+    addMinutes(startAt, minimumRest.minRestMinutes),
+    getLocalNightsEndAt(startAt, localNights, getOffsetMinutes),
+  );
 
   return {
     ...minimumRest,
     startAt,
-    offsetMinutes,
+    earliestReportAt,
+    offsetMinutes: getOffsetMinutes(earliestReportAt),
     precedingDutyMinutes,
     isZoneUnknown,
     localNights,
-    earliestReportAt: Math.max(
-      addMinutes(startAt, minimumRest.minRestMinutes),
-      getLocalNightsEndAt(startAt, localNights, offsetMinutes),
-    ),
   };
 }

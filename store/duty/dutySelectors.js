@@ -5,20 +5,14 @@ import {
   selectDuty,
   selectDutyHistory,
   selectHasFrm,
-  selectHomeBaseOffsetMinutes,
+  selectHomeBaseTimeZone,
 } from './dutySlice.js';
 
 /** The result of evaluateDuty for the current duty, or null. */
 export const selectDutyEvaluation = createSelector(
-  [
-    selectDuty,
-    selectDutyHistory,
-    selectPlannedRestMinutes,
-    selectHomeBaseOffsetMinutes,
-    selectHasFrm,
-  ],
-  (duty, history, plannedRest, homeBaseOffsetMinutes, hasFrm) =>
-    duty && evaluateDuty({ duty, history, plannedRest, homeBaseOffsetMinutes, hasFrm }),
+  [selectDuty, selectDutyHistory, selectPlannedRestMinutes, selectHomeBaseTimeZone, selectHasFrm],
+  (duty, history, plannedRest, homeBaseTimeZone, hasFrm) =>
+    duty && evaluateDuty({ duty, history, plannedRest, homeBaseTimeZone, hasFrm }),
 );
 
 export const selectHistoryNewestFirst = createSelector([selectDutyHistory], (history) =>

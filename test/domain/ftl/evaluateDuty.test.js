@@ -1,4 +1,5 @@
-import { buildDuty, evaluateWithDefaults, parseTime } from '../../fixtures/ftlDuties.js';
+import { shiftDuty } from '../../../domain/ftl/reportTimes.js';
+import { buildDuty, DUTY_DATE, evaluateWithDefaults, parseTime } from '../../fixtures/ftlDuties.js';
 
 const evaluateFields = (fields, context) => evaluateWithDefaults(buildDuty(fields), context);
 
@@ -16,7 +17,10 @@ describe('acclimatisation', () => {
   });
 
   test('measures the difference across the date line', () => {
-    const { input } = evaluateFields({ localOffsetMinutes: -660 }, { homeBaseOffsetMinutes: 720 });
+    const { input } = evaluateFields(
+      { localOffsetMinutes: -660 },
+      { homeBaseTimeZone: 'Etc/GMT-12' },
+    );
     expect(input.referenceOffsetMinutes).toBe(-660);
   });
 
@@ -155,5 +159,24 @@ describe('rest after the duty', () => {
       acclimatisation: { type: 'local' },
     });
     expect(rest.localNights).toBe(4);
+  });
+});
+
+describe('rest at a Paris home base across a clock change', () => {
+  function calculateRestOnDate(date, fields) {
+    const duty = buildDuty({ sectorTimes: [['09:00', '19:00']], ...fields });
+    const shiftedDuty = shiftDuty(duty, Date.parse(date) - Date.parse(DUTY_DATE));
+    return evaluateWithDefaults(shiftedDuty, { homeBaseTimeZone: 'Europe/Paris' }).rest;
+  }
+
+  test('has the offset of summer time when it ends after the spring change', () => {
+    expect(calculateRestOnDate('2027-03-27', { localOffsetMinutes: 60 }).offsetMinutes).toBe(120);
+  });
+
+  test('ends its third local night at 06:00 winter time after the autumn change', () => {
+    const fields = { localOffsetMinutes: 120, rotationDifferenceMinutes: 240 };
+    expect(calculateRestOnDate('2027-10-30', fields).earliestReportAt).toBe(
+      Date.parse('2027-11-02T06:00+01:00'),
+    );
   });
 });

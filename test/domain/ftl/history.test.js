@@ -141,7 +141,7 @@ describe('a closed duty', () => {
     expect(
       recordDuty(
         { report: '22:00', localOffsetMinutes: 60, sectorTimes: [['23:30', '01:10+1']] },
-        { homeBaseOffsetMinutes: 60 },
+        { homeBaseTimeZone: 'Europe/Paris' },
       ),
     ).toMatchObject([
       { date: '2027-01-12', dutyMinutes: 120, flightMinutes: 30 },
