@@ -87,11 +87,16 @@ export function RestPeriodRow({ period, now, violation, alarm, onPress, onToggle
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  summary: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  summary: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+  },
   times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   timeRange: { maxWidth: '100%' },
-  alarm: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  alarm: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginLeft: 'auto' },
   alarmTime: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   violation: { alignSelf: 'flex-start' },
 });
