@@ -50,7 +50,7 @@ export function AddOnSummary() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: SPACING.lg, borderRadius: RADIUS.card, overflow: 'hidden' },
-  tabletCard: { gap: SPACING.lg, padding: SPACING.xl, paddingTop: 180 },
+  tabletCard: { gap: SPACING.lg, padding: SPACING.xl, paddingTop: 112 },
   artwork: { position: 'absolute', top: -SPACING.xl, right: -SPACING.xl, opacity: 0.12 },
   title: { color: BRAND_COLORS.white, marginBottom: SPACING.xs },
   feature: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

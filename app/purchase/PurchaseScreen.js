@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { Screen } from '../../components/Screen.js';
-import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { ScreenBody } from '../../components/ScreenBody.js';
 import { useServices } from '../../context/ServicesProvider.js';
 import { selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
 import { AddOnSummary } from './AddOnSummary.js';
@@ -41,10 +41,10 @@ export function PurchaseScreen() {
 
   return (
     <Screen title="Holdover" subtitle="Winter operations add-on">
-      <TwoColumnBody
-        primary={timer ? <LockedTimer timer={timer} /> : <AddOnSummary />}
-        secondary={<UnlockOptions />}
-      />
+      <ScreenBody>
+        {timer ? <LockedTimer timer={timer} /> : <AddOnSummary />}
+        <UnlockOptions />
+      </ScreenBody>
     </Screen>
   );
 }

@@ -3,6 +3,9 @@ import { runWithTimeout } from '../../domain/server/runWithTimeout.js';
 import { saveEntitlement } from './cacheThunks.js';
 import { offerChanged, purchaseStatusChanged, selectPurchaseStatus } from './entitlementSlice.js';
 
+/** Maps the status of a sync that found no purchase to the purchase status. */
+const STATUS_WITHOUT_PURCHASE = { synced: 'notFound', cancelled: 'idle', failed: 'restoreFailed' };
+
 export const loadOffer =
   () =>
   async (dispatch, _getState, { billing }) => {
@@ -58,12 +61,9 @@ export const restorePurchase =
   () =>
   async (dispatch, getState, { billing }) => {
     dispatch(purchaseStatusChanged('restoring'));
-    try {
-      const { status } = await billing.syncPurchases();
-      const hasPurchase = await dispatch(verifyLatestPurchase());
-      if (!hasPurchase) dispatch(purchaseStatusChanged(status === 'synced' ? 'notFound' : 'idle'));
-    } catch {
-      dispatch(purchaseStatusChanged('restoreFailed'));
-    }
+    // A purchase that the device already holds can be verified after a failed sync too.
+    const { status } = await billing.syncPurchases().catch(() => ({ status: 'failed' }));
+    const hasPurchase = await dispatch(verifyLatestPurchase());
+    if (!hasPurchase) dispatch(purchaseStatusChanged(STATUS_WITHOUT_PURCHASE[status]));
     return selectPurchaseStatus(getState());
   };

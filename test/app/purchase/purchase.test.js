@@ -216,6 +216,16 @@ describe('restoring', () => {
     expect(isUnlocked()).toBe(true);
   });
 
+  test('offers no second payment when it fails for a paid but unverified purchase', async () => {
+    const { services } = await buyHoldover({ entitlementServer: { isReachable: false } });
+    services.billing.isReachable = false;
+
+    await pressButton('Restore purchase');
+
+    expect(screen.getByText('Confirm purchase')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Buy for/)).toBeNull();
+  });
+
   test('reports nothing when the sign-in prompt is cancelled', async () => {
     await openHoldover({ billing: { syncStatus: 'cancelled' } });
 

@@ -1,6 +1,6 @@
 import { createAppStore } from '../../../store/createAppStore.js';
 import { selectIsHoldoverUnlocked } from '../../../store/entitlement/entitlementSlice.js';
-import { appForegrounded } from '../../../store/lifecycleActions.js';
+import { appClosed, appForegrounded } from '../../../store/lifecycleActions.js';
 import { signedIn, signedOut } from '../../../store/server/serverSlice.js';
 import { FAKE_ACCOUNT } from '../../fakes/airlineServer.js';
 import { createFakeServices } from '../../fakes/createFakeServices.js';
@@ -11,9 +11,15 @@ jest.useFakeTimers();
 
 const runListeners = () => jest.advanceTimersByTimeAsync(50);
 
+let store;
+
+afterEach(() => {
+  store.dispatch(appClosed());
+});
+
 async function signInToLicensedAirline(services = createFakeServices()) {
   services.entitlementServer.licenceStatus = 'active';
-  const store = await runWithTimers(createAppStore(services));
+  store = await runWithTimers(createAppStore(services));
   await runListeners();
   services.airlineServer.userId = FAKE_ACCOUNT.userId;
   store.dispatch(signedIn({ account: FAKE_ACCOUNT }));
