@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { StatusPill } from '../../components/StatusPill.js';
 import { SPACING } from '../../constants/layout.js';
 import { convertMetresToFeet, formatAltitude } from '../../domain/altitude/altitudeUnits.js';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
 
 const PROBLEMS = {
   requestable: {
@@ -35,6 +36,8 @@ const PROBLEMS = {
 };
 
 const NO_VALUE_TEXT = '– – –';
+// In a narrower window the line would wrap at each fix, which moves the inputs below it.
+const SINGLE_LINE_MIN_WIDTH = 380;
 
 function GpsStatusPill({ problem, fix }) {
   if (problem) return <StatusPill tone="caution" icon="alert-circle" label={problem.label} />;
@@ -44,7 +47,22 @@ function GpsStatusPill({ problem, fix }) {
   );
 }
 
+function LargeValue({ text, unit, color }) {
+  return (
+    <View style={styles.largeValue}>
+      <AppText variant="result" color={color}>
+        {text}
+      </AppText>
+      <AppText variant="subheading" color="textSecondary">
+        {unit}
+      </AppText>
+    </View>
+  );
+}
+
 function AltitudeReadout({ fix }) {
+  const isTablet = useIsTablet();
+  const isSingleLine = useWindowDimensions().width >= SINGLE_LINE_MIN_WIDTH && !isTablet;
   const feetText = fix ? formatAltitude(convertMetresToFeet(fix.altitudeMetres)) : NO_VALUE_TEXT;
   const metresText = fix ? formatAltitude(fix.altitudeMetres) : NO_VALUE_TEXT;
   const color = fix ? 'text' : 'textSecondary';
@@ -53,19 +71,16 @@ function AltitudeReadout({ fix }) {
     <View
       accessible
       aria-label={fix ? `${feetText} feet, ${metresText} metres` : 'No GPS altitude'}
-      style={[styles.line, styles.readout]}
+      style={isSingleLine && [styles.line, styles.readout]}
     >
-      <View style={styles.feet}>
-        <AppText variant="result" color={color}>
-          {feetText}
+      <LargeValue text={feetText} unit="ft" color={color} />
+      {isTablet ? (
+        <LargeValue text={metresText} unit="m" color={color} />
+      ) : (
+        <AppText variant="subheading" color={color}>
+          {metresText} m
         </AppText>
-        <AppText variant="subheading" color="textSecondary">
-          ft
-        </AppText>
-      </View>
-      <AppText variant="subheading" color={color}>
-        {metresText} m
-      </AppText>
+      )}
     </View>
   );
 }
@@ -101,6 +116,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.xs,
   },
-  readout: { alignItems: 'baseline', columnGap: SPACING.lg },
-  feet: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  readout: { alignItems: 'baseline' },
+  largeValue: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
 });
