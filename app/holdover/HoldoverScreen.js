@@ -7,8 +7,10 @@ import { evaluateInputs } from '../../domain/holdover/evaluateInputs.js';
 import { formatTableName } from '../../domain/holdover/formatHoldover.js';
 import { loadGuidelines } from '../../domain/holdover/guidelines.js';
 import { isIcePelletCondition } from '../../domain/holdover/weatherConditions.js';
+import { MINUTE_MS } from '../../domain/time/units.js';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { selectHoldoverInputs, selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
-import { clearStaleConditions } from '../../store/holdover/holdoverThunks.js';
+import { clearStaleHoldover } from '../../store/holdover/holdoverThunks.js';
 import { ShareButton } from '../share/ShareButton.js';
 import { HoldoverInputs } from './inputs/HoldoverInputs.js';
 import { AllowanceCard } from './result/AllowanceCard.js';
@@ -16,11 +18,13 @@ import { ResultCard } from './result/ResultCard.js';
 import { ResultCautions } from './result/ResultCautions.js';
 import { SeasonBanner } from './result/SeasonBanner.js';
 import { UsageNotes } from './result/UsageNotes.js';
+import { WeatherTimesCard } from './result/WeatherTimesCard.js';
 import { StartControls } from './timer/StartControls.js';
 import { TimerPanel } from './timer/TimerPanel.js';
 
 export function HoldoverScreen() {
   const dispatch = useDispatch();
+  const isTablet = useIsTablet();
   const inputs = useSelector(selectHoldoverInputs);
   const timer = useSelector(selectHoldoverTimer);
   const guidelines = loadGuidelines(inputs.authority);
@@ -28,10 +32,13 @@ export function HoldoverScreen() {
 
   useFocusEffect(
     useCallback(() => {
-      dispatch(clearStaleConditions());
+      dispatch(clearStaleHoldover());
+      const intervalId = setInterval(() => dispatch(clearStaleHoldover()), MINUTE_MS);
+      return () => clearInterval(intervalId);
     }, [dispatch]),
   );
 
+  const usageNotes = <UsageNotes guidelines={guidelines} inputs={inputs} />;
   const resultColumn = (
     <>
       <SeasonBanner season={guidelines.season} />
@@ -47,12 +54,13 @@ export function HoldoverScreen() {
         <AllowanceCard guidelines={guidelines} inputs={inputs} />
       )}
       <ResultCautions guidelines={guidelines} inputs={inputs} result={result} />
+      {isTablet && usageNotes}
     </>
   );
   const inputColumn = (
     <>
       <HoldoverInputs guidelines={guidelines} inputs={inputs} />
-      <UsageNotes guidelines={guidelines} inputs={inputs} />
+      {isTablet ? <WeatherTimesCard inputs={inputs} /> : usageNotes}
     </>
   );
 

@@ -4,11 +4,10 @@ import { evaluateInputs } from '../../domain/holdover/evaluateInputs.js';
 import { formatTableName } from '../../domain/holdover/formatHoldover.js';
 import { loadGuidelines } from '../../domain/holdover/guidelines.js';
 import {
-  createTimer,
+  createSharedTimer,
   getLimitInstants,
   hasHoldoverTime,
   isTimerExpired,
-  shortenTimer,
 } from '../../domain/holdover/timer.js';
 import {
   isHoldoverOfferExpired,
@@ -40,18 +39,12 @@ function ReplacedTimerBanner({ ownTimer, offeredTimer, now }) {
   return <Banner title={title} message={message} />;
 }
 
-function createOfferedTimer(offer) {
-  if (offer.startAt === null) return null;
-  const timer = createTimer(offer, evaluateInputs(offer.inputs));
-  return offer.limits ? shortenTimer(timer, offer.limits) : timer;
-}
-
 /** A received timer and its conditions, below what accepting them replaces. */
 export function HoldoverOffer({ offer }) {
   const now = useCurrentTime(SECOND_MS);
   const ownTimer = useSelector(selectHoldoverTimer);
   const guidelines = loadGuidelines(offer.inputs.authority);
-  const offeredTimer = createOfferedTimer(offer);
+  const offeredTimer = createSharedTimer(offer, evaluateInputs(offer.inputs), now);
 
   if (isHoldoverOfferExpired(offer, now)) {
     return (

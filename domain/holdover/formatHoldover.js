@@ -1,4 +1,5 @@
 import { formatSignedNumber } from '../text/formatNumber.js';
+import { formatDuration } from '../time/formatTime.js';
 
 const TYPE_NUMERALS = { 1: 'I', 2: 'II', 3: 'III', 4: 'IV' };
 
@@ -17,6 +18,18 @@ export const formatLimitMinutes = ({ minMinutes, maxMinutes }) =>
 
 /** "15–30 min" */
 export const formatHoldoverRange = (limits) => `${formatLimitMinutes(limits)} min`;
+
+/** "1:50–2:15 h", or "12:00 h" for equal limits, in the notation of the published tables. */
+export function formatHoldoverHours({ minMinutes, maxMinutes }) {
+  const maxText = `${formatDuration(maxMinutes)} h`;
+  return minMinutes === maxMinutes ? maxText : `${formatDuration(minMinutes)}–${maxText}`;
+}
+
+/** "15–30 min" or "No time" for a lookup `result`, and null while an input is missing. */
+export function formatLookupResult(result) {
+  if (result.reason === 'missingInput') return null;
+  return result.reason ? 'No time' : formatHoldoverRange(result);
+}
 
 /** "FAA 2026-27 · Table 20", or "FAA 2026-27" without a `tableNumber`. */
 export function formatTableName({ authority, season }, tableNumber) {

@@ -20,11 +20,15 @@ export const FLUID_TYPES = [1, 2, 3, 4];
 export const DILUTIONS = [100, 75, 50];
 export const OAT_RANGE_C = { min: -50, max: 30 };
 
-const CONDITIONS_MAX_AGE_MS = HOUR_MS;
+/** The inputs that the pilot observes, which become stale after OBSERVATION_MAX_AGE_MS. */
+export const OBSERVED_INPUT_NAMES = ['oatC', 'weatherCondition'];
+const OBSERVATION_MAX_AGE_MS = HOUR_MS;
 
-/** Whether the weather and temperature entered at `enteredAt` are too old for a new timer. */
-export const areConditionsStale = (enteredAt, now) =>
-  enteredAt !== null && now - enteredAt > CONDITIONS_MAX_AGE_MS;
+/** Returns the names of the inputs that are too old for a new timer. */
+export const listStaleInputs = (enteredAtByInput, now) =>
+  Object.keys(enteredAtByInput).filter(
+    (name) => now - enteredAtByInput[name] > OBSERVATION_MAX_AGE_MS,
+  );
 
 /** Returns the names of the `inputs` that the pilot must enter before any time is shown. */
 export function listMissingInputs({

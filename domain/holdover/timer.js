@@ -6,6 +6,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units.js';
 /** The longest published holdover time (FAA Table 1). */
 export const MAX_START_AGE_HOURS = 12;
 
+const EXPIRED_TIMER_MAX_AGE_MS = MAX_START_AGE_HOURS * HOUR_MS;
+
 /** A lookup `result` with no time gives limits of 0 minutes, which expire the timer. */
 const getLimits = ({ minMinutes = 0, maxMinutes = 0 }) => ({ minMinutes, maxMinutes });
 
@@ -35,6 +37,20 @@ export function shortenTimer(timer, result) {
   return { ...timer, limits };
 }
 
+/**
+ * Returns the timer of another device for the lookup `result` of its inputs, or null for a null
+ * `startAt`. The optional `limits` are the sender's, which earlier weather may have shortened.
+ */
+export function createSharedTimer({ startAt, holds, limits }, result, now) {
+  if (startAt === null) return null;
+  const timer = createTimer({ startAt: Math.min(startAt, now), holds }, result);
+  return timer.limits && limits ? shortenTimer(timer, limits) : timer;
+}
+
+/** Whether a hold at `holdAt` would be the second tap of a double tap. */
+export const isDuplicateHold = ({ holds }, holdAt) =>
+  holds.some((otherHoldAt) => Math.abs(holdAt - otherHoldAt) < SECOND_MS);
+
 /** Whether an earlier entry keeps `timer` shorter than the lookup `result` of the current inputs. */
 export const isTimerShortened = ({ limits }, result) =>
   limits !== null &&
@@ -61,6 +77,13 @@ export function getTimerStatus(timer, now) {
 
 export const isTimerExpired = (timer, now) =>
   Boolean(timer?.limits) && getTimerStatus(timer, now).phase === 'expired';
+
+/** Whether `timer`, which may be null, was left over from an earlier departure. */
+export function isTimerStale(timer, now) {
+  if (!timer) return false;
+  const endAt = timer.limits ? getLimitInstants(timer).expiresAt : timer.startAt;
+  return now - endAt > EXPIRED_TIMER_MAX_AGE_MS;
+}
 
 /**
  * Returns the latest instant up to `now` whose UTC time is `clockMinutes` after midnight. Returns

@@ -12,7 +12,7 @@ import {
   selectHoldoverTimer,
   timerChanged,
 } from './holdoverSlice.js';
-import { clearStaleConditions } from './holdoverThunks.js';
+import { clearStaleHoldover } from './holdoverThunks.js';
 
 async function findNotificationProblem(notificationGateway, outcomes) {
   const statuses = outcomes.map(({ status }) => status);
@@ -50,7 +50,7 @@ export function addHoldoverListeners(startListening) {
   startListening({
     matcher: isAppActivated,
     async effect(_action, listenerApi) {
-      listenerApi.dispatch(clearStaleConditions());
+      listenerApi.dispatch(clearStaleHoldover());
       syncLiveActivity(listenerApi);
       await syncNotifications(listenerApi);
     },

@@ -1,11 +1,14 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { DEFAULT_INPUTS } from '../../domain/holdover/inputs.js';
+import { DEFAULT_INPUTS, OBSERVED_INPUT_NAMES } from '../../domain/holdover/inputs.js';
 
 const MAX_RECENT_FLUID_COUNT = 4;
 
 const initialState = {
   inputs: DEFAULT_INPUTS,
-  conditionsEnteredAt: null,
+  /** Maps each entered name of OBSERVED_INPUT_NAMES to the instant of its entry. */
+  enteredAtByInput: {},
+  /** `{ period, maxVisibilityM }` while the weather condition comes from the visibility table. */
+  snowVisibility: null,
   recentFluidIds: [],
   /** Holds its own limits, so that the strip and the alerts need no tables. */
   timer: null,
@@ -17,20 +20,23 @@ export const holdoverSlice = createSlice({
   name: 'holdover',
   initialState,
   reducers: {
-    /** One action sets the inputs and the `timer` that follows from them, so they are saved together. */
-    inputsChanged(state, { payload: { changes, timer, changedAt } }) {
-      Object.assign(state.inputs, changes);
-      state.timer = timer;
-      if ('weatherCondition' in changes || 'oatC' in changes) state.conditionsEnteredAt = changedAt;
+    /** One action sets the `inputs` and `timer` that follow from `changes`, so they are saved together. */
+    inputsChanged(state, { payload: { changes, changedAt, inputs, snowVisibility, timer } }) {
+      Object.assign(state, { inputs, snowVisibility, timer });
+      for (const name of OBSERVED_INPUT_NAMES) {
+        if (name in changes) state.enteredAtByInput[name] = changedAt;
+      }
       if (changes.fluidId) {
         const otherFluidIds = state.recentFluidIds.filter((id) => id !== changes.fluidId);
         state.recentFluidIds = [changes.fluidId, ...otherFluidIds].slice(0, MAX_RECENT_FLUID_COUNT);
       }
     },
-    conditionsCleared(state) {
-      state.inputs.weatherCondition = null;
-      state.inputs.oatC = null;
-      state.conditionsEnteredAt = null;
+    inputsCleared(state, { payload: names }) {
+      for (const name of names) {
+        state.inputs[name] = null;
+        delete state.enteredAtByInput[name];
+      }
+      if (names.includes('weatherCondition')) state.snowVisibility = null;
     },
     timerChanged(state, { payload: timer }) {
       state.timer = timer;
@@ -45,18 +51,20 @@ export const holdoverSlice = createSlice({
   selectors: {
     selectHoldoverInputs: (state) => state.inputs,
     selectHoldoverTimer: (state) => state.timer,
-    selectConditionsEnteredAt: (state) => state.conditionsEnteredAt,
+    selectEnteredAtByInput: (state) => state.enteredAtByInput,
+    selectSnowVisibility: (state) => state.snowVisibility,
     selectRecentFluidIds: (state) => state.recentFluidIds,
     selectNotificationProblem: (state) => state.notificationProblem,
   },
 });
 
-export const { inputsChanged, conditionsCleared, timerChanged, holdMarked, notificationsChecked } =
+export const { inputsChanged, inputsCleared, timerChanged, holdMarked, notificationsChecked } =
   holdoverSlice.actions;
 export const {
   selectHoldoverInputs,
   selectHoldoverTimer,
-  selectConditionsEnteredAt,
+  selectEnteredAtByInput,
+  selectSnowVisibility,
   selectRecentFluidIds,
   selectNotificationProblem,
 } = holdoverSlice.selectors;

@@ -1,37 +1,54 @@
 import { evaluateInputs } from '../../domain/holdover/evaluateInputs.js';
-import { areConditionsStale, DEFAULT_INPUTS } from '../../domain/holdover/inputs.js';
+import { DEFAULT_INPUTS, listStaleInputs } from '../../domain/holdover/inputs.js';
+import { applySnowVisibility } from '../../domain/holdover/snowIntensity.js';
 import {
+  createSharedTimer,
   createTimer,
+  isDuplicateHold,
   isTimerExpired,
+  isTimerStale,
   setTimerStart,
   shortenTimer,
 } from '../../domain/holdover/timer.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import {
-  conditionsCleared,
   holdMarked,
   inputsChanged,
-  selectConditionsEnteredAt,
+  inputsCleared,
+  selectEnteredAtByInput,
   selectHoldoverInputs,
   selectHoldoverTimer,
+  selectSnowVisibility,
   timerChanged,
 } from './holdoverSlice.js';
 
-/** Sets the input fields in `changes`. A running timer can only become shorter. */
-export const changeInputs =
-  (changes) =>
+const applyChanges =
+  (changes, snowVisibility) =>
   (dispatch, getState, { haptics }) => {
     const now = Date.now();
     const previousTimer = selectHoldoverTimer(getState());
-    const inputs = { ...selectHoldoverInputs(getState()), ...changes };
+    const inputs = applySnowVisibility(
+      { ...selectHoldoverInputs(getState()), ...changes },
+      snowVisibility,
+    );
     const timer = previousTimer && shortenTimer(previousTimer, evaluateInputs(inputs));
-    dispatch(inputsChanged({ changes, timer, changedAt: now }));
+    dispatch(inputsChanged({ changes, changedAt: now, inputs, snowVisibility, timer }));
 
     if (isTimerExpired(timer, now) && !isTimerExpired(previousTimer, now)) {
       dispatch(noticeShown({ message: 'Holdover time has expired with this change.' }));
       haptics.playAlert();
     }
   };
+
+/** Sets the input fields in `changes`. A running timer can only become shorter. */
+export const changeInputs = (changes) => (dispatch, getState) => {
+  const snowVisibility = 'weatherCondition' in changes ? null : selectSnowVisibility(getState());
+  dispatch(applyChanges(changes, snowVisibility));
+};
+
+/** Replaces the weather condition with the snow intensity of `{ period, maxVisibilityM }`. */
+export const setSnowVisibility = (snowVisibility) =>
+  applyChanges({ weatherCondition: null }, snowVisibility);
 
 /** Does nothing when the inputs have no holdover time. */
 export const startTimer = (startAt) => (dispatch, getState) => {
@@ -51,40 +68,39 @@ export const recalculateTimer = () => (dispatch, getState) => {
 
 export const markHold =
   () =>
-  (dispatch, _getState, { haptics }) => {
-    dispatch(holdMarked(Date.now()));
+  (dispatch, getState, { haptics }) => {
+    const now = Date.now();
+    if (isDuplicateHold(selectHoldoverTimer(getState()), now)) return;
+    dispatch(holdMarked(now));
     haptics.playTick();
   };
 
-/** Prevents the weather of an earlier departure from giving a time for the next one. */
-export const clearStaleConditions = () => (dispatch, getState) => {
-  const isStale = areConditionsStale(selectConditionsEnteredAt(getState()), Date.now());
-  if (isStale && !selectHoldoverTimer(getState())) dispatch(conditionsCleared());
+/** Prevents the timer and weather of an earlier departure from applying to the next one. */
+export const clearStaleHoldover = () => (dispatch, getState) => {
+  const now = Date.now();
+  if (isTimerStale(selectHoldoverTimer(getState()), now)) dispatch(timerChanged(null));
+  if (selectHoldoverTimer(getState())) return;
+
+  const staleNames = listStaleInputs(selectEnteredAtByInput(getState()), now);
+  if (staleNames.length > 0) dispatch(inputsCleared(staleNames));
 };
 
 export const stopTimer = () => (dispatch) => {
   dispatch(timerChanged(null));
-  dispatch(clearStaleConditions());
+  dispatch(clearStaleHoldover());
 };
 
 /**
  * Replaces the inputs and the timer with those of another device. The caller validates the values
  * and asks for confirmation.
  *
- * `inputs` has the fields of DEFAULT_INPUTS. An unmatched weather condition or Type I surface is
+ * `share.inputs` has the fields of DEFAULT_INPUTS. An unmatched weather condition or surface is
  * null. An unmatched fluid is a null `fluidType`, since a null `fluidId` means the generic table.
- * A null `startAt` means no timer. The optional `limits` are those of the sender's timer, which
- * earlier weather may have shortened.
+ * The other fields of `share` are those of createSharedTimer.
  */
-export const acceptSharedHoldover =
-  ({ inputs, startAt, holds, limits }) =>
-  (dispatch) => {
-    const now = Date.now();
-    const changes = { ...DEFAULT_INPUTS, ...inputs };
-    let timer = null;
-    if (startAt !== null) {
-      timer = createTimer({ startAt: Math.min(startAt, now), holds }, evaluateInputs(changes));
-      if (timer.limits && limits) timer = shortenTimer(timer, limits);
-    }
-    dispatch(inputsChanged({ changes, timer, changedAt: now }));
-  };
+export const acceptSharedHoldover = (share) => (dispatch) => {
+  const now = Date.now();
+  const inputs = { ...DEFAULT_INPUTS, ...share.inputs };
+  const timer = createSharedTimer(share, evaluateInputs(inputs), now);
+  dispatch(inputsChanged({ changes: inputs, changedAt: now, inputs, snowVisibility: null, timer }));
+};

@@ -98,6 +98,7 @@ export function HoldoverInputs({ guidelines, inputs }) {
         />
         <ToggleRow
           title="Flaps/slats deployed"
+          subtitle="Before the treatment"
           isOn={inputs.flapsDeployed}
           onChange={(flapsDeployed) => applyChanges({ flapsDeployed })}
         />

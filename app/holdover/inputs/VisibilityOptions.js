@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText.js';
 import { RowGroup } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
-import { listSnowIntensities } from '../../../domain/holdover/listSnowIntensities.js';
+import { listSnowIntensities } from '../../../domain/holdover/snowIntensity.js';
 import { findWeatherCondition } from '../../../domain/holdover/weatherConditions.js';
+import { selectSnowVisibility } from '../../../store/holdover/holdoverSlice.js';
+import { setSnowVisibility } from '../../../store/holdover/holdoverThunks.js';
 import { WeatherOptionRow } from './WeatherOptionRow.js';
 
 const PERIOD_OPTIONS = [
@@ -26,10 +29,34 @@ function formatBand(above, max, formatValue = String) {
 }
 
 /** The snowfall intensity table at `oatC`. A row selects its intensity as the weather condition. */
-export function VisibilityOptions({ guidelines, oatC, onSelect }) {
+export function VisibilityOptions({ guidelines, oatC, onClose }) {
+  const dispatch = useDispatch();
+  const snowVisibility = useSelector(selectSnowVisibility);
   const { colors } = useTheme();
   // Night never gives a lighter intensity than day.
-  const [period, setPeriod] = useState('night');
+  const [period, setPeriod] = useState(snowVisibility?.period ?? 'night');
+
+  function handleSelect({ maxVisibilityM }) {
+    dispatch(setSnowVisibility({ period, maxVisibilityM }));
+    onClose();
+  }
+
+  function renderRow(row) {
+    const { title, hasNoTime } = findWeatherCondition(row.weatherCondition);
+    const isSelected =
+      snowVisibility?.period === period && snowVisibility.maxVisibilityM === row.maxVisibilityM;
+    return (
+      <WeatherOptionRow
+        key={String(row.maxVisibilityM)}
+        title={`${formatBand(row.aboveVisibilityM, row.maxVisibilityM)} m`}
+        subtitle={`${formatBand(row.aboveVisibilitySm, row.maxVisibilitySm, formatMiles)} SM`}
+        resultText={title}
+        hasTime={!hasNoTime}
+        isSelected={isSelected}
+        onPress={() => handleSelect(row)}
+      />
+    );
+  }
 
   return (
     <View style={[styles.panel, { backgroundColor: colors.background }]}>
@@ -43,18 +70,7 @@ export function VisibilityOptions({ guidelines, oatC, onSelect }) {
         Use the prevailing visibility, never RVR. For snow with freezing fog, rain or drizzle, read
         the intensity here and, unless it is heavy, select the mix below.
       </AppText>
-      <RowGroup>
-        {listSnowIntensities(guidelines, { period, oatC }).map((row) => (
-          <WeatherOptionRow
-            key={String(row.maxVisibilityM)}
-            title={`${formatBand(row.aboveVisibilityM, row.maxVisibilityM)} m`}
-            subtitle={`${formatBand(row.aboveVisibilitySm, row.maxVisibilitySm, formatMiles)} SM`}
-            resultText={findWeatherCondition(row.weatherCondition).title}
-            hasTime={row.weatherCondition !== 'heavySnow'}
-            onPress={() => onSelect(row.weatherCondition)}
-          />
-        ))}
-      </RowGroup>
+      <RowGroup>{listSnowIntensities(guidelines, { period, oatC }).map(renderRow)}</RowGroup>
     </View>
   );
 }

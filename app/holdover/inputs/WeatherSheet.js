@@ -4,7 +4,8 @@ import { ExpandChevron } from '../../../components/ExpandChevron.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { evaluateInputs } from '../../../domain/holdover/evaluateInputs.js';
-import { formatHoldoverRange, formatTemperature } from '../../../domain/holdover/formatHoldover.js';
+import { formatLookupResult, formatTemperature } from '../../../domain/holdover/formatHoldover.js';
+import { listMissingInputs } from '../../../domain/holdover/inputs.js';
 import {
   FREEZING_CONDITIONS,
   SNOW_CONDITIONS,
@@ -20,6 +21,11 @@ export function WeatherSheet({ guidelines, inputs, onChange, onClose }) {
   const [isTemperatureOpen, setIsTemperatureOpen] = useState(false);
   const hasTemperature = inputs.oatC !== null;
   const showsVisibility = isVisibilityExpanded && hasTemperature;
+  const showsTimes = listMissingInputs(inputs).every((name) => name === 'weatherCondition');
+  const temperatureAction = {
+    label: 'Enter temperature',
+    onPress: () => setIsTemperatureOpen(true),
+  };
 
   function handleSelect(weatherCondition) {
     onChange({ weatherCondition });
@@ -33,13 +39,12 @@ export function WeatherSheet({ guidelines, inputs, onChange, onClose }) {
 
   function renderCondition({ id, title, note }) {
     const result = evaluateInputs({ ...inputs, weatherCondition: id });
-    const timeText = result.reason ? 'No time' : formatHoldoverRange(result);
     return (
       <WeatherOptionRow
         key={id}
         title={title}
         subtitle={note}
-        resultText={result.reason === 'missingInput' ? null : timeText}
+        resultText={formatLookupResult(result)}
         hasTime={!result.reason}
         isSelected={id === inputs.weatherCondition}
         onPress={() => handleSelect(id)}
@@ -52,11 +57,11 @@ export function WeatherSheet({ guidelines, inputs, onChange, onClose }) {
       title={hasTemperature ? `Weather at ${formatTemperature(inputs.oatC)}` : 'Weather'}
       onClose={onClose}
     >
-      {!hasTemperature && (
+      {!showsTimes && (
         <Banner
           tone="primary"
           message="Each condition shows its time once the fluid and temperature are set."
-          actions={[{ label: 'Enter temperature', onPress: () => setIsTemperatureOpen(true) }]}
+          actions={hasTemperature ? [] : [temperatureAction]}
         />
       )}
       <OptionSection label="Snow, snow grains or snow pellets">
@@ -71,7 +76,7 @@ export function WeatherSheet({ guidelines, inputs, onChange, onClose }) {
           onPress={toggleVisibility}
         />
         {showsVisibility && (
-          <VisibilityOptions guidelines={guidelines} oatC={inputs.oatC} onSelect={handleSelect} />
+          <VisibilityOptions guidelines={guidelines} oatC={inputs.oatC} onClose={onClose} />
         )}
         {SNOW_CONDITIONS.map(renderCondition)}
       </OptionSection>

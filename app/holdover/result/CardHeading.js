@@ -5,7 +5,7 @@ import { TONES } from '../../../constants/colors.js';
 import { SPACING } from '../../../constants/layout.js';
 
 /** The first line of a result card. The optional `status` is `{ tone, label }`. */
-export function CardHeading({ label, status }) {
+export function CardHeading({ label, status, children }) {
   return (
     <View style={styles.heading}>
       <AppText variant="label" style={styles.label}>
@@ -14,6 +14,7 @@ export function CardHeading({ label, status }) {
       {status && (
         <StatusPill tone={status.tone} icon={TONES[status.tone].icon} label={status.label} />
       )}
+      {children}
     </View>
   );
 }

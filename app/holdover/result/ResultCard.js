@@ -2,15 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
 import { TEXT_VARIANTS } from '../../../constants/typography.js';
-import { formatLimitMinutes } from '../../../domain/holdover/formatHoldover.js';
+import {
+  formatHoldoverHours,
+  formatLimitMinutes,
+} from '../../../domain/holdover/formatHoldover.js';
 import { CardHeading } from './CardHeading.js';
 import { NoTimeSummary } from './NoTimeSummary.js';
 
 /** The lookup result before the timer starts. */
 export function ResultCard({ inputs, result }) {
+  const exceedsOneHour = result.maxMinutes > 60;
+
   return (
     <Card>
-      <CardHeading label="Holdover time" />
+      <CardHeading label="Holdover time">
+        {exceedsOneHour && <AppText weight="medium">{formatHoldoverHours(result)}</AppText>}
+      </CardHeading>
       <View aria-live="polite" style={styles.content}>
         {result.reason ? (
           <NoTimeSummary inputs={inputs} result={result} />

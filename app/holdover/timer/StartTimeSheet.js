@@ -55,18 +55,16 @@ export function StartTimeSheet({ currentStartAt, onSubmit, onClose }) {
   }
 
   const footer = (
-    <>
+    <Button label="Set start" disabled={clockMinutes === null} onPress={handleSetStart} />
+  );
+  return (
+    <Sheet title="Final application began" onClose={onClose} footer={footer}>
       {isRefused && (
         <Banner
           tone="warning"
           message={`Enter a UTC time in the past ${MAX_START_AGE_HOURS} hours.`}
         />
       )}
-      <Button label="Set start" disabled={clockMinutes === null} onPress={handleSetStart} />
-    </>
-  );
-  return (
-    <Sheet title="Final application began" onClose={onClose} footer={footer}>
       <ClockTimeEntry
         digits={digits}
         onChangeDigits={handleChangeDigits}

@@ -46,9 +46,9 @@ export const inputs = {
     await pressText(page, 'Type IV');
     await pressText(page, 'Fluid');
     await capture('holdover-fluids');
-    await page.getByLabel('Search brand or maker').fill('glycol x');
+    await page.getByLabel('Search fluids').fill('glycol x');
     await capture('holdover-fluids-no-match');
-    await page.getByLabel('Search brand or maker').fill('launch');
+    await page.getByLabel('Search fluids').fill('launch');
     await pressText(page, 'Safewing MP IV LAUNCH');
     await pressText(page, 'Weather');
     await capture('holdover-weather-no-temperature');
@@ -130,6 +130,24 @@ export const belowLout = {
   async run({ page, capture }) {
     await openHoldover(page);
     await capture('holdover-below-lout');
+  },
+};
+
+export const noAllowance = {
+  state: createState({ fluidType: 4, weatherCondition: '-PL', oatC: -3 }),
+  async run({ page, capture }) {
+    await openHoldover(page);
+    await capture('holdover-no-allowance');
+  },
+};
+
+export const genericLoutCaution = {
+  state: createState({ fluidType: 4, weatherCondition: 'activeFrost', oatC: -24 }),
+  async run({ page, capture }) {
+    await openHoldover(page);
+    await capture('holdover-lout-caution');
+    await pressButton(page, 'Start timer');
+    await capture('holdover-timer-single-limit');
   },
 };
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { DEFAULT_INPUTS } from '../../../domain/holdover/inputs.js';
+import { HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
 import { AEROCLEAR, LAUNCH } from '../../domain/holdover/fixtures.js';
-import { pressRole, pressText, typeText } from '../../support/renderApp.js';
-import { renderHoldover, selectWeather } from './renderHoldover.js';
+import { advanceTime, pressText, typeText } from '../../support/renderApp.js';
+import { enterTemperature, renderHoldover, selectWeather } from './renderHoldover.js';
 
 test('the default inputs show no time and name the missing entries', async () => {
   await renderHoldover(DEFAULT_INPUTS);
@@ -36,7 +37,7 @@ test('a searched brand sets its own fluid type', async () => {
   await renderHoldover({ fluidType: 2 });
 
   await pressText('Fluid');
-  await typeText('Search brand or maker', 'launch plus');
+  await typeText('Search fluids', 'launch plus');
   await pressText('Safewing MP IV LAUNCH PLUS');
 
   expect(screen.getByText('FAA 2026-27 · Table 34')).toBeOnTheScreen();
@@ -61,17 +62,35 @@ test('the weather picker shows the time of each condition', async () => {
   expect(screen.getByRole('radio', { name: 'Heavy snow' })).toHaveTextContent(/No time/);
 });
 
-test.each([
-  ['Night', 'Moderate snow'],
-  ['Day', 'Light snow'],
-])('a visibility of 1600 m with %s selected gives %s', async (period, expectedWeather) => {
+test('a tablet shows the time of other weather without the picker', async () => {
+  await renderHoldover({}, { isTablet: true });
+
+  expect(screen.getByText('Moderate snow')).toBeOnTheScreen();
+  expect(screen.getByText('25–55 min')).toBeOnTheScreen();
+});
+
+test('the weather picker says why it shows no times without a fluid', async () => {
+  await renderHoldover({ fluidType: null });
+
+  await pressText('Weather');
+
+  expect(screen.getByText(/once the fluid and temperature are set/)).toBeOnTheScreen();
+});
+
+test('a time of over an hour is also shown as the tables print it', async () => {
+  await renderHoldover({ weatherCondition: 'veryLightSnow' });
+
+  expect(screen.getByText('1:50–2:15 h')).toBeOnTheScreen();
+});
+
+test('weather and temperature are cleared after an hour while HOT stays open', async () => {
   await renderHoldover();
+  await enterTemperature('-4');
+  await selectWeather('Light snow');
 
-  await selectWeather('Snow intensity from visibility');
-  await pressRole('radio', period);
-  await pressText('Over 1400 to 1800 m');
+  await advanceTime(HOUR_MS + MINUTE_MS);
 
-  expect(screen.getByText(expectedWeather)).toBeOnTheScreen();
+  expect(screen.getByText('Select the temperature and weather.')).toBeOnTheScreen();
 });
 
 test('ice pellets show the allowance time beside "No holdover time"', async () => {

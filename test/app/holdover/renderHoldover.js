@@ -11,11 +11,11 @@ import {
 import { seedEntitlement } from '../../support/seedEntitlement.js';
 
 /** Launches the app on HOT with FREEZING_RAIN_INPUTS and `overrides` entered. */
-export async function renderHoldover(overrides) {
+export async function renderHoldover(overrides, { isTablet } = {}) {
   const services = createFakeServices();
   await seedEntitlement(services);
   const holdover = { inputs: { ...FREEZING_RAIN_INPUTS, ...overrides } };
-  const app = await renderAppWithoutData({ services, state: { holdover } });
+  const app = await renderAppWithoutData({ services, state: { holdover }, isTablet });
   await openTab('HOT');
   return app;
 }

@@ -1,7 +1,7 @@
 import { encodeJson } from '../../../peer/radio/framing.js';
 import { FREEZING_RAIN_INPUTS } from '../../domain/holdover/fixtures.js';
 import { createCompanionPayload, NOW } from '../../domain/share/fixtures.js';
-import { advanceTime, pressButton, pressText } from '../../support/renderApp.js';
+import { advanceTime, pressButton, pressRole, pressText } from '../../support/renderApp.js';
 import { createForeignDevice } from '../../support/shareDevices.js';
 import { readStoredState } from '../../support/storedState.js';
 import { resumeAppAt } from '../holdover/renderHoldover.js';
@@ -70,7 +70,7 @@ test('an unmatched companion condition gives no time until the user selects the 
   expect(limits).toBeNull();
 
   await pressText('Weather', receiver);
-  await pressText('Light snow', receiver);
+  await pressRole('radio', 'Light snow', receiver);
 
   expect(await readTimer()).toMatchObject({ startAt, limits: { maxMinutes: expect.any(Number) } });
 });

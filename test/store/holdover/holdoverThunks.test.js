@@ -4,9 +4,11 @@ import { HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
 import {
   acceptSharedHoldover,
   changeInputs,
-  clearStaleConditions,
+  clearStaleHoldover,
+  markHold,
   stopTimer,
 } from '../../../store/holdover/holdoverThunks.js';
+import { appForegrounded } from '../../../store/lifecycleActions.js';
 import {
   FREEZING_RAIN_INPUTS,
   inputChangeArbitrary,
@@ -67,13 +69,48 @@ test.each([
   expect(getHoldover().inputs).toMatchObject(expectedConditions);
 });
 
-test('clearStaleConditions keeps the conditions of a timer', () => {
+test('clearStaleHoldover keeps the conditions of a timer', () => {
   const { dispatch, getHoldover } = createStoreWithTimer();
   jest.setSystemTime(START_AT + 2 * HOUR_MS);
 
-  dispatch(clearStaleConditions());
+  dispatch(clearStaleHoldover());
 
   expect(getHoldover().inputs).toEqual(FREEZING_RAIN_INPUTS);
+});
+
+test('a new temperature does not renew the weather of an earlier departure', () => {
+  const { dispatch, getHoldover } = createStoreWithTimer();
+  jest.setSystemTime(START_AT + 3 * HOUR_MS);
+
+  dispatch(changeInputs({ oatC: -6 }));
+  dispatch(stopTimer());
+
+  expect(getHoldover().inputs).toMatchObject({ weatherCondition: null, oatC: -6 });
+});
+
+test.each([
+  ['keeps', 12 * HOUR_MS, expect.any(Object)],
+  ['clears', 12 * HOUR_MS + 1, undefined],
+])('a return to the app %s a timer that expired %d ms ago', (_verb, ageMs, expectedLimits) => {
+  const { dispatch, getHoldover } = createStoreWithTimer();
+  jest.setSystemTime(START_AT + 30 * MINUTE_MS + ageMs);
+
+  dispatch(appForegrounded());
+
+  expect(getHoldover().timer?.limits).toEqual(expectedLimits);
+});
+
+test.each([
+  [999, 1],
+  [1000, 2],
+])('two taps %d ms apart give a hold count of %d', (intervalMs, expectedCount) => {
+  const { dispatch, getHoldover } = createStoreWithTimer();
+
+  dispatch(markHold());
+  jest.setSystemTime(START_AT + intervalMs);
+  dispatch(markHold());
+
+  expect(getHoldover().timer.holds).toHaveLength(expectedCount);
 });
 
 describe('acceptSharedHoldover', () => {

@@ -1,5 +1,5 @@
 // Expected values are read from Table 57 of the FAA Holdover Time Guidelines, Winter 2026-2027.
-import { listSnowIntensities } from '../../../domain/holdover/listSnowIntensities.js';
+import { listSnowIntensities } from '../../../domain/holdover/snowIntensity.js';
 import { FAA } from './fixtures.js';
 
 test.each([
