@@ -1,6 +1,8 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { DEFAULT_ALTITUDE_INPUTS } from '../../domain/altitude/altitudeInputs.js';
+import { isFarFuture } from '../../domain/sync/clockSkew.js';
 import { isNewer } from '../../domain/sync/lastWriteWins.js';
+import { clockSetBack } from '../peers/clockActions.js';
 
 /** `inputs` maps the name of each input ever edited to `{ value, updatedAt, updatedBy }`. */
 export const altitudeSlice = createSlice({
@@ -11,6 +13,13 @@ export const altitudeSlice = createSlice({
       const input = { value, updatedAt, updatedBy };
       if (isNewer(input, state.inputs[name])) state.inputs[name] = input;
     },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(clockSetBack, (state, { payload: now }) => {
+      for (const input of Object.values(state.inputs)) {
+        if (isFarFuture(input.updatedAt, now)) input.updatedAt = 0;
+      }
+    });
   },
 });
 

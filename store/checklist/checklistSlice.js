@@ -1,6 +1,10 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { applyChange, EMPTY_CHANGES } from '../../domain/checklist/checklistChanges.js';
+import { isFarFuture } from '../../domain/sync/clockSkew.js';
 import { isHandbookChanged } from '../packages/packagesSlice.js';
+import { clockSetBack } from '../peers/clockActions.js';
+
+const INITIAL_STATE = { changes: EMPTY_CHANGES, cgText: '', cgEnteredAt: 0, latestUpdatedAt: 0 };
 
 function mergeChange(state, change) {
   const changes = applyChange(state.changes, change);
@@ -17,7 +21,7 @@ function mergeChange(state, change) {
 
 export const checklistSlice = createSlice({
   name: 'checklist',
-  initialState: { changes: EMPTY_CHANGES, cgText: '', cgEnteredAt: 0, latestUpdatedAt: 0 },
+  initialState: INITIAL_STATE,
   reducers: {
     checklistChanged: (state, { payload: change }) => mergeChange(original(state), change),
     cgTextChanged(state, { payload: { cgText, now } }) {
@@ -27,10 +31,15 @@ export const checklistSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addMatcher(isHandbookChanged, (state) => {
-      state.changes = EMPTY_CHANGES;
-      state.cgText = '';
-    });
+    builder
+      .addCase(clockSetBack, (state, { payload: now }) =>
+        isFarFuture(state.latestUpdatedAt, now) ? INITIAL_STATE : state,
+      )
+      .addMatcher(isHandbookChanged, (state) => {
+        // Without the reset, the paired device would restore the checks that it cleared.
+        state.changes = { ...EMPTY_CHANGES, fullReset: state.changes.fullReset };
+        state.cgText = '';
+      });
   },
 });
 

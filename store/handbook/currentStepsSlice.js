@@ -1,7 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { MAX_ENTRY_AGE_MS } from '../../domain/checklist/entryAge.js';
+import { isFarFuture } from '../../domain/sync/clockSkew.js';
 import { isFullReset } from '../checklist/checklistSlice.js';
 import { isHandbookChanged } from '../packages/packagesSlice.js';
+import { clockSetBack } from '../peers/clockActions.js';
 import { getSharedTime } from '../peers/peersSlice.js';
 
 const keepMarksAfter = (marks, instant) =>
@@ -21,6 +23,11 @@ export const currentStepsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
+      .addCase(clockSetBack, (state, { payload: now }) => {
+        for (const [documentId, { markedAt }] of Object.entries(state)) {
+          if (isFarFuture(markedAt, now)) delete state[documentId];
+        }
+      })
       .addMatcher(isHandbookChanged, () => ({}))
       // A reset can arrive late from the paired device.
       .addMatcher(isFullReset, (state, { payload: reset }) =>

@@ -1,11 +1,13 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { altitudeInputChanged } from '../altitude/altitudeSlice.js';
 import { checklistChanged } from '../checklist/checklistSlice.js';
-import { appClosed, appForegrounded, appLaunched } from '../lifecycleActions.js';
+import { appClosed, appForegrounded, appLaunched, isAppActivated } from '../lifecycleActions.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { isHandbookChanged, selectActivePackageId } from '../packages/packagesSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
+import { discardFutureStamps } from './clockThunks.js';
 import { selectPeerToConnect } from './peerSelectors.js';
-import { activePeerChanged, deviceRenamed, peerPaired } from './peersSlice.js';
+import { activePeerChanged, deviceRenamed, peerPaired, peerUpdated } from './peersSlice.js';
 import { bluetoothStateChanged, selectBluetoothState } from './peerStatusSlice.js';
 import { startSyncSession } from './syncSession.js';
 
@@ -42,6 +44,12 @@ export function addPeerListeners(startListening) {
       dispatch(noticeShown({ message: `Sync is off. Pair with ${peer.name} again.` }));
     }
   }
+
+  // peerUpdated precedes the first message of each session.
+  startListening({
+    matcher: isAnyOf(isAppActivated, peerUpdated, checklistChanged),
+    effect: (_action, { dispatch }) => dispatch(discardFutureStamps()),
+  });
 
   startListening({
     actionCreator: appLaunched,

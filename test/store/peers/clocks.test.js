@@ -1,7 +1,13 @@
 import { DAY_MS, MINUTE_MS } from '../../../domain/time/units.js';
+import { selectAltitudeInputs } from '../../../store/altitude/altitudeSlice.js';
 import { setAltitudeInput } from '../../../store/altitude/altitudeThunks.js';
 import { selectCgText, selectOldestCheckAt } from '../../../store/checklist/checklistSelectors.js';
 import { enterCg, startNextSector } from '../../../store/checklist/checklistThunks.js';
+import {
+  selectCurrentStepId,
+  toggleCurrentStep,
+} from '../../../store/handbook/currentStepsSlice.js';
+import { appForegrounded } from '../../../store/lifecycleActions.js';
 import { pairDevicesWithClocks } from '../../support/deviceClocks.js';
 import { moveIntoRange, moveOutOfRange } from '../../support/peerDevices.js';
 
@@ -96,4 +102,51 @@ test('a clock that jumps a year ahead during a session pauses sync', async () =>
 
   expect(getStatuses()).toEqual(['paused', 'paused']);
   expect(captain.getCheckedIds()).toEqual([]);
+});
+
+describe('after a clock that was a year ahead is corrected', () => {
+  beforeEach(async () => {
+    await pairDevices(YEAR_MS);
+    await moveOutOfRange(network);
+    firstOfficer.dispatch(startNextSector());
+    firstOfficer.toggleItem('taxi:0');
+    firstOfficer.dispatch(enterCg('27.5', []));
+    firstOfficer.dispatch(setAltitudeInput('qnhHpa', 990));
+    firstOfficer.dispatch(toggleCurrentStep('fire', 'fire:3'));
+    firstOfficer.clock.offsetMs = 0;
+    firstOfficer.dispatch(appForegrounded());
+  });
+
+  test('the entries of unknown age are cleared, with a notice', () => {
+    const state = firstOfficer.getState();
+
+    expect(firstOfficer.getCheckedIds()).toEqual([]);
+    expect(selectCgText(state)).toBe('');
+    expect(selectCurrentStepId(state, 'fire')).toBeUndefined();
+    expect(state.notice.message).toBe('The clock was set back, so the checklists were reset');
+  });
+
+  test('a new check has the true time', () => {
+    firstOfficer.toggleItem('taxi:1');
+
+    expect(selectOldestCheckAt(firstOfficer.getState())).toBe(jest.now());
+  });
+
+  test("its earlier reset does not clear the peer's checks", async () => {
+    captain.toggleItem('taxi:1');
+    await moveIntoRange(network);
+
+    expect(firstOfficer.getCheckedIds()).toEqual(['taxi:1']);
+  });
+
+  test('its QNH is kept', () => {
+    expect(selectAltitudeInputs(firstOfficer.getState()).qnhHpa).toBe(990);
+  });
+
+  test("the peer's later QNH wins", async () => {
+    captain.dispatch(setAltitudeInput('qnhHpa', 1020));
+    await moveIntoRange(network);
+
+    expect(selectAltitudeInputs(firstOfficer.getState()).qnhHpa).toBe(1020);
+  });
 });

@@ -110,6 +110,14 @@ describe('after a reconnection', () => {
     expect([...captain.getCheckedIds(), ...firstOfficer.getCheckedIds()]).toEqual([]);
   });
 
+  test('older checks do not undo a reset after a change of aircraft and back', async () => {
+    firstOfficer.dispatch(startNextSector());
+    ['1234', '5678'].forEach(firstOfficer.selectAircraft);
+    await moveIntoRange(network);
+
+    expect([...captain.getCheckedIds(), ...firstOfficer.getCheckedIds()]).toEqual([]);
+  });
+
   test('own checks that return after a change of aircraft and back count as received', async () => {
     ['1234', '5678'].forEach(captain.selectAircraft);
     await moveIntoRange(network);
