@@ -1,4 +1,5 @@
 import { createAppStore } from '../../../store/createAppStore.js';
+import { appClosed } from '../../../store/lifecycleActions.js';
 import {
   readCatalog,
   readDocument,
@@ -14,6 +15,14 @@ import { createChecklistXml, createEvacuationXml } from '../../support/documentX
 import { injectFileFailure } from '../../support/injectFileFailure.js';
 import { seedHandbook } from '../../support/seedHandbook.js';
 
+const stores = [];
+
+async function launchStore(services) {
+  const store = await createAppStore(services);
+  stores.push(store);
+  return store;
+}
+
 function buildRevisionZip(qrhVersion) {
   const text = `<text>${qrhVersion}</text>`;
   return buildPackageZip({
@@ -25,7 +34,7 @@ function buildRevisionZip(qrhVersion) {
 /** Launches on `services` and returns the version that the state and each package file report. */
 async function readInstalledVersions(services) {
   const { fileStorage } = services;
-  const store = await createAppStore(services);
+  const store = await launchStore(services);
   const { id, qrhVersion } = selectActivePackage(store.getState());
   const summaries = [
     ...(await readEmergencyIndex(fileStorage, id)),
@@ -47,7 +56,7 @@ async function importWithFailure(failureOptions) {
   const services = createFakeServices();
   await seedHandbook(services, { zip: buildRevisionZip('old') });
   const failure = injectFileFailure(services.fileStorage, failureOptions);
-  const { dispatch } = await createAppStore({ ...services, fileStorage: failure.fileStorage });
+  const { dispatch } = await launchStore({ ...services, fileStorage: failure.fileStorage });
   await dispatch(flushState());
 
   failure.arm();
@@ -57,6 +66,10 @@ async function importWithFailure(failureOptions) {
   );
   return { services, hasFailed: failure.hasFailed() };
 }
+
+afterEach(() => {
+  for (const store of stores.splice(0)) store.dispatch(appClosed());
+});
 
 test.each([
   ['an error', false],
@@ -79,7 +92,7 @@ test('the next launch deletes the files of an interrupted import', async () => {
   const { services } = await importWithFailure({ failureIndex: 1, isCrash: true });
   expect(await services.fileStorage.listDirectory('packages')).toHaveLength(2);
 
-  const store = await createAppStore(services);
+  const store = await launchStore(services);
   await store.dispatch(flushState());
 
   expect(await services.fileStorage.listDirectory('packages')).toEqual([
