@@ -4,6 +4,8 @@ import { readCatalog } from './packageFiles.js';
 import { readPreviousRevision } from './previousRevision.js';
 
 export const { useGetRevisionChangesQuery } = handbookApi.injectEndpoints({
+  // Fast Refresh evaluates this module again.
+  overrideExisting: true,
   endpoints: (build) => ({
     getRevisionChanges: build.query({
       query:
