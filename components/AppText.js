@@ -19,6 +19,8 @@ export function AppText({ variant = 'body', weight, color, style, ...textProps }
 
   return (
     <Text
+      // Text, unlike View, does not map aria-live to its native prop.
+      accessibilityLiveRegion={textProps['aria-live']}
       maxFontSizeMultiplier={Math.max(1, maxScale / scale)}
       style={[styles.text, isLabel && styles.label, textStyle, style]}
       {...textProps}

@@ -17,7 +17,8 @@ const SLIDE_DISTANCE = 80;
  * `children` scroll and `footer` stays visible.
  *
  * iOS presents one modal per parent. Render a sheet that opens from a sheet inside it, and
- * change the content of an open sheet instead of closing it and opening another.
+ * change the content of an open sheet instead of closing it and opening another. Close a nested
+ * sheet before its parent.
  */
 export function Sheet({ title, onClose, footer, children }) {
   const { colors } = useTheme();

@@ -4,13 +4,13 @@ import { useDispatch } from 'react-redux';
 import { object, string } from 'yup';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
+import { DraftSheet } from '../../components/DraftSheet.js';
 import { TextField } from '../../components/TextField.js';
 import { resolveTimeRange } from '../../domain/crewRest/cruiseTimes.js';
 import { editPeriod } from '../../domain/crewRest/editPeriod.js';
 import { REST_ROLES } from '../../domain/crewRest/restCrews.js';
 import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
 import { deleteRestPeriod } from '../../store/crewRest/crewRestThunks.js';
-import { DraftSheet } from '../duty/entry/DraftSheet.js';
 import { EMPTY_RANGE_DIGITS, TimeRangeEntry } from './TimeRangeEntry.js';
 
 const MAX_LABEL_LENGTH = 30;

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
+import { DraftSheet } from '../../components/DraftSheet.js';
 import { SheetRows } from '../../components/RowGroup.js';
 import { SelectRow } from '../../components/SelectRow.js';
 import {
@@ -19,7 +20,6 @@ import { listOperatedSectors } from '../../domain/ftl/sectors.js';
 import { formatDuration, formatUtcTime } from '../../domain/time/formatTime.js';
 import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
 import { crewRestSectorSelected } from '../../store/duty/dutySlice.js';
-import { DraftSheet } from '../duty/entry/DraftSheet.js';
 import { CONTROLLED_REST_MESSAGE } from './RestPlanBanner.js';
 import { EMPTY_RANGE_DIGITS, TimeRangeEntry } from './TimeRangeEntry.js';
 

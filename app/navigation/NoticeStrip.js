@@ -23,6 +23,7 @@ export function NoticeStrip() {
   if (!notice) return null;
   return (
     <StatusStrip
+      tone={notice.tone}
       message={notice.message}
       actionLabel={notice.undoAction ? 'Undo' : 'OK'}
       onPress={handlePress}

@@ -3,12 +3,16 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { RADIUS } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeProvider.js';
+import { useTabs } from '../../hooks/useTabs.js';
 import { selectOutdatedCount } from '../../store/versions/versionSelectors.js';
 
-/** The number of outdated records, shown wherever the VER tab is listed. */
+/** The number of outdated records, shown on VER, and on SET while VER is outside the bar. */
 export function TabBadge({ tabId, style }) {
   const { colors } = useTheme();
-  const outdatedCount = useSelector((state) => (tabId === 'VER' ? selectOutdatedCount(state) : 0));
+  const { overflowTabs } = useTabs();
+  const leadsToVersions =
+    tabId === 'VER' || (tabId === 'SET' && overflowTabs.some(({ id }) => id === 'VER'));
+  const outdatedCount = useSelector((state) => (leadsToVersions ? selectOutdatedCount(state) : 0));
   if (outdatedCount === 0) return null;
 
   return (

@@ -32,7 +32,8 @@ export function createBrowserServices() {
     keepAwake: createFakeKeepAwake(),
     liveActivity: createFakeLiveActivity(),
     location: createBrowserLocation(),
-    notificationGateway: createFakeNotificationGateway(),
+    // A device remembers the permission across restarts.
+    notificationGateway: Object.assign(createFakeNotificationGateway(), { permission: 'granted' }),
     QrScannerView: BrowserQrScannerView,
     secureStorage,
     storeLookup: createBrowserStoreLookup(),

@@ -7,7 +7,7 @@ const MAX_WRAPPED_COLUMN_WIDTH = 16;
 const WRAPPED_LINE_COUNT = 3;
 // Keeps a figure and its unit, such as "215 kt", on one line.
 const UNWRAPPED_TEXT_LENGTH = 7;
-const ROWS_PER_PAGE = 25;
+const ROWS_PER_PAGE = 20;
 
 function measureCell({ content }) {
   const text = joinSpans(content);

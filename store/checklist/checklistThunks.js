@@ -40,7 +40,7 @@ export const requestItemToggle = (sectionId, itemId) => (dispatch, getState) => 
 export const pressItem = (section, itemId) => (dispatch, getState) => {
   const { needsCg } = selectSectionProgress(getState(), section);
   if (needsCg && !selectIsItemChecked(getState(), itemId)) {
-    dispatch(noticeShown({ message: CG_NEEDED_MESSAGE }));
+    dispatch(noticeShown({ tone: 'caution', message: CG_NEEDED_MESSAGE }));
   } else {
     dispatch(requestItemToggle(section.id, itemId));
   }

@@ -32,7 +32,7 @@ function addAlarmListeners(startListening) {
       );
       if (!period) return;
       const message = `The alarm for ${period.crewLabel} is no longer set`;
-      dispatch(noticeShown({ message }));
+      dispatch(noticeShown({ tone: 'caution', message }));
     },
   });
 }

@@ -12,7 +12,9 @@ export const startCruiseTimer = () => (dispatch, getState) => {
   const periods = redividePeriods(crewRest.periods, startedAt - (startedAt % MINUTE_MS));
   const endText = formatUtcTime(getRestWindow(crewRest.periods).endAt);
   if (!periods) {
-    dispatch(noticeShown({ message: `No time is left to divide before ${endText}` }));
+    dispatch(
+      noticeShown({ tone: 'caution', message: `No time is left to divide before ${endText}` }),
+    );
     return;
   }
 

@@ -35,7 +35,9 @@ const applyChanges =
     dispatch(inputsChanged({ changes, changedAt: now, inputs, snowVisibility, timer }));
 
     if (isTimerExpired(timer, now) && !isTimerExpired(previousTimer, now)) {
-      dispatch(noticeShown({ message: 'Holdover time has expired with this change.' }));
+      dispatch(
+        noticeShown({ tone: 'warning', message: 'Holdover time has expired with this change.' }),
+      );
       haptics.playAlert();
     }
   };

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** The transient message above the tab bar: `{ message, undoAction? }`. */
+/** The transient message above the tab bar: `{ message, tone?, undoAction? }`. */
 export const noticeSlice = createSlice({
   name: 'notice',
   initialState: null,

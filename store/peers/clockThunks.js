@@ -17,6 +17,11 @@ export const discardFutureStamps = () => (dispatch, getState) => {
   const hadChecklistEntries = selectHasChecklistEntries(getState());
   dispatch(clockSetBack(now));
   if (hadChecklistEntries && !selectHasChecklistEntries(getState())) {
-    dispatch(noticeShown({ message: 'The clock was set back, so the checklists were reset' }));
+    dispatch(
+      noticeShown({
+        tone: 'caution',
+        message: 'The clock was set back, so the checklists were reset',
+      }),
+    );
   }
 };

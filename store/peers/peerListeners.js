@@ -41,7 +41,9 @@ export function addPeerListeners(startListening) {
       });
     } catch {
       dispatch(activePeerChanged(null));
-      dispatch(noticeShown({ message: `Sync is off. Pair with ${peer.name} again.` }));
+      dispatch(
+        noticeShown({ tone: 'caution', message: `Sync is off. Pair with ${peer.name} again.` }),
+      );
     }
   }
 

@@ -101,7 +101,12 @@ export const installDownloadedPackage =
       await dispatch(activatePackage({ qrhPackage, aircraft }));
       return true;
     } catch {
-      dispatch(noticeShown({ message: 'The update could not be read. Download it again.' }));
+      dispatch(
+        noticeShown({
+          tone: 'caution',
+          message: 'The update could not be read. Download it again.',
+        }),
+      );
       await dispatch(discardDownloadedPackage(packageId));
       return false;
     } finally {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button.js';
 import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
+import { DraftSheet } from '../../../components/DraftSheet.js';
 import { parseClockDigits } from '../../../domain/time/clockTime.js';
 import { formatClockTime } from '../../../domain/time/formatTime.js';
-import { DraftSheet } from './DraftSheet.js';
 import { SheetRow } from './SheetRow.js';
 
 function ClockTimeSheet({ title, instant, zone, resolveInstant, onChange, onClose }) {

@@ -1,4 +1,4 @@
-import { DraftSheet } from '../entry/DraftSheet.js';
+import { DraftSheet } from '../../../components/DraftSheet.js';
 import { useCloseDutyPrompt } from './useCloseDutyPrompt.js';
 
 export function CloseDutySheet({ onClose }) {

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
 import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
+import { DraftSheet } from '../../../components/DraftSheet.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
@@ -18,7 +19,6 @@ import {
 } from '../../../store/duty/dutySlice.js';
 import { noticeShown } from '../../../store/notices/noticeSlice.js';
 import { formatCalendarDate } from '../dutyText.js';
-import { DraftSheet } from '../entry/DraftSheet.js';
 import { DateStepper } from './DateStepper.js';
 
 const DURATION_FIELDS = {
@@ -53,7 +53,12 @@ export function HistoryRecordSheet({ initialRecord, maxDate, onSaved, onClose })
       const record = removeOutdatedRest(buildRecord(formValues), initialRecord);
       dispatch(historyRecordSaved(record));
       if (record.rest === null && initialRecord.rest !== null) {
-        dispatch(noticeShown({ message: 'The minimum rest after this duty is no longer checked' }));
+        dispatch(
+          noticeShown({
+            tone: 'caution',
+            message: 'The minimum rest after this duty is no longer checked',
+          }),
+        );
       }
       onSaved(record);
       onClose();

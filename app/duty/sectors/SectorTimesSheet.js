@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
 import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
+import { DraftSheet } from '../../../components/DraftSheet.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { SPACING } from '../../../constants/layout.js';
 import {
@@ -16,7 +17,6 @@ import {
 import { parseClockDigits } from '../../../domain/time/clockTime.js';
 import { formatClockTime } from '../../../domain/time/formatTime.js';
 import { createConflictPrompt } from '../entry/createConflictPrompt.js';
-import { DraftSheet } from '../entry/DraftSheet.js';
 import { useEditDuty } from '../useEditDuty.js';
 import { useEntryZone } from '../useEntryZone.js';
 

@@ -62,13 +62,16 @@ export function TimerScale({ timer }) {
     <View>
       <Track timer={timer} />
       <View style={styles.labels}>
-        <ScaleLabel style={[styles.startLabel, { flexGrow: minMinutes }]}>
+        <ScaleLabel
+          style={[
+            styles.startLabel,
+            hasTwoSegments && { width: formatPercent(minMinutes / maxMinutes) },
+          ]}
+        >
           {formatClockTime(timer.startAt)}
         </ScaleLabel>
         {hasTwoSegments && <ScaleLabel>{formatClockTime(lowerLimitAt)}</ScaleLabel>}
-        <ScaleLabel style={[styles.endLabel, { flexGrow: maxMinutes - minMinutes }]}>
-          {formatUtcTime(expiresAt)}
-        </ScaleLabel>
+        <ScaleLabel style={styles.endLabel}>{formatUtcTime(expiresAt)}</ScaleLabel>
       </View>
     </View>
   );
@@ -81,6 +84,7 @@ const styles = StyleSheet.create({
   elapsedPart: { height: '100%' },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 2, marginLeft: -1 },
   labels: { flexDirection: 'row', marginTop: SPACING.xs },
-  startLabel: { flexBasis: 0, minWidth: 52 },
-  endLabel: { flexBasis: 0, minWidth: 84, textAlign: 'right' },
+  // The negative margin centres the next label on the boundary between the segments.
+  startLabel: { minWidth: 68, marginRight: -SPACING.lg, flexShrink: 1 },
+  endLabel: { flexGrow: 1, minWidth: 84, textAlign: 'right' },
 });

@@ -1,24 +1,32 @@
-import { useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { SPACING } from '../../../constants/layout.js';
-import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { AppText } from '../../AppText.js';
 import { InlineContent } from '../InlineContent.js';
+import { useCaptionScale } from '../useCaptionScale.js';
 
 const BASELINE_OFFSET = 15;
+const MIN_LEADER_WIDTH = SPACING.lg;
 
+// On a phone, a child with flexGrow makes its parent as wide as the line, which would wrap every
+// response. So the leader occupies its minimum width and overflows leftward until it is clipped.
 function DotLeader() {
   const { colors } = useTheme();
-  const textScale = useContext(TextScaleContext);
+  const { width } = useWindowDimensions();
+  const leaderStyle = {
+    width,
+    marginTop: BASELINE_OFFSET * useCaptionScale(),
+    marginLeft: MIN_LEADER_WIDTH - width,
+  };
+
   return (
-    <View style={[styles.leader, { marginTop: BASELINE_OFFSET * textScale }]}>
-      <Svg width="100%" height={2} style={StyleSheet.absoluteFill}>
+    <View style={leaderStyle}>
+      <Svg width={width} height={2}>
         <Line
-          x1={1}
+          x1={width - 1}
           y1={1}
-          x2="100%"
+          x2={0}
           y2={1}
           stroke={colors.dotLeader}
           strokeWidth={2}
@@ -66,8 +74,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'flex-end',
     gap: 6,
+    overflow: 'hidden',
   },
-  leader: { minWidth: SPACING.lg, height: 2, flexGrow: 1 },
   response: { flexShrink: 1, textAlign: 'right' },
   crewRole: { maxWidth: '50%', paddingTop: 2 },
 });

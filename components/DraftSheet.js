@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { AppText } from '../../../components/AppText.js';
-import { Button } from '../../../components/Button.js';
-import { Sheet } from '../../../components/Sheet.js';
+import { AppText } from './AppText.js';
+import { Button } from './Button.js';
+import { Sheet } from './Sheet.js';
 
 /**
  * A Sheet that asks before it closes with unsaved changes. A `prompt`,
