@@ -80,7 +80,9 @@ const allFileNames = readdirSync(new URL('scenarios', import.meta.url)).map((fil
 const preview = await launchPreview();
 for (const selector of positionals.length > 0 ? positionals : allFileNames) {
   for (const scenario of await loadScenarios(selector)) {
-    for (const layoutName of options.layout) await runScenario(preview, scenario, layoutName);
+    await Promise.all(
+      options.layout.map((layoutName) => runScenario(preview, scenario, layoutName)),
+    );
   }
 }
 await preview.close();
