@@ -45,6 +45,7 @@ export default [
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'no-shadow': 'error',

@@ -39,12 +39,13 @@ export function HandbookScreen({ title, status, actions, hasSearch = true, child
   const navigation = useNavigation();
   const qrhPackage = useSelector(selectActivePackage);
   const aircraft = useSelector(selectSelectedAircraft);
-  if (!aircraft)
+  if (!aircraft) {
     return (
       <Screen title={title}>
         <MissingHandbook />
       </Screen>
     );
+  }
 
   return (
     <Screen

@@ -1,6 +1,11 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLUMN_MAX_WIDTH, SPACING } from '../constants/layout.js';
+import { TABLET_TEXT_SCALE } from '../constants/typography.js';
+import { TextScaleContext } from '../context/TextScaleContext.js';
 import { useIsTablet } from '../hooks/useIsTablet.js';
+
+// Below this window width, each of two columns is no wider than a phone.
+const LARGE_TEXT_MIN_WIDTH = 1000;
 
 /** A scrolling column of cards, centred when the screen is wider than one column. */
 export function ScreenBody(scrollViewProps) {
@@ -21,6 +26,7 @@ export function CentredColumn({ children }) {
 /** `primary` beside `secondary` on a tablet, and above it on a phone. */
 export function TwoColumnBody({ primary, secondary, ...scrollViewProps }) {
   const isTablet = useIsTablet();
+  const textScale = useWindowDimensions().width >= LARGE_TEXT_MIN_WIDTH ? TABLET_TEXT_SCALE : 1;
   const columnStyle = [styles.column, isTablet && styles.fill];
 
   return (
@@ -29,8 +35,10 @@ export function TwoColumnBody({ primary, secondary, ...scrollViewProps }) {
       contentContainerStyle={[styles.content, isTablet && styles.twoColumns]}
       {...scrollViewProps}
     >
-      <View style={columnStyle}>{primary}</View>
-      <View style={columnStyle}>{secondary}</View>
+      <TextScaleContext value={textScale}>
+        <View style={columnStyle}>{primary}</View>
+        <View style={columnStyle}>{secondary}</View>
+      </TextScaleContext>
     </ScrollView>
   );
 }

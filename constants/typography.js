@@ -19,5 +19,5 @@ export const TEXT_VARIANTS = {
 
 export const PROCEDURE_TEXT_SCALES = { standard: 1, large: 1.2, largest: 1.45 };
 
-/** Procedure body text is 18 dp on a tablet and 16 dp on a phone. */
+/** Body text is 18 dp on a tablet and 16 dp on a phone. */
 export const TABLET_TEXT_SCALE = 18 / 16;

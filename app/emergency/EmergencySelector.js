@@ -13,6 +13,15 @@ const TOGGLE_OPTIONS = [
   { value: 'emergencyLanding', label: 'EMER LANDING' },
 ];
 
+const MAX_SINGLE_LINE_LENGTH = 13;
+
+// Two lines keep more procedures in view without scrolling sideways.
+function breakTitle(title) {
+  const breakIndex = title.indexOf(' ', title.length / 3);
+  if (title.length <= MAX_SINGLE_LINE_LENGTH || breakIndex === -1) return title;
+  return `${title.slice(0, breakIndex)}\n${title.slice(breakIndex + 1)}`;
+}
+
 function ProcedureButton({ title, isSelected, onPress }) {
   const { colors } = useTheme();
   const backgroundColor = isSelected ? colors.primary : colors.surfaceRaised;
@@ -22,8 +31,13 @@ function ProcedureButton({ title, isSelected, onPress }) {
       onPress={onPress}
       style={[styles.button, { backgroundColor }]}
     >
-      <AppText variant="caption" weight="medium" color={isSelected ? 'onPrimary' : 'text'}>
-        {title}
+      <AppText
+        variant="caption"
+        weight="medium"
+        color={isSelected ? 'onPrimary' : 'text'}
+        style={styles.buttonTitle}
+      >
+        {breakTitle(title)}
       </AppText>
     </Touchable>
   );
@@ -54,13 +68,14 @@ export function EmergencySelector({ summaries, selection, onSelect }) {
     />
   ));
 
-  if (isTablet)
+  if (isTablet) {
     return (
       <>
         {toggle}
         {hasOtherDocuments && <SidebarCard>{buttons}</SidebarCard>}
       </>
     );
+  }
   return (
     <View style={styles.selector}>
       <View style={styles.toggle}>{toggle}</View>
@@ -82,7 +97,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.control,
   },
+  buttonTitle: { textAlign: 'center' },
 });

@@ -4,6 +4,10 @@ import { AppText } from '../AppText.js';
 import { CardSegment } from '../CardSegment.js';
 import { ExpandChevron } from '../ExpandChevron.js';
 import { Touchable } from '../Touchable.js';
+import { useCaptionScale } from './useCaptionScale.js';
+
+// The title wraps beside the status down to this width; below it the status takes its own line.
+const MIN_TITLE_WIDTH = 140;
 
 /** The top of a document's card. With `onToggle` it expands and collapses the card. */
 export function CardHeader({
@@ -17,11 +21,12 @@ export function CardHeader({
   onToggle,
   style,
 }) {
+  const titleStyle = { flexBasis: MIN_TITLE_WIDTH * useCaptionScale() };
   const content = (
     <>
       {icon}
       <View style={styles.content}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, titleStyle]}>
           <AppText variant="subheading" color={titleColor}>
             {title}
           </AppText>
@@ -65,7 +70,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: SPACING.lg,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   content: {
@@ -73,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.xs,
+    rowGap: SPACING.xs,
   },
   titles: { maxWidth: '100%', flexGrow: 1 },
 });

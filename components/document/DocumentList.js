@@ -20,7 +20,7 @@ import { ProcedureHeader } from './ProcedureHeader.js';
 import { useDocumentScroll } from './useDocumentScroll.js';
 
 const END_LABELS = { OPS: 'End of data', OEB: 'End of bulletin' };
-const DRAW_DISTANCE = 800;
+const DRAW_DISTANCE = 400;
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.block?.type ?? row.type;

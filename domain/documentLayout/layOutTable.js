@@ -63,8 +63,9 @@ function paginateRows(rows) {
   for (const [index, row] of rows.entries()) {
     const followsHeader = rows[index - 1]?.header;
     const canBreak = !followsHeader && !row.cells.some((cell) => cell.isContinuation);
-    if (canBreak && pages.at(-1).length >= ROWS_PER_PAGE)
+    if (canBreak && pages.at(-1).length >= ROWS_PER_PAGE) {
       pages.push(row.header ? [] : [...headerRows]);
+    }
     if (row.header) headerRows = followsHeader ? [...headerRows, row] : [row];
     pages.at(-1).push(row);
   }

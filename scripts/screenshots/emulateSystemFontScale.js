@@ -6,8 +6,9 @@ export function emulateSystemFontScale() {
   function findMaxScale(element) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
     let fiber = element[fiberKey]?.return;
-    while (fiber && !fiber.stateNode && !fiber.memoizedProps?.maxFontSizeMultiplier)
+    while (fiber && !fiber.stateNode && !fiber.memoizedProps?.maxFontSizeMultiplier) {
       fiber = fiber.return;
+    }
     return fiber?.memoizedProps?.maxFontSizeMultiplier;
   }
 

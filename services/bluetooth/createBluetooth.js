@@ -32,11 +32,12 @@ export function createBluetooth() {
       if (isStopped) return;
       if (!peripheralModule || !NativeModules.BlePlx) listener('unsupported');
       else if (!hasPermissions) listener('unauthorized');
-      else
+      else {
         subscription = getManager().onStateChange(
           (state) => listener(STATES[state] ?? 'unknown'),
           true,
         );
+      }
     });
 
     return () => {

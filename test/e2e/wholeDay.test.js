@@ -111,8 +111,9 @@ test('a checklist that two paired pilots share is complete on both devices', asy
   }
   await restartOnTab(captain, 'CKL');
 
-  for (const page of [captain, colleague])
+  for (const page of [captain, colleague]) {
     expect(await readText(page, 'Complete')).toBe('Complete');
+  }
 });
 
 test('the trim is calculated from the CG', async () => {
@@ -164,8 +165,9 @@ test('a shared duty gives the receiver the same limit', async () => {
   for (const page of [captain, colleague]) await pressButton(page, 'Share duty');
   await pressText(captain, 'Send');
   await pressButton(colleague, 'Accept');
-  for (const title of ['Report time', 'Acclimatisation', 'Standby', 'Rest'])
+  for (const title of ['Report time', 'Acclimatisation', 'Standby', 'Rest']) {
     await pressText(colleague, title);
+  }
   await pressButton(colleague, 'Show my limit');
   await restartOnTab(colleague, 'FTL');
 

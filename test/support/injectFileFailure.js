@@ -8,10 +8,12 @@ export function injectFileFailure(fileStorage, { failureIndex, isCrash }) {
   const wrapOperation = (name) => async (path, content) => {
     operationIndex += 1;
     const isFirstFailure = operationIndex === failureIndex;
-    if (isFirstFailure && name === 'writeFile')
+    if (isFirstFailure && name === 'writeFile') {
       await fileStorage.writeFile(path, content.slice(0, content.length / 2));
-    if (isFirstFailure || (isCrash && operationIndex > failureIndex))
+    }
+    if (isFirstFailure || (isCrash && operationIndex > failureIndex)) {
       throw new Error(`Injected failure in ${name}(${path})`);
+    }
     return fileStorage[name](path, content);
   };
 

@@ -21,8 +21,9 @@ export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsy
 
 // React renders at the end of each step, and each render can start another load.
 async function waitUntilSettled() {
-  for (let stepIndex = 0; stepIndex < SETTLE_STEP_COUNT; stepIndex += 1)
+  for (let stepIndex = 0; stepIndex < SETTLE_STEP_COUNT; stepIndex += 1) {
     await advanceTime(SETTLE_STEP_MS);
+  }
 }
 
 /** Launches the whole app on whatever `services` has stored. Resolves to its queries and `services`. */
@@ -89,8 +90,9 @@ export const pressRole = async (role, name, app = screen) =>
 export const pressButton = (name, app) => pressRole('button', name, app);
 
 export async function pressKeys(text, app = screen) {
-  for (const key of text)
+  for (const key of text) {
     await fireAndSettle(await app.findByLabelText(KEY_LABELS[key] ?? key), 'press');
+  }
 }
 
 export const typeText = async (label, text, app = screen) =>

@@ -33,8 +33,9 @@ function ProcedureStepRow({ documentId, action }) {
 
 export function ActionRow({ document, block }) {
   if (document.tab === 'CKL') return <ChecklistItemRow section={document} action={block} />;
-  if (MARKABLE_TAB_IDS.includes(document.tab))
+  if (MARKABLE_TAB_IDS.includes(document.tab)) {
     return <ProcedureStepRow documentId={document.id} action={block} />;
+  }
   return (
     <View style={styles.plainRow}>
       <ActionLine action={block} />

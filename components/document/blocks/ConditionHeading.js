@@ -15,8 +15,9 @@ const createNotedAction = ({ itemId, text }) => ({
 
 export function ConditionHeading({ document, block }) {
   const isChecklist = document.tab === 'CKL';
-  if (isChecklist && isTextOnlyCondition(block))
+  if (isChecklist && isTextOnlyCondition(block)) {
     return <ChecklistItemRow section={document} action={createNotedAction(block)} />;
+  }
 
   return (
     <View style={styles.row}>

@@ -20,8 +20,9 @@ function calculateColumnEdges(columns, availableWidth, scale) {
   const growthFactor = spareWidth / sumColumns((column) => column.preferredWidth);
 
   const edges = [0];
-  for (const column of columns)
+  for (const column of columns) {
     edges.push(edges.at(-1) + getMinWidth(column) + column.preferredWidth * growthFactor);
+  }
   return edges;
 }
 

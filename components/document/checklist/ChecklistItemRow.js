@@ -37,6 +37,7 @@ export function ChecklistItemRow({ section, action }) {
       aria-checked={status === 'checked'}
       accessibilityHint={isNext ? 'Next item' : undefined}
       disabled={status === 'notApplicable'}
+      isDimmed={false}
       onPress={() => dispatch(pressItem(section, itemId))}
       style={[styles.row, isNext && nextStyle]}
     >

@@ -10,10 +10,11 @@ export function SectionStatus({ section }) {
   );
 
   if (completedAt) return <StatusPill label="Complete" icon="checkmark" tone="success" />;
-  if (skippedItemIds.length > 0)
+  if (skippedItemIds.length > 0) {
     return (
       <StatusPill label={`${skippedItemIds.length} skipped`} icon="alert-circle" tone="caution" />
     );
+  }
   return (
     <AppText variant="caption" color="textSecondary">
       {checkedCount > 0

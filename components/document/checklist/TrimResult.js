@@ -7,14 +7,16 @@ import { StatusPill } from '../../StatusPill.js';
 import { TrimGauge } from './TrimGauge.js';
 
 function ThsReadout({ cgText, thsDeg }) {
-  if (cgText === '')
+  if (cgText === '') {
     return (
       <AppText variant="heading" color="textSecondary">
         Enter the CG
       </AppText>
     );
-  if (thsDeg === null)
+  }
+  if (thsDeg === null) {
     return <StatusPill label="CG out of range" icon="alert-circle" tone="caution" />;
+  }
   return (
     <AppText variant="result">
       {Math.abs(thsDeg).toFixed(1)}°<AppText variant="heading"> {getTrimDirection(thsDeg)}</AppText>

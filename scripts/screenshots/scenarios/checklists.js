@@ -52,8 +52,9 @@ export const longChecklist = {
     await importZip(page, await buildPackageZip({ documents }));
     await pressText(page, 'X-SAMB');
     await openTab(page, 'CKL');
-    for (let number = 1; number <= 19; number += 1)
+    for (let number = 1; number <= 19; number += 1) {
       await checkItem(page, `Access panel ${number} CLOSED`);
+    }
     await capture('checklists-pinned-header');
     await page.clock.setSystemTime(Date.now() + 13 * HOUR_MS);
     await page.reload();

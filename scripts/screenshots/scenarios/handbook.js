@@ -98,19 +98,7 @@ export const revision = {
     await page.getByRole('checkbox').first().click();
     await openTab(page, 'SET');
     await pressText(page, 'Installed packages');
-    await page.evaluate(() => {
-      const { fileStorage } = window.previewServices;
-      const { writeFile } = fileStorage;
-      const resumed = new Promise((resolve) => {
-        window.resumeWrites = resolve;
-      });
-      fileStorage.writeFile = (path, content) => resumed.then(() => writeFile(path, content));
-    });
     await importZip(page, zipBytes);
-    await capture('packages-import-progress');
-    await page.evaluate(() => window.resumeWrites());
-    await getText(page, 'Install').waitFor();
-    await capture('packages-install-confirmation');
     await pressButton(page, 'Install');
     await getText(page, 'X-SAMZ').waitFor();
     await openTab(page, 'EMR');

@@ -72,6 +72,7 @@ function sendCompanionPayload(page, overrides) {
 export const duty = {
   state: createState('First officer', createDutySlices({ alarmOn: true })),
   async run({ page, capture }) {
+    await page.clock.setSystemTime(parseUtc('00:10'));
     await openTab(page, 'FTL');
     await pressButton(page, 'Share duty');
     await capture('share-searching');

@@ -53,8 +53,9 @@ test.each([
 ])('shows all text of a %s block, then the end marker', async (_type, xml, expectedTexts) => {
   await renderBlocks(xml);
 
-  for (const text of [...expectedTexts, 'End of procedure'])
+  for (const text of [...expectedTexts, 'End of procedure']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
+  }
 });
 
 test('collapsing a section hides only its own blocks', async () => {

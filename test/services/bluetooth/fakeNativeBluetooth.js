@@ -51,8 +51,9 @@ export function createFakeNativeBluetooth({ mtu = 23 } = {}) {
     async notify(_centralId, uuid, value) {
       await waitForTransfer();
       for (const [transactionId, monitoredUuid] of monitoredUuids) {
-        if (monitoredUuid === uuid)
+        if (monitoredUuid === uuid) {
           DeviceEventEmitter.emit('ReadEvent', [null, { value }, transactionId]);
+        }
       }
     },
   };

@@ -75,8 +75,9 @@ test('a field that the stored state lacks takes its default', async () => {
 test('only the last two generations stay on disk', async () => {
   const services = createFakeServices();
 
-  for (const theme of ['dark', 'light', 'system'])
+  for (const theme of ['dark', 'light', 'system']) {
     await seedStoredState(services, { settings: { theme } });
+  }
 
   expect(await services.fileStorage.listDirectory('state')).toEqual(['2.json', '3.json']);
 });
