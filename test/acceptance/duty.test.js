@@ -13,7 +13,7 @@ beforeEach(() => {
 });
 
 async function enterReport(digits, sectorCount) {
-  const app = await renderAppWithoutData();
+  const app = await renderAppWithoutData({ state: { duty: { homeBaseTimeZone: 'Europe/Paris' } } });
   await openTab('FTL');
   await pressButton('Enter report time');
   await pressKeys(digits);
