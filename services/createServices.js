@@ -17,10 +17,7 @@ import { createSecureStorage } from './secureStorage.js';
 import { createStoreLookup } from './storeLookup.js';
 
 // The library loads at its first use, because opening the handbook needs no cryptography.
-const lazyQuickCrypto = new Proxy(
-  {},
-  { get: (_target, functionName) => require('react-native-quick-crypto')[functionName] },
-);
+const loadQuickCrypto = () => require('react-native-quick-crypto');
 
 export function createServices() {
   const secureStorage = createSecureStorage();
@@ -33,7 +30,7 @@ export function createServices() {
     entitlementServer: createEntitlementServer({
       projectId: process.env.EXPO_PUBLIC_PUBLISHER_PROJECT_ID,
     }),
-    crypto: createCrypto(lazyQuickCrypto),
+    crypto: createCrypto(loadQuickCrypto),
     filePicker: createFilePicker(),
     fileStorage: createFileStorage(),
     haptics: createHaptics(),

@@ -25,7 +25,7 @@ export function createBrowserServices() {
     billing: createDevBilling(secureStorage),
     bluetooth: createBrowserBluetooth(deviceName),
     entitlementServer: createDevEntitlementServer(),
-    crypto: createCrypto(browserCryptoModule),
+    crypto: createCrypto(() => browserCryptoModule),
     filePicker: createBrowserFilePicker(),
     fileStorage: createBrowserFileStorage(deviceName),
     haptics: createFakeHaptics(),
