@@ -106,6 +106,8 @@ export const duty = {
 export const holdover = {
   state: createState('First officer'),
   async run({ page, capture }) {
+    // A clock installed later could not cancel the timers that are already running.
+    await page.clock.install();
     await unlockHoldover(page);
     await openTab(page, 'HOT');
     await pressButton(page, 'Share holdover');
