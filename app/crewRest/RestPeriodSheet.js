@@ -7,13 +7,11 @@ import { Button } from '../../components/Button.js';
 import { DraftSheet } from '../../components/DraftSheet.js';
 import { TextField } from '../../components/TextField.js';
 import { resolveTimeRange } from '../../domain/crewRest/cruiseTimes.js';
-import { editPeriod } from '../../domain/crewRest/editPeriod.js';
+import { editPeriod, MAX_LABEL_LENGTH } from '../../domain/crewRest/editPeriod.js';
 import { REST_ROLES } from '../../domain/crewRest/restCrews.js';
 import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
 import { deleteRestPeriod } from '../../store/crewRest/crewRestThunks.js';
 import { EMPTY_RANGE_DIGITS, TimeRangeEntry } from './TimeRangeEntry.js';
-
-const MAX_LABEL_LENGTH = 30;
 
 const validationSchema = object({ crewLabel: string().trim().required('Enter a name') });
 

@@ -3,10 +3,9 @@ import { AppText } from '../../components/AppText.js';
 import { IconTile } from '../../components/IconTile.js';
 import { StatusPill } from '../../components/StatusPill.js';
 import { SPACING } from '../../constants/layout.js';
+import { BYTES_PER_MB } from '../../domain/qrh/limits.js';
 import { formatDate } from '../../domain/time/formatTime.js';
 import { useStatusPill } from './useStatusPill.js';
-
-const BYTES_PER_MB = 1024 * 1024;
 
 const formatSize = (sizeBytes) => `${Math.max(0.1, sizeBytes / BYTES_PER_MB).toFixed(1)}\u00A0MB`;
 

@@ -1,7 +1,7 @@
-import { getMinuteOfDay, getNextClockInstant } from '../ftl/intervals.js';
 import { getBlockMinutes, listOperatedSectors } from '../ftl/sectors.js';
 import { getSectorBounds } from '../ftl/sectorTimes.js';
 import { parseClockDigits } from '../time/clockTime.js';
+import { getMinuteOfDay, getNextClockInstant } from '../time/intervals.js';
 import { HOUR_MS, MINUTE_MS } from '../time/units.js';
 import { isInsideSector } from './plannedRest.js';
 import { findNextRotation, getRestWindow } from './rotations.js';

@@ -1,3 +1,5 @@
+export const MAX_LABEL_LENGTH = 30;
+
 /**
  * Replaces the period that has the id of `editedPeriod`. An adjoining next period starts at the
  * new end, and a neighbour that would overlap is shortened. A later start leaves a handover gap.

@@ -1,7 +1,7 @@
+import { addMinutes, getMinutesBetween } from '../time/intervals.js';
 import { mapInstants } from '../time/mapInstants.js';
 import { resolveFdpStart } from './delayedReporting.js';
 import { applyFdpOptions } from './fdpOptions.js';
-import { addMinutes, getMinutesBetween } from './intervals.js';
 import { calculateStandbyLimits } from './standby.js';
 import { findLowestCell } from './tableLookup.js';
 import tables from './tables.json' with { type: 'json' };

@@ -1,6 +1,6 @@
 // A date is a "YYYY-MM-DD" string without a time zone, so dates compare as strings.
+import { addMinutes } from '../time/intervals.js';
 import { DAY_MS } from '../time/units.js';
-import { addMinutes } from './intervals.js';
 
 export const getCalendarDate = (instant, offsetMinutes = 0) =>
   new Date(addMinutes(instant, offsetMinutes)).toISOString().slice(0, 10);

@@ -1,8 +1,8 @@
+import { addMinutes } from '../time/intervals.js';
 import { getCalendarDate } from './calendarDates.js';
 import { calculateCumulativeTotals } from './cumulativeLimits.js';
 import { getDutyEndAt, getDutyStartAt, isNightDuty, splitDutyIntoDays } from './dutyPeriod.js';
 import { findPrecedingNightDuty, findPrecedingRest } from './history.js';
-import { addMinutes } from './intervals.js';
 import { findPreviousTime } from './sectorTimes.js';
 import tables from './tables.json' with { type: 'json' };
 

@@ -1,4 +1,4 @@
-import { addMinutes, getMinutesBetween } from './intervals.js';
+import { addMinutes, getMinutesBetween } from '../time/intervals.js';
 import tables from './tables.json' with { type: 'json' };
 
 const RULES = tables.delayedReporting;

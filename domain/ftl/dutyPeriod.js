@@ -1,7 +1,7 @@
+import { addMinutes, getMinutesBetween, listWindowOverlaps } from '../time/intervals.js';
 import { MINUTES_PER_DAY } from '../time/units.js';
 import { getCalendarDate } from './calendarDates.js';
 import { resolveFdpStart } from './delayedReporting.js';
-import { addMinutes, getMinutesBetween, listWindowOverlaps } from './intervals.js';
 import { hasSectorTimes, listOperatedSectors } from './sectors.js';
 import tables from './tables.json' with { type: 'json' };
 

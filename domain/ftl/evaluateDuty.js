@@ -1,3 +1,4 @@
+import { getMinutesBetween } from '../time/intervals.js';
 import { getZoneOffsetMinutes } from '../time/timeZones.js';
 import { resolveAcclimatisation } from './acclimatisation.js';
 import { buildFdpInput, buildSplitDuty, MINIMUM_IN_FLIGHT_REST } from './buildFdpInput.js';
@@ -6,7 +7,6 @@ import { getCalendarDate } from './calendarDates.js';
 import { checkHistoryLimits } from './checkHistoryLimits.js';
 import { getActualReportAt, resolveFdpStart } from './delayedReporting.js';
 import { countExtensions } from './history.js';
-import { getMinutesBetween } from './intervals.js';
 import { calculateRestAfterDuty } from './minimumRest.js';
 import { findLastOperatedIndex } from './sectors.js';
 import { findPreviousTime, getOnBlocksIndex } from './sectorTimes.js';

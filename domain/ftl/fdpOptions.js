@@ -5,7 +5,7 @@ import {
   getMinutesBetween,
   listWindowOverlaps,
   sumIntervalMinutes,
-} from './intervals.js';
+} from '../time/intervals.js';
 import { findLowestCell } from './tableLookup.js';
 import tables from './tables.json' with { type: 'json' };
 

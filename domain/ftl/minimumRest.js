@@ -1,7 +1,7 @@
+import { addMinutes, getMinutesBetween, getNextClockInstant } from '../time/intervals.js';
 import { DAY_MS } from '../time/units.js';
 import { getZoneDifferenceMinutes } from './acclimatisation.js';
 import { getDutyEndAt, getDutyStartAt } from './dutyPeriod.js';
-import { addMinutes, getMinutesBetween, getNextClockInstant } from './intervals.js';
 import { findDifferenceRow, findElapsedColumnIndex } from './tableLookup.js';
 import tables from './tables.json' with { type: 'json' };
 

@@ -1,8 +1,8 @@
 // A duty's block times form one ascending sequence. `timeIndex` 0 is the first off-blocks, 1 the
 // first on-blocks, 2 the second off-blocks, and so on. A time that is not entered is null.
+import { getNextClockInstant } from '../time/intervals.js';
 import { HOUR_MS } from '../time/units.js';
 import { getActualReportAt } from './delayedReporting.js';
-import { getNextClockInstant } from './intervals.js';
 
 // No sector or turnaround is this long, so a longer interval is a time typed out of order.
 const MAX_INTERVAL_MS = 20 * HOUR_MS;

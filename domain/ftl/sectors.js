@@ -1,4 +1,4 @@
-import { getMinutesBetween } from './intervals.js';
+import { getMinutesBetween } from '../time/intervals.js';
 
 /** The tables end at 10 operated sectors; the rest leaves room for positioning. */
 export const MAX_SECTOR_COUNT = 12;

@@ -1,5 +1,5 @@
+import { getMinutesBetween, listWindowOverlaps } from '../time/intervals.js';
 import { getActualReportAt } from './delayedReporting.js';
-import { getMinutesBetween, listWindowOverlaps } from './intervals.js';
 import tables from './tables.json' with { type: 'json' };
 
 const { airport: AIRPORT_RULES, other: OTHER_RULES } = tables.standby;

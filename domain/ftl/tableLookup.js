@@ -1,4 +1,4 @@
-import { getMinuteOfDay } from './intervals.js';
+import { getMinuteOfDay } from '../time/intervals.js';
 
 function isInClockBand({ fromMinute, toMinute }, minuteOfDay) {
   return fromMinute <= toMinute

@@ -1,7 +1,7 @@
 // A timer is `{ startAt, holds, limits }`. `holds` are instants. `limits` is
 // `{ minMinutes, maxMinutes }`, or null while a shared timer lacks an input.
-import { getStartOfDay } from '../time/clockTime.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units.js';
+import { getPreviousClockInstant } from '../time/intervals.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units.js';
 
 /** The longest published holdover time (FAA Table 1). */
 export const MAX_START_AGE_HOURS = 12;
@@ -90,7 +90,6 @@ export function isTimerStale(timer, now) {
  * null when that is more than MAX_START_AGE_HOURS ago, as it is for a time that is still ahead.
  */
 export function resolvePastStart(clockMinutes, now) {
-  const todayAt = getStartOfDay(now) + clockMinutes * MINUTE_MS;
-  const startAt = todayAt <= now ? todayAt : todayAt - DAY_MS;
+  const startAt = getPreviousClockInstant(now, clockMinutes, 0);
   return now - startAt <= MAX_START_AGE_HOURS * HOUR_MS ? startAt : null;
 }

@@ -1,6 +1,6 @@
 import { PackageError } from './PackageError.js';
 
-const BYTES_PER_MB = 1024 * 1024;
+export const BYTES_PER_MB = 1024 * 1024;
 const MAX_ZIP_SIZE_MB = 100;
 const MAX_UNPACKED_SIZE_MB = 200;
 const MAX_XML_SIZE_MB = 5;

@@ -1,6 +1,8 @@
-// The shape of a shared duty. Limits on minutes are those of the entry fields.
+// The shape of a shared duty.
 import { array, boolean, object, string } from 'yup';
+import { MAX_LABEL_LENGTH } from '../crewRest/editPeriod.js';
 import { REST_ROLES } from '../crewRest/restCrews.js';
+import { MAX_ENTRY_MINUTES } from '../ftl/entryLimits.js';
 import { MAX_SECTOR_COUNT } from '../ftl/sectors.js';
 import tables from '../ftl/tables.json' with { type: 'json' };
 import { MINUTE_MS, MINUTES_PER_DAY } from '../time/units.js';
@@ -55,18 +57,24 @@ const dutySchema = createRecordSchema({
   augmentation: createEnumSchema(['none', '3FC', '4FC']),
   facilityClass: facilityClassSchema,
   cabinFacilityClass: facilityClassSchema,
-  flightCrewReportDifferenceMinutes: createIntegerSchema(0, 180),
+  flightCrewReportDifferenceMinutes: createIntegerSchema(
+    0,
+    MAX_ENTRY_MINUTES.flightCrewReportDifferenceMinutes,
+  ),
   acclimatisation: acclimatisationSchema.nullable(),
   plannedExtension: flagSchema,
   preFlightRestIncreased: flagSchema,
   breakAccommodation: createEnumSchema(['none', 'basic', 'suitable']),
-  breakExcludedMinutes: createIntegerSchema(tables.splitDuty.minExcludedMinutes, 300),
+  breakExcludedMinutes: createIntegerSchema(
+    tables.splitDuty.minExcludedMinutes,
+    MAX_ENTRY_MINUTES.breakExcludedMinutes,
+  ),
   delay: delaySchema.nullable(),
   standby: standbySchema.nullable(),
-  restReductionMinutes: createIntegerSchema(0, 600),
-  postFlightMinutes: createIntegerSchema(0, 240),
+  restReductionMinutes: createIntegerSchema(0, MAX_ENTRY_MINUTES.restReductionMinutes),
+  postFlightMinutes: createIntegerSchema(0, MAX_ENTRY_MINUTES.postFlightMinutes),
   restLocation: createEnumSchema(['home', 'home_with_accommodation', 'away']),
-  oneWayTravelMinutes: createIntegerSchema(0, 240),
+  oneWayTravelMinutes: createIntegerSchema(0, MAX_ENTRY_MINUTES.oneWayTravelMinutes),
   restOffsetMinutes: offsetMinutesSchema.nullable(),
   rotationDifferenceMinutes: createIntegerSchema(0, 12 * 60),
   rotationElapsedMinutes: elapsedMinutesSchema,
@@ -76,7 +84,7 @@ const dutySchema = createRecordSchema({
 const restPeriodSchema = createRecordSchema({
   id: idSchema,
   role: createEnumSchema(Object.keys(REST_ROLES)),
-  crewLabel: string().required().max(30),
+  crewLabel: string().required().max(MAX_LABEL_LENGTH),
   startAt: instantSchema,
   endAt: instantSchema,
 });

@@ -1,6 +1,7 @@
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { SelectRow } from '../../../components/SelectRow.js';
+import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/entryLimits.js';
 import { PILOT_COUNT_LABELS } from '../dutyText.js';
 import { FieldsSheet } from '../entry/FieldsSheet.js';
 import { MinutesRow } from '../entry/MinutesRow.js';
@@ -60,7 +61,7 @@ export function CrewSheet({ duty, onChange, onClose }) {
           <MinutesRow
             title="Pilots report later by"
             minutes={duty.flightCrewReportDifferenceMinutes}
-            maxMinutes={180}
+            maxMinutes={MAX_ENTRY_MINUTES.flightCrewReportDifferenceMinutes}
             onChange={(minutes) => onChange({ flightCrewReportDifferenceMinutes: minutes })}
           />
         )}

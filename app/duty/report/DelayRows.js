@@ -1,11 +1,11 @@
 import { SheetRows } from '../../../components/RowGroup.js';
 import { ToggleRow } from '../../../components/Toggle.js';
+import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
 import {
   getMinutesBetween,
   getNextClockInstant,
   getPreviousClockInstant,
-} from '../../../domain/ftl/intervals.js';
-import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
+} from '../../../domain/time/intervals.js';
 import { ClockTimeRow } from '../entry/ClockTimeRow.js';
 import { useEntryZone } from '../useEntryZone.js';
 

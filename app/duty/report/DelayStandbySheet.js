@@ -2,6 +2,7 @@ import { AppText } from '../../../components/AppText.js';
 import { Banner } from '../../../components/Banner.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SectionLabel } from '../../../components/SectionLabel.js';
+import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/entryLimits.js';
 import { findReportError } from '../../../domain/ftl/reportTimes.js';
 import { FieldsSheet } from '../entry/FieldsSheet.js';
 import { MinutesRow } from '../entry/MinutesRow.js';
@@ -28,7 +29,7 @@ export function DelayStandbySheet({ duty, onChange, onClose }) {
           title="Rest reduced by"
           subtitle="Only under fatigue risk management"
           minutes={duty.restReductionMinutes}
-          maxMinutes={600}
+          maxMinutes={MAX_ENTRY_MINUTES.restReductionMinutes}
           onChange={(restReductionMinutes) => onChange({ restReductionMinutes })}
         />
       </SheetRows>

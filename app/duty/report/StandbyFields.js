@@ -1,6 +1,6 @@
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
-import { getPreviousClockInstant } from '../../../domain/ftl/intervals.js';
+import { getPreviousClockInstant } from '../../../domain/time/intervals.js';
 import { ClockTimeRow } from '../entry/ClockTimeRow.js';
 import { useEntryZone } from '../useEntryZone.js';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { getCalendarDate, getInstantOnDate } from '../../../domain/ftl/calendarDates.js';
-import { getMinuteOfDay } from '../../../domain/ftl/intervals.js';
 import { shiftDuty, shiftReportByDays } from '../../../domain/ftl/reportTimes.js';
 import { parseClockDigits } from '../../../domain/time/clockTime.js';
+import { getMinuteOfDay } from '../../../domain/time/intervals.js';
 import { DAY_MS, MINUTE_MS } from '../../../domain/time/units.js';
 import { selectIsUtcEntry } from '../../../store/duty/dutySlice.js';
 import { getDeviceOffsetMinutes } from '../getDeviceOffsetMinutes.js';

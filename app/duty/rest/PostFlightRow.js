@@ -1,3 +1,4 @@
+import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/entryLimits.js';
 import { MinutesRow } from '../entry/MinutesRow.js';
 import { useEditDuty } from '../useEditDuty.js';
 
@@ -7,7 +8,7 @@ export function PostFlightRow({ duty }) {
     <MinutesRow
       title="Post-flight duty"
       minutes={duty.postFlightMinutes}
-      maxMinutes={240}
+      maxMinutes={MAX_ENTRY_MINUTES.postFlightMinutes}
       onChange={(postFlightMinutes) => editDuty({ postFlightMinutes })}
     />
   );

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SelectRow } from '../../../components/SelectRow.js';
 import { getZoneDifferenceMinutes } from '../../../domain/ftl/acclimatisation.js';
+import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/entryLimits.js';
 import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { selectHomeBaseOffsetMinutes } from '../../../store/duty/dutySlice.js';
@@ -48,7 +49,7 @@ export function RestRows({ duty }) {
         <MinutesRow
           title="Travel to the hotel"
           minutes={duty.oneWayTravelMinutes}
-          maxMinutes={240}
+          maxMinutes={MAX_ENTRY_MINUTES.oneWayTravelMinutes}
           onChange={(oneWayTravelMinutes) => editDuty({ oneWayTravelMinutes })}
         />
       )}

@@ -1,6 +1,7 @@
 import { ListRow } from '../../../components/ListRow.js';
 import { OptionRow } from '../../../components/OptionSheet.js';
 import { SheetRows } from '../../../components/RowGroup.js';
+import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/entryLimits.js';
 import { findLongestGroundTime } from '../../../domain/ftl/sectors.js';
 import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
 import { formatClockTime } from '../../../domain/time/formatTime.js';
@@ -50,7 +51,7 @@ export function SplitDutySheet({ duty, evaluation, onClose }) {
           subtitle="Deducted from the stop"
           minutes={duty.breakExcludedMinutes}
           minMinutes={tables.splitDuty.minExcludedMinutes}
-          maxMinutes={300}
+          maxMinutes={MAX_ENTRY_MINUTES.breakExcludedMinutes}
           onChange={(breakExcludedMinutes) => editDuty({ breakExcludedMinutes })}
         />
       </SheetRows>

@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-import { addMinutes } from '../../../domain/ftl/intervals.js';
 import {
   findReportConflict,
   findReportError,
@@ -12,6 +11,7 @@ import {
   shiftSectorTimes,
 } from '../../../domain/ftl/sectorTimes.js';
 import { parseClockDigits } from '../../../domain/time/clockTime.js';
+import { addMinutes } from '../../../domain/time/intervals.js';
 import { buildDuty, parseTime } from '../../fixtures/ftlDuties.js';
 
 const TWO_SECTORS = [

@@ -1,5 +1,5 @@
-import { getStartOfDay } from '../time/clockTime.js';
-import { DAY_MS, MINUTE_MS } from '../time/units.js';
+import { getStartOfDay } from './clockTime.js';
+import { DAY_MS, MINUTE_MS } from './units.js';
 
 export const addMinutes = (instant, minutes) => instant + minutes * MINUTE_MS;
 
