@@ -1,25 +1,10 @@
-// The fixture is what a device stored under format 1. Never regenerate it: add a migration.
-import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
-import { createFakeServices } from '../../fakes/createFakeServices.js';
+import { createFixtureServices, readFixtureFile } from '../../support/releasedStorage.js';
 import { openTab, pressButton, pressText, renderApp, typeText } from '../../support/renderApp.js';
 
-const FIXTURE_DIRECTORY = 'test/fixtures/storage-v1';
-const readFixture = (path) =>
-  readFileSync(`${FIXTURE_DIRECTORY}/${path}`, path.endsWith('.json') ? 'utf8' : null);
-
 function launchFixture(stateFileName = 'state-on-duty.json', launchTime = '2027-01-06T19:05Z') {
-  const services = createFakeServices();
-  const packagePaths = readdirSync(`${FIXTURE_DIRECTORY}/packages`, { recursive: true })
-    .map((path) => `packages/${path}`)
-    .filter((path) => statSync(`${FIXTURE_DIRECTORY}/${path}`).isFile());
-  for (const path of packagePaths) services.fileStorage.files.set(path, readFixture(path));
-  services.fileStorage.files.set('state/1.json', readFixture(stateFileName));
-  for (const [key, value] of Object.entries(JSON.parse(readFixture('secure-storage.json')))) {
-    services.secureStorage.items.set(key, value);
-  }
-
-  services.notificationGateway.permission = 'granted';
+  const services = createFixtureServices('storage-v1');
+  services.fileStorage.files.set('state/1.json', readFixtureFile('storage-v1', stateFileName));
   jest.setSystemTime(Date.parse(launchTime));
   return renderApp({ services });
 }
