@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { createEntitlementFunctions } from './entitlements/createEntitlementFunctions.js';
+import { createEntitlementFunctions } from './entitlement/createEntitlementFunctions.js';
 import { createPackageFunctions } from './packages/createPackageFunctions.js';
 
 export function createFunctions({ purchaseVerifier }) {

@@ -1,5 +1,5 @@
 import { createFunctions } from './createFunctions.js';
-import { createAppStoreVerifier } from './entitlements/createAppStoreVerifier.js';
+import { createAppStoreVerifier } from './entitlement/createAppStoreVerifier.js';
 
 export const {
   getAirlineEntitlement,

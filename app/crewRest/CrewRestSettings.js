@@ -6,7 +6,7 @@ import { RowGroup } from '../../components/RowGroup.js';
 import {
   MAX_REST_ALERT_MINUTES,
   TEST_ALARM_DELAY_SECONDS,
-} from '../../domain/alarms/restNotifications.js';
+} from '../../domain/crewRest/restNotifications.js';
 import { cancelTestAlarm, scheduleTestAlarm } from '../../store/crewRest/alarmThunks.js';
 import { selectRestAlertMinutes } from '../../store/crewRest/crewRestSelectors.js';
 import { restAlertChanged } from '../../store/crewRest/crewRestSlice.js';

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card.js';
 import { StatusPill } from '../../components/StatusPill.js';
 import { SPACING } from '../../constants/layout.js';
 import { useServices } from '../../context/ServicesProvider.js';
-import { isNudgeBlocked } from '../../domain/alarms/alarmState.js';
+import { isNudgeBlocked } from '../../domain/crewRest/alarmState.js';
 import { getTimerStartAt } from '../../domain/crewRest/cruiseTimer.js';
 import { MAX_CRUISE_MS } from '../../domain/crewRest/cruiseTimes.js';
 import { getRestWindow } from '../../domain/crewRest/rotations.js';

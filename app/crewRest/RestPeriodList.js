@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { RowGroup } from '../../components/RowGroup.js';
-import { getAlarmState } from '../../domain/alarms/alarmState.js';
-import { getAlarmAt } from '../../domain/alarms/restNotifications.js';
+import { getAlarmState } from '../../domain/crewRest/alarmState.js';
 import { findPeriodViolation } from '../../domain/crewRest/plannedRest.js';
+import { getAlarmAt } from '../../domain/crewRest/restNotifications.js';
 import { listRotationTimes } from '../../domain/crewRest/rotations.js';
 import { DAY_MS } from '../../domain/time/units.js';
 import { selectAlarmStatus } from '../../store/crewRest/alarmStatusSlice.js';

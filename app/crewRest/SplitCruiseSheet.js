@@ -19,7 +19,7 @@ import { getMinCruiseMinutes, splitCruise } from '../../domain/crewRest/splitCru
 import { listOperatedSectors } from '../../domain/ftl/sectors.js';
 import { formatDuration, formatUtcTime } from '../../domain/time/formatTime.js';
 import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
-import { crewRestSectorSelected } from '../../store/duty/dutySlice.js';
+import { crewRestSectorSelected } from '../../store/ftl/dutySlice.js';
 import { CONTROLLED_REST_MESSAGE } from './RestPlanBanner.js';
 import { EMPTY_RANGE_DIGITS, TimeRangeEntry } from './TimeRangeEntry.js';
 

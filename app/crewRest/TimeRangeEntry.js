@@ -3,7 +3,7 @@ import { ClockTimeEntry } from '../../components/ClockTimeEntry.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { formatClockDigits, parseClockDigits } from '../../domain/time/clockTime.js';
 import { formatClockTime } from '../../domain/time/formatTime.js';
-import { formatDay } from '../duty/dutyText.js';
+import { formatDay } from '../ftl/dutyText.js';
 
 export const EMPTY_RANGE_DIGITS = { startAt: '', endAt: '' };
 

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ActionCard } from '../../components/ActionCard.js';
-import { BluetoothBanner } from '../../components/peer/BluetoothBanner.js';
-import { SyncPausedBanner } from '../../components/peer/SyncPausedBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { BluetoothBanner } from '../../components/sync/BluetoothBanner.js';
+import { SyncPausedBanner } from '../../components/sync/SyncPausedBanner.js';
 import { selectPairing } from '../../store/peers/peerStatusSlice.js';
 import {
   offerPairing,

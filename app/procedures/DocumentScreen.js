@@ -6,7 +6,7 @@ import { HandbookScreen } from '../../components/HandbookScreen.js';
 import { CentredColumn } from '../../components/ScreenBody.js';
 import { findLinkTarget } from '../../domain/qrh/applicability.js';
 import { useCatalog } from '../../hooks/useHandbook.js';
-import { StaleChecksBanner } from '../checklists/StaleChecksBanner.js';
+import { StaleChecksBanner } from '../checklist/StaleChecksBanner.js';
 
 /** The target of a link or search result: the first of `documentIds` that applies to the MSN. */
 export function DocumentScreen({ route }) {

@@ -9,9 +9,9 @@ import { formatClockTime, formatUtcTime } from '../../domain/time/formatTime.js'
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { selectCrewRest } from '../../store/crewRest/crewRestSelectors.js';
-import { selectDuty } from '../../store/duty/dutySlice.js';
-import { formatDay, PILOT_COUNT_LABELS } from '../duty/dutyText.js';
-import { useEntryZone } from '../duty/useEntryZone.js';
+import { selectDuty } from '../../store/ftl/dutySlice.js';
+import { formatDay, PILOT_COUNT_LABELS } from '../ftl/dutyText.js';
+import { useEntryZone } from '../ftl/useEntryZone.js';
 import { SummaryList } from './SummaryList.js';
 
 function ReplacedDutyBanner({ duty }) {

@@ -1,4 +1,4 @@
-import { getAlarmAt } from '../alarms/restNotifications.js';
+import { getAlarmAt } from '../crewRest/restNotifications.js';
 
 /**
  * Returns `{ id, crewLabel, alarmAt, nextAlarmAt }` for each pending alarm of `crewRest`.

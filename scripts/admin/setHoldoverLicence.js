@@ -1,5 +1,5 @@
 import { boolean, string } from 'yup';
-import { getLicenceDocument } from '../../functions/entitlements/entitlementDocuments.js';
+import { getLicenceDocument } from '../../functions/entitlement/entitlementDocuments.js';
 import { airlineIdOption, runAdminCommand } from './runAdminCommand.js';
 
 await runAdminCommand({

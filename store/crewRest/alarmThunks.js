@@ -1,10 +1,10 @@
-import { findAlarmWarning } from '../../domain/alarms/alarmState.js';
+import { findAlarmWarning } from '../../domain/crewRest/alarmState.js';
 import {
   createTestAlarm,
   listRestNotifications,
   REST_ID_PREFIX,
   TEST_ALARM_ID,
-} from '../../domain/alarms/restNotifications.js';
+} from '../../domain/crewRest/restNotifications.js';
 import { reconcileNotifications } from '../notifications/reconcileNotifications.js';
 import { restAlarmsReconciled } from './alarmStatusSlice.js';
 import { selectCrewRest } from './crewRestSelectors.js';

@@ -1,9 +1,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { findPeriodWithDroppedAlarm } from '../../domain/alarms/alarmState.js';
-import { NUDGE_TITLE } from '../../domain/alarms/restNotifications.js';
+import { findPeriodWithDroppedAlarm } from '../../domain/crewRest/alarmState.js';
 import { getNudgeAt, getTimerStartAt } from '../../domain/crewRest/cruiseTimer.js';
 import { buildRestActivity } from '../../domain/crewRest/restActivity.js';
-import { isDutyEnded } from '../duty/dutySlice.js';
+import { NUDGE_TITLE } from '../../domain/crewRest/restNotifications.js';
+import { isDutyEnded } from '../ftl/dutySlice.js';
 import { appBackgrounded, appClosed, isAppActivated } from '../lifecycleActions.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { reconcileRestAlarms } from './alarmThunks.js';

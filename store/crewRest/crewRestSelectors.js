@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { calculatePlannedRestMinutes } from '../../domain/crewRest/plannedRest.js';
-import { selectCrewRestSector, selectDuty } from '../duty/dutySlice.js';
+import { selectCrewRestSector, selectDuty } from '../ftl/dutySlice.js';
 
 export const selectCrewRest = (state) => state.crewRest;
 export const selectRestPeriods = (state) => state.crewRest.periods;

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { isDutyEnded } from '../duty/dutySlice.js';
+import { isDutyEnded } from '../ftl/dutySlice.js';
 
 const findPeriod = (state, id) => state.periods.find((period) => period.id === id);
 

@@ -3,7 +3,7 @@ import { listAlarmChanges } from '../../domain/share/alarmChanges.js';
 import { isHoldoverOfferExpired } from '../../domain/share/holdoverPayload.js';
 import { selectCrewRest } from '../crewRest/crewRestSelectors.js';
 import { restAlarmToggled, restPeriodsReplaced } from '../crewRest/crewRestSlice.js';
-import { dutyReplaced, selectDuty, selectDutyPresets } from '../duty/dutySlice.js';
+import { dutyReplaced, selectDuty, selectDutyPresets } from '../ftl/dutySlice.js';
 import { acceptSharedHoldover } from '../holdover/holdoverThunks.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { selectPendingOffer } from './shareSelectors.js';

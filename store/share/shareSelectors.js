@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { listMissingInputs } from '../../domain/holdover/inputs.js';
 import { selectRestPeriods } from '../crewRest/crewRestSelectors.js';
-import { selectDuty } from '../duty/dutySlice.js';
 import { selectIsHoldoverUnlocked } from '../entitlement/entitlementSlice.js';
+import { selectDuty } from '../ftl/dutySlice.js';
 import { selectHoldoverInputs, selectHoldoverTimer } from '../holdover/holdoverSlice.js';
 
 const selectOutgoingDuty = createSelector([selectDuty, selectRestPeriods], (duty, periods) =>

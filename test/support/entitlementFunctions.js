@@ -1,7 +1,7 @@
 import { deleteApp, getApps, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/emulators/emulatorConfig.js';
-import { createEntitlementFunctions } from '../../functions/entitlements/createEntitlementFunctions.js';
+import { createEntitlementFunctions } from '../../functions/entitlement/createEntitlementFunctions.js';
 
 /**
  * Creates the entitlement functions in this process, on the emulators' project `projectId`.

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import * as ChecklistSectionsModule from '../../../app/checklists/ChecklistSections.js';
+import * as ChecklistSectionsModule from '../../../app/checklist/ChecklistSections.js';
 import { buildPackageZip, formatAttributes } from '../../support/buildPackageZip.js';
 import {
   fireAndSettle,

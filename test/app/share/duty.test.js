@@ -5,7 +5,7 @@ import { pairApps } from '../../support/pairApps.js';
 import { advanceTime, openTab, pressButton, pressText } from '../../support/renderApp.js';
 import { createForeignDevice } from '../../support/shareDevices.js';
 import { readStoredState } from '../../support/storedState.js';
-import { openDutyTab } from '../duty/openDutyTab.js';
+import { openDutyTab } from '../ftl/openDutyTab.js';
 import { renderAppsOnTab, sendToFirstOfficer } from './shareApps.js';
 
 const createNightState = (periodOverrides) => ({

@@ -5,7 +5,7 @@ import {
   selectRestPeriods,
 } from '../../../store/crewRest/crewRestSelectors.js';
 import { cruiseTimerStopped, restPeriodsReplaced } from '../../../store/crewRest/crewRestSlice.js';
-import { dutyDiscarded, dutyStarted } from '../../../store/duty/dutySlice.js';
+import { dutyDiscarded, dutyStarted } from '../../../store/ftl/dutySlice.js';
 import { appBackgrounded, appClosed, appForegrounded } from '../../../store/lifecycleActions.js';
 import { selectNotice } from '../../../store/notices/noticeSlice.js';
 import { createNightDuty, createPeriods, parseUtc } from '../../domain/crewRest/fixtures.js';

@@ -1,0 +1,18 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { dutySettingsChanged, selectIsUtcEntry } from '../../../store/ftl/dutySlice.js';
+
+const OPTIONS = [
+  { value: false, label: 'Local time', description: 'The zone where the duty starts' },
+  { value: true, label: 'UTC' },
+];
+
+/** The `title`, `options`, `value` and `onChange` of the choice between local time and UTC. */
+export function useEntryZoneSetting() {
+  const dispatch = useDispatch();
+  return {
+    title: 'Duty times in',
+    options: OPTIONS,
+    value: useSelector(selectIsUtcEntry),
+    onChange: (isUtcEntry) => dispatch(dutySettingsChanged({ isUtcEntry })),
+  };
+}

@@ -1,0 +1,93 @@
+import { useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText.js';
+import { Button } from '../../../components/Button.js';
+import { Card } from '../../../components/Card.js';
+import { OptionRow } from '../../../components/OptionSheet.js';
+import { SheetRows } from '../../../components/RowGroup.js';
+import { resolveAcclimatisation } from '../../../domain/ftl/acclimatisation.js';
+import { getActualReportAt } from '../../../domain/ftl/delayedReporting.js';
+import { formatDuration } from '../../../domain/time/formatTime.js';
+import { useToggleList } from '../../../hooks/useToggleList.js';
+import { selectPlannedRestMinutes } from '../../../store/crewRest/crewRestSelectors.js';
+import { selectHomeBaseOffsetMinutes } from '../../../store/ftl/dutySlice.js';
+import { formatAcclimatisation, formatCrew, joinTexts } from '../dutyText.js';
+import { useEditDuty } from '../useEditDuty.js';
+import { useEntryZone } from '../useEntryZone.js';
+
+function formatStandby(standby, zone) {
+  if (!standby) return 'None';
+  return `${standby.type === 'airport' ? 'Airport' : 'Home or hotel'}, from ${zone.formatWeekdayTime(standby.startAt)}`;
+}
+
+function formatInFlightRest({ crewType, facilityClass, cabinFacilityClass }, { cabinRestMinutes }) {
+  if (crewType === 'FC') return `Class ${facilityClass} in flight`;
+  if (cabinRestMinutes === null) return 'None planned in flight';
+  return `${formatDuration(cabinRestMinutes)} of class ${cabinFacilityClass} in flight`;
+}
+
+function formatRest(duty, plannedRest) {
+  return joinTexts([
+    duty.restReductionMinutes > 0
+      ? `Reduced by ${formatDuration(duty.restReductionMinutes)} before the duty`
+      : 'Full rest before the duty',
+    duty.plannedExtension && duty.preFlightRestIncreased && '2:00 added for the extension',
+    duty.augmentation !== 'none' && formatInFlightRest(duty, plannedRest),
+  ]);
+}
+
+/** Replaces the limit of a received duty until the user has confirmed their personal inputs. */
+export function ConfirmationCard({ duty, onEdit }) {
+  const editDuty = useEditDuty(duty);
+  const zone = useEntryZone(duty);
+  const homeBaseOffsetMinutes = useSelector(selectHomeBaseOffsetMinutes);
+  const plannedRest = useSelector(selectPlannedRestMinutes);
+  const [checkedKeys, toggleKey] = useToggleList();
+
+  const valueTexts = {
+    'Report time': joinTexts([
+      zone.formatWeekdayTime(duty.reportAt),
+      duty.delay && `Delayed to ${zone.formatTime(getActualReportAt(duty))}`,
+      formatCrew(duty),
+      duty.crewType === 'CC' && `Pilots report ${duty.flightCrewReportDifferenceMinutes} min later`,
+    ]),
+    Acclimatisation: formatAcclimatisation(resolveAcclimatisation(duty, homeBaseOffsetMinutes)),
+    Standby: formatStandby(duty.standby, zone),
+    Rest: formatRest(duty, plannedRest),
+  };
+  // The key includes the value, so a changed value needs a new check.
+  const items = Object.entries(valueTexts).map(([title, text]) => ({
+    title,
+    text,
+    key: `${title} ${text}`,
+  }));
+
+  return (
+    <Card>
+      <AppText role="heading" variant="heading">
+        Is this true for you?
+      </AppText>
+      <AppText color="textSecondary">
+        This duty came from another device. Your limit can differ from the sender’s, so check each
+        line.
+      </AppText>
+      <SheetRows>
+        {items.map(({ key, title, text }) => (
+          <OptionRow
+            key={key}
+            role="checkbox"
+            title={title}
+            subtitle={text}
+            isSelected={checkedKeys.includes(key)}
+            onPress={() => toggleKey(key)}
+          />
+        ))}
+      </SheetRows>
+      <Button
+        label="Show my limit"
+        disabled={items.some(({ key }) => !checkedKeys.includes(key))}
+        onPress={() => editDuty({ needsConfirmation: false })}
+      />
+      <Button label="Change my details" variant="secondary" onPress={onEdit} />
+    </Card>
+  );
+}
