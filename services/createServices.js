@@ -11,15 +11,19 @@ import { createHaptics } from './haptics.js';
 import { createKeepAwake } from './keepAwake.js';
 import { createLiveActivity } from './liveActivity/createLiveActivity.js';
 import { createLocation } from './location.js';
+import { createLogger } from './logger.js';
 import { createNotificationGateway } from './notificationGateway.js';
 import { QrScannerView } from './QrScannerView.js';
 import { createSecureStorage } from './secureStorage.js';
 import { createStoreLookup } from './storeLookup.js';
+import { createSystemShare } from './systemShare.js';
 
 // The library loads at its first use, because opening the handbook needs no cryptography.
 const loadQuickCrypto = () => require('react-native-quick-crypto');
 
 export function createServices() {
+  const fileStorage = createFileStorage();
+  const logger = createLogger(fileStorage);
   const secureStorage = createSecureStorage();
 
   return {
@@ -32,15 +36,17 @@ export function createServices() {
     }),
     crypto: createCrypto(loadQuickCrypto),
     filePicker: createFilePicker(),
-    fileStorage: createFileStorage(),
+    fileStorage,
     haptics: createHaptics(),
     keepAwake: createKeepAwake(),
     billing: createBilling(),
     bluetooth: createBluetooth(),
     liveActivity: createLiveActivity(),
     location: createLocation(),
+    logger,
     notificationGateway: createNotificationGateway(),
     storeLookup: createStoreLookup(),
+    systemShare: createSystemShare(),
     QrScannerView,
     secureStorage,
   };

@@ -10,7 +10,6 @@ import {
 } from '../../store/entitlement/entitlementSlice.js';
 import { restorePurchase } from '../../store/entitlement/purchaseThunks.js';
 import { noticeShown } from '../../store/notices/noticeSlice.js';
-import { PURCHASE_MESSAGES } from './purchaseMessages.js';
 
 function describeEntitlements({ purchase, airline }) {
   if (purchase) return 'Purchased';
@@ -26,8 +25,7 @@ export function PurchaseSettings() {
 
   async function handleRestore() {
     const status = await dispatch(restorePurchase());
-    const message = status === 'active' ? 'Purchase restored' : PURCHASE_MESSAGES[status]?.title;
-    if (message) dispatch(noticeShown({ message }));
+    if (status !== 'idle') dispatch(noticeShown({ code: 'restoreFinished', status }));
   }
 
   return (

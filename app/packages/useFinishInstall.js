@@ -21,6 +21,6 @@ export function useFinishInstall() {
 
     if (previousQrhVersion) navigation.navigate('WhatChanged', { aircraftType });
     if (isNewType || !activePackageId) navigation.navigate('AircraftPicker', { packageId: id });
-    else store.dispatch(noticeShown({ message: `QRH ${qrhVersion} installed` }));
+    else store.dispatch(noticeShown({ code: 'packageInstalled', qrhVersion }));
   };
 }

@@ -46,7 +46,10 @@ export function useRecordEditor(recordId) {
     const archived = !storedRecord.archived;
     dispatch(updateRecord(recordId, { archived }));
     dispatch(
-      noticeShown({ message: `${storedRecord.name} ${archived ? 'archived' : 'restored'}` }),
+      noticeShown({
+        code: archived ? 'recordArchived' : 'recordRestored',
+        name: storedRecord.name,
+      }),
     );
     navigation.goBack();
   }

@@ -1,4 +1,5 @@
 import { createCrypto } from '../../services/crypto.js';
+import { createLogger } from '../../services/logger.js';
 import { createFakeHaptics } from '../../test/fakes/haptics.js';
 import { createFakeKeepAwake } from '../../test/fakes/keepAwake.js';
 import { createFakeLiveActivity } from '../../test/fakes/liveActivity.js';
@@ -14,10 +15,12 @@ import { createBrowserFileStorage } from './fileStorage.js';
 import { createBrowserLocation } from './location.js';
 import { createBrowserSecureStorage } from './secureStorage.js';
 import { createBrowserStoreLookup } from './storeLookup.js';
+import { createBrowserSystemShare } from './systemShare.js';
 
 export function createBrowserServices() {
   // Each `?device=NAME` has its own storage, so two tabs can act as two devices.
   const deviceName = new URLSearchParams(window.location.search).get('device') ?? 'default';
+  const fileStorage = createBrowserFileStorage(deviceName);
   const secureStorage = createBrowserSecureStorage(deviceName);
 
   const services = {
@@ -27,16 +30,18 @@ export function createBrowserServices() {
     entitlementServer: createDevEntitlementServer(),
     crypto: createCrypto(() => browserCryptoModule),
     filePicker: createBrowserFilePicker(),
-    fileStorage: createBrowserFileStorage(deviceName),
+    fileStorage,
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     liveActivity: createFakeLiveActivity(),
     location: createBrowserLocation(),
+    logger: createLogger(fileStorage),
     // A device remembers the permission across restarts.
     notificationGateway: Object.assign(createFakeNotificationGateway(), { permission: 'granted' }),
     QrScannerView: BrowserQrScannerView,
     secureStorage,
     storeLookup: createBrowserStoreLookup(),
+    systemShare: createBrowserSystemShare(),
   };
 
   // Screenshot scenarios and the browser console use this to put a stand-in into another state.

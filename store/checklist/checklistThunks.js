@@ -11,8 +11,6 @@ import {
 } from './checklistSelectors.js';
 import { cgTextChanged, checklistChanged } from './checklistSlice.js';
 
-const CG_NEEDED_MESSAGE = 'Enter a CG within the table first.';
-
 const recordChange = (change) => (dispatch, getState) => {
   const { latestUpdatedAt } = getState().checklist;
   const stamp = createStamp(selectDeviceId(getState()), getSharedTime(getState()), latestUpdatedAt);
@@ -40,7 +38,7 @@ export const requestItemToggle = (sectionId, itemId) => (dispatch, getState) => 
 export const pressItem = (section, itemId) => (dispatch, getState) => {
   const { needsCg } = selectSectionProgress(getState(), section);
   if (needsCg && !selectIsItemChecked(getState(), itemId)) {
-    dispatch(noticeShown({ tone: 'caution', message: CG_NEEDED_MESSAGE }));
+    dispatch(noticeShown({ code: 'cgNeeded' }));
   } else {
     dispatch(requestItemToggle(section.id, itemId));
   }
@@ -56,7 +54,7 @@ export const startNextSector = () => recordChange({ type: 'fullReset' });
 /** Sets the CG and unchecks `trimSectionIds`, whose checks confirmed the trim of the previous CG. */
 export const enterCg = (cgText, trimSectionIds) => (dispatch, getState) => {
   if (cgText === selectCgText(getState())) return;
-  if (selectNotice(getState())?.message === CG_NEEDED_MESSAGE) dispatch(noticeDismissed());
+  if (selectNotice(getState())?.code === 'cgNeeded') dispatch(noticeDismissed());
   dispatch(cgTextChanged({ cgText, now: getSharedTime(getState()) }));
   // Also without local checks, since the paired device may hold one that has not arrived.
   trimSectionIds.forEach((sectionId) => dispatch(resetSection(sectionId)));

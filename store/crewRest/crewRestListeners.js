@@ -2,7 +2,6 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { findPeriodWithDroppedAlarm } from '../../domain/crewRest/alarmState.js';
 import { getNudgeAt, getTimerStartAt } from '../../domain/crewRest/cruiseTimer.js';
 import { buildRestActivity } from '../../domain/crewRest/restActivity.js';
-import { NUDGE_TITLE } from '../../domain/crewRest/restNotifications.js';
 import { isDutyEnded } from '../ftl/dutySlice.js';
 import { appBackgrounded, appClosed, isAppActivated } from '../lifecycleActions.js';
 import { noticeShown } from '../notices/noticeSlice.js';
@@ -30,9 +29,7 @@ function addAlarmListeners(startListening) {
         selectCrewRest(getState()),
         Date.now(),
       );
-      if (!period) return;
-      const message = `The alarm for ${period.crewLabel} is no longer set`;
-      dispatch(noticeShown({ tone: 'caution', message }));
+      if (period) dispatch(noticeShown({ code: 'restAlarmDropped', crewLabel: period.crewLabel }));
     },
   });
 }
@@ -51,7 +48,7 @@ function addNudgeListeners(startListening) {
       setDeadline(nudgeAt, () => {
         if (Date.now() >= getTimerStartAt(crewRest)) return;
         haptics.playAlert();
-        dispatch(noticeShown({ message: NUDGE_TITLE }));
+        dispatch(noticeShown({ code: 'restStartsSoon' }));
       });
     },
   });

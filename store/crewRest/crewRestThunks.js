@@ -1,6 +1,5 @@
 import { getRestWindow } from '../../domain/crewRest/rotations.js';
 import { redividePeriods } from '../../domain/crewRest/splitCruise.js';
-import { formatUtcTime } from '../../domain/time/formatTime.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { selectCrewRest } from './crewRestSelectors.js';
@@ -10,18 +9,16 @@ export const startCruiseTimer = () => (dispatch, getState) => {
   const crewRest = selectCrewRest(getState());
   const startedAt = Date.now();
   const periods = redividePeriods(crewRest.periods, startedAt - (startedAt % MINUTE_MS));
-  const endText = formatUtcTime(getRestWindow(crewRest.periods).endAt);
+  const { endAt } = getRestWindow(crewRest.periods);
   if (!periods) {
-    dispatch(
-      noticeShown({ tone: 'caution', message: `No time is left to divide before ${endText}` }),
-    );
+    dispatch(noticeShown({ code: 'noRestTimeLeft', endAt }));
     return;
   }
 
   dispatch(cruiseTimerStarted({ startedAt, periods }));
   if (periods !== crewRest.periods) {
     const undoAction = restPlanRestored(crewRest);
-    dispatch(noticeShown({ message: `Rest redivided up to ${endText}`, undoAction }));
+    dispatch(noticeShown({ code: 'restRedivided', endAt, undoAction }));
   }
 };
 
@@ -29,5 +26,5 @@ export const deleteRestPeriod = (periodId) => (dispatch, getState) => {
   const crewRest = selectCrewRest(getState());
   const periods = crewRest.periods.filter(({ id }) => id !== periodId);
   dispatch(restPeriodsReplaced(periods));
-  dispatch(noticeShown({ message: 'Rest period deleted', undoAction: restPlanRestored(crewRest) }));
+  dispatch(noticeShown({ code: 'restPeriodDeleted', undoAction: restPlanRestored(crewRest) }));
 };

@@ -35,9 +35,7 @@ const applyChanges =
     dispatch(inputsChanged({ changes, changedAt: now, inputs, snowVisibility, timer }));
 
     if (isTimerExpired(timer, now) && !isTimerExpired(previousTimer, now)) {
-      dispatch(
-        noticeShown({ tone: 'warning', message: 'Holdover time has expired with this change.' }),
-      );
+      dispatch(noticeShown({ code: 'holdoverExpiredByChange' }));
       haptics.playAlert();
     }
   };

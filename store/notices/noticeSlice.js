@@ -1,6 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** The transient message above the tab bar: `{ message, tone?, undoAction? }`. */
+/**
+ * The transient message above the tab bar: `{ code, ...values, undoAction? }`. Its words are in the
+ * notices.js of its feature in app/.
+ */
 export const noticeSlice = createSlice({
   name: 'notice',
   initialState: null,

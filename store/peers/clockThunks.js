@@ -17,11 +17,6 @@ export const discardFutureStamps = () => (dispatch, getState) => {
   const hadChecklistEntries = selectHasChecklistEntries(getState());
   dispatch(clockSetBack(now));
   if (hadChecklistEntries && !selectHasChecklistEntries(getState())) {
-    dispatch(
-      noticeShown({
-        tone: 'caution',
-        message: 'The clock was set back, so the checklists were reset',
-      }),
-    );
+    dispatch(noticeShown({ code: 'clockSetBack' }));
   }
 };

@@ -41,9 +41,7 @@ export function addPeerListeners(startListening) {
       });
     } catch {
       dispatch(activePeerChanged(null));
-      dispatch(
-        noticeShown({ tone: 'caution', message: `Sync is off. Pair with ${peer.name} again.` }),
-      );
+      dispatch(noticeShown({ code: 'peerSecretMissing', peerName: peer.name }));
     }
   }
 

@@ -6,7 +6,7 @@ import { pairingChanged, selectPairing } from './peerStatusSlice.js';
 const createProgressHandler = (dispatch) => (progress) => {
   if (progress.step === 'paired') {
     dispatch(peerPaired({ ...progress.peer, pairedAt: Date.now() }));
-    dispatch(noticeShown({ message: `Paired with ${progress.peer.name}` }));
+    dispatch(noticeShown({ code: 'paired', peerName: progress.peer.name }));
   } else {
     dispatch(pairingChanged(progress));
   }

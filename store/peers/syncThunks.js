@@ -1,5 +1,4 @@
 import { applyChange } from '../../domain/checklist/checklistChanges.js';
-import { formatCount } from '../../domain/text/formatNumber.js';
 import {
   selectCheckedItems,
   selectChecklistChanges,
@@ -42,8 +41,7 @@ const mergeReset = (reset) => (dispatch, getState) => {
   if (clearedCount === 0) return;
 
   const { name } = selectActivePeer(getState());
-  const message = `A reset on ${name} cleared ${formatCount(clearedCount, 'check')}`;
-  dispatch(noticeShown({ message }));
+  dispatch(noticeShown({ code: 'checksResetByPeer', peerName: name, clearedCount }));
 };
 
 /** `isSnapshot` is true for a change that was made while the devices were not in sync. */

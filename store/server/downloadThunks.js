@@ -101,12 +101,7 @@ export const installDownloadedPackage =
       await dispatch(activatePackage({ qrhPackage, aircraft }));
       return true;
     } catch {
-      dispatch(
-        noticeShown({
-          tone: 'caution',
-          message: 'The update could not be read. Download it again.',
-        }),
-      );
+      dispatch(noticeShown({ code: 'updateUnreadable' }));
       await dispatch(discardDownloadedPackage(packageId));
       return false;
     } finally {

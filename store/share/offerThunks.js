@@ -33,10 +33,10 @@ export const acceptDutyOffer = () => (dispatch, getState) => {
 
   // This notice supersedes the one for the alarms that dutyReplaced removed.
   const removedAlarm = alarmChanges.find(({ nextAlarmAt }) => nextAlarmAt === null);
-  const message = removedAlarm
-    ? `The alarm for ${removedAlarm.crewLabel} is no longer set`
-    : `Received from ${offer.senderName}`;
-  dispatch(noticeShown({ message }));
+  const notice = removedAlarm
+    ? { code: 'restAlarmDropped', crewLabel: removedAlarm.crewLabel }
+    : { code: 'shareAccepted', senderName: offer.senderName };
+  dispatch(noticeShown(notice));
 };
 
 export const acceptHoldoverOffer = () => (dispatch, getState) => {
@@ -44,5 +44,5 @@ export const acceptHoldoverOffer = () => (dispatch, getState) => {
   if (!offer || isHoldoverOfferExpired(offer, Date.now())) return;
   dispatch(offerAnswered('holdover'));
   dispatch(acceptSharedHoldover(offer));
-  dispatch(noticeShown({ message: `Received from ${offer.senderName}` }));
+  dispatch(noticeShown({ code: 'shareAccepted', senderName: offer.senderName }));
 };

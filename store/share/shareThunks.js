@@ -16,8 +16,6 @@ import {
   sharingStopped,
 } from './shareSlice.js';
 
-const OUTCOME_LABELS = { delivered: 'Delivered', deliveredPartly: 'Partly delivered' };
-
 /** Lists nearby devices and receives offers of `kind`. Returns a stop function. */
 export const startSharing =
   (kind) =>
@@ -56,8 +54,7 @@ export const sendShare =
     if (selectActiveShareKind(getState()) === kind) {
       dispatch(deliveryChanged({ device, status }));
     } else {
-      const outcome = OUTCOME_LABELS[status] ?? 'Not delivered';
       dispatch(deliveryRemoved(device.id));
-      dispatch(noticeShown({ message: `${outcome} to ${device.name}` }));
+      dispatch(noticeShown({ code: 'shareSent', status, deviceName: device.name }));
     }
   };

@@ -25,8 +25,7 @@ const uploadChange =
     } else if (isRequired) {
       await airlineServer.deleteVersionRecord(recordId, selectAccount(getState()).userId);
     } else if (serverRecord.updatedAt !== change.updatedAt) {
-      const message = `A newer edit of ${serverRecord.name} on the server replaced yours`;
-      dispatch(noticeShown({ message }));
+      dispatch(noticeShown({ code: 'recordEditSuperseded', name: serverRecord.name }));
     }
     dispatch(changeSettled({ accountKey, change, isUploaded: isRequired }));
   };

@@ -9,10 +9,12 @@ import { createFakeHaptics } from './haptics.js';
 import { createFakeKeepAwake } from './keepAwake.js';
 import { createFakeLiveActivity } from './liveActivity.js';
 import { createFakeLocation } from './location.js';
+import { createFakeLogger } from './logger.js';
 import { createFakeNotificationGateway } from './notificationGateway.js';
 import { createFakeQrScannerView } from './qrScannerView.js';
 import { createFakeSecureStorage } from './secureStorage.js';
 import { createFakeStoreLookup } from './storeLookup.js';
+import { createFakeSystemShare } from './systemShare.js';
 
 export function createFakeServices(overrides) {
   return {
@@ -25,12 +27,14 @@ export function createFakeServices(overrides) {
     bluetooth: createFakeBluetooth(),
     liveActivity: createFakeLiveActivity(),
     location: createFakeLocation(),
+    logger: createFakeLogger(),
     notificationGateway: createFakeNotificationGateway(),
     storeLookup: createFakeStoreLookup(),
     airlineServer: createFakeAirlineServer(),
     entitlementServer: createFakeEntitlementServer(),
     QrScannerView: createFakeQrScannerView(),
     secureStorage: createFakeSecureStorage(),
+    systemShare: createFakeSystemShare(),
     ...overrides,
   };
 }

@@ -32,6 +32,7 @@ import { createFakeBluetoothNetwork } from '../fakes/bluetoothNetwork.js';
 import { createNodeCrypto } from '../fakes/crypto.js';
 import { createFakeFileStorage } from '../fakes/fileStorage.js';
 import { createFakeHaptics } from '../fakes/haptics.js';
+import { createFakeLogger } from '../fakes/logger.js';
 import { createFakeSecureStorage } from '../fakes/secureStorage.js';
 import { buildPackageZip } from './buildPackageZip.js';
 import { runWithTimers } from './runWithTimers.js';
@@ -71,6 +72,7 @@ export function createPeerDevice(
     crypto: createNodeCrypto(),
     fileStorage: createFakeFileStorage(),
     haptics: createFakeHaptics(),
+    logger: createFakeLogger(),
     secureStorage: createFakeSecureStorage(),
   };
   const extra = { ...services, ...createPeerServices(services) };

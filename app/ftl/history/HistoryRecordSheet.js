@@ -18,7 +18,6 @@ import {
   selectDutyHistory,
 } from '../../../store/ftl/dutySlice.js';
 import { noticeShown } from '../../../store/notices/noticeSlice.js';
-import { formatCalendarDate } from '../dutyText.js';
 import { DateStepper } from './DateStepper.js';
 
 const DURATION_FIELDS = {
@@ -53,12 +52,7 @@ export function HistoryRecordSheet({ initialRecord, maxDate, onSaved, onClose })
       const record = removeOutdatedRest(buildRecord(formValues), initialRecord);
       dispatch(historyRecordSaved(record));
       if (record.rest === null && initialRecord.rest !== null) {
-        dispatch(
-          noticeShown({
-            tone: 'caution',
-            message: 'The minimum rest after this duty is no longer checked',
-          }),
-        );
+        dispatch(noticeShown({ code: 'restNoLongerChecked' }));
       }
       onSaved(record);
       onClose();
@@ -69,7 +63,8 @@ export function HistoryRecordSheet({ initialRecord, maxDate, onSaved, onClose })
     dispatch(historyRecordDeleted(initialRecord.id));
     dispatch(
       noticeShown({
-        message: `${formatCalendarDate(initialRecord.date)} deleted`,
+        code: 'historyRecordDeleted',
+        date: initialRecord.date,
         undoAction: historyRecordSaved(initialRecord),
       }),
     );

@@ -29,7 +29,8 @@ export function SectorMenu({ duty, index, onClose }) {
     editDuty({ sectors: sectors.toSpliced(index, 1) });
     dispatch(
       noticeShown({
-        message: `Sector ${index + 1} deleted`,
+        code: 'sectorDeleted',
+        sectorNumber: index + 1,
         undoAction: dutyEdited({ id: duty.id, sectors }),
       }),
     );

@@ -39,7 +39,10 @@ test('the end of the duty cancels its alarms and says so', async () => {
   await dispatchAndSettle(dutyDiscarded());
 
   expect(await services.notificationGateway.listScheduled()).toEqual([]);
-  expect(selectNotice(store.getState()).message).toBe('The alarm for Captain is no longer set');
+  expect(selectNotice(store.getState())).toEqual({
+    code: 'restAlarmDropped',
+    crewLabel: 'Captain',
+  });
 });
 
 test('replaced periods keep the alarms of this device', async () => {

@@ -123,7 +123,7 @@ describe('after a clock that was a year ahead is corrected', () => {
     expect(firstOfficer.getCheckedIds()).toEqual([]);
     expect(selectCgText(state)).toBe('');
     expect(selectCurrentStepId(state, 'fire')).toBeUndefined();
-    expect(state.notice.message).toBe('The clock was set back, so the checklists were reset');
+    expect(state.notice).toEqual({ code: 'clockSetBack' });
   });
 
   test('a new check has the true time', () => {

@@ -164,7 +164,10 @@ test('asks to pair again when the secret of a saved peer is missing', async () =
   captain.dispatch(activePeerChanged(firstOfficer.getState().settings.deviceId));
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(captain.getState().notice.message).toBe('Sync is off. Pair with First officer again.');
+  expect(captain.getState().notice).toEqual({
+    code: 'peerSecretMissing',
+    peerName: 'First officer',
+  });
 });
 
 test('a new device name reaches the peer', async () => {

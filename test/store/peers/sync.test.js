@@ -67,7 +67,11 @@ test('a section reset clears that section on the peer, with a notice', async () 
   await waitForDelivery();
 
   expect(captain.getCheckedIds()).toEqual(['landing:0']);
-  expect(captain.getState().notice.message).toBe('A reset on First officer cleared 2 checks');
+  expect(captain.getState().notice).toEqual({
+    code: 'checksResetByPeer',
+    peerName: 'First officer',
+    clearedCount: 2,
+  });
 });
 
 test("a full reset clears the peer's CG", async () => {

@@ -109,7 +109,11 @@ test('a delivery that outlasts the share sheet is reported in a notice', async (
   sender.stopSharing();
   await runWithTimers(delivery);
 
-  expect(sender.getState().notice.message).toBe('Delivered to Receiver');
+  expect(sender.getState().notice).toEqual({
+    code: 'shareSent',
+    status: 'delivered',
+    deviceName: 'Receiver',
+  });
 });
 
 test('a shortened timer has the same start and limits on the receiver', async () => {

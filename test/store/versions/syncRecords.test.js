@@ -203,7 +203,7 @@ describe('upload', () => {
     await dispatch(refreshVersions());
 
     expect(getRecords()).toMatchObject([{ installed: '3.0' }]);
-    expect(selectNotice(getState()).message).toMatch(/newer edit of Charts/);
+    expect(selectNotice(getState())).toEqual({ code: 'recordEditSuperseded', name: 'Charts' });
   });
 
   test('removes a record from the server when it becomes standalone', async () => {

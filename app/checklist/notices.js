@@ -1,0 +1,3 @@
+export const CHECKLIST_NOTICES = {
+  cgNeeded: () => ({ tone: 'caution', message: 'Enter a CG within the table first.' }),
+};

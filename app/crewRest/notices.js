@@ -1,0 +1,16 @@
+import { NUDGE_TITLE } from '../../domain/crewRest/restNotifications.js';
+import { formatUtcTime } from '../../domain/time/formatTime.js';
+
+export const CREW_REST_NOTICES = {
+  restAlarmDropped: ({ crewLabel }) => ({
+    tone: 'caution',
+    message: `The alarm for ${crewLabel} is no longer set`,
+  }),
+  restStartsSoon: () => ({ message: NUDGE_TITLE }),
+  noRestTimeLeft: ({ endAt }) => ({
+    tone: 'caution',
+    message: `No time is left to divide before ${formatUtcTime(endAt)}`,
+  }),
+  restRedivided: ({ endAt }) => ({ message: `Rest redivided up to ${formatUtcTime(endAt)}` }),
+  restPeriodDeleted: () => ({ message: 'Rest period deleted' }),
+};

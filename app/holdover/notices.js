@@ -1,0 +1,6 @@
+export const HOLDOVER_NOTICES = {
+  holdoverExpiredByChange: () => ({
+    tone: 'warning',
+    message: 'Holdover time has expired with this change.',
+  }),
+};

@@ -1,0 +1,3 @@
+export const PACKAGES_NOTICES = {
+  packageInstalled: ({ qrhVersion }) => ({ message: `QRH ${qrhVersion} installed` }),
+};
