@@ -23,6 +23,8 @@ function createBlockRows(block, key, collapsedSectionKeys) {
     case 'actionBlock':
       if (block.memory) return addFrame([row, ...flattenChildren()], 'memory');
       return block.title ? [row, ...flattenChildren()] : flattenChildren();
+    case 'deferred':
+      return flattenChildren();
     case 'table':
       return layOutTable(block).map((page, index) => ({
         ...row,

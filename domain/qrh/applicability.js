@@ -31,6 +31,21 @@ export function isApplicable(applicableMsns, msn) {
   );
 }
 
+// A heading with nothing under it would read as a lost step, so an emptied container goes too.
+function filterBlock(block, msn) {
+  if (block.applicableMsns && !isApplicable(block.applicableMsns, msn)) return [];
+  const childrenKey = block.items ? 'items' : 'blocks';
+  if (!block[childrenKey]?.length) return block;
+  const children = block[childrenKey].flatMap((child) => filterBlock(child, msn));
+  return children.length > 0 ? { ...block, [childrenKey]: children } : [];
+}
+
+/** Returns `document` with only the blocks that apply to `msn`. Item ids do not change. */
+export const filterDocumentByMsn = (document, msn) => ({
+  ...document,
+  blocks: document.blocks.flatMap((block) => filterBlock(block, msn)),
+});
+
 /** Returns the summary of the first of `documentIds` that is in `applicableDocuments`. */
 export function findLinkTarget(documentIds, applicableDocuments) {
   return documentIds

@@ -1,4 +1,5 @@
-import { isApplicable } from './applicability.js';
+import { filterDocumentByMsn, isApplicable } from './applicability.js';
+import { flattenBlocks } from './documentContent.js';
 import { PackageError } from './PackageError.js';
 import { assertUnique } from './parsers/assertUnique.js';
 
@@ -24,6 +25,29 @@ function assertOneDocumentPerEmergencyType(documentFiles, aircraft) {
   }
 }
 
+const listDeferredBlocks = ({ blocks }) =>
+  flattenBlocks(blocks).filter(({ type }) => type === 'deferred');
+
+function assertDeferredChecklists(documentFiles, aircraft) {
+  const findChecklist = (id) =>
+    documentFiles.find(({ document }) => document.id === id && document.tab === 'CKL')?.document;
+  for (const { path, document } of documentFiles) {
+    const namedIds = listDeferredBlocks(document).flatMap(({ checklistIds }) => checklistIds);
+    if (namedIds.length === 0) continue;
+    const unknownId = namedIds.find((id) => !findChecklist(id));
+    if (unknownId)
+      throw new PackageError(`${path}: "${unknownId}" is not the id of a CKL document`);
+    for (const { msn } of aircraft) {
+      if (!isApplicable(document.applicableMsns, msn)) continue;
+      for (const { checklistIds } of listDeferredBlocks(filterDocumentByMsn(document, msn))) {
+        if (!checklistIds.some((id) => isApplicable(findChecklist(id).applicableMsns, msn))) {
+          throw new PackageError(`${path}: <deferred> names no checklist that MSN ${msn} has`);
+        }
+      }
+    }
+  }
+}
+
 /** Checks the rules that span documents. Each of `documentFiles` is `{ path, document, links }`. */
 export function assertConsistentDocuments(documentFiles, aircraft) {
   assertUnique(
@@ -33,5 +57,6 @@ export function assertConsistentDocuments(documentFiles, aircraft) {
       `duplicate id "${document.id}" in ${earlierFile.path} and ${path}`,
   );
   assertKnownLinkTargets(documentFiles);
+  assertDeferredChecklists(documentFiles, aircraft);
   assertOneDocumentPerEmergencyType(documentFiles, aircraft);
 }

@@ -8,6 +8,7 @@ const MAX_ENTRY_COUNT = 5000;
 
 export const MAX_NESTING_DEPTH = 32;
 export const MAX_COLUMN_COUNT = 50;
+export const MAX_TIMER_SECONDS = 12 * 60 * 60;
 
 function assertSize(subject, sizeBytes, limitMb) {
   if (sizeBytes > limitMb * BYTES_PER_MB) {

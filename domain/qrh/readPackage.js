@@ -46,8 +46,8 @@ async function readTrimTables(archive, { aircraft }) {
   return readXmlFile(archive, TRIM_PATH, 'trim', (root) => parseTrim(root, aircraft));
 }
 
-async function readDocumentFiles(archive, { aircraft, documentPaths }) {
-  const parseRoot = (root) => parseDocument(root, { aircraft, archive });
+async function readDocumentFiles(archive, { formatVersion, aircraft, documentPaths }) {
+  const parseRoot = (root) => parseDocument(root, { formatVersion, aircraft, archive });
   const documentFiles = [];
   for (const path of documentPaths) {
     const { document, imageReferences } = await readXmlFile(archive, path, 'document', parseRoot);
@@ -105,6 +105,7 @@ export async function readPackage(zipBytes, { onProgress, signal } = {}) {
     aircraftType: manifest.aircraftType,
     qrhVersion: manifest.qrhVersion,
     effectiveDate: manifest.effectiveDate,
+    ...(manifest.operator && { operator: manifest.operator }),
     aircraft: manifest.aircraft,
     customTabs: listCustomTabs(documents, manifest.tabs),
     trimTables,

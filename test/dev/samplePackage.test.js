@@ -34,6 +34,7 @@ describe('sample package', () => {
         'actionBlock',
         'caution',
         'condition',
+        'deferred',
         'ecamRef',
         'image',
         'list',

@@ -26,15 +26,17 @@ export function buildZip(files, { compression = 'DEFLATE' } = {}) {
 /** Returns a package's files by path. Document N is at `documents/N.xml`, counted from 0. */
 export function buildPackageFiles({
   documents = [],
+  formatVersion = 2,
   aircraftType = 'CX-200',
   qrhVersion = '2027.1',
   effectiveDate,
+  operator,
   aircraft = DEFAULT_AIRCRAFT,
   files = {},
 }) {
   const documentEntries = documents.map((xml, index) => [`documents/${index}.xml`, xml]);
   const manifest = [
-    `<manifest ${formatAttributes({ formatVersion: 1, aircraftType, qrhVersion, effectiveDate })}>`,
+    `<manifest ${formatAttributes({ formatVersion, aircraftType, qrhVersion, effectiveDate, operator })}>`,
     ...aircraft.map((attributes) => `  <aircraft ${formatAttributes(attributes)}/>`),
     ...documentEntries.map(([path]) => `  <file path="${path}"/>`),
     '</manifest>',

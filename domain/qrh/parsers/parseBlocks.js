@@ -1,21 +1,29 @@
 import { joinSpans } from '../documentContent.js';
+import { MAX_TIMER_SECONDS } from '../limits.js';
 import { PackageError } from '../PackageError.js';
 import {
   assertKnownAttributes,
+  createAttributeError,
   readBoolean,
   readChoice,
+  readOptionalCount,
   readOptionalText,
   readRequiredText,
 } from '../xml/attributes.js';
 import {
   assertNoChildren,
+  createEmptyElementError,
   createUnknownElementError,
   getChildElements,
   isText,
 } from '../xml/elements.js';
+import { assertDeclaredFormat } from './formatVersion.js';
 import { parseInline, parseRequiredInline } from './parseInline.js';
 import { parseList } from './parseList.js';
 import { parseTable } from './parseTable.js';
+import { readApplicableMsns } from './readApplicableMsns.js';
+
+const PROCEDURE_TAB_IDS = ['EMR', 'ABN'];
 
 export const readSeverity = (element) => readChoice(element, 'severity', ['warning', 'caution']);
 
@@ -65,8 +73,30 @@ function parseCondition(element, context) {
   };
 }
 
+function parseDeferred(element, context) {
+  assertKnownAttributes(element, ['checklistIds']);
+  if (!PROCEDURE_TAB_IDS.includes(context.tab)) {
+    throw new PackageError(`<deferred> is allowed on tabs EMR and ABN only, not on ${context.tab}`);
+  }
+  if (context.isDeferred) throw new PackageError('<deferred> is inside another <deferred>');
+  const checklistIds = readRequiredText(element, 'checklistIds').split(' ');
+  const blocks = parseBlocks(element, { ...context, isDeferred: true });
+  if (blocks.length === 0) throw createEmptyElementError(element);
+  return { type: 'deferred', checklistIds, blocks };
+}
+
+function readTimer(element) {
+  const timerSeconds = readOptionalCount(element, 'timerSeconds');
+  const timerRepeats = readBoolean(element, 'timerRepeats');
+  if (timerSeconds > MAX_TIMER_SECONDS) {
+    throw createAttributeError(element, 'timerSeconds', `is more than ${MAX_TIMER_SECONDS}`);
+  }
+  if (timerRepeats) readRequiredText(element, 'timerSeconds');
+  return timerSeconds && { timerSeconds, timerRepeats };
+}
+
 function parseAction(element, context) {
-  assertKnownAttributes(element, ['crewRole']);
+  assertKnownAttributes(element, ['crewRole', 'timerSeconds', 'timerRepeats']);
   const parts = {};
   for (const child of getChildElements(element, ['challenge', 'response'])) {
     assertKnownAttributes(child, []);
@@ -81,6 +111,7 @@ function parseAction(element, context) {
     challenge: parseRequiredInline(parts.challenge),
     response: response.length > 0 ? response : null,
     crewRole: readOptionalText(element, 'crewRole'),
+    ...readTimer(element),
   };
 }
 
@@ -107,16 +138,26 @@ const BLOCK_PARSERS = {
   section: parseSection,
   actionBlock: parseActionBlock,
   condition: parseCondition,
+  deferred: parseDeferred,
   action: parseAction,
-  list: parseList,
+  list: (element, context) => parseList(element, (child) => parseBlock(child, context)),
   table: parseTable,
   image: parseImage,
   trimCalculator: parseTrimCalculator,
 };
 const BLOCK_NAMES = Object.keys(BLOCK_PARSERS);
 
+function parseBlock(element, context) {
+  assertDeclaredFormat(element, context.formatVersion);
+  const parseElement = BLOCK_PARSERS[element.name];
+  if (element.attributes.msns === undefined) return parseElement(element, context);
+
+  const { msns, ...attributes } = element.attributes;
+  const block = parseElement({ ...element, attributes }, context);
+  const applicableMsns = readApplicableMsns(element, context.aircraft);
+  return applicableMsns.length > 0 ? { ...block, applicableMsns } : block;
+}
+
 export function parseBlocks(parent, context) {
-  return getChildElements(parent, BLOCK_NAMES).map((element) =>
-    BLOCK_PARSERS[element.name](element, context),
-  );
+  return getChildElements(parent, BLOCK_NAMES).map((element) => parseBlock(element, context));
 }

@@ -42,7 +42,7 @@ function readEmergencyType(element, tab) {
  * Returns the document and its `imageReferences`: `{ block, entry }` for each image block, which
  * has no `fileName`, `width` or `height` until the caller has read the archive entry.
  */
-export function parseDocument(element, { aircraft, archive }) {
+export function parseDocument(element, { formatVersion, aircraft, archive }) {
   assertKnownAttributes(element, DOCUMENT_ATTRIBUTES);
   const id = readIdentifier(element, 'id');
   const tab = readTabId(element, 'tab');
@@ -51,6 +51,9 @@ export function parseDocument(element, { aircraft, archive }) {
   let conditionCount = 0;
 
   const context = {
+    formatVersion,
+    aircraft,
+    tab,
     createActionId: () => `${id}:${actionCount++}`,
     createConditionId: () => `${id}:condition${conditionCount++}`,
     addImageReference(block, path) {

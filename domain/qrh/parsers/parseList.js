@@ -2,7 +2,7 @@ import { assertKnownAttributes, readBoolean } from '../xml/attributes.js';
 import { createEmptyElementError, getChildElements } from '../xml/elements.js';
 import { parseInline } from './parseInline.js';
 
-function parseItem(element) {
+function parseItem(element, parseNestedList) {
   assertKnownAttributes(element, []);
   const blocks = [];
   let inlineChildren = [];
@@ -16,7 +16,7 @@ function parseItem(element) {
   for (const child of element.children) {
     if (child.name === 'list') {
       flushText();
-      blocks.push(parseList(child));
+      blocks.push(parseNestedList(child));
     } else {
       inlineChildren.push(child);
     }
@@ -26,9 +26,9 @@ function parseItem(element) {
   return { blocks };
 }
 
-export function parseList(element) {
+export function parseList(element, parseNestedList) {
   assertKnownAttributes(element, ['ordered']);
-  const items = getChildElements(element, ['item']).map(parseItem);
+  const items = getChildElements(element, ['item']).map((item) => parseItem(item, parseNestedList));
   if (items.length === 0) throw createEmptyElementError(element);
   return { type: 'list', ordered: readBoolean(element, 'ordered'), items };
 }

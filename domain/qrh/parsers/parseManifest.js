@@ -5,27 +5,23 @@ import {
   assertKnownAttributes,
   createAttributeError,
   readIdentifier,
-  readNumber,
   readOptionalDate,
   readOptionalText,
   readRequiredText,
 } from '../xml/attributes.js';
 import { assertNoChildren, getChildElements } from '../xml/elements.js';
 import { assertUnique } from './assertUnique.js';
+import { assertDeclaredFormat, readFormatVersion } from './formatVersion.js';
 import { isCustomTab, readTabId } from './tabIds.js';
 
-const FORMAT_VERSION = 1;
+const MANIFEST_ATTRIBUTES = [
+  'formatVersion',
+  'aircraftType',
+  'qrhVersion',
+  'effectiveDate',
+  'operator',
+];
 const MSN_PATTERN = /^[a-z\d]+(-[a-z\d]+)*$/i;
-
-function assertFormatVersion(element) {
-  const formatVersion = readNumber(element, 'formatVersion');
-  if (formatVersion === FORMAT_VERSION) return;
-  const problem =
-    formatVersion > FORMAT_VERSION
-      ? 'is newer than this app supports; update the app'
-      : `must be ${FORMAT_VERSION}`;
-  throw createAttributeError(element, 'formatVersion', problem);
-}
 
 function parseAircraft(element) {
   assertKnownAttributes(element, ['msn', 'registration', 'variant']);
@@ -64,8 +60,9 @@ function parseFile(element) {
 
 export function parseManifest(element) {
   // Checked first: a newer format would otherwise be reported as an unknown element or attribute.
-  assertFormatVersion(element);
-  assertKnownAttributes(element, ['formatVersion', 'aircraftType', 'qrhVersion', 'effectiveDate']);
+  const formatVersion = readFormatVersion(element);
+  assertDeclaredFormat(element, formatVersion);
+  assertKnownAttributes(element, MANIFEST_ATTRIBUTES);
   const children = getChildElements(element, ['aircraft', 'tab', 'file']);
   children.forEach(assertNoChildren);
 
@@ -93,6 +90,8 @@ export function parseManifest(element) {
   assertUnique(documentPaths, normalizePath, (path) => `duplicate file "${path}"`);
 
   return {
+    formatVersion,
+    operator: readOptionalText(element, 'operator'),
     aircraftType: readIdentifier(element, 'aircraftType'),
     qrhVersion: readRequiredText(element, 'qrhVersion'),
     effectiveDate: readOptionalDate(element, 'effectiveDate'),

@@ -2,21 +2,12 @@ import { MAX_COLUMN_COUNT } from '../limits.js';
 import { PackageError } from '../PackageError.js';
 import {
   assertKnownAttributes,
-  createAttributeError,
   readBoolean,
+  readOptionalCount,
   readOptionalText,
 } from '../xml/attributes.js';
 import { createEmptyElementError, getChildElements } from '../xml/elements.js';
 import { parseInline } from './parseInline.js';
-
-function readSpanCount(element, name) {
-  const value = readOptionalText(element, name);
-  if (value === null) return 1;
-  if (!/^0*[1-9]\d*$/.test(value)) {
-    throw createAttributeError(element, name, 'is not a whole number from 1 up');
-  }
-  return Number(value);
-}
 
 /** `grid.nextFreeRows[columnIndex]` is the index of the first row that no cell covers there. */
 function occupyGrid(grid, rowIndex, { columnIndex, colspan, rowspan }) {
@@ -50,8 +41,8 @@ function parseRow(element, rowIndex, grid) {
     const cell = {
       content: parseInline(cellElement),
       columnIndex,
-      colspan: readSpanCount(cellElement, 'colspan'),
-      rowspan: readSpanCount(cellElement, 'rowspan'),
+      colspan: readOptionalCount(cellElement, 'colspan') ?? 1,
+      rowspan: readOptionalCount(cellElement, 'rowspan') ?? 1,
     };
     occupyGrid(grid, rowIndex, cell);
     cells.push(cell);

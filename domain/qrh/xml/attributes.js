@@ -58,6 +58,15 @@ export function readNumber(element, name) {
   return Number(value) + 0;
 }
 
+export function readOptionalCount(element, name) {
+  const value = readOptionalText(element, name);
+  if (value === null) return null;
+  if (!/^0*[1-9]\d*$/.test(value)) {
+    throw createAttributeError(element, name, 'is not a whole number from 1 up');
+  }
+  return Number(value);
+}
+
 export function readOptionalDate(element, name) {
   const value = readOptionalText(element, name);
   if (value !== null && new Date(`${value}T00:00:00Z`).toJSON()?.slice(0, 10) !== value) {

@@ -165,7 +165,7 @@ describe('manifest', () => {
   });
 
   test.each([
-    [{ formatVersion: 2, signature: 'a' }, 'formatVersion="2" on <manifest> is newer'],
+    [{ formatVersion: 3, signature: 'a' }, 'formatVersion="3" on <manifest> is newer'],
     [{ qrhVersion: null }, 'missing the attribute "qrhVersion"'],
     [{ effectiveDate: '2027-02-30' }, '"2027-02-30" on <manifest> is not a date'],
     [{ effectiveDate: '01/02/2027' }, '"01/02/2027" on <manifest> is not a date'],

@@ -18,12 +18,12 @@
     <row>
       <cell>X-SAMB</cell>
       <cell>5678</cell>
-      <cell>Stall procedure, balancing by transfer</cell>
+      <cell>Stall procedure, balancing by transfer, OEB 17</cell>
     </row>
     <row>
       <cell>X-SAMC</cell>
       <cell>5702</cell>
-      <cell>As X-SAMB, with the CX-200ER trim table</cell>
+      <cell>As X-SAMB, with the CX-200ER trim table and an auxiliary tank step</cell>
     </row>
   </table>
   <note>Fictional sample. Not for flight.</note>
