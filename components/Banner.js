@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { TONES } from '../constants/colors.js';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../constants/layout.js';
 import { useTheme } from '../context/ThemeProvider.js';
+import { useRestartTapGuard } from '../hooks/useTapGuard.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -17,6 +18,13 @@ export function Banner({
 }) {
   const { colors } = useTheme();
   const { color, surface } = TONES[tone];
+  const restartTapGuard = useRestartTapGuard();
+
+  // An action usually removes the banner, and other content takes its position.
+  function runAction(onPress) {
+    restartTapGuard();
+    onPress();
+  }
 
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[surface] }, style]}>
@@ -31,7 +39,7 @@ export function Banner({
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map(({ label, onPress }) => (
-              <Touchable key={label} onPress={onPress} style={styles.action}>
+              <Touchable key={label} onPress={() => runAction(onPress)} style={styles.action}>
                 <AppText weight="medium" color="primary">
                   {label}
                 </AppText>

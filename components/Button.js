@@ -27,6 +27,8 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      // New words make it another button; a changing number does not.
+      tapGuardKey={label.replace(/\d/g, '')}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       isDimmed={Boolean(disabled) && !isBusy}

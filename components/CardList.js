@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../constants/layout.js';
 import { CardSegment } from './CardSegment.js';
 import { Divider } from './Divider.js';
+import { TapGuard } from './TapGuard.js';
 
 const RENDERED_SCREEN_COUNT = 3;
 
@@ -20,7 +21,7 @@ export function CardList({ data, query, renderRow, ...listProps }) {
       data={data}
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === data.length - 1}>
-          {renderRow(item)}
+          <TapGuard changeKey={index}>{renderRow(item)}</TapGuard>
         </CardSegment>
       )}
       ItemSeparatorComponent={Divider}

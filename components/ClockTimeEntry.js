@@ -1,27 +1,35 @@
-import { formatClockDigits, parseClockDigits } from '../domain/time/clockTime.js';
+import {
+  CLOCK_DIGIT_COUNT,
+  formatClockDigits,
+  isOutOfClockRange,
+} from '../domain/time/clockTime.js';
 import { EntryReadout } from './EntryReadout.js';
 import { Keypad } from './Keypad.js';
 
-const DIGIT_COUNT = 4;
-const VALID_RANGE_TEXT = 'Enter a time from 00:00 to 23:59';
-
 /**
- * A readout and keypad for a clock time. The caller owns `digits` and reads them with
- * parseClockDigits. `currentText` shows until the first key is pressed.
+ * A readout and keypad for a clock time or a duration. The caller owns `digits` and reads them with
+ * parseClockDigits. They are null while the optional `currentText`, such as "08:15", is unedited,
+ * and empty once it has been cleared.
  */
 export function ClockTimeEntry({ digits, onChangeDigits, currentText, hint }) {
-  const isInvalid = digits !== '' && parseClockDigits(digits) === null;
-  // "171" is not a time, but it is the start of "1715".
-  const isRefused = isInvalid && digits.length === DIGIT_COUNT;
+  const currentDigits = currentText ? currentText.replace(/\D/g, '') : '';
+  const entry = { text: digits ?? currentDigits, isTyping: digits !== null };
+
+  function handleChange({ text }) {
+    const isUnedited = text === '' && currentDigits === '';
+    onChangeDigits(isUnedited ? null : text);
+  }
 
   return (
     <>
       <EntryReadout
-        text={digits === '' && currentText ? currentText : formatClockDigits(digits)}
-        hint={isInvalid ? VALID_RANGE_TEXT : hint}
-        errorMessage={isRefused ? VALID_RANGE_TEXT : undefined}
+        text={formatClockDigits(entry.text)}
+        hint={hint}
+        errorMessage={
+          isOutOfClockRange(entry.text) ? 'Enter a time from 00:00 to 23:59' : undefined
+        }
       />
-      <Keypad text={digits} onChangeText={onChangeDigits} maxDigitCount={DIGIT_COUNT} />
+      <Keypad entry={entry} onChange={handleChange} maxDigitCount={CLOCK_DIGIT_COUNT} />
     </>
   );
 }

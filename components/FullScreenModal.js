@@ -1,7 +1,15 @@
+import { useLayoutEffect } from 'react';
 import { Modal } from 'react-native';
+import { useRestartTapGuard } from '../hooks/useTapGuard.js';
+import { TapGuardLayer } from './TapGuard.js';
 
 /** A transparent modal layer that covers the system bars and follows the device orientation. */
 export function FullScreenModal({ onClose, children }) {
+  const restartParentTapGuard = useRestartTapGuard();
+
+  // The cleanup guards the content that the closing modal uncovers.
+  useLayoutEffect(() => restartParentTapGuard, [restartParentTapGuard]);
+
   return (
     <Modal
       transparent
@@ -10,7 +18,7 @@ export function FullScreenModal({ onClose, children }) {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      {children}
+      <TapGuardLayer>{children}</TapGuardLayer>
     </Modal>
   );
 }

@@ -1,11 +1,21 @@
+import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../constants/layout.js';
+import { TapGuardContext } from '../context/TapGuardContext.js';
 import { useTheme } from '../context/ThemeProvider.js';
-import { applyKeypadKey } from '../domain/text/applyKeypadKey.js';
+import { applyKeypadKey } from '../domain/text/keypadEntry.js';
+import { useIsRecent } from '../hooks/useIsRecent.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
+const QUICK_KEY_INTERVAL_MS = 800;
+
+const DIGIT_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
 const SPECIAL_KEYS = {
   clear: { label: 'Clear', face: <AppText weight="medium">Clear</AppText> },
   decimal: { label: 'Decimal point', face: <AppText variant="title">.</AppText> },
@@ -13,33 +23,41 @@ const SPECIAL_KEYS = {
   backspace: { label: 'Backspace', face: <Icon name="backspace-outline" size={26} color="text" /> },
 };
 
-/** Edits the string `text`. `extraKey` is "clear", "decimal" or "sign". */
-export function Keypad({ text, onChangeText, maxDigitCount, extraKey = 'clear' }) {
+/** Edits an `entry` of domain/text/keypadEntry.js. The optional `extraKey` is "decimal" or "sign". */
+export function Keypad({ entry, onChange, maxDigitCount, extraKey }) {
   const { colors } = useTheme();
-  const keyRows = [
-    ['1', '2', '3'],
-    ['4', '5', '6'],
-    ['7', '8', '9'],
-    [extraKey, '0', 'backspace'],
-  ];
+  const [pressCount, setPressCount] = useState(0);
+  const isTypingQuickly = useIsRecent(pressCount, QUICK_KEY_INTERVAL_MS) && pressCount > 0;
+  // A key can change the layout around the keypad, and ignoring the next one would alter the number.
+  const isGuarded = useContext(TapGuardContext) && !isTypingQuickly;
+  const keyRows = extraKey
+    ? [...DIGIT_ROWS, [extraKey, '0', 'backspace'], ['clear']]
+    : [...DIGIT_ROWS, ['clear', '0', 'backspace']];
+
+  function handlePress(key) {
+    setPressCount(pressCount + 1);
+    onChange(applyKeypadKey(entry, key, maxDigitCount));
+  }
 
   return (
-    <View style={styles.keypad}>
-      {keyRows.map((keys) => (
-        <View key={keys[0]} style={styles.row}>
-          {keys.map((key) => (
-            <Touchable
-              key={key}
-              aria-label={SPECIAL_KEYS[key]?.label ?? key}
-              onPress={() => onChangeText(applyKeypadKey(text, key, maxDigitCount))}
-              style={[styles.key, { backgroundColor: colors.surfaceRaised }]}
-            >
-              {SPECIAL_KEYS[key]?.face ?? <AppText variant="title">{key}</AppText>}
-            </Touchable>
-          ))}
-        </View>
-      ))}
-    </View>
+    <TapGuardContext value={isGuarded}>
+      <View style={styles.keypad}>
+        {keyRows.map((keys) => (
+          <View key={keys[0]} style={styles.row}>
+            {keys.map((key) => (
+              <Touchable
+                key={key}
+                aria-label={SPECIAL_KEYS[key]?.label ?? key}
+                onPress={() => handlePress(key)}
+                style={[styles.key, { backgroundColor: colors.surfaceRaised }]}
+              >
+                {SPECIAL_KEYS[key]?.face ?? <AppText variant="title">{key}</AppText>}
+              </Touchable>
+            ))}
+          </View>
+        ))}
+      </View>
+    </TapGuardContext>
   );
 }
 

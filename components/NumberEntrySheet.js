@@ -1,50 +1,101 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/layout.js';
 import { formatSignedNumber } from '../domain/text/formatNumber.js';
+import {
+  createNumberEntry,
+  getIntegerDigitCount,
+  parseNumberEntry,
+} from '../domain/text/keypadEntry.js';
 import { Button } from './Button.js';
 import { EntryReadout } from './EntryReadout.js';
 import { Keypad } from './Keypad.js';
 import { Sheet } from './Sheet.js';
 
-/** Edits an integer from `min` to `max`. Typing replaces `value`; a negative `min` adds a sign key. */
+const TEMPERATURE_UNIT = '°C';
+
+function SignButtons({ magnitude, unit, range, onSubmit }) {
+  return (
+    <View style={styles.signButtons}>
+      {[-1, 1].map((sign) => (
+        <Button
+          key={sign}
+          label={`${formatSignedNumber(sign * magnitude)} ${unit}`}
+          disabled={sign * magnitude < range.min || sign * magnitude > range.max}
+          onPress={() => onSubmit(sign * magnitude)}
+          style={styles.signButton}
+        />
+      ))}
+    </View>
+  );
+}
+
+/**
+ * Edits an integer from `min` to `max`; `value` may be null. A negative `min` adds the sign key.
+ * A temperature that was typed without a sign offers both signs in place of Done.
+ */
 export function NumberEntrySheet({ title, unit, value, min, max, onSubmit, onClose }) {
-  const [text, setText] = useState('');
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-
   const isSigned = min < 0;
-  const formatValue = isSigned ? formatSignedNumber : String;
-  const maxDigitCount = String(Math.max(-min, max)).length;
-  const enteredValue = text === '' ? value : Number(text);
-  const isValid = Number.isInteger(enteredValue) && enteredValue >= min && enteredValue <= max;
-  const isComplete = hasSubmitted || text.replace('-', '').length === maxDigitCount;
-  const rangeText = `${formatValue(min)} to ${formatValue(max)} ${unit}`;
-  const placeholder = text === '-' ? '−' : '…';
+  const range = { min, max, requiresSign: isSigned && unit === TEMPERATURE_UNIT };
+  const shownEntry = createNumberEntry(value, range);
+  const [typedEntry, setTypedEntry] = useState(null);
+  const [isRefused, setIsRefused] = useState(false);
 
-  function handleChangeText(nextText) {
-    setText(nextText);
-    setHasSubmitted(false);
+  const entry = typedEntry ?? shownEntry;
+  const result = parseNumberEntry(entry, range);
+  const formatValue = isSigned ? formatSignedNumber : String;
+  const rangeText = `${formatValue(min)} to ${formatValue(max)} ${unit}`;
+
+  function handleChange(nextEntry) {
+    setTypedEntry(nextEntry);
+    setIsRefused(false);
   }
 
-  function handleSubmit() {
-    setHasSubmitted(true);
-    if (!isValid) return;
-    // Adding 0 converts −0 to 0.
-    onSubmit(enteredValue + 0);
+  function submitValue(nextValue) {
+    onSubmit(nextValue);
     onClose();
   }
 
+  function handleDone() {
+    if (result.code) setIsRefused(true);
+    else submitValue(result.value);
+  }
+
+  const footer =
+    result.code === 'signMissing' ? (
+      <SignButtons
+        magnitude={Number(entry.text)}
+        unit={unit}
+        range={range}
+        onSubmit={submitValue}
+      />
+    ) : (
+      <Button label="Done" onPress={handleDone} />
+    );
+
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label="Done" onPress={handleSubmit} />}>
+    <Sheet
+      title={title}
+      hasChanges={entry.text !== shownEntry.text}
+      onClose={onClose}
+      footer={footer}
+    >
       <EntryReadout
-        text={`${Number.isInteger(enteredValue) ? formatValue(enteredValue) : placeholder} ${unit}`}
-        hint={rangeText}
-        errorMessage={isComplete && !isValid ? `Enter ${rangeText}` : undefined}
+        text={`${entry.text.replace('-', '−')}${/\d/.test(entry.text) ? '' : '…'} ${unit}`}
+        hint={result.code === 'signMissing' ? 'Below or above zero?' : rangeText}
+        errorMessage={isRefused || result.code === 'outOfRange' ? `Enter ${rangeText}` : undefined}
       />
       <Keypad
-        text={text}
-        onChangeText={handleChangeText}
-        maxDigitCount={maxDigitCount}
-        extraKey={isSigned ? 'sign' : 'clear'}
+        entry={entry}
+        onChange={handleChange}
+        maxDigitCount={getIntegerDigitCount(range)}
+        extraKey={isSigned ? 'sign' : undefined}
       />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  signButtons: { flexDirection: 'row', gap: SPACING.xl },
+  signButton: { flex: 1, paddingHorizontal: 0 },
+});

@@ -1,12 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenHeader } from './ScreenHeader.js';
+import { TapGuard } from './TapGuard.js';
 
 /**
  * The frame of every screen: safe areas, keyboard avoidance and the header, which takes `title`,
  * `subtitle` and `actions` and shows Back on a pushed screen. The tab bar covers the bottom inset.
  */
 export function Screen({ children, ...headerProps }) {
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const insetStyle = {
     paddingTop: insets.top,
@@ -16,8 +19,10 @@ export function Screen({ children, ...headerProps }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, insetStyle]}>
-      <ScreenHeader {...headerProps} />
-      {children}
+      <TapGuard changeKey={isFocused} isHidden={!isFocused}>
+        <ScreenHeader {...headerProps} />
+        {children}
+      </TapGuard>
     </KeyboardAvoidingView>
   );
 }

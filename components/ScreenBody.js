@@ -3,18 +3,21 @@ import { COLUMN_MAX_WIDTH, SPACING } from '../constants/layout.js';
 import { TABLET_TEXT_SCALE } from '../constants/typography.js';
 import { TextScaleContext } from '../context/TextScaleContext.js';
 import { useIsTablet } from '../hooks/useIsTablet.js';
+import { TapGuardView } from './TapGuard.js';
 
 // Below this window width, each of two columns is no wider than a phone.
 const LARGE_TEXT_MIN_WIDTH = 1000;
 
 /** A scrolling column of cards, centred when the screen is wider than one column. */
-export function ScreenBody(scrollViewProps) {
+export function ScreenBody({ children, ...scrollViewProps }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, styles.singleColumn]}
       {...scrollViewProps}
-    />
+    >
+      <TapGuardView style={styles.column}>{children}</TapGuardView>
+    </ScrollView>
   );
 }
 
@@ -36,8 +39,8 @@ export function TwoColumnBody({ primary, secondary, ...scrollViewProps }) {
       {...scrollViewProps}
     >
       <TextScaleContext value={textScale}>
-        <View style={columnStyle}>{primary}</View>
-        <View style={columnStyle}>{secondary}</View>
+        <TapGuardView style={columnStyle}>{primary}</TapGuardView>
+        <TapGuardView style={columnStyle}>{secondary}</TapGuardView>
       </TextScaleContext>
     </ScrollView>
   );

@@ -1,5 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET_SIZE } from '../constants/layout.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -30,7 +30,9 @@ export function ScreenHeader({ title, subtitle, subtitleHint, onSubtitlePress, a
       <View style={styles.content}>
         <View style={styles.titleRow}>
           {/* The title extends the subtitle's touch target. */}
-          <Pressable
+          <Touchable
+            role="none"
+            hasPressFeedback={false}
             accessible={false}
             focusable={false}
             onPress={onSubtitlePress}
@@ -42,7 +44,7 @@ export function ScreenHeader({ title, subtitle, subtitleHint, onSubtitlePress, a
             >
               {title}
             </AppText>
-          </Pressable>
+          </Touchable>
           {actions && <View style={styles.actions}>{actions}</View>}
         </View>
         {subtitle && (

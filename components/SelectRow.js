@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useSheet } from '../hooks/useSheet.js';
 import { ListRow } from './ListRow.js';
 import { OptionSheet } from './OptionSheet.js';
 
 /** A ListRow that shows the selected option and opens an OptionSheet. */
 export function SelectRow({ title, options, value, onChange, ...rowProps }) {
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useSheet();
   const selectedOption = options.find((option) => option.value === value);
 
   return (
@@ -12,16 +12,16 @@ export function SelectRow({ title, options, value, onChange, ...rowProps }) {
       <ListRow
         title={title}
         value={selectedOption?.label ?? 'Select'}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
         {...rowProps}
       />
-      {isOpen && (
+      {sheet.isOpen && (
         <OptionSheet
           title={title}
           options={options}
           value={value}
           onSelect={onChange}
-          onClose={() => setIsOpen(false)}
+          onClose={sheet.close}
         />
       )}
     </>

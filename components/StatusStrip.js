@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { TONES } from '../constants/colors.js';
 import { SPACING, TOUCH_TARGET_SIZE } from '../constants/layout.js';
 import { useTheme } from '../context/ThemeProvider.js';
+import { useRestartTapGuard } from '../hooks/useTapGuard.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -16,10 +17,17 @@ export function StatusStrip({
 }) {
   const { colors } = useTheme();
   const { color, surface } = TONES[tone];
+  const restartTapGuard = useRestartTapGuard();
+
+  // The action usually removes the strip, which uncovers the end of the screen.
+  function handlePress() {
+    restartTapGuard();
+    onPress();
+  }
 
   return (
     <Touchable
-      onPress={onPress}
+      onPress={handlePress}
       style={[styles.strip, { backgroundColor: colors[surface], borderColor: colors.border }]}
     >
       <Icon name={icon} color={color} />

@@ -1,12 +1,31 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { useTapGuard } from '../hooks/useTapGuard.js';
 
-/** A Pressable with the button role and the app's pressed and disabled appearance. */
-export function Touchable({ style, disabled, isDimmed = disabled, ...pressableProps }) {
+/**
+ * The app's only Pressable: it has the button role, the pressed and disabled appearance and the tap
+ * guard. A change of `tapGuardKey` marks it as another control in the same position.
+ */
+export function Touchable({
+  style,
+  disabled,
+  isDimmed = disabled,
+  hasPressFeedback = true,
+  hasTapGuard = true,
+  tapGuardKey,
+  ...pressableProps
+}) {
+  const isGuarded = useTapGuard(tapGuardKey) && hasTapGuard;
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.dimmed]}
+      style={({ pressed }) => [
+        style,
+        pressed && hasPressFeedback && styles.pressed,
+        isDimmed && styles.dimmed,
+        isGuarded && styles.guarded,
+      ]}
       {...pressableProps}
     />
   );
@@ -15,4 +34,6 @@ export function Touchable({ style, disabled, isDimmed = disabled, ...pressablePr
 const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   dimmed: { opacity: 0.45 },
+  // The touch still reaches an enclosing scroll view.
+  guarded: { pointerEvents: 'none' },
 });

@@ -6,3 +6,5 @@ export const ROW_MIN_HEIGHT = 56;
 export const COLUMN_MAX_WIDTH = 820;
 export const TABLET_MIN_SIDE = 600;
 export const ANIMATION_DURATION_MS = 200;
+/** Longer than a double tap, and shorter than the time to read a control and reach it. */
+export const TAP_GUARD_DURATION_MS = 400;

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
@@ -7,6 +6,7 @@ import { SyncStatusButton } from '../../components/sync/SyncStatusButton.js';
 import { SPACING } from '../../constants/layout.js';
 import { formatAltitude } from '../../domain/altitude/altitudeUnits.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectAltitudeInputs } from '../../store/altitude/altitudeSlice.js';
 import { AltitudeInputs } from './AltitudeInputs.js';
 import { AltitudeInputSheet } from './AltitudeInputSheet.js';
@@ -38,8 +38,8 @@ function AltitudeBody({ onEdit }) {
 
 export function AltitudeScreen() {
   const { maxAltitudeFeet } = useSelector(selectAltitudeInputs);
-  const [editedInputName, setEditedInputName] = useState(null);
-  const editMaximum = () => setEditedInputName('maxAltitudeFeet');
+  const inputSheet = useSheet();
+  const editMaximum = () => inputSheet.open('maxAltitudeFeet');
 
   return (
     <Screen
@@ -52,9 +52,9 @@ export function AltitudeScreen() {
         </>
       }
     >
-      <AltitudeBody onEdit={setEditedInputName} />
-      {editedInputName && (
-        <AltitudeInputSheet name={editedInputName} onClose={() => setEditedInputName(null)} />
+      <AltitudeBody onEdit={inputSheet.open} />
+      {inputSheet.isOpen && (
+        <AltitudeInputSheet name={inputSheet.value} onClose={inputSheet.close} />
       )}
     </Screen>
   );

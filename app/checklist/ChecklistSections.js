@@ -6,6 +6,7 @@ import { DocumentList } from '../../components/document/DocumentList.js';
 import { NoDocumentsView } from '../../components/document/NoDocumentsView.js';
 import { QueryFallback } from '../../components/document/QueryFallback.js';
 import { SidebarCard, SidebarLayout, SidebarRow } from '../../components/Sidebar.js';
+import { TapGuardView } from '../../components/TapGuard.js';
 import { useTabDocuments } from '../../hooks/useHandbook.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { selectExpansions } from '../../store/checklist/checklistSelectors.js';
@@ -63,7 +64,9 @@ export function ChecklistSections({ banners }) {
         scrollRequest={scrollRequest}
       />
       {/* Below the list, a banner that appears or closes moves no row. */}
-      <ScrollView style={styles.banners}>{banners}</ScrollView>
+      <ScrollView style={styles.banners}>
+        <TapGuardView>{banners}</TapGuardView>
+      </ScrollView>
     </SidebarLayout>
   );
 }

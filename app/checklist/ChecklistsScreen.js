@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { HandbookScreen } from '../../components/HandbookScreen.js';
@@ -7,20 +6,20 @@ import { ReceivedChecksBanner } from '../../components/sync/ReceivedChecksBanner
 import { SyncPausedBanner } from '../../components/sync/SyncPausedBanner.js';
 import { SyncStatusButton } from '../../components/sync/SyncStatusButton.js';
 import { SPACING } from '../../constants/layout.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectSectorStartedAt } from '../../store/checklist/checklistSelectors.js';
 import { ChecklistSections } from './ChecklistSections.js';
-import { NextSectorSheet } from './NextSectorSheet.js';
+import { NextSectorPrompt } from './NextSectorPrompt.js';
 import { StaleChecksBanner } from './StaleChecksBanner.js';
 
 export function ChecklistsScreen() {
   const sectorStartedAt = useSelector(selectSectorStartedAt);
-  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
-  const requestReset = () => setIsConfirmingReset(true);
+  const resetPrompt = useSheet();
 
   const banners = (
     <>
       <SyncPausedBanner style={styles.banner} />
-      <ReceivedChecksBanner onReset={requestReset} style={styles.banner} />
+      <ReceivedChecksBanner onReset={resetPrompt.open} style={styles.banner} />
       <StaleChecksBanner />
     </>
   );
@@ -29,11 +28,11 @@ export function ChecklistsScreen() {
     <HandbookScreen
       title="Checklists"
       status={<SyncStatusButton scope="checklist" />}
-      actions={<IconButton icon="refresh" label="Next sector" onPress={requestReset} />}
+      actions={<IconButton icon="refresh" label="Next sector" onPress={resetPrompt.open} />}
     >
       {/* The key makes each sector start at the first checklist. */}
       <ChecklistSections key={sectorStartedAt} banners={banners} />
-      {isConfirmingReset && <NextSectorSheet onClose={() => setIsConfirmingReset(false)} />}
+      {resetPrompt.isOpen && <NextSectorPrompt onClose={resetPrompt.close} />}
     </HandbookScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
@@ -7,11 +6,12 @@ import { MAX_ENTRY_AGE_MS } from '../../domain/checklist/entryAge.js';
 import { formatUtcDateTime } from '../../domain/time/formatTime.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import {
   selectCgEnteredAt,
   selectOldestCheckAt,
 } from '../../store/checklist/checklistSelectors.js';
-import { NextSectorSheet } from './NextSectorSheet.js';
+import { NextSectorPrompt } from './NextSectorPrompt.js';
 
 function describeStaleEntries({ oldestCheckAt, cgEnteredAt, now }) {
   if (now - oldestCheckAt > MAX_ENTRY_AGE_MS) {
@@ -33,7 +33,7 @@ export function StaleChecksBanner() {
   const oldestCheckAt = useSelector(selectOldestCheckAt);
   const cgEnteredAt = useSelector(selectCgEnteredAt);
   const now = useCurrentTime(MINUTE_MS);
-  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const resetPrompt = useSheet();
   const texts = describeStaleEntries({ oldestCheckAt, cgEnteredAt, now });
 
   return (
@@ -41,11 +41,11 @@ export function StaleChecksBanner() {
       {texts && (
         <Banner
           {...texts}
-          actions={[{ label: 'Reset checklists', onPress: () => setIsConfirmingReset(true) }]}
+          actions={[{ label: 'Reset checklists', onPress: resetPrompt.open }]}
           style={styles.banner}
         />
       )}
-      {isConfirmingReset && <NextSectorSheet onClose={() => setIsConfirmingReset(false)} />}
+      {resetPrompt.isOpen && <NextSectorPrompt onClose={resetPrompt.close} />}
     </>
   );
 }

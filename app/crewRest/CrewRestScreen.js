@@ -1,13 +1,13 @@
-import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
-import { ConfirmSheet } from '../../components/ConfirmSheet.js';
 import { IconButton } from '../../components/IconButton.js';
+import { Prompt } from '../../components/Prompt.js';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
 import { StatusView } from '../../components/StatusView.js';
 import { findCrewId, REST_CREWS } from '../../domain/crewRest/restCrews.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectRestPlan } from '../../store/crewRest/crewRestSelectors.js';
 import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
 import { ShareButton } from '../share/ShareButton.js';
@@ -30,20 +30,15 @@ export function CrewRestScreen() {
   const dispatch = useDispatch();
   const isTablet = useIsTablet();
   const plan = useSelector(selectRestPlan);
-  const [isSplitSheetOpen, setIsSplitSheetOpen] = useState(false);
-  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const splitSheet = useSheet();
+  const clearPrompt = useSheet();
   const { periods } = plan;
   const hasPeriods = periods.length > 0;
-  const openSplitSheet = () => setIsSplitSheetOpen(true);
 
   const planActions = hasPeriods && (
     <>
-      <IconButton icon="create-outline" label="Split again" onPress={openSplitSheet} />
-      <IconButton
-        icon="trash-outline"
-        label="Clear crew rest"
-        onPress={() => setIsConfirmingClear(true)}
-      />
+      <IconButton icon="create-outline" label="Split again" onPress={splitSheet.open} />
+      <IconButton icon="trash-outline" label="Clear crew rest" onPress={clearPrompt.open} />
     </>
   );
   const actions = (
@@ -60,7 +55,7 @@ export function CrewRestScreen() {
           primary={
             <>
               <NextRotationCard periods={periods} />
-              <RestPlanBanner plan={plan} onSplitAgain={openSplitSheet} />
+              <RestPlanBanner plan={plan} onSplitAgain={splitSheet.open} />
               {isTablet && <CruiseTimerCard />}
             </>
           }
@@ -77,19 +72,22 @@ export function CrewRestScreen() {
           title="No rest planned"
           message="Split the cruise between the crew, then set an alarm for your own period."
         >
-          <Button label="Plan crew rest" onPress={openSplitSheet} />
+          <Button label="Plan crew rest" onPress={splitSheet.open} />
         </StatusView>
       )}
-      {isSplitSheetOpen && (
-        <SplitCruiseSheet plan={plan} onClose={() => setIsSplitSheetOpen(false)} />
-      )}
-      {isConfirmingClear && (
-        <ConfirmSheet
+      {splitSheet.isOpen && <SplitCruiseSheet plan={plan} onClose={splitSheet.close} />}
+      {clearPrompt.isOpen && (
+        <Prompt
           title="Clear crew rest?"
           message="This removes every period, cancels the alarms and stops the cruise timer."
-          confirmLabel="Clear"
-          onConfirm={() => dispatch(restPeriodsReplaced([]))}
-          onClose={() => setIsConfirmingClear(false)}
+          actions={[
+            {
+              label: 'Clear',
+              variant: 'destructive',
+              onPress: () => dispatch(restPeriodsReplaced([])),
+            },
+          ]}
+          onClose={clearPrompt.close}
         />
       )}
     </Screen>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
 import { NumberEntrySheet } from '../../components/NumberEntrySheet.js';
@@ -7,6 +6,7 @@ import {
   MAX_REST_ALERT_MINUTES,
   TEST_ALARM_DELAY_SECONDS,
 } from '../../domain/crewRest/restNotifications.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { cancelTestAlarm, scheduleTestAlarm } from '../../store/crewRest/alarmThunks.js';
 import { selectRestAlertMinutes } from '../../store/crewRest/crewRestSelectors.js';
 import { restAlertChanged } from '../../store/crewRest/crewRestSlice.js';
@@ -15,12 +15,12 @@ import { TestAlarmSheet } from './TestAlarmSheet.js';
 export function CrewRestSettings() {
   const dispatch = useDispatch();
   const restAlertMinutes = useSelector(selectRestAlertMinutes);
-  const [isEditingAlert, setIsEditingAlert] = useState(false);
-  const [testAlarm, setTestAlarm] = useState(null);
+  const alertSheet = useSheet();
+  const testAlarmSheet = useSheet();
 
   function handleEndTest() {
     dispatch(cancelTestAlarm());
-    setTestAlarm(null);
+    testAlarmSheet.close();
   }
 
   return (
@@ -31,16 +31,16 @@ export function CrewRestSettings() {
           title="Rest alert"
           subtitle="Before a period ends"
           value={`${restAlertMinutes} min`}
-          onPress={() => setIsEditingAlert(true)}
+          onPress={alertSheet.open}
         />
         <ListRow
           icon="alarm-outline"
           title="Test alarm"
           subtitle={`Rings after ${TEST_ALARM_DELAY_SECONDS} seconds`}
-          onPress={async () => setTestAlarm(await dispatch(scheduleTestAlarm()))}
+          onPress={async () => testAlarmSheet.open(await dispatch(scheduleTestAlarm()))}
         />
       </RowGroup>
-      {isEditingAlert && (
+      {alertSheet.isOpen && (
         <NumberEntrySheet
           title="Rest alert"
           unit="min"
@@ -48,10 +48,12 @@ export function CrewRestSettings() {
           min={0}
           max={MAX_REST_ALERT_MINUTES}
           onSubmit={(minutes) => dispatch(restAlertChanged(minutes))}
-          onClose={() => setIsEditingAlert(false)}
+          onClose={alertSheet.close}
         />
       )}
-      {testAlarm && <TestAlarmSheet alarm={testAlarm} onClose={handleEndTest} />}
+      {testAlarmSheet.isOpen && (
+        <TestAlarmSheet alarm={testAlarmSheet.value} onClose={handleEndTest} />
+      )}
     </>
   );
 }

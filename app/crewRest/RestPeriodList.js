@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { RowGroup } from '../../components/RowGroup.js';
 import { getAlarmState } from '../../domain/crewRest/alarmState.js';
@@ -6,6 +5,7 @@ import { findPeriodViolation } from '../../domain/crewRest/plannedRest.js';
 import { getAlarmAt } from '../../domain/crewRest/restNotifications.js';
 import { listRotationTimes } from '../../domain/crewRest/rotations.js';
 import { DAY_MS } from '../../domain/time/units.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectAlarmStatus } from '../../store/crewRest/alarmStatusSlice.js';
 import { toggleRestAlarm } from '../../store/crewRest/alarmThunks.js';
 import { selectRestAlertMinutes } from '../../store/crewRest/crewRestSelectors.js';
@@ -22,8 +22,8 @@ export function RestPeriodList({ plan }) {
     (period) => getAlarmAt(period, restAlertMinutes) - DAY_MS,
   );
   const now = useLastPassedInstant([...listRotationTimes(periods), ...laterDayWarningEndTimes]);
-  const [editedId, setEditedId] = useState(null);
-  const editedPeriod = periods.find(({ id }) => id === editedId);
+  const periodSheet = useSheet();
+  const editedPeriod = periods.find(({ id }) => id === periodSheet.value);
   const alertText = restAlertMinutes === 0 ? 'at' : `${restAlertMinutes} min before`;
 
   return (
@@ -36,17 +36,13 @@ export function RestPeriodList({ plan }) {
             now={now}
             violation={findPeriodViolation(period, plan)}
             alarm={getAlarmState(period, { restAlertMinutes, alarmStatus, now })}
-            onPress={() => setEditedId(period.id)}
+            onPress={() => periodSheet.open(period.id)}
             onToggleAlarm={(alarmOn) => dispatch(toggleRestAlarm(period.id, alarmOn))}
           />
         ))}
       </RowGroup>
       {editedPeriod && (
-        <RestPeriodSheet
-          period={editedPeriod}
-          periods={periods}
-          onClose={() => setEditedId(null)}
-        />
+        <RestPeriodSheet period={editedPeriod} periods={periods} onClose={periodSheet.close} />
       )}
     </>
   );

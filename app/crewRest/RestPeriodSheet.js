@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { object, string } from 'yup';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
-import { DraftSheet } from '../../components/DraftSheet.js';
+import { Sheet } from '../../components/Sheet.js';
 import { TextField } from '../../components/TextField.js';
 import { resolveTimeRange } from '../../domain/crewRest/cruiseTimes.js';
 import { editPeriod, MAX_LABEL_LENGTH } from '../../domain/crewRest/editPeriod.js';
@@ -57,7 +57,7 @@ export function RestPeriodSheet({ period, periods, onClose }) {
   );
 
   return (
-    <DraftSheet
+    <Sheet
       title={`${REST_ROLES[period.role].label} rest`}
       hasChanges={form.dirty || digits !== EMPTY_RANGE_DIGITS}
       onClose={onClose}
@@ -75,6 +75,6 @@ export function RestPeriodSheet({ period, periods, onClose }) {
       </FormikProvider>
       <TimeRangeEntry range={range} digits={digits} onChangeDigits={handleChangeDigits} />
       <Button label="Delete period" variant="destructive" onPress={handleDelete} />
-    </DraftSheet>
+    </Sheet>
   );
 }

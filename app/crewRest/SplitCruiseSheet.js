@@ -4,9 +4,9 @@ import { useDispatch } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
-import { DraftSheet } from '../../components/DraftSheet.js';
 import { SheetRows } from '../../components/RowGroup.js';
 import { SelectRow } from '../../components/SelectRow.js';
+import { Sheet } from '../../components/Sheet.js';
 import {
   getCruiseDefaults,
   resolveTimeRange,
@@ -94,7 +94,7 @@ export function SplitCruiseSheet({ plan: { periods, duty }, onClose }) {
   );
 
   return (
-    <DraftSheet
+    <Sheet
       title="Cruise time for rest"
       hasChanges={digits !== EMPTY_RANGE_DIGITS}
       onClose={onClose}
@@ -115,7 +115,7 @@ export function SplitCruiseSheet({ plan: { periods, duty }, onClose }) {
         )}
       </SheetRows>
       {crewId === 'twoPilots' && <Banner tone="primary" message={CONTROLLED_REST_MESSAGE} />}
-    </DraftSheet>
+    </Sheet>
   );
 }
 

@@ -5,7 +5,7 @@ import { formatClockDigits, parseClockDigits } from '../../domain/time/clockTime
 import { formatClockTime } from '../../domain/time/formatTime.js';
 import { formatDay } from '../ftl/dutyText.js';
 
-export const EMPTY_RANGE_DIGITS = { startAt: '', endAt: '' };
+export const EMPTY_RANGE_DIGITS = { startAt: null, endAt: null };
 
 const formatTime = (at) => (at === null ? formatClockDigits('') : formatClockTime(at));
 
@@ -24,7 +24,7 @@ export function TimeRangeEntry({ range, digits, onChangeDigits }) {
   function handleChangeDigits(fieldDigits) {
     setIsTyping(true);
     onChangeDigits({ ...digits, [field]: fieldDigits });
-    const isComplete = fieldDigits.length === 4 && parseClockDigits(fieldDigits) !== null;
+    const isComplete = fieldDigits?.length === 4 && parseClockDigits(fieldDigits) !== null;
     if (isComplete && field === 'startAt' && range.endAt === null) selectField('endAt');
   }
 
@@ -40,7 +40,7 @@ export function TimeRangeEntry({ range, digits, onChangeDigits }) {
         onChange={selectField}
       />
       <ClockTimeEntry
-        digits={isTyping ? digits[field] : ''}
+        digits={isTyping ? digits[field] : null}
         onChangeDigits={handleChangeDigits}
         currentText={formatTime(at)}
         hint={at === null ? 'UTC' : `${formatDay(at)}, UTC`}

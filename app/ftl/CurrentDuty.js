@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectDutyEvaluation } from '../../store/ftl/dutySelectors.js';
 import { CloseDutySheet } from './history/CloseDutySheet.js';
 import { CumulativeBars } from './history/CumulativeBars.js';
@@ -22,34 +22,31 @@ export function CurrentDuty({ duty, onNewDuty }) {
   const navigation = useNavigation();
   const editDuty = useEditDuty(duty);
   const evaluation = useSelector(selectDutyEvaluation);
-  const [sheet, setSheet] = useState(null);
-
-  const closeSheet = () => setSheet(null);
-  const openReport = () => setSheet({ name: 'report' });
-  const openCloseDuty = () => setSheet({ name: 'closeDuty' });
-  const openSectorTime = (timeIndex) => setSheet({ name: 'sectorTimes', timeIndex });
+  const reportSheet = useSheet();
+  const sectorTimesSheet = useSheet();
+  const closeDutyPrompt = useSheet();
 
   const results = (
     <>
       <StaleDutyBanner duty={duty} onNewDuty={onNewDuty} />
-      <SummaryCard duty={duty} onPress={openReport} />
-      {duty.needsConfirmation && <ConfirmationCard duty={duty} onEdit={openReport} />}
+      <SummaryCard duty={duty} onPress={reportSheet.open} />
+      {duty.needsConfirmation && <ConfirmationCard duty={duty} onEdit={reportSheet.open} />}
       {!duty.needsConfirmation && !evaluation && <AcclimatisationCard duty={duty} />}
       {evaluation && (
         <DutyResults
           duty={duty}
           evaluation={evaluation}
-          onEditTime={openSectorTime}
-          onCloseDuty={openCloseDuty}
+          onEditTime={sectorTimesSheet.open}
+          onCloseDuty={closeDutyPrompt.open}
         />
       )}
     </>
   );
   const details = (
     <>
-      <SectorList duty={duty} onEditTime={openSectorTime} />
+      <SectorList duty={duty} onEditTime={sectorTimesSheet.open} />
       {evaluation && (
-        <AfterDutyCard duty={duty} rest={evaluation.rest} onCloseDuty={openCloseDuty} />
+        <AfterDutyCard duty={duty} rest={evaluation.rest} onCloseDuty={closeDutyPrompt.open} />
       )}
       {evaluation && (
         <RowGroup label="Cumulative limits">
@@ -67,13 +64,17 @@ export function CurrentDuty({ duty, onNewDuty }) {
   return (
     <>
       <TwoColumnBody primary={results} secondary={details} />
-      {sheet?.name === 'report' && (
-        <ReportSheet initialDuty={duty} onSave={editDuty} onClose={closeSheet} />
+      {reportSheet.isOpen && (
+        <ReportSheet initialDuty={duty} onSave={editDuty} onClose={reportSheet.close} />
       )}
-      {sheet?.name === 'sectorTimes' && (
-        <SectorTimesSheet duty={duty} initialTimeIndex={sheet.timeIndex} onClose={closeSheet} />
+      {sectorTimesSheet.isOpen && (
+        <SectorTimesSheet
+          duty={duty}
+          initialTimeIndex={sectorTimesSheet.value}
+          onClose={sectorTimesSheet.close}
+        />
       )}
-      {sheet?.name === 'closeDuty' && <CloseDutySheet onClose={closeSheet} />}
+      {closeDutyPrompt.isOpen && <CloseDutySheet onClose={closeDutyPrompt.close} />}
     </>
   );
 }

@@ -16,6 +16,7 @@ import { getZoneOffsetMinutes } from '../../domain/time/timeZones.js';
 import { HOUR_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectDutyEvaluation, selectHistoryNewestFirst } from '../../store/ftl/dutySelectors.js';
 import { useHomeBaseTimeZone } from './entry/useHomeBaseSetting.js';
 import { CumulativeBars } from './history/CumulativeBars.js';
@@ -30,7 +31,7 @@ export function DutyHistoryScreen() {
   const now = useCurrentTime(HOUR_MS);
   const homeBaseTimeZone = useHomeBaseTimeZone();
   const today = useToday(getZoneOffsetMinutes(homeBaseTimeZone, now));
-  const [editedRecord, setEditedRecord] = useState(null);
+  const recordSheet = useSheet();
   // Days are usually added in sequence, so a new one starts from the last one saved.
   const [lastSavedDate, setLastSavedDate] = useState(null);
 
@@ -39,7 +40,7 @@ export function DutyHistoryScreen() {
     [evaluation, history, today],
   );
   const addDay = () =>
-    setEditedRecord(createHistoryRecord({ id: nanoid(), date: lastSavedDate ?? today }));
+    recordSheet.open(createHistoryRecord({ id: nanoid(), date: lastSavedDate ?? today }));
   const totalsCard = (
     <Card isPadded={false}>
       <CumulativeBars cumulative={cumulative} includesDuty={evaluation !== null} />
@@ -67,17 +68,17 @@ export function DutyHistoryScreen() {
             ListHeaderComponent={isTablet ? null : totalsCard}
             ListHeaderComponentStyle={styles.header}
             renderRow={(record) => (
-              <HistoryRow record={record} onPress={() => setEditedRecord(record)} />
+              <HistoryRow record={record} onPress={() => recordSheet.open(record)} />
             )}
           />
         </SidebarLayout>
       )}
-      {editedRecord && (
+      {recordSheet.isOpen && (
         <HistoryRecordSheet
-          initialRecord={editedRecord}
+          initialRecord={recordSheet.value}
           maxDate={today}
           onSaved={({ date }) => setLastSavedDate(date)}
-          onClose={() => setEditedRecord(null)}
+          onClose={recordSheet.close}
         />
       )}
     </Screen>

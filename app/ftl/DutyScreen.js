@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
 import { Screen } from '../../components/Screen.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectDuty } from '../../store/ftl/dutySlice.js';
 import { ShareButton } from '../share/ShareButton.js';
 import { CurrentDuty } from './CurrentDuty.js';
@@ -16,16 +16,15 @@ export function DutyScreen({ navigation }) {
   const duty = useSelector(selectDuty);
   const zone = useEntryZone(duty ?? { localOffsetMinutes: getDeviceOffsetMinutes() });
   const { onChange: changeEntryZone, ...entryZoneSetting } = useEntryZoneSetting();
-  const [sheetName, setSheetName] = useState(null);
-  const openNewDuty = () => setSheetName('newDuty');
-  const closeSheet = () => setSheetName(null);
+  const newDutySheet = useSheet();
+  const entryZoneSheet = useSheet();
 
   return (
     <Screen
       title="Flight duty"
       subtitle={`EASA ORO.FTL · times ${zone.fullLabel}`}
       subtitleHint="Switches between local time and UTC"
-      onSubtitlePress={() => setSheetName('entryZone')}
+      onSubtitlePress={entryZoneSheet.open}
       actions={
         <>
           <IconButton
@@ -34,7 +33,7 @@ export function DutyScreen({ navigation }) {
             onPress={() => navigation.navigate('CrewRest')}
           />
           <ShareButton kind="duty" />
-          <IconButton icon="add-circle-outline" label="New duty" onPress={openNewDuty} />
+          <IconButton icon="add-circle-outline" label="New duty" onPress={newDutySheet.open} />
         </>
       }
     >
@@ -43,14 +42,18 @@ export function DutyScreen({ navigation }) {
         <CurrentDuty
           key={`${duty.id} ${duty.needsConfirmation}`}
           duty={duty}
-          onNewDuty={openNewDuty}
+          onNewDuty={newDutySheet.open}
         />
       ) : (
-        <NoDutyView onNewDuty={openNewDuty} />
+        <NoDutyView onNewDuty={newDutySheet.open} />
       )}
-      {sheetName === 'newDuty' && <NewDutySheet onClose={closeSheet} />}
-      {sheetName === 'entryZone' && (
-        <OptionSheet {...entryZoneSetting} onSelect={changeEntryZone} onClose={closeSheet} />
+      {newDutySheet.isOpen && <NewDutySheet onClose={newDutySheet.close} />}
+      {entryZoneSheet.isOpen && (
+        <OptionSheet
+          {...entryZoneSetting}
+          onSelect={changeEntryZone}
+          onClose={entryZoneSheet.close}
+        />
       )}
     </Screen>
   );

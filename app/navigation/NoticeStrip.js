@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { StatusStrip } from '../../components/StatusStrip.js';
+import { TapGuard } from '../../components/TapGuard.js';
 import { noticeDismissed, selectNotice } from '../../store/notices/noticeSlice.js';
 import { CHECKLIST_NOTICES } from '../checklist/notices.js';
 import { CREW_REST_NOTICES } from '../crewRest/notices.js';
@@ -46,10 +47,12 @@ export function NoticeStrip() {
 
   if (!notice) return null;
   return (
-    <StatusStrip
-      {...NOTICES[notice.code](notice)}
-      actionLabel={notice.undoAction ? 'Undo' : 'OK'}
-      onPress={handlePress}
-    />
+    <TapGuard changeKey={notice}>
+      <StatusStrip
+        {...NOTICES[notice.code](notice)}
+        actionLabel={notice.undoAction ? 'Undo' : 'OK'}
+        onPress={handlePress}
+      />
+    </TapGuard>
   );
 }

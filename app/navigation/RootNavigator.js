@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { TapGuardLayer } from '../../components/TapGuard.js';
 import { useTheme } from '../../context/ThemeProvider.js';
 import { selectSettings } from '../../store/settings/settingsSlice.js';
 import { WelcomeScreen } from '../onboarding/WelcomeScreen.js';
@@ -30,11 +31,13 @@ export function RootNavigator() {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      {hasCompletedOnboarding ? (
-        <TabNavigator />
-      ) : (
-        <ScreenStack homeScreen={WelcomeScreen} bottomInset={insets.bottom} />
-      )}
+      <TapGuardLayer>
+        {hasCompletedOnboarding ? (
+          <TabNavigator />
+        ) : (
+          <ScreenStack homeScreen={WelcomeScreen} bottomInset={insets.bottom} />
+        )}
+      </TapGuardLayer>
     </NavigationContainer>
   );
 }

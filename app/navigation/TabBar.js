@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeProvider.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { useTabs } from '../../hooks/useTabs.js';
 import { OverflowTabsSheet } from './OverflowTabsSheet.js';
 import { TabButton } from './TabButton.js';
@@ -10,7 +10,7 @@ export function TabBar({ state, navigation }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { barTabs } = useTabs();
-  const [isOverflowOpen, setIsOverflowOpen] = useState(false);
+  const overflowSheet = useSheet();
   const activeTabId = state.routes[state.index].name;
   const barStyle = {
     backgroundColor: colors.surface,
@@ -22,7 +22,7 @@ export function TabBar({ state, navigation }) {
 
   function openTab(tabId) {
     const route = state.routes.find(({ name }) => name === tabId);
-    setIsOverflowOpen(false);
+    overflowSheet.close();
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     navigation.navigate(tabId);
   }
@@ -35,11 +35,11 @@ export function TabBar({ state, navigation }) {
           tab={tab}
           isActive={tab.id === activeTabId}
           onPress={() => openTab(tab.id)}
-          onLongPress={tab.id === 'SET' ? () => setIsOverflowOpen(true) : undefined}
+          onLongPress={tab.id === 'SET' ? overflowSheet.open : undefined}
         />
       ))}
-      {isOverflowOpen && (
-        <OverflowTabsSheet onSelectTab={openTab} onClose={() => setIsOverflowOpen(false)} />
+      {overflowSheet.isOpen && (
+        <OverflowTabsSheet onSelectTab={openTab} onClose={overflowSheet.close} />
       )}
     </View>
   );

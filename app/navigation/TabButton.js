@@ -14,6 +14,7 @@ export function TabButton({ tab, isActive, onPress, onLongPress }) {
       aria-label={`${tab.id}, ${tab.title}`}
       aria-selected={isActive}
       accessibilityHint={onLongPress && 'Long press for more tabs'}
+      hasTapGuard={tab.id !== 'EMR'}
       onPress={onPress}
       onLongPress={onLongPress}
       style={styles.button}

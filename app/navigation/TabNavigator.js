@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TapGuardView } from '../../components/TapGuard.js';
 import { useTabs } from '../../hooks/useTabs.js';
 import { getTabScreen } from './screens.js';
 import { ScreenStack } from './ScreenStack.js';
@@ -14,7 +15,9 @@ function TabStack({ route }) {
 function renderTabBar({ state, navigation }) {
   return (
     <>
-      <StatusStrips activeTabId={state.routes[state.index].name} />
+      <TapGuardView>
+        <StatusStrips activeTabId={state.routes[state.index].name} />
+      </TapGuardView>
       <TabBar state={state} navigation={navigation} />
     </>
   );

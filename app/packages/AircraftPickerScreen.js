@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmSheet } from '../../components/ConfirmSheet.js';
 import { HandbookScreen } from '../../components/HandbookScreen.js';
+import { Prompt } from '../../components/Prompt.js';
 import { Screen } from '../../components/Screen.js';
 import { CentredColumn } from '../../components/ScreenBody.js';
 import { SearchField } from '../../components/SearchField.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SPACING } from '../../constants/layout.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectHasChecklistEntries } from '../../store/checklist/checklistSelectors.js';
 import {
   aircraftSelected,
@@ -27,7 +28,7 @@ export function AircraftPickerScreen({ navigation, route }) {
   const hasChecklistEntries = useSelector(selectHasChecklistEntries);
   const [packageId, setPackageId] = useState(route.params?.packageId ?? activePackageId);
   const [query, setQuery] = useState('');
-  const [pendingAircraft, setPendingAircraft] = useState(null);
+  const changePrompt = useSheet();
 
   const qrhPackage = packages.find(({ id }) => id === packageId) ?? packages.at(-1);
   if (!qrhPackage) return <HandbookScreen title={TITLE} />;
@@ -40,7 +41,7 @@ export function AircraftPickerScreen({ navigation, route }) {
 
   function handleSelect(aircraft) {
     if (aircraft.msn === selectedMsn) navigation.goBack();
-    else if (selectedAircraft && hasChecklistEntries) setPendingAircraft(aircraft);
+    else if (selectedAircraft && hasChecklistEntries) changePrompt.open(aircraft);
     else applyAircraft(aircraft);
   }
 
@@ -65,13 +66,18 @@ export function AircraftPickerScreen({ navigation, route }) {
           onSelect={handleSelect}
         />
       </CentredColumn>
-      {pendingAircraft && (
-        <ConfirmSheet
-          title={`Change to MSN ${pendingAircraft.msn}?`}
+      {changePrompt.isOpen && (
+        <Prompt
+          title={`Change to MSN ${changePrompt.value.msn}?`}
           message="Changing aircraft clears your checked items and the entered CG."
-          confirmLabel="Change aircraft"
-          onConfirm={() => applyAircraft(pendingAircraft)}
-          onClose={() => setPendingAircraft(null)}
+          actions={[
+            {
+              label: 'Change aircraft',
+              variant: 'destructive',
+              onPress: () => applyAircraft(changePrompt.value),
+            },
+          ]}
+          onClose={changePrompt.close}
         />
       )}
     </Screen>

@@ -21,17 +21,13 @@ export function ImportSheet({ importState, onRetry, onConfirm, onCancel }) {
     case 'confirming':
       return (
         <Sheet
-          title={`Install QRH ${importState.stagedPackage.qrhPackage.qrhVersion}?`}
-          onClose={onCancel}
-          footer={
-            <>
-              <Button label="Install" onPress={onConfirm} />
-              {cancelButton}
-            </>
-          }
-        >
-          <InstallRiskList risks={importState.risks} />
-        </Sheet>
+          prompt={{
+            title: `Install QRH ${importState.stagedPackage.qrhPackage.qrhVersion}?`,
+            children: <InstallRiskList risks={importState.risks} />,
+            actions: [{ label: 'Install', onPress: onConfirm }],
+            onCancel,
+          }}
+        />
       );
     case 'failed':
       return (

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
-import { ConfirmSheet } from '../../components/ConfirmSheet.js';
 import { ListRow } from '../../components/ListRow.js';
+import { Prompt } from '../../components/Prompt.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { StatusPill } from '../../components/StatusPill.js';
 import { SPACING } from '../../constants/layout.js';
 import { formatCount } from '../../domain/text/formatNumber.js';
 import { formatDate, formatUtcDateTime } from '../../domain/time/formatTime.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectActivePackageId } from '../../store/packages/packagesSlice.js';
 import { removePackage } from '../../store/packages/packageThunks.js';
 
@@ -20,7 +20,7 @@ export function PackageCard({ qrhPackage }) {
   const dispatch = useDispatch();
   const { id, aircraftType, qrhVersion, effectiveDate, source, importedAt } = qrhPackage;
   const isInUse = useSelector(selectActivePackageId) === id;
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const removePrompt = useSheet();
   const effectiveText = effectiveDate
     ? ` · effective ${formatDate(Date.parse(effectiveDate))}`
     : '';
@@ -62,16 +62,17 @@ export function PackageCard({ qrhPackage }) {
           icon="trash-outline"
           title="Remove from this device"
           trailing={null}
-          onPress={() => setIsConfirmingRemoval(true)}
+          onPress={removePrompt.open}
         />
       </RowGroup>
-      {isConfirmingRemoval && (
-        <ConfirmSheet
+      {removePrompt.isOpen && (
+        <Prompt
           title={`Remove the ${aircraftType} handbook?`}
           message="Its procedures and checklists are unavailable until you load it again."
-          confirmLabel="Remove"
-          onConfirm={() => dispatch(removePackage(id))}
-          onClose={() => setIsConfirmingRemoval(false)}
+          actions={[
+            { label: 'Remove', variant: 'destructive', onPress: () => dispatch(removePackage(id)) },
+          ]}
+          onClose={removePrompt.close}
         />
       )}
     </>

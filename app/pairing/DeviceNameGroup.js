@@ -1,5 +1,4 @@
 import { Formik } from 'formik';
-import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { object } from 'yup';
 import { Button } from '../../components/Button.js';
@@ -8,6 +7,7 @@ import { RowGroup } from '../../components/RowGroup.js';
 import { Sheet } from '../../components/Sheet.js';
 import { TextField } from '../../components/TextField.js';
 import { deviceNameSchema } from '../../domain/sync/deviceName.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { deviceRenamed, selectDeviceName } from '../../store/peers/peersSlice.js';
 
 const formSchema = object({ name: deviceNameSchema });
@@ -15,29 +15,29 @@ const formSchema = object({ name: deviceNameSchema });
 export function DeviceNameGroup() {
   const dispatch = useDispatch();
   const deviceName = useSelector(selectDeviceName);
-  const [isEditing, setIsEditing] = useState(false);
-  const closeSheet = () => setIsEditing(false);
+  const nameSheet = useSheet();
 
   function saveName({ name }) {
     dispatch(deviceRenamed(deviceNameSchema.cast(name)));
-    closeSheet();
+    nameSheet.close();
   }
 
   return (
     <>
       <RowGroup label="This device">
-        <ListRow title="Name" value={deviceName} onPress={() => setIsEditing(true)} />
+        <ListRow title="Name" value={deviceName} onPress={nameSheet.open} />
       </RowGroup>
-      {isEditing && (
+      {nameSheet.isOpen && (
         <Formik
           initialValues={{ name: deviceName }}
           validationSchema={formSchema}
           onSubmit={saveName}
         >
-          {({ submitForm, dirty, isValid }) => (
+          {({ submitForm, dirty }) => (
             <Sheet
               title="Name this device"
-              onClose={dirty && isValid ? submitForm : closeSheet}
+              hasChanges={dirty}
+              onClose={nameSheet.close}
               footer={<Button label="Save" onPress={submitForm} />}
             >
               <TextField

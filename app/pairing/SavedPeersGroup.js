@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { formatUtcDateTime } from '../../domain/time/formatTime.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectActivePeer, selectSavedPeers } from '../../store/peers/peersSlice.js';
 import { selectIsConnected } from '../../store/peers/peerStatusSlice.js';
 import { SavedPeerSheet } from './SavedPeerSheet.js';
@@ -11,8 +11,8 @@ export function SavedPeersGroup() {
   const peers = useSelector(selectSavedPeers);
   const activePeer = useSelector(selectActivePeer);
   const isConnected = useSelector(selectIsConnected);
-  const [selectedId, setSelectedId] = useState(null);
-  const selectedPeer = peers.find(({ deviceId }) => deviceId === selectedId);
+  const peerSheet = useSheet();
+  const selectedPeer = peers.find(({ deviceId }) => deviceId === peerSheet.value);
   if (peers.length === 0) return null;
 
   const formatLastSeen = (peer) =>
@@ -29,7 +29,7 @@ export function SavedPeersGroup() {
             title={peer.name}
             subtitle={formatLastSeen(peer)}
             value={peer === activePeer ? 'In use' : undefined}
-            onPress={() => setSelectedId(peer.deviceId)}
+            onPress={() => peerSheet.open(peer.deviceId)}
           />
         ))}
       </RowGroup>
@@ -37,7 +37,7 @@ export function SavedPeersGroup() {
         <SavedPeerSheet
           peer={selectedPeer}
           isActive={selectedPeer === activePeer}
-          onClose={() => setSelectedId(null)}
+          onClose={peerSheet.close}
         />
       )}
     </>

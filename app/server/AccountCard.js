@@ -1,16 +1,16 @@
-import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmSheet } from '../../components/ConfirmSheet.js';
 import { ListRow } from '../../components/ListRow.js';
+import { Prompt } from '../../components/Prompt.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { formatServerAddress } from '../../domain/server/serverAddress.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectServerUrl } from '../../store/server/serverSlice.js';
 import { signOut } from '../../store/server/serverThunks.js';
 
 export function AccountCard({ account }) {
   const dispatch = useDispatch();
   const serverUrl = useSelector(selectServerUrl);
-  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  const signOutPrompt = useSheet();
 
   return (
     <>
@@ -24,16 +24,17 @@ export function AccountCard({ account }) {
           icon="log-out-outline"
           title="Sign out"
           trailing={null}
-          onPress={() => setIsConfirmingSignOut(true)}
+          onPress={signOutPrompt.open}
         />
       </RowGroup>
-      {isConfirmingSignOut && (
-        <ConfirmSheet
+      {signOutPrompt.isOpen && (
+        <Prompt
           title={`Sign out of ${account.airlineName}?`}
           message="Your installed handbook stays on this device, but it gets no updates until you sign in again."
-          confirmLabel="Sign out"
-          onConfirm={() => dispatch(signOut())}
-          onClose={() => setIsConfirmingSignOut(false)}
+          actions={[
+            { label: 'Sign out', variant: 'destructive', onPress: () => dispatch(signOut()) },
+          ]}
+          onClose={signOutPrompt.close}
         />
       )}
     </>

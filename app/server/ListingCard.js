@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { Prompt } from '../../components/Prompt.js';
 import { SPACING } from '../../constants/layout.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
@@ -16,7 +17,6 @@ import { downloadCancelled, selectDownload } from '../../store/server/serverStat
 import { downloadCurrentPackage } from '../../store/server/serverThunks.js';
 import { DownloadProgress } from './DownloadProgress.js';
 import { FailureBanner } from './FailureBanner.js';
-import { InstallSheet } from './InstallSheet.js';
 import { ListingHeader } from './ListingHeader.js';
 import { useInstallPrompt } from './useInstallPrompt.js';
 
@@ -90,7 +90,7 @@ export function ListingCard({ listing }) {
           onPress={() => navigation.navigate('WhatChanged', { aircraftType })}
         />
       )}
-      {prompt && <InstallSheet {...prompt} />}
+      {prompt && <Prompt {...prompt} />}
     </Card>
   );
 }

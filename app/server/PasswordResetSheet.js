@@ -37,7 +37,12 @@ export function PasswordResetSheet({ initialValues, onClose }) {
   );
 
   return (
-    <Sheet title="Reset password" onClose={onClose} footer={footer}>
+    <Sheet
+      title="Reset password"
+      hasChanges={form.dirty && !isSent}
+      onClose={onClose}
+      footer={footer}
+    >
       {isSent ? (
         <Banner
           tone="success"

@@ -6,10 +6,12 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
 import { TextField } from '../../components/TextField.js';
+import { UnsavedChangesPrompt } from '../../components/UnsavedChangesPrompt.js';
 import { SPACING } from '../../constants/layout.js';
 import { describeFailure } from '../../domain/server/describeFailure.js';
 import { formatServerAddress } from '../../domain/server/serverAddress.js';
 import { signInSchema } from '../../domain/server/signInSchema.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectAccount, selectServerUrl } from '../../store/server/serverSlice.js';
 import { selectCheckFailure } from '../../store/server/serverStatusSlice.js';
 import { signIn } from '../../store/server/serverThunks.js';
@@ -25,7 +27,7 @@ export function SignInForm() {
   const passwordRef = useRef(null);
   const [failure, setFailure] = useState(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  const [isResettingPassword, setIsResettingPassword] = useState(false);
+  const passwordResetSheet = useSheet();
 
   const form = useFormik({
     initialValues: {
@@ -70,18 +72,12 @@ export function SignInForm() {
         />
         {failure && <FormFailureBanner failure={failure} />}
         <Button label="Sign in" isBusy={form.isSubmitting} onPress={submitForm} />
-        <Button
-          label="Forgot password?"
-          variant="plain"
-          onPress={() => setIsResettingPassword(true)}
-        />
+        <Button label="Forgot password?" variant="plain" onPress={passwordResetSheet.open} />
       </Card>
-      {isResettingPassword && (
-        <PasswordResetSheet
-          initialValues={form.values}
-          onClose={() => setIsResettingPassword(false)}
-        />
+      {passwordResetSheet.isOpen && (
+        <PasswordResetSheet initialValues={form.values} onClose={passwordResetSheet.close} />
       )}
+      <UnsavedChangesPrompt hasChanges={form.dirty && !form.isSubmitting} />
     </FormikProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { Prompt } from '../../components/Prompt.js';
 import { StatusStrip } from '../../components/StatusStrip.js';
 import { findReadyUpdate } from '../../domain/server/packageUpdates.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
@@ -8,7 +9,6 @@ import {
   selectDownloadedPackages,
 } from '../../store/packages/packagesSlice.js';
 import { FailureStrip } from './FailureStrip.js';
-import { InstallSheet } from './InstallSheet.js';
 import { useInstallPrompt } from './useInstallPrompt.js';
 
 function ReadyUpdateStrip({ downloadedPackages }) {
@@ -26,7 +26,7 @@ function ReadyUpdateStrip({ downloadedPackages }) {
         actionLabel="Install"
         onPress={() => requestInstall(readyPackage)}
       />
-      {prompt && <InstallSheet {...prompt} />}
+      {prompt && <Prompt {...prompt} />}
     </>
   );
 }

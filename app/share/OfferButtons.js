@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
@@ -9,21 +8,12 @@ import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { acceptDutyOffer, acceptHoldoverOffer } from '../../store/share/offerThunks.js';
 import { offerAnswered } from '../../store/share/shareSlice.js';
 
-// The buttons appear where the device list was, so a tap meant for a device must not answer.
-const ENABLE_DELAY_MS = 800;
-
 const ACCEPT_THUNKS = { duty: acceptDutyOffer, holdover: acceptHoldoverOffer };
 
 export function OfferButtons({ kind, offer, onAccepted }) {
   const dispatch = useDispatch();
   const now = useCurrentTime(SECOND_MS);
-  const [isEnabled, setIsEnabled] = useState(false);
   const isExpired = kind === 'holdover' && isHoldoverOfferExpired(offer, now);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
 
   function handleAccept() {
     dispatch(ACCEPT_THUNKS[kind]());
@@ -35,13 +25,10 @@ export function OfferButtons({ kind, offer, onAccepted }) {
       <Button
         label={isExpired ? 'Dismiss' : 'Decline'}
         variant="secondary"
-        disabled={!isEnabled}
         onPress={() => dispatch(offerAnswered(kind))}
         style={styles.button}
       />
-      {!isExpired && (
-        <Button label="Accept" disabled={!isEnabled} onPress={handleAccept} style={styles.button} />
-      )}
+      {!isExpired && <Button label="Accept" onPress={handleAccept} style={styles.button} />}
     </View>
   );
 }

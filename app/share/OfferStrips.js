@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { StatusStrip } from '../../components/StatusStrip.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { selectActiveShareKind, selectPendingOffer } from '../../store/share/shareSelectors.js';
 import { ShareSheet } from './ShareSheet.js';
 import { formatOfferTitle } from './shareTexts.js';
@@ -8,7 +8,7 @@ import { formatOfferTitle } from './shareTexts.js';
 function OfferStrip({ kind }) {
   const offer = useSelector((state) => selectPendingOffer(state, kind));
   const activeKind = useSelector(selectActiveShareKind);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const shareSheet = useSheet();
 
   return (
     <>
@@ -17,10 +17,10 @@ function OfferStrip({ kind }) {
           icon="bluetooth"
           message={formatOfferTitle(kind, offer)}
           actionLabel="Review"
-          onPress={() => setIsSheetOpen(true)}
+          onPress={shareSheet.open}
         />
       )}
-      {isSheetOpen && <ShareSheet kind={kind} onClose={() => setIsSheetOpen(false)} />}
+      {shareSheet.isOpen && <ShareSheet kind={kind} onClose={shareSheet.close} />}
     </>
   );
 }

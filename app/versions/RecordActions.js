@@ -1,12 +1,14 @@
-import { useState } from 'react';
-import { ConfirmSheet } from '../../components/ConfirmSheet.js';
 import { ListRow } from '../../components/ListRow.js';
+import { Prompt } from '../../components/Prompt.js';
 import { RowGroup } from '../../components/RowGroup.js';
+import { createDiscardPrompt } from '../../components/Sheet.js';
+import { useSheet } from '../../hooks/useSheet.js';
 
 const DELETION_SCOPES = { local: 'this device', server: 'the server and all your devices' };
 
-export function RecordActions({ record, onToggleArchived, onDelete }) {
-  const [isConfirming, setIsConfirming] = useState(false);
+export function RecordActions({ record, hasChanges, onToggleArchived, onDelete }) {
+  const discardPrompt = useSheet();
+  const deletePrompt = useSheet();
 
   return (
     <>
@@ -15,7 +17,7 @@ export function RecordActions({ record, onToggleArchived, onDelete }) {
           icon={record.archived ? 'arrow-undo-outline' : 'archive-outline'}
           title={record.archived ? 'Restore' : 'Archive'}
           trailing={null}
-          onPress={onToggleArchived}
+          onPress={hasChanges ? discardPrompt.open : onToggleArchived}
         />
         {!record.isPublished && (
           <ListRow
@@ -23,17 +25,21 @@ export function RecordActions({ record, onToggleArchived, onDelete }) {
             title="Delete"
             titleColor="warning"
             trailing={null}
-            onPress={() => setIsConfirming(true)}
+            onPress={deletePrompt.open}
           />
         )}
       </RowGroup>
-      {isConfirming && (
-        <ConfirmSheet
+      {discardPrompt.isOpen && (
+        <Prompt
+          {...createDiscardPrompt({ onDiscard: onToggleArchived, onClose: discardPrompt.close })}
+        />
+      )}
+      {deletePrompt.isOpen && (
+        <Prompt
           title="Delete this record?"
           message={`${record.name} will be removed from ${DELETION_SCOPES[record.syncMode]}.`}
-          confirmLabel="Delete record"
-          onConfirm={onDelete}
-          onClose={() => setIsConfirming(false)}
+          actions={[{ label: 'Delete record', variant: 'destructive', onPress: onDelete }]}
+          onClose={deletePrompt.close}
         />
       )}
     </>

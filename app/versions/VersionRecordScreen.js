@@ -3,7 +3,7 @@ import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
-import { DiscardGuard } from './DiscardGuard.js';
+import { UnsavedChangesPrompt } from '../../components/UnsavedChangesPrompt.js';
 import { RecordActions } from './RecordActions.js';
 import { RecordFields, SyncModeField } from './RecordFields.js';
 import { RecordSummary } from './RecordSummary.js';
@@ -21,15 +21,8 @@ function getSubtitle(record, form) {
 }
 
 export function VersionRecordScreen({ route }) {
-  const {
-    form,
-    record,
-    canSync,
-    isDetached,
-    hasUnsavedChanges,
-    handleToggleArchived,
-    handleDelete,
-  } = useRecordEditor(route.params?.recordId);
+  const { form, record, canSync, isDetached, hasChanges, handleToggleArchived, handleDelete } =
+    useRecordEditor(route.params?.recordId);
 
   const fields = (
     <>
@@ -49,6 +42,7 @@ export function VersionRecordScreen({ route }) {
       {record && (
         <RecordActions
           record={record}
+          hasChanges={hasChanges}
           onToggleArchived={handleToggleArchived}
           onDelete={handleDelete}
         />
@@ -65,7 +59,7 @@ export function VersionRecordScreen({ route }) {
       <FormikProvider value={form}>
         <TwoColumnBody primary={fields} secondary={options} />
       </FormikProvider>
-      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+      <UnsavedChangesPrompt hasChanges={hasChanges} />
     </Screen>
   );
 }

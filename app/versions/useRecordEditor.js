@@ -28,7 +28,7 @@ export function useRecordEditor(recordId) {
   const isDetached = Boolean(openedRecord) && !storedRecord && !isFinished;
   const canSync = hasAirlineAccount && !isDetached;
 
-  // Leaving in an effect lets DiscardGuard see that nothing is unsaved.
+  // Leaving in an effect lets UnsavedChangesPrompt see that nothing is unsaved.
   useEffect(() => {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
@@ -51,7 +51,7 @@ export function useRecordEditor(recordId) {
         name: storedRecord.name,
       }),
     );
-    navigation.goBack();
+    setIsFinished(true);
   }
 
   function handleDelete() {
@@ -73,7 +73,7 @@ export function useRecordEditor(recordId) {
     record: storedRecord ?? openedRecord,
     canSync,
     isDetached,
-    hasUnsavedChanges: form.dirty && !isFinished,
+    hasChanges: form.dirty && !isFinished,
     handleToggleArchived,
     handleDelete,
   };

@@ -11,6 +11,7 @@ import { useToggleList } from '../../hooks/useToggleList.js';
 import { selectSettings } from '../../store/settings/settingsSlice.js';
 import { CardSegment } from '../CardSegment.js';
 import { SectionLabel } from '../SectionLabel.js';
+import { TapGuard } from '../TapGuard.js';
 import { BlockRow } from './BlockRow.js';
 import { PinnedSectionHeader } from './checklist/PinnedSectionHeader.js';
 import { SectionFooter } from './checklist/SectionFooter.js';
@@ -49,9 +50,9 @@ export function DocumentList({
     () => buildListRows(documents, expandedIds, collapsedSectionKeys),
     [documents, expandedIds, collapsedSectionKeys],
   );
-  const { scrolledDocument, listProps } = useDocumentScroll(rows, scrollRequest);
+  const { scrolledDocument, jumpCount, listProps } = useDocumentScroll(rows, scrollRequest);
 
-  function renderRow({ item: row }) {
+  function renderRow(row) {
     const { document } = row;
     const isChecklist = document.tab === 'CKL';
     const Header = isChecklist ? SectionHeader : ProcedureHeader;
@@ -94,16 +95,20 @@ export function DocumentList({
   return (
     <View style={styles.container}>
       <TextScaleContext value={textScale}>
-        <FlashList
-          {...listProps}
-          data={rows}
-          renderItem={renderRow}
-          keyExtractor={getRowKey}
-          getItemType={getRowType}
-          initialScrollIndex={initialItemId && findContextRowIndex(rows, initialItemId)}
-          drawDistance={DRAW_DISTANCE}
-          contentContainerStyle={styles.list}
-        />
+        <TapGuard changeKey={jumpCount}>
+          <FlashList
+            {...listProps}
+            data={rows}
+            renderItem={({ item, index }) => (
+              <TapGuard changeKey={index}>{renderRow(item)}</TapGuard>
+            )}
+            keyExtractor={getRowKey}
+            getItemType={getRowType}
+            initialScrollIndex={initialItemId && findContextRowIndex(rows, initialItemId)}
+            drawDistance={DRAW_DISTANCE}
+            contentContainerStyle={styles.list}
+          />
+        </TapGuard>
       </TextScaleContext>
       {scrolledDocument?.tab === 'CKL' && <PinnedSectionHeader section={scrolledDocument} />}
     </View>

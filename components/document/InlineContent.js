@@ -1,6 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { FONT_FAMILIES } from '../../constants/typography.js';
 import { useTheme } from '../../context/ThemeProvider.js';
+import { useTapGuard } from '../../hooks/useTapGuard.js';
 import { AppText } from '../AppText.js';
 import { HighlightedText } from './HighlightedText.js';
 import { useDocumentLink } from './useDocumentLink.js';
@@ -8,9 +9,15 @@ import { useDocumentLink } from './useDocumentLink.js';
 function LinkSpan({ span }) {
   const { colors } = useTheme();
   const openLink = useDocumentLink(span.documentIds);
+  const isGuarded = useTapGuard();
   if (!openLink) return `${span.text} (not applicable)`;
   return (
-    <Text role="link" onPress={openLink} style={[styles.link, { color: colors.primary }]}>
+    <Text
+      role="link"
+      disabled={isGuarded}
+      onPress={openLink}
+      style={[styles.link, isGuarded && styles.guarded, { color: colors.primary }]}
+    >
       {span.text}
     </Text>
   );
@@ -36,4 +43,5 @@ export function InlineContent({ content, ...textProps }) {
 const styles = StyleSheet.create({
   bold: { fontFamily: FONT_FAMILIES.semibold },
   link: { fontFamily: FONT_FAMILIES.medium, textDecorationLine: 'underline' },
+  guarded: { pointerEvents: 'none' },
 });

@@ -1,13 +1,25 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+/** Counts the changes that can move every row: a scroll request, and a list that becomes shorter. */
+function useJumpCount(rowCount, scrollRequest) {
+  const [previous, setPrevious] = useState({ rowCount, scrollRequest, jumpCount: 0 });
+  const hasJumped = rowCount < previous.rowCount || scrollRequest !== previous.scrollRequest;
+  const jumpCount = previous.jumpCount + (hasJumped ? 1 : 0);
+  if (hasJumped || rowCount !== previous.rowCount) {
+    setPrevious({ rowCount, scrollRequest, jumpCount });
+  }
+  return jumpCount;
+}
+
 /**
- * Controls the scroll position of a FlashList of `rows`. Returns props for that list, and the
- * `scrolledDocument`, whose blocks are at the top of the viewport, or null.
+ * Controls the scroll position of a FlashList of `rows`. Returns props for that list, `jumpCount`,
+ * and the `scrolledDocument`, whose blocks are at the top of the viewport, or null.
  */
 export function useDocumentScroll(rows, scrollRequest) {
   const listRef = useRef(null);
   const topRowRef = useRef(null);
   const [scrolledDocument, setScrolledDocument] = useState(null);
+  const jumpCount = useJumpCount(rows.length, scrollRequest);
 
   function updateTopRow() {
     const topRow = rows[listRef.current?.getFirstVisibleIndex()];
@@ -31,5 +43,5 @@ export function useDocumentScroll(rows, scrollRequest) {
     if (topRow && !rows.some(({ key }) => key === topRow.key)) scrollToDocument(topRow.document.id);
   }, [rows]);
 
-  return { scrolledDocument, listProps: { ref: listRef, onScroll: updateTopRow } };
+  return { scrolledDocument, jumpCount, listProps: { ref: listRef, onScroll: updateTopRow } };
 }

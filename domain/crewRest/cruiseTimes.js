@@ -52,7 +52,7 @@ export function getCruiseDefaults(plan, { crewId, now }) {
 
 /** Returns the first instant from `earliestAt` with the typed UTC time, or else that of `presetAt`. */
 function resolveClockTime(digits, presetAt, earliestAt) {
-  const usesPreset = digits === '' && presetAt !== null;
+  const usesPreset = digits === null && presetAt !== null;
   const minuteOfDay = usesPreset ? getMinuteOfDay(presetAt, 0) : parseClockDigits(digits);
   return minuteOfDay === null ? null : getNextClockInstant(earliestAt, minuteOfDay, 0);
 }
@@ -65,7 +65,7 @@ function resolveClockTime(digits, presetAt, earliestAt) {
 export function resolveTimeRange({ digits, preset, referenceAt }) {
   const earliestAt = referenceAt - START_LOOKBACK_MS;
   const startAt =
-    digits.startAt === '' ? preset.startAt : resolveClockTime(digits.startAt, null, earliestAt);
+    digits.startAt === null ? preset.startAt : resolveClockTime(digits.startAt, null, earliestAt);
   const endAt = resolveClockTime(digits.endAt, preset.endAt, startAt ?? earliestAt);
   const range = { startAt, endAt };
 

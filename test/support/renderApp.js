@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Dimensions } from 'react-native';
+import { AppState, Dimensions, StyleSheet } from 'react-native';
 import { App } from '../../app/App.js';
+import { TAP_GUARD_DURATION_MS } from '../../constants/layout.js';
 import { createFakeServices } from '../fakes/createFakeServices.js';
 import { seedHandbook } from './seedHandbook.js';
 import { seedStoredState } from './storedState.js';
@@ -73,7 +74,16 @@ export async function setAppState(appState) {
   await waitUntilSettled();
 }
 
+function isIgnoringTaps(element) {
+  if (!element) return false;
+  const isHost = typeof element.type === 'string';
+  if (isHost && StyleSheet.flatten(element.props.style)?.pointerEvents === 'none') return true;
+  return isIgnoringTaps(element.parent);
+}
+
+/** Like a user, waits before pressing an element that has just appeared or moved. */
 export async function fireAndSettle(element, eventName, ...eventArguments) {
+  if (isIgnoringTaps(element)) act(() => jest.advanceTimersByTime(TAP_GUARD_DURATION_MS));
   // The handler's promise is not returned to act: it may wait for a fake timer.
   await act(async () => {
     fireEvent(element, eventName, ...eventArguments);

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button.js';
 import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
-import { DraftSheet } from '../../../components/DraftSheet.js';
+import { Sheet } from '../../../components/Sheet.js';
 import { parseClockDigits } from '../../../domain/time/clockTime.js';
 import { formatClockTime } from '../../../domain/time/formatTime.js';
 import { SheetRow } from './SheetRow.js';
 
 function ClockTimeSheet({ title, instant, zone, resolveInstant, onChange, onClose }) {
-  const [digits, setDigits] = useState('');
+  const [digits, setDigits] = useState(null);
   const minuteOfDay = parseClockDigits(digits);
   const enteredAt = minuteOfDay === null ? null : resolveInstant(minuteOfDay);
-  const shownAt = digits === '' ? instant : enteredAt;
+  const shownAt = digits === null ? instant : enteredAt;
 
   function submitInstant(nextAt) {
     onChange(nextAt);
@@ -27,14 +27,14 @@ function ClockTimeSheet({ title, instant, zone, resolveInstant, onChange, onClos
   );
 
   return (
-    <DraftSheet title={title} hasChanges={digits !== ''} onClose={onClose} footer={buttons}>
+    <Sheet title={title} hasChanges={digits !== null} onClose={onClose} footer={buttons}>
       <ClockTimeEntry
         digits={digits}
         onChangeDigits={setDigits}
         currentText={instant && formatClockTime(instant, zone.offsetMinutes)}
         hint={shownAt ? zone.formatEntryHint(shownAt) : `Time, ${zone.fullLabel}`}
       />
-    </DraftSheet>
+    </Sheet>
   );
 }
 

@@ -1,13 +1,13 @@
-import { useState } from 'react';
 import { ListRow } from '../../../components/ListRow.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 
 /** A ListRow that opens the sheet that `renderSheet(onClose)` returns. */
 export function SheetRow({ renderSheet, ...rowProps }) {
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useSheet();
   return (
     <>
-      <ListRow onPress={() => setIsOpen(true)} {...rowProps} />
-      {isOpen && renderSheet(() => setIsOpen(false))}
+      <ListRow onPress={sheet.open} {...rowProps} />
+      {sheet.isOpen && renderSheet(sheet.close)}
     </>
   );
 }

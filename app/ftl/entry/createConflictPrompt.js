@@ -6,8 +6,8 @@ import {
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { MINUTE_MS } from '../../../domain/time/units.js';
 
-/** The DraftSheet prompt for a time that no longer fits the sector times after it. */
-export function createConflictPrompt({ sectors, conflict, zone, onResolve, onCancel }) {
+/** The Prompt props for a time that no longer fits the sector times after it. */
+export function createConflictPrompt({ sectors, conflict, zone, onResolve, onClose }) {
   const { firstTimeIndex, shiftMs } = conflict;
   const nextAt = findFirstTime(sectors, firstTimeIndex);
   const shiftText = `${formatDuration(Math.abs(shiftMs) / MINUTE_MS)} ${shiftMs > 0 ? 'later' : 'earlier'}`;
@@ -22,7 +22,8 @@ export function createConflictPrompt({ sectors, conflict, zone, onResolve, onCan
         variant: 'destructive',
         onPress: () => onResolve(clearSectorTimes(sectors, conflict)),
       },
-      { label: 'Keep editing', variant: 'secondary', onPress: onCancel },
     ],
+    cancelLabel: 'Keep editing',
+    onClose,
   };
 }

@@ -1,7 +1,7 @@
-import { DraftSheet } from '../../../components/DraftSheet.js';
+import { Prompt } from '../../../components/Prompt.js';
 import { useCloseDutyPrompt } from './useCloseDutyPrompt.js';
 
 export function CloseDutySheet({ onClose }) {
-  const prompt = useCloseDutyPrompt({ onEnded: onClose, onCancel: onClose });
-  return <DraftSheet prompt={prompt} onClose={onClose} />;
+  const prompt = useCloseDutyPrompt();
+  return prompt && <Prompt {...prompt} onClose={onClose} />;
 }

@@ -4,10 +4,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
 import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
-import { DraftSheet } from '../../../components/DraftSheet.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
+import { Sheet } from '../../../components/Sheet.js';
 import { ToggleRow } from '../../../components/Toggle.js';
 import { findRecordError, removeOutdatedRest } from '../../../domain/ftl/history.js';
 import { parseClockDigits } from '../../../domain/time/clockTime.js';
@@ -28,7 +28,7 @@ const DURATION_FIELDS = {
 /** Applies the typed digits. A duration is null when its digits are invalid. */
 function buildRecord({ digits, ...record }) {
   const getMinutes = (field) =>
-    digits[field] === '' ? record[field] : parseClockDigits(digits[field]);
+    digits[field] === null ? record[field] : parseClockDigits(digits[field]);
   return {
     ...record,
     dutyMinutes: getMinutes('dutyMinutes'),
@@ -43,7 +43,7 @@ export function HistoryRecordSheet({ initialRecord, maxDate, onSaved, onClose })
   const isNew = history.every(({ id }) => id !== initialRecord.id);
 
   const { values, errors, dirty, submitCount, setFieldValue, submitForm } = useFormik({
-    initialValues: { ...initialRecord, digits: { dutyMinutes: '', flightMinutes: '' } },
+    initialValues: { ...initialRecord, digits: { dutyMinutes: null, flightMinutes: null } },
     validate(formValues) {
       const message = findRecordError(buildRecord(formValues), history);
       return message ? { record: message } : {};
@@ -83,7 +83,7 @@ export function HistoryRecordSheet({ initialRecord, maxDate, onSaved, onClose })
   );
 
   return (
-    <DraftSheet
+    <Sheet
       title={isNew ? 'Add a past day' : 'Edit day'}
       hasChanges={dirty}
       onClose={onClose}
@@ -122,6 +122,6 @@ export function HistoryRecordSheet({ initialRecord, maxDate, onSaved, onClose })
           />
         )}
       </SheetRows>
-    </DraftSheet>
+    </Sheet>
   );
 }

@@ -1,9 +1,10 @@
+import { Button } from '../../../components/Button.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { SelectRow } from '../../../components/SelectRow.js';
+import { Sheet } from '../../../components/Sheet.js';
 import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/entryLimits.js';
 import { PILOT_COUNT_LABELS } from '../dutyText.js';
-import { FieldsSheet } from '../entry/FieldsSheet.js';
 import { MinutesRow } from '../entry/MinutesRow.js';
 
 const CREW_TYPE_OPTIONS = [
@@ -27,7 +28,7 @@ export function CrewSheet({ duty, onChange, onClose }) {
   const isCabinCrew = duty.crewType === 'CC';
 
   return (
-    <FieldsSheet title="Crew" onClose={onClose}>
+    <Sheet title="Crew" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <SegmentedControl
         label="Your role"
         options={CREW_TYPE_OPTIONS}
@@ -66,6 +67,6 @@ export function CrewSheet({ duty, onChange, onClose }) {
           />
         )}
       </SheetRows>
-    </FieldsSheet>
+    </Sheet>
   );
 }

@@ -1,10 +1,11 @@
 import { AppText } from '../../../components/AppText.js';
 import { Banner } from '../../../components/Banner.js';
+import { Button } from '../../../components/Button.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SectionLabel } from '../../../components/SectionLabel.js';
+import { Sheet } from '../../../components/Sheet.js';
 import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/entryLimits.js';
 import { findReportError } from '../../../domain/ftl/reportTimes.js';
-import { FieldsSheet } from '../entry/FieldsSheet.js';
 import { MinutesRow } from '../entry/MinutesRow.js';
 import { DelayRows } from './DelayRows.js';
 import { StandbyFields } from './StandbyFields.js';
@@ -13,7 +14,11 @@ export function DelayStandbySheet({ duty, onChange, onClose }) {
   const errorMessage = findReportError(duty);
 
   return (
-    <FieldsSheet title="Delay or standby" onClose={onClose}>
+    <Sheet
+      title="Delay or standby"
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
       {errorMessage && <Banner message={errorMessage} />}
       <SectionLabel>Delayed report</SectionLabel>
       <AppText variant="caption" color="textSecondary">
@@ -33,6 +38,6 @@ export function DelayStandbySheet({ duty, onChange, onClose }) {
           onChange={(restReductionMinutes) => onChange({ restReductionMinutes })}
         />
       </SheetRows>
-    </FieldsSheet>
+    </Sheet>
   );
 }

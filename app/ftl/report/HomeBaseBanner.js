@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
 import { OptionSheet } from '../../../components/OptionSheet.js';
 import { formatZoneCity } from '../../../domain/time/timeZones.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { selectIsHomeBaseConfirmed } from '../../../store/ftl/dutySlice.js';
 import { useHomeBaseSetting } from '../entry/useHomeBaseSetting.js';
 
@@ -10,7 +10,7 @@ import { useHomeBaseSetting } from '../entry/useHomeBaseSetting.js';
 export function HomeBaseBanner() {
   const isConfirmed = useSelector(selectIsHomeBaseConfirmed);
   const { onChange, ...setting } = useHomeBaseSetting();
-  const [isSelecting, setIsSelecting] = useState(false);
+  const zoneSheet = useSheet();
   if (isConfirmed) return null;
 
   return (
@@ -22,11 +22,11 @@ export function HomeBaseBanner() {
         message="Over 2 hours from home, the limit depends on acclimatisation."
         actions={[
           { label: 'Yes', onPress: () => onChange(setting.value) },
-          { label: 'Another zone', onPress: () => setIsSelecting(true) },
+          { label: 'Another zone', onPress: zoneSheet.open },
         ]}
       />
-      {isSelecting && (
-        <OptionSheet {...setting} onSelect={onChange} onClose={() => setIsSelecting(false)} />
+      {zoneSheet.isOpen && (
+        <OptionSheet {...setting} onSelect={onChange} onClose={zoneSheet.close} />
       )}
     </>
   );

@@ -14,7 +14,7 @@ export function NewDutySheet({ onClose }) {
   const dispatch = useDispatch();
   const presets = useSelector(selectDutyPresets);
   const homeBaseTimeZone = useHomeBaseTimeZone();
-  const prompt = useCloseDutyPrompt({ onCancel: onClose });
+  const prompt = useCloseDutyPrompt();
   const [initialDuty] = useState(() =>
     createDuty({
       ...presets,
@@ -34,7 +34,7 @@ export function NewDutySheet({ onClose }) {
     <ReportSheet
       isNew
       initialDuty={initialDuty}
-      prompt={prompt}
+      prompt={prompt && { ...prompt, onCancel: onClose }}
       onSave={handleSave}
       onClose={onClose}
     />

@@ -1,10 +1,11 @@
 import { useSelector } from 'react-redux';
+import { Button } from '../../../components/Button.js';
 import { SheetRows } from '../../../components/RowGroup.js';
+import { Sheet } from '../../../components/Sheet.js';
 import { resolveAcclimatisation } from '../../../domain/ftl/acclimatisation.js';
 import { formatUtcOffset } from '../../../domain/time/formatTime.js';
 import { selectHomeBaseOffsetMinutes } from '../../../store/ftl/dutySlice.js';
 import { formatAcclimatisation, formatCrew, joinTexts } from '../dutyText.js';
-import { FieldsSheet } from '../entry/FieldsSheet.js';
 import { SheetRow } from '../entry/SheetRow.js';
 import { AcclimatisationOptions } from './AcclimatisationOptions.js';
 import { CrewSheet } from './CrewSheet.js';
@@ -36,9 +37,13 @@ export function ReportRows({ draft }) {
         title="Acclimatisation"
         value={formatAcclimatisation(resolveAcclimatisation(duty, homeBaseOffsetMinutes))}
         renderSheet={(onClose) => (
-          <FieldsSheet title="Acclimatisation" onClose={onClose}>
+          <Sheet
+            title="Acclimatisation"
+            onClose={onClose}
+            footer={<Button label="Done" onPress={onClose} />}
+          >
             <AcclimatisationOptions duty={duty} onChange={changeFields} />
-          </FieldsSheet>
+          </Sheet>
         )}
       />
       <SheetRow

@@ -1,11 +1,11 @@
-import { useState } from 'react';
 import { AppText } from '../../../components/AppText.js';
 import { Button } from '../../../components/Button.js';
 import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
-import { DraftSheet } from '../../../components/DraftSheet.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
+import { Sheet } from '../../../components/Sheet.js';
 import { findReportConflict, findReportError } from '../../../domain/ftl/reportTimes.js';
 import { formatClockTime } from '../../../domain/time/formatTime.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { listDayOptions } from '../dutyText.js';
 import { createConflictPrompt } from '../entry/createConflictPrompt.js';
 import { useEntryZone } from '../useEntryZone.js';
@@ -15,7 +15,7 @@ import { useReportDraft } from './useReportDraft.js';
 
 /** Edits a copy of `initialDuty` and passes it to `onSave`. A `prompt` shows before the form. */
 export function ReportSheet({ initialDuty, isNew = false, prompt, onSave, onClose }) {
-  const [conflict, setConflict] = useState(null);
+  const conflictSheet = useSheet();
   const draft = useReportDraft(initialDuty, isNew);
   const { duty, hasTime } = draft;
   const zone = useEntryZone(duty);
@@ -29,18 +29,18 @@ export function ReportSheet({ initialDuty, isNew = false, prompt, onSave, onClos
 
   function handleDone() {
     const reportConflict = findReportConflict(initialDuty, duty);
-    if (reportConflict) setConflict(reportConflict);
+    if (reportConflict) conflictSheet.open(reportConflict);
     else saveDuty(duty.sectors);
   }
 
   const conflictPrompt =
-    conflict &&
+    conflictSheet.isOpen &&
     createConflictPrompt({
       sectors: duty.sectors,
-      conflict,
+      conflict: conflictSheet.value,
       zone,
       onResolve: saveDuty,
-      onCancel: () => setConflict(null),
+      onClose: conflictSheet.close,
     });
 
   const footer = (
@@ -55,7 +55,7 @@ export function ReportSheet({ initialDuty, isNew = false, prompt, onSave, onClos
   );
 
   return (
-    <DraftSheet
+    <Sheet
       title="Report"
       hasChanges={draft.hasChanges}
       prompt={prompt ?? conflictPrompt}
@@ -71,10 +71,10 @@ export function ReportSheet({ initialDuty, isNew = false, prompt, onSave, onClos
       <ClockTimeEntry
         digits={draft.digits}
         onChangeDigits={draft.changeDigits}
-        currentText={hasTime && formatClockTime(duty.reportAt, zone.offsetMinutes)}
+        currentText={!isNew && formatClockTime(duty.reportAt, zone.offsetMinutes)}
         hint={hasTime ? zone.formatEntryHint(duty.reportAt) : `Report time, ${zone.fullLabel}`}
       />
       <ReportRows draft={draft} />
-    </DraftSheet>
+    </Sheet>
   );
 }

@@ -1,14 +1,15 @@
 import { AppText } from '../../../components/AppText.js';
+import { Button } from '../../../components/Button.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SelectRow } from '../../../components/SelectRow.js';
-import { FieldsSheet } from '../entry/FieldsSheet.js';
+import { Sheet } from '../../../components/Sheet.js';
 import { useEntryZoneSetting } from '../entry/useEntryZoneSetting.js';
 import { UTC_OFFSET_OPTIONS } from '../entry/utcOffsetOptions.js';
 
 export function TimeZoneSheet({ duty, onChangeOffset, onClose }) {
   const entryZoneSetting = useEntryZoneSetting();
   return (
-    <FieldsSheet title="Time zone" onClose={onClose}>
+    <Sheet title="Time zone" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <AppText color="textSecondary">
         Every local time of this duty is in the zone where you report, wherever you land.
       </AppText>
@@ -21,6 +22,6 @@ export function TimeZoneSheet({ duty, onChangeOffset, onClose }) {
         />
         <SelectRow {...entryZoneSetting} />
       </SheetRows>
-    </FieldsSheet>
+    </Sheet>
   );
 }

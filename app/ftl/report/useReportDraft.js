@@ -12,7 +12,7 @@ import { getDeviceOffsetMinutes } from '../getDeviceOffsetMinutes.js';
 export function useReportDraft(initialDuty, isNew) {
   const isUtcEntry = useSelector(selectIsUtcEntry);
   const [fields, setFields] = useState(initialDuty);
-  const [digits, setDigits] = useState('');
+  const [digits, setDigits] = useState(null);
   const [chosenDate, setChosenDate] = useState(null);
   const [usesDeviceOffset, setUsesDeviceOffset] = useState(isNew);
 
@@ -30,12 +30,12 @@ export function useReportDraft(initialDuty, isNew) {
   function changeDigits(nextDigits) {
     setDigits(nextDigits);
     // A typed time keeps its date when the user then switches between local time and UTC.
-    setChosenDate(nextDigits === '' ? null : date);
+    setChosenDate(nextDigits === null ? null : date);
   }
 
   function changeDate(nextDate) {
     setFields(shiftReportByDays(fields, (Date.parse(nextDate) - Date.parse(date)) / DAY_MS));
-    setChosenDate(digits === '' ? null : nextDate);
+    setChosenDate(digits === null ? null : nextDate);
   }
 
   /** Keeps the clock times as the user typed them, and asks again about acclimatisation. */
@@ -53,8 +53,8 @@ export function useReportDraft(initialDuty, isNew) {
     duty,
     date,
     digits,
-    hasTime: digits === '' ? !isNew : typedMinute !== null,
-    hasChanges: digits !== '' || fields !== initialDuty,
+    hasTime: digits === null ? !isNew : typedMinute !== null,
+    hasChanges: digits !== null || fields !== initialDuty,
     changeDigits,
     changeDate,
     changeLocalOffset,

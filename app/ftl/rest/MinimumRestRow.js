@@ -1,6 +1,8 @@
 import { Banner } from '../../../components/Banner.js';
+import { Button } from '../../../components/Button.js';
 import { SectionLabel } from '../../../components/SectionLabel.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
+import { Sheet } from '../../../components/Sheet.js';
 import { formatCount } from '../../../domain/text/formatNumber.js';
 import {
   formatDuration,
@@ -8,7 +10,6 @@ import {
   formatUtcOffset,
 } from '../../../domain/time/formatTime.js';
 import { joinTexts } from '../dutyText.js';
-import { FieldsSheet } from '../entry/FieldsSheet.js';
 import { SheetRow } from '../entry/SheetRow.js';
 import { CalculationLines } from '../results/CalculationLines.js';
 import { useEditDuty } from '../useEditDuty.js';
@@ -19,7 +20,11 @@ function MinimumRestSheet({ duty, rest, onClose }) {
   const editDuty = useEditDuty(duty);
 
   return (
-    <FieldsSheet title="Minimum rest" onClose={onClose}>
+    <Sheet
+      title="Minimum rest"
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
       {rest ? (
         <Banner
           tone="primary"
@@ -64,7 +69,7 @@ function MinimumRestSheet({ duty, rest, onClose }) {
           <CalculationLines lines={explainRest(rest, duty)} />
         </>
       )}
-    </FieldsSheet>
+    </Sheet>
   );
 }
 

@@ -1,6 +1,7 @@
+import { Button } from '../../../components/Button.js';
 import { SheetRows } from '../../../components/RowGroup.js';
+import { Sheet } from '../../../components/Sheet.js';
 import { ToggleRow } from '../../../components/Toggle.js';
-import { FieldsSheet } from '../entry/FieldsSheet.js';
 import { useEditDuty } from '../useEditDuty.js';
 import { OptionOutcome } from './OptionOutcome.js';
 
@@ -8,7 +9,7 @@ export function ExtensionSheet({ duty, evaluation, onClose }) {
   const editDuty = useEditDuty(duty);
 
   return (
-    <FieldsSheet title="Extension" onClose={onClose}>
+    <Sheet title="Extension" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <OptionOutcome
         duty={duty}
         option={evaluation.extension}
@@ -31,6 +32,6 @@ export function ExtensionSheet({ duty, evaluation, onClose }) {
           />
         )}
       </SheetRows>
-    </FieldsSheet>
+    </Sheet>
   );
 }

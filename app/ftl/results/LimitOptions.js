@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { SPACING } from '../../../constants/layout.js';
 import { formatClockTime } from '../../../domain/time/formatTime.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { useEntryZone } from '../useEntryZone.js';
 import { DiscretionSheet } from './DiscretionSheet.js';
 import { ExtensionSheet } from './ExtensionSheet.js';
@@ -43,8 +43,8 @@ function LimitOption({ title, limitAt, code, condition, isApplied, zone, onPress
 export function LimitOptions({ duty, evaluation }) {
   const { fdp, extension, splitDuty } = evaluation;
   const zone = useEntryZone(duty);
-  const [sheetName, setSheetName] = useState(null);
-  const sheetProps = { duty, evaluation, onClose: () => setSheetName(null) };
+  const sheet = useSheet();
+  const sheetProps = { duty, evaluation, onClose: sheet.close };
 
   return (
     <>
@@ -55,7 +55,7 @@ export function LimitOptions({ duty, evaluation }) {
           condition="If rostered"
           isApplied={fdp.appliedOption === 'plannedExtension'}
           zone={zone}
-          onPress={() => setSheetName('extension')}
+          onPress={() => sheet.open('extension')}
         />
         <LimitOption
           {...splitDuty}
@@ -63,19 +63,19 @@ export function LimitOptions({ duty, evaluation }) {
           condition="With a room"
           isApplied={fdp.appliedOption === 'splitDuty'}
           zone={zone}
-          onPress={() => setSheetName('splitDuty')}
+          onPress={() => sheet.open('splitDuty')}
         />
         <LimitOption
           title="Discretion"
           limitAt={fdp.discretionLimitAt}
           condition="Commander"
           zone={zone}
-          onPress={() => setSheetName('discretion')}
+          onPress={() => sheet.open('discretion')}
         />
       </View>
-      {sheetName === 'extension' && <ExtensionSheet {...sheetProps} />}
-      {sheetName === 'splitDuty' && <SplitDutySheet {...sheetProps} />}
-      {sheetName === 'discretion' && <DiscretionSheet {...sheetProps} />}
+      {sheet.value === 'extension' && <ExtensionSheet {...sheetProps} />}
+      {sheet.value === 'splitDuty' && <SplitDutySheet {...sheetProps} />}
+      {sheet.value === 'discretion' && <DiscretionSheet {...sheetProps} />}
     </>
   );
 }

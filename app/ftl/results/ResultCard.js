@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
@@ -9,6 +8,7 @@ import { Touchable } from '../../../components/Touchable.js';
 import { TONES } from '../../../constants/colors.js';
 import { SPACING } from '../../../constants/layout.js';
 import { formatClockTime, formatDuration, formatWeekday } from '../../../domain/time/formatTime.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { formatViolation } from '../dutyText.js';
 import { useEntryZone } from '../useEntryZone.js';
 import { CalculationSheet } from './CalculationSheet.js';
@@ -38,13 +38,13 @@ function MarginPill({ evaluation, onEnterTimes }) {
 export function ResultCard({ duty, evaluation, onEnterTimes }) {
   const { fdp, status, violations } = evaluation;
   const zone = useEntryZone(duty);
-  const [isExplaining, setIsExplaining] = useState(false);
+  const calculationSheet = useSheet();
 
   return (
     <Card isPadded={false}>
       <Touchable
         accessibilityHint="Shows the calculation"
-        onPress={() => setIsExplaining(true)}
+        onPress={calculationSheet.open}
         style={styles.result}
       >
         <View style={styles.spacedRow}>
@@ -90,12 +90,8 @@ export function ResultCard({ duty, evaluation, onEnterTimes }) {
       </View>
       <Divider />
       <LimitOptions duty={duty} evaluation={evaluation} />
-      {isExplaining && (
-        <CalculationSheet
-          duty={duty}
-          evaluation={evaluation}
-          onClose={() => setIsExplaining(false)}
-        />
+      {calculationSheet.isOpen && (
+        <CalculationSheet duty={duty} evaluation={evaluation} onClose={calculationSheet.close} />
       )}
     </Card>
   );

@@ -1,11 +1,12 @@
+import { Button } from '../../../components/Button.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { OptionRow } from '../../../components/OptionSheet.js';
 import { SheetRows } from '../../../components/RowGroup.js';
+import { Sheet } from '../../../components/Sheet.js';
 import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/entryLimits.js';
 import { findLongestGroundTime } from '../../../domain/ftl/sectors.js';
 import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
 import { formatClockTime } from '../../../domain/time/formatTime.js';
-import { FieldsSheet } from '../entry/FieldsSheet.js';
 import { MinutesRow } from '../entry/MinutesRow.js';
 import { useEditDuty } from '../useEditDuty.js';
 import { useEntryZone } from '../useEntryZone.js';
@@ -23,7 +24,7 @@ export function SplitDutySheet({ duty, evaluation, onClose }) {
   const groundTime = findLongestGroundTime(duty.sectors);
 
   return (
-    <FieldsSheet title="Split duty" onClose={onClose}>
+    <Sheet title="Split duty" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <OptionOutcome
         duty={duty}
         option={evaluation.splitDuty}
@@ -55,6 +56,6 @@ export function SplitDutySheet({ duty, evaluation, onClose }) {
           onChange={(breakExcludedMinutes) => editDuty({ breakExcludedMinutes })}
         />
       </SheetRows>
-    </FieldsSheet>
+    </Sheet>
   );
 }

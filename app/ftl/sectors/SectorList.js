@@ -1,9 +1,9 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
 import { ListRow } from '../../../components/ListRow.js';
 import { RowGroup } from '../../../components/RowGroup.js';
 import { createSector } from '../../../domain/ftl/createDuty.js';
 import { MAX_SECTOR_COUNT } from '../../../domain/ftl/sectors.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { useEditDuty } from '../useEditDuty.js';
 import { useEntryZone } from '../useEntryZone.js';
 import { SectorMenu } from './SectorMenu.js';
@@ -12,8 +12,8 @@ import { SectorRow } from './SectorRow.js';
 export function SectorList({ duty, onEditTime }) {
   const editDuty = useEditDuty(duty);
   const zone = useEntryZone(duty);
-  const [menuSectorId, setMenuSectorId] = useState(null);
-  const menuIndex = duty.sectors.findIndex(({ id }) => id === menuSectorId);
+  const menu = useSheet();
+  const menuIndex = duty.sectors.findIndex(({ id }) => id === menu.value);
   const addSector = () => editDuty({ sectors: [...duty.sectors, createSector({ id: nanoid() })] });
 
   return (
@@ -25,7 +25,7 @@ export function SectorList({ duty, onEditTime }) {
             duty={duty}
             index={index}
             onEditTime={onEditTime}
-            onOpenMenu={() => setMenuSectorId(sector.id)}
+            onOpenMenu={() => menu.open(sector.id)}
           />
         ))}
         {duty.sectors.length < MAX_SECTOR_COUNT && (
@@ -39,9 +39,7 @@ export function SectorList({ duty, onEditTime }) {
           />
         )}
       </RowGroup>
-      {menuIndex !== -1 && (
-        <SectorMenu duty={duty} index={menuIndex} onClose={() => setMenuSectorId(null)} />
-      )}
+      {menuIndex !== -1 && <SectorMenu duty={duty} index={menuIndex} onClose={menu.close} />}
     </>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
 import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
-import { DraftSheet } from '../../../components/DraftSheet.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
+import { Sheet } from '../../../components/Sheet.js';
 import { SPACING } from '../../../constants/layout.js';
 import {
   enterSectorTime,
@@ -14,22 +14,21 @@ import {
   getSectorIndex,
   listSectorTimes,
 } from '../../../domain/ftl/sectorTimes.js';
-import { parseClockDigits } from '../../../domain/time/clockTime.js';
+import { CLOCK_DIGIT_COUNT, parseClockDigits } from '../../../domain/time/clockTime.js';
 import { formatClockTime } from '../../../domain/time/formatTime.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { createConflictPrompt } from '../entry/createConflictPrompt.js';
 import { useEditDuty } from '../useEditDuty.js';
 import { useEntryZone } from '../useEntryZone.js';
-
-const COMPLETE_DIGIT_COUNT = 4;
 
 /** Enters block times one after another. A fourth digit stores the time and selects the next. */
 export function SectorTimesSheet({ duty, initialTimeIndex, onClose }) {
   const editDuty = useEditDuty(duty);
   const zone = useEntryZone(duty);
   const [timeIndex, setTimeIndex] = useState(initialTimeIndex);
-  const [digits, setDigits] = useState('');
+  const [digits, setDigits] = useState(null);
   const [isOutOfOrder, setIsOutOfOrder] = useState(false);
-  const [pendingEntry, setPendingEntry] = useState(null);
+  const conflictPrompt = useSheet();
 
   const times = listSectorTimes(duty.sectors);
   const sectorIndex = getSectorIndex(timeIndex);
@@ -47,37 +46,36 @@ export function SectorTimesSheet({ duty, initialTimeIndex, onClose }) {
   /** A `nextTimeIndex` of null closes the sheet. */
   function finishEntry(sectors, nextTimeIndex) {
     if (sectors !== duty.sectors) editDuty({ sectors });
-    setDigits('');
-    setPendingEntry(null);
+    setDigits(null);
     if (nextTimeIndex === null) onClose();
     else setTimeIndex(nextTimeIndex);
   }
 
   function submitDigits(nextTimeIndex, typedDigits = digits) {
     const entry = resolveDigits(typedDigits);
-    if (typedDigits === '') finishEntry(duty.sectors, nextTimeIndex);
+    if (typedDigits === null) finishEntry(duty.sectors, nextTimeIndex);
     else if (entry === null) setIsOutOfOrder(parseClockDigits(typedDigits) !== null);
-    else if (entry.conflict) setPendingEntry({ ...entry, nextTimeIndex });
+    else if (entry.conflict) conflictPrompt.open({ ...entry, nextTimeIndex });
     else finishEntry(entry.sectors, nextTimeIndex);
   }
 
   function handleChangeDigits(nextDigits) {
     setDigits(nextDigits);
     setIsOutOfOrder(false);
-    if (nextDigits.length === COMPLETE_DIGIT_COUNT && !isLastTime) {
+    if (nextDigits?.length === CLOCK_DIGIT_COUNT && !isLastTime) {
       submitDigits(timeIndex + 1, nextDigits);
     }
   }
 
   const prompt =
-    pendingEntry &&
+    conflictPrompt.isOpen &&
     createConflictPrompt({
-      ...pendingEntry,
+      ...conflictPrompt.value,
       zone,
-      onResolve: (sectors) => finishEntry(sectors, pendingEntry.nextTimeIndex),
-      onCancel: () => setPendingEntry(null),
+      onResolve: (sectors) => finishEntry(sectors, conflictPrompt.value.nextTimeIndex),
+      onClose: conflictPrompt.close,
     });
-  const shownAt = digits === '' ? times[timeIndex] : resolveDigits(digits)?.enteredAt;
+  const shownAt = digits === null ? times[timeIndex] : resolveDigits(digits)?.enteredAt;
   const timeOptions = [
     { name: 'Off', value: getOffBlocksIndex(sectorIndex) },
     { name: 'On', value: getOnBlocksIndex(sectorIndex) },
@@ -96,18 +94,23 @@ export function SectorTimesSheet({ duty, initialTimeIndex, onClose }) {
       <Button
         label="Next"
         variant="secondary"
-        disabled={isLastTime || (digits === '' && times[timeIndex] === null)}
+        disabled={isLastTime || (digits === null && times[timeIndex] === null)}
         onPress={() => submitDigits(timeIndex + 1)}
         style={styles.button}
       />
-      <Button label="Done" onPress={() => submitDigits(null)} style={styles.button} />
+      <Button
+        label="Done"
+        disabled={digits !== null && parseClockDigits(digits) === null}
+        onPress={() => submitDigits(null)}
+        style={styles.button}
+      />
     </View>
   );
 
   return (
-    <DraftSheet
+    <Sheet
       title={`Sector ${sectorIndex + 1} of ${duty.sectors.length}`}
-      hasChanges={digits !== ''}
+      hasChanges={digits !== null}
       prompt={prompt}
       onClose={onClose}
       footer={footer}
@@ -127,7 +130,7 @@ export function SectorTimesSheet({ duty, initialTimeIndex, onClose }) {
         currentText={formatTimeAt(timeIndex)}
         hint={shownAt ? zone.formatEntryHint(shownAt) : `After ${previousText}`}
       />
-    </DraftSheet>
+    </Sheet>
   );
 }
 

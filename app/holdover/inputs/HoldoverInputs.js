@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { ListRow } from '../../../components/ListRow.js';
 import { RowGroup } from '../../../components/RowGroup.js';
@@ -13,6 +12,7 @@ import {
 } from '../../../domain/holdover/formatHoldover.js';
 import { FLUID_TYPES, listMissingInputs } from '../../../domain/holdover/inputs.js';
 import { findWeatherCondition } from '../../../domain/holdover/weatherConditions.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { changeInputs } from '../../../store/holdover/holdoverThunks.js';
 import { FluidSheet } from './FluidSheet.js';
 import { TemperatureSheet } from './TemperatureSheet.js';
@@ -42,14 +42,11 @@ function describeFluid(guidelines, inputs) {
 
 export function HoldoverInputs({ guidelines, inputs }) {
   const dispatch = useDispatch();
-  const [openSheetName, setOpenSheetName] = useState(null);
+  const fluidSheet = useSheet();
+  const temperatureSheet = useSheet();
+  const weatherSheet = useSheet();
   const applyChanges = (changes) => dispatch(changeInputs(changes));
-  const sheetProps = {
-    guidelines,
-    inputs,
-    onChange: applyChanges,
-    onClose: () => setOpenSheetName(null),
-  };
+  const sheetProps = { guidelines, inputs, onChange: applyChanges };
 
   function handleChangeType(fluidType) {
     if (fluidType !== inputs.fluidType) applyChanges({ fluidType, fluidId: null });
@@ -75,7 +72,7 @@ export function HoldoverInputs({ guidelines, inputs }) {
           <ListRow
             title="Fluid"
             value={describeFluid(guidelines, inputs)}
-            onPress={() => setOpenSheetName('fluid')}
+            onPress={fluidSheet.open}
           />
         )}
         {inputs.fluidType === 3 && (
@@ -89,12 +86,12 @@ export function HoldoverInputs({ guidelines, inputs }) {
         <ListRow
           title="Temperature"
           value={inputs.oatC === null ? 'Select' : formatTemperature(inputs.oatC)}
-          onPress={() => setOpenSheetName('temperature')}
+          onPress={temperatureSheet.open}
         />
         <ListRow
           title="Weather"
           value={findWeatherCondition(inputs.weatherCondition)?.title ?? 'Select'}
-          onPress={() => setOpenSheetName('weather')}
+          onPress={weatherSheet.open}
         />
         <ToggleRow
           title="Flaps/slats deployed"
@@ -109,9 +106,11 @@ export function HoldoverInputs({ guidelines, inputs }) {
           onChange={(authority) => applyChanges({ authority })}
         />
       </RowGroup>
-      {openSheetName === 'fluid' && <FluidSheet {...sheetProps} />}
-      {openSheetName === 'temperature' && <TemperatureSheet {...sheetProps} />}
-      {openSheetName === 'weather' && <WeatherSheet {...sheetProps} />}
+      {fluidSheet.isOpen && <FluidSheet {...sheetProps} onClose={fluidSheet.close} />}
+      {temperatureSheet.isOpen && (
+        <TemperatureSheet {...sheetProps} onClose={temperatureSheet.close} />
+      )}
+      {weatherSheet.isOpen && <WeatherSheet {...sheetProps} onClose={weatherSheet.close} />}
     </>
   );
 }

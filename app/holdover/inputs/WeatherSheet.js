@@ -10,6 +10,7 @@ import {
   FREEZING_CONDITIONS,
   SNOW_CONDITIONS,
 } from '../../../domain/holdover/weatherConditions.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { IcePelletOptions } from './IcePelletOptions.js';
 import { OptionSection } from './OptionSection.js';
 import { TemperatureSheet } from './TemperatureSheet.js';
@@ -18,13 +19,13 @@ import { WeatherOptionRow } from './WeatherOptionRow.js';
 
 export function WeatherSheet({ guidelines, inputs, onChange, onClose }) {
   const [isVisibilityExpanded, setIsVisibilityExpanded] = useState(false);
-  const [isTemperatureOpen, setIsTemperatureOpen] = useState(false);
+  const temperatureSheet = useSheet();
   const hasTemperature = inputs.oatC !== null;
   const showsVisibility = isVisibilityExpanded && hasTemperature;
   const showsTimes = listMissingInputs(inputs).every((name) => name === 'weatherCondition');
   const temperatureAction = {
     label: 'Enter temperature',
-    onPress: () => setIsTemperatureOpen(true),
+    onPress: temperatureSheet.open,
   };
 
   function handleSelect(weatherCondition) {
@@ -34,7 +35,7 @@ export function WeatherSheet({ guidelines, inputs, onChange, onClose }) {
 
   function toggleVisibility() {
     setIsVisibilityExpanded(!showsVisibility);
-    if (!hasTemperature) setIsTemperatureOpen(true);
+    if (!hasTemperature) temperatureSheet.open();
   }
 
   function renderCondition({ id, title, note }) {
@@ -84,12 +85,8 @@ export function WeatherSheet({ guidelines, inputs, onChange, onClose }) {
         {FREEZING_CONDITIONS.map(renderCondition)}
       </OptionSection>
       <IcePelletOptions guidelines={guidelines} inputs={inputs} onSelect={handleSelect} />
-      {isTemperatureOpen && (
-        <TemperatureSheet
-          inputs={inputs}
-          onChange={onChange}
-          onClose={() => setIsTemperatureOpen(false)}
-        />
+      {temperatureSheet.isOpen && (
+        <TemperatureSheet inputs={inputs} onChange={onChange} onClose={temperatureSheet.close} />
       )}
     </Sheet>
   );

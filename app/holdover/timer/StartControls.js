@@ -1,12 +1,12 @@
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { startTimer } from '../../../store/holdover/holdoverThunks.js';
 import { ButtonPair } from './ButtonPair.js';
 import { StartTimeSheet } from './StartTimeSheet.js';
 
 export function StartControls({ isBlocked }) {
   const dispatch = useDispatch();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const startTimeSheet = useSheet();
 
   return (
     <>
@@ -22,13 +22,13 @@ export function StartControls({ isBlocked }) {
           label: 'Began earlier',
           icon: 'time-outline',
           disabled: isBlocked,
-          onPress: () => setIsSheetOpen(true),
+          onPress: startTimeSheet.open,
         }}
       />
-      {isSheetOpen && (
+      {startTimeSheet.isOpen && (
         <StartTimeSheet
           onSubmit={(startAt) => dispatch(startTimer(startAt))}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={startTimeSheet.close}
         />
       )}
     </>

@@ -8,13 +8,14 @@ import { parseClockDigits } from '../../../domain/time/clockTime.js';
 import { formatClockTime, formatUtcTime } from '../../../domain/time/formatTime.js';
 import { MINUTE_MS } from '../../../domain/time/units.js';
 import { useCurrentTime } from '../../../hooks/useCurrentTime.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 
 /** Enters a past start. One later than the optional `currentStartAt` needs a confirmation. */
 export function StartTimeSheet({ currentStartAt, onSubmit, onClose }) {
   const now = useCurrentTime(MINUTE_MS);
-  const [digits, setDigits] = useState('');
+  const [digits, setDigits] = useState(null);
   const [isRefused, setIsRefused] = useState(false);
-  const [laterStartAt, setLaterStartAt] = useState(null);
+  const laterStartPrompt = useSheet();
   const clockMinutes = parseClockDigits(digits);
 
   function submitStart(startAt) {
@@ -30,35 +31,30 @@ export function StartTimeSheet({ currentStartAt, onSubmit, onClose }) {
   function handleSetStart() {
     const startAt = resolvePastStart(clockMinutes, Date.now());
     if (startAt === null) setIsRefused(true);
-    else if (currentStartAt && startAt > currentStartAt) setLaterStartAt(startAt);
+    else if (currentStartAt && startAt > currentStartAt) laterStartPrompt.open(startAt);
     else submitStart(startAt);
   }
 
-  if (laterStartAt !== null) {
-    const buttons = (
-      <>
-        <Button
-          label="Correct entry"
-          variant="destructive"
-          onPress={() => submitStart(laterStartAt)}
-        />
-        <Button label="Cancel" variant="secondary" onPress={onClose} />
-      </>
-    );
-    return (
-      <Sheet title="Move the start later?" onClose={onClose} footer={buttons}>
-        <Banner
-          message={`This adds time. Continue only if the final application began at ${formatUtcTime(laterStartAt)}, not at ${formatUtcTime(currentStartAt)}.`}
-        />
-      </Sheet>
-    );
-  }
-
+  const laterStartAt = laterStartPrompt.value;
+  const prompt = laterStartPrompt.isOpen && {
+    title: 'Move the start later?',
+    message: `This adds time. Continue only if the final application began at ${formatUtcTime(laterStartAt)}, not at ${formatUtcTime(currentStartAt)}.`,
+    actions: [
+      { label: 'Correct entry', variant: 'destructive', onPress: () => submitStart(laterStartAt) },
+    ],
+    onClose: laterStartPrompt.close,
+  };
   const footer = (
     <Button label="Set start" disabled={clockMinutes === null} onPress={handleSetStart} />
   );
   return (
-    <Sheet title="Final application began" onClose={onClose} footer={footer}>
+    <Sheet
+      title="Final application began"
+      hasChanges={digits !== null}
+      prompt={prompt}
+      onClose={onClose}
+      footer={footer}
+    >
       {isRefused && (
         <Banner
           tone="warning"

@@ -1,13 +1,13 @@
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
-import { ConfirmSheet } from '../../../components/ConfirmSheet.js';
+import { Prompt } from '../../../components/Prompt.js';
 import {
   describeExpiryAction,
   formatHoldoverRange,
 } from '../../../domain/holdover/formatHoldover.js';
 import { hasHoldoverTime, isTimerShortened } from '../../../domain/holdover/timer.js';
 import { formatClockTime } from '../../../domain/time/formatTime.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import {
   moveTimerStart,
   recalculateTimer,
@@ -49,9 +49,9 @@ function ShownAfterExpiry({ timer, children }) {
 /** A started timer with its messages and controls. */
 export function TimerPanel({ timer, inputs, result }) {
   const dispatch = useDispatch();
-  const [openSheetName, setOpenSheetName] = useState(null);
-  const confirmation = CONFIRMATIONS[openSheetName];
-  const closeSheet = () => setOpenSheetName(null);
+  const startTimeSheet = useSheet();
+  const prompt = useSheet();
+  const confirmation = prompt.value;
 
   return (
     <>
@@ -65,7 +65,9 @@ export function TimerPanel({ timer, inputs, result }) {
                 ? describeExpiryAction(inputs)
                 : 'No holdover time covers this treatment. Follow your operator’s procedure.'
             }
-            actions={[{ label: 'New treatment', onPress: () => setOpenSheetName('newTreatment') }]}
+            actions={[
+              { label: 'New treatment', onPress: () => prompt.open(CONFIRMATIONS.newTreatment) },
+            ]}
           />
         </ShownAfterExpiry>
       )}
@@ -73,32 +75,39 @@ export function TimerPanel({ timer, inputs, result }) {
         <Banner
           tone="primary"
           message={`Table ${result.tableNumber} gives ${formatHoldoverRange(result)} for these entries. The timer keeps the shorter limits of an earlier entry.`}
-          actions={[{ label: 'Correct entry', onPress: () => setOpenSheetName('correction') }]}
+          actions={[
+            { label: 'Correct entry', onPress: () => prompt.open(CONFIRMATIONS.correction) },
+          ]}
         />
       )}
       <ButtonPair
         first={{
           label: `Start ${formatClockTime(timer.startAt)}`,
           icon: 'create-outline',
-          onPress: () => setOpenSheetName('start'),
+          onPress: startTimeSheet.open,
         }}
-        second={{ label: 'Stop', icon: 'stop', onPress: () => setOpenSheetName('stop') }}
+        second={{ label: 'Stop', icon: 'stop', onPress: () => prompt.open(CONFIRMATIONS.stop) }}
       />
       <NotificationBanner />
-      {openSheetName === 'start' && (
+      {startTimeSheet.isOpen && (
         <StartTimeSheet
           currentStartAt={timer.startAt}
           onSubmit={(startAt) => dispatch(moveTimerStart(startAt))}
-          onClose={closeSheet}
+          onClose={startTimeSheet.close}
         />
       )}
-      {confirmation && (
-        <ConfirmSheet
+      {prompt.isOpen && (
+        <Prompt
           title={confirmation.title}
           message={confirmation.message}
-          confirmLabel={confirmation.confirmLabel}
-          onConfirm={() => dispatch(confirmation.createAction())}
-          onClose={closeSheet}
+          actions={[
+            {
+              label: confirmation.confirmLabel,
+              variant: 'destructive',
+              onPress: () => dispatch(confirmation.createAction()),
+            },
+          ]}
+          onClose={prompt.close}
         />
       )}
     </>

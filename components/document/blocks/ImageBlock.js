@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ILLUSTRATION_BACKGROUND } from '../../../constants/colors.js';
 import { RADIUS, SPACING } from '../../../constants/layout.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { useGetImageUriQuery } from '../../../store/handbook/handbookApi.js';
 import { selectActivePackageId } from '../../../store/packages/packagesSlice.js';
 import { AppText } from '../../AppText.js';
@@ -15,7 +16,7 @@ import { ImageViewer } from '../ImageViewer.js';
 export function ImageBlock({ block: { fileName, width, height, caption } }) {
   const packageId = useSelector(selectActivePackageId);
   const { currentData: uri, isError } = useGetImageUriQuery({ packageId, fileName });
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const viewer = useSheet();
   const [hasDecodeError, setHasDecodeError] = useState(false);
   const title = caption ?? 'Illustration';
 
@@ -31,11 +32,7 @@ export function ImageBlock({ block: { fileName, width, height, caption } }) {
 
   return (
     <>
-      <Touchable
-        aria-label={`Enlarge ${title}`}
-        onPress={() => setIsViewerOpen(true)}
-        style={styles.figure}
-      >
+      <Touchable aria-label={`Enlarge ${title}`} onPress={viewer.open} style={styles.figure}>
         <Image
           source={uri}
           contentFit="contain"
@@ -49,13 +46,8 @@ export function ImageBlock({ block: { fileName, width, height, caption } }) {
           <Icon name="expand-outline" size={18} color="primary" />
         </View>
       </Touchable>
-      {isViewerOpen && (
-        <ImageViewer
-          uri={uri}
-          title={title}
-          aspectRatio={width / height}
-          onClose={() => setIsViewerOpen(false)}
-        />
+      {viewer.isOpen && (
+        <ImageViewer uri={uri} title={title} aspectRatio={width / height} onClose={viewer.close} />
       )}
     </>
   );

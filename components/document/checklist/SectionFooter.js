@@ -1,15 +1,15 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SPACING } from '../../../constants/layout.js';
 import { formatUtcDateTime } from '../../../domain/time/formatTime.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import {
   selectSectionHasChecks,
   selectSectionProgress,
 } from '../../../store/checklist/checklistSelectors.js';
 import { resetSection } from '../../../store/checklist/checklistThunks.js';
 import { Button } from '../../Button.js';
-import { ConfirmSheet } from '../../ConfirmSheet.js';
+import { Prompt } from '../../Prompt.js';
 import { EndMarker } from '../EndMarker.js';
 
 export function SectionFooter({ document: section, nextDocument, onContinue }) {
@@ -18,7 +18,7 @@ export function SectionFooter({ document: section, nextDocument, onContinue }) {
     selectSectionProgress(state, section),
   );
   const hasChecks = useSelector((state) => selectSectionHasChecks(state, section.id));
-  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const resetPrompt = useSheet();
 
   return (
     <View style={styles.footer}>
@@ -40,15 +40,20 @@ export function SectionFooter({ document: section, nextDocument, onContinue }) {
         icon="refresh"
         variant="plain"
         disabled={!hasChecks}
-        onPress={() => setIsConfirmingReset(true)}
+        onPress={resetPrompt.open}
       />
-      {isConfirmingReset && (
-        <ConfirmSheet
+      {resetPrompt.isOpen && (
+        <Prompt
           title={`Reset ${section.title}?`}
           message="Every item in this section is unchecked."
-          confirmLabel="Reset"
-          onConfirm={() => dispatch(resetSection(section.id))}
-          onClose={() => setIsConfirmingReset(false)}
+          actions={[
+            {
+              label: 'Reset',
+              variant: 'destructive',
+              onPress: () => dispatch(resetSection(section.id)),
+            },
+          ]}
+          onClose={resetPrompt.close}
         />
       )}
     </View>

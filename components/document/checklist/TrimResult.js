@@ -6,8 +6,8 @@ import { AppText } from '../../AppText.js';
 import { StatusPill } from '../../StatusPill.js';
 import { TrimGauge } from './TrimGauge.js';
 
-function ThsReadout({ cgText, thsDeg }) {
-  if (cgText === '') {
+function ThsReadout({ isUnfinished, thsDeg }) {
+  if (isUnfinished) {
     return (
       <AppText variant="heading" color="textSecondary">
         Enter the CG
@@ -24,10 +24,12 @@ function ThsReadout({ cgText, thsDeg }) {
   );
 }
 
-export function TrimResult({ trimTable, cgText }) {
+export function TrimResult({ trimTable, cgEntry, isUnfinished }) {
   const { colors } = useTheme();
   const { variant, rows } = trimTable;
-  const thsDeg = cgText === '' ? null : calculateTrim(trimTable, Number(cgText));
+  const thsDeg = isUnfinished ? null : calculateTrim(trimTable, Number(cgEntry.text));
+  // As with selected text, the next digit replaces the value.
+  const isSelected = !cgEntry.isTyping && cgEntry.text !== '';
 
   return (
     <View style={styles.result}>
@@ -35,13 +37,19 @@ export function TrimResult({ trimTable, cgText }) {
         <View>
           <AppText variant="label">THS</AppText>
           <View aria-live="polite" style={styles.ths}>
-            <ThsReadout cgText={cgText} thsDeg={thsDeg} />
+            <ThsReadout isUnfinished={isUnfinished} thsDeg={thsDeg} />
           </View>
         </View>
-        <View style={[styles.cgBox, { borderColor: colors.primary }]}>
+        <View
+          style={[
+            styles.cgBox,
+            { borderColor: colors.primary },
+            isSelected && { backgroundColor: colors.primarySurface },
+          ]}
+        >
           <AppText variant="label">CG</AppText>
           <AppText variant="title" color="primary">
-            {cgText || '––'} %
+            {cgEntry.text || '––'} %
           </AppText>
         </View>
       </View>

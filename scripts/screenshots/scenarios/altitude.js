@@ -22,10 +22,15 @@ export const altitude = {
     await getText(page, 'No permission').waitFor();
     await capture('altitude-no-permission');
     await pressButton(page, 'Allow location');
-    await enterNumber(page, /^ISA deviation/, '5');
+    await pressButton(page, /^ISA deviation/);
+    await pressKeys(page, '5');
+    await capture('altitude-isa-sign');
+    await pressButton(page, '+5 °C');
     await enterNumber(page, /^QNH/, '2992');
     await capture('altitude-qnh-out-of-range');
     await pressButton(page, 'Close');
+    await capture('altitude-discard-changes');
+    await pressButton(page, 'Discard changes');
     await enterNumber(page, /^QNH/, '1003');
     await pressText(page, 'Metric');
     await getText(page, 'Fix ±8 m').waitFor();

@@ -32,7 +32,9 @@ describe('table', () => {
   test('shows 35,530 ft for FL350 at ISA +5 and QNH 1003', async () => {
     await openAltitude();
 
-    await enterNumber(/^ISA deviation/, '5');
+    await pressButton(/^ISA deviation/);
+    await pressKeys('5');
+    await pressButton('+5 °C');
     await enterNumber(/^QNH/, '1003');
 
     expect(screen.getByLabelText(/^FL350/)).toHaveTextContent(/35,530$/);

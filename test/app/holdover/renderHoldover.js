@@ -40,6 +40,7 @@ export async function selectWeather(title) {
 
 export async function enterTemperature(keys) {
   await pressText('Temperature');
+  await pressButton('Clear');
   await pressKeys(keys);
   await pressButton('Done');
 }

@@ -129,7 +129,7 @@ describe('form', () => {
     await typeText('Installed version', '9');
 
     await pressButton('Back');
-    await pressText('Discard');
+    await pressButton('Discard changes');
 
     expect(screen.getByText('Installed 2.0')).toBeOnTheScreen();
   });

@@ -24,13 +24,13 @@ describe('resolveTimeRange', () => {
   });
 
   test('keeps the preset of a time that is not typed', () => {
-    expect(resolveDigits('100', '', createRange('00:30', '08:00'))).toEqual(
+    expect(resolveDigits('100', null, createRange('00:30', '08:00'))).toEqual(
       createRange('01:00', '08:00'),
     );
   });
 
   test.each([
-    ['', '800', 'Enter a start'],
+    [null, '800', 'Enter a start'],
     ['100', '2460', 'Enter an end'],
     ['100', '100', 'after the start'],
     ['300', '200', 'after the start'],
