@@ -3,4 +3,6 @@ export const HOLDOVER_NOTICES = {
     tone: 'warning',
     message: 'Holdover time has expired with this change.',
   }),
+  holdoverTimerStopped: () => ({ message: 'Holdover timer stopped' }),
+  holdoverTimerRecalculated: () => ({ message: 'Holdover timer recalculated' }),
 };

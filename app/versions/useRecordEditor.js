@@ -55,7 +55,8 @@ export function useRecordEditor(recordId) {
   }
 
   function handleDelete() {
-    dispatch(deleteRecord(recordId));
+    const undoAction = dispatch(deleteRecord(recordId));
+    dispatch(noticeShown({ code: 'recordDeleted', name: storedRecord.name, undoAction }));
     setIsFinished(true);
   }
 

@@ -1,9 +1,11 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import {
   buildLiveActivityContent,
   listTimerNotifications,
   NOTIFICATION_ID_PREFIX,
 } from '../../domain/holdover/timerAlerts.js';
 import { isAppActivated } from '../lifecycleActions.js';
+import { noticeDismissed, selectNotice } from '../notices/noticeSlice.js';
 import { reconcileNotifications } from '../notifications/reconcileNotifications.js';
 import {
   inputsChanged,
@@ -11,6 +13,7 @@ import {
   selectHoldoverInputs,
   selectHoldoverTimer,
   timerChanged,
+  timerRestored,
 } from './holdoverSlice.js';
 import { clearStaleHoldover } from './holdoverThunks.js';
 
@@ -43,7 +46,7 @@ function syncLiveActivity({ getState, extra: { liveActivity } }) {
 }
 
 const isTimerEdit = (action, state, previousState) =>
-  (inputsChanged.match(action) || timerChanged.match(action)) &&
+  isAnyOf(inputsChanged, timerChanged, timerRestored)(action) &&
   selectHoldoverTimer(state) !== selectHoldoverTimer(previousState);
 
 export function addHoldoverListeners(startListening) {
@@ -53,6 +56,14 @@ export function addHoldoverListeners(startListening) {
       listenerApi.dispatch(clearStaleHoldover());
       syncLiveActivity(listenerApi);
       await syncNotifications(listenerApi);
+    },
+  });
+
+  // The undo would overwrite the newer inputs or timer.
+  startListening({
+    matcher: isAnyOf(inputsChanged, timerChanged),
+    effect(_action, { dispatch, getState }) {
+      if (timerRestored.match(selectNotice(getState())?.undoAction)) dispatch(noticeDismissed());
     },
   });
 

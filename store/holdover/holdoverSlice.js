@@ -41,6 +41,10 @@ export const holdoverSlice = createSlice({
     timerChanged(state, { payload: timer }) {
       state.timer = timer;
     },
+    /** Stopping can clear stale inputs, so they return with the timer. */
+    timerRestored(state, { payload: { inputs, enteredAtByInput, snowVisibility, timer } }) {
+      Object.assign(state, { inputs, enteredAtByInput, snowVisibility, timer });
+    },
     holdMarked(state, { payload: holdAt }) {
       state.timer.holds.push(holdAt);
     },
@@ -58,8 +62,14 @@ export const holdoverSlice = createSlice({
   },
 });
 
-export const { inputsChanged, inputsCleared, timerChanged, holdMarked, notificationsChecked } =
-  holdoverSlice.actions;
+export const {
+  inputsChanged,
+  inputsCleared,
+  timerChanged,
+  timerRestored,
+  holdMarked,
+  notificationsChecked,
+} = holdoverSlice.actions;
 export const {
   selectHoldoverInputs,
   selectHoldoverTimer,

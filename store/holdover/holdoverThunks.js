@@ -20,6 +20,7 @@ import {
   selectHoldoverTimer,
   selectSnowVisibility,
   timerChanged,
+  timerRestored,
 } from './holdoverSlice.js';
 
 const applyChanges =
@@ -63,7 +64,9 @@ export const moveTimerStart = (startAt) => (dispatch, getState) => {
 /** Recalculates the limits from the current inputs alone. The caller asks for confirmation. */
 export const recalculateTimer = () => (dispatch, getState) => {
   const result = evaluateInputs(selectHoldoverInputs(getState()));
+  const undoAction = timerRestored(getState().holdover);
   dispatch(timerChanged(createTimer(selectHoldoverTimer(getState()), result)));
+  dispatch(noticeShown({ code: 'holdoverTimerRecalculated', undoAction }));
 };
 
 export const markHold =
@@ -85,9 +88,11 @@ export const clearStaleHoldover = () => (dispatch, getState) => {
   if (staleNames.length > 0) dispatch(inputsCleared(staleNames));
 };
 
-export const stopTimer = () => (dispatch) => {
+export const stopTimer = () => (dispatch, getState) => {
+  const undoAction = timerRestored(getState().holdover);
   dispatch(timerChanged(null));
   dispatch(clearStaleHoldover());
+  dispatch(noticeShown({ code: 'holdoverTimerStopped', undoAction }));
 };
 
 /**

@@ -2,12 +2,19 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { altitudeInputChanged } from '../altitude/altitudeSlice.js';
 import { checklistChanged } from '../checklist/checklistSlice.js';
 import { appClosed, appForegrounded, appLaunched, isAppActivated } from '../lifecycleActions.js';
-import { noticeShown } from '../notices/noticeSlice.js';
+import { noticeShown, selectNotice } from '../notices/noticeSlice.js';
 import { isHandbookChanged, selectActivePackageId } from '../packages/packagesSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
 import { discardFutureStamps } from './clockThunks.js';
 import { selectPeerToConnect } from './peerSelectors.js';
-import { activePeerChanged, deviceRenamed, peerPaired, peerUpdated } from './peersSlice.js';
+import {
+  activePeerChanged,
+  deviceRenamed,
+  peerForgotten,
+  peerPaired,
+  peerUpdated,
+  selectSavedPeer,
+} from './peersSlice.js';
 import { bluetoothStateChanged, selectBluetoothState } from './peerStatusSlice.js';
 import { startSyncSession } from './syncSession.js';
 
@@ -59,6 +66,18 @@ export function addPeerListeners(startListening) {
       // Registered here because loading the stored state also changes the peer.
       startListening({ predicate: hasPeerChanged, effect: connectToPeer });
       return connectToPeer(action, listenerApi);
+    },
+  });
+
+  startListening({
+    actionCreator: peerForgotten,
+    async effect({ payload: deviceId }, { condition, getState, extra: { logger, peerLink } }) {
+      const undoNotice = selectNotice(getState());
+      await condition((_action, state) => selectNotice(state) !== undoNotice);
+      if (selectSavedPeer(getState(), deviceId)) return;
+      await peerLink
+        .deleteSecret(deviceId)
+        .catch((error) => logger.logError('pairing/deleteSecret', error));
     },
   });
 

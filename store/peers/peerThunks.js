@@ -1,6 +1,13 @@
 import { parsePairingCode } from '../../peer/link/pairingCode.js';
 import { noticeShown } from '../notices/noticeSlice.js';
-import { getDeviceProfile, peerForgotten, peerPaired } from './peersSlice.js';
+import {
+  getDeviceProfile,
+  peerForgotten,
+  peerPaired,
+  peerRestored,
+  selectActivePeer,
+  selectSavedPeer,
+} from './peersSlice.js';
 import { pairingChanged, selectPairing } from './peerStatusSlice.js';
 
 const createProgressHandler = (dispatch) => (progress) => {
@@ -54,10 +61,10 @@ export const cancelPairing =
     dispatch(pairingChanged(null));
   };
 
-export const forgetPeer =
-  (deviceId) =>
-  async (dispatch, _getState, { peerLink }) => {
-    dispatch(peerForgotten(deviceId));
-    // A secret that fails to delete is never read again.
-    await peerLink.deleteSecret(deviceId).catch(() => {});
-  };
+/** A listener deletes the pairing secret once the undo has gone. */
+export const forgetPeer = (deviceId) => (dispatch, getState) => {
+  const peer = selectSavedPeer(getState(), deviceId);
+  const undoAction = peerRestored({ peer, isActive: peer === selectActivePeer(getState()) });
+  dispatch(noticeShown({ code: 'peerForgotten', peerName: peer.name, undoAction }));
+  dispatch(peerForgotten(deviceId));
+};

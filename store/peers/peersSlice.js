@@ -38,6 +38,10 @@ export const peersSlice = createSlice({
       state.saved = omitPeer(state, deviceId);
       if (state.activePeerId === deviceId) state.activePeerId = null;
     },
+    peerRestored(state, { payload: { peer, isActive } }) {
+      state.saved = [peer, ...omitPeer(state, peer.deviceId)];
+      if (isActive) state.activePeerId ??= peer.deviceId;
+    },
     checkReceived(state, { payload: itemId }) {
       if (!state.receivedItemIds.includes(itemId)) state.receivedItemIds.push(itemId);
     },
@@ -58,6 +62,7 @@ export const peersSlice = createSlice({
   selectors: {
     selectReceivedItemIds: (state) => state.receivedItemIds,
     selectSavedPeers: (state) => state.saved,
+    selectSavedPeer: findPeer,
     selectActivePeer: (state) => findPeer(state, state.activePeerId),
   },
 });
@@ -68,10 +73,12 @@ export const {
   peerUpdated,
   activePeerChanged,
   peerForgotten,
+  peerRestored,
   checkReceived,
   receivedChecksAccepted,
 } = peersSlice.actions;
-export const { selectSavedPeers, selectActivePeer, selectReceivedItemIds } = peersSlice.selectors;
+export const { selectSavedPeers, selectSavedPeer, selectActivePeer, selectReceivedItemIds } =
+  peersSlice.selectors;
 
 export const selectDeviceName = (state) =>
   state.peers.deviceName ?? formatDefaultDeviceName(selectDeviceId(state));

@@ -11,24 +11,23 @@ import {
 const getNextUpdatedAt = (previousRecord) =>
   Math.max(Date.now(), (previousRecord?.updatedAt ?? 0) + 1);
 
-const queueChange = (change) => (dispatch, getState) =>
-  dispatch(changeQueued({ accountKey: selectAccountKey(getState()), change }));
+/** The action that stores `fields` in the register of their `syncMode`. */
+function createSaveAction(state, fields, updatedAt) {
+  const { id, name, installed, latest, storeId, notes, archived } = fields;
+  const record = { id, name, installed, latest, storeId, notes, archived, updatedAt };
+  if (fields.syncMode === 'local') return localRecordSaved(record);
+
+  const accountKey = selectAccountKey(state);
+  if (fields.isPublished) return deviceFieldsSaved({ accountKey, id, installed, archived });
+
+  const { userId, airlineId } = selectAccount(state);
+  const serverRecord = { ...record, airlineId, ownerId: userId, isPublished: false };
+  return changeQueued({ accountKey, change: { id, updatedAt, record: serverRecord } });
+}
 
 const writeRecord = (fields) => (dispatch, getState) => {
-  const { id, name, installed, latest, storeId, notes, archived } = fields;
-  const updatedAt = getNextUpdatedAt(selectRecord(getState(), id));
-  const record = { id, name, installed, latest, storeId, notes, archived, updatedAt };
-
-  if (fields.syncMode === 'local') {
-    dispatch(localRecordSaved(record));
-  } else if (fields.isPublished) {
-    const accountKey = selectAccountKey(getState());
-    dispatch(deviceFieldsSaved({ accountKey, id, installed, archived }));
-  } else {
-    const { userId, airlineId } = selectAccount(getState());
-    const serverRecord = { ...record, airlineId, ownerId: userId, isPublished: false };
-    dispatch(queueChange({ id, updatedAt, record: serverRecord }));
-  }
+  const updatedAt = getNextUpdatedAt(selectRecord(getState(), fields.id));
+  dispatch(createSaveAction(getState(), fields, updatedAt));
 };
 
 /** `fields` is a result of parseFormValues. The `syncMode` "server" requires an airline account. */
@@ -37,10 +36,13 @@ export const createRecord =
   (dispatch, _getState, { crypto }) =>
     dispatch(writeRecord({ archived: false, ...fields, id: crypto.createUuid() }));
 
+/** Returns the action that restores the record, even after the deletion has been uploaded. */
 export const deleteRecord = (id) => (dispatch, getState) => {
   const record = selectRecord(getState(), id);
+  const change = { id, updatedAt: getNextUpdatedAt(record), record: null };
   if (record.syncMode === 'local') dispatch(localRecordDeleted(id));
-  else dispatch(queueChange({ id, updatedAt: getNextUpdatedAt(record), record: null }));
+  else dispatch(changeQueued({ accountKey: selectAccountKey(getState()), change }));
+  return createSaveAction(getState(), record, getNextUpdatedAt(change));
 };
 
 /** On a published record only `installed` and `archived` change, and only on this device. */

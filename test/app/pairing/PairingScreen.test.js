@@ -111,6 +111,19 @@ describe('with a paired device', () => {
     expect(captain.getByText('Synced')).toBeOnTheScreen();
   });
 
+  test('sync resumes after the undo of forgetting it', async () => {
+    await pressText('Synced', captain);
+    await pressText('Connected now', captain);
+    await pressText('Forget', captain);
+    await pressText('Forget device', captain);
+
+    await pressText('Undo', captain);
+    await advanceTime(10_000);
+
+    expect(captain.getByText('Connected now')).toBeOnTheScreen();
+    expect(captain.services.secureStorage.items.size).toBe(1);
+  });
+
   test('forgetting it removes it from the saved devices', async () => {
     await pressText('Synced', captain);
     await pressText('Connected now', captain);

@@ -163,9 +163,31 @@ describe('form', () => {
 
     expect(screen.getByText('No active records')).toBeOnTheScreen();
   });
+
+  test('Undo restores a deleted record', async () => {
+    await openChartsRecord();
+    await pressText('Delete');
+    await pressText('Delete record');
+
+    await pressText('Undo');
+
+    expect(screen.getByText('Installed 2.0')).toBeOnTheScreen();
+  });
 });
 
 describe('synced records', () => {
+  test('Undo restores a record whose deletion has reached the server', async () => {
+    const { services } = await openVersions({ serverRecords: [buildServerRecord()] });
+    await pressText('Charts');
+    await pressText('Delete');
+    await pressText('Delete record');
+    expect(services.airlineServer.versionRecords.has('charts')).toBe(false);
+
+    await pressText('Undo');
+
+    expect(services.airlineServer.versionRecords.get('charts')).toMatchObject({ name: 'Charts' });
+  });
+
   test('a record created offline survives a restart and uploads once', async () => {
     const app = await openVersions({ serverRecords: [] });
     const { airlineServer } = app.services;

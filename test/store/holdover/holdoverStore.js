@@ -2,13 +2,14 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { addHoldoverListeners } from '../../../store/holdover/holdoverListeners.js';
 import { holdoverSlice } from '../../../store/holdover/holdoverSlice.js';
 import { changeInputs, startTimer } from '../../../store/holdover/holdoverThunks.js';
+import { noticeSlice } from '../../../store/notices/noticeSlice.js';
 import { FREEZING_RAIN_INPUTS } from '../../domain/holdover/fixtures.js';
 import { createFakeLiveActivity } from '../../fakes/liveActivity.js';
 import { createFakeNotificationGateway } from '../../fakes/notificationGateway.js';
 
 export const START_AT = Date.parse('2027-01-12T06:00:00Z');
 
-/** Returns the fake services, `dispatch` and `getHoldover` of a store with the holdover slice. */
+/** Returns the fake services, `dispatch`, `getHoldover` and `getNotice` of a holdover store. */
 export function createHoldoverStore(gatewayFields) {
   const extra = {
     haptics: { playAlert: jest.fn(), playTick: jest.fn() },
@@ -18,7 +19,7 @@ export function createHoldoverStore(gatewayFields) {
   const { middleware, startListening } = createListenerMiddleware({ extra });
   addHoldoverListeners(startListening);
   const { dispatch, getState } = configureStore({
-    reducer: { holdover: holdoverSlice.reducer },
+    reducer: { holdover: holdoverSlice.reducer, notice: noticeSlice.reducer },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },
@@ -26,7 +27,12 @@ export function createHoldoverStore(gatewayFields) {
         serializableCheck: false,
       }).prepend(middleware),
   });
-  return { ...extra, dispatch, getHoldover: () => getState().holdover };
+  return {
+    ...extra,
+    dispatch,
+    getHoldover: () => getState().holdover,
+    getNotice: () => getState().notice,
+  };
 }
 
 /** Starts a timer at START_AT for FREEZING_RAIN_INPUTS with the fields of `inputs`. */

@@ -1,5 +1,6 @@
 import { createFrameAssembler, encodeJson } from '../../../peer/radio/framing.js';
 import { COMPANION_SERVICE, CROSSCHECK_SERVICE } from '../../../peer/radio/gatt.js';
+import { noticeDismissed } from '../../../store/notices/noticeSlice.js';
 import { forgetPeer } from '../../../store/peers/peerThunks.js';
 import {
   createPairedDevices,
@@ -107,7 +108,8 @@ describe.each(['peripheral', 'central'])('on the %s', (role) => {
   test('a forgotten peer changes nothing', async () => {
     const [device, forgottenDevice] = getDevices();
 
-    await device.dispatch(forgetPeer(forgottenDevice.getState().settings.deviceId));
+    device.dispatch(forgetPeer(forgottenDevice.getState().settings.deviceId));
+    device.dispatch(noticeDismissed());
     forgottenDevice.toggleItem('taxi:0');
     await jest.advanceTimersByTimeAsync(30_000);
 
