@@ -1,13 +1,20 @@
 import { Component } from 'react';
+import { ServicesContext } from '../context/ServicesProvider.js';
 import { Button } from './Button.js';
 import { StatusView } from './StatusView.js';
 
-/** Contains a rendering error. Shows `fallback` when given, otherwise an error state with a retry. */
+/** Contains and logs a rendering error. Shows `fallback`, or else an error state with a retry. */
 export class ErrorBoundary extends Component {
+  static contextType = ServicesContext;
+
   state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    this.context.logger.logError('render', error);
   }
 
   render() {

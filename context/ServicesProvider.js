@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-const ServicesContext = createContext(null);
+export const ServicesContext = createContext(null);
 
 export function ServicesProvider({ services, children }) {
   return <ServicesContext value={services}>{children}</ServicesContext>;

@@ -3,19 +3,27 @@ import { createPeerServices } from '../peer/createPeerServices.js';
 import { addListeners } from './addListeners.js';
 import { handbookApi } from './handbook/handbookApi.js';
 import { appLaunched } from './lifecycleActions.js';
+import { reconcilePackages } from './packages/reconcilePackages.js';
 import { createPersistence } from './persistence/createPersistence.js';
-import { selectHasReadError } from './persistence/persistenceSlice.js';
+import { selectLoadFailure } from './persistence/persistenceSlice.js';
+import { withStorageFailures } from './persistence/withStorageFailures.js';
 import { rootReducer } from './rootReducer.js';
 import { selectDeviceId, settingsChanged } from './settings/settingsSlice.js';
+import { STORED_SLICES } from './storedSlices.js';
 
 /**
- * Creates the store and loads the stored state into it.
+ * Creates the store and loads the stored state into it; `loadOptions` are those of loadState.
  * Thunks and listeners receive the services, the peer layer and `persistence` as `extra`.
  */
-export async function createAppStore(services) {
-  const persistence = createPersistence(services.fileStorage);
-  const extra = { ...services, ...createPeerServices(services), persistence };
-  const listenerMiddleware = createListenerMiddleware({ extra });
+export async function createAppStore(services, loadOptions) {
+  const { logger } = services;
+  const fileStorage = withStorageFailures(services.fileStorage);
+  const persistence = createPersistence({ fileStorage, logger }, STORED_SLICES);
+  const extra = { ...services, ...createPeerServices(services), fileStorage, persistence };
+  const listenerMiddleware = createListenerMiddleware({
+    extra,
+    onError: (error) => logger.logError('store/listener', error),
+  });
   addListeners(listenerMiddleware.startListening);
 
   const store = configureStore({
@@ -33,13 +41,14 @@ export async function createAppStore(services) {
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 
-  await persistence.start(store);
+  await persistence.loadInto(store, loadOptions);
   // Launch listeners would act on default values, for example by cancelling scheduled alarms.
-  if (selectHasReadError(store.getState())) return store;
+  if (selectLoadFailure(store.getState())) return store;
 
   if (!selectDeviceId(store.getState())) {
     store.dispatch(settingsChanged({ deviceId: services.crypto.createUuid() }));
   }
+  await store.dispatch(reconcilePackages());
   store.dispatch(appLaunched());
   return store;
 }

@@ -1,5 +1,8 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
+/** Precedes appLaunched. The payload lists each `feature` of storedSlices.js that has lost data. */
+export const storedDataDamaged = createAction('lifecycle/storedDataDamaged');
+
 /** Dispatched once, after the stored state has been loaded. */
 export const appLaunched = createAction('lifecycle/appLaunched');
 export const appForegrounded = createAction('lifecycle/appForegrounded');

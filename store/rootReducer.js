@@ -12,6 +12,7 @@ import { noticeSlice } from './notices/noticeSlice.js';
 import { packagesSlice } from './packages/packagesSlice.js';
 import { peersSlice } from './peers/peersSlice.js';
 import { peerStatusSlice } from './peers/peerStatusSlice.js';
+import { damagedDataSlice } from './persistence/damagedDataSlice.js';
 import { persistenceSlice } from './persistence/persistenceSlice.js';
 import { serverSlice } from './server/serverSlice.js';
 import { serverStatusSlice } from './server/serverStatusSlice.js';
@@ -26,6 +27,7 @@ export const rootReducer = combineSlices(
   checklistSlice,
   crewRestSlice,
   currentStepsSlice,
+  damagedDataSlice,
   dutySlice,
   entitlementSlice,
   handbookApi,

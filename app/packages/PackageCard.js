@@ -13,7 +13,11 @@ import { useSheet } from '../../hooks/useSheet.js';
 import { selectActivePackageId } from '../../store/packages/packagesSlice.js';
 import { removePackage } from '../../store/packages/packageThunks.js';
 
-const SOURCE_LABELS = { zip: 'From a ZIP file', server: 'From the airline server' };
+const SOURCE_LABELS = {
+  zip: 'From a ZIP file',
+  server: 'From the airline server',
+  recovered: 'Recovered without its version',
+};
 
 export function PackageCard({ qrhPackage }) {
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import { useDispatch, useStore } from 'react-redux';
 import { useServices } from '../../context/ServicesProvider.js';
 import { assertZipSize } from '../../domain/qrh/limits.js';
 import { PackageError } from '../../domain/qrh/PackageError.js';
-import { selectInstallRisks } from '../../store/packages/installRisks.js';
+import { selectInstallRisks } from '../../store/installation/installRisks.js';
 import {
   activatePackage,
   discardStagedPackage,

@@ -1,6 +1,6 @@
 import { useStore } from 'react-redux';
 import { useSheet } from '../../hooks/useSheet.js';
-import { selectInstallRisks } from '../../store/packages/installRisks.js';
+import { selectInstallRisks } from '../../store/installation/installRisks.js';
 import { installDownloadedPackage } from '../../store/server/downloadThunks.js';
 import { InstallRiskList } from '../packages/InstallRiskList.js';
 import { useFinishInstall } from '../packages/useFinishInstall.js';

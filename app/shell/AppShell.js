@@ -4,7 +4,7 @@ import { Appearance, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ErrorBoundary } from '../../components/ErrorBoundary.js';
 import { useTheme } from '../../context/ThemeProvider.js';
-import { selectHasReadError } from '../../store/persistence/persistenceSlice.js';
+import { selectLoadFailure } from '../../store/persistence/persistenceSlice.js';
 import { selectSettings } from '../../store/settings/settingsSlice.js';
 import { RootNavigator } from '../navigation/RootNavigator.js';
 import { UnreadableStateScreen } from './UnreadableStateScreen.js';
@@ -12,7 +12,7 @@ import { UnreadableStateScreen } from './UnreadableStateScreen.js';
 export function AppShell({ onReloadStore }) {
   const { colors, scheme } = useTheme();
   const themeSetting = useSelector((state) => selectSettings(state).theme);
-  const hasReadError = useSelector(selectHasReadError);
+  const loadFailure = useSelector(selectLoadFailure);
 
   // Makes the system bars, pickers and permission dialogs follow the app's theme.
   useEffect(() => {
@@ -23,7 +23,11 @@ export function AppShell({ onReloadStore }) {
     <View style={[styles.shell, { backgroundColor: colors.background }]}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <ErrorBoundary>
-        {hasReadError ? <UnreadableStateScreen onReloadStore={onReloadStore} /> : <RootNavigator />}
+        {loadFailure ? (
+          <UnreadableStateScreen failure={loadFailure} onReloadStore={onReloadStore} />
+        ) : (
+          <RootNavigator />
+        )}
       </ErrorBoundary>
     </View>
   );

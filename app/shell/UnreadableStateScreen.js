@@ -1,30 +1,27 @@
-import { useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { StatusView } from '../../components/StatusView.js';
-import { quarantineUnreadableState } from '../../store/persistence/persistenceThunks.js';
 
-export function UnreadableStateScreen({ onReloadStore }) {
-  const dispatch = useDispatch();
-  const [hasStorageError, setHasStorageError] = useState(false);
+const CAUSE_TEXTS = {
+  stateNewer: 'A newer version of Crosscheck saved it. Update the app to open all of it.',
+  storageFailed: 'The storage is not available. Restarting the device may help.',
+};
 
-  function handleUsePreviousSave() {
-    dispatch(quarantineUnreadableState()).then(onReloadStore, () => setHasStorageError(true));
-  }
+export function UnreadableStateScreen({ failure, onReloadStore }) {
+  const causeText = CAUSE_TEXTS[failure.code] ?? 'The last save is damaged.';
 
   return (
     <StatusView
       icon="alert-circle-outline"
       tone="caution"
       title="Saved data could not be read"
-      message="Nothing has been overwritten. If you continue from the previous save, review your checklists, duty and alarms."
+      message={`${causeText} The previous save keeps your handbook; review your checklists, duty and alarms in it.`}
     >
-      {hasStorageError && (
-        <Banner message="The storage is not available. Restart the device and try again." />
-      )}
-      <Button label="Try again" onPress={onReloadStore} />
-      <Button label="Use the previous save" variant="secondary" onPress={handleUsePreviousSave} />
+      <Button label="Use the previous save" onPress={() => onReloadStore({ isRecovery: true })} />
+      <Button
+        label="Try again"
+        variant="secondary"
+        onPress={() => onReloadStore({ isRecovery: false })}
+      />
     </StatusView>
   );
 }

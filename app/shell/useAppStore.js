@@ -2,18 +2,18 @@ import { useEffect, useState } from 'react';
 import { createAppStore } from '../../store/createAppStore.js';
 import { appClosed } from '../../store/lifecycleActions.js';
 
-/** Returns the store, which is null until the stored state has loaded. */
+/** `store` is null until the stored state has loaded. `reloadStore` takes the options of loadState. */
 export function useAppStore(services) {
   const [store, setStore] = useState(null);
-  const [reloadCount, setReloadCount] = useState(0);
+  const [loadOptions, setLoadOptions] = useState({ isRecovery: false });
 
   useEffect(() => {
-    const storePromise = createAppStore(services);
+    const storePromise = createAppStore(services, loadOptions);
     storePromise.then(setStore);
     return () => {
       storePromise.then((createdStore) => createdStore.dispatch(appClosed()));
     };
-  }, [services, reloadCount]);
+  }, [services, loadOptions]);
 
-  return { store, reloadStore: () => setReloadCount(reloadCount + 1) };
+  return { store, reloadStore: setLoadOptions };
 }

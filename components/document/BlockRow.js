@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeProvider.js';
+import { ErrorBoundary } from '../ErrorBoundary.js';
 import { ActionBlockHeading } from './blocks/ActionBlockHeading.js';
 import { ActionRow } from './blocks/ActionRow.js';
 import { CalloutBlock } from './blocks/CalloutBlock.js';
@@ -12,6 +13,7 @@ import { ListBlock } from './blocks/ListBlock.js';
 import { SectionHeading } from './blocks/SectionHeading.js';
 import { TableBlock } from './blocks/TableBlock.js';
 import { TextBlock } from './blocks/TextBlock.js';
+import { UnreadableBlock } from './blocks/UnreadableBlock.js';
 import { TrimCalculator } from './checklist/TrimCalculator.js';
 
 const BLOCK_COMPONENTS = {
@@ -28,6 +30,7 @@ const BLOCK_COMPONENTS = {
   tablePage: TableBlock,
   image: ImageBlock,
   trimCalculator: TrimCalculator,
+  unreadable: UnreadableBlock,
 };
 
 // Draws this row's part of each enclosing condition rail and memory item box.
@@ -59,13 +62,14 @@ export const BlockRow = memo(function BlockRowContent({ row, onToggleSection }) 
   return (
     <Frames frames={frames}>
       {/* The key keeps a recycled cell from inheriting another block's scroll offset or state. */}
-      <Block
-        key={key}
-        document={document}
-        block={block}
-        isExpanded={isExpanded}
-        onToggle={() => onToggleSection(key)}
-      />
+      <ErrorBoundary key={key} fallback={<UnreadableBlock />}>
+        <Block
+          document={document}
+          block={block}
+          isExpanded={isExpanded}
+          onToggle={() => onToggleSection(key)}
+        />
+      </ErrorBoundary>
     </Frames>
   );
 });

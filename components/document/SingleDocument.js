@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useDocument } from '../../hooks/useHandbook.js';
+import { ErrorBoundary } from '../ErrorBoundary.js';
 import { DocumentList } from './DocumentList.js';
 import { QueryFallback } from './QueryFallback.js';
 
@@ -14,5 +15,9 @@ export function SingleDocument({ summary, initialItemId }) {
 
   if (!document) return <QueryFallback query={query} />;
   // The key makes each document start at its first step.
-  return <DocumentList key={document.id} initialItemId={initialItemId} {...listProps} />;
+  return (
+    <ErrorBoundary key={document.id}>
+      <DocumentList initialItemId={initialItemId} {...listProps} />
+    </ErrorBoundary>
+  );
 }

@@ -1,6 +1,6 @@
 // User actions on a Playwright page, shared by the end-to-end tests and the screenshot scenarios.
 // Screens under the current one stay in the document, so every locator filters for visibility.
-import { STORED_STATE_VERSION } from '../../store/persistence/storedSchema.js';
+import { buildStateFiles } from '../../test/support/storedState.js';
 
 export const getText = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).last();
@@ -30,13 +30,15 @@ export async function openTab(page, tabId) {
 /** Starts the app again from a stored state that holds only `slices`. */
 export async function reloadWithState(page, slices) {
   await getText(page, 'Import ZIP').waitFor();
-  const json = JSON.stringify({ ...slices, _persist: { version: STORED_STATE_VERSION } });
-  await page.evaluate((content) => {
-    const { fileStorage } = window.previewServices;
-    // Keeps a save of the running app from superseding this state.
-    fileStorage.moveFile = async () => {};
-    return fileStorage.writeFile('state/1000.json', content);
-  }, json);
+  await page.evaluate(
+    async (files) => {
+      const { fileStorage } = window.previewServices;
+      // Keeps a save of the running app from superseding this state.
+      fileStorage.moveFile = () => new Promise(() => {});
+      for (const file of files) await fileStorage.writeFile(...file);
+    },
+    buildStateFiles(slices, 1000),
+  );
   await page.reload();
 }
 

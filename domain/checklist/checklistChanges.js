@@ -6,14 +6,42 @@
 //   expansion     { sectionId, expanded }
 //   sectionReset  { sectionId }                   Removes the section's older item changes.
 //   fullReset     {}                              Removes every older change.
-import { isNewer } from '../sync/lastWriteWins.js';
+import { object } from 'yup';
+import {
+  createEnumSchema,
+  createMapSchema,
+  createOptionalSchema,
+  flagSchema,
+  requiredTextSchema,
+} from '../schemaFields.js';
+import { isNewer, WRITE_STAMP_FIELDS } from '../sync/lastWriteWins.js';
 
-export const EMPTY_CHANGES = { items: {}, expansions: {}, sectionResets: {}, fullReset: null };
+const createChangeSchema = (type, fields) =>
+  object({ type: createEnumSchema([type]), ...WRITE_STAMP_FIELDS, ...fields });
+
+export const changesSchema = object({
+  items: createMapSchema(
+    createChangeSchema('item', {
+      sectionId: requiredTextSchema,
+      itemId: requiredTextSchema,
+      checked: flagSchema,
+    }),
+  ),
+  expansions: createMapSchema(
+    createChangeSchema('expansion', { sectionId: requiredTextSchema, expanded: flagSchema }),
+  ),
+  sectionResets: createMapSchema(
+    createChangeSchema('sectionReset', { sectionId: requiredTextSchema }),
+  ),
+  fullReset: createOptionalSchema(createChangeSchema('fullReset')),
+});
+
+export const EMPTY_CHANGES = changesSchema.cast({});
 
 const SIMULTANEOUS_CHECK_WINDOW_MS = 1500;
 
-const filterValues = (object, predicate) =>
-  Object.fromEntries(Object.entries(object).filter(([, value]) => predicate(value)));
+const filterValues = (map, predicate) =>
+  Object.fromEntries(Object.entries(map).filter(([, value]) => predicate(value)));
 
 /** Returns `changes` with `change` merged in, or the same object when `change` is superseded. */
 export function applyChange(changes, change) {

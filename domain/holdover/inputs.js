@@ -1,24 +1,33 @@
+import { number, object } from 'yup';
+import {
+  createEnumSchema,
+  createOptionalSchema,
+  flagSchema,
+  optionalTextSchema,
+} from '../schemaFields.js';
 import { HOUR_MS } from '../time/units.js';
+
+export const FLUID_TYPES = [1, 2, 3, 4];
+export const DILUTIONS = [100, 75, 50];
+export const OAT_RANGE_C = { min: -50, max: 30 };
 
 /**
  * A null `fluidId` selects the generic table; any other null is an input that is not entered.
  * `surface` and `rampTestSpeed` default to the values with the shorter times.
  */
-export const DEFAULT_INPUTS = {
-  authority: 'FAA',
-  fluidType: null,
-  fluidId: null,
-  dilution: 100,
-  surface: 'composite',
-  rampTestSpeed: 'low',
-  weatherCondition: null,
-  oatC: null,
-  flapsDeployed: false,
-};
+export const inputsSchema = object({
+  authority: createEnumSchema(['FAA', 'TC']).default('FAA'),
+  fluidType: createOptionalSchema(createEnumSchema(FLUID_TYPES)),
+  fluidId: optionalTextSchema,
+  dilution: createEnumSchema(DILUTIONS).nullable().default(100),
+  surface: createEnumSchema(['aluminum', 'composite']).nullable().default('composite'),
+  rampTestSpeed: createEnumSchema(['low', 'middle', 'high']).default('low'),
+  weatherCondition: optionalTextSchema,
+  oatC: createOptionalSchema(number()),
+  flapsDeployed: flagSchema,
+});
 
-export const FLUID_TYPES = [1, 2, 3, 4];
-export const DILUTIONS = [100, 75, 50];
-export const OAT_RANGE_C = { min: -50, max: 30 };
+export const DEFAULT_INPUTS = inputsSchema.cast({});
 
 /** The inputs that the pilot observes, which become stale after OBSERVATION_MAX_AGE_MS. */
 export const OBSERVED_INPUT_NAMES = ['oatC', 'weatherCondition'];

@@ -1,7 +1,16 @@
-// A timer is `{ startAt, holds, limits }`. `holds` are instants. `limits` is
-// `{ minMinutes, maxMinutes }`, or null while a shared timer lacks an input.
+import { number, object } from 'yup';
+import { createListSchema, createOptionalSchema, instantSchema } from '../schemaFields.js';
 import { getPreviousClockInstant } from '../time/intervals.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units.js';
+
+export const timerSchema = object({
+  startAt: instantSchema,
+  holds: createListSchema(instantSchema),
+  // Null while a shared timer lacks an input.
+  limits: createOptionalSchema(
+    object({ minMinutes: number().required(), maxMinutes: number().required() }),
+  ),
+});
 
 /** The longest published holdover time (FAA Table 1). */
 export const MAX_START_AGE_HOURS = 12;

@@ -1,50 +1,29 @@
-import { array, boolean, number, object, string } from 'yup';
+import { array, number, object, string } from 'yup';
+import { optionalTextSchema, requiredTextSchema } from '../schemaFields.js';
+import { serverRecordSchema } from '../versions/recordSchema.js';
 import { ServerError } from './ServerError.js';
+
+export const firebaseConfigSchema = object({
+  apiKey: requiredTextSchema,
+  // The project id becomes part of the functions' host name.
+  projectId: requiredTextSchema.matches(/^[a-z0-9-]+$/),
+  appId: requiredTextSchema,
+});
 
 const serverConfigSchema = object({
   airlineName: string().trim().required().max(80),
-  firebase: object({
-    apiKey: string().required(),
-    // The project id becomes part of the functions' host name.
-    projectId: string()
-      .required()
-      .matches(/^[a-z0-9-]+$/),
-    appId: string().required(),
-  }),
+  firebase: firebaseConfigSchema,
 });
 
-const listingsSchema = array(
-  object({
-    id: string().required(),
-    aircraftType: string().required(),
-    qrhVersion: string().required(),
-    effectiveDate: string()
-      .matches(/^\d{4}-\d{2}-\d{2}$/)
-      .nullable()
-      .default(null),
-    checksum: string()
-      .required()
-      .matches(/^[0-9a-f]{64}$/),
-    sizeBytes: number().required().integer().positive(),
-  }),
-);
-
-// The rules do not validate what an administrator writes in the Firebase console.
-const versionRecordsSchema = array(
-  object({
-    id: string().required(),
-    airlineId: string().required(),
-    ownerId: string().nullable().default(null),
-    isPublished: boolean().required(),
-    name: string().required(),
-    installed: string().ensure(),
-    latest: string().nullable().default(null),
-    storeId: string().nullable().default(null),
-    notes: string().ensure(),
-    archived: boolean().default(false),
-    updatedAt: number().default(0),
-  }),
-);
+/** A listing is a `packages` document: the description of one published package. */
+export const listingSchema = object({
+  id: requiredTextSchema,
+  aircraftType: requiredTextSchema,
+  qrhVersion: requiredTextSchema,
+  effectiveDate: optionalTextSchema.matches(/^\d{4}-\d{2}-\d{2}$/),
+  checksum: requiredTextSchema.matches(/^[0-9a-f]{64}$/),
+  sizeBytes: number().required().integer().positive(),
+});
 
 function parseReply(schema, reply, errorCode) {
   try {
@@ -58,9 +37,8 @@ function parseReply(schema, reply, errorCode) {
 export const parseServerConfig = (text) =>
   parseReply(serverConfigSchema.json(), text.trim(), 'invalidServerConfig');
 
-/** A listing is a `packages` document: the description of one published package. */
 export const parseListings = (documents) =>
-  parseReply(listingsSchema, documents, 'invalidResponse');
+  parseReply(array(listingSchema), documents, 'invalidResponse');
 
 export const parseVersionRecords = (documents) =>
-  parseReply(versionRecordsSchema, documents, 'invalidResponse');
+  parseReply(array(serverRecordSchema), documents, 'invalidResponse');

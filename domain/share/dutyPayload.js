@@ -4,15 +4,10 @@ import { listRotationTimes } from '../crewRest/rotations.js';
 import { getActualReportAt } from '../ftl/delayedReporting.js';
 import { findReportError } from '../ftl/reportTimes.js';
 import { listSectorTimes } from '../ftl/sectorTimes.js';
+import { createEnumSchema } from '../schemaFields.js';
 import { DAY_MS } from '../time/units.js';
 import { dutyPayloadSchema } from './dutySchema.js';
-import {
-  createEnumSchema,
-  findVersionError,
-  matchesSchema,
-  readDeviceName,
-  versionSchema,
-} from './payloadFields.js';
+import { findVersionError, matchesSchema, readDeviceName, versionSchema } from './payloadFields.js';
 
 const PAYLOAD_TYPE = 'crosscheck.duty';
 const PAYLOAD_VERSION = 1;

@@ -5,8 +5,9 @@ import { REST_ROLES } from '../crewRest/restCrews.js';
 import { MAX_ENTRY_MINUTES } from '../ftl/entryLimits.js';
 import { MAX_SECTOR_COUNT } from '../ftl/sectors.js';
 import tables from '../ftl/tables.json' with { type: 'json' };
+import { createEnumSchema, createIntegerSchema } from '../schemaFields.js';
 import { MINUTE_MS, MINUTES_PER_DAY } from '../time/units.js';
-import { createEnumSchema, createIntegerSchema, instantSchema } from './payloadFields.js';
+import { sharedInstantSchema } from './payloadFields.js';
 
 // An unknown key may affect the sender's limit, so it is refused instead of ignored.
 const createRecordSchema = (fields) => object(fields).required().noUnknown();
@@ -16,7 +17,7 @@ const flagSchema = boolean().required();
 const facilityClassSchema = createEnumSchema([1, 2, 3]);
 const offsetMinutesSchema = createIntegerSchema(-12 * 60, 14 * 60);
 const elapsedMinutesSchema = createIntegerSchema(0, 366 * MINUTES_PER_DAY).nullable();
-const minuteInstantSchema = instantSchema.test({
+const minuteInstantSchema = sharedInstantSchema.test({
   name: 'wholeMinute',
   skipAbsent: true,
   test: (instant) => instant % MINUTE_MS === 0,
@@ -53,7 +54,7 @@ const dutySchema = createRecordSchema({
   id: idSchema,
   reportAt: minuteInstantSchema,
   localOffsetMinutes: offsetMinutesSchema,
-  savedAt: instantSchema,
+  savedAt: sharedInstantSchema,
   augmentation: createEnumSchema(['none', '3FC', '4FC']),
   facilityClass: facilityClassSchema,
   cabinFacilityClass: facilityClassSchema,
@@ -85,8 +86,8 @@ const restPeriodSchema = createRecordSchema({
   id: idSchema,
   role: createEnumSchema(Object.keys(REST_ROLES)),
   crewLabel: string().required().max(MAX_LABEL_LENGTH),
-  startAt: instantSchema,
-  endAt: instantSchema,
+  startAt: sharedInstantSchema,
+  endAt: sharedInstantSchema,
 });
 
 export const dutyPayloadSchema = object({

@@ -1,15 +1,11 @@
 // The payload of the companion protocol, which ignores unknown keys.
 import { array, boolean, number, object, string } from 'yup';
-import { DILUTIONS, FLUID_TYPES } from '../holdover/inputs.js';
+import { FLUID_TYPES, inputsSchema } from '../holdover/inputs.js';
 import { MAX_START_AGE_HOURS } from '../holdover/timer.js';
 import { WEATHER_CONDITIONS } from '../holdover/weatherConditions.js';
+import { createEnumSchema, createIntegerSchema } from '../schemaFields.js';
 import { DAY_MS, SECOND_MS } from '../time/units.js';
-import {
-  createEnumSchema,
-  createIntegerSchema,
-  instantSchema,
-  versionSchema,
-} from './payloadFields.js';
+import { sharedInstantSchema, versionSchema } from './payloadFields.js';
 
 export const PAYLOAD_TYPE = 'noice.share';
 
@@ -36,20 +32,17 @@ const timerSchema = object({
   holdMarksSec: array(secondsSchema).nullable(),
 });
 
-const exactInputsSchema = object({
-  fluidType: createEnumSchema(FLUID_TYPES),
-  fluidId: string().defined().nullable(),
-  // These two can be null when `fluidType` does not use them.
-  dilution: createEnumSchema(DILUTIONS).nullable(),
-  surface: createEnumSchema(['aluminum', 'composite']).nullable(),
-  rampTestSpeed: createEnumSchema(['low', 'middle', 'high']),
+// `dilution` and `surface` can be null when `fluidType` does not use them.
+const exactInputsSchema = inputsSchema.pick(['dilution', 'surface', 'rampTestSpeed']).shape({
+  fluidType: inputsSchema.fields.fluidType.required(),
+  fluidId: inputsSchema.fields.fluidId.defined(),
   weatherCondition: createEnumSchema(WEATHER_CONDITIONS.map(({ id }) => id)),
 });
 
 const extensionSchema = object({
   inputs: exactInputsSchema.required().noUnknown(),
   timer: object({
-    startAt: instantSchema,
+    startAt: sharedInstantSchema,
     minMinutes: limitMinutesSchema,
     maxMinutes: limitMinutesSchema,
   })

@@ -1,14 +1,11 @@
-import { mixed, number } from 'yup';
+import { number } from 'yup';
+import { createIntegerSchema } from '../schemaFields.js';
 
 const MAX_NAME_LENGTH = 40;
 const MIN_INSTANT = Date.UTC(2000, 0);
 const MAX_INSTANT = Date.UTC(2100, 0);
 
-export const createIntegerSchema = (min, max) => number().required().integer().min(min).max(max);
-
-export const createEnumSchema = (values) => mixed().required().oneOf(values);
-
-export const instantSchema = createIntegerSchema(MIN_INSTANT, MAX_INSTANT);
+export const sharedInstantSchema = createIntegerSchema(MIN_INSTANT, MAX_INSTANT);
 
 export const versionSchema = number().required().integer();
 

@@ -1,3 +1,7 @@
+import { instantSchema, requiredTextSchema } from '../schemaFields.js';
+
+export const WRITE_STAMP_FIELDS = { updatedAt: instantSchema, updatedBy: requiredTextSchema };
+
 /** Stamps a change later than every change seen, so a clock that runs behind cannot lose it. */
 export const createStamp = (deviceId, now, latestUpdatedAt) => ({
   updatedAt: Math.max(now, latestUpdatedAt + 1),

@@ -1,17 +1,34 @@
-/**
- * The synced records of one account, last read at `syncedAt`. Each map is keyed by record id:
- * - `serverRecords`: the server's records as last seen.
- * - `pendingChanges`: `{ id, updatedAt, record }` to upload, where a null `record` is a deletion.
- * - `deviceFields`: this device's `{ installed, archived }` for a published record.
- */
-export const EMPTY_REGISTER = {
-  serverRecords: {},
-  pendingChanges: {},
-  deviceFields: {},
-  syncedAt: null,
-};
+import { object } from 'yup';
+import {
+  createMapSchema,
+  instantSchema,
+  optionalInstantSchema,
+  requiredTextSchema,
+} from '../schemaFields.js';
+import { recordSchema, serverRecordSchema } from './recordSchema.js';
 
-const DEFAULT_DEVICE_FIELDS = { installed: '', archived: false };
+const deviceFieldsSchema = recordSchema.pick(['installed', 'archived']);
+
+/** The synced records of one account, last read at `syncedAt`. Each map is keyed by record id. */
+export const registerSchema = object({
+  // The server's records as last seen.
+  serverRecords: createMapSchema(serverRecordSchema),
+  // The changes to upload, where a null `record` is a deletion.
+  pendingChanges: createMapSchema(
+    object({
+      id: requiredTextSchema,
+      updatedAt: instantSchema,
+      record: serverRecordSchema.nullable(),
+    }),
+  ),
+  // This device's own fields of a published record.
+  deviceFields: createMapSchema(deviceFieldsSchema),
+  syncedAt: optionalInstantSchema,
+});
+
+export const EMPTY_REGISTER = registerSchema.cast({});
+
+const DEFAULT_DEVICE_FIELDS = deviceFieldsSchema.cast({});
 
 /** Identifies the register of `account`. Null for an account that cannot sync. */
 export const getAccountKey = (account) =>

@@ -1,13 +1,24 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { DEFAULT_ALTITUDE_INPUTS } from '../../domain/altitude/altitudeInputs.js';
+import { mixed, object } from 'yup';
+import {
+  DEFAULT_ALTITUDE_INPUTS,
+  isValidAltitudeInput,
+} from '../../domain/altitude/altitudeInputs.js';
+import { createMapSchema } from '../../domain/schemaFields.js';
 import { isFarFuture } from '../../domain/sync/clockSkew.js';
-import { isNewer } from '../../domain/sync/lastWriteWins.js';
+import { isNewer, WRITE_STAMP_FIELDS } from '../../domain/sync/lastWriteWins.js';
 import { clockSetBack } from '../peers/clockActions.js';
+
+export const altitudeSchema = object({
+  inputs: createMapSchema(object({ value: mixed().required(), ...WRITE_STAMP_FIELDS })),
+}).test('inputs', 'inputs holds a value that is invalid for its name', ({ inputs }) =>
+  Object.entries(inputs).every(([name, { value }]) => isValidAltitudeInput(name, value)),
+);
 
 /** `inputs` maps the name of each input ever edited to `{ value, updatedAt, updatedBy }`. */
 export const altitudeSlice = createSlice({
   name: 'altitude',
-  initialState: { inputs: {} },
+  initialState: altitudeSchema.cast({}),
   reducers: {
     altitudeInputChanged(state, { payload: { name, value, updatedAt, updatedBy } }) {
       const input = { value, updatedAt, updatedBy };

@@ -1,10 +1,23 @@
 import { createSlice, original } from '@reduxjs/toolkit';
-import { applyChange, EMPTY_CHANGES } from '../../domain/checklist/checklistChanges.js';
+import { object, string } from 'yup';
+import {
+  applyChange,
+  changesSchema,
+  EMPTY_CHANGES,
+} from '../../domain/checklist/checklistChanges.js';
+import { instantSchema } from '../../domain/schemaFields.js';
 import { isFarFuture } from '../../domain/sync/clockSkew.js';
 import { isHandbookChanged } from '../packages/packagesSlice.js';
 import { clockSetBack } from '../peers/clockActions.js';
 
-const INITIAL_STATE = { changes: EMPTY_CHANGES, cgText: '', cgEnteredAt: 0, latestUpdatedAt: 0 };
+export const checklistSchema = object({
+  changes: changesSchema.default(EMPTY_CHANGES),
+  cgText: string().default(''),
+  cgEnteredAt: instantSchema.default(0),
+  latestUpdatedAt: instantSchema.default(0),
+});
+
+const INITIAL_STATE = checklistSchema.cast({});
 
 function mergeChange(state, change) {
   const changes = applyChange(state.changes, change);

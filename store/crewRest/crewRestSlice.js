@@ -1,17 +1,26 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { boolean, mixed, number, object } from 'yup';
+import { MAX_REST_ALERT_MINUTES } from '../../domain/crewRest/restNotifications.js';
+import {
+  createIntegerSchema,
+  createListSchema,
+  createOptionalSchema,
+} from '../../domain/schemaFields.js';
 import { isDutyEnded } from '../ftl/dutySlice.js';
 
 const findPeriod = (state, id) => state.periods.find((period) => period.id === id);
 
+export const crewRestSchema = object({
+  /** `[{ id, role, crewLabel, startAt, endAt, alarmOn }]`, ordered by `startAt`. */
+  periods: createListSchema(mixed()),
+  /** null, `{ isArmed: true }` to run from the planned start, or `{ startedAt }`. */
+  cruiseTimer: createOptionalSchema(object({ isArmed: boolean(), startedAt: number() })),
+  restAlertMinutes: createIntegerSchema(0, MAX_REST_ALERT_MINUTES).default(5),
+});
+
 export const crewRestSlice = createSlice({
   name: 'crewRest',
-  initialState: {
-    /** `[{ id, role, crewLabel, startAt, endAt, alarmOn }]`, ordered by `startAt`. */
-    periods: [],
-    /** null, `{ isArmed: true }` to run from the planned start, or `{ startedAt }`. */
-    cruiseTimer: null,
-    restAlertMinutes: 5,
-  },
+  initialState: crewRestSchema.cast({}),
   reducers: {
     /** Alarms belong to this device: a period keeps its stored `alarmOn`, whatever the payload says. */
     restPeriodsReplaced(state, { payload: periods }) {

@@ -1,16 +1,23 @@
 import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { mixed, object } from 'yup';
+import {
+  createListSchema,
+  createOptionalSchema,
+  flagSchema,
+  optionalTextSchema,
+} from '../../domain/schemaFields.js';
 import { getZoneOffsetMinutes } from '../../domain/time/timeZones.js';
 
-const initialState = {
-  current: null,
-  history: [],
-  homeBaseTimeZone: null,
-  isHomeBaseConfirmed: false,
-  hasFrm: false,
-  isUtcEntry: false,
+export const dutyStateSchema = object({
+  current: createOptionalSchema(mixed()),
+  history: createListSchema(mixed()),
+  homeBaseTimeZone: optionalTextSchema,
+  isHomeBaseConfirmed: flagSchema,
+  hasFrm: flagSchema,
+  isUtcEntry: flagSchema,
   // Fields of the previous duty that preset the next one.
-  presets: {},
-};
+  presets: mixed().default({}),
+});
 
 function updatePresets(state) {
   const { needsConfirmation, crewType, postFlightMinutes } = state.current;
@@ -19,7 +26,7 @@ function updatePresets(state) {
 
 export const dutySlice = createSlice({
   name: 'duty',
-  initialState,
+  initialState: dutyStateSchema.cast({}),
   reducers: {
     dutyStarted(state, { payload: duty }) {
       state.current = duty;

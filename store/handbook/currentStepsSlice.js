@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { object } from 'yup';
 import { MAX_ENTRY_AGE_MS } from '../../domain/checklist/entryAge.js';
+import { createMapSchema, instantSchema, requiredTextSchema } from '../../domain/schemaFields.js';
 import { isFarFuture } from '../../domain/sync/clockSkew.js';
 import { isFullReset } from '../checklist/checklistSlice.js';
 import { isHandbookChanged } from '../packages/packagesSlice.js';
@@ -9,10 +11,14 @@ import { getSharedTime } from '../peers/peersSlice.js';
 const keepMarksAfter = (marks, instant) =>
   Object.fromEntries(Object.entries(marks).filter(([, { markedAt }]) => markedAt > instant));
 
+export const currentStepsSchema = createMapSchema(
+  object({ itemId: requiredTextSchema, markedAt: instantSchema }),
+);
+
 /** The step that the reader marked in each procedure: `{ [documentId]: { itemId, markedAt } }`. */
 export const currentStepsSlice = createSlice({
   name: 'currentSteps',
-  initialState: {},
+  initialState: currentStepsSchema.cast({}),
   reducers: {
     currentStepToggled(state, { payload: { documentId, itemId, markedAt } }) {
       if (state[documentId]?.itemId === itemId) delete state[documentId];

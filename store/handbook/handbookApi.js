@@ -1,10 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { createApi, skipToken } from '@reduxjs/toolkit/query/react';
+import { getFailure } from '../../domain/failure.js';
 import { isApplicable } from '../../domain/qrh/applicability.js';
 import {
   getImagePath,
   readCatalog,
   readDocument,
+  readDocumentOrPlaceholder,
   readEmergencyIndex,
   readSearchEntries,
 } from '../packages/packageFiles.js';
@@ -15,9 +17,10 @@ const filterByMsn = (entries, msn) =>
 
 async function runFileQuery(readData, { extra, dispatch }) {
   try {
-    return { data: await readData(extra.fileStorage, dispatch) };
+    return { data: await readData(extra, dispatch) };
   } catch (error) {
-    return { error: { message: error.message } };
+    extra.logger.logError('handbook/read', error);
+    return { error: getFailure(error) };
   }
 }
 
@@ -27,17 +30,18 @@ export const handbookApi = createApi({
   baseQuery: runFileQuery,
   // Package files are immutable.
   keepUnusedDataFor: Infinity,
+  tagTypes: ['TabDocuments'],
   endpoints: (build) => ({
     getEmergencyIndex: build.query({
       query:
         ({ packageId, msn }) =>
-        async (fileStorage) =>
-          filterByMsn(await readEmergencyIndex(fileStorage, packageId), msn),
+        async (services) =>
+          filterByMsn(await readEmergencyIndex(services, packageId), msn),
     }),
     getCatalog: build.query({
       query:
         ({ packageId, msn }) =>
-        async (fileStorage) => {
+        async ({ fileStorage }) => {
           const { trimTables, documents } = await readCatalog(fileStorage, packageId);
           return { trimTables, documents: filterByMsn(documents, msn) };
         },
@@ -45,13 +49,14 @@ export const handbookApi = createApi({
     getDocument: build.query({
       query:
         ({ packageId, fileName }) =>
-        (fileStorage) =>
+        ({ fileStorage }) =>
           readDocument(fileStorage, packageId, fileName),
     }),
     getTabDocuments: build.query({
+      providesTags: ['TabDocuments'],
       query:
         ({ packageId, msn, tab, category }) =>
-        async (fileStorage, dispatch) => {
+        async (services, dispatch) => {
           const { getCatalog } = handbookApi.endpoints;
           const catalog = await dispatch(
             getCatalog.initiate({ packageId, msn }, { subscribe: false }),
@@ -61,25 +66,27 @@ export const handbookApi = createApi({
               .filter(
                 (summary) => summary.tab === tab && (!category || summary.category === category),
               )
-              .map((summary) => readDocument(fileStorage, packageId, summary.fileName)),
+              .map((summary) => readDocumentOrPlaceholder(services, packageId, summary)),
           );
         },
     }),
     getSearchEntries: build.query({
       query:
         ({ packageId, msn }) =>
-        async (fileStorage) =>
-          filterByMsn(await readSearchEntries(fileStorage, packageId), msn),
+        async (services) =>
+          filterByMsn(await readSearchEntries(services, packageId), msn),
     }),
     getImageUri: build.query({
       query:
         ({ packageId, fileName }) =>
-        (fileStorage) =>
+        ({ fileStorage }) =>
           fileStorage.getUri(getImagePath(packageId, fileName)),
     }),
     getFleet: build.query({
-      query: (packageId) => async (fileStorage) =>
-        (await readCatalog(fileStorage, packageId)).aircraft,
+      query:
+        (packageId) =>
+        async ({ fileStorage }) =>
+          (await readCatalog(fileStorage, packageId)).aircraft,
     }),
   }),
 });
@@ -94,6 +101,8 @@ export const {
   useGetFleetQuery,
   usePrefetch,
 } = handbookApi;
+
+export const reloadTabDocuments = () => handbookApi.util.invalidateTags(['TabDocuments']);
 
 /** The query argument `{ packageId, msn }`, or `skipToken` while no aircraft is selected. */
 export const selectHandbookKey = createSelector(

@@ -1,8 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { MAX_ENTRY_AGE_MS } from '../../domain/checklist/entryAge.js';
-import { appClosed, appLaunched, isAppActivated } from '../lifecycleActions.js';
-import { deleteUnusedPackageFiles } from '../packages/packageFiles.js';
-import { selectStoredPackageIds } from '../packages/packagesSlice.js';
+import { appClosed, isAppActivated } from '../lifecycleActions.js';
 import {
   currentStepToggled,
   expiredStepsCleared,
@@ -11,15 +9,6 @@ import {
 
 export function addHandbookListeners(startListening) {
   let expiryTimeoutId;
-
-  startListening({
-    actionCreator: appLaunched,
-    async effect(_action, { getState, extra }) {
-      const packageIds = selectStoredPackageIds(getState());
-      // Removes the files of interrupted imports. The next launch retries after a failure.
-      await deleteUnusedPackageFiles(extra.fileStorage, packageIds).catch(() => {});
-    },
-  });
 
   startListening({
     matcher: isAppActivated,

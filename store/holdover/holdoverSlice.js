@@ -1,24 +1,40 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { DEFAULT_INPUTS, OBSERVED_INPUT_NAMES } from '../../domain/holdover/inputs.js';
+import { number, object } from 'yup';
+import { inputsSchema, OBSERVED_INPUT_NAMES } from '../../domain/holdover/inputs.js';
+import { timerSchema } from '../../domain/holdover/timer.js';
+import {
+  createEnumSchema,
+  createListSchema,
+  createMapSchema,
+  createOptionalSchema,
+  instantSchema,
+  optionalTextSchema,
+  requiredTextSchema,
+} from '../../domain/schemaFields.js';
 
 const MAX_RECENT_FLUID_COUNT = 4;
 
-const initialState = {
-  inputs: DEFAULT_INPUTS,
+export const holdoverSchema = object({
+  inputs: inputsSchema,
   /** Maps each entered name of OBSERVED_INPUT_NAMES to the instant of its entry. */
-  enteredAtByInput: {},
-  /** `{ period, maxVisibilityM }` while the weather condition comes from the visibility table. */
-  snowVisibility: null,
-  recentFluidIds: [],
+  enteredAtByInput: createMapSchema(instantSchema),
+  /** Set while the weather condition comes from the visibility table. */
+  snowVisibility: createOptionalSchema(
+    object({
+      period: createEnumSchema(['day', 'night']),
+      maxVisibilityM: number().defined().nullable(),
+    }),
+  ),
+  recentFluidIds: createListSchema(requiredTextSchema),
   /** Holds its own limits, so that the strip and the alerts need no tables. */
-  timer: null,
+  timer: createOptionalSchema(timerSchema),
   /** Null, "denied", "failed" or "inexact". It is read from the device on each activation. */
-  notificationProblem: null,
-};
+  notificationProblem: optionalTextSchema,
+});
 
 export const holdoverSlice = createSlice({
   name: 'holdover',
-  initialState,
+  initialState: holdoverSchema.cast({}),
   reducers: {
     /** One action sets the `inputs` and `timer` that follow from `changes`, so they are saved together. */
     inputsChanged(state, { payload: { changes, changedAt, inputs, snowVisibility, timer } }) {

@@ -1,20 +1,26 @@
 import { createSearchEntry } from '../../domain/qrh/search.js';
 import { createTimeSlicer } from '../../domain/qrh/timeSlicer.js';
+import { getPackagePath } from './packageDirectories.js';
+import { catalogSchema, documentSchema } from './packageSchemas.js';
 
-const PACKAGES_DIRECTORY = 'packages';
 const CATALOG_FILE_NAME = 'catalog.json';
-const EMERGENCY_INDEX_FILE_NAME = 'emergency.json';
-const SEARCH_ENTRIES_FILE_NAME = 'search.json';
+
+// Derived files. Increase a `version` when its entries change, and devices rebuild the file.
+const EMERGENCY_INDEX = { fileName: 'emergency.json', version: 2 };
+const SEARCH_ENTRIES = { fileName: 'search.json', version: 2 };
 
 // Matches only the property of an image block: inside a JSON string the quotes would be escaped.
 const IMAGE_FILE_NAME_PATTERN = /"fileName":"([^"]+)"/g;
 
-export const getPackagePath = (packageId, ...segments) =>
-  [PACKAGES_DIRECTORY, packageId, ...segments].join('/');
 const getDocumentPath = (packageId, fileName) => getPackagePath(packageId, 'documents', fileName);
 export const getImagePath = (packageId, fileName) => getPackagePath(packageId, 'images', fileName);
 
 const readJson = async (fileStorage, path) => JSON.parse(await fileStorage.readText(path));
+
+const writeDerivedFile = (fileStorage, packageId, { fileName, version }, entries) =>
+  fileStorage.writeFile(getPackagePath(packageId, fileName), JSON.stringify({ version, entries }));
+
+const isEmergency = ({ tab }) => tab === 'EMR';
 
 /**
  * Hashes what the reader of a document sees, so `applicableMsns` is left out. Image file names
@@ -60,41 +66,63 @@ export async function writePackageFiles(
     await timeSlicer.yieldIfDue((images.length + summaries.length) / fileCount);
   }
 
-  const indexFiles = {
-    [SEARCH_ENTRIES_FILE_NAME]: searchEntries,
-    [CATALOG_FILE_NAME]: { aircraft, trimTables, documents: summaries },
-    [EMERGENCY_INDEX_FILE_NAME]: summaries.filter(({ tab }) => tab === 'EMR'),
-  };
-  for (const [fileName, content] of Object.entries(indexFiles)) {
-    await fileStorage.writeFile(getPackagePath(packageId, fileName), JSON.stringify(content));
-    await timeSlicer.yieldIfDue();
-  }
+  await writeDerivedFile(fileStorage, packageId, SEARCH_ENTRIES, searchEntries);
+  await writeDerivedFile(fileStorage, packageId, EMERGENCY_INDEX, summaries.filter(isEmergency));
+  await timeSlicer.yieldIfDue();
+  const catalog = { aircraft, trimTables, documents: summaries };
+  await fileStorage.writeFile(
+    getPackagePath(packageId, CATALOG_FILE_NAME),
+    JSON.stringify(catalog),
+  );
   timeSlicer.finish();
 }
 
-/** Resolves to the summaries of the EMR documents, without reading the catalog. */
-export const readEmergencyIndex = (fileStorage, packageId) =>
-  readJson(fileStorage, getPackagePath(packageId, EMERGENCY_INDEX_FILE_NAME));
+export const readCatalog = async (fileStorage, packageId) =>
+  catalogSchema.validateSync(
+    await readJson(fileStorage, getPackagePath(packageId, CATALOG_FILE_NAME)),
+  );
 
-/** Resolves to `{ aircraft, trimTables, documents }`, where `documents` holds summaries. */
-export const readCatalog = (fileStorage, packageId) =>
-  readJson(fileStorage, getPackagePath(packageId, CATALOG_FILE_NAME));
+export const readDocument = async (fileStorage, packageId, fileName) =>
+  documentSchema.validateSync(await readJson(fileStorage, getDocumentPath(packageId, fileName)));
 
-export const readDocument = (fileStorage, packageId, fileName) =>
-  readJson(fileStorage, getDocumentPath(packageId, fileName));
+/** For a list of documents, in which a damaged one must not hide the others. */
+export const readDocumentOrPlaceholder = ({ fileStorage, logger }, packageId, summary) =>
+  readDocument(fileStorage, packageId, summary.fileName).catch((error) => {
+    logger.logError('packages/readDocument', error);
+    return { ...summary, isUnreadable: true, blocks: [{ type: 'unreadable' }] };
+  });
 
-export const readSearchEntries = (fileStorage, packageId) =>
-  readJson(fileStorage, getPackagePath(packageId, SEARCH_ENTRIES_FILE_NAME));
+/** `buildEntries` resolves to `{ entries, isComplete }` for a file that is damaged or outdated. */
+async function readDerivedFile({ fileStorage, logger }, packageId, derivedFile, buildEntries) {
+  const logError = (error) => logger.logError('packages/derivedFile', error);
+  const path = getPackagePath(packageId, derivedFile.fileName);
+  const content = await readJson(fileStorage, path).catch(logError);
+  if (content?.version === derivedFile.version && content.entries) return content.entries;
 
-export async function deletePackageFiles(fileStorage, packageId) {
-  // Without an id the path would be the directory of all packages.
-  if (!packageId) throw new TypeError(`packageId must be a non-empty string, got "${packageId}"`);
-  await fileStorage.deleteDirectory(getPackagePath(packageId));
-}
-
-/** Deletes replaced packages and the partial files of interrupted imports. */
-export async function deleteUnusedPackageFiles(fileStorage, usedPackageIds) {
-  for (const packageId of await fileStorage.listDirectory(PACKAGES_DIRECTORY)) {
-    if (!usedPackageIds.includes(packageId)) await deletePackageFiles(fileStorage, packageId);
+  const { entries, isComplete } = await buildEntries(await readCatalog(fileStorage, packageId));
+  if (isComplete) {
+    await writeDerivedFile(fileStorage, packageId, derivedFile, entries).catch(logError);
   }
+  return entries;
 }
+
+/** Resolves to the summaries of the EMR documents, usually without reading the catalog. */
+export const readEmergencyIndex = (services, packageId) =>
+  readDerivedFile(services, packageId, EMERGENCY_INDEX, ({ documents }) => ({
+    entries: documents.filter(isEmergency),
+    isComplete: true,
+  }));
+
+export const readSearchEntries = (services, packageId) =>
+  readDerivedFile(services, packageId, SEARCH_ENTRIES, async ({ documents }) => {
+    const timeSlicer = createTimeSlicer();
+    const entries = [];
+    let isComplete = true;
+    for (const summary of documents) {
+      const document = await readDocumentOrPlaceholder(services, packageId, summary);
+      entries.push(createSearchEntry(document));
+      if (document.isUnreadable) isComplete = false;
+      await timeSlicer.yieldIfDue();
+    }
+    return { entries, isComplete };
+  });

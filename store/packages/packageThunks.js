@@ -1,33 +1,33 @@
 // A ZIP import and a server update install alike: stagePackage, then activatePackage or
-// discardStagedPackage. Only activation changes the state, through one small write.
+// discardStagedPackage. Only activation changes what is installed, through one rename.
 import { isSameMsn } from '../../domain/qrh/applicability.js';
 import { readPackage } from '../../domain/qrh/readPackage.js';
 import { flushState } from '../persistence/persistenceThunks.js';
-import { selectChangesHandbook } from './installRisks.js';
-import { deletePackageFiles, writePackageFiles } from './packageFiles.js';
+import { deletePackageDirectory, markInstalled, markStaged } from './packageDirectories.js';
+import { writePackageFiles } from './packageFiles.js';
+import { qrhPackageSchema, STORED_PACKAGE_VERSION } from './packageSchemas.js';
 import {
   downloadDiscarded,
   packageInstalled,
   packageRemoved,
+  selectChangesHandbook,
+  selectDownloadedPackages,
   selectInstalledPackageOfType,
   selectSelectedAircraft,
-  selectStoredPackageIds,
 } from './packagesSlice.js';
 import { savePreviousRevision } from './previousRevision.js';
 
-const READ_PROGRESS_SHARE = 0.8;
+const READ_PROGRESS_FRACTION = 0.8;
 
-// Files that fail to delete are unreferenced, and the next launch deletes them.
-const tryDeletePackageFiles = (fileStorage, packageId) =>
-  deletePackageFiles(fileStorage, packageId).catch(() => {});
-
-// The stored state refers to the old files until the save succeeds.
-const deleteFilesAfterSave =
+/** Never rejects: the next launch deletes a directory that remains. */
+export const deletePackage =
   (packageId) =>
-  async (dispatch, getState, { fileStorage }) => {
-    const isSaved = await dispatch(flushState());
-    const isUnused = packageId && !selectStoredPackageIds(getState()).includes(packageId);
-    if (isSaved && isUnused) await tryDeletePackageFiles(fileStorage, packageId);
+  async (dispatch, _getState, { fileStorage, logger }) => {
+    await deletePackageDirectory(fileStorage, packageId).catch((error) =>
+      logger.logError('packages/delete', error),
+    );
+    // After the deletion, since a full disk has room for the state only then.
+    await dispatch(flushState());
   };
 
 /**
@@ -36,25 +36,27 @@ const deleteFilesAfterSave =
  */
 export const stagePackage =
   (zipBytes, { source, onProgress, signal }) =>
-  async (_dispatch, _getState, { fileStorage, crypto }) => {
+  async (dispatch, _getState, { fileStorage, crypto }) => {
     const content = await readPackage(zipBytes, {
       signal,
-      onProgress: (fraction) => onProgress?.(fraction * READ_PROGRESS_SHARE),
+      onProgress: (fraction) => onProgress?.(fraction * READ_PROGRESS_FRACTION),
     });
     const id = crypto.createUuid();
     try {
+      await markStaged(fileStorage, id);
       await writePackageFiles({ fileStorage, crypto }, id, content, {
         signal,
         onProgress: (fraction) =>
-          onProgress?.(READ_PROGRESS_SHARE + fraction * (1 - READ_PROGRESS_SHARE)),
+          onProgress?.(READ_PROGRESS_FRACTION + fraction * (1 - READ_PROGRESS_FRACTION)),
       });
     } catch (error) {
-      await tryDeletePackageFiles(fileStorage, id);
+      await dispatch(deletePackage(id));
       throw error;
     }
 
-    const qrhPackage = {
+    const qrhPackage = qrhPackageSchema.cast({
       id,
+      storedVersion: STORED_PACKAGE_VERSION,
       aircraftType: content.aircraftType,
       qrhVersion: content.qrhVersion,
       effectiveDate: content.effectiveDate,
@@ -64,42 +66,51 @@ export const stagePackage =
       customTabs: content.customTabs,
       aircraftCount: content.aircraft.length,
       documentCount: content.documents.length,
-    };
+    });
     return { qrhPackage, aircraft: content.aircraft };
   };
 
-/** Makes a staged package the installed package of its aircraft type. */
-export const activatePackage =
+/** Lists a package whose directory is marked as installed, and deletes the one that it replaces. */
+export const recordInstallation =
   ({ qrhPackage, aircraft }) =>
-  async (dispatch, getState, { fileStorage }) => {
+  async (dispatch, getState) => {
     const replacedPackage = selectInstalledPackageOfType(getState(), qrhPackage.aircraftType);
-    const previousQrhVersion = await savePreviousRevision(fileStorage, replacedPackage, qrhPackage);
     const selectedAircraft = selectSelectedAircraft(getState());
     const retainedAircraft =
       aircraft.find(({ msn }) => selectedAircraft && isSameMsn(msn, selectedAircraft.msn)) ?? null;
     const changesHandbook = selectChangesHandbook(getState(), qrhPackage);
 
-    dispatch(
-      packageInstalled({
-        qrhPackage: { ...qrhPackage, previousQrhVersion },
-        retainedAircraft,
-        changesHandbook,
-      }),
-    );
-    await dispatch(deleteFilesAfterSave(replacedPackage?.id));
+    dispatch(packageInstalled({ qrhPackage, retainedAircraft, changesHandbook }));
+    if (replacedPackage) await dispatch(deletePackage(replacedPackage.id));
   };
 
-export const discardStagedPackage =
-  ({ qrhPackage }) =>
-  (_dispatch, _getState, { fileStorage }) =>
-    tryDeletePackageFiles(fileStorage, qrhPackage.id);
+/** Makes a staged package the installed package of its aircraft type. */
+export const activatePackage =
+  ({ qrhPackage: stagedPackage, aircraft }) =>
+  async (dispatch, getState, services) => {
+    const replacedPackage = selectInstalledPackageOfType(getState(), stagedPackage.aircraftType);
+    const qrhPackage = {
+      ...stagedPackage,
+      previousQrhVersion: await savePreviousRevision(services, replacedPackage, stagedPackage),
+      installNumber: (replacedPackage?.installNumber ?? 0) + 1,
+    };
+    await markInstalled(services.fileStorage, qrhPackage);
+    await dispatch(recordInstallation({ qrhPackage, aircraft }));
+  };
 
-export const removePackage = (packageId) => async (dispatch) => {
+export const discardStagedPackage = ({ qrhPackage }) => deletePackage(qrhPackage.id);
+
+export const removePackage = (packageId) => async (dispatch, getState) => {
+  const previousDownloads = selectDownloadedPackages(getState());
   dispatch(packageRemoved(packageId));
-  await dispatch(deleteFilesAfterSave(packageId));
+  const remainingDownloads = selectDownloadedPackages(getState());
+  await dispatch(deletePackage(packageId));
+  for (const download of previousDownloads) {
+    if (!remainingDownloads.includes(download)) await dispatch(deletePackage(download.id));
+  }
 };
 
 export const discardDownloadedPackage = (packageId) => async (dispatch) => {
   dispatch(downloadDiscarded(packageId));
-  await dispatch(deleteFilesAfterSave(packageId));
+  await dispatch(deletePackage(packageId));
 };

@@ -1,4 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { object } from 'yup';
+import {
+  createListSchema,
+  createOptionalSchema,
+  optionalTextSchema,
+} from '../../domain/schemaFields.js';
+import { storedDataDamaged } from '../lifecycleActions.js';
+import { aircraftSchema, qrhPackageSchema } from './packageSchemas.js';
 
 const NO_CUSTOM_TABS = [];
 
@@ -8,18 +16,28 @@ const findByType = (packages, aircraftType) =>
 const excludeType = (packages, aircraftType) =>
   packages.filter((qrhPackage) => qrhPackage.aircraftType !== aircraftType);
 
+export const packagesSchema = object({
+  // One package per aircraft type.
+  installed: createListSchema(qrhPackageSchema),
+  // Staged packages from the airline server that await installation, one per aircraft type.
+  downloaded: createListSchema(qrhPackageSchema),
+  activePackageId: optionalTextSchema,
+  // An aircraft of the active package; null until the user selects one.
+  selectedAircraft: createOptionalSchema(aircraftSchema),
+}).test(
+  'selection',
+  'activePackageId and selectedAircraft do not name an installed package and its aircraft',
+  (state) => Boolean(findActivePackage(state)) === Boolean(state.selectedAircraft),
+);
+
+function clearSelection(state) {
+  state.activePackageId = null;
+  state.selectedAircraft = null;
+}
+
 export const packagesSlice = createSlice({
   name: 'packages',
-  initialState: {
-    // One entry per aircraft type: { id, aircraftType, qrhVersion, effectiveDate, source,
-    // importedAt, checksum, customTabs, aircraftCount, documentCount, previousQrhVersion }
-    installed: [],
-    // Staged packages from the airline server that await installation, one per aircraft type.
-    downloaded: [],
-    activePackageId: null,
-    // { msn, registration, variant } in the active package; null until the user selects one.
-    selectedAircraft: null,
-  },
+  initialState: packagesSchema.cast({}),
   reducers: {
     packageInstalled(state, { payload: { qrhPackage, retainedAircraft } }) {
       const replacesActivePackage =
@@ -37,10 +55,7 @@ export const packagesSlice = createSlice({
       const removedPackage = state.installed.find(({ id }) => id === packageId);
       state.installed = state.installed.filter(({ id }) => id !== packageId);
       state.downloaded = excludeType(state.downloaded, removedPackage?.aircraftType);
-      if (state.activePackageId === packageId) {
-        state.activePackageId = null;
-        state.selectedAircraft = null;
-      }
+      if (state.activePackageId === packageId) clearSelection(state);
     },
     packageDownloaded(state, { payload: qrhPackage }) {
       // The same content can be imported from a ZIP file during the download.
@@ -55,6 +70,12 @@ export const packagesSlice = createSlice({
       state.selectedAircraft = aircraft;
     },
   },
+  extraReducers: (builder) => {
+    // The previous save can name another aircraft, whose procedures differ.
+    builder.addCase(storedDataDamaged, (state, { payload: features }) => {
+      if (features.includes('packages')) clearSelection(state);
+    });
+  },
   selectors: {
     selectInstalledPackages: (state) => state.installed,
     selectInstalledPackageOfType: (state, aircraftType) =>
@@ -62,8 +83,6 @@ export const packagesSlice = createSlice({
     selectDownloadedPackages: (state) => state.downloaded,
     selectDownloadedPackageOfType: (state, aircraftType) =>
       findByType(state.downloaded, aircraftType),
-    selectStoredPackageIds: (state) =>
-      [...state.installed, ...state.downloaded].map(({ id }) => id),
     selectActivePackage: findActivePackage,
     selectActivePackageId: (state) => state.activePackageId,
     selectSelectedAircraft: (state) => state.selectedAircraft,
@@ -83,12 +102,20 @@ export const {
   selectInstalledPackageOfType,
   selectDownloadedPackages,
   selectDownloadedPackageOfType,
-  selectStoredPackageIds,
   selectActivePackage,
   selectActivePackageId,
   selectSelectedAircraft,
   selectCustomTabs,
 } = packagesSlice.selectors;
+
+/** Whether installing `candidate` would replace the handbook in use with different content. */
+export function selectChangesHandbook(state, candidate) {
+  const activePackage = selectActivePackage(state);
+  return (
+    activePackage?.aircraftType === candidate.aircraftType &&
+    activePackage.checksum !== candidate.checksum
+  );
+}
 
 /** Matches the actions that change the package version or the MSN in use. */
 export const isHandbookChanged = (action) =>

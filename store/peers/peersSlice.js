@@ -1,4 +1,12 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { number, object } from 'yup';
+import {
+  createEnumSchema,
+  createListSchema,
+  instantSchema,
+  optionalTextSchema,
+  requiredTextSchema,
+} from '../../domain/schemaFields.js';
 import { formatDefaultDeviceName } from '../../domain/sync/deviceName.js';
 import { checklistChanged, isFullReset } from '../checklist/checklistSlice.js';
 import { isHandbookChanged } from '../packages/packagesSlice.js';
@@ -7,17 +15,28 @@ import { selectDeviceId } from '../settings/settingsSlice.js';
 const findPeer = (state, deviceId) => state.saved.find((peer) => peer.deviceId === deviceId);
 const omitPeer = (state, deviceId) => state.saved.filter((peer) => peer.deviceId !== deviceId);
 
+const peerSchema = object({
+  deviceId: requiredTextSchema,
+  name: requiredTextSchema,
+  // The role of this device.
+  role: createEnumSchema(['central', 'peripheral']),
+  pairedAt: instantSchema,
+  lastSeenAt: instantSchema,
+  clockOffsetMs: number().default(0),
+});
+
+export const peersSchema = object({
+  // Null until the user edits it.
+  deviceName: optionalTextSchema,
+  saved: createListSchema(peerSchema),
+  activePeerId: optionalTextSchema,
+  // The items that a peer had checked while the two were not in sync, until the user keeps them.
+  receivedItemIds: createListSchema(requiredTextSchema),
+});
+
 export const peersSlice = createSlice({
   name: 'peers',
-  initialState: {
-    // Null until the user edits it.
-    deviceName: null,
-    // { deviceId, name, role, pairedAt, lastSeenAt, clockOffsetMs }; `role` is this device's.
-    saved: [],
-    activePeerId: null,
-    // The items that a peer had checked while the two were not in sync, until the user keeps them.
-    receivedItemIds: [],
-  },
+  initialState: peersSchema.cast({}),
   reducers: {
     deviceRenamed(state, { payload: name }) {
       state.deviceName = name;

@@ -1,44 +1,39 @@
 import { persistReducer, persistStore } from 'redux-persist';
-import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+import { getFailure } from '../../domain/failure.js';
+import { storedDataDamaged } from '../lifecycleActions.js';
+import { createStateWriter } from './createStateWriter.js';
+import { loadState } from './loadState.js';
 import {
-  selectHasReadError,
-  selectHasWriteError,
+  selectSaveFailure,
+  stateLoadFailed,
   stateSaved,
   stateSaveFailed,
 } from './persistenceSlice.js';
-import { createStateStorage } from './stateStorage.js';
-import { migrateStoredState, PERSISTED_SLICE_NAMES, STORED_STATE_VERSION } from './storedSchema.js';
-
-const PERSIST_KEY = 'root';
 
 /** Connects redux-persist to the state files and reports read and write failures to the store. */
-export function createPersistence(fileStorage) {
-  const stateStorage = createStateStorage(fileStorage);
+export function createPersistence({ fileStorage, logger }, storedSlices) {
   let store;
   let persistor;
+  let writeState;
   let latestState;
 
-  async function saveState(key, state) {
-    latestState = { ...state };
+  async function saveState(_key, { _persist, ...slices }) {
+    latestState = slices;
     // redux-persist flushes from inside its reducer, where the store cannot be read.
     await Promise.resolve();
-    // After a failed read redux-persist would save the defaults over the user's data.
-    if (selectHasReadError(store.getState())) return;
     try {
-      await stateStorage.setItem(key, latestState);
-      if (selectHasWriteError(store.getState())) store.dispatch(stateSaved());
-    } catch {
-      store.dispatch(stateSaveFailed());
+      await writeState(latestState);
+      if (selectSaveFailure(store.getState())) store.dispatch(stateSaved());
+    } catch (error) {
+      logger.logError('persistence/save', error);
+      store.dispatch(stateSaveFailed(getFailure(error)));
     }
   }
 
   const config = {
-    key: PERSIST_KEY,
-    version: STORED_STATE_VERSION,
-    whitelist: PERSISTED_SLICE_NAMES,
-    migrate: migrateStoredState,
-    stateReconciler: autoMergeLevel2,
-    storage: { getItem: stateStorage.getItem, setItem: saveState },
+    key: 'root',
+    whitelist: Object.keys(storedSlices),
+    storage: { getItem: async () => latestState, setItem: saveState },
     serialize: false,
     deserialize: false,
     // A read timeout would count as an empty state.
@@ -48,21 +43,34 @@ export function createPersistence(fileStorage) {
   return {
     wrapReducer: (reducer) => persistReducer(config, reducer),
 
-    /** Loads the stored state into `reduxStore` and saves every later change. */
-    start(reduxStore) {
+    /**
+     * Loads the stored state into `reduxStore` and saves every later change. After a failed load
+     * redux-persist is not started, because it would save the defaults over the user's data.
+     */
+    async loadInto(reduxStore, loadOptions) {
       store = reduxStore;
-      return new Promise((resolve) => {
-        persistor = persistStore(store, null, resolve);
-      });
+      try {
+        const loaded = await loadState({ fileStorage, logger }, storedSlices, loadOptions);
+        latestState = loaded.state;
+        writeState = createStateWriter(fileStorage, storedSlices, loaded);
+        await new Promise((resolve) => {
+          persistor = persistStore(store, null, resolve);
+        });
+        if (loaded.damagedFeatures.length > 0) {
+          store.dispatch(storedDataDamaged(loaded.damagedFeatures));
+        }
+      } catch (error) {
+        logger.logError('persistence/load', error);
+        store.dispatch(stateLoadFailed(getFailure(error)));
+      }
     },
 
     /** Saves pending changes, retrying a failed save. Resolves to whether the state is on disk. */
     async flush() {
+      if (!persistor) return false;
       await persistor.flush();
-      if (selectHasWriteError(store.getState())) await saveState(PERSIST_KEY, latestState);
-      return !selectHasWriteError(store.getState()) && !selectHasReadError(store.getState());
+      if (selectSaveFailure(store.getState())) await saveState(config.key, latestState);
+      return !selectSaveFailure(store.getState());
     },
-
-    quarantineUnreadableState: stateStorage.quarantineCurrentGeneration,
   };
 }

@@ -1,27 +1,24 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { REHYDRATE } from 'redux-persist';
 
 export const persistenceSlice = createSlice({
   name: 'persistence',
-  initialState: { hasReadError: false, hasWriteError: false },
+  initialState: { loadFailure: null, saveFailure: null },
   reducers: {
+    stateLoadFailed(state, { payload: failure }) {
+      state.loadFailure = failure;
+    },
     stateSaved(state) {
-      state.hasWriteError = false;
+      state.saveFailure = null;
     },
-    stateSaveFailed(state) {
-      state.hasWriteError = true;
+    stateSaveFailed(state, { payload: failure }) {
+      state.saveFailure = failure;
     },
-  },
-  extraReducers: (builder) => {
-    builder.addCase(REHYDRATE, (state, action) => {
-      state.hasReadError = Boolean(action.err);
-    });
   },
   selectors: {
-    selectHasReadError: (state) => state.hasReadError,
-    selectHasWriteError: (state) => state.hasWriteError,
+    selectLoadFailure: (state) => state.loadFailure,
+    selectSaveFailure: (state) => state.saveFailure,
   },
 });
 
-export const { stateSaved, stateSaveFailed } = persistenceSlice.actions;
-export const { selectHasReadError, selectHasWriteError } = persistenceSlice.selectors;
+export const { stateLoadFailed, stateSaved, stateSaveFailed } = persistenceSlice.actions;
+export const { selectLoadFailure, selectSaveFailure } = persistenceSlice.selectors;

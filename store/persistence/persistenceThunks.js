@@ -3,8 +3,3 @@ export const flushState =
   () =>
   (_dispatch, _getState, { persistence }) =>
     persistence.flush();
-
-export const quarantineUnreadableState =
-  () =>
-  (_dispatch, _getState, { persistence }) =>
-    persistence.quarantineUnreadableState();

@@ -1,16 +1,34 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { object } from 'yup';
+import {
+  createListSchema,
+  createOptionalSchema,
+  optionalInstantSchema,
+  optionalTextSchema,
+  requiredTextSchema,
+} from '../../domain/schemaFields.js';
+import { firebaseConfigSchema, listingSchema } from '../../domain/server/serverReplies.js';
 
-const initialState = {
-  // { userId, email, airlineId, airlineName, projectId }; `airlineId` is null without an airline.
-  account: null,
+const accountSchema = object({
+  userId: requiredTextSchema,
+  email: requiredTextSchema,
+  // Null for an account without an airline.
+  airlineId: optionalTextSchema,
+  airlineName: requiredTextSchema,
+  projectId: requiredTextSchema,
+});
+
+export const serverSchema = object({
+  account: createOptionalSchema(accountSchema),
   // Kept after a sign-out, to fill in the next sign-in.
-  serverUrl: null,
-  firebaseConfig: null,
-  // The published packages: { id, aircraftType, qrhVersion, effectiveDate, checksum, sizeBytes }
-  listings: [],
+  serverUrl: optionalTextSchema,
+  firebaseConfig: createOptionalSchema(firebaseConfigSchema),
+  listings: createListSchema(listingSchema),
   // The last check that the server answered.
-  lastCheckAt: null,
-};
+  lastCheckAt: optionalInstantSchema,
+});
+
+const initialState = serverSchema.cast({});
 
 export const serverSlice = createSlice({
   name: 'server',

@@ -1,25 +1,37 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { object } from 'yup';
+import { PROCEDURE_TEXT_SCALES } from '../../constants/typography.js';
+import {
+  createEnumSchema,
+  createListSchema,
+  flagSchema,
+  optionalTextSchema,
+  requiredTextSchema,
+} from '../../domain/schemaFields.js';
+import { storedDataDamaged } from '../lifecycleActions.js';
 import { aircraftSelected } from '../packages/packagesSlice.js';
+
+export const settingsSchema = object({
+  deviceId: optionalTextSchema,
+  hasCompletedOnboarding: flagSchema,
+  theme: createEnumSchema(['dark', 'light', 'system']).default('dark'),
+  procedureTextSize: createEnumSchema(Object.keys(PROCEDURE_TEXT_SCALES)).default('standard'),
+  keepAwake: flagSchema,
+  // Empty until the user reorders; the default order depends on the device size.
+  tabOrder: createListSchema(requiredTextSchema),
+  hiddenTabs: createListSchema(requiredTextSchema),
+});
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: {
-    deviceId: null,
-    hasCompletedOnboarding: false,
-    theme: 'dark',
-    procedureTextSize: 'standard',
-    keepAwake: false,
-    // Empty until the user reorders; the default order depends on the device size.
-    tabOrder: [],
-    hiddenTabs: [],
-  },
+  initialState: settingsSchema.cast({}),
   reducers: {
     settingsChanged(state, { payload: changedSettings }) {
       Object.assign(state, changedSettings);
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(aircraftSelected, (state) => {
+    builder.addMatcher(isAnyOf(aircraftSelected, storedDataDamaged), (state) => {
       state.hasCompletedOnboarding = true;
     });
   },

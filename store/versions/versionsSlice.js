@@ -1,21 +1,30 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { EMPTY_REGISTER } from '../../domain/versions/accountRegister.js';
+import { object } from 'yup';
+import {
+  createMapSchema,
+  optionalInstantSchema,
+  optionalTextSchema,
+} from '../../domain/schemaFields.js';
+import { EMPTY_REGISTER, registerSchema } from '../../domain/versions/accountRegister.js';
+import { recordSchema } from '../../domain/versions/recordSchema.js';
 
 function getRegister(state, accountKey) {
   state.registers[accountKey] ??= structuredClone(EMPTY_REGISTER);
   return state.registers[accountKey];
 }
 
+export const versionsSchema = object({
+  localRecords: createMapSchema(recordSchema),
+  // Keyed by account, so that a queued change can only upload with the login that made it.
+  registers: createMapSchema(registerSchema),
+  // Keyed by App Store id. Results depend on the device's country, so they are never synced.
+  storeVersions: createMapSchema(optionalTextSchema),
+  storeCheckedAt: optionalInstantSchema,
+});
+
 export const versionsSlice = createSlice({
   name: 'versions',
-  initialState: {
-    localRecords: {},
-    // Keyed by account, so that a queued change can only upload with the login that made it.
-    registers: {},
-    // Keyed by App Store id. Results depend on the device's country, so they are never synced.
-    storeVersions: {},
-    storeCheckedAt: null,
-  },
+  initialState: versionsSchema.cast({}),
   reducers: {
     localRecordSaved(state, { payload: record }) {
       state.localRecords[record.id] = record;

@@ -70,7 +70,7 @@ async function listUnvalidatedBytes(bytes) {
 async function expectOnlyRevision(qrhVersion) {
   const { fileStorage } = services;
   const [{ id }] = select(selectInstalledPackages);
-  const [{ fileName }] = await readEmergencyIndex(fileStorage, id);
+  const [{ fileName }] = await readEmergencyIndex({ fileStorage }, id);
   expect(JSON.stringify(await readDocument(fileStorage, id, fileName))).toContain(
     `Revision ${qrhVersion}`,
   );

@@ -4,7 +4,7 @@ import { App } from '../../app/App.js';
 import { TAP_GUARD_DURATION_MS } from '../../constants/layout.js';
 import { createFakeServices } from '../fakes/createFakeServices.js';
 import { seedHandbook } from './seedHandbook.js';
-import { seedStoredState } from './storedState.js';
+import { expectStoredStateToMatchSchemas, seedStoredState } from './storedState.js';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
@@ -17,6 +17,9 @@ AppState.addEventListener.mockImplementation((_type, listener) => {
   appStateListeners.add(listener);
   return { remove: () => appStateListeners.delete(listener) };
 });
+
+const launchedServices = [];
+afterEach(() => Promise.all(launchedServices.splice(0).map(expectStoredStateToMatchSchemas)));
 
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
@@ -31,6 +34,7 @@ async function waitUntilSettled() {
 export async function renderApp({ services = createFakeServices(), isTablet = false } = {}) {
   const window = isTablet ? TABLET_WINDOW : PHONE_WINDOW;
   act(() => Dimensions.set({ window, screen: window }));
+  launchedServices.push(services);
   const view = render(<App services={services} />);
   await waitUntilSettled();
   return Object.assign(view, { services, isTablet });

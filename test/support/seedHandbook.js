@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { buildSampleZip } from '../../dev/samplePackage/buildSampleZip.js';
+import { markInstalled } from '../../store/packages/packageDirectories.js';
 import { stagePackage } from '../../store/packages/packageThunks.js';
 import { runWithTimers } from './runWithTimers.js';
 import { seedStoredState } from './storedState.js';
@@ -15,6 +16,7 @@ export async function seedHandbook(services, { zip = buildSampleZip(), msn = '56
   const { qrhPackage, aircraft } = await runWithTimers(
     dispatch(stagePackage(zipBytes, { source: 'zip' })),
   );
+  await markInstalled(services.fileStorage, qrhPackage);
 
   await seedStoredState(services, {
     settings: { hasCompletedOnboarding: true },

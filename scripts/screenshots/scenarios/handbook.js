@@ -120,7 +120,7 @@ export const faults = {
         (await readText(path)).replaceAll('"type":"action"', '"type":"unknown"');
     });
     await openTab(page, 'CKL');
-    await getText(page, 'This screen could not be shown').waitFor();
+    await getText(page, 'Content is missing here').waitFor();
     await capture('fault-rendering');
     await page.reload();
     await getText(page, 'EMERGENCY EVACUATION').waitFor();
@@ -140,5 +140,11 @@ export const faults = {
     await page.reload();
     await getText(page, 'Saved data could not be read').waitFor();
     await capture('fault-unreadable-state');
+    await page.evaluate(() =>
+      window.previewServices.fileStorage.writeFile('state/9000-settings.json', ''),
+    );
+    await pressButton(page, 'Use the previous save');
+    await getText(page, /^Some saved data/).waitFor();
+    await capture('fault-damaged-settings');
   },
 };

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { FEATURE_LABELS } from '../../../app/shell/StorageStrips.js';
+import { STORED_SLICES } from '../../../store/storedSlices.js';
 import { createFakeServices } from '../../fakes/createFakeServices.js';
 import {
   openTab,
@@ -61,4 +63,57 @@ test('a document that failed to load opens after "Try again"', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Crew oxygen masks')).toBeOnTheScreen();
+});
+
+async function renderAppWithEditedDocument(documentId, editDocument) {
+  const services = createFakeServices();
+  await seedHandbook(services);
+  const { files } = services.fileStorage;
+  const [path, json] = [...files].find(([, text]) => text.startsWith?.(`{"id":"${documentId}"`));
+  files.set(path, JSON.stringify(editDocument(JSON.parse(json))));
+  return renderApp({ services });
+}
+
+const omitBlocks = ({ blocks, ...metadata }) => metadata;
+
+test('damaged settings are named and EMR opens', async () => {
+  await renderAppWithHandbook({ state: { settings: { tabOrder: null } } });
+
+  expect(screen.getByText('EMERGENCY EVACUATION')).toBeOnTheScreen();
+  expect(screen.getByText(/could not be read. Review your settings/)).toBeOnTheScreen();
+});
+
+test('every feature of a stored slice has a label', () => {
+  const features = Object.values(STORED_SLICES).map(({ feature }) => feature);
+
+  expect(Object.keys(FEATURE_LABELS)).toEqual(expect.arrayContaining(features));
+});
+
+test('EMER LANDING opens when the EVAC file lacks its blocks', async () => {
+  await renderAppWithEditedDocument('evacuation', omitBlocks);
+
+  await pressText('EMER LANDING');
+
+  expect(await screen.findByText('EMERGENCY LANDING')).toBeOnTheScreen();
+});
+
+test('a damaged checklist is marked and leaves the others in the list', async () => {
+  await renderAppWithEditedDocument('cockpit-preparation', omitBlocks);
+
+  await openTab('CKL');
+
+  expect(await screen.findByText('Content is missing here')).toBeOnTheScreen();
+  expect(screen.getByText('Before start')).toBeOnTheScreen();
+});
+
+test('a block that fails to render is marked and logged', async () => {
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { services } = await renderAppWithEditedDocument('evacuation', (document) => ({
+    ...document,
+    blocks: [{ type: 'unknown' }, ...document.blocks],
+  }));
+  consoleSpy.mockRestore();
+
+  expect(screen.getByText('Content is missing here')).toBeOnTheScreen();
+  expect(services.logger.entries).toContainEqual(expect.objectContaining({ source: 'render' }));
 });

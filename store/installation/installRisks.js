@@ -1,19 +1,10 @@
 import { isEffective } from '../../domain/server/packageUpdates.js';
 import { selectHasChecklistEntries } from '../checklist/checklistSelectors.js';
 import { currentStepsSlice } from '../handbook/currentStepsSlice.js';
-import { selectActivePackage, selectInstalledPackageOfType } from './packagesSlice.js';
+import { selectChangesHandbook, selectInstalledPackageOfType } from '../packages/packagesSlice.js';
 
 const selectHasMarkedSteps = (state) =>
   Object.keys(currentStepsSlice.selectSlice(state)).length > 0;
-
-/** Whether installing `candidate` would replace the handbook in use with different content. */
-export function selectChangesHandbook(state, candidate) {
-  const activePackage = selectActivePackage(state);
-  return (
-    activePackage?.aircraftType === candidate.aircraftType &&
-    activePackage.checksum !== candidate.checksum
-  );
-}
 
 /** Returns the reasons to ask before installing `{ aircraftType, checksum, effectiveDate }`. */
 export function selectInstallRisks(state, candidate, now) {

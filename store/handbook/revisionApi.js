@@ -1,7 +1,7 @@
 import { compareRevisions } from '../../domain/server/compareRevisions.js';
-import { handbookApi } from '../handbook/handbookApi.js';
-import { readCatalog } from './packageFiles.js';
-import { readPreviousRevision } from './previousRevision.js';
+import { readCatalog } from '../packages/packageFiles.js';
+import { readPreviousRevision } from '../packages/previousRevision.js';
+import { handbookApi } from './handbookApi.js';
 
 export const { useGetRevisionChangesQuery } = handbookApi.injectEndpoints({
   // Fast Refresh evaluates this module again.
@@ -10,7 +10,7 @@ export const { useGetRevisionChangesQuery } = handbookApi.injectEndpoints({
     getRevisionChanges: build.query({
       query:
         ({ packageId, aircraft }) =>
-        async (fileStorage) => {
+        async ({ fileStorage }) => {
           const { catalog } = await readPreviousRevision(fileStorage, packageId);
           return compareRevisions(catalog, await readCatalog(fileStorage, packageId), aircraft);
         },

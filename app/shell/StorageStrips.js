@@ -1,0 +1,52 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { StatusStrip } from '../../components/StatusStrip.js';
+import {
+  damageAcknowledged,
+  selectDamagedFeatures,
+} from '../../store/persistence/damagedDataSlice.js';
+import { selectSaveFailure } from '../../store/persistence/persistenceSlice.js';
+import { flushState } from '../../store/persistence/persistenceThunks.js';
+
+/** What to review, for each `feature` of the stored slices. */
+export const FEATURE_LABELS = {
+  altitude: 'altitude inputs',
+  checklist: 'checklists',
+  ftl: 'duties and rest alarms',
+  holdover: 'holdover timer and log',
+  packages: 'aircraft and QRH version',
+  pairing: 'paired device',
+  server: 'airline login',
+  settings: 'settings',
+  versions: 'version records',
+};
+
+export function StorageStrips() {
+  const dispatch = useDispatch();
+  const saveFailure = useSelector(selectSaveFailure);
+  const damagedLabels = useSelector(selectDamagedFeatures).map((name) => FEATURE_LABELS[name]);
+  const remedy =
+    saveFailure?.code === 'storageFailed'
+      ? 'Free some storage and keep the app open.'
+      : 'Keep the app open, and share the error log from SET.';
+
+  return (
+    <>
+      {damagedLabels.length > 0 && (
+        <StatusStrip
+          tone="caution"
+          message={`Some saved data could not be read. Review your ${damagedLabels.join(', ')}.`}
+          actionLabel="OK"
+          onPress={() => dispatch(damageAcknowledged())}
+        />
+      )}
+      {saveFailure && (
+        <StatusStrip
+          tone="caution"
+          message={`Changes are not saved. ${remedy}`}
+          actionLabel="Retry"
+          onPress={() => dispatch(flushState())}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { boolean, object, string } from 'yup';
+import {
+  flagSchema,
+  instantSchema,
+  optionalTextSchema,
+  requiredTextSchema,
+} from '../schemaFields.js';
+
+export const recordSchema = object({
+  id: requiredTextSchema,
+  name: requiredTextSchema,
+  installed: string().ensure(),
+  latest: optionalTextSchema,
+  storeId: optionalTextSchema,
+  notes: string().ensure(),
+  archived: flagSchema,
+  updatedAt: instantSchema.default(0),
+});
+
+/** A `versionRecords` document. The rules do not validate an edit in the Firebase console. */
+export const serverRecordSchema = recordSchema.shape({
+  airlineId: requiredTextSchema,
+  ownerId: optionalTextSchema,
+  isPublished: boolean().required(),
+});

@@ -1,0 +1,58 @@
+import { array, number, object } from 'yup';
+import { listTextLines } from '../../domain/qrh/documentContent.js';
+import {
+  createEnumSchema,
+  createIntegerSchema,
+  createListSchema,
+  instantSchema,
+  optionalTextSchema,
+  requiredTextSchema,
+} from '../../domain/schemaFields.js';
+
+export const STORED_PACKAGE_VERSION = 2;
+
+/** Describes one directory of packages/. */
+export const qrhPackageSchema = object({
+  id: requiredTextSchema,
+  storedVersion: createIntegerSchema(1, STORED_PACKAGE_VERSION).default(1),
+  aircraftType: requiredTextSchema,
+  qrhVersion: requiredTextSchema,
+  effectiveDate: optionalTextSchema,
+  source: createEnumSchema(['zip', 'server', 'recovered']),
+  importedAt: instantSchema,
+  checksum: requiredTextSchema,
+  customTabs: createListSchema(object({ id: requiredTextSchema, title: requiredTextSchema })),
+  aircraftCount: number().default(0),
+  documentCount: number().default(0),
+  previousQrhVersion: optionalTextSchema,
+  // One more than that of the package which it replaced. Unlike a time, it cannot run backwards.
+  installNumber: number().default(0),
+});
+
+export const aircraftSchema = object({
+  msn: requiredTextSchema,
+  registration: optionalTextSchema,
+  variant: optionalTextSchema,
+});
+
+/** `documents` holds summaries: a document without `blocks`, plus `fileName` and `contentHash`. */
+export const catalogSchema = object({
+  aircraft: array().required(),
+  trimTables: array().required(),
+  documents: array().required(),
+});
+
+export const documentSchema = object({
+  id: requiredTextSchema,
+  tab: requiredTextSchema,
+  category: requiredTextSchema,
+  title: requiredTextSchema,
+  severity: optionalTextSchema,
+  emergencyType: optionalTextSchema,
+  applicableMsns: array().default([]),
+  // No default: an empty procedure would read as complete. Yup is too slow for each block and table
+  // cell, whereas listing their text is quick and throws for a malformed one.
+  blocks: array()
+    .required()
+    .test('text', 'blocks is malformed', (blocks) => Array.isArray(listTextLines({ blocks }))),
+});

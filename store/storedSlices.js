@@ -1,0 +1,92 @@
+import { altitudeSchema } from './altitude/altitudeSlice.js';
+import { checklistSchema } from './checklist/checklistSlice.js';
+import { crewRestSchema } from './crewRest/crewRestSlice.js';
+import { dutyStateSchema } from './ftl/dutySlice.js';
+import { currentStepsSchema } from './handbook/currentStepsSlice.js';
+import { holdoverSchema } from './holdover/holdoverSlice.js';
+import { packagesSchema } from './packages/packagesSlice.js';
+import { peersSchema } from './peers/peersSlice.js';
+import { damagedDataSchema } from './persistence/damagedDataSlice.js';
+import { serverSchema } from './server/serverSlice.js';
+import { settingsSchema } from './settings/settingsSlice.js';
+import { versionsSchema } from './versions/versionsSlice.js';
+
+/**
+ * The slices that are stored, by name.
+ *
+ * - `schema` gives the slice's shape and defaults. A slice that grows for years has `entitySchema`
+ *   instead: its state is `{ [key]: entities[] }`, and each key, such as a month, has its own file.
+ * - `feature` names the slice to the user when it is damaged.
+ * - `usesPreviousSave` makes a damaged slice fall back to its previous save before its defaults. It
+ *   is off where an outdated value could pass for a current one, as a check or a timer would.
+ * - `fromFormat1` returns the slice for the whole state of format 1.
+ */
+export const STORED_SLICES = {
+  altitude: {
+    schema: altitudeSchema,
+    feature: 'altitude',
+    fromFormat1: (state) => state.altitude,
+  },
+  checklist: {
+    schema: checklistSchema,
+    feature: 'checklist',
+    fromFormat1: (state) => state.checklist,
+  },
+  crewRest: {
+    schema: crewRestSchema,
+    feature: 'ftl',
+    usesPreviousSave: true,
+    fromFormat1: (state) => state.crewRest,
+  },
+  currentSteps: {
+    schema: currentStepsSchema,
+    feature: 'checklist',
+    fromFormat1: (state) => state.currentSteps,
+  },
+  damagedData: {
+    schema: damagedDataSchema,
+    feature: 'settings',
+    usesPreviousSave: true,
+  },
+  duty: {
+    schema: dutyStateSchema,
+    feature: 'ftl',
+    usesPreviousSave: true,
+    fromFormat1: (state) => state.duty,
+  },
+  holdover: {
+    schema: holdoverSchema,
+    feature: 'holdover',
+    fromFormat1: (state) => state.holdover,
+  },
+  packages: {
+    schema: packagesSchema,
+    feature: 'packages',
+    usesPreviousSave: true,
+    fromFormat1: (state) => state.packages,
+  },
+  peers: {
+    schema: peersSchema,
+    feature: 'pairing',
+    usesPreviousSave: true,
+    fromFormat1: (state) => state.peers,
+  },
+  server: {
+    schema: serverSchema,
+    feature: 'server',
+    usesPreviousSave: true,
+    fromFormat1: (state) => state.server,
+  },
+  settings: {
+    schema: settingsSchema,
+    feature: 'settings',
+    usesPreviousSave: true,
+    fromFormat1: (state) => state.settings,
+  },
+  versions: {
+    schema: versionsSchema,
+    feature: 'versions',
+    usesPreviousSave: true,
+    fromFormat1: (state) => state.versions,
+  },
+};
