@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { getFunctions, httpsCallable } from 'firebase/functions';
-import { parseEntitlementReply } from '../domain/entitlement/entitlementReply.js';
+import { parseEntitlementReply } from '../domain/entitlement/entitlement.js';
 import { SERVER_TIMEOUT_MS } from '../domain/server/runWithTimeout.js';
 
 /** The publisher's project is a Firebase app of its own, which no airline address can replace. */

@@ -2,10 +2,11 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 const LOCK_TAG = 'crosscheck';
 
-// On Android this rejects, and keeps the tag, when the activity has been destroyed.
-const releaseLock = () => deactivateKeepAwake(LOCK_TAG).catch(() => {});
+export function createKeepAwake(logger) {
+  // On Android this rejects, and keeps the tag, when the activity has been destroyed.
+  const releaseLock = () =>
+    deactivateKeepAwake(LOCK_TAG).catch((error) => logger.logError('keepAwake/release', error));
 
-export function createKeepAwake() {
   return {
     activate() {
       // While it holds the tag of an earlier activity, the library ignores an activation.

@@ -6,7 +6,7 @@ import { createLocalNotifications } from './localNotifications.js';
  * Alarms use the rest-alarm module where it is available: AlarmKit from iOS 26, and the alarm
  * clock on Android. Everything else is a local notification.
  */
-export function createNotificationGateway() {
+export function createNotificationGateway(logger) {
   const notifications = createLocalNotifications();
   const nativeModule = requireOptionalNativeModule('RestAlarm');
   const restAlarm = nativeModule?.isAvailable() ? nativeModule : null;
@@ -37,7 +37,10 @@ export function createNotificationGateway() {
     requestPermission: (kind) =>
       getPermissionSource(kind)
         .requestPermission()
-        .catch(() => 'denied'),
+        .catch((error) => {
+          logger.logError('notifications/requestPermission', error);
+          return 'denied';
+        }),
 
     getPermission: (kind) => getPermissionSource(kind).getPermission(),
 

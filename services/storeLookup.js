@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
+import { FailureError, rethrowAs } from '../domain/failure.js';
 import { runWithTimeout } from '../domain/server/runWithTimeout.js';
-import { ServerError } from '../domain/server/ServerError.js';
 import { isBundleId } from '../domain/versions/storeId.js';
 
 const LOOKUP_URL = 'https://itunes.apple.com/lookup';
@@ -27,10 +27,12 @@ async function fetchApps(batch, signal) {
     // Apple's cache can be a day old, and a unique URL bypasses it.
     timestamp: String(Date.now()),
   });
-  const response = await fetch(`${LOOKUP_URL}?${query}`, { signal });
-  if (!response.ok) throw new ServerError('refused');
-  const { results } = await response.json();
-  if (!Array.isArray(results)) throw new ServerError('invalidResponse');
+  const response = await fetch(`${LOOKUP_URL}?${query}`, { signal }).catch(
+    rethrowAs('unreachable'),
+  );
+  if (!response.ok) throw new FailureError('refused');
+  const { results } = await response.json().catch(rethrowAs('invalidResponse'));
+  if (!Array.isArray(results)) throw new FailureError('invalidResponse');
   return results.filter((result) => result.wrapperType === 'software');
 }
 

@@ -14,12 +14,11 @@ import { peersSlice } from './peers/peersSlice.js';
 import { peerStatusSlice } from './peers/peerStatusSlice.js';
 import { damagedDataSlice } from './persistence/damagedDataSlice.js';
 import { persistenceSlice } from './persistence/persistenceSlice.js';
+import { requestsSlice } from './requests/requestsSlice.js';
 import { serverSlice } from './server/serverSlice.js';
-import { serverStatusSlice } from './server/serverStatusSlice.js';
 import { settingsSlice } from './settings/settingsSlice.js';
 import { shareSlice } from './share/shareSlice.js';
 import { versionsSlice } from './versions/versionsSlice.js';
-import { versionsStatusSlice } from './versions/versionsStatusSlice.js';
 
 export const rootReducer = combineSlices(
   alarmStatusSlice,
@@ -37,10 +36,9 @@ export const rootReducer = combineSlices(
   peerStatusSlice,
   peersSlice,
   persistenceSlice,
+  requestsSlice,
   serverSlice,
-  serverStatusSlice,
   settingsSlice,
   shareSlice,
   versionsSlice,
-  versionsStatusSlice,
 );

@@ -8,7 +8,7 @@ const SEARCHING = { status: 'searching' };
 const FAILED = { status: 'failed' };
 
 /** Reports each reading to `onReading` until the returned function is called. */
-function watchReadings(location, onReading) {
+function watchReadings({ location, logger }, onReading) {
   let isStopped = false;
   let subscription;
   let timeoutId;
@@ -20,18 +20,23 @@ function watchReadings(location, onReading) {
     onReading(reading);
   }
 
+  function reportError(error) {
+    logger.logError('altitude/gps', error);
+    reportReading(FAILED);
+  }
+
   async function startWatch() {
     const access = await location.getAccess();
     if (access !== 'granted') reportReading({ status: access });
     if (access !== 'granted' || isStopped) return;
     subscription = await location.watchAltitude(
       (fix) => reportReading({ status: 'fix', fix }),
-      () => reportReading(FAILED),
+      reportError,
     );
     if (isStopped) subscription.remove();
   }
 
-  startWatch().catch(() => reportReading(FAILED));
+  startWatch().catch(reportError);
   return () => {
     reportReading(SEARCHING);
     isStopped = true;
@@ -55,15 +60,15 @@ function useIsAppActive() {
  * location access that prevents a fix, and `restoreGps` takes the next step to get one.
  */
 export function useGpsAltitude() {
-  const { location } = useServices();
+  const { location, logger } = useServices();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const [reading, setReading] = useState(SEARCHING);
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(
-    () => (isFocused && isAppActive ? watchReadings(location, setReading) : undefined),
-    [location, isFocused, isAppActive, attemptCount],
+    () => (isFocused && isAppActive ? watchReadings({ location, logger }, setReading) : undefined),
+    [location, logger, isFocused, isAppActive, attemptCount],
   );
 
   async function restoreGps() {
@@ -71,7 +76,8 @@ export function useGpsAltitude() {
       if (reading.status === 'requestable') await location.requestPermission();
       else if (reading.status !== 'failed') await location.openSettings(reading.status);
       setAttemptCount((count) => count + 1);
-    } catch {
+    } catch (error) {
+      logger.logError('altitude/gpsAccess', error);
       setReading(FAILED);
     }
   }

@@ -6,27 +6,22 @@ import { Icon } from '../../components/Icon.js';
 import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
 import { useTheme } from '../../context/ThemeProvider.js';
-import { selectLicenceStatus } from '../../store/entitlement/entitlementSlice.js';
-import { refreshLicence } from '../../store/entitlement/licenceThunks.js';
+import { refreshLicence, selectLicenceRequest } from '../../store/entitlement/licenceThunks.js';
 import { selectAccount } from '../../store/server/serverSlice.js';
 
-function describeLicence(account, licenceStatus) {
+function describeLicence(account, { status, result, failure }) {
   if (!account) return 'Sign in if your airline has one.';
   const { airlineId, airlineName } = account;
   if (!airlineId) return 'Your login has no airline yet. Ask your administrator.';
 
-  switch (licenceStatus) {
-    case 'signInRequired':
-      return `Sign in to ${airlineName} again to check it.`;
-    case 'none':
-      return `${airlineName} has no licence. Tap to check again.`;
-    case 'revoked':
-      return `The licence of ${airlineName} has ended. Tap to check again.`;
-    case 'failed':
-      return 'Could not check it. Connect to the internet and tap to try again.';
-    default:
-      return `Checking with ${airlineName}…`;
+  if (status === 'failed') {
+    return failure.code === 'signInRequired'
+      ? `Sign in to ${airlineName} again to check it.`
+      : 'Could not check it. Connect to the internet and tap to try again.';
   }
+  if (result === 'none') return `${airlineName} has no licence. Tap to check again.`;
+  if (result === 'revoked') return `The licence of ${airlineName} has ended. Tap to check again.`;
+  return `Checking with ${airlineName}…`;
 }
 
 export function LicenceCard() {
@@ -34,8 +29,8 @@ export function LicenceCard() {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const account = useSelector(selectAccount);
-  const licenceStatus = useSelector(selectLicenceStatus);
-  const needsSignIn = !account?.airlineId || licenceStatus === 'signInRequired';
+  const request = useSelector(selectLicenceRequest);
+  const needsSignIn = !account?.airlineId || request.failure?.code === 'signInRequired';
 
   return (
     <Card isPadded={false}>
@@ -43,9 +38,9 @@ export function LicenceCard() {
         leading={<IconTile icon="business-outline" />}
         title="Airline licence"
         titleWeight="medium"
-        subtitle={describeLicence(account, licenceStatus)}
+        subtitle={describeLicence(account, request)}
         trailing={
-          licenceStatus === 'checking' ? (
+          request.status === 'pending' ? (
             <ActivityIndicator color={colors.primary} />
           ) : (
             <Icon name={needsSignIn ? 'chevron-forward' : 'refresh'} />

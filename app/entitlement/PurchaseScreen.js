@@ -7,7 +7,7 @@ import { selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
 import { AddOnSummary } from './AddOnSummary.js';
 import { LicenceCard } from './LicenceCard.js';
 import { LockedTimer } from './LockedTimer.js';
-import { OfferCard } from './OfferCard.js';
+import { PurchaseCard } from './PurchaseCard.js';
 
 function UnlockOptions() {
   const { billing, entitlementServer } = useServices();
@@ -23,7 +23,7 @@ function UnlockOptions() {
   return (
     <>
       {billing.isAvailable ? (
-        <OfferCard />
+        <PurchaseCard />
       ) : (
         <Banner
           tone="primary"

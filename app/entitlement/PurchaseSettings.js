@@ -3,13 +3,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { useServices } from '../../context/ServicesProvider.js';
-import { isPurchaseSupported } from '../../domain/entitlement/isPurchaseSupported.js';
-import {
-  selectEntitlements,
-  selectIsPurchaseBusy,
-} from '../../store/entitlement/entitlementSlice.js';
-import { restorePurchase } from '../../store/entitlement/purchaseThunks.js';
+import { isPurchaseSupported } from '../../domain/entitlement/entitlement.js';
+import { selectEntitlements } from '../../store/entitlement/entitlementSlice.js';
+import { restorePurchase, selectIsPurchaseBusy } from '../../store/entitlement/purchaseThunks.js';
 import { noticeShown } from '../../store/notices/noticeSlice.js';
+import { PURCHASE_MESSAGES } from './purchaseMessages.js';
 
 function describeEntitlements({ purchase, airline }) {
   if (purchase) return 'Purchased';
@@ -25,7 +23,9 @@ export function PurchaseSettings() {
 
   async function handleRestore() {
     const status = await dispatch(restorePurchase());
-    if (status !== 'idle') dispatch(noticeShown({ code: 'restoreFinished', status }));
+    if (status === 'active' || status in PURCHASE_MESSAGES) {
+      dispatch(noticeShown({ code: 'restoreFinished', status }));
+    }
   }
 
   return (

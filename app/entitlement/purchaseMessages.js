@@ -34,14 +34,14 @@ export const PURCHASE_MESSAGES = {
   },
 };
 
-/** The Banner props of each offer status that has no price. */
-export const OFFER_MESSAGES = {
-  unreachable: {
+/** The Banner props of each status in which the product request ends without a price. */
+export const NO_PRICE_MESSAGES = {
+  failed: {
     icon: 'cloud-offline',
     title: 'Cannot reach the App Store',
     message: 'Connect to the internet to see the price.',
   },
-  unavailable: {
+  succeeded: {
     tone: 'primary',
     title: 'Purchases are turned off on this device',
     message: 'A company device gets holdover times with the airline’s licence.',

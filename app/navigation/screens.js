@@ -15,6 +15,7 @@ import { DocumentScreen } from '../procedures/DocumentScreen.js';
 import { ManualScreen } from '../procedures/ManualScreen.js';
 import { SearchScreen } from '../search/SearchScreen.js';
 import { ServerScreen } from '../server/ServerScreen.js';
+import { ErrorLogScreen } from '../settings/ErrorLogScreen.js';
 import { SettingsScreen } from '../settings/SettingsScreen.js';
 import { TabOrderScreen } from '../settings/TabOrderScreen.js';
 import { VersionRecordScreen } from '../versions/VersionRecordScreen.js';
@@ -40,6 +41,7 @@ export const DETAIL_SCREENS = {
   AircraftPicker: AircraftPickerScreen,
   Category: CategoryScreen,
   Document: DocumentScreen,
+  ErrorLog: ErrorLogScreen,
   Packages: PackagesScreen,
   Search: SearchScreen,
   TabOrder: TabOrderScreen,

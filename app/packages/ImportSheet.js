@@ -1,46 +1,56 @@
 import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
+import { describeFailure } from '../../components/failureTexts.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Sheet } from '../../components/Sheet.js';
 import { InstallRiskList } from './InstallRiskList.js';
 
-export function ImportSheet({ importState, onRetry, onConfirm, onCancel }) {
+const IMPORT_FAILURE_TEXTS = {
+  invalidPackage: ({ reason }) => ({ message: `Package invalid: ${reason}` }),
+};
+
+export function ImportSheet({
+  request: { status, progress, result, failure },
+  onRetry,
+  onConfirm,
+  onCancel,
+}) {
   const cancelButton = <Button label="Cancel" variant="secondary" onPress={onCancel} />;
 
-  switch (importState.status) {
-    case 'running':
-      return (
-        <Sheet title="Importing package" onClose={onCancel} footer={cancelButton}>
-          <ProgressBar label="Import progress" fraction={importState.fraction} />
-          <AppText color="textSecondary">
-            Checking every document · {Math.round(importState.fraction * 100)} %
-          </AppText>
-        </Sheet>
-      );
-    case 'confirming':
-      return (
-        <Sheet
-          prompt={{
-            title: `Install QRH ${importState.stagedPackage.qrhPackage.qrhVersion}?`,
-            children: <InstallRiskList risks={importState.risks} />,
-            actions: [{ label: 'Install', onPress: onConfirm }],
-            onCancel,
-          }}
-        />
-      );
-    case 'failed':
-      return (
-        <Sheet
-          title="Import failed"
-          onClose={onCancel}
-          footer={<Button label="Choose another file" onPress={onRetry} />}
-        >
-          <Banner tone="warning" message={importState.errorMessage} />
-          <AppText color="textSecondary">Nothing on this device has changed.</AppText>
-        </Sheet>
-      );
-    default:
-      return null;
+  if (progress !== null) {
+    return (
+      <Sheet title="Importing package" onClose={onCancel} footer={cancelButton}>
+        <ProgressBar label="Import progress" fraction={progress} />
+        <AppText color="textSecondary">
+          Checking every document · {Math.round(progress * 100)} %
+        </AppText>
+      </Sheet>
+    );
   }
+  if (result) {
+    return (
+      <Sheet
+        prompt={{
+          title: `Install QRH ${result.stagedPackage.qrhPackage.qrhVersion}?`,
+          children: <InstallRiskList risks={result.risks} />,
+          actions: [{ label: 'Install', onPress: onConfirm }],
+          onCancel,
+        }}
+      />
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <Sheet
+        title="Import failed"
+        onClose={onCancel}
+        footer={<Button label="Choose another file" onPress={onRetry} />}
+      >
+        <Banner tone="warning" {...describeFailure(failure, IMPORT_FAILURE_TEXTS)} />
+        <AppText color="textSecondary">Nothing on this device has changed.</AppText>
+      </Sheet>
+    );
+  }
+  return null;
 }

@@ -4,8 +4,7 @@ import { useFinishInstall } from './useFinishInstall.js';
 import { useZipImport } from './useZipImport.js';
 
 export function ImportZipCard() {
-  const { importState, startImport, confirmImport, cancelImport } =
-    useZipImport(useFinishInstall());
+  const { request, startImport, confirmImport, cancelImport } = useZipImport(useFinishInstall());
 
   return (
     <>
@@ -16,7 +15,7 @@ export function ImportZipCard() {
         onPress={startImport}
       />
       <ImportSheet
-        importState={importState}
+        request={request}
         onRetry={startImport}
         onConfirm={confirmImport}
         onCancel={cancelImport}

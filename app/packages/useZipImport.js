@@ -1,8 +1,8 @@
-import { useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { useServices } from '../../context/ServicesProvider.js';
+import { rethrowAs } from '../../domain/failure.js';
 import { assertZipSize } from '../../domain/qrh/limits.js';
-import { PackageError } from '../../domain/qrh/PackageError.js';
+import { useRequest } from '../../hooks/useRequest.js';
 import { selectInstallRisks } from '../../store/installation/installRisks.js';
 import {
   activatePackage,
@@ -10,64 +10,49 @@ import {
   stagePackage,
 } from '../../store/packages/packageThunks.js';
 
-const IDLE_STATE = { status: 'idle' };
-const FILE_ERROR_MESSAGE =
-  'The file could not be read or saved. Check the free storage on this device and try again.';
-
-/** Runs a ZIP import. `importState.status` is "idle", "running", "confirming" or "failed". */
+/**
+ * Runs a ZIP import. The `progress` of `request` is a fraction, and its `result` is
+ * `{ stagedPackage, risks }` while the installation awaits confirmation.
+ */
 export function useZipImport(onInstalled) {
   const { filePicker } = useServices();
   const store = useStore();
   const dispatch = useDispatch();
-  const abortControllerRef = useRef(null);
-  const [importState, setImportState] = useState(IDLE_STATE);
+  const request = useRequest('packages/import');
 
   async function installPackage(stagedPackage) {
-    setImportState(IDLE_STATE);
     await dispatch(activatePackage(stagedPackage));
     onInstalled(stagedPackage.qrhPackage);
+    return null;
   }
 
-  async function importFile(file, signal) {
-    const onProgress = (fraction) => setImportState({ status: 'running', fraction });
-    onProgress(0);
+  async function importFile({ signal, reportProgress }) {
+    const file = await filePicker.pickFile().catch(rethrowAs('fileUnreadable'));
+    if (!file) return null;
+    reportProgress(0);
     assertZipSize(file.sizeBytes);
+    const zipBytes = await file.readBytes().catch(rethrowAs('fileUnreadable'));
     const stagedPackage = await dispatch(
-      stagePackage(await file.readBytes(), { source: 'zip', onProgress, signal }),
+      stagePackage(zipBytes, { source: 'zip', onProgress: reportProgress, signal }),
     );
     const risks = selectInstallRisks(store.getState(), stagedPackage.qrhPackage, Date.now());
-    if (risks.length > 0) setImportState({ status: 'confirming', stagedPackage, risks });
-    else await installPackage(stagedPackage);
+    return risks.length > 0 ? { stagedPackage, risks } : installPackage(stagedPackage);
   }
 
-  async function startImport() {
+  function startImport() {
     // The system rejects a second file picker while one is open.
-    if (abortControllerRef.current) return;
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-    try {
-      const file = await filePicker.pickFile();
-      if (file) await importFile(file, signal);
-    } catch (error) {
-      const errorMessage = error instanceof PackageError ? error.message : FILE_ERROR_MESSAGE;
-      setImportState(signal.aborted ? IDLE_STATE : { status: 'failed', errorMessage });
-    } finally {
-      abortControllerRef.current = null;
-    }
+    if (request.status !== 'pending') request.runTask(importFile);
   }
 
   function cancelImport() {
-    abortControllerRef.current?.abort();
-    if (importState.status === 'confirming') {
-      dispatch(discardStagedPackage(importState.stagedPackage));
-    }
-    if (importState.status !== 'running') setImportState(IDLE_STATE);
+    if (request.result) dispatch(discardStagedPackage(request.result.stagedPackage));
+    request.clearRequest();
   }
 
   return {
-    importState,
+    request,
     startImport,
     cancelImport,
-    confirmImport: () => installPackage(importState.stagedPackage),
+    confirmImport: () => request.runTask(() => installPackage(request.result.stagedPackage)),
   };
 }

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
+import { selectCheckFailure } from '../../store/server/serverRequests.js';
 import { selectAccount } from '../../store/server/serverSlice.js';
-import { selectCheckFailure } from '../../store/server/serverStatusSlice.js';
 import { FailureBanner } from './FailureBanner.js';
 
 /** Says why the signed-in user gets no updates at present. */

@@ -4,14 +4,14 @@ import { IconButton } from '../../components/IconButton.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { SPACING } from '../../constants/layout.js';
 
-const STATUS_LABELS = { downloading: 'Downloading', verifying: 'Checking every document' };
+const STEP_LABELS = { downloading: 'Downloading', verifying: 'Checking every document' };
 
-export function DownloadProgress({ download: { status, fraction }, onCancel }) {
+export function DownloadProgress({ progress: { step, fraction }, onCancel }) {
   return (
     <View style={styles.row}>
       <View style={styles.progress}>
         <AppText variant="caption" color="textSecondary">
-          {STATUS_LABELS[status]} · {Math.round(fraction * 100)} %
+          {STEP_LABELS[step]} · {Math.round(fraction * 100)} %
         </AppText>
         <ProgressBar label="Download progress" fraction={fraction} />
       </View>

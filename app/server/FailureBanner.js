@@ -1,69 +1,20 @@
 import { Banner } from '../../components/Banner.js';
+import { describeFailure } from '../../components/failureTexts.js';
+import { SERVER_FAILURE_TEXTS } from './serverFailureTexts.js';
 
-const BANNERS_BY_CODE = {
+// In a form with a server address, a typing error also makes the server unreachable.
+const FORM_FAILURE_TEXTS = {
+  ...SERVER_FAILURE_TEXTS,
   unreachable: {
-    icon: 'cloud-offline-outline',
-    title: 'Server unreachable',
-    message: 'Check your connection and try again. An installed handbook works without it.',
-  },
-  refused: {
-    title: 'Server refused the request',
-    message: 'Ask your airline’s data administrator to check your access.',
-  },
-  invalidResponse: {
-    title: 'Server reply not understood',
-    message: 'Tell your airline’s data administrator.',
-  },
-  signInRequired: {
-    title: 'Your login has expired',
-    message: 'Sign in again to receive updates. Your handbook stays on this device.',
-  },
-  noAirline: {
-    title: 'No airline on this account',
-    message: 'Ask your airline’s data administrator to add you, then check again.',
-  },
-  invalidServerConfig: {
-    title: 'No Crosscheck server at this address',
-    message: 'Check the address that your airline gave you.',
-  },
-  invalidCredentials: {
-    title: 'Wrong e-mail or password',
-    message: 'Check both and try again.',
-  },
-  accountDisabled: {
-    title: 'This account is disabled',
-    message: 'Ask your airline’s data administrator to enable it.',
-  },
-  tooManyAttempts: {
-    title: 'Too many attempts',
-    message: 'Wait a few minutes, or reset your password.',
-  },
-  downloadInterrupted: {
-    icon: 'cloud-offline-outline',
-    title: 'Download interrupted',
-    message: 'The connection was lost. Nothing on this device has changed.',
-  },
-  checksumMismatch: {
-    title: 'Download damaged',
-    message: 'The file is not the one that was published. Nothing on this device has changed.',
-  },
-  invalidPackage: { title: 'This revision cannot be installed' },
-  storageFailed: {
-    title: 'Could not save on this device',
-    message: 'Check the free storage and try again.',
+    ...SERVER_FAILURE_TEXTS.unreachable,
+    message: 'Check the server address and your connection.',
   },
 };
 
-/** `failure` is a result of describeFailure. */
 export function FailureBanner({ failure }) {
-  const { icon, title, message } = BANNERS_BY_CODE[failure.code];
-  return <Banner icon={icon} title={title} message={failure.message ?? message} />;
+  return <Banner {...describeFailure(failure, SERVER_FAILURE_TEXTS)} />;
 }
 
-/** For a form with a server address, where a typing error also makes the server unreachable. */
 export function FormFailureBanner({ failure }) {
-  const message = 'Check the server address and your connection.';
-  return (
-    <FailureBanner failure={failure.code === 'unreachable' ? { ...failure, message } : failure} />
-  );
+  return <Banner {...describeFailure(failure, FORM_FAILURE_TEXTS)} />;
 }

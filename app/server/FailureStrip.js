@@ -4,8 +4,8 @@ import { StatusStrip } from '../../components/StatusStrip.js';
 import { isEffective } from '../../domain/server/packageUpdates.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { selectIsLoginExpired } from '../../store/server/serverRequests.js';
 import { selectFailedUpdate } from '../../store/server/serverSelectors.js';
-import { selectIsLoginExpired } from '../../store/server/serverStatusSlice.js';
 
 function FailedUpdateStrip({ listing, onPress }) {
   const now = useCurrentTime(MINUTE_MS);

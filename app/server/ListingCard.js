@@ -12,8 +12,8 @@ import {
   selectDownloadedPackageOfType,
   selectInstalledPackageOfType,
 } from '../../store/packages/packagesSlice.js';
+import { cancelDownload, selectDownload } from '../../store/server/serverRequests.js';
 import { selectListingStatus } from '../../store/server/serverSelectors.js';
-import { downloadCancelled, selectDownload } from '../../store/server/serverStatusSlice.js';
 import { downloadCurrentPackage } from '../../store/server/serverThunks.js';
 import { DownloadProgress } from './DownloadProgress.js';
 import { FailureBanner } from './FailureBanner.js';
@@ -56,8 +56,8 @@ export function ListingCard({ listing }) {
       )}
       {status === 'downloading' && (
         <DownloadProgress
-          download={download}
-          onCancel={() => dispatch(downloadCancelled(checksum))}
+          progress={download.progress}
+          onCancel={() => dispatch(cancelDownload(checksum))}
         />
       )}
       {status === 'failed' && (

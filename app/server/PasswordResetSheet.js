@@ -1,33 +1,24 @@
 import { FormikProvider, useFormik } from 'formik';
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Sheet } from '../../components/Sheet.js';
-import { describeFailure } from '../../domain/server/describeFailure.js';
 import { passwordResetSchema } from '../../domain/server/signInSchema.js';
+import { useRequest } from '../../hooks/useRequest.js';
 import { sendPasswordReset } from '../../store/server/serverThunks.js';
 import { AccountFields } from './AccountFields.js';
 import { FormFailureBanner } from './FailureBanner.js';
 
 export function PasswordResetSheet({ initialValues, onClose }) {
   const dispatch = useDispatch();
-  const [failure, setFailure] = useState(null);
-  const [isSent, setIsSent] = useState(false);
+  const { status, failure, runTask } = useRequest('server/passwordReset');
+  const isSent = status === 'succeeded';
 
   const form = useFormik({
     initialValues,
     validationSchema: passwordResetSchema,
-    async onSubmit(values) {
-      setFailure(null);
-      try {
-        await dispatch(sendPasswordReset(values));
-        setIsSent(true);
-      } catch (error) {
-        setFailure(describeFailure(error));
-      }
-    },
+    onSubmit: (values) => runTask(() => dispatch(sendPasswordReset(values))),
   });
 
   const footer = isSent ? (
@@ -53,7 +44,7 @@ export function PasswordResetSheet({ initialValues, onClose }) {
         <FormikProvider value={form}>
           <AppText color="textSecondary">You get a link by e-mail to set a new password.</AppText>
           <AccountFields returnKeyType="send" onSubmitEditing={form.submitForm} />
-          {failure && <FormFailureBanner failure={failure} />}
+          {status === 'failed' && <FormFailureBanner failure={failure} />}
         </FormikProvider>
       )}
     </Sheet>

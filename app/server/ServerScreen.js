@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { selectIsLoginExpired } from '../../store/server/serverRequests.js';
 import { selectAccount } from '../../store/server/serverSlice.js';
-import { selectIsLoginExpired } from '../../store/server/serverStatusSlice.js';
 import { AccountCard } from './AccountCard.js';
 import { PublishedPackages } from './PublishedPackages.js';
 import { ServerBenefits } from './ServerBenefits.js';

@@ -8,12 +8,12 @@ import { IconButton } from '../../components/IconButton.js';
 import { TextField } from '../../components/TextField.js';
 import { UnsavedChangesPrompt } from '../../components/UnsavedChangesPrompt.js';
 import { SPACING } from '../../constants/layout.js';
-import { describeFailure } from '../../domain/server/describeFailure.js';
 import { formatServerAddress } from '../../domain/server/serverAddress.js';
 import { signInSchema } from '../../domain/server/signInSchema.js';
+import { useRequest } from '../../hooks/useRequest.js';
 import { useSheet } from '../../hooks/useSheet.js';
+import { selectCheckFailure } from '../../store/server/serverRequests.js';
 import { selectAccount, selectServerUrl } from '../../store/server/serverSlice.js';
-import { selectCheckFailure } from '../../store/server/serverStatusSlice.js';
 import { signIn } from '../../store/server/serverThunks.js';
 import { AccountFields } from './AccountFields.js';
 import { FailureBanner, FormFailureBanner } from './FailureBanner.js';
@@ -25,7 +25,7 @@ export function SignInForm() {
   const expiredAccount = useSelector(selectAccount);
   const checkFailure = useSelector(selectCheckFailure);
   const passwordRef = useRef(null);
-  const [failure, setFailure] = useState(null);
+  const { status, failure, runTask } = useRequest('server/signIn');
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const passwordResetSheet = useSheet();
 
@@ -38,8 +38,7 @@ export function SignInForm() {
     validationSchema: signInSchema,
     onSubmit(values) {
       Keyboard.dismiss();
-      setFailure(null);
-      return dispatch(signIn(values)).catch((error) => setFailure(describeFailure(error)));
+      return runTask(() => dispatch(signIn(values)));
     },
   });
 
@@ -70,7 +69,7 @@ export function SignInForm() {
             />
           }
         />
-        {failure && <FormFailureBanner failure={failure} />}
+        {status === 'failed' && <FormFailureBanner failure={failure} />}
         <Button label="Sign in" isBusy={form.isSubmitting} onPress={submitForm} />
         <Button label="Forgot password?" variant="plain" onPress={passwordResetSheet.open} />
       </Card>

@@ -3,8 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
 import { useTheme } from '../../context/ThemeProvider.js';
 import { formatUtcDateTime } from '../../domain/time/formatTime.js';
+import { selectIsChecking } from '../../store/server/serverRequests.js';
 import { selectLastCheckAt } from '../../store/server/serverSlice.js';
-import { selectIsChecking } from '../../store/server/serverStatusSlice.js';
 import { checkForUpdates } from '../../store/server/serverThunks.js';
 
 export function UpdateCheckRow() {

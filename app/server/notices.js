@@ -1,6 +1,9 @@
+import { describeFailure } from '../../components/failureTexts.js';
+import { SERVER_FAILURE_TEXTS } from './serverFailureTexts.js';
+
 export const SERVER_NOTICES = {
-  updateUnreadable: () => ({
-    tone: 'caution',
-    message: 'The update could not be read. Download it again.',
-  }),
+  installFailed({ failure }) {
+    const { title, message } = describeFailure(failure, SERVER_FAILURE_TEXTS);
+    return { tone: 'caution', message: `${title}. ${message}` };
+  },
 };

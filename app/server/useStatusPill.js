@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectCheckFailure } from '../../store/server/serverStatusSlice.js';
+import { selectCheckFailure } from '../../store/server/serverRequests.js';
 
 const PILLS_BY_STATUS = {
   current: { label: 'Up to date', icon: 'checkmark', tone: 'success' },

@@ -1,3 +1,4 @@
+import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
@@ -38,6 +39,13 @@ export function SettingsScreen({ navigation }) {
             <DutySettings />
             <CrewRestSettings />
             <PurchaseSettings />
+            <RowGroup label="Support">
+              <ListRow
+                icon="document-text-outline"
+                title="Error log"
+                onPress={() => navigation.navigate('ErrorLog')}
+              />
+            </RowGroup>
           </>
         }
       />

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { formatUtcDateTime } from '../../domain/time/formatTime.js';
+import { selectRequest } from '../../store/requests/requestsSlice.js';
 import { selectAccount } from '../../store/server/serverSlice.js';
-import { refreshVersions } from '../../store/versions/refreshThunks.js';
+import { refreshVersions, STORE_CHECK_KEY, SYNC_KEY } from '../../store/versions/refreshThunks.js';
 import {
   selectAccountKey,
   selectHasHiddenRecords,
   selectRegister,
 } from '../../store/versions/versionSelectors.js';
-import { selectVersionsStatus } from '../../store/versions/versionsStatusSlice.js';
 
-const SYNC_ERROR_TITLES = {
+const SYNC_FAILURE_TITLES = {
   unreachable: 'Server unreachable',
   refused: 'The server refused to sync',
   signInRequired: 'Your login has expired',
@@ -22,9 +22,10 @@ const SYNC_ERROR_TITLES = {
 export function RefreshBanners() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { storeError, syncError } = useSelector(selectVersionsStatus);
+  const storeFailure = useSelector((state) => selectRequest(state, STORE_CHECK_KEY).failure);
+  const syncFailure = useSelector((state) => selectRequest(state, SYNC_KEY).failure);
   const { syncedAt } = useSelector(selectRegister);
-  const hasSyncError = useSelector(selectAccountKey) !== null && syncError !== null;
+  const hasSyncFailure = useSelector(selectAccountKey) !== null && syncFailure !== null;
   const hasHiddenRecords = useSelector(selectHasHiddenRecords);
   const isSignedIn = useSelector(selectAccount) !== null;
 
@@ -32,7 +33,7 @@ export function RefreshBanners() {
   const signInAction = { label: 'Sign in', onPress: () => navigation.navigate('Server') };
   const lastSyncText = syncedAt ? `Last sync ${formatUtcDateTime(syncedAt)}.` : 'Not synced yet.';
 
-  if (storeError && hasSyncError && syncError.code === 'unreachable') {
+  if (storeFailure && hasSyncFailure && syncFailure.code === 'unreachable') {
     return (
       <Banner
         icon="cloud-offline"
@@ -45,11 +46,11 @@ export function RefreshBanners() {
 
   return (
     <>
-      {storeError && (
+      {storeFailure && (
         <Banner
           icon="cloud-offline"
           title={
-            storeError.code === 'refused'
+            storeFailure.code === 'refused'
               ? 'The App Store refused the check'
               : 'App Store unreachable'
           }
@@ -57,17 +58,17 @@ export function RefreshBanners() {
           actions={[retryAction]}
         />
       )}
-      {hasSyncError && (
+      {hasSyncFailure && (
         <Banner
           icon="cloud-offline"
-          title={SYNC_ERROR_TITLES[syncError.code] ?? 'Records could not be synced'}
+          title={SYNC_FAILURE_TITLES[syncFailure.code] ?? 'Records could not be synced'}
           message={`${lastSyncText} Your changes are kept and upload at the next sync.`}
-          actions={[syncError.code === 'signInRequired' ? signInAction : retryAction]}
+          actions={[syncFailure.code === 'signInRequired' ? signInAction : retryAction]}
         />
       )}
       {hasHiddenRecords && isSignedIn && (
         <Banner
-          title={SYNC_ERROR_TITLES.noAirline}
+          title={SYNC_FAILURE_TITLES.noAirline}
           message="Synced records return when your airline’s data administrator adds you."
         />
       )}

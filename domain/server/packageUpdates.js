@@ -36,15 +36,23 @@ const LISTING_STATUSES = [
   'notInstalled',
 ];
 
-/** Returns one of LISTING_STATUSES. The packages and `download` are undefined when absent. */
+/** Returns one of LISTING_STATUSES. The packages are undefined when absent. */
 export function getListingStatus(listing, { installedPackage, downloadedPackage, download, now }) {
   if (installedPackage?.checksum === listing.checksum) return 'current';
   if (downloadedPackage?.checksum === listing.checksum) {
     return isEffective(downloadedPackage, now) ? 'ready' : 'notYetEffective';
   }
-  if (download) return download.status === 'failed' ? 'failed' : 'downloading';
+  if (download.status === 'pending') return 'downloading';
+  if (download.status === 'failed') return 'failed';
   return installedPackage ? 'available' : 'notInstalled';
 }
 
 export const getMostUrgentStatus = (statuses) =>
   LISTING_STATUSES.find((status) => statuses.includes(status)) ?? 'notInstalled';
+
+/** Whether the published file is at fault, so that downloading it again would fail again. */
+export const isContentFailure = ({ code }) => ['invalidPackage', 'checksumMismatch'].includes(code);
+
+/** Whether the received bytes differ from their listing in checksum or size. */
+export const isListingMismatch = ({ code }) =>
+  ['checksumMismatch', 'downloadInterrupted'].includes(code);

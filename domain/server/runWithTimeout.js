@@ -1,10 +1,10 @@
+import { FailureError } from '../failure.js';
 import { SECOND_MS } from '../time/units.js';
-import { ServerError } from './ServerError.js';
 
 export const SERVER_TIMEOUT_MS = 15 * SECOND_MS;
 
 /**
- * Resolves to the result of `operation(signal)`. After `timeoutMs` it rejects with the ServerError
+ * Resolves to the result of `operation(signal)`. After `timeoutMs` it rejects with the FailureError
  * "unreachable" and aborts `signal`. An operation that ignores `signal` can still take effect.
  */
 export async function runWithTimeout(operation, timeoutMs = SERVER_TIMEOUT_MS) {
@@ -12,7 +12,7 @@ export async function runWithTimeout(operation, timeoutMs = SERVER_TIMEOUT_MS) {
   let timeoutId;
   const timeout = new Promise((_resolve, reject) => {
     timeoutId = setTimeout(() => {
-      reject(new ServerError('unreachable'));
+      reject(new FailureError('unreachable'));
       abortController.abort();
     }, timeoutMs);
   });

@@ -1,7 +1,7 @@
 import { array, number, object, string } from 'yup';
+import { FailureError } from '../failure.js';
 import { optionalTextSchema, requiredTextSchema } from '../schemaFields.js';
 import { serverRecordSchema } from '../versions/recordSchema.js';
-import { ServerError } from './ServerError.js';
 
 export const firebaseConfigSchema = object({
   apiKey: requiredTextSchema,
@@ -29,7 +29,7 @@ function parseReply(schema, reply, errorCode) {
   try {
     return schema.validateSync(reply, { stripUnknown: true });
   } catch (error) {
-    throw new ServerError(errorCode, { cause: error });
+    throw new FailureError(errorCode, { cause: error });
   }
 }
 

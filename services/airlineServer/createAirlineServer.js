@@ -1,5 +1,5 @@
+import { FailureError } from '../../domain/failure.js';
 import { runWithTimeout, SERVER_TIMEOUT_MS } from '../../domain/server/runWithTimeout.js';
-import { ServerError } from '../../domain/server/ServerError.js';
 import { createSession } from './createSession.js';
 import { downloadFile } from './downloadFile.js';
 import {
@@ -9,22 +9,22 @@ import {
   listVersionRecords,
   saveVersionRecord,
 } from './memberRequests.js';
-import { rethrowAsServerError } from './serverErrors.js';
+import { rethrowFirebaseError } from './serverErrors.js';
 
-/** The airline's Firebase project. Every network call has a timeout and fails with a ServerError. */
+/** The airline's Firebase project. Every network call has a timeout and fails with a FailureError. */
 export function createAirlineServer({
   fetchServerConfig,
   createFirebaseClient,
   timeoutMs = SERVER_TIMEOUT_MS,
 }) {
   const session = createSession({ fetchServerConfig, createFirebaseClient });
-  const runRequest = (request) => runWithTimeout(request, timeoutMs).catch(rethrowAsServerError);
+  const runRequest = (request) => runWithTimeout(request, timeoutMs).catch(rethrowFirebaseError);
 
   function runMemberRequest(request, ...requestArguments) {
     return runRequest(async (signal) => {
       const member = await session.requireMember();
       // A write that starts after its timeout could replace a newer one.
-      if (signal.aborted) throw new ServerError('unreachable');
+      if (signal.aborted) throw new FailureError('unreachable');
       return request(member, ...requestArguments);
     });
   }

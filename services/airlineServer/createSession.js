@@ -1,5 +1,5 @@
 import { sendPasswordResetEmail, signInWithEmailAndPassword, signOut } from 'firebase/auth';
-import { ServerError } from '../../domain/server/ServerError.js';
+import { FailureError } from '../../domain/failure.js';
 import { getAppName } from './createFirebaseClient.js';
 
 async function readAirlineId(user, { forceRefresh = false } = {}) {
@@ -43,7 +43,7 @@ export function createSession({ fetchServerConfig, createFirebaseClient }) {
 
   async function requireLogin() {
     const login = await findLogin();
-    if (!login) throw new ServerError('signInRequired');
+    if (!login) throw new FailureError('signInRequired');
     return login;
   }
 
@@ -90,7 +90,7 @@ export function createSession({ fetchServerConfig, createFirebaseClient }) {
     async requireMember() {
       const { user, firestore, functions } = await requireLogin();
       const airlineId = await readAirlineId(user);
-      if (!airlineId) throw new ServerError('noAirline');
+      if (!airlineId) throw new FailureError('noAirline');
       return { userId: user.uid, airlineId, firestore, functions };
     },
   };

@@ -1,20 +1,19 @@
+import { FailureError, rethrowAs } from '../../domain/failure.js';
 import { runWithTimeout } from '../../domain/server/runWithTimeout.js';
-import { ServerError } from '../../domain/server/ServerError.js';
-import { rejectWithCode } from './serverErrors.js';
 
 async function readBody(reader, { sizeBytes, timeoutMs, onProgress }) {
   const readChunk = () =>
-    runWithTimeout(() => reader.read(), timeoutMs).catch(rejectWithCode('downloadInterrupted'));
+    runWithTimeout(() => reader.read(), timeoutMs).catch(rethrowAs('downloadInterrupted'));
   const bytes = new Uint8Array(sizeBytes);
   let offset = 0;
 
   for (let chunk = await readChunk(); !chunk.done; chunk = await readChunk()) {
-    if (offset + chunk.value.length > sizeBytes) throw new ServerError('checksumMismatch');
+    if (offset + chunk.value.length > sizeBytes) throw new FailureError('checksumMismatch');
     bytes.set(chunk.value, offset);
     offset += chunk.value.length;
     onProgress(offset / sizeBytes);
   }
-  if (offset < sizeBytes) throw new ServerError('downloadInterrupted');
+  if (offset < sizeBytes) throw new FailureError('downloadInterrupted');
   return bytes;
 }
 
@@ -29,10 +28,10 @@ export async function downloadFile(url, { sizeBytes, timeoutMs, onProgress, sign
 
   try {
     const response = await runWithTimeout(
-      () => fetch(url, { signal: request.signal }).catch(rejectWithCode('unreachable')),
+      () => fetch(url, { signal: request.signal }).catch(rethrowAs('unreachable')),
       timeoutMs,
     );
-    if (!response.ok) throw new ServerError(response.status >= 500 ? 'unreachable' : 'refused');
+    if (!response.ok) throw new FailureError(response.status >= 500 ? 'unreachable' : 'refused');
     return await readBody(response.body.getReader(), { sizeBytes, timeoutMs, onProgress });
   } catch (error) {
     request.abort();

@@ -1,7 +1,7 @@
 // Each function takes the result of `session.requireMember()` as its first argument.
 import { collection, deleteDoc, doc, getDocs, query, setDoc, where } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
-import { ServerError } from '../../domain/server/ServerError.js';
+import { FailureError } from '../../domain/failure.js';
 import { parseListings } from '../../domain/server/serverReplies.js';
 
 async function listAirlineDocuments({ firestore, airlineId }, collectionName, ...filters) {
@@ -12,7 +12,7 @@ async function listAirlineDocuments({ firestore, airlineId }, collectionName, ..
 }
 
 function getOwnRecordReference({ firestore, userId }, id, ownerId) {
-  if (ownerId !== userId) throw new ServerError('refused');
+  if (ownerId !== userId) throw new FailureError('refused');
   return doc(firestore, 'versionRecords', id);
 }
 

@@ -1,5 +1,5 @@
 import { FirebaseError } from 'firebase/app';
-import { ServerError } from '../../domain/server/ServerError.js';
+import { FailureError } from '../../domain/failure.js';
 
 const CODES_BY_FIREBASE_CODE = {
   'auth/network-request-failed': 'unreachable',
@@ -23,13 +23,8 @@ const CODES_BY_FIREBASE_CODE = {
   unknown: 'unreachable',
 };
 
-/** Rethrows an error of the Firebase SDK as a ServerError, and any other error unchanged. */
-export function rethrowAsServerError(error) {
+/** Rethrows an error of the Firebase SDK as a FailureError, and any other error unchanged. */
+export function rethrowFirebaseError(error) {
   if (!(error instanceof FirebaseError)) throw error;
-  throw new ServerError(CODES_BY_FIREBASE_CODE[error.code] ?? 'refused', { cause: error });
+  throw new FailureError(CODES_BY_FIREBASE_CODE[error.code] ?? 'refused', { cause: error });
 }
-
-/** Returns a rejection handler that throws the ServerError `code`. */
-export const rejectWithCode = (code) => (cause) => {
-  throw new ServerError(code, { cause });
-};

@@ -12,9 +12,6 @@ const getChunkSize = (mtu) =>
 
 const decodeValue = ({ value }) => Buffer.from(value ?? '', 'base64');
 
-// Stopping rejects when the scan or connection has already ended.
-const ignoreError = () => {};
-
 /** Returns null for a link failure, whose status Android reports in the same two fields. */
 function findAttResult({ errorCode, attErrorCode, androidErrorCode }) {
   const isLinkFailure =
@@ -24,8 +21,8 @@ function findAttResult({ errorCode, attErrorCode, androidErrorCode }) {
   return isLinkFailure ? null : (attErrorCode ?? androidErrorCode);
 }
 
-async function connect(manager, address, onDisconnected) {
-  const cancelConnection = () => manager.cancelDeviceConnection(address).catch(ignoreError);
+async function connect({ manager, logStopError }, address, onDisconnected) {
+  const cancelConnection = () => manager.cancelDeviceConnection(address).catch(logStopError);
   let device;
   try {
     await manager.connectToDevice(address, CONNECTION_OPTIONS);
@@ -77,9 +74,13 @@ async function connect(manager, address, onDisconnected) {
 }
 
 /** The central role, on the BleManager of react-native-ble-plx that `getManager` returns. */
-export function createCentral(getManager) {
+export function createCentral(getManager, logger) {
+  // Stopping rejects when the scan or connection has already ended.
+  const logStopError = (error) => logger.logError('bluetooth/stop', error);
+
   return {
-    connect: (address, onDisconnected) => connect(getManager(), address, onDisconnected),
+    connect: (address, onDisconnected) =>
+      connect({ manager: getManager(), logStopError }, address, onDisconnected),
 
     startScan(serviceUuids, { onAdvertisement, onError }) {
       function handleScanResult(error, device) {
@@ -89,6 +90,6 @@ export function createCentral(getManager) {
       getManager().startDeviceScan(serviceUuids, SCAN_OPTIONS, handleScanResult).catch(onError);
     },
 
-    stopScan: () => getManager().stopDeviceScan().catch(ignoreError),
+    stopScan: () => getManager().stopDeviceScan().catch(logStopError),
   };
 }

@@ -13,7 +13,7 @@ const STATES = {
 };
 
 /** The byte transport for both Bluetooth roles. Its only user is peer/radio/createRadio.js. */
-export function createBluetooth() {
+export function createBluetooth(logger) {
   const peripheralModule = requireOptionalNativeModule('BlePeripheral');
   let manager;
 
@@ -49,7 +49,7 @@ export function createBluetooth() {
   return {
     requestPermission: requestRuntimePermissions,
     watchState,
-    ...createCentral(getManager),
+    ...createCentral(getManager, logger),
     ...createPeripheral(peripheralModule),
   };
 }

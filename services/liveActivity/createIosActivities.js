@@ -4,7 +4,7 @@ import { CountdownActivity } from './CountdownActivity.js';
 
 const MAX_DISMISSAL_DELAY_MS = 4 * HOUR_MS;
 
-function createActivity(name, symbolName) {
+function createActivity(name, symbolName, logger) {
   const factory = createLiveActivity(name, CountdownActivity);
   // An instance that waits for its timed dismissal is visible, but getInstances omits it.
   let dismissing = null;
@@ -13,7 +13,7 @@ function createActivity(name, symbolName) {
     const instance = dismissing?.instance;
     dismissing = null;
     // `end` rejects when the system has removed the instance already.
-    await instance?.end('immediate').catch(() => {});
+    await instance?.end('immediate').catch((error) => logger.logError('liveActivity/end', error));
   }
 
   async function show({ lines, ...content }) {
@@ -47,10 +47,10 @@ function createActivity(name, symbolName) {
   return { show, end };
 }
 
-export function createIosActivities() {
+export function createIosActivities(logger) {
   const activities = {
-    crewRest: createActivity('CrewRest', 'bed.double.fill'),
-    holdover: createActivity('Holdover', 'snowflake'),
+    crewRest: createActivity('CrewRest', 'bed.double.fill', logger),
+    holdover: createActivity('Holdover', 'snowflake', logger),
   };
   return {
     show: (kind, content) => activities[kind].show(content),

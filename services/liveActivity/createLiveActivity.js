@@ -1,30 +1,32 @@
+import { Mutex } from 'async-mutex';
 import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 import { createAndroidActivities } from './createAndroidActivities.js';
 
-function createPlatformActivities() {
+function createPlatformActivities(logger) {
   if (Platform.OS !== 'ios') return createAndroidActivities();
   // Metro treats an error during `require` as fatal, so a missing native module must throw first.
   requireNativeModule('ExpoWidgets');
   requireNativeModule('ExpoUI');
-  return require('./createIosActivities.js').createIosActivities();
+  return require('./createIosActivities.js').createIosActivities(logger);
 }
 
 /** A lock-screen countdown. `show` resolves to false when the device does not allow one. */
-export function createLiveActivity() {
+export function createLiveActivity(logger) {
+  const mutex = new Mutex();
   let activities;
-  let lastCall = Promise.resolve();
 
   function getActivities() {
-    activities ??= createPlatformActivities();
+    activities ??= createPlatformActivities(logger);
     return activities;
   }
 
   // Calls run in order: a `show` must not update the instance that an earlier `end` is removing.
-  function enqueueCall(call) {
-    lastCall = lastCall.then(call).catch(() => false);
-    return lastCall;
-  }
+  const enqueueCall = (call) =>
+    mutex.runExclusive(call).catch((error) => {
+      logger.logError('liveActivity/update', error);
+      return false;
+    });
 
   return {
     show: (kind, content) => enqueueCall(() => getActivities().show(kind, content)),

@@ -12,11 +12,15 @@ import { cruiseTimerArmed, restAlarmToggled } from './crewRestSlice.js';
 
 export const reconcileRestAlarms =
   () =>
-  async (dispatch, getState, { notificationGateway }) => {
+  async (dispatch, getState, { notificationGateway, logger }) => {
     const capabilities = await notificationGateway.getCapabilities();
     // Read after the await, so the last run in the queue always has the latest state.
     const entries = listRestNotifications(selectCrewRest(getState()));
-    const results = await reconcileNotifications(notificationGateway, REST_ID_PREFIX, entries);
+    const results = await reconcileNotifications(
+      { notificationGateway, logger },
+      REST_ID_PREFIX,
+      entries,
+    );
     dispatch(restAlarmsReconciled({ results, capabilities }));
   };
 
@@ -39,11 +43,11 @@ export const armCruiseTimer =
 /** Resolves to `{ at, isScheduled, warning }`, like getAlarmState. */
 export const scheduleTestAlarm =
   () =>
-  async (_dispatch, _getState, { notificationGateway }) => {
+  async (_dispatch, _getState, { notificationGateway, logger }) => {
     await notificationGateway.requestPermission('alarm');
     const entries = [createTestAlarm(Date.now())];
     const [{ at, status }] = await reconcileNotifications(
-      notificationGateway,
+      { notificationGateway, logger },
       TEST_ALARM_ID,
       entries,
     );
@@ -53,5 +57,5 @@ export const scheduleTestAlarm =
 
 export const cancelTestAlarm =
   () =>
-  (_dispatch, _getState, { notificationGateway }) =>
-    reconcileNotifications(notificationGateway, TEST_ALARM_ID, []);
+  (_dispatch, _getState, { notificationGateway, logger }) =>
+    reconcileNotifications({ notificationGateway, logger }, TEST_ALARM_ID, []);

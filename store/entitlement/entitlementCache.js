@@ -1,11 +1,14 @@
+import { entitlementCacheLoaded, entitlementChanged } from './entitlementSlice.js';
+
 /** `source` is "purchase" or "airline". */
 export const getCacheKey = (source) => `entitlement.${source}`;
 
 /** Resolves to null for a missing or unreadable entry, which the server's next reply replaces. */
-export async function readCachedEntitlement(secureStorage, source) {
+async function readCachedEntitlement({ secureStorage, logger }, source) {
   try {
     return JSON.parse(await secureStorage.getItem(getCacheKey(source)));
-  } catch {
+  } catch (error) {
+    logger.logError('entitlement/readCache', error);
     return null;
   }
 }
@@ -16,3 +19,19 @@ export function writeCachedEntitlement(secureStorage, source, entitlement) {
     ? secureStorage.setItem(getCacheKey(source), JSON.stringify(entitlement))
     : secureStorage.removeItem(getCacheKey(source));
 }
+
+export const loadEntitlements = () => async (dispatch, _getState, services) => {
+  const [purchase, airline] = await Promise.all([
+    readCachedEntitlement(services, 'purchase'),
+    readCachedEntitlement(services, 'airline'),
+  ]);
+  dispatch(entitlementCacheLoaded({ purchase, airline }));
+};
+
+/** Applies `entitlement` at once, and rejects when it cannot be cached. */
+export const saveEntitlement =
+  (source, entitlement) =>
+  async (dispatch, _getState, { secureStorage }) => {
+    dispatch(entitlementChanged({ source, entitlement }));
+    await writeCachedEntitlement(secureStorage, source, entitlement);
+  };

@@ -1,16 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { isPurchaseSupported } from '../../domain/entitlement/isPurchaseSupported.js';
-import { isSameAirline } from '../../domain/entitlement/isSameAirline.js';
+import { isPurchaseSupported, isSameAirline } from '../../domain/entitlement/entitlement.js';
 import { appClosed, appForegrounded, appLaunched } from '../lifecycleActions.js';
 import { selectAccount, signedIn } from '../server/serverSlice.js';
-import { loadEntitlements } from './cacheThunks.js';
-import {
-  entitlementCacheLoaded,
-  selectIsEntitlementCacheLoaded,
-  selectPurchaseStatus,
-} from './entitlementSlice.js';
+import { loadEntitlements } from './entitlementCache.js';
+import { entitlementCacheLoaded, selectIsEntitlementCacheLoaded } from './entitlementSlice.js';
 import { refreshLicence } from './licenceThunks.js';
-import { verifyLatestPurchase } from './purchaseThunks.js';
+import { selectPurchaseStatus, verifyLatestPurchase } from './purchaseThunks.js';
 
 const isLicenceCheckDue = isAnyOf(entitlementCacheLoaded, appForegrounded, signedIn);
 

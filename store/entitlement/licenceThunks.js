@@ -1,40 +1,43 @@
-import { isSameAirline } from '../../domain/entitlement/isSameAirline.js';
+import { isSameAirline } from '../../domain/entitlement/entitlement.js';
+import { FailureError } from '../../domain/failure.js';
+import { selectRequest } from '../requests/requestsSlice.js';
+import { runRequest } from '../requests/runRequest.js';
 import { selectAccount } from '../server/serverSlice.js';
-import { saveEntitlement } from './cacheThunks.js';
-import { licenceStatusChanged, selectEntitlements } from './entitlementSlice.js';
+import { saveEntitlement } from './entitlementCache.js';
+import { selectEntitlements } from './entitlementSlice.js';
 
-/** Resolves to the server's reply, or to the status "signInRequired" or "failed". */
-async function fetchLicence({ projectId, airlineId }, { airlineServer, entitlementServer }) {
-  try {
-    const idToken = await airlineServer.getIdToken();
-    if (!idToken) return { status: 'signInRequired' };
-    return await entitlementServer.getAirlineEntitlement({ projectId, airlineId, idToken });
-  } catch ({ code }) {
-    return { status: code === 'signInRequired' ? code : 'failed' };
-  }
-}
+const LICENCE_KEY = 'entitlement/licence';
+
+/** The `result` is "active", "revoked" or "none". */
+export const selectLicenceRequest = (state) => selectRequest(state, LICENCE_KEY);
 
 /** Deletes the cached licence of any other airline, then asks for that of the signed-in one. */
-export const refreshLicence = () => async (dispatch, getState, services) => {
-  const account = selectAccount(getState());
-  const cachedLicence = selectEntitlements(getState()).airline;
-  const canCheck = Boolean(account?.airlineId) && services.entitlementServer.isAvailable;
+export const refreshLicence =
+  () =>
+  (dispatch, getState, { airlineServer, entitlementServer }) => {
+    async function checkLicence({ signal }) {
+      const account = selectAccount(getState());
+      const cachedLicence = selectEntitlements(getState()).airline;
+      if (cachedLicence && !isSameAirline(cachedLicence, account)) {
+        await dispatch(saveEntitlement('airline', null));
+      }
+      if (!account?.airlineId || !entitlementServer.isAvailable) return null;
 
-  dispatch(licenceStatusChanged(canCheck ? 'checking' : 'idle'));
-  if (cachedLicence && !isSameAirline(cachedLicence, account)) {
-    await dispatch(saveEntitlement('airline', null));
-  }
-  if (!canCheck) return;
+      const { projectId, airlineId } = account;
+      const idToken = await airlineServer.getIdToken();
+      if (!idToken) throw new FailureError('signInRequired');
+      const { id, status } = await entitlementServer.getAirlineEntitlement({
+        projectId,
+        airlineId,
+        idToken,
+      });
+      // A change of account starts another run, which aborts this one.
+      if (signal.aborted) return null;
+      await dispatch(
+        saveEntitlement('airline', status === 'active' ? { id, projectId, airlineId } : null),
+      );
+      return status;
+    }
 
-  const { id, status } = await fetchLicence(account, services);
-  // The account can change while the request is pending.
-  if (!isSameAirline(account, selectAccount(getState()))) return;
-
-  dispatch(licenceStatusChanged(status));
-  if (status === 'active') {
-    const { projectId, airlineId } = account;
-    await dispatch(saveEntitlement('airline', { id, projectId, airlineId }));
-  } else if (status === 'revoked' || status === 'none') {
-    await dispatch(saveEntitlement('airline', null));
-  }
-};
+    return dispatch(runRequest(LICENCE_KEY, checkLicence));
+  };

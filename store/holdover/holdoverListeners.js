@@ -26,17 +26,15 @@ async function findNotificationProblem(notificationGateway, outcomes) {
   return hasExactTiming ? null : 'inexact';
 }
 
-async function syncNotifications({ dispatch, getState, extra: { notificationGateway } }) {
+async function syncNotifications({ dispatch, getState, extra }) {
   const entries = listTimerNotifications(
     selectHoldoverTimer(getState()),
     selectHoldoverInputs(getState()),
   );
-  const outcomes = await reconcileNotifications(
-    notificationGateway,
-    NOTIFICATION_ID_PREFIX,
-    entries,
+  const outcomes = await reconcileNotifications(extra, NOTIFICATION_ID_PREFIX, entries);
+  dispatch(
+    notificationsChecked(await findNotificationProblem(extra.notificationGateway, outcomes)),
   );
-  dispatch(notificationsChecked(await findNotificationProblem(notificationGateway, outcomes)));
 }
 
 function syncLiveActivity({ getState, extra: { liveActivity } }) {

@@ -1,5 +1,8 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
+
 // Keyed by gateway, so two apps in one process share no state.
-const lastRunByGateway = new WeakMap();
+const getMutex = weakMapMemoize((_gateway) => new Mutex());
 
 const COMPARED_FIELDS = ['id', 'at', 'title', 'body'];
 
@@ -18,21 +21,21 @@ function isObsolete(scheduledEntry, expectedEntries, now) {
   return !isRinging && !includesEntry(expectedEntries, scheduledEntry);
 }
 
-async function applyEntries(gateway, idPrefix, expectedEntries) {
+async function applyEntries({ gateway, logError }, idPrefix, expectedEntries) {
   const permittedEntries = await filterPermitted(gateway, expectedEntries);
   const scheduledEntries = await gateway.listScheduled();
   const now = Date.now();
 
   // One rejected call must not block the others; the read-back below reports it.
-  await Promise.allSettled(
+  await Promise.all(
     scheduledEntries
       .filter((entry) => entry.id.startsWith(idPrefix) && isObsolete(entry, permittedEntries, now))
-      .map(({ id }) => gateway.cancel(id)),
+      .map(({ id }) => gateway.cancel(id).catch(logError)),
   );
-  await Promise.allSettled(
+  await Promise.all(
     permittedEntries
       .filter((entry) => entry.at > now && !includesEntry(scheduledEntries, entry))
-      .map(({ id, at, ...content }) => gateway.schedule(id, at, content)),
+      .map(({ id, at, ...content }) => gateway.schedule(id, at, content).catch(logError)),
   );
 
   const confirmedEntries = await gateway.listScheduled();
@@ -54,10 +57,13 @@ async function applyEntries(gateway, idPrefix, expectedEntries) {
  * Resolves to `[{ id, at, status }]`, read back from the gateway. `status` is "scheduled" (or
  * still ringing), "past", "denied" (no permission) or "failed".
  */
-export function reconcileNotifications(gateway, idPrefix, expectedEntries) {
-  const run = Promise.resolve(lastRunByGateway.get(gateway))
-    .then(() => applyEntries(gateway, idPrefix, expectedEntries))
-    .catch(() => expectedEntries.map(({ id, at }) => ({ id, at, status: 'failed' })));
-  lastRunByGateway.set(gateway, run);
-  return run;
+export function reconcileNotifications(services, idPrefix, expectedEntries) {
+  const { notificationGateway: gateway, logger } = services;
+  const logError = (error) => logger.logError('notifications/reconcile', error);
+  return getMutex(gateway)
+    .runExclusive(() => applyEntries({ gateway, logError }, idPrefix, expectedEntries))
+    .catch((error) => {
+      logError(error);
+      return expectedEntries.map(({ id, at }) => ({ id, at, status: 'failed' }));
+    });
 }

@@ -17,6 +17,7 @@ export const qrhPackageSchema = object({
   storedVersion: createIntegerSchema(1, STORED_PACKAGE_VERSION).default(1),
   aircraftType: requiredTextSchema,
   qrhVersion: requiredTextSchema,
+  operator: optionalTextSchema,
   effectiveDate: optionalTextSchema,
   source: createEnumSchema(['zip', 'server', 'recovered']),
   importedAt: instantSchema,

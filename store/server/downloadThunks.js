@@ -1,7 +1,6 @@
+import { FailureError, rethrowAs } from '../../domain/failure.js';
 import { assertZipSize } from '../../domain/qrh/limits.js';
-import { describeFailure } from '../../domain/server/describeFailure.js';
 import { isWithdrawn } from '../../domain/server/packageUpdates.js';
-import { ServerError } from '../../domain/server/ServerError.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { readCatalog } from '../packages/packageFiles.js';
 import { packageDownloaded, selectDownloadedPackages } from '../packages/packagesSlice.js';
@@ -10,43 +9,36 @@ import {
   discardDownloadedPackage,
   stagePackage,
 } from '../packages/packageThunks.js';
-import { runInSession } from './runInSession.js';
-import { listingsReceived, selectListings } from './serverSlice.js';
-import {
-  downloadCancelled,
-  downloadFailed,
-  downloadFinished,
-  downloadProgressed,
-  installFinished,
-  installStarted,
-  selectDownload,
-  selectInstallingPackageId,
-} from './serverStatusSlice.js';
+import { selectIsPending } from '../requests/requestsSlice.js';
+import { runRequest } from '../requests/runRequest.js';
+import { getDownloadKey } from './serverRequests.js';
+import { selectListings } from './serverSlice.js';
+
+const getInstallKey = (packageId) => `server/install/${packageId}`;
 
 const fetchAndStagePackage =
-  (listing, signal) =>
-  async (dispatch, getState, { airlineServer, crypto }) => {
-    const { checksum } = listing;
-
+  (listing, { signal, reportProgress }) =>
+  async (dispatch, _getState, { airlineServer, crypto }) => {
     // Whole percentages limit the renders of a download with thousands of chunks.
-    function reportProgress(status, exactFraction) {
-      const fraction = Math.floor(exactFraction * 100) / 100;
-      const download = selectDownload(getState(), checksum);
-      if (!signal.aborted && (download?.status !== status || download.fraction !== fraction)) {
-        dispatch(downloadProgressed({ checksum, status, fraction }));
-      }
-    }
+    const createProgressHandler = (step) => (fraction) =>
+      reportProgress({ step, fraction: Math.floor(fraction * 100) / 100 });
 
+    reportProgress({ step: 'downloading', fraction: 0 });
     assertZipSize(listing.sizeBytes);
-    reportProgress('downloading', 0);
     const zipBytes = await airlineServer.downloadPackage(listing, {
       signal,
-      onProgress: (fraction) => reportProgress('downloading', fraction),
+      onProgress: createProgressHandler('downloading'),
     });
-    if (crypto.computeSha256(zipBytes) !== checksum) throw new ServerError('checksumMismatch');
+    if (crypto.computeSha256(zipBytes) !== listing.checksum) {
+      throw new FailureError('checksumMismatch');
+    }
 
-    const onProgress = (fraction) => reportProgress('verifying', fraction);
-    return dispatch(stagePackage(zipBytes, { source: 'server', signal, onProgress }));
+    const onProgress = createProgressHandler('verifying');
+    const { qrhPackage } = await dispatch(
+      stagePackage(zipBytes, { source: 'server', signal, onProgress }),
+    );
+    dispatch(packageDownloaded(qrhPackage));
+    return qrhPackage;
   };
 
 /**
@@ -54,27 +46,12 @@ const fetchAndStagePackage =
  * or to null when the download fails, is cancelled or is already running.
  */
 export const downloadPackage = (listing) => async (dispatch, getState) => {
-  const { checksum } = listing;
-  const download = selectDownload(getState(), checksum);
-  if (download && download.status !== 'failed') return null;
-
-  const isCancellation = (action) => downloadCancelled.match(action) && action.payload === checksum;
-  const isWithdrawal = (action) =>
-    listingsReceived.match(action) && isWithdrawn(listing, action.payload.listings);
-
-  async function runDownload(signal) {
-    try {
-      const { qrhPackage } = await dispatch(fetchAndStagePackage(listing, signal));
-      dispatch(packageDownloaded(qrhPackage));
-      dispatch(downloadFinished(checksum));
-      return qrhPackage;
-    } catch (error) {
-      if (!signal.aborted) dispatch(downloadFailed({ checksum, failure: describeFailure(error) }));
-      return null;
-    }
-  }
-
-  return dispatch(runInSession(runDownload, isCancellation, isWithdrawal));
+  const key = getDownloadKey(listing.checksum);
+  if (selectIsPending(getState(), key)) return null;
+  const { result } = await dispatch(
+    runRequest(key, (taskOptions) => dispatch(fetchAndStagePackage(listing, taskOptions))),
+  );
+  return result;
 };
 
 /** Deletes the downloaded packages that are no longer listed, unless one is being installed. */
@@ -83,7 +60,7 @@ export const discardWithdrawnPackages = () => (dispatch, getState) => {
   return Promise.all(
     selectDownloadedPackages(state)
       .filter((qrhPackage) => isWithdrawn(qrhPackage, selectListings(state)))
-      .filter(({ id }) => id !== selectInstallingPackageId(state))
+      .filter(({ id }) => !selectIsPending(state, getInstallKey(id)))
       .map(({ id }) => dispatch(discardDownloadedPackage(id))),
   );
 };
@@ -92,19 +69,19 @@ export const discardWithdrawnPackages = () => (dispatch, getState) => {
 export const installDownloadedPackage =
   (packageId) =>
   async (dispatch, getState, { fileStorage }) => {
+    const key = getInstallKey(packageId);
     const qrhPackage = selectDownloadedPackages(getState()).find(({ id }) => id === packageId);
-    if (!qrhPackage || selectInstallingPackageId(getState())) return false;
+    if (!qrhPackage || selectIsPending(getState(), key)) return false;
 
-    dispatch(installStarted(packageId));
-    try {
-      const { aircraft } = await readCatalog(fileStorage, packageId);
+    async function installPackage() {
+      const { aircraft } = await readCatalog(fileStorage, packageId).catch(
+        rethrowAs('updateUnreadable'),
+      );
       await dispatch(activatePackage({ qrhPackage, aircraft }));
-      return true;
-    } catch {
-      dispatch(noticeShown({ code: 'updateUnreadable' }));
-      await dispatch(discardDownloadedPackage(packageId));
-      return false;
-    } finally {
-      dispatch(installFinished());
     }
+
+    const { failure } = await dispatch(runRequest(key, installPackage));
+    if (failure) dispatch(noticeShown({ code: 'installFailed', failure }));
+    if (failure?.code === 'updateUnreadable') await dispatch(discardDownloadedPackage(packageId));
+    return !failure;
   };

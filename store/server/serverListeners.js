@@ -1,9 +1,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { appLaunched, isAppActivated } from '../lifecycleActions.js';
 import { packageRemoved } from '../packages/packagesSlice.js';
+import { cancelDownload } from './serverRequests.js';
 import { selectMissingUpdates } from './serverSelectors.js';
 import { selectAccount, selectFirebaseConfig, signedIn } from './serverSlice.js';
-import { downloadCancelled } from './serverStatusSlice.js';
 import { checkForUpdates } from './serverThunks.js';
 
 export function addServerListeners(startListening) {
@@ -28,7 +28,7 @@ export function addServerListeners(startListening) {
       const obsoleteUpdate = selectMissingUpdates(getOriginalState()).find(
         (listing) => !remainingUpdates.includes(listing),
       );
-      if (obsoleteUpdate) dispatch(downloadCancelled(obsoleteUpdate.checksum));
+      if (obsoleteUpdate) dispatch(cancelDownload(obsoleteUpdate.checksum));
     },
   });
 }

@@ -10,8 +10,8 @@ import {
   selectInstalledPackageOfType,
   selectInstalledPackages,
 } from '../packages/packagesSlice.js';
+import { selectCheckFailure, selectDownload } from './serverRequests.js';
 import { selectListings } from './serverSlice.js';
-import { selectCheckFailure, selectDownload } from './serverStatusSlice.js';
 
 export const selectMissingUpdates = (state) =>
   listMissingUpdates({
@@ -24,8 +24,9 @@ export const selectMissingUpdates = (state) =>
 export function selectFailedUpdate(state) {
   const activeType = selectActivePackage(state)?.aircraftType;
   return selectMissingUpdates(state).find(({ aircraftType, checksum }) => {
-    const download = selectDownload(state, checksum);
-    const hasFailed = download ? download.status === 'failed' : selectCheckFailure(state) !== null;
+    const { status } = selectDownload(state, checksum);
+    const hasFailed =
+      status === 'failed' || (status !== 'pending' && selectCheckFailure(state) !== null);
     return aircraftType === activeType && hasFailed;
   });
 }

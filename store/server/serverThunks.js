@@ -1,11 +1,18 @@
 import {
-  describeFailure,
   isContentFailure,
   isListingMismatch,
-} from '../../domain/server/describeFailure.js';
+  isWithdrawn,
+} from '../../domain/server/packageUpdates.js';
 import { parseServerAddress } from '../../domain/server/serverAddress.js';
+import { runRequest } from '../requests/runRequest.js';
 import { discardWithdrawnPackages, downloadPackage } from './downloadThunks.js';
-import { runInSession } from './runInSession.js';
+import {
+  cancelDownload,
+  CHECK_KEY,
+  clearSessionRequests,
+  selectDownload,
+  selectIsChecking,
+} from './serverRequests.js';
 import { selectMissingUpdates } from './serverSelectors.js';
 import {
   airlineIdRefreshed,
@@ -15,12 +22,6 @@ import {
   signedIn,
   signedOut,
 } from './serverSlice.js';
-import {
-  checkFailed,
-  checkStarted,
-  selectDownload,
-  selectIsChecking,
-} from './serverStatusSlice.js';
 
 /** Takes the values of signInSchema as typed. */
 export const signIn =
@@ -28,6 +29,7 @@ export const signIn =
   async (dispatch, _getState, { airlineServer }) => {
     const serverUrl = parseServerAddress(address);
     const session = await airlineServer.signIn({ serverUrl, email: email.trim(), password });
+    dispatch(clearSessionRequests());
     dispatch(signedIn({ ...session, serverUrl }));
   };
 
@@ -42,36 +44,38 @@ export const sendPasswordReset =
 /** Keeps the installed packages. Downloaded ones are deleted: a withdrawal would go unnoticed. */
 export const signOut =
   () =>
-  async (dispatch, _getState, { airlineServer }) => {
+  async (dispatch, _getState, { airlineServer, logger }) => {
     // Tokens that fail to delete are never used again, because no stored account names their user.
-    const tokenDeletion = airlineServer.signOut().catch(() => {});
+    const tokenDeletion = airlineServer
+      .signOut()
+      .catch((error) => logger.logError('server/signOut', error));
+    dispatch(clearSessionRequests());
     dispatch(signedOut());
     await Promise.all([tokenDeletion, dispatch(discardWithdrawnPackages())]);
   };
 
 const fetchListings =
-  (signal) =>
-  async (dispatch, _getState, { airlineServer }) => {
-    dispatch(checkStarted());
-    try {
-      const airlineId = await airlineServer.refreshAirlineId();
-      const listings = airlineId ? await airlineServer.listPackages() : [];
-      if (signal.aborted) return false;
-      dispatch(airlineIdRefreshed(airlineId));
-      dispatch(listingsReceived({ listings, checkedAt: Date.now() }));
-      return true;
-    } catch (error) {
-      if (!signal.aborted) dispatch(checkFailed(describeFailure(error)));
-      return false;
+  ({ signal }) =>
+  async (dispatch, getState, { airlineServer }) => {
+    const airlineId = await airlineServer.refreshAirlineId();
+    const listings = airlineId ? await airlineServer.listPackages() : [];
+    if (signal.aborted) return;
+    for (const listing of selectListings(getState())) {
+      if (isWithdrawn(listing, listings)) dispatch(cancelDownload(listing.checksum));
     }
+    dispatch(airlineIdRefreshed(airlineId));
+    dispatch(listingsReceived({ listings, checkedAt: Date.now() }));
   };
 
 /** Resolves to whether the listings were refreshed. */
 const refreshListings = () => async (dispatch, getState) => {
   if (!selectAccount(getState()) || selectIsChecking(getState())) return false;
-  const isRefreshed = await dispatch(runInSession((signal) => dispatch(fetchListings(signal))));
-  if (isRefreshed) await dispatch(discardWithdrawnPackages());
-  return isRefreshed;
+  const { status } = await dispatch(
+    runRequest(CHECK_KEY, (taskOptions) => dispatch(fetchListings(taskOptions))),
+  );
+  if (status !== 'succeeded') return false;
+  await dispatch(discardWithdrawnPackages());
+  return true;
 };
 
 /**

@@ -1,7 +1,8 @@
-import { createAsyncThunk } from '@reduxjs/toolkit';
 import { parseVersionRecords } from '../../domain/server/serverReplies.js';
 import { isUploadRequired } from '../../domain/versions/accountRegister.js';
 import { noticeShown } from '../notices/noticeSlice.js';
+import { selectIsPending } from '../requests/requestsSlice.js';
+import { runRequest } from '../requests/runRequest.js';
 import { selectAccount } from '../server/serverSlice.js';
 import {
   selectAccountKey,
@@ -10,6 +11,10 @@ import {
   selectRegister,
 } from './versionSelectors.js';
 import { changeSettled, serverRecordsReceived, storeVersionsReceived } from './versionsSlice.js';
+
+export const SYNC_KEY = 'versions/sync';
+export const STORE_CHECK_KEY = 'versions/storeCheck';
+export const REFRESH_KEY = 'versions/refresh';
 
 const uploadChange =
   (recordId) =>
@@ -31,9 +36,9 @@ const uploadChange =
   };
 
 /** Reads the account's records, then uploads its queue. It stops when the account changes. */
-export const syncRecords = createAsyncThunk(
-  'versions/syncRecords',
-  async (_argument, { dispatch, getState, extra: { airlineServer } }) => {
+const exchangeRecords =
+  () =>
+  async (dispatch, getState, { airlineServer }) => {
     const accountKey = selectAccountKey(getState());
     const hasAccountChanged = () => selectAccountKey(getState()) !== accountKey;
 
@@ -53,29 +58,32 @@ export const syncRecords = createAsyncThunk(
       }
     }
     if (refusalError) throw refusalError;
-  },
-  {
-    condition: (_argument, { getState }) =>
-      selectAccountKey(getState()) !== null && !getState().versionsStatus.isSyncing,
-  },
-);
+  };
 
-export const checkStore = createAsyncThunk(
-  'versions/checkStore',
-  async (_argument, { dispatch, getState, extra: { storeLookup } }) => {
+export const syncRecords = () => async (dispatch, getState) => {
+  if (selectAccountKey(getState()) === null || selectIsPending(getState(), SYNC_KEY)) return;
+  await dispatch(runRequest(SYNC_KEY, () => dispatch(exchangeRecords())));
+};
+
+const fetchStoreVersions =
+  () =>
+  async (dispatch, getState, { storeLookup }) => {
     const appStoreIds = selectAppStoreIds(getState());
     if (appStoreIds.length === 0) return;
     const storeVersions = await storeLookup.lookUpVersions(appStoreIds);
     dispatch(storeVersionsReceived({ storeVersions, receivedAt: Date.now() }));
-  },
-);
+  };
 
-export const refreshVersions = createAsyncThunk(
-  'versions/refreshVersions',
-  async (_argument, { dispatch, getState }) => {
-    const [storeResult] = await Promise.all([dispatch(checkStore()), dispatch(syncRecords())]);
+export const refreshVersions = () => async (dispatch, getState) => {
+  const checkStore = () =>
+    dispatch(runRequest(STORE_CHECK_KEY, () => dispatch(fetchStoreVersions())));
+
+  async function checkStoreAndServer() {
+    const [storeCheck] = await Promise.all([checkStore(), dispatch(syncRecords())]);
     // The sync can add apps that the concurrent check did not include.
-    if (!storeResult.error && selectHasUncheckedApps(getState())) await dispatch(checkStore());
-  },
-  { condition: (_argument, { getState }) => !getState().versionsStatus.isRefreshing },
-);
+    if (!storeCheck.failure && selectHasUncheckedApps(getState())) await checkStore();
+  }
+
+  if (selectIsPending(getState(), REFRESH_KEY)) return;
+  await dispatch(runRequest(REFRESH_KEY, checkStoreAndServer));
+};

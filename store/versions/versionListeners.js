@@ -1,10 +1,10 @@
 import { REHYDRATE } from 'redux-persist';
 import { isAppActivated } from '../lifecycleActions.js';
+import { selectIsPending } from '../requests/requestsSlice.js';
 import { signedIn } from '../server/serverSlice.js';
-import { syncRecords } from './refreshThunks.js';
+import { SYNC_KEY, syncRecords } from './refreshThunks.js';
 import { selectAccountKey } from './versionSelectors.js';
 import { changeQueued } from './versionsSlice.js';
-import { selectVersionsStatus } from './versionsStatusSlice.js';
 
 function isSyncTrigger(action, state, previousState) {
   if (isAppActivated(action) || signedIn.match(action) || changeQueued.match(action)) return true;
@@ -12,7 +12,7 @@ function isSyncTrigger(action, state, previousState) {
   return action.type !== REHYDRATE && selectAccountKey(state) !== selectAccountKey(previousState);
 }
 
-const isSyncIdle = (state) => !selectVersionsStatus(state).isSyncing;
+const isSyncIdle = (state) => !selectIsPending(state, SYNC_KEY);
 
 export function addVersionListeners(startListening) {
   startListening({

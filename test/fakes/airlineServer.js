@@ -1,4 +1,4 @@
-import { ServerError } from '../../domain/server/ServerError.js';
+import { FailureError } from '../../domain/failure.js';
 
 export const FAKE_PASSWORD = 'correct-password';
 
@@ -14,28 +14,28 @@ export const FAKE_ACCOUNT = {
 /** An in-memory airline server. The user id of a login is the part of its e-mail before "@". */
 export function createFakeAirlineServer() {
   function assertAvailable() {
-    if (server.errorCode) throw new ServerError(server.errorCode);
+    if (server.errorCode) throw new FailureError(server.errorCode);
   }
 
   function assertSignedIn() {
     assertAvailable();
-    if (!server.userId) throw new ServerError('signInRequired');
+    if (!server.userId) throw new FailureError('signInRequired');
   }
 
   function assertMember() {
     assertSignedIn();
-    if (!server.airlineId) throw new ServerError('noAirline');
+    if (!server.airlineId) throw new FailureError('noAirline');
   }
 
   function assertWritable(id, ownerId) {
     assertMember();
     const storedRecord = server.versionRecords.get(id) ?? { ownerId };
     const isOwner = ownerId === server.userId && storedRecord.ownerId === server.userId;
-    if (!isOwner || storedRecord.isPublished) throw new ServerError('refused');
+    if (!isOwner || storedRecord.isPublished) throw new FailureError('refused');
   }
 
   const server = {
-    // While set, every network call rejects with a ServerError of this code.
+    // While set, every network call rejects with a FailureError of this code.
     errorCode: null,
     // The signed-in user and that user's claim.
     userId: FAKE_ACCOUNT.userId,
@@ -53,7 +53,7 @@ export function createFakeAirlineServer() {
 
     async signIn({ email, password }) {
       assertAvailable();
-      if (password !== FAKE_PASSWORD) throw new ServerError('invalidCredentials');
+      if (password !== FAKE_PASSWORD) throw new FailureError('invalidCredentials');
       server.userId = email.split('@')[0];
       return {
         account: { ...FAKE_ACCOUNT, userId: server.userId, email, airlineId: server.airlineId },

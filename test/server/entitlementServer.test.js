@@ -9,7 +9,7 @@ import { runAdminScript } from '../../dev/emulators/runAdminScript.js';
 import { addMember } from '../../dev/emulators/startAirline.js';
 import { TEST_PASSWORD } from '../../dev/emulators/testLogins.js';
 import { createDevBilling } from '../../dev/standIns/billing.js';
-import { HOLDOVER_PRODUCT_ID } from '../../domain/entitlement/holdoverProduct.js';
+import { HOLDOVER_PRODUCT_ID } from '../../domain/entitlement/entitlement.js';
 import {
   createEntitlementServer,
   getPublisherFunctions,

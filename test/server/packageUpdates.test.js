@@ -18,12 +18,12 @@ import {
   selectInstalledPackages,
 } from '../../store/packages/packagesSlice.js';
 import { downloadPackage, installDownloadedPackage } from '../../store/server/downloadThunks.js';
-import { selectListings } from '../../store/server/serverSlice.js';
 import {
   selectCheckFailure,
   selectDownload,
   selectIsChecking,
-} from '../../store/server/serverStatusSlice.js';
+} from '../../store/server/serverRequests.js';
+import { selectListings } from '../../store/server/serverSlice.js';
 import { checkForUpdates, signIn } from '../../store/server/serverThunks.js';
 import { createFakeServices } from '../fakes/createFakeServices.js';
 import { buildRevisionZip } from '../support/buildRevisionZip.js';

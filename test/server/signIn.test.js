@@ -21,7 +21,7 @@ const launchAdapter = () => createEmulatorAirlineServer({ createFirebaseClient: 
 const signIn = (email, password = TEST_PASSWORD) =>
   airlineServer.signIn({ serverUrl, email, password });
 const expectErrorCode = (promise, code) =>
-  expect(promise).rejects.toMatchObject({ name: 'ServerError', code });
+  expect(promise).rejects.toMatchObject({ name: 'FailureError', code });
 
 async function signInAndDisableUser(email) {
   await createTestLogin(email);

@@ -6,12 +6,12 @@ import { TEST_PASSWORD } from '../../dev/emulators/testLogins.js';
 import { createAppStore } from '../../store/createAppStore.js';
 import { appClosed } from '../../store/lifecycleActions.js';
 import { flushState } from '../../store/persistence/persistenceThunks.js';
-import { selectIsChecking } from '../../store/server/serverStatusSlice.js';
+import { selectIsPending, selectRequest } from '../../store/requests/requestsSlice.js';
+import { selectIsChecking } from '../../store/server/serverRequests.js';
 import { signIn, signOut } from '../../store/server/serverThunks.js';
 import { createRecord, deleteRecord, updateRecord } from '../../store/versions/recordThunks.js';
-import { refreshVersions } from '../../store/versions/refreshThunks.js';
+import { refreshVersions, SYNC_KEY } from '../../store/versions/refreshThunks.js';
 import { selectRecords } from '../../store/versions/versionSelectors.js';
-import { selectVersionsStatus } from '../../store/versions/versionsStatusSlice.js';
 import { createFakeServices } from '../fakes/createFakeServices.js';
 import { createEmulatorAirlineServer, createEmulatorClient } from '../support/emulatorClients.js';
 import { buildRecord } from '../support/versionRecords.js';
@@ -26,7 +26,7 @@ let airline;
 let device;
 let recordName;
 
-const isIdle = (state) => !selectIsChecking(state) && !selectVersionsStatus(state).isSyncing;
+const isIdle = (state) => !selectIsChecking(state) && !selectIsPending(state, SYNC_KEY);
 const findRecord = ({ store }) =>
   selectRecords(store.getState()).find(({ name }) => name === recordName);
 const createSyncedRecord = () =>
@@ -99,7 +99,7 @@ test('an offline refresh deletes no record', async () => {
 
   await dispatchOffline(refreshVersions());
 
-  expect(selectVersionsStatus(device.store.getState()).syncError.code).toBe('unreachable');
+  expect(selectRequest(device.store.getState(), SYNC_KEY).failure.code).toBe('unreachable');
   expect(findRecord(device)).toMatchObject({ installed: '2.0' });
 });
 
@@ -121,7 +121,7 @@ test('a queued edit does not upload with the login of a colleague', async () => 
   await dispatchAndSync(device, signOut());
   await dispatchAndSync(device, signInAs(COLLEAGUE_EMAIL));
 
-  expect(selectVersionsStatus(device.store.getState()).syncError).toBeNull();
+  expect(selectRequest(device.store.getState(), SYNC_KEY).failure).toBeNull();
   expect(findRecord(await createSignedInDevice(COLLEAGUE_EMAIL))).toBeUndefined();
 });
 

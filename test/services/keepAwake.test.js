@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { createKeepAwake } from '../../services/keepAwake.js';
+import { createFakeLogger } from '../fakes/logger.js';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(),
@@ -23,7 +24,7 @@ beforeEach(() => {
 });
 
 test('lets the screen turn off after deactivation', async () => {
-  const keepAwake = createKeepAwake();
+  const keepAwake = createKeepAwake(createFakeLogger());
 
   await Promise.all([keepAwake.activate(), keepAwake.deactivate()]);
 
@@ -31,7 +32,7 @@ test('lets the screen turn off after deactivation', async () => {
 });
 
 test('keeps the screen on after Android has recreated the activity', async () => {
-  const keepAwake = createKeepAwake();
+  const keepAwake = createKeepAwake(createFakeLogger());
   await keepAwake.activate();
   activity = null;
   await keepAwake.deactivate();

@@ -2,6 +2,7 @@ import { requireNativeModule, requireOptionalNativeModule } from 'expo';
 import * as Widgets from 'expo-widgets';
 import { Platform } from 'react-native';
 import { createLiveActivity } from '../../services/liveActivity/createLiveActivity.js';
+import { createFakeLogger } from '../fakes/logger.js';
 
 jest.mock('expo', () => ({
   requireNativeModule: jest.fn(),
@@ -44,7 +45,7 @@ describe('iOS', () => {
     instances = [];
     jest.replaceProperty(Platform, 'OS', 'ios');
     Widgets.createLiveActivity.mockImplementation(createFactory);
-    liveActivity = createLiveActivity();
+    liveActivity = createLiveActivity(createFakeLogger());
   });
 
   test('starts an activity that becomes stale at endAt and has no timed dismissal', async () => {
@@ -56,7 +57,7 @@ describe('iOS', () => {
 
   test('updates the activity of an earlier launch', async () => {
     await liveActivity.show('crewRest', CONTENT);
-    await createLiveActivity().show('crewRest', { ...CONTENT, title: 'Other' });
+    await createLiveActivity(createFakeLogger()).show('crewRest', { ...CONTENT, title: 'Other' });
     expect(instances).toMatchObject([{ props: { title: 'Other' } }]);
   });
 
@@ -71,7 +72,7 @@ describe('iOS', () => {
     await liveActivity.show('crewRest', CONTENT);
     await liveActivity.show('crewRest', FINAL_CONTENT);
     await liveActivity.show('crewRest', FINAL_CONTENT);
-    await createLiveActivity().show('crewRest', FINAL_CONTENT);
+    await createLiveActivity(createFakeLogger()).show('crewRest', FINAL_CONTENT);
     expect(instances).toMatchObject([{ dismissal: { after: new Date(END_AT) } }]);
   });
 
@@ -96,7 +97,7 @@ describe('iOS', () => {
         throw new Error('Live Activities are not supported');
       },
     });
-    expect(await createLiveActivity().show('crewRest', CONTENT)).toBe(false);
+    expect(await createLiveActivity(createFakeLogger()).show('crewRest', CONTENT)).toBe(false);
   });
 });
 
@@ -108,7 +109,7 @@ describe('Android', () => {
   test('shows a countdown notification', async () => {
     const showCountdown = jest.fn();
     requireOptionalNativeModule.mockReturnValue({ showCountdown });
-    await createLiveActivity().show('holdover', CONTENT);
+    await createLiveActivity(createFakeLogger()).show('holdover', CONTENT);
     expect(showCountdown).toHaveBeenCalledWith('holdover', {
       title: 'Title',
       text: 'One\nTwo',
@@ -120,6 +121,6 @@ describe('Android', () => {
 
   test('resolves to false when the native module is missing', async () => {
     requireOptionalNativeModule.mockReturnValue(null);
-    expect(await createLiveActivity().show('holdover', CONTENT)).toBe(false);
+    expect(await createLiveActivity(createFakeLogger()).show('holdover', CONTENT)).toBe(false);
   });
 });

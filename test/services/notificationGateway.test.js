@@ -2,6 +2,7 @@ import { requireOptionalNativeModule } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createNotificationGateway } from '../../services/notificationGateway.js';
+import { createFakeLogger } from '../fakes/logger.js';
 
 jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
 jest.mock('expo-notifications', () => ({
@@ -36,7 +37,7 @@ const createNativeModule = (overrides) => ({
 function createGateway(platform, nativeModule) {
   jest.replaceProperty(Platform, 'OS', platform);
   requireOptionalNativeModule.mockReturnValue(nativeModule);
-  return createNotificationGateway();
+  return createNotificationGateway(createFakeLogger());
 }
 
 const listRequests = () => [...mockRequests.values()];

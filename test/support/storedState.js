@@ -38,9 +38,9 @@ export async function seedStoredState(services, slices) {
 export async function expectStoredStateToMatchSchemas({ fileStorage }) {
   const { committed } = await listStateFiles(fileStorage);
   const newestFiles = new Map(committed.toReversed().map((file) => [file.partName, file]));
-  newestFiles.delete(undefined);
   for (const { partName, path } of newestFiles.values()) {
-    const { schema, entitySchema } = STORED_SLICES[partName.split('.')[0]];
+    const { schema, entitySchema } = STORED_SLICES[partName?.split('.')[0]] ?? {};
+    if (!schema && !entitySchema) continue;
     const { value } = JSON.parse(fileStorage.files.get(path));
     const parsedValue = (schema ?? array(entitySchema)).validateSync(value, { stripUnknown: true });
     expect(parsedValue).toMatchObject(value);

@@ -29,12 +29,12 @@ const SECOND_TYPE_LISTING = {
 /** Runs in the page. While `window.serverErrorCode` is set, every stubbed call fails with it. */
 async function stubAirlineServer({ listings, zipBytes }) {
   const { airlineServer } = window.previewServices;
-  // A call without a login gives access to the bundled ServerError class.
-  const { constructor: ServerError } = await airlineServer.listPackages().catch((error) => error);
+  // A call without a login gives access to the bundled FailureError class.
+  const { constructor: FailureError } = await airlineServer.listPackages().catch((error) => error);
   const createStub =
     (getReply) =>
     async (...stubArguments) => {
-      if (window.serverErrorCode) throw new ServerError(window.serverErrorCode);
+      if (window.serverErrorCode) throw new FailureError(window.serverErrorCode);
       return getReply(...stubArguments);
     };
 

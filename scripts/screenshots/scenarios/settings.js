@@ -20,3 +20,19 @@ export const settings = {
     await capture('settings-more-tabs');
   },
 };
+
+export const errorLog = {
+  state: { settings: { hasCompletedOnboarding: true } },
+  async run({ page, capture }) {
+    await openTab(page, 'SET');
+    await pressText(page, 'Error log');
+    await capture('settings-error-log-empty');
+    await pressButton(page, 'Back');
+    await page.evaluate(async () => {
+      const { airlineServer, logger } = window.previewServices;
+      await airlineServer.listPackages().catch((error) => logger.logError('server/check', error));
+    });
+    await pressText(page, 'Error log');
+    await capture('settings-error-log');
+  },
+};

@@ -89,6 +89,17 @@ test('full storage during an import gives a message', async () => {
   expect(screen.getByText(/Check the free storage/)).toBeOnTheScreen();
 });
 
+test('a TypeError during an import is not blamed on the storage', async () => {
+  const app = await renderInstalledApp();
+  jest.spyOn(app.services.crypto, 'createUuid').mockImplementation(() => {
+    throw new TypeError('createUuid is not a function');
+  });
+
+  await importFile(app, await buildZip({ qrhVersion: '2' }));
+
+  expect(screen.getByText('Crosscheck ran into a fault')).toBeOnTheScreen();
+});
+
 test('cancelling an import keeps the prior data', async () => {
   const app = await renderInstalledApp();
   const zipBytes = await buildZip({ qrhVersion: '2' });

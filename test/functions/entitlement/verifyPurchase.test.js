@@ -1,5 +1,5 @@
 import appConfig from '../../../app.config.js';
-import { HOLDOVER_PRODUCT_ID } from '../../../domain/entitlement/holdoverProduct.js';
+import { HOLDOVER_PRODUCT_ID } from '../../../domain/entitlement/entitlement.js';
 import { DAY_MS } from '../../../domain/time/units.js';
 import { createAppStoreVerifier } from '../../../functions/entitlement/createAppStoreVerifier.js';
 import { createAppStoreSigner, encodeJwsPart } from '../../support/createAppStoreSigner.js';

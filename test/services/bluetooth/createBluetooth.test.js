@@ -3,6 +3,7 @@ import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 
 import { BleManager } from 'react-native-ble-plx';
 import { CROSSCHECK_SERVICE, GATT_SERVICES } from '../../../peer/radio/gatt.js';
 import { createBluetooth } from '../../../services/bluetooth/createBluetooth.js';
+import { createFakeLogger } from '../../fakes/logger.js';
 import { createPeerDevice, pairDevices } from '../../support/peerDevices.js';
 import { runWithTimers } from '../../support/runWithTimers.js';
 import { createFakeNativeBluetooth } from './fakeNativeBluetooth.js';
@@ -25,16 +26,19 @@ function installNativeModules(options) {
 
 async function connectAdapters({ onWrite, mtu } = {}) {
   const native = installNativeModules({ mtu });
-  const peripheral = createBluetooth();
+  const peripheral = createBluetooth(createFakeLogger());
   const onDisconnected = jest.fn();
   await peripheral.startServer(GATT_SERVICES, { onWrite, onCentralDisconnected: onDisconnected });
-  const connection = await createBluetooth().connect(native.address, onDisconnected);
+  const connection = await createBluetooth(createFakeLogger()).connect(
+    native.address,
+    onDisconnected,
+  );
   return { native, peripheral, connection, onDisconnected };
 }
 
 async function watchStates() {
   const states = [];
-  createBluetooth().watchState((state) => states.push(state));
+  createBluetooth(createFakeLogger()).watchState((state) => states.push(state));
   await jest.advanceTimersByTimeAsync(0);
   return states;
 }
@@ -48,7 +52,7 @@ afterEach(async () => {
 test('two devices pair and sync in both directions through the adapter', async () => {
   installNativeModules();
   const devices = ['Captain', 'First officer'].map((name) =>
-    createPeerDevice(null, name, createBluetooth()),
+    createPeerDevice(null, name, createBluetooth(createFakeLogger())),
   );
   for (const device of devices) await device.installHandbook();
   await pairDevices(...devices);
@@ -61,7 +65,7 @@ test('two devices pair and sync in both directions through the adapter', async (
 
 test('creates no manager, and so no permission prompt, until it is used', () => {
   installNativeModules();
-  createBluetooth();
+  createBluetooth(createFakeLogger());
 
   expect(BleManager.sharedInstance).toBeNull();
 });
@@ -147,7 +151,7 @@ describe('on Android', () => {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
     const requestMultiple = jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
 
-    await createBluetooth().requestPermission();
+    await createBluetooth(createFakeLogger()).requestPermission();
 
     expect(requestMultiple).toHaveBeenCalledWith(
       expectedNames.map((name) => `android.permission.${name}`),

@@ -5,6 +5,7 @@ import { changeInputs, startTimer } from '../../../store/holdover/holdoverThunks
 import { noticeSlice } from '../../../store/notices/noticeSlice.js';
 import { FREEZING_RAIN_INPUTS } from '../../domain/holdover/fixtures.js';
 import { createFakeLiveActivity } from '../../fakes/liveActivity.js';
+import { createFakeLogger } from '../../fakes/logger.js';
 import { createFakeNotificationGateway } from '../../fakes/notificationGateway.js';
 
 export const START_AT = Date.parse('2027-01-12T06:00:00Z');
@@ -14,6 +15,7 @@ export function createHoldoverStore(gatewayFields) {
   const extra = {
     haptics: { playAlert: jest.fn(), playTick: jest.fn() },
     liveActivity: createFakeLiveActivity(),
+    logger: createFakeLogger(),
     notificationGateway: Object.assign(createFakeNotificationGateway(), gatewayFields),
   };
   const { middleware, startListening } = createListenerMiddleware({ extra });

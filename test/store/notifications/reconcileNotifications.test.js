@@ -1,4 +1,5 @@
 import { reconcileNotifications } from '../../../store/notifications/reconcileNotifications.js';
+import { createFakeLogger } from '../../fakes/logger.js';
 import { createFakeNotificationGateway } from '../../fakes/notificationGateway.js';
 
 const NOW = 1_000_000;
@@ -11,7 +12,12 @@ const createEntry = (id, at = NOW + 1000) => ({
 });
 
 let gateway;
-const reconcileEntries = (...entries) => reconcileNotifications(gateway, 'rest/', entries);
+const reconcileEntries = (...entries) =>
+  reconcileNotifications(
+    { notificationGateway: gateway, logger: createFakeLogger() },
+    'rest/',
+    entries,
+  );
 const seedEntry = (entry) => gateway.entries.set(entry.id, entry);
 const listStatuses = (results) => results.map(({ status }) => status);
 

@@ -1,19 +1,17 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { ServerError } from '../../../domain/server/ServerError.js';
+import { FailureError } from '../../../domain/failure.js';
 import { appForegrounded } from '../../../store/lifecycleActions.js';
 import { noticeSlice, selectNotice } from '../../../store/notices/noticeSlice.js';
+import { requestsSlice, selectRequest } from '../../../store/requests/requestsSlice.js';
 import { serverSlice, signedIn, signedOut } from '../../../store/server/serverSlice.js';
 import { createRecord, deleteRecord, updateRecord } from '../../../store/versions/recordThunks.js';
-import { refreshVersions } from '../../../store/versions/refreshThunks.js';
+import { refreshVersions, SYNC_KEY } from '../../../store/versions/refreshThunks.js';
 import { addVersionListeners } from '../../../store/versions/versionListeners.js';
 import { selectOutdatedCount, selectRecords } from '../../../store/versions/versionSelectors.js';
 import { versionsSlice } from '../../../store/versions/versionsSlice.js';
-import {
-  selectVersionsStatus,
-  versionsStatusSlice,
-} from '../../../store/versions/versionsStatusSlice.js';
 import { createFakeAirlineServer, FAKE_ACCOUNT } from '../../fakes/airlineServer.js';
 import { createNodeCrypto } from '../../fakes/crypto.js';
+import { createFakeLogger } from '../../fakes/logger.js';
 import { createFakeStoreLookup } from '../../fakes/storeLookup.js';
 import {
   buildPublishedRecord,
@@ -30,12 +28,13 @@ async function createDevice(serverRecords = [buildServerRecord()]) {
   const extraArgument = {
     airlineServer: server,
     crypto: createNodeCrypto(),
+    logger: createFakeLogger(),
     storeLookup: createFakeStoreLookup({ 11: '2.1' }),
   };
   const listeners = createListenerMiddleware();
   addVersionListeners(listeners.startListening);
   const store = configureStore({
-    reducer: combineSlices(noticeSlice, serverSlice, versionsSlice, versionsStatusSlice),
+    reducer: combineSlices(noticeSlice, serverSlice, versionsSlice, requestsSlice),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument },
@@ -120,7 +119,7 @@ describe('download', () => {
     await dispatch(refreshVersions());
 
     expect(getRecords()).toMatchObject([{ name: 'Charts' }]);
-    expect(selectVersionsStatus(getState()).syncError.code).toBe('invalidResponse');
+    expect(selectRequest(getState(), SYNC_KEY).failure.code).toBe('invalidResponse');
   });
 
   test('checks the store for an app that arrives in the same refresh', async () => {
@@ -152,7 +151,7 @@ describe('upload', () => {
   test('does not repeat a write whose reply was lost', async () => {
     const { server, dispatch, getRecords } = await createDevice();
     runBeforeReply(server, 'saveVersionRecord', () => {
-      throw new ServerError('unreachable');
+      throw new FailureError('unreachable');
     });
     await dispatch(updateRecord('charts', { installed: '2.1' }));
 

@@ -8,26 +8,29 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { SPACING } from '../../constants/layout.js';
 import {
-  purchaseResultDismissed,
+  dismissPurchaseResult,
+  loadProduct,
+  restorePurchase,
   selectIsPurchaseBusy,
-  selectOffer,
+  selectProductRequest,
   selectPurchaseStatus,
-} from '../../store/entitlement/entitlementSlice.js';
-import { loadOffer, restorePurchase } from '../../store/entitlement/purchaseThunks.js';
-import { OfferButton } from './OfferButton.js';
-import { OFFER_MESSAGES, PURCHASE_MESSAGES } from './purchaseMessages.js';
+} from '../../store/entitlement/purchaseThunks.js';
+import { PurchaseButton } from './PurchaseButton.js';
+import { NO_PRICE_MESSAGES, PURCHASE_MESSAGES } from './purchaseMessages.js';
 
-export function OfferCard() {
+export function PurchaseCard() {
   const dispatch = useDispatch();
-  const offer = useSelector(selectOffer);
+  const productRequest = useSelector(selectProductRequest);
+  const product = productRequest.result;
   const purchaseStatus = useSelector(selectPurchaseStatus);
   const isBusy = useSelector(selectIsPurchaseBusy);
-  const bannerProps = PURCHASE_MESSAGES[purchaseStatus] ?? OFFER_MESSAGES[offer.status];
+  const bannerProps =
+    PURCHASE_MESSAGES[purchaseStatus] ?? (!product && NO_PRICE_MESSAGES[productRequest.status]);
 
   useFocusEffect(
     useCallback(() => {
-      dispatch(loadOffer());
-      return () => dispatch(purchaseResultDismissed());
+      dispatch(loadProduct());
+      return () => dispatch(dismissPurchaseResult());
     }, [dispatch]),
   );
 
@@ -40,11 +43,11 @@ export function OfferCard() {
             One-time purchase
           </AppText>
         </View>
-        {offer.status === 'available' && <AppText variant="readout">{offer.displayPrice}</AppText>}
+        {product && <AppText variant="readout">{product.displayPrice}</AppText>}
       </View>
       {bannerProps && <Banner {...bannerProps} />}
       <View>
-        <OfferButton offer={offer} purchaseStatus={purchaseStatus} />
+        <PurchaseButton productRequest={productRequest} purchaseStatus={purchaseStatus} />
         <Button
           variant="plain"
           label="Restore purchase"

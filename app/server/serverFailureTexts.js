@@ -1,0 +1,53 @@
+export const SERVER_FAILURE_TEXTS = {
+  unreachable: {
+    icon: 'cloud-offline-outline',
+    title: 'Server unreachable',
+    message: 'Check your connection and try again. An installed handbook works without it.',
+  },
+  refused: {
+    title: 'Server refused the request',
+    message: 'Ask your airline’s data administrator to check your access.',
+  },
+  invalidResponse: {
+    title: 'Server reply not understood',
+    message: 'Tell your airline’s data administrator.',
+  },
+  signInRequired: {
+    title: 'Your login has expired',
+    message: 'Sign in again to receive updates. Your handbook stays on this device.',
+  },
+  noAirline: {
+    title: 'No airline on this account',
+    message: 'Ask your airline’s data administrator to add you, then check again.',
+  },
+  invalidServerConfig: {
+    title: 'No Crosscheck server at this address',
+    message: 'Check the address that your airline gave you.',
+  },
+  invalidCredentials: {
+    title: 'Wrong e-mail or password',
+    message: 'Check both and try again.',
+  },
+  accountDisabled: {
+    title: 'This account is disabled',
+    message: 'Ask your airline’s data administrator to enable it.',
+  },
+  tooManyAttempts: {
+    title: 'Too many attempts',
+    message: 'Wait a few minutes, or reset your password.',
+  },
+  downloadInterrupted: {
+    icon: 'cloud-offline-outline',
+    title: 'Download interrupted',
+    message: 'The connection was lost. Nothing on this device has changed.',
+  },
+  checksumMismatch: {
+    title: 'Download damaged',
+    message: 'The file is not the one that was published. Nothing on this device has changed.',
+  },
+  invalidPackage: ({ reason }) => ({
+    title: 'This revision cannot be installed',
+    message: `Package invalid: ${reason}`,
+  }),
+  updateUnreadable: { title: 'The update could not be read', message: 'Download it again.' },
+};
