@@ -47,17 +47,22 @@ async function cancelNotifications(id) {
   );
 }
 
-async function scheduleNotifications(id, at, { kind, title, body, isHiddenInForeground = false }) {
+async function scheduleNotifications(
+  id,
+  firesAt,
+  { kind, title, body, isHiddenInForeground = false },
+) {
   await createAlertChannel();
-  // iOS reports a date trigger as an interval, so `data` carries the instant.
-  const data = { id, at, isHiddenInForeground };
+  // iOS reports a date trigger as an interval, so `data` carries the instant. Its key is a
+  // stored format: scheduled notifications outlive an app update.
+  const data = { id, at: firesAt, isHiddenInForeground };
   const content = { title, body, data, ...(await getSoundOptions(kind)) };
   const notificationCount = kind === 'alarm' ? ALARM_REPEAT_COUNT : 1;
 
   for (let index = 0; index < notificationCount; index += 1) {
     const trigger = {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
-      date: at + index * ALARM_REPEAT_INTERVAL_MS,
+      date: firesAt + index * ALARM_REPEAT_INTERVAL_MS,
       channelId: ALERT_CHANNEL_ID,
     };
     await Notifications.scheduleNotificationAsync({
@@ -73,7 +78,7 @@ async function listScheduled() {
   const entriesById = new Map(
     requests.map(({ content: { data, title, body } }) => [
       data.id,
-      { id: data.id, at: data.at, title, body },
+      { id: data.id, firesAt: data.at, title, body },
     ]),
   );
   return [...entriesById.values()];
@@ -100,8 +105,10 @@ export function createLocalNotifications() {
   Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
   // Opening one notification of an alarm stops the rest of its series.
   Notifications.addNotificationResponseReceivedListener(async ({ notification }) => {
-    const { id, at } = notification.request.content.data;
-    const isRinging = (await listScheduled()).some((entry) => entry.id === id && entry.at === at);
+    const { id, at: firesAt } = notification.request.content.data;
+    const isRinging = (await listScheduled()).some(
+      (entry) => entry.id === id && entry.firesAt === firesAt,
+    );
     if (isRinging) await cancelNotifications(id);
   });
 

@@ -17,12 +17,14 @@ export function createNotificationGateway(logger) {
     kind === 'alarm' && restAlarm && !isAndroid ? restAlarm : notifications;
 
   return {
-    async schedule(id, at, content) {
+    async schedule(id, firesAt, content) {
       const isAlarm = content.kind === 'alarm';
-      if (isAlarm && restAlarm) return restAlarm.scheduleAlarm(id, at, content.title, content.body);
+      if (isAlarm && restAlarm) {
+        return restAlarm.scheduleAlarm(id, firesAt, content.title, content.body);
+      }
       // An Android notification can be late or muted, so it never stands in for an alarm.
       if (isAlarm && isAndroid) throw new Error(`Alarm ${id} needs the RestAlarm native module`);
-      return notifications.schedule(id, at, content);
+      return notifications.schedule(id, firesAt, content);
     },
 
     async cancel(id) {
@@ -31,7 +33,10 @@ export function createNotificationGateway(logger) {
 
     async listScheduled() {
       const alarms = (await restAlarm?.listAlarms()) ?? [];
-      return [...alarms, ...(await notifications.listScheduled())];
+      return [
+        ...alarms.map(({ at: firesAt, ...alarm }) => ({ ...alarm, firesAt })),
+        ...(await notifications.listScheduled()),
+      ];
     },
 
     requestPermission: (kind) =>

@@ -61,7 +61,7 @@ export function RestPeriodRow({ period, now, violation, alarm, onPress, onToggle
                 color={alarmColor}
               />
               <AppText variant="caption" color={alarmColor} maxFontSizeMultiplier={1.3}>
-                {formatClockTime(alarm.at)}
+                {formatClockTime(alarm.firesAt)}
               </AppText>
             </View>
             <Toggle

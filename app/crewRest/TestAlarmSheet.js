@@ -5,8 +5,8 @@ import { SECOND_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { AlarmWarning } from './AlarmWarning.js';
 
-function TestCountdown({ at }) {
-  const remainingSeconds = Math.ceil((at - useCurrentTime(SECOND_MS)) / SECOND_MS);
+function TestCountdown({ firesAt }) {
+  const remainingSeconds = Math.ceil((firesAt - useCurrentTime(SECOND_MS)) / SECOND_MS);
   if (remainingSeconds > 0) {
     return (
       <EntryReadout
@@ -30,7 +30,7 @@ export function TestAlarmSheet({ alarm, onClose }) {
       onClose={onClose}
       footer={<Button label="End test" onPress={onClose} />}
     >
-      {alarm.isScheduled && <TestCountdown at={alarm.at} />}
+      {alarm.isScheduled && <TestCountdown firesAt={alarm.firesAt} />}
       {alarm.warning && <AlarmWarning warning={alarm.warning} />}
     </Sheet>
   );

@@ -16,22 +16,22 @@ export function findAlarmWarning(status, capabilities) {
 }
 
 /**
- * Returns `{ at, isScheduled, warning }` for the toggle of `period`. `isScheduled` needs the
+ * Returns `{ firesAt, isScheduled, warning }` for the toggle of `period`. `isScheduled` needs the
  * device's confirmation of this exact time; `period.alarmOn` is only the user's request.
  * `warning` is a result of findAlarmWarning, or "laterDay" while the clock time of `at` will pass
  * once more before the alarm rings.
  */
 export function getAlarmState(period, { restAlertMinutes, alarmStatus, now }) {
-  const at = getAlarmAt(period, restAlertMinutes);
+  const firesAt = getAlarmAt(period, restAlertMinutes);
   const result = alarmStatus.results.find(
-    (candidate) => candidate.id === getAlarmId(period) && candidate.at === at,
+    (candidate) => candidate.id === getAlarmId(period) && candidate.firesAt === firesAt,
   );
-  if (!period.alarmOn || !result) return { at, isScheduled: false, warning: null };
+  if (!period.alarmOn || !result) return { firesAt, isScheduled: false, warning: null };
 
   const isScheduled = result.status === 'scheduled';
-  if (isScheduled && now < at - DAY_MS) return { at, isScheduled, warning: 'laterDay' };
+  if (isScheduled && now < firesAt - DAY_MS) return { firesAt, isScheduled, warning: 'laterDay' };
   return {
-    at,
+    firesAt,
     isScheduled,
     warning: now < period.endAt ? findAlarmWarning(result.status, alarmStatus.capabilities) : null,
   };

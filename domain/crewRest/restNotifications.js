@@ -19,7 +19,7 @@ export function listRestNotifications(crewRest) {
     .filter((period) => period.alarmOn)
     .map((period) => ({
       id: getAlarmId(period),
-      at: getAlarmAt(period, crewRest.restAlertMinutes),
+      firesAt: getAlarmAt(period, crewRest.restAlertMinutes),
       kind: 'alarm',
       title: `Rest ends ${formatUtcTime(period.endAt)}`,
       body: period.crewLabel,
@@ -29,7 +29,7 @@ export function listRestNotifications(crewRest) {
   if (nudgeAt === null) return alarms;
   const nudge = {
     id: NUDGE_ID,
-    at: nudgeAt,
+    firesAt: nudgeAt,
     kind: 'alert',
     title: NUDGE_TITLE,
     body: `The cruise timer starts at ${formatUtcTime(getTimerStartAt(crewRest))}.`,
@@ -40,7 +40,7 @@ export function listRestNotifications(crewRest) {
 
 export const createTestAlarm = (now) => ({
   id: TEST_ALARM_ID,
-  at: now + TEST_ALARM_DELAY_SECONDS * SECOND_MS,
+  firesAt: now + TEST_ALARM_DELAY_SECONDS * SECOND_MS,
   kind: 'alarm',
   title: 'Test alarm',
   body: 'Rest alarms sound like this.',

@@ -10,14 +10,14 @@ export function listTimerNotifications(timer, inputs) {
   const { lowerLimitAt, expiresAt } = getLimitInstants(timer);
   const lowerLimitNotification = {
     id: `${NOTIFICATION_ID_PREFIX}lowerLimit`,
-    at: lowerLimitAt,
+    firesAt: lowerLimitAt,
     kind: 'alert',
     title: 'Holdover lower limit reached',
     body: `Holdover time expires at ${formatUtcTime(expiresAt)}.`,
   };
   const expiryNotification = {
     id: `${NOTIFICATION_ID_PREFIX}expiry`,
-    at: expiresAt,
+    firesAt: expiresAt,
     kind: 'alert',
     title: 'Holdover time expired',
     body: describeExpiryAction(inputs),

@@ -40,19 +40,19 @@ export const armCruiseTimer =
     await dispatch(reconcileRestAlarms());
   };
 
-/** Resolves to `{ at, isScheduled, warning }`, like getAlarmState. */
+/** Resolves to `{ firesAt, isScheduled, warning }`, like getAlarmState. */
 export const scheduleTestAlarm =
   () =>
   async (_dispatch, _getState, { notificationGateway, logger }) => {
     await notificationGateway.requestPermission('alarm');
     const entries = [createTestAlarm(Date.now())];
-    const [{ at, status }] = await reconcileNotifications(
+    const [{ firesAt, status }] = await reconcileNotifications(
       { notificationGateway, logger },
       TEST_ALARM_ID,
       entries,
     );
     const warning = findAlarmWarning(status, await notificationGateway.getCapabilities());
-    return { at, isScheduled: status === 'scheduled', warning };
+    return { firesAt, isScheduled: status === 'scheduled', warning };
   };
 
 export const cancelTestAlarm =

@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 // Keyed by gateway, so two apps in one process share no state.
 const getMutex = weakMapMemoize((_gateway) => new Mutex());
 
-const COMPARED_FIELDS = ['id', 'at', 'title', 'body'];
+const COMPARED_FIELDS = ['id', 'firesAt', 'title', 'body'];
 
 const includesEntry = (entries, entry) =>
   entries.some((other) => COMPARED_FIELDS.every((field) => other[field] === entry[field]));
@@ -17,7 +17,7 @@ async function filterPermitted(gateway, entries) {
 function isObsolete(scheduledEntry, expectedEntries, now) {
   const expectedEntry = expectedEntries.find(({ id }) => id === scheduledEntry.id);
   if (!expectedEntry) return true;
-  const isRinging = scheduledEntry.at <= now && expectedEntry.at <= now;
+  const isRinging = scheduledEntry.firesAt <= now && expectedEntry.firesAt <= now;
   return !isRinging && !includesEntry(expectedEntries, scheduledEntry);
 }
 
@@ -34,27 +34,31 @@ async function applyEntries({ gateway, logError }, idPrefix, expectedEntries) {
   );
   await Promise.all(
     permittedEntries
-      .filter((entry) => entry.at > now && !includesEntry(scheduledEntries, entry))
-      .map(({ id, at, ...content }) => gateway.schedule(id, at, content).catch(logError)),
+      .filter((entry) => entry.firesAt > now && !includesEntry(scheduledEntries, entry))
+      .map(({ id, firesAt, ...content }) => gateway.schedule(id, firesAt, content).catch(logError)),
   );
 
   const confirmedEntries = await gateway.listScheduled();
   function getStatus(entry) {
     const isPermitted = permittedEntries.includes(entry);
     if (isPermitted && includesEntry(confirmedEntries, entry)) return 'scheduled';
-    if (entry.at <= now) return 'past';
+    if (entry.firesAt <= now) return 'past';
     return isPermitted ? 'failed' : 'denied';
   }
-  return expectedEntries.map((entry) => ({ id: entry.id, at: entry.at, status: getStatus(entry) }));
+  return expectedEntries.map((entry) => ({
+    id: entry.id,
+    firesAt: entry.firesAt,
+    status: getStatus(entry),
+  }));
 }
 
 /**
  * Makes the gateway's entries whose id starts with `idPrefix` equal to `expectedEntries`,
- * `[{ id, at, kind, title, body }]`. Calls run one after another, never prompt and never reject.
+ * `[{ id, firesAt, kind, title, body }]`. Calls run one after another, never prompt and never reject.
  *
  * A past entry is not scheduled, but keep it in the list: omitting it silences its alarm.
  *
- * Resolves to `[{ id, at, status }]`, read back from the gateway. `status` is "scheduled" (or
+ * Resolves to `[{ id, firesAt, status }]`, read back from the gateway. `status` is "scheduled" (or
  * still ringing), "past", "denied" (no permission) or "failed".
  */
 export function reconcileNotifications(services, idPrefix, expectedEntries) {
@@ -64,6 +68,6 @@ export function reconcileNotifications(services, idPrefix, expectedEntries) {
     .runExclusive(() => applyEntries({ gateway, logError }, idPrefix, expectedEntries))
     .catch((error) => {
       logError(error);
-      return expectedEntries.map(({ id, at }) => ({ id, at, status: 'failed' }));
+      return expectedEntries.map(({ id, firesAt }) => ({ id, firesAt, status: 'failed' }));
     });
 }

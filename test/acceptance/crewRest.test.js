@@ -17,6 +17,6 @@ test('acceptance 9: a rest period ending 03:00 with a rest alert of 5 rings at 0
   app.unmount();
 
   expect(await app.services.notificationGateway.listScheduled()).toMatchObject([
-    { kind: 'alarm', at: parseUtc('02:55') },
+    { kind: 'alarm', firesAt: parseUtc('02:55') },
   ]);
 });

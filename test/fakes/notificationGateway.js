@@ -7,7 +7,7 @@
  */
 export function createFakeNotificationGateway() {
   const gateway = {
-    /** Maps each id to `{ id, at, kind, title, body }`. An entry whose time has passed is ringing. */
+    /** Maps each id to `{ id, firesAt, kind, title, body }`. An entry whose time has passed is ringing. */
     entries: new Map(),
     calls: [],
     permission: 'undetermined',
@@ -16,13 +16,13 @@ export function createFakeNotificationGateway() {
     scheduleError: null,
 
     /** Replaces the entry `id`. `content` is `{ kind, title, body, isHiddenInForeground? }`. */
-    async schedule(id, at, content) {
-      gateway.calls.push({ method: 'schedule', id, at });
+    async schedule(id, firesAt, content) {
+      gateway.calls.push({ method: 'schedule', id, firesAt });
       if (gateway.scheduleError) throw gateway.scheduleError;
       if (content.kind === 'alarm' && !gateway.capabilities.hasExactTiming) {
         throw new Error(`Alarm ${id} needs the exact alarm permission`);
       }
-      gateway.entries.set(id, { id, at, ...content });
+      gateway.entries.set(id, { id, firesAt, ...content });
     },
 
     /** Also silences a ringing alarm. An unknown id is ignored. */
@@ -31,7 +31,7 @@ export function createFakeNotificationGateway() {
       gateway.entries.delete(id);
     },
 
-    /** Resolves to the pending and the ringing entries, `[{ id, at, title, body }]`. */
+    /** Resolves to the pending and the ringing entries, `[{ id, firesAt, title, body }]`. */
     listScheduled: async () => [...gateway.entries.values()],
 
     /** Takes the kind, "alert" by default. Prompts once; resolves to "granted" or "denied". */

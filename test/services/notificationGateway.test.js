@@ -21,7 +21,7 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const mockRequests = new Map();
-const AT = Date.parse('2027-01-13T02:55:00Z');
+const FIRES_AT = Date.parse('2027-01-13T02:55:00Z');
 const TEXT = { title: 'Rest ends 03:00 UTC', body: 'Captain' };
 const ALARM = { kind: 'alarm', ...TEXT };
 const ALERT = { kind: 'alert', ...TEXT };
@@ -53,8 +53,8 @@ beforeEach(() => {
 describe('iOS 26', () => {
   test('schedules an alarm with AlarmKit', async () => {
     const nativeModule = createNativeModule();
-    await createGateway('ios', nativeModule).schedule('a', AT, ALARM);
-    expect(nativeModule.scheduleAlarm).toHaveBeenCalledWith('a', AT, TEXT.title, TEXT.body);
+    await createGateway('ios', nativeModule).schedule('a', FIRES_AT, ALARM);
+    expect(nativeModule.scheduleAlarm).toHaveBeenCalledWith('a', FIRES_AT, TEXT.title, TEXT.body);
   });
 
   test('cancels an alarm with AlarmKit', async () => {
@@ -79,10 +79,13 @@ describe('iOS 26', () => {
   });
 
   test('lists alarms and alerts together', async () => {
-    const alarm = { id: 'a', at: AT, ...TEXT };
+    const alarm = { id: 'a', at: FIRES_AT, ...TEXT };
     const gateway = createGateway('ios', createNativeModule({ listAlarms: async () => [alarm] }));
-    await gateway.schedule('b', AT, ALERT);
-    expect(await gateway.listScheduled()).toEqual([alarm, { id: 'b', at: AT, ...TEXT }]);
+    await gateway.schedule('b', FIRES_AT, ALERT);
+    expect(await gateway.listScheduled()).toEqual([
+      { id: 'a', firesAt: FIRES_AT, ...TEXT },
+      { id: 'b', firesAt: FIRES_AT, ...TEXT },
+    ]);
   });
 });
 
@@ -93,37 +96,37 @@ describe('iOS before 26', () => {
   });
 
   test('schedules an alarm as a series that starts at its time', async () => {
-    await gateway.schedule('a', AT, ALARM);
+    await gateway.schedule('a', FIRES_AT, ALARM);
     expect(listRequests()).toHaveLength(12);
     expect(listRequests()[0]).toMatchObject({
       content: { sound: 'rest_alarm.wav', interruptionLevel: 'timeSensitive' },
-      trigger: { type: 'date', date: AT },
+      trigger: { type: 'date', date: FIRES_AT },
     });
   });
 
   test('lists a series as one entry', async () => {
-    await gateway.schedule('a', AT, ALARM);
-    expect(await gateway.listScheduled()).toEqual([{ id: 'a', at: AT, ...TEXT }]);
+    await gateway.schedule('a', FIRES_AT, ALARM);
+    expect(await gateway.listScheduled()).toEqual([{ id: 'a', firesAt: FIRES_AT, ...TEXT }]);
   });
 
   test('cancels the whole series and nothing else', async () => {
-    await gateway.schedule('a', AT, ALARM);
-    await gateway.schedule('ab', AT, ALERT);
+    await gateway.schedule('a', FIRES_AT, ALARM);
+    await gateway.schedule('ab', FIRES_AT, ALERT);
     await gateway.cancel('a');
     expect([...mockRequests.keys()]).toEqual(['ab#0']);
   });
 
   test('stops the series when the user opens one of its notifications', async () => {
-    await gateway.schedule('a', AT, ALARM);
+    await gateway.schedule('a', FIRES_AT, ALARM);
     const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
     await handleResponse({ notification: { request: listRequests()[0] } });
     expect(listRequests()).toEqual([]);
   });
 
   test('keeps a moved alarm when the user opens a notification of its earlier time', async () => {
-    await gateway.schedule('a', AT, ALARM);
+    await gateway.schedule('a', FIRES_AT, ALARM);
     const [earlierRequest] = listRequests();
-    await gateway.schedule('a', AT + 600_000, ALARM);
+    await gateway.schedule('a', FIRES_AT + 600_000, ALARM);
     const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
     await handleResponse({ notification: { request: earlierRequest } });
     expect(listRequests()).toHaveLength(12);
@@ -140,7 +143,7 @@ describe('iOS before 26', () => {
 
   test('uses critical alerts when they are allowed', async () => {
     Notifications.getPermissionsAsync.mockResolvedValue({ ios: { allowsCriticalAlerts: true } });
-    await gateway.schedule('a', AT, ALARM);
+    await gateway.schedule('a', FIRES_AT, ALARM);
     expect(listRequests()[0].content).toMatchObject({
       sound: 'defaultCritical',
       interruptionLevel: 'critical',
@@ -148,7 +151,7 @@ describe('iOS before 26', () => {
   });
 
   test.each([true, false])('honours isHiddenInForeground %s', async (isHiddenInForeground) => {
-    await gateway.schedule('a', AT, { ...ALERT, isHiddenInForeground });
+    await gateway.schedule('a', FIRES_AT, { ...ALERT, isHiddenInForeground });
     const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
     expect(await handleNotification({ request: listRequests()[0] })).toMatchObject({
       shouldShowBanner: !isHiddenInForeground,
@@ -159,7 +162,7 @@ describe('iOS before 26', () => {
 
 describe('Android', () => {
   test('rejects an alarm when the native module is missing', async () => {
-    await expect(createGateway('android', null).schedule('a', AT, ALARM)).rejects.toThrow(
+    await expect(createGateway('android', null).schedule('a', FIRES_AT, ALARM)).rejects.toThrow(
       'RestAlarm',
     );
   });
@@ -184,7 +187,7 @@ describe('Android', () => {
   });
 
   test('creates the channel that an alert names', async () => {
-    await createGateway('android', createNativeModule()).schedule('a', AT, ALERT);
+    await createGateway('android', createNativeModule()).schedule('a', FIRES_AT, ALERT);
     const [channelId] = Notifications.setNotificationChannelAsync.mock.lastCall;
     expect(listRequests()).toMatchObject([{ trigger: { channelId } }]);
   });

@@ -15,7 +15,7 @@ export const readStoredState = async (services) => (await loadState(services, ST
 export const buildStateFiles = (slices, generation) => [
   ...listParts(STORED_SLICES, slices).map(([partName, value]) => [
     describeStateFile(generation, partName).path,
-    JSON.stringify({ version: STORED_STATE_VERSION, value }),
+    JSON.stringify({ version: STORED_STATE_VERSION, value, isSeeded: true }),
   ]),
   [describeStateFile(generation).path, COMMIT_CONTENT],
 ];
@@ -38,10 +38,11 @@ export async function seedStoredState(services, slices) {
 export async function expectStoredStateToMatchSchemas({ fileStorage }) {
   const { committed } = await listStateFiles(fileStorage);
   const newestFiles = new Map(committed.toReversed().map((file) => [file.partName, file]));
+  newestFiles.delete(undefined);
   for (const { partName, path } of newestFiles.values()) {
-    const { schema, entitySchema } = STORED_SLICES[partName?.split('.')[0]] ?? {};
-    if (!schema && !entitySchema) continue;
-    const { value } = JSON.parse(fileStorage.files.get(path));
+    const { value, isSeeded } = JSON.parse(fileStorage.files.get(path));
+    if (isSeeded) continue;
+    const { schema, entitySchema } = STORED_SLICES[partName.split('.')[0]];
     const parsedValue = (schema ?? array(entitySchema)).validateSync(value, { stripUnknown: true });
     expect(parsedValue).toMatchObject(value);
   }

@@ -33,4 +33,4 @@ export const getAlarmToggle = (crewLabel) =>
 export const pressAlarmToggle = (crewLabel) => pressRole('switch', `Alarm for ${crewLabel}`);
 
 export const listScheduledTimes = ({ notificationGateway }) =>
-  [...notificationGateway.entries.values()].map(({ at }) => formatClockTime(at)).sort();
+  [...notificationGateway.entries.values()].map(({ firesAt }) => formatClockTime(firesAt)).sort();

@@ -159,7 +159,7 @@ describe('the cached entitlement', () => {
 test('editing the stored state does not unlock HOT', async () => {
   await openHoldover({
     state: {
-      settings: { hotPurchased: true },
+      settings: { deviceId: 'device', hotPurchased: true },
       entitlement: { isCacheLoaded: true, entitlements: { purchase: { id: 'edited' } } },
     },
   });

@@ -14,7 +14,7 @@ const createNightState = (periodOverrides) => ({
 });
 
 const listAlarmTimes = ({ services }) =>
-  [...services.notificationGateway.entries.values()].map(({ at }) => at);
+  [...services.notificationGateway.entries.values()].map(({ firesAt }) => firesAt);
 
 async function renderOffer(captainState, firstOfficerState) {
   const apps = await renderAppsOnTab('FTL', captainState, firstOfficerState);

@@ -33,7 +33,7 @@ test('both stored alarms are scheduled', async () => {
 
   const entries = await services.notificationGateway.listScheduled();
 
-  expect(entries.map(({ at }) => at)).toEqual(
+  expect(entries.map(({ firesAt }) => firesAt)).toEqual(
     expect.arrayContaining([Date.parse('2027-01-09T04:15Z'), Date.parse('2027-01-09T07:50Z')]),
   );
 });

@@ -40,7 +40,7 @@ test('the stored alarm is scheduled', async () => {
   const { services } = await launchFixture();
 
   expect(await services.notificationGateway.listScheduled()).toContainEqual(
-    expect.objectContaining({ kind: 'alarm', at: Date.parse('2027-01-07T06:25Z') }),
+    expect.objectContaining({ kind: 'alarm', firesAt: Date.parse('2027-01-07T06:25Z') }),
   );
 });
 

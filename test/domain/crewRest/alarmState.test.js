@@ -5,11 +5,11 @@ import { createPeriods, parseUtc } from './fixtures.js';
 const [period] = createPeriods({ reliefPilot: { alarmOn: true } });
 
 function getStateWithResult({
-  at = parseUtc('02:55'),
+  firesAt = parseUtc('02:55'),
   status = 'scheduled',
   now = parseUtc('01:00'),
 }) {
-  const results = [{ id: getAlarmId(period), at, status }];
+  const results = [{ id: getAlarmId(period), firesAt, status }];
   const capabilities = { ringsInSilentMode: true, hasExactTiming: true, isAlarmMuted: false };
   return getAlarmState(period, {
     restAlertMinutes: 5,
@@ -20,14 +20,14 @@ function getStateWithResult({
 
 test('is scheduled when the device confirms the end minus the rest alert', () => {
   expect(getStateWithResult({})).toEqual({
-    at: parseUtc('02:55'),
+    firesAt: parseUtc('02:55'),
     isScheduled: true,
     warning: null,
   });
 });
 
 test('is not scheduled while the device has confirmed only another time', () => {
-  expect(getStateWithResult({ at: parseUtc('03:25') }).isScheduled).toBe(false);
+  expect(getStateWithResult({ firesAt: parseUtc('03:25') }).isScheduled).toBe(false);
 });
 
 test('has no warning once the period is over', () => {

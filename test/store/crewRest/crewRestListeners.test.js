@@ -79,7 +79,7 @@ describe('the nudge of an armed timer', () => {
 
     expect(services.haptics.playedEffects).toEqual([]);
     expect(await services.notificationGateway.listScheduled()).toMatchObject([
-      { kind: 'alert', at: parseUtc('00:29') },
+      { kind: 'alert', firesAt: parseUtc('00:29') },
     ]);
   });
 

@@ -9,7 +9,7 @@ const waitForListeners = () => jest.advanceTimersByTimeAsync(0);
 async function getNotificationMinutes({ notificationGateway }) {
   await waitForListeners();
   const entries = await notificationGateway.listScheduled();
-  return entries.map(({ at }) => (at - START_AT) / MINUTE_MS);
+  return entries.map(({ firesAt }) => (firesAt - START_AT) / MINUTE_MS);
 }
 
 beforeEach(() => jest.useFakeTimers({ now: START_AT }));

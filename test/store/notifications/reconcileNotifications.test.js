@@ -3,9 +3,9 @@ import { createFakeLogger } from '../../fakes/logger.js';
 import { createFakeNotificationGateway } from '../../fakes/notificationGateway.js';
 
 const NOW = 1_000_000;
-const createEntry = (id, at = NOW + 1000) => ({
+const createEntry = (id, firesAt = NOW + 1000) => ({
   id,
-  at,
+  firesAt,
   kind: 'alarm',
   title: 'Title',
   body: 'Body',
@@ -28,7 +28,7 @@ beforeEach(() => {
 
 test('schedules a missing entry', async () => {
   expect(await reconcileEntries(createEntry('rest/a'))).toEqual([
-    { id: 'rest/a', at: NOW + 1000, status: 'scheduled' },
+    { id: 'rest/a', firesAt: NOW + 1000, status: 'scheduled' },
   ]);
 });
 
@@ -38,7 +38,7 @@ test('makes no call for an entry that is already scheduled', async () => {
   expect(gateway.calls).toEqual([]);
 });
 
-test.each([{ at: NOW + 2000 }, { title: 'Other' }])(
+test.each([{ firesAt: NOW + 2000 }, { title: 'Other' }])(
   'replaces an entry after the change %j',
   async (change) => {
     seedEntry(createEntry('rest/a'));
@@ -66,7 +66,7 @@ test('does not silence a ringing alarm that is still expected', async () => {
     { ...createEntry('rest/a', NOW - 1), body: 'Renamed' },
     createEntry('rest/b'),
   );
-  expect(gateway.calls).toEqual([{ method: 'schedule', id: 'rest/b', at: NOW + 1000 }]);
+  expect(gateway.calls).toEqual([{ method: 'schedule', id: 'rest/b', firesAt: NOW + 1000 }]);
 });
 
 test('silences a ringing alarm that is no longer expected', async () => {
