@@ -1,15 +1,11 @@
-import { readFile, stat } from 'node:fs/promises';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { isApplicable } from '../domain/qrh/applicability.js';
+import { filterDocumentByMsn, isApplicable } from '../domain/qrh/applicability.js';
 import { listLinks } from '../domain/qrh/documentContent.js';
-import { assertZipSize } from '../domain/qrh/limits.js';
-import { PackageError } from '../domain/qrh/PackageError.js';
-import { readPackage } from '../domain/qrh/readPackage.js';
+import { InputError, readPackageFile } from './readInputFile.js';
 
 const USAGE = 'Usage: npm run package:validate -- FILE.zip [--json]';
 
-class UsageError extends Error {}
+const createUsageError = (message) => new InputError(`${message}\n${USAGE}`);
 
 function parseArguments() {
   const { values, positionals } = parseArgs({
@@ -17,24 +13,9 @@ function parseArguments() {
     strict: false,
   });
   const unknownOption = Object.keys(values).find((name) => name !== 'json');
-  if (unknownOption) throw new UsageError(`Unknown option "${unknownOption}".`);
-  if (positionals.length !== 1) throw new UsageError('Expected the path of one ZIP file.');
-  // npm runs scripts in the project root and passes the caller's directory as INIT_CWD.
-  return {
-    zipPath: path.resolve(process.env.INIT_CWD ?? '', positionals[0]),
-    printsJson: values.json,
-  };
-}
-
-async function readZipFile(zipPath) {
-  try {
-    assertZipSize((await stat(zipPath)).size);
-    return await readFile(zipPath);
-  } catch (error) {
-    if (error instanceof PackageError) throw error;
-    const reasons = { ENOENT: 'the file does not exist', EISDIR: 'it is a directory' };
-    throw new UsageError(`Cannot read ${zipPath}: ${reasons[error.code] ?? error.message}.`);
-  }
+  if (unknownOption) throw createUsageError(`Unknown option "${unknownOption}".`);
+  if (positionals.length !== 1) throw createUsageError('Expected the path of one ZIP file.');
+  return { zipPath: positionals[0], printsJson: values.json };
 }
 
 function listTabCounts({ documents, customTabs }) {
@@ -50,16 +31,17 @@ function listInapplicableLinks({ documents, aircraft }) {
   const isIdApplicable = (id, msn) => isApplicable(documentsById.get(id).applicableMsns, msn);
 
   return documents.flatMap((document) => {
-    const sourceMsns = aircraft
-      .map(({ msn }) => msn)
-      .filter((msn) => isIdApplicable(document.id, msn));
-    const lines = listLinks(document).flatMap(({ documentIds }) => {
-      const msns = sourceMsns.filter((msn) => !documentIds.some((id) => isIdApplicable(id, msn)));
-      return msns.length > 0
-        ? `  ${document.id} -> ${documentIds.join(' ')}: MSN ${msns.join(', ')}`
-        : [];
-    });
-    return [...new Set(lines)];
+    const msnsByTarget = new Map();
+    for (const { msn } of aircraft.filter((entry) => isIdApplicable(document.id, entry.msn))) {
+      for (const { documentIds } of listLinks(filterDocumentByMsn(document, msn))) {
+        if (documentIds.some((id) => isIdApplicable(id, msn))) continue;
+        const target = documentIds.join(' ');
+        msnsByTarget.set(target, (msnsByTarget.get(target) ?? new Set()).add(msn));
+      }
+    }
+    return [...msnsByTarget].map(
+      ([target, msns]) => `  ${document.id} -> ${target}: MSN ${[...msns].join(', ')}`,
+    );
   });
 }
 
@@ -67,6 +49,7 @@ function formatSummary(qrhPackage) {
   const inapplicableLinks = listInapplicableLinks(qrhPackage);
   return [
     `Package valid: ${qrhPackage.aircraftType}, QRH ${qrhPackage.qrhVersion}`,
+    ...(qrhPackage.operator ? [`Operator: ${qrhPackage.operator}`] : []),
     `Effective date: ${qrhPackage.effectiveDate ?? 'none'}`,
     `Aircraft: ${qrhPackage.aircraft.length}`,
     `Documents: ${qrhPackage.documents.length}`,
@@ -88,11 +71,10 @@ function formatJson(qrhPackage) {
 
 try {
   const { zipPath, printsJson } = parseArguments();
-  const qrhPackage = await readPackage(await readZipFile(zipPath));
+  const { qrhPackage } = await readPackageFile(zipPath);
   console.log(printsJson ? formatJson(qrhPackage) : formatSummary(qrhPackage));
 } catch (error) {
-  if (error instanceof PackageError) console.error(error.message);
-  else if (error instanceof UsageError) console.error(`${error.message}\n${USAGE}`);
-  else throw error;
+  if (!(error instanceof InputError)) throw error;
+  console.error(error.message);
   process.exitCode = 1;
 }

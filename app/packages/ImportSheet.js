@@ -4,11 +4,8 @@ import { Button } from '../../components/Button.js';
 import { describeFailure } from '../../components/failureTexts.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Sheet } from '../../components/Sheet.js';
+import { DefectReport } from './DefectReport.js';
 import { InstallRiskList } from './InstallRiskList.js';
-
-const IMPORT_FAILURE_TEXTS = {
-  invalidPackage: ({ reason }) => ({ message: `Package invalid: ${reason}` }),
-};
 
 export function ImportSheet({
   request: { status, progress, result, failure },
@@ -47,8 +44,12 @@ export function ImportSheet({
         onClose={onCancel}
         footer={<Button label="Choose another file" onPress={onRetry} />}
       >
-        <Banner tone="warning" {...describeFailure(failure, IMPORT_FAILURE_TEXTS)} />
         <AppText color="textSecondary">Nothing on this device has changed.</AppText>
+        {failure.code === 'invalidPackage' ? (
+          <DefectReport failure={failure} />
+        ) : (
+          <Banner tone="warning" {...describeFailure(failure)} />
+        )}
       </Sheet>
     );
   }

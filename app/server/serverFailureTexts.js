@@ -1,3 +1,5 @@
+import { formatInvalidPackage } from '../packages/defectMessages.js';
+
 export const SERVER_FAILURE_TEXTS = {
   unreachable: {
     icon: 'cloud-offline-outline',
@@ -45,9 +47,9 @@ export const SERVER_FAILURE_TEXTS = {
     title: 'Download damaged',
     message: 'The file is not the one that was published. Nothing on this device has changed.',
   },
-  invalidPackage: ({ reason }) => ({
+  invalidPackage: ({ defects: [firstDefect] }) => ({
     title: 'This revision cannot be installed',
-    message: `Package invalid: ${reason}`,
+    message: formatInvalidPackage({ defects: [firstDefect] }),
   }),
   updateUnreadable: { title: 'The update could not be read', message: 'Download it again.' },
 };

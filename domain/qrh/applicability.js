@@ -16,18 +16,17 @@ export function parseMsnRange(text) {
 
 export const isNumericMsn = (msn) => /^\d+$/.test(msn);
 
-function isInRange(rangeText, msn) {
-  const range = parseMsnRange(rangeText);
-  return (
-    range !== null && isNumericMsn(msn) && Number(msn) >= range.first && Number(msn) <= range.last
-  );
+function isInRange(entry, msnNumber) {
+  const range = entry.includes('-') && parseMsnRange(entry);
+  return Boolean(range) && msnNumber >= range.first && msnNumber <= range.last;
 }
 
-/** An empty `applicableMsns` means all aircraft. */
+/** `applicableMsns` holds normalised MSNs and ranges. An empty one means all aircraft. */
 export function isApplicable(applicableMsns, msn) {
   return (
     applicableMsns.length === 0 ||
-    applicableMsns.some((entry) => isSameMsn(entry, msn) || isInRange(entry, msn))
+    applicableMsns.includes(normalizeMsn(msn)) ||
+    (isNumericMsn(msn) && applicableMsns.some((entry) => isInRange(entry, Number(msn))))
   );
 }
 

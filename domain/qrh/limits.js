@@ -1,32 +1,32 @@
-import { PackageError } from './PackageError.js';
+import { createPackageError } from './defects.js';
 
 export const BYTES_PER_MB = 1024 * 1024;
 const MAX_ZIP_SIZE_MB = 100;
 const MAX_UNPACKED_SIZE_MB = 200;
-const MAX_XML_SIZE_MB = 5;
 const MAX_ENTRY_COUNT = 5000;
 
+export const MAX_XML_SIZE_MB = 5;
 export const MAX_NESTING_DEPTH = 32;
 export const MAX_COLUMN_COUNT = 50;
 export const MAX_TIMER_SECONDS = 12 * 60 * 60;
+// Android refuses to draw a bitmap of more than 100 MB, at 4 bytes per pixel.
+export const MAX_IMAGE_MEGAPIXELS = 25;
+export const MAX_IMAGE_SIDE_PIXELS = 10_000;
 
-function assertSize(subject, sizeBytes, limitMb) {
-  if (sizeBytes > limitMb * BYTES_PER_MB) {
-    throw new PackageError(`${subject} is larger than the limit of ${limitMb} MB`);
+export function assertZipSize(sizeBytes) {
+  if (sizeBytes > MAX_ZIP_SIZE_MB * BYTES_PER_MB) {
+    throw createPackageError('zipTooLarge', { limitMb: MAX_ZIP_SIZE_MB });
   }
 }
 
-export const assertZipSize = (sizeBytes) => assertSize('the ZIP file', sizeBytes, MAX_ZIP_SIZE_MB);
-
-export const assertUnpackedSize = (sizeBytes) =>
-  assertSize('the unpacked content', sizeBytes, MAX_UNPACKED_SIZE_MB);
-
-export const assertXmlSize = (path, sizeBytes) => assertSize(path, sizeBytes, MAX_XML_SIZE_MB);
+export function assertUnpackedSize(sizeBytes) {
+  if (sizeBytes > MAX_UNPACKED_SIZE_MB * BYTES_PER_MB) {
+    throw createPackageError('unpackedTooLarge', { limitMb: MAX_UNPACKED_SIZE_MB });
+  }
+}
 
 export function assertEntryCount(entryCount) {
   if (entryCount > MAX_ENTRY_COUNT) {
-    throw new PackageError(
-      `the ZIP file has ${entryCount} entries, more than the limit of ${MAX_ENTRY_COUNT}`,
-    );
+    throw createPackageError('tooManyEntries', { entryCount, limit: MAX_ENTRY_COUNT });
   }
 }

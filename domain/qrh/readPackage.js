@@ -1,115 +1,131 @@
+import { normalizeMsn } from './applicability.js';
 import { MANIFEST_PATH, openArchive } from './archive/openArchive.js';
-import { getDeclaredSize } from './archive/zipEntry.js';
-import { assertConsistentDocuments } from './assertConsistentDocuments.js';
-import { listLinks } from './documentContent.js';
-import { assertXmlSize } from './limits.js';
-import { PackageError } from './PackageError.js';
+import { findDocumentId, readImageFile, readXmlFile } from './archive/readFiles.js';
+import { checkReferences } from './checkReferences.js';
+import { createDefectList } from './defects.js';
 import { parseDocument } from './parsers/parseDocument.js';
-import { parseImageHeader } from './parsers/parseImageHeader.js';
 import { parseManifest } from './parsers/parseManifest.js';
 import { parseTrim } from './parsers/parseTrim.js';
 import { isCustomTab } from './parsers/tabIds.js';
 import { createTimeSlicer } from './timeSlicer.js';
-import { parseXml } from './xml/parseXml.js';
 
 const TRIM_PATH = 'trim.xml';
 
-/** Returns `parseRoot(rootElement)`, and prefixes the reason of any PackageError with `path`. */
-async function readXmlFile(archive, path, rootName, parseRoot) {
-  const entry = archive.findEntry(path);
-  assertXmlSize(path, getDeclaredSize(entry));
-  const bytes = await archive.readEntry(entry);
-  try {
-    return parseRoot(parseXml(bytes, rootName));
-  } catch (error) {
-    if (!(error instanceof PackageError)) throw error;
-    throw new PackageError(`${path}: ${error.reason}`, { cause: error });
+async function readManifest(archive) {
+  const manifestEntry = archive.findEntry(MANIFEST_PATH);
+  const { root } = await readXmlFile(archive, manifestEntry, 'manifest');
+  const manifest = root && parseManifest(root, archive);
+  if (!manifest) archive.defects.assertEmpty();
+
+  const expectedEntries = new Set([
+    manifestEntry,
+    archive.findEntry(TRIM_PATH),
+    ...manifest.documentEntries,
+  ]);
+  for (const entry of archive.xmlEntries) {
+    if (!expectedEntries.has(entry)) archive.defects.add('fileUnlisted', { path: entry.name });
   }
+  return manifest;
 }
 
-function assertFilesMatchManifest(archive, documentPaths) {
-  const missingPath = documentPaths.find((path) => !archive.findEntry(path));
-  if (missingPath) {
-    throw new PackageError(`${missingPath} is listed in ${MANIFEST_PATH} but is missing`);
+async function readTrimTables(archive, aircraft) {
+  const entry = archive.findEntry(TRIM_PATH);
+  if (!entry) return [];
+  const { root } = await readXmlFile(archive, entry, 'trim');
+  return root ? parseTrim(root, aircraft) : [];
+}
+
+/** Resolves to the outlines (see checkReferences.js). Keeps no document or image in memory. */
+async function readDocuments(archive, manifest, { onDocument, onImage }) {
+  const fleetMsns = new Set(manifest.aircraft.map(({ msn }) => normalizeMsn(msn)));
+  const context = { ...manifest, fleetMsns, archive };
+  const isValid = () => archive.defects.getCount() === 0;
+  const imageFieldsByEntry = new Map();
+  const outlines = [];
+  const unreadableIds = new Set();
+
+  async function readImageFields(entry) {
+    const { bytes, extension, width, height } = (await readImageFile(archive, entry)) ?? {};
+    const fileName = `${imageFieldsByEntry.size}.${extension}`;
+    if (isValid()) await onImage({ fileName, bytes });
+    return { fileName, width, height };
   }
-  const expectedEntries = new Set(
-    [MANIFEST_PATH, TRIM_PATH, ...documentPaths].map(archive.findEntry),
-  );
-  const unlistedEntry = archive.xmlEntries.find((entry) => !expectedEntries.has(entry));
-  if (unlistedEntry) {
-    throw new PackageError(`${unlistedEntry.name} is not listed in ${MANIFEST_PATH}`);
-  }
-}
 
-async function readTrimTables(archive, { aircraft }) {
-  if (!archive.findEntry(TRIM_PATH)) return [];
-  return readXmlFile(archive, TRIM_PATH, 'trim', (root) => parseTrim(root, aircraft));
-}
-
-async function readDocumentFiles(archive, { formatVersion, aircraft, documentPaths }) {
-  const parseRoot = (root) => parseDocument(root, { formatVersion, aircraft, archive });
-  const documentFiles = [];
-  for (const path of documentPaths) {
-    const { document, imageReferences } = await readXmlFile(archive, path, 'document', parseRoot);
-    documentFiles.push({ path, document, imageReferences, links: listLinks(document) });
-  }
-  assertConsistentDocuments(documentFiles, aircraft);
-  return documentFiles;
-}
-
-async function readImage(archive, entry, imageIndex) {
-  const bytes = await archive.readEntry(entry);
-  const { extension, width, height } = parseImageHeader(bytes) ?? {};
-  if (!width || !height) throw new PackageError(`${entry.name} is not a PNG or JPEG image`);
-  return { fileName: `${imageIndex}.${extension}`, width, height, bytes };
-}
-
-/** Reads each referenced image once, and completes its blocks with the file name and size. */
-async function resolveImages(archive, imageReferences) {
-  const imagesByEntry = new Map();
-  for (const { block, entry } of imageReferences) {
-    if (!imagesByEntry.has(entry)) {
-      imagesByEntry.set(entry, await readImage(archive, entry, imagesByEntry.size));
+  for (const documentEntry of manifest.documentEntries) {
+    const { bytes, root } = await readXmlFile(archive, documentEntry, 'document');
+    if (!root) {
+      if (bytes) unreadableIds.add(findDocumentId(bytes));
+      continue;
     }
-    const { fileName, width, height } = imagesByEntry.get(entry);
-    Object.assign(block, { fileName, width, height });
+    const { document, links, deferrals, imageReferences } = parseDocument(root, context);
+    for (const { block, entry } of imageReferences) {
+      if (!imageFieldsByEntry.has(entry)) {
+        imageFieldsByEntry.set(entry, await readImageFields(entry));
+      }
+      Object.assign(block, imageFieldsByEntry.get(entry));
+    }
+    if (isValid()) await onDocument(document);
+
+    const { id, tab, emergencyType, applicableMsns } = document;
+    const path = documentEntry.name;
+    outlines.push({
+      path,
+      line: root.line,
+      id,
+      tab,
+      emergencyType,
+      applicableMsns,
+      links,
+      deferrals,
+    });
   }
-  return [...imagesByEntry.values()].map(({ fileName, bytes }) => ({ fileName, bytes }));
+  checkReferences({ outlines, unreadableIds, aircraft: manifest.aircraft }, archive.defects);
+  return outlines;
 }
 
-function listCustomTabs(documents, titledTabs) {
-  const tabIds = [...new Set(documents.map(({ tab }) => tab))].filter(isCustomTab);
+function listCustomTabs(outlines, titledTabs) {
+  const tabIds = [...new Set(outlines.map(({ tab }) => tab))].filter(isCustomTab);
   return tabIds.map((id) => ({ id, title: titledTabs.find((tab) => tab.id === id)?.title ?? id }));
 }
 
 /**
- * Parses and validates a package (docs/package-format.md). Rejects with a PackageError for invalid
- * content, and with an error named AbortError once `signal` is aborted.
+ * Parses and validates a package (docs/package-format.md) one file at a time, and resolves to all
+ * but its documents and images. It awaits `onImage({ fileName, bytes })` once for each image, and
+ * `onDocument(document)` for each document after its images. A later defect voids those calls.
+ *
+ * Rejects with the failure `{ code: 'invalidPackage', defects, isTruncated }` (see defects.js), and
+ * with an error named AbortError once `signal` is aborted.
  */
-export async function readPackage(zipBytes, { onProgress, signal } = {}) {
+export async function streamPackage(zipBytes, { onDocument, onImage, onProgress, signal }) {
   const timeSlicer = createTimeSlicer({ onProgress, signal });
-  const archive = await openArchive(zipBytes, timeSlicer);
-  const manifest = await readXmlFile(archive, MANIFEST_PATH, 'manifest', parseManifest);
-  assertFilesMatchManifest(archive, manifest.documentPaths);
-
-  const trimTables = await readTrimTables(archive, manifest);
-  const documentFiles = await readDocumentFiles(archive, manifest);
-  const images = await resolveImages(
-    archive,
-    documentFiles.flatMap(({ imageReferences }) => imageReferences),
-  );
-  const documents = documentFiles.map(({ document }) => document);
+  const defects = createDefectList();
+  const archive = await openArchive(zipBytes, timeSlicer, defects);
+  const manifest = await readManifest(archive);
+  const { aircraftType, qrhVersion, effectiveDate, operator, aircraft } = manifest;
+  const trimTables = await readTrimTables(archive, aircraft);
+  const outlines = await readDocuments(archive, manifest, { onDocument, onImage });
+  defects.assertEmpty();
   timeSlicer.finish();
 
   return {
-    aircraftType: manifest.aircraftType,
-    qrhVersion: manifest.qrhVersion,
-    effectiveDate: manifest.effectiveDate,
-    ...(manifest.operator && { operator: manifest.operator }),
-    aircraft: manifest.aircraft,
-    customTabs: listCustomTabs(documents, manifest.tabs),
+    aircraftType,
+    qrhVersion,
+    effectiveDate,
+    ...(operator && { operator }),
+    aircraft,
+    customTabs: listCustomTabs(outlines, manifest.tabs),
     trimTables,
-    documents,
-    images,
   };
+}
+
+/** Resolves to the result of `streamPackage` with all `documents` and `images`. */
+export async function readPackage(zipBytes, options) {
+  const documents = [];
+  const images = [];
+  const metadata = await streamPackage(zipBytes, {
+    ...options,
+    onDocument: (document) => documents.push(document),
+    onImage: (image) => images.push(image),
+  });
+  return { ...metadata, documents, images };
 }

@@ -1,25 +1,13 @@
 import { createHash } from 'node:crypto';
-import { statSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { string } from 'yup';
-import { assertZipSize } from '../../domain/qrh/limits.js';
-import { readPackage } from '../../domain/qrh/readPackage.js';
 import { signUrl } from '../../functions/packages/signUrl.js';
+import { readPackageFile, resolvePath } from '../readInputFile.js';
 import { readAirline } from './readAirline.js';
 import { airlineIdOption, runAdminCommand } from './runAdminCommand.js';
 
 const computeChecksum = (bytes) => createHash('sha256').update(bytes).digest('hex');
-
-// npm runs scripts in the project root and passes the caller's directory as INIT_CWD.
-const resolvePath = (typedPath) => path.resolve(process.env.INIT_CWD ?? '', typedPath);
-
-async function readZipFile(zipPath) {
-  const stats = statSync(zipPath, { throwIfNoEntry: false });
-  if (!stats?.isFile()) throw new Error(`--file ${zipPath} is not a file.`);
-  assertZipSize(stats.size);
-  return readFile(zipPath);
-}
 
 /** Downloads `url` as a device does. Resolves to the reason of a failure, or null. */
 async function findDownloadFailure(url, signingKey, expectedChecksum) {
@@ -43,8 +31,8 @@ await runAdminCommand({
   },
 
   async run({ airline: airlineId, file, 'output-directory': outputDirectory }, { firestore }) {
-    const zipBytes = await readZipFile(resolvePath(file));
-    const { aircraftType, qrhVersion, effectiveDate } = await readPackage(zipBytes);
+    const { zipBytes, qrhPackage } = await readPackageFile(file);
+    const { aircraftType, qrhVersion, effectiveDate } = qrhPackage;
     const { baseUrl, signingKey } = await readAirline(firestore, airlineId);
 
     // A name derived from the content never replaces a revision that a device is downloading.

@@ -32,7 +32,7 @@ export const deletePackage =
 
 /**
  * Validates `zipBytes` and writes the package into a new directory.
- * Resolves to `{ qrhPackage, aircraft }`; rejects with a PackageError for invalid content.
+ * Resolves to `{ qrhPackage, aircraft }`; rejects as readPackage does.
  */
 export const stagePackage =
   (zipBytes, { source, onProgress, signal }) =>

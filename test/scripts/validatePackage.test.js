@@ -7,7 +7,7 @@ import { buildPackageZip } from '../support/buildPackageZip.js';
 
 const DOCUMENTS = [
   buildDocumentXml('<text><link documentIds="galley">GALLEY</link></text>'),
-  buildDocumentXml('', { id: 'galley', tab: 'CAB', msns: '1234' }),
+  buildDocumentXml(undefined, { id: 'galley', tab: 'CAB', msns: '1234' }),
 ];
 
 let temporaryDirectory;
@@ -59,7 +59,7 @@ test('prints the parsed package with --json', async () => {
 test("exits 1 with the app's message for an invalid package", () => {
   expect(runValidator('invalid.zip')).toMatchObject({
     status: 1,
-    stderr: 'Package invalid: documents/0.xml: link to the unknown id "galley"\n',
+    stderr: 'Package invalid: documents/0.xml, line 1: link to the unknown id "galley"\n',
   });
 });
 

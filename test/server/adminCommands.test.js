@@ -74,8 +74,8 @@ test.each([
   ['configureAirline', { 'base-url': 'https://files.example/qrh?a=1' }, 'without a query'],
   ['assignAirline', { email: MEMBER, airline: 'unknown-air' }, '"unknown-air" does not exist'],
   ['assignAirline', { email: 'unknown@admin-air.example' }, 'No user has the e-mail address'],
-  ['publishPackage', { file: 'missing.zip', 'output-directory': '.' }, 'missing.zip is not a file'],
-  ['publishPackage', { file: 'docs', 'output-directory': '.' }, 'docs is not a file'],
+  ['publishPackage', { file: 'missing.zip', 'output-directory': '.' }, 'the file does not exist'],
+  ['publishPackage', { file: 'docs', 'output-directory': '.' }, 'docs: it is a directory'],
   ['publishVersionRecord', {}, '--name is a required field'],
   ['publishVersionRecord', { name: 'Charts', 'store-id': 'Charts' }, '--store-id must be a store'],
 ])('%s refuses %j', (scriptName, options, expectedMessage) =>

@@ -156,9 +156,10 @@ describe('the installed package keeps working after', () => {
     stubFileHost((response) => response.end(zipBytes));
     await store.dispatch(checkForUpdates());
 
-    expect(getDownloadFailure().message).toMatch(
-      /^Package invalid: documents\/0\.xml .* is missing/,
-    );
+    expect(getDownloadFailure()).toMatchObject({
+      code: 'invalidPackage',
+      defects: [{ code: 'fileMissing', filePath: 'documents/0.xml' }],
+    });
     await expectOnlyRevision('1');
   });
 

@@ -1,13 +1,14 @@
 // Offsets are those of the ZIP specification (APPNOTE.TXT), sections 4.3.12 and 4.3.16.
 const END_RECORD_SIGNATURE = 0x06054b50;
 const END_RECORD_LENGTH = 22;
+const MAX_COMMENT_LENGTH = 0xffff;
 const FILE_HEADER_LENGTH = 46;
 const ZIP64_ENTRY_COUNT = 0xffff;
 const ZIP64_OFFSET = 0xffffffff;
 
 /**
  * Returns the entry names in the central directory, or none for a ZIP64 directory.
- * Throws a RangeError when the directory points outside `zipBytes`.
+ * Throws a RangeError when the directory is missing or points outside `zipBytes`.
  */
 export function listDeclaredNames(zipBytes) {
   const view = new DataView(zipBytes.buffer, zipBytes.byteOffset, zipBytes.byteLength);
@@ -15,7 +16,11 @@ export function listDeclaredNames(zipBytes) {
   const readUint32 = (position) => view.getUint32(position, true);
 
   let endOffset = view.byteLength - END_RECORD_LENGTH;
-  while (readUint32(endOffset) !== END_RECORD_SIGNATURE) endOffset -= 1;
+  const minEndOffset = endOffset - MAX_COMMENT_LENGTH;
+  while (readUint32(endOffset) !== END_RECORD_SIGNATURE) {
+    if (endOffset === minEndOffset) throw new RangeError('zipBytes has no end of directory record');
+    endOffset -= 1;
+  }
   const entryCount = readUint16(endOffset + 10);
   let offset = readUint32(endOffset + 16);
   if (entryCount === ZIP64_ENTRY_COUNT || offset === ZIP64_OFFSET) return [];

@@ -1,16 +1,15 @@
-import { PackageError } from '../PackageError.js';
-
 const ABSOLUTE_PATH_PATTERN = /^([\\/]|[a-z]+:[\\/])/i;
 
-const createOutsideError = (path) => new PackageError(`the path "${path}" is outside the package`);
-
-/** Returns a lookup key that ignores separator style, letter case and Unicode normalisation. */
+/**
+ * Returns a lookup key that ignores separator style, letter case and Unicode normalisation, or
+ * null when `path` leads outside the package.
+ */
 export function normalizePath(path) {
-  if (ABSOLUTE_PATH_PATTERN.test(path)) throw createOutsideError(path);
+  if (ABSOLUTE_PATH_PATTERN.test(path)) return null;
   const segments = [];
   for (const segment of path.normalize('NFC').toLowerCase().split(/[\\/]/)) {
     if (segment === '..') {
-      if (segments.length === 0) throw createOutsideError(path);
+      if (segments.length === 0) return null;
       segments.pop();
     } else if (segment !== '' && segment !== '.') {
       segments.push(segment);

@@ -1,51 +1,50 @@
 import { joinSpans } from '../documentContent.js';
-import { MAX_TIMER_SECONDS } from '../limits.js';
-import { PackageError } from '../PackageError.js';
 import {
-  assertKnownAttributes,
-  createAttributeError,
+  checkAttributeNames,
   readBoolean,
   readChoice,
-  readOptionalCount,
   readOptionalText,
   readRequiredText,
 } from '../xml/attributes.js';
 import {
-  assertNoChildren,
-  createEmptyElementError,
-  createUnknownElementError,
+  checkNoChildren,
+  checkNotEmpty,
   getChildElements,
   isText,
+  reportDefect,
 } from '../xml/elements.js';
-import { assertDeclaredFormat } from './formatVersion.js';
-import { parseInline, parseRequiredInline } from './parseInline.js';
+import { checkDeclaredFormat } from './formatVersion.js';
+import { parseAction } from './parseAction.js';
+import { parseRequiredInline } from './parseInline.js';
 import { parseList } from './parseList.js';
 import { parseTable } from './parseTable.js';
 import { readApplicableMsns } from './readApplicableMsns.js';
+import { readFileEntry } from './readFileEntry.js';
 
 const PROCEDURE_TAB_IDS = ['EMR', 'ABN'];
 
 export const readSeverity = (element) => readChoice(element, 'severity', ['warning', 'caution']);
 
-function parseParagraph(element) {
-  assertKnownAttributes(element, []);
-  return { type: element.name, content: parseRequiredInline(element) };
+function parseParagraph(element, context) {
+  checkAttributeNames(element, []);
+  return { type: element.name, content: parseRequiredInline(element, context) };
 }
 
-function parseEcamRef(element) {
-  assertKnownAttributes(element, ['severity', 'documentIds']);
-  const childElement = element.children.find((child) => !isText(child));
-  if (childElement) throw createUnknownElementError(childElement, element);
+function parseEcamRef(element, context) {
+  checkAttributeNames(element, ['severity', 'documentIds']);
+  if (!element.children.every(isText)) reportDefect(element, 'notPlainText');
+  const documentIds = readOptionalText(element, 'documentIds')?.split(' ') ?? null;
+  if (documentIds) context.links.push({ documentIds, line: element.line });
   return {
     type: 'ecamRef',
-    text: joinSpans(parseRequiredInline(element)),
+    text: joinSpans(parseRequiredInline(element, context)),
     severity: readSeverity(element),
-    documentIds: readOptionalText(element, 'documentIds')?.split(' ') ?? null,
+    documentIds,
   };
 }
 
 function parseSection(element, context) {
-  assertKnownAttributes(element, ['title']);
+  checkAttributeNames(element, ['title']);
   return {
     type: 'section',
     title: readRequiredText(element, 'title'),
@@ -54,7 +53,7 @@ function parseSection(element, context) {
 }
 
 function parseActionBlock(element, context) {
-  assertKnownAttributes(element, ['title', 'memory']);
+  checkAttributeNames(element, ['title', 'memory']);
   return {
     type: 'actionBlock',
     title: readOptionalText(element, 'title'),
@@ -64,7 +63,7 @@ function parseActionBlock(element, context) {
 }
 
 function parseCondition(element, context) {
-  assertKnownAttributes(element, ['text']);
+  checkAttributeNames(element, ['text']);
   return {
     type: 'condition',
     itemId: context.createConditionId(),
@@ -74,58 +73,32 @@ function parseCondition(element, context) {
 }
 
 function parseDeferred(element, context) {
-  assertKnownAttributes(element, ['checklistIds']);
-  if (!PROCEDURE_TAB_IDS.includes(context.tab)) {
-    throw new PackageError(`<deferred> is allowed on tabs EMR and ABN only, not on ${context.tab}`);
-  }
-  if (context.isDeferred) throw new PackageError('<deferred> is inside another <deferred>');
-  const checklistIds = readRequiredText(element, 'checklistIds').split(' ');
-  const blocks = parseBlocks(element, { ...context, isDeferred: true });
-  if (blocks.length === 0) throw createEmptyElementError(element);
-  return { type: 'deferred', checklistIds, blocks };
-}
-
-function readTimer(element) {
-  const timerSeconds = readOptionalCount(element, 'timerSeconds');
-  const timerRepeats = readBoolean(element, 'timerRepeats');
-  if (timerSeconds > MAX_TIMER_SECONDS) {
-    throw createAttributeError(element, 'timerSeconds', `is more than ${MAX_TIMER_SECONDS}`);
-  }
-  if (timerRepeats) readRequiredText(element, 'timerSeconds');
-  return timerSeconds && { timerSeconds, timerRepeats };
-}
-
-function parseAction(element, context) {
-  assertKnownAttributes(element, ['crewRole', 'timerSeconds', 'timerRepeats']);
-  const parts = {};
-  for (const child of getChildElements(element, ['challenge', 'response'])) {
-    assertKnownAttributes(child, []);
-    if (parts[child.name]) throw new PackageError(`<action> has more than one <${child.name}>`);
-    parts[child.name] = child;
-  }
-  if (!parts.challenge) throw new PackageError('<action> is missing its <challenge>');
-  const response = parts.response ? parseInline(parts.response) : [];
+  const { tab, isDeferred, msnScopes, deferrals } = context;
+  checkAttributeNames(element, ['checklistIds']);
+  checkNotEmpty(element);
+  if (tab && !PROCEDURE_TAB_IDS.includes(tab)) reportDefect(element, 'deferredOnTab', { tab });
+  if (isDeferred) reportDefect(element, 'nestedElement');
+  const checklistIds = readRequiredText(element, 'checklistIds')?.split(' ');
+  if (checklistIds) deferrals.push({ checklistIds, msnScopes, line: element.line });
   return {
-    type: 'action',
-    itemId: context.createActionId(),
-    challenge: parseRequiredInline(parts.challenge),
-    response: response.length > 0 ? response : null,
-    crewRole: readOptionalText(element, 'crewRole'),
-    ...readTimer(element),
+    type: 'deferred',
+    checklistIds,
+    blocks: parseBlocks(element, { ...context, isDeferred: true }),
   };
 }
 
 function parseImage(element, context) {
-  assertKnownAttributes(element, ['path', 'caption']);
-  assertNoChildren(element);
+  checkAttributeNames(element, ['path', 'caption']);
+  checkNoChildren(element);
   const block = { type: 'image', caption: readOptionalText(element, 'caption') };
-  context.addImageReference(block, readRequiredText(element, 'path'));
+  const entry = readFileEntry(element, context.archive, 'imageMissing');
+  if (entry) context.imageReferences.push({ block, entry });
   return block;
 }
 
 function parseTrimCalculator(element) {
-  assertKnownAttributes(element, []);
-  assertNoChildren(element);
+  checkAttributeNames(element, []);
+  checkNoChildren(element);
   return { type: 'trimCalculator' };
 }
 
@@ -140,7 +113,7 @@ const BLOCK_PARSERS = {
   condition: parseCondition,
   deferred: parseDeferred,
   action: parseAction,
-  list: (element, context) => parseList(element, (child) => parseBlock(child, context)),
+  list: (element, context) => parseList(element, context, parseBlock),
   table: parseTable,
   image: parseImage,
   trimCalculator: parseTrimCalculator,
@@ -148,13 +121,14 @@ const BLOCK_PARSERS = {
 const BLOCK_NAMES = Object.keys(BLOCK_PARSERS);
 
 function parseBlock(element, context) {
-  assertDeclaredFormat(element, context.formatVersion);
+  checkDeclaredFormat(element, context.formatVersion);
   const parseElement = BLOCK_PARSERS[element.name];
   if (element.attributes.msns === undefined) return parseElement(element, context);
 
   const { msns, ...attributes } = element.attributes;
-  const block = parseElement({ ...element, attributes }, context);
-  const applicableMsns = readApplicableMsns(element, context.aircraft);
+  const applicableMsns = readApplicableMsns(element, context.fleetMsns);
+  const msnScopes = [...context.msnScopes, applicableMsns];
+  const block = parseElement({ ...element, attributes }, { ...context, msnScopes });
   return applicableMsns.length > 0 ? { ...block, applicableMsns } : block;
 }
 

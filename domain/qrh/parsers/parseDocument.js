@@ -1,77 +1,93 @@
-import { PackageError } from '../PackageError.js';
+import { filterDocumentByMsn, isApplicable } from '../applicability.js';
 import {
-  assertKnownAttributes,
+  checkAttributeNames,
   readChoice,
   readIdentifier,
   readOptionalText,
   readRequiredText,
+  rejectValue,
 } from '../xml/attributes.js';
+import { reportDefect } from '../xml/elements.js';
 import { parseBlocks, readSeverity } from './parseBlocks.js';
 import { readApplicableMsns } from './readApplicableMsns.js';
 import { readTabId } from './tabIds.js';
 
-const DOCUMENT_ATTRIBUTES = [
-  'id',
-  'tab',
-  'category',
-  'title',
-  'severity',
-  'msns',
-  'emergencyType',
-  'role',
-];
+const DOCUMENT_ATTRIBUTES = ['id', 'tab', 'category', 'title', 'severity', 'msns', 'emergencyType'];
 const EMERGENCY_TYPES = ['evacuation', 'emergencyLanding'];
+const HEADING_TYPES = ['section', 'actionBlock'];
 const DEFAULT_CATEGORY = 'General';
+// Matches no `msns`, so it selects the blocks that every aircraft sees.
+const UNLISTED_MSN = '';
+
+function checkDocumentAttributes(element) {
+  const { role, ...attributes } = element.attributes;
+  if (role !== undefined) {
+    reportDefect(element, 'renamedAttribute', { attributeName: 'role', newName: 'emergencyType' });
+  }
+  checkAttributeNames({ ...element, attributes }, DOCUMENT_ATTRIBUTES);
+}
 
 function readEmergencyType(element, tab) {
-  // `role` is a synonym of `emergencyType`.
-  const role = readChoice(element, 'role', EMERGENCY_TYPES);
-  const emergencyType = readChoice(element, 'emergencyType', EMERGENCY_TYPES) ?? role;
-  if (role !== null && role !== emergencyType) {
-    throw new PackageError(`emergencyType="${emergencyType}" and role="${role}" differ`);
-  }
-  if (emergencyType !== null && tab !== 'EMR') {
-    throw new PackageError(
-      `emergencyType="${emergencyType}" is allowed on tab EMR only, not on ${tab}`,
+  const emergencyType = readChoice(element, 'emergencyType', EMERGENCY_TYPES);
+  return emergencyType && tab && tab !== 'EMR'
+    ? rejectValue(element, 'emergencyType', 'emergencyTypeOnTab', { tab })
+    : emergencyType;
+}
+
+const hasContent = ({ blocks }) =>
+  blocks.some((block) => !HEADING_TYPES.includes(block.type) || hasContent(block));
+
+function checkContent(element, document, aircraft) {
+  const isEmptyFor = (msn) => !hasContent(filterDocumentByMsn(document, msn));
+  if (!hasContent(document)) {
+    reportDefect(element, 'emptyDocument');
+  } else if (isEmptyFor(UNLISTED_MSN)) {
+    const affectedAircraft = aircraft.find(
+      ({ msn }) => isApplicable(document.applicableMsns, msn) && isEmptyFor(msn),
     );
+    if (affectedAircraft) reportDefect(element, 'emptyForAircraft', { msn: affectedAircraft.msn });
   }
-  return emergencyType;
 }
 
 /**
- * Returns the document and its `imageReferences`: `{ block, entry }` for each image block, which
- * has no `fileName`, `width` or `height` until the caller has read the archive entry.
+ * Returns the `document` and what it refers to:
+ * - `links`: `{ documentIds, line }` for each link and linked ECAM reference;
+ * - `deferrals`: `{ checklistIds, msnScopes, line }` for each deferred block, where `msnScopes`
+ *   holds the `applicableMsns` of the block and of everything around it;
+ * - `imageReferences`: `{ block, entry }` for each image block, which has no `fileName`, `width`
+ *   or `height` until the caller has read the archive entry.
  */
-export function parseDocument(element, { formatVersion, aircraft, archive }) {
-  assertKnownAttributes(element, DOCUMENT_ATTRIBUTES);
+export function parseDocument(element, { formatVersion, aircraft, fleetMsns, archive }) {
+  checkDocumentAttributes(element);
   const id = readIdentifier(element, 'id');
   const tab = readTabId(element, 'tab');
-  const imageReferences = [];
-  let actionCount = 0;
-  let conditionCount = 0;
-
-  const context = {
-    formatVersion,
-    aircraft,
-    tab,
-    createActionId: () => `${id}:${actionCount++}`,
-    createConditionId: () => `${id}:condition${conditionCount++}`,
-    addImageReference(block, path) {
-      const entry = archive.findEntry(path);
-      if (!entry) throw new PackageError(`the image "${path}" is missing`);
-      imageReferences.push({ block, entry });
-    },
-  };
-
-  const document = {
+  const metadata = {
     id,
     tab,
     category: readOptionalText(element, 'category') ?? DEFAULT_CATEGORY,
     title: readRequiredText(element, 'title'),
     severity: readSeverity(element),
     emergencyType: readEmergencyType(element, tab),
-    applicableMsns: readApplicableMsns(element, aircraft),
-    blocks: parseBlocks(element, context),
+    applicableMsns: readApplicableMsns(element, fleetMsns),
   };
-  return { document, imageReferences };
+
+  const references = { links: [], deferrals: [], imageReferences: [] };
+  const earlierDefectCount = archive.defects.getCount();
+  let actionCount = 0;
+  let conditionCount = 0;
+  const blocks = parseBlocks(element, {
+    ...references,
+    formatVersion,
+    fleetMsns,
+    archive,
+    tab,
+    msnScopes: [metadata.applicableMsns],
+    createActionId: () => `${id}:${actionCount++}`,
+    createConditionId: () => `${id}:condition${conditionCount++}`,
+  });
+
+  const document = { ...metadata, blocks };
+  // A refused block is missing from `blocks`, which does not make the document empty.
+  if (archive.defects.getCount() === earlierDefectCount) checkContent(element, document, aircraft);
+  return { document, ...references };
 }

@@ -1,71 +1,77 @@
-import { PackageError } from '../PackageError.js';
-import { assertKnownAttributes, readRequiredText } from '../xml/attributes.js';
-import {
-  assertNoChildren,
-  collapseWhitespace,
-  createEmptyElementError,
-  createUnknownElementError,
-  isText,
-} from '../xml/elements.js';
+import { checkAttributeNames, readRequiredText } from '../xml/attributes.js';
+import { checkNoChildren, collapseWhitespace, isText, reportDefect } from '../xml/elements.js';
 
-function flattenLink(element, style) {
-  assertKnownAttributes(element, ['documentIds']);
-  if (style.documentIds) throw new PackageError('<link> is inside another <link>');
-  const documentIds = readRequiredText(element, 'documentIds').split(' ');
-  const spans = flattenChildren(element, { ...style, documentIds });
-  if (spans.every(({ text }) => text.trim() === '')) throw createEmptyElementError(element);
-  return spans;
+function removeTrailingSpace(fragments) {
+  const lastFragment = fragments.at(-1);
+  if (lastFragment?.text === ' ') fragments.pop();
+  else if (lastFragment?.text.endsWith(' ')) lastFragment.text = lastFragment.text.slice(0, -1);
 }
 
-function flattenChildren(parent, style) {
-  return parent.children.flatMap((child) => {
-    if (isText(child)) return { text: collapseWhitespace(child), ...style };
-    switch (child.name) {
-      case 'b':
-        assertKnownAttributes(child, []);
-        return flattenChildren(child, { ...style, bold: true });
-      case 'br':
-        assertKnownAttributes(child, []);
-        assertNoChildren(child);
-        return { text: '\n', ...style };
-      case 'link':
-        return flattenLink(child, style);
-      default:
-        throw createUnknownElementError(child, parent);
-    }
-  });
-}
-
-function removeTrailingSpace(spans) {
-  const lastSpan = spans.at(-1);
-  if (lastSpan?.text === ' ') spans.pop();
-  else if (lastSpan?.text.endsWith(' ')) lastSpan.text = lastSpan.text.slice(0, -1);
-}
-
-/** Appends `span`, merging equal styles and keeping no space next to a space or a line break. */
-function appendSpan(spans, span) {
-  if (span.text === '\n') removeTrailingSpace(spans);
-  const lastSpan = spans.at(-1);
+/** Keeps no space at the start, or after a space or a line break. */
+function appendText(fragments, rawText, style) {
+  const collapsedText = collapseWhitespace(rawText);
   const isSpaceRedundant =
-    span.text.startsWith(' ') && (!lastSpan || ' \n'.includes(lastSpan.text.at(-1)));
-  const text = isSpaceRedundant ? span.text.slice(1) : span.text;
-  if (text === '') return;
-  const isSameStyle =
-    lastSpan && lastSpan.bold === span.bold && lastSpan.documentIds === span.documentIds;
-  if (isSameStyle) lastSpan.text += text;
-  else spans.push({ ...span, text });
+    collapsedText[0] === ' ' && ' \n'.includes(fragments.at(-1)?.text.at(-1) ?? ' ');
+  const text = isSpaceRedundant ? collapsedText.slice(1) : collapsedText;
+  if (text !== '') fragments.push({ text, ...style });
+}
+
+function appendLink(fragments, element, style, context) {
+  checkAttributeNames(element, ['documentIds']);
+  if (style?.documentIds) reportDefect(element, 'nestedElement');
+  const documentIds = readRequiredText(element, 'documentIds')?.split(' ') ?? [];
+  context.links.push({ documentIds, line: element.line });
+  const startIndex = fragments.length;
+  appendChildren(fragments, element, { ...style, documentIds }, context);
+  if (fragments.slice(startIndex).every(({ text }) => text.trim() === '')) {
+    reportDefect(element, 'emptyElement');
+  }
+}
+
+function appendChildren(fragments, parent, style, context) {
+  for (const child of parent.children) {
+    if (isText(child)) {
+      appendText(fragments, child, style);
+    } else if (child.name === 'b') {
+      checkAttributeNames(child, []);
+      appendChildren(fragments, child, { ...style, bold: true }, context);
+    } else if (child.name === 'br') {
+      checkAttributeNames(child, []);
+      checkNoChildren(child);
+      removeTrailingSpace(fragments);
+      fragments.push({ text: '\n', ...style });
+    } else if (child.name === 'link') {
+      appendLink(fragments, child, style, context);
+    } else {
+      reportDefect(child, 'unknownElement', { parentName: parent.name });
+      appendChildren(fragments, child, style, context);
+    }
+  }
+}
+
+// Merging comes last: reading the end of a string that is still growing copies all of it.
+function mergeEqualStyles(fragments) {
+  const spans = [];
+  for (const fragment of fragments) {
+    const lastSpan = spans.at(-1);
+    const isSameStyle =
+      lastSpan && lastSpan.bold === fragment.bold && lastSpan.documentIds === fragment.documentIds;
+    if (isSameStyle) lastSpan.text += fragment.text;
+    else spans.push(fragment);
+  }
+  return spans;
 }
 
 /** Returns the children of `element` as flat spans: `{ text, bold?, documentIds? }`. */
-export function parseInline(element) {
-  const spans = [];
-  for (const span of flattenChildren(element, {})) appendSpan(spans, span);
-  removeTrailingSpace(spans);
-  return spans;
+export function parseInline(element, context) {
+  const fragments = [];
+  appendChildren(fragments, element, null, context);
+  removeTrailingSpace(fragments);
+  return fragments.length > 1 ? mergeEqualStyles(fragments) : fragments;
 }
 
-export function parseRequiredInline(element) {
-  const spans = parseInline(element);
-  if (spans.length === 0) throw createEmptyElementError(element);
+export function parseRequiredInline(element, context) {
+  const spans = parseInline(element, context);
+  if (spans.length === 0) reportDefect(element, 'emptyElement');
   return spans;
 }

@@ -1,14 +1,14 @@
-import { assertKnownAttributes, readBoolean } from '../xml/attributes.js';
-import { createEmptyElementError, getChildElements } from '../xml/elements.js';
+import { checkAttributeNames, readBoolean } from '../xml/attributes.js';
+import { checkNotEmpty, getChildElements, reportDefect } from '../xml/elements.js';
 import { parseInline } from './parseInline.js';
 
-function parseItem(element, parseNestedList) {
-  assertKnownAttributes(element, []);
+function parseItem(element, context, parseBlock) {
+  checkAttributeNames(element, []);
   const blocks = [];
   let inlineChildren = [];
 
   function flushText() {
-    const content = parseInline({ ...element, children: inlineChildren });
+    const content = parseInline({ ...element, children: inlineChildren }, context);
     if (content.length > 0) blocks.push({ type: 'text', content });
     inlineChildren = [];
   }
@@ -16,19 +16,23 @@ function parseItem(element, parseNestedList) {
   for (const child of element.children) {
     if (child.name === 'list') {
       flushText();
-      blocks.push(parseNestedList(child));
+      blocks.push(parseBlock(child, context));
     } else {
       inlineChildren.push(child);
     }
   }
   flushText();
-  if (blocks.length === 0) throw createEmptyElementError(element);
+  if (blocks.length === 0) reportDefect(element, 'emptyElement');
   return { blocks };
 }
 
-export function parseList(element, parseNestedList) {
-  assertKnownAttributes(element, ['ordered']);
-  const items = getChildElements(element, ['item']).map((item) => parseItem(item, parseNestedList));
-  if (items.length === 0) throw createEmptyElementError(element);
-  return { type: 'list', ordered: readBoolean(element, 'ordered'), items };
+/** `parseBlock(element, context)` parses a nested list. */
+export function parseList(element, context, parseBlock) {
+  checkAttributeNames(element, ['ordered']);
+  checkNotEmpty(element);
+  return {
+    type: 'list',
+    ordered: readBoolean(element, 'ordered'),
+    items: getChildElements(element, ['item']).map((item) => parseItem(item, context, parseBlock)),
+  };
 }

@@ -1,17 +1,17 @@
-import { isApplicable, normalizeMsn, parseMsnRange } from '../applicability.js';
+import { isApplicable, isNumericMsn, normalizeMsn, parseMsnRange } from '../applicability.js';
 import { normalizePath } from '../archive/normalizePath.js';
-import { PackageError } from '../PackageError.js';
 import {
-  assertKnownAttributes,
-  createAttributeError,
+  checkAttributeNames,
+  checkUniqueValues,
   readIdentifier,
   readOptionalDate,
   readOptionalText,
   readRequiredText,
+  rejectValue,
 } from '../xml/attributes.js';
-import { assertNoChildren, getChildElements } from '../xml/elements.js';
-import { assertUnique } from './assertUnique.js';
-import { assertDeclaredFormat, readFormatVersion } from './formatVersion.js';
+import { checkNoChildren, getChildElements, reportDefect } from '../xml/elements.js';
+import { checkDeclaredFormat, readFormatVersion } from './formatVersion.js';
+import { readFileEntry } from './readFileEntry.js';
 import { isCustomTab, readTabId } from './tabIds.js';
 
 const MANIFEST_ATTRIBUTES = [
@@ -23,80 +23,71 @@ const MANIFEST_ATTRIBUTES = [
 ];
 const MSN_PATTERN = /^[a-z\d]+(-[a-z\d]+)*$/i;
 
+const toUpperCase = (text) => text.toUpperCase();
+
 function parseAircraft(element) {
-  assertKnownAttributes(element, ['msn', 'registration', 'variant']);
+  checkAttributeNames(element, ['msn', 'registration', 'variant']);
   const msn = readIdentifier(element, 'msn');
-  if (!MSN_PATTERN.test(msn)) throw createAttributeError(element, 'msn', 'is not a single MSN');
+  if (msn !== null && !MSN_PATTERN.test(msn)) rejectValue(element, 'msn', 'notSingleMsn');
   return {
-    msn,
+    msn: msn ?? '',
     registration: readOptionalText(element, 'registration'),
     variant: readOptionalText(element, 'variant'),
   };
 }
 
-// In `msns`, an MSN such as 560-5001 also reads as a range, which must not cover another aircraft.
-function assertNoMsnCoversAnother(aircraft) {
-  for (const { msn } of aircraft.filter((entry) => parseMsnRange(entry.msn))) {
-    const covered = aircraft.find((other) => other.msn !== msn && isApplicable([msn], other.msn));
-    if (covered) {
-      throw new PackageError(`MSN "${msn}" reads as a range that includes MSN "${covered.msn}"`);
-    }
-  }
+function parseFleet(elements) {
+  checkUniqueValues(elements, 'msn', normalizeMsn);
+  checkUniqueValues(elements, 'registration', toUpperCase);
+  const aircraft = elements.map(parseAircraft);
+  const numericMsns = aircraft.map(({ msn }) => msn).filter(isNumericMsn);
+  // In `msns`, an MSN such as 560-5001 also reads as a range, which must not cover another aircraft.
+  aircraft.forEach(({ msn }, index) => {
+    const otherMsn = parseMsnRange(msn) && numericMsns.find((other) => isApplicable([msn], other));
+    if (otherMsn) rejectValue(elements[index], 'msn', 'msnCoversAnother', { otherMsn });
+  });
+  return aircraft;
 }
 
 function parseTab(element) {
-  assertKnownAttributes(element, ['id', 'title']);
+  checkAttributeNames(element, ['id', 'title']);
   const id = readTabId(element, 'id');
-  if (!isCustomTab(id)) {
-    throw createAttributeError(element, 'id', 'is a standard tab, which cannot be renamed');
-  }
+  if (!isCustomTab(id)) rejectValue(element, 'id', 'standardTab');
   return { id, title: readOptionalText(element, 'title') };
 }
 
-function parseFile(element) {
-  assertKnownAttributes(element, ['path']);
-  return readRequiredText(element, 'path');
+function parseFileList(elements, archive) {
+  checkUniqueValues(elements, 'path', (path) => normalizePath(path) ?? path);
+  const entries = elements.map((element) => {
+    checkAttributeNames(element, ['path']);
+    return readFileEntry(element, archive, 'fileMissing');
+  });
+  return [...new Set(entries.filter(Boolean))];
 }
 
-export function parseManifest(element) {
-  // Checked first: a newer format would otherwise be reported as an unknown element or attribute.
+/** Returns null for an unknown format version, in which nothing else can be judged. */
+export function parseManifest(element, archive) {
   const formatVersion = readFormatVersion(element);
-  assertDeclaredFormat(element, formatVersion);
-  assertKnownAttributes(element, MANIFEST_ATTRIBUTES);
+  if (formatVersion === null) return null;
+  checkDeclaredFormat(element, formatVersion);
+  checkAttributeNames(element, MANIFEST_ATTRIBUTES);
   const children = getChildElements(element, ['aircraft', 'tab', 'file']);
-  children.forEach(assertNoChildren);
+  children.forEach(checkNoChildren);
 
-  const aircraft = children.filter(({ name }) => name === 'aircraft').map(parseAircraft);
-  const tabs = children.filter(({ name }) => name === 'tab').map(parseTab);
-  const documentPaths = children.filter(({ name }) => name === 'file').map(parseFile);
-  if (aircraft.length === 0) throw new PackageError('no <aircraft> is listed');
-  if (documentPaths.length === 0) throw new PackageError('no <file> is listed');
-  assertUnique(
-    aircraft,
-    ({ msn }) => normalizeMsn(msn),
-    ({ msn }) => `duplicate MSN "${msn}"`,
-  );
-  assertUnique(
-    aircraft.filter(({ registration }) => registration !== null),
-    ({ registration }) => registration.toUpperCase(),
-    ({ registration }) => `duplicate registration "${registration}"`,
-  );
-  assertUnique(
-    tabs,
-    ({ id }) => id,
-    ({ id }) => `duplicate tab "${id}"`,
-  );
-  assertNoMsnCoversAnother(aircraft);
-  assertUnique(documentPaths, normalizePath, (path) => `duplicate file "${path}"`);
+  const getChildren = (childName) => children.filter(({ name }) => name === childName);
+  for (const childName of ['aircraft', 'file']) {
+    if (getChildren(childName).length === 0) reportDefect(element, 'missingChild', { childName });
+  }
+  checkUniqueValues(getChildren('tab'), 'id', toUpperCase);
 
   return {
     formatVersion,
-    operator: readOptionalText(element, 'operator'),
     aircraftType: readIdentifier(element, 'aircraftType'),
     qrhVersion: readRequiredText(element, 'qrhVersion'),
     effectiveDate: readOptionalDate(element, 'effectiveDate'),
-    aircraft,
-    tabs,
-    documentPaths,
+    operator: readOptionalText(element, 'operator'),
+    aircraft: parseFleet(getChildren('aircraft')),
+    tabs: getChildren('tab').map(parseTab),
+    documentEntries: parseFileList(getChildren('file'), archive),
   };
 }

@@ -1,55 +1,45 @@
-import { PackageError } from '../PackageError.js';
-import { assertKnownAttributes, readNumber, readOptionalText } from '../xml/attributes.js';
-import { assertNoChildren, getChildElements } from '../xml/elements.js';
-import { assertUnique } from './assertUnique.js';
-
-const describeTable = (variant) =>
-  variant === null ? 'trim table without a variant' : `trim table for variant "${variant}"`;
+import {
+  checkAttributeNames,
+  checkUniqueValues,
+  readNumber,
+  readOptionalText,
+} from '../xml/attributes.js';
+import { checkNoChildren, getChildElements, reportDefect } from '../xml/elements.js';
 
 const simplifyVariant = (variant) => variant?.toUpperCase().replace(/[\s_‐-―-]/g, '');
 
-// Variants are compared exactly, so a near miss would give the aircraft the default table's trim.
-function assertVariantSpelling(variant, aircraft) {
-  const nearMiss = aircraft.find(
-    (entry) =>
-      entry.variant !== variant && simplifyVariant(entry.variant) === simplifyVariant(variant),
-  );
-  if (nearMiss) {
-    throw new PackageError(`variant "${variant}" is spelled "${nearMiss.variant}" in the manifest`);
-  }
+// Variants are compared exactly, so another spelling would select the default table's trim.
+function checkVariantSpelling(element, variant, aircraft) {
+  const manifestVariant = aircraft
+    .map((entry) => entry.variant)
+    .find((other) => other !== variant && simplifyVariant(other) === simplifyVariant(variant));
+  if (manifestVariant) reportDefect(element, 'variantSpelling', { variant, manifestVariant });
 }
 
 function parseRow(element) {
-  assertKnownAttributes(element, ['cgPercent', 'thsDeg']);
-  assertNoChildren(element);
+  checkAttributeNames(element, ['cgPercent', 'thsDeg']);
+  checkNoChildren(element);
   return { cgPercent: readNumber(element, 'cgPercent'), thsDeg: readNumber(element, 'thsDeg') };
 }
 
 function parseTrimTable(element, aircraft) {
-  assertKnownAttributes(element, ['variant']);
+  checkAttributeNames(element, ['variant']);
   const variant = readOptionalText(element, 'variant');
-  assertVariantSpelling(variant, aircraft);
-  const rows = getChildElements(element, ['row']).map(parseRow);
-  if (rows.length < 2) {
-    throw new PackageError(`the ${describeTable(variant)} needs at least two rows`);
-  }
-  assertUnique(
-    rows,
-    ({ cgPercent }) => cgPercent,
-    ({ cgPercent }) => `duplicate cgPercent "${cgPercent}" in the ${describeTable(variant)}`,
-  );
+  checkVariantSpelling(element, variant, aircraft);
+  const rowElements = getChildElements(element, ['row']);
+  if (rowElements.length < 2) reportDefect(element, 'tooFewTrimRows', { variant });
+  checkUniqueValues(rowElements, 'cgPercent', (value) => (isNaN(value) ? value : Number(value)));
+  const rows = rowElements.map(parseRow);
   return { variant, rows: rows.sort((first, second) => first.cgPercent - second.cgPercent) };
 }
 
 export function parseTrim(element, aircraft) {
-  assertKnownAttributes(element, []);
-  const trimTables = getChildElements(element, ['trimTable']).map((child) =>
-    parseTrimTable(child, aircraft),
-  );
-  assertUnique(
-    trimTables,
-    ({ variant }) => variant,
-    ({ variant }) => `duplicate ${describeTable(variant)}`,
-  );
-  return trimTables;
+  checkAttributeNames(element, []);
+  const trimTablesByVariant = new Map();
+  for (const child of getChildElements(element, ['trimTable'])) {
+    const { variant, rows } = parseTrimTable(child, aircraft);
+    if (trimTablesByVariant.has(variant)) reportDefect(child, 'duplicateTrimTable', { variant });
+    trimTablesByVariant.set(variant, { variant, rows });
+  }
+  return [...trimTablesByVariant.values()];
 }

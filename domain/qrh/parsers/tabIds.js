@@ -1,4 +1,4 @@
-import { createAttributeError, readRequiredText } from '../xml/attributes.js';
+import { readRequiredText, rejectValue } from '../xml/attributes.js';
 
 const STANDARD_TAB_IDS = ['EMR', 'ABN', 'OPS', 'CKL', 'SOP', 'OEB'];
 const RESERVED_TAB_IDS = ['ALT', 'FTL', 'HOT', 'VER', 'SET'];
@@ -6,9 +6,6 @@ const RESERVED_TAB_IDS = ['ALT', 'FTL', 'HOT', 'VER', 'SET'];
 export const isCustomTab = (tabId) => !STANDARD_TAB_IDS.includes(tabId);
 
 export function readTabId(element, name) {
-  const tabId = readRequiredText(element, name).toUpperCase();
-  if (RESERVED_TAB_IDS.includes(tabId)) {
-    throw createAttributeError(element, name, 'is a reserved tab');
-  }
-  return tabId;
+  const tabId = readRequiredText(element, name)?.toUpperCase() ?? null;
+  return RESERVED_TAB_IDS.includes(tabId) ? rejectValue(element, name, 'reservedTab') : tabId;
 }

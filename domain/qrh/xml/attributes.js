@@ -1,13 +1,12 @@
-import { PackageError } from '../PackageError.js';
-import { collapseWhitespace } from './elements.js';
+import { collapseWhitespace, reportDefect } from './elements.js';
 
 const NAMESPACE_ATTRIBUTE_PATTERN = /^(xmlns$|(xmlns|xml|xsi):)/;
 const DECIMAL_PATTERN = /^[+-]?(\d{1,9}(\.\d*)?|\.\d+)$/;
 
-export function assertKnownAttributes(element, allowedNames) {
-  for (const name of Object.keys(element.attributes)) {
-    if (!allowedNames.includes(name) && !NAMESPACE_ATTRIBUTE_PATTERN.test(name)) {
-      throw new PackageError(`unknown attribute "${name}" on <${element.name}>`);
+export function checkAttributeNames(element, allowedNames) {
+  for (const attributeName in element.attributes) {
+    if (!allowedNames.includes(attributeName) && !NAMESPACE_ATTRIBUTE_PATTERN.test(attributeName)) {
+      reportDefect(element, 'unknownAttribute', { attributeName });
     }
   }
 }
@@ -18,23 +17,24 @@ export function readOptionalText(element, name) {
   return value === undefined ? null : collapseWhitespace(value).trim() || null;
 }
 
-export function readRequiredText(element, name) {
-  const value = readOptionalText(element, name);
-  if (value === null) {
-    throw new PackageError(`<${element.name}> is missing the attribute "${name}"`);
-  }
-  return value;
+/** Reports a defect of an attribute's value, and returns null as the substitute. */
+export function rejectValue(element, attributeName, code, values) {
+  const value = readOptionalText(element, attributeName);
+  reportDefect(element, code, { attributeName, value, ...values });
+  return null;
 }
 
-/** `problem` completes a sentence whose subject is the quoted attribute. */
-export const createAttributeError = (element, name, problem) =>
-  new PackageError(`${name}="${readOptionalText(element, name)}" on <${element.name}> ${problem}`);
+/** Like the other readers, returns null after a defect. */
+export function readRequiredText(element, attributeName) {
+  const value = readOptionalText(element, attributeName);
+  if (value === null) reportDefect(element, 'missingAttribute', { attributeName });
+  return value;
+}
 
 /** Reads a value that stored state uses as an object key. */
 export function readIdentifier(element, name) {
   const value = readRequiredText(element, name);
-  if (value in Object.prototype) throw createAttributeError(element, name, 'is a reserved name');
-  return value;
+  return value in Object.prototype ? rejectValue(element, name, 'reservedName') : value;
 }
 
 /** Returns the member of `choices` that the attribute names in any letter case, or null. */
@@ -42,8 +42,7 @@ export function readChoice(element, name, choices) {
   const value = readOptionalText(element, name);
   if (value === null) return null;
   const choice = choices.find((candidate) => candidate.toLowerCase() === value.toLowerCase());
-  if (!choice) throw createAttributeError(element, name, `must be ${choices.join(' or ')}`);
-  return choice;
+  return choice ?? rejectValue(element, name, 'unknownChoice', { choices });
 }
 
 export const readBoolean = (element, name) =>
@@ -51,26 +50,32 @@ export const readBoolean = (element, name) =>
 
 export function readNumber(element, name) {
   const value = readRequiredText(element, name);
-  if (!DECIMAL_PATTERN.test(value)) {
-    throw createAttributeError(element, name, 'is not a number such as 2 or -1.5');
-  }
+  if (value === null) return null;
   // Adding 0 converts -0 to 0.
-  return Number(value) + 0;
+  return DECIMAL_PATTERN.test(value) ? Number(value) + 0 : rejectValue(element, name, 'notNumber');
 }
 
 export function readOptionalCount(element, name) {
   const value = readOptionalText(element, name);
   if (value === null) return null;
-  if (!/^0*[1-9]\d*$/.test(value)) {
-    throw createAttributeError(element, name, 'is not a whole number from 1 up');
-  }
-  return Number(value);
+  return /^0*[1-9]\d*$/.test(value) ? Number(value) : rejectValue(element, name, 'notCount');
 }
 
 export function readOptionalDate(element, name) {
   const value = readOptionalText(element, name);
-  if (value !== null && new Date(`${value}T00:00:00Z`).toJSON()?.slice(0, 10) !== value) {
-    throw createAttributeError(element, name, 'is not a date in the form YYYY-MM-DD');
+  if (value === null) return null;
+  const isDate = new Date(`${value}T00:00:00Z`).toJSON()?.slice(0, 10) === value;
+  return isDate ? value : rejectValue(element, name, 'notDate');
+}
+
+/** Reports each of `elements` whose attribute has the same `getKey(value)` as an earlier one's. */
+export function checkUniqueValues(elements, name, getKey) {
+  const keys = new Set();
+  for (const element of elements) {
+    const value = readOptionalText(element, name);
+    if (value === null) continue;
+    const key = getKey(value);
+    if (keys.has(key)) rejectValue(element, name, 'duplicateValue');
+    keys.add(key);
   }
-  return value;
 }

@@ -1,5 +1,3 @@
-import { PackageError } from '../PackageError.js';
-
 // Comments, CDATA and processing instructions match first, so the groups capture only outside them.
 const OPAQUE_MARKUP_PATTERN = /<!--[^]*?-->|<!\[CDATA\[[^]*?\]\]>|<\?[^]*?\?>/g;
 const CHECKED_MARKUP_PATTERN = new RegExp(
@@ -22,22 +20,44 @@ const isKnownReference = (name) =>
   PREDEFINED_ENTITIES.includes(name) ||
   (CHARACTER_REFERENCE_PATTERN.test(name) && isXmlCharacter(Number(name.replace('#', '0'))));
 
-/**
- * Refuses a DOCTYPE, and what the validator accepts but the parser drops or leaves undecoded:
- * unknown references, and tags of the form `</name/>`.
- */
-export function assertSupportedMarkup(xml) {
-  for (const [, markup, referenceName] of xml.matchAll(CHECKED_MARKUP_PATTERN)) {
-    if (markup?.toUpperCase() === '<!DOCTYPE') {
-      throw new PackageError('a DOCTYPE is not allowed');
+/** Returns `getLine(index)`, for indexes of `xml` in ascending order. */
+export function createLineCounter(xml) {
+  let line = 1;
+  let lineEndIndex = xml.indexOf('\n');
+  return function getLine(index) {
+    while (lineEndIndex !== -1 && lineEndIndex < index) {
+      line += 1;
+      lineEndIndex = xml.indexOf('\n', lineEndIndex + 1);
     }
-    if (markup) throw new PackageError(`malformed XML at "${markup}"`);
-    if (referenceName && !isKnownReference(referenceName)) {
-      throw new PackageError(`unknown character reference "&${referenceName};"`);
-    }
-  }
+    return line;
+  };
 }
 
-/** The parser reads an apostrophe in an instruction as a quote, and skips the content after it. */
+/**
+ * Reports a DOCTYPE, and what the validator accepts but the parser drops or leaves undecoded:
+ * unknown references, and tags of the form `</name/>`. Returns whether `xml` can still be parsed.
+ */
+export function checkMarkup(xml, reportFileDefect) {
+  const getLine = createLineCounter(xml);
+  for (const match of xml.matchAll(CHECKED_MARKUP_PATTERN)) {
+    const [text, markup, referenceName] = match;
+    if (markup) {
+      const code = markup.toUpperCase() === '<!DOCTYPE' ? 'doctype' : 'malformedMarkup';
+      reportFileDefect(code, { text, line: getLine(match.index) });
+      return false;
+    }
+    if (referenceName && !isKnownReference(referenceName)) {
+      reportFileDefect('unknownReference', { text, line: getLine(match.index) });
+    }
+  }
+  return true;
+}
+
+/**
+ * The parser reads an apostrophe in an instruction as a quote, and skips the content after it.
+ * The comment that replaces an instruction keeps its line breaks.
+ */
 export const removeProcessingInstructions = (xml) =>
-  xml.replace(OPAQUE_MARKUP_PATTERN, (markup) => (markup.startsWith('<?') ? '' : markup));
+  xml.replace(OPAQUE_MARKUP_PATTERN, (markup) =>
+    markup.startsWith('<?') ? `<!--${markup.replace(/[^\n]+/g, ' ')}-->` : markup,
+  );

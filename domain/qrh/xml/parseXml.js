@@ -1,7 +1,7 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { FailureError } from '../../failure.js';
 import { MAX_NESTING_DEPTH } from '../limits.js';
-import { PackageError } from '../PackageError.js';
-import { assertSupportedMarkup, removeProcessingInstructions } from './markup.js';
+import { checkMarkup, createLineCounter, removeProcessingInstructions } from './markup.js';
 
 // The defaults regroup siblings, convert "1.10" to 1.1, drop spaces around inline elements and
 // leave character references undecoded.
@@ -17,17 +17,25 @@ export const XML_PARSER_OPTIONS = {
 
 const TEXT_KEY = '#text';
 const ATTRIBUTES_KEY = ':@';
-const ENCODING_REASON = 'the text is not UTF-8; save the file as UTF-8';
-const NESTING_REASON = `elements are nested more than ${MAX_NESTING_DEPTH} deep`;
+const POSITION_KEY = XMLParser.getMetaDataSymbol();
+const NO_ATTRIBUTES = {};
 
-const parser = new XMLParser(XML_PARSER_OPTIONS);
+const parser = new XMLParser({ ...XML_PARSER_OPTIONS, captureMetaData: true });
 
 function decodeUtf8(bytes) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch (error) {
-    throw new PackageError(ENCODING_REASON, { cause: error });
+  } catch (cause) {
+    throw new FailureError('notUtf8', { cause });
   }
+}
+
+function decodeXml(bytes) {
+  const xml = decodeUtf8(bytes);
+  // ASCII text saved as UTF-16 without a byte order mark decodes, with a NUL per character.
+  if (xml.includes('\0')) throw new FailureError('notUtf8');
+  if (xml.trim() === '') throw new FailureError('emptyFile');
+  return xml.replace(/\r\n?/g, '\n');
 }
 
 // The parser accepts truncated XML and loses its last text, so validation comes first.
@@ -36,48 +44,60 @@ function assertWellFormed(xml) {
   if (!error) return;
   // The validator reports several unclosed elements as a JSON array, always at line 1.
   if (error.msg.startsWith("Invalid '[")) {
-    throw new PackageError('malformed XML: the file is truncated or has unclosed elements');
+    throw new FailureError('truncatedXml', { line: createLineCounter(xml)(xml.length) });
   }
-  throw new PackageError(`malformed XML at line ${error.line}: ${error.msg}`);
+  throw new FailureError('malformedXml', { detail: error.msg, line: error.line });
 }
 
 function parseNodes(xml) {
   try {
-    return parser.parse(removeProcessingInstructions(xml));
-  } catch (error) {
-    const reason = /nested tags/.test(error.message)
-      ? NESTING_REASON
-      : `malformed XML: ${error.message}`;
-    throw new PackageError(reason, { cause: error });
+    return parser.parse(xml);
+  } catch (cause) {
+    throw /nested tags/.test(cause.message)
+      ? new FailureError('nestedTooDeep', { limit: MAX_NESTING_DEPTH, cause })
+      : new FailureError('malformedXml', { detail: cause.message, cause });
   }
 }
 
-function convertElement(node, depth) {
-  if (depth > MAX_NESTING_DEPTH) throw new PackageError(NESTING_REASON);
-  const name = Object.keys(node).find((key) => key !== ATTRIBUTES_KEY);
-  return {
-    name,
-    attributes: node[ATTRIBUTES_KEY] ?? {},
-    children: node[name].map((child) => child[TEXT_KEY] ?? convertElement(child, depth + 1)),
-  };
-}
+function parseRoot(xml, reportFileDefect) {
+  const getLine = createLineCounter(xml);
 
-/** Returns the root element as `{ name, attributes, children }`; a child is an element or a string. */
-export function parseXml(bytes, rootName) {
-  const xml = decodeUtf8(bytes);
-  // ASCII text saved as UTF-16 without a byte order mark decodes, with a NUL per character.
-  if (xml.includes('\0')) throw new PackageError(ENCODING_REASON);
-  if (xml.trim() === '') throw new PackageError('the file is empty');
-  assertSupportedMarkup(xml);
-  assertWellFormed(xml);
+  function convertNode(node, depth) {
+    const line = getLine(node[POSITION_KEY].startIndex);
+    if (depth > MAX_NESTING_DEPTH) {
+      throw new FailureError('nestedTooDeep', { limit: MAX_NESTING_DEPTH, line });
+    }
+    const [name] = Object.keys(node);
+    const children = node[name].map((child) => child[TEXT_KEY] ?? convertNode(child, depth + 1));
+    const attributes = node[ATTRIBUTES_KEY] ?? NO_ATTRIBUTES;
+    return { name, attributes, children, line, reportFileDefect };
+  }
+
   const roots = parseNodes(xml).filter((node) => node[TEXT_KEY]?.trim() !== '');
   // The validator misses content after a self-closing root.
   if (roots.length !== 1 || !xml.trimEnd().endsWith('>')) {
-    throw new PackageError('malformed XML: content outside the root element');
+    throw new FailureError('contentOutsideRoot');
   }
-  const root = convertElement(roots[0], 1);
-  if (root.name !== rootName) {
-    throw new PackageError(`the root element is <${root.name}>, expected <${rootName}>`);
+  return convertNode(roots[0], 1);
+}
+
+/**
+ * Returns the root element, or null when a defect makes the file unreadable. An element is
+ * `{ name, attributes, children, line, reportFileDefect }`, and a child is an element or a string.
+ * `reportFileDefect(code, values)` receives each defect.
+ */
+export function parseXml(bytes, rootName, reportFileDefect) {
+  try {
+    const xml = decodeXml(bytes);
+    if (!checkMarkup(xml, reportFileDefect)) return null;
+    assertWellFormed(xml);
+    const root = parseRoot(removeProcessingInstructions(xml), reportFileDefect);
+    if (root.name === rootName) return root;
+    reportFileDefect('wrongRoot', { elementName: root.name, rootName, line: root.line });
+  } catch (error) {
+    // "invalidPackage" means that the list of defects is full.
+    if (!(error instanceof FailureError) || error.code === 'invalidPackage') throw error;
+    reportFileDefect(error.code, error.failure);
   }
-  return root;
+  return null;
 }

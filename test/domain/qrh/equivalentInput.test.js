@@ -1,6 +1,6 @@
 import { readPackage } from '../../../domain/qrh/readPackage.js';
 import { buildPackageFiles, buildZip } from '../../support/buildPackageZip.js';
-import { buildPngHeader } from './fixtures.js';
+import { buildPng } from './fixtures.js';
 
 const DOCUMENT_XML = `<document id="evac" tab="EMR" title="EVACUATION" severity="warning" emergencyType="evacuation">
   <actionBlock memory="true"><text>Turn 90° left</text></actionBlock>
@@ -8,7 +8,7 @@ const DOCUMENT_XML = `<document id="evac" tab="EMR" title="EVACUATION" severity=
 </document>`;
 const CLEAN_FILES = buildPackageFiles({
   documents: [DOCUMENT_XML],
-  files: { 'media/schéma.png': buildPngHeader(2, 1) },
+  files: { 'media/schéma.png': buildPng(2, 1) },
 });
 
 const changePaths = (changePath) =>

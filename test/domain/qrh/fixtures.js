@@ -1,3 +1,4 @@
+import { formatInvalidPackage } from '../../../app/packages/defectMessages.js';
 import { readPackage } from '../../../domain/qrh/readPackage.js';
 import { buildPackageZip, formatAttributes } from '../../support/buildPackageZip.js';
 
@@ -16,18 +17,43 @@ export async function readBuiltDocument(body, attributes) {
   return documents[0];
 }
 
-/** Returns the start of a PNG file, up to its dimensions. */
-export function buildPngHeader(width, height) {
-  const header = Buffer.from('89504e470d0a1a0a0000000d494844520000000000000000', 'hex');
-  header.writeUInt32BE(width, 16);
-  header.writeUInt32BE(height, 20);
-  return new Uint8Array(header);
+/** Resolves to the failure with which `reading`, a promise of readPackage, rejects. */
+export async function getRefusal(reading) {
+  await expect(reading).rejects.toMatchObject({ code: 'invalidPackage' });
+  return reading.catch((error) => error.failure);
 }
 
-/** Returns the start of a progressive JPEG file: an application segment, then the frame header. */
-export function buildJpegHeader(width, height) {
-  const header = Buffer.from('ffd8ffe00004ffc0ffc200110800000000', 'hex');
-  header.writeUInt16BE(height, 13);
-  header.writeUInt16BE(width, 15);
-  return new Uint8Array(header);
+/** Asserts that `reading` rejects with exactly one defect, whose message has `expectedText`. */
+export async function expectDefect(reading, expectedText) {
+  const report = formatInvalidPackage(await getRefusal(reading));
+  expect(report.split('\n')).toEqual([expect.stringContaining(expectedText)]);
+}
+
+function buildPngChunk(type, data) {
+  const chunk = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);
+  chunk.writeUInt32BE(data.length);
+  return chunk;
+}
+
+/** Returns the chunks of a PNG file. Their CRCs and `pixelData` are not valid. */
+export function buildPng(width, height, pixelData = Buffer.alloc(8)) {
+  const header = Buffer.alloc(13);
+  header.writeUInt32BE(width, 0);
+  header.writeUInt32BE(height, 4);
+  return new Uint8Array(
+    Buffer.concat([
+      Buffer.from('89504e470d0a1a0a', 'hex'),
+      buildPngChunk('IHDR', header),
+      buildPngChunk('IDAT', pixelData),
+      buildPngChunk('IEND', Buffer.alloc(0)),
+    ]),
+  );
+}
+
+/** Returns a progressive JPEG: a segment with a thumbnail's markers, the frame header, the end. */
+export function buildJpeg(width, height) {
+  const bytes = Buffer.from('ffd8ffe00006ffc0ffd9ffc20011080000000000d9000000ffd9', 'hex');
+  bytes.writeUInt16BE(height, 15);
+  bytes.writeUInt16BE(width, 17);
+  return new Uint8Array(bytes);
 }

@@ -1,6 +1,12 @@
 import { filterDocumentByMsn } from '../../../domain/qrh/applicability.js';
 import { listTextLines } from '../../../domain/qrh/documentContent.js';
-import { buildDocumentXml, readBuiltDocument, readBuiltPackage } from './fixtures.js';
+import { buildDocumentXml, readBuiltDocument, readBuiltPackage, expectDefect } from './fixtures.js';
+
+const CHECKLISTS = [
+  buildDocumentXml(undefined, { id: 'approach', tab: 'CKL' }),
+  buildDocumentXml(undefined, { id: 'early', tab: 'CKL', msns: '1234' }),
+  buildDocumentXml(undefined, { id: 'late', tab: 'CKL', msns: '5678' }),
+];
 
 const buildActionXml = (challenge, attributes = '') =>
   `<action ${attributes}><challenge>${challenge}</challenge></action>`;
@@ -23,18 +29,11 @@ describe('timers', () => {
     ['timerSeconds="43201"', 'is more than 43200'],
     ['timerRepeats="true"', 'is missing the attribute "timerSeconds"'],
   ])('refuses %s', async (attributes, expectedReason) => {
-    await expect(readBuiltDocument(buildActionXml('Agent 1', attributes))).rejects.toThrow(
-      expectedReason,
-    );
+    await expectDefect(readBuiltDocument(buildActionXml('Agent 1', attributes)), expectedReason);
   });
 });
 
 describe('deferred blocks', () => {
-  const CHECKLISTS = [
-    buildDocumentXml(undefined, { id: 'approach', tab: 'CKL' }),
-    buildDocumentXml(undefined, { id: 'early', tab: 'CKL', msns: '1234' }),
-    buildDocumentXml(undefined, { id: 'late', tab: 'CKL', msns: '5678' }),
-  ];
   const readWithChecklists = (body, attributes) =>
     readBuiltPackage({ documents: [buildDocumentXml(body, attributes), ...CHECKLISTS] });
 
@@ -62,7 +61,7 @@ describe('deferred blocks', () => {
   });
 
   test.each([
-    [buildDeferredXml('early'), {}, 'names no checklist that MSN 5678 has'],
+    [buildDeferredXml('early'), {}, 'name no checklist that MSN 5678 has'],
     [buildDeferredXml('approach taxi'), {}, '"taxi" is not the id of a CKL document'],
     [buildDeferredXml('stall'), {}, '"stall" is not the id of a CKL document'],
     [buildDeferredXml('approach'), { tab: 'SOP' }, 'on tabs EMR and ABN only, not on SOP'],
@@ -73,7 +72,7 @@ describe('deferred blocks', () => {
       '<deferred> is inside another <deferred>',
     ],
   ])('refuses %s with %j', async (body, attributes, expectedReason) => {
-    await expect(readWithChecklists(body, attributes)).rejects.toThrow(expectedReason);
+    await expectDefect(readWithChecklists(body, attributes), expectedReason);
   });
 });
 
@@ -128,11 +127,12 @@ describe('manifest', () => {
 
   test.each([
     ['timerSeconds', { documents: [buildDocumentXml(buildActionXml('A', 'timerSeconds="5"'))] }],
-    ['deferred', { documents: [buildDocumentXml(buildDeferredXml('approach'))] }],
+    ['deferred', { documents: [buildDocumentXml(buildDeferredXml('approach')), ...CHECKLISTS] }],
     ['msns', { documents: [buildDocumentXml('<text msns="1234">A</text>')] }],
     ['operator', { documents, operator: 'Sample Air' }],
   ])('refuses %s in a package that declares format 1', async (name, options) => {
-    await expect(readBuiltPackage({ ...options, formatVersion: 1 })).rejects.toThrow(
+    await expectDefect(
+      readBuiltPackage({ ...options, formatVersion: 1 }),
       `"${name}" needs formatVersion="2"`,
     );
   });

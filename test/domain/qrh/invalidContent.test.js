@@ -1,21 +1,20 @@
 import {
   buildDocumentXml,
   buildManifestXml,
-  buildPngHeader,
   readBuiltDocument,
   readBuiltPackage,
+  expectDefect,
 } from './fixtures.js';
 
-const DOCUMENT_PREFIX = 'Package invalid: documents/0.xml: ';
-
 const readWithFiles = (files) => readBuiltPackage({ documents: [buildDocumentXml()], files });
-const nestSections = (depth) => '<section title="S">'.repeat(depth) + '</section>'.repeat(depth);
+const nestBlocks = (depth) =>
+  `${'<section title="S">'.repeat(depth - 1)}<text>A</text>${'</section>'.repeat(depth - 1)}`;
 
 describe('XML', () => {
   test.each([
     ['an empty file', '', 'the file is empty'],
     ['a truncated file', buildDocumentXml().slice(0, -20), 'malformed XML: the file is truncated'],
-    ['mismatched tags', buildDocumentXml('\n<text>A</note>'), 'malformed XML at line 2'],
+    ['mismatched tags', buildDocumentXml('\n<text>A</note>'), 'line 2: malformed XML'],
     [
       'text after the root',
       '<document id="a" tab="ABN" title="A"/>B',
@@ -31,22 +30,20 @@ describe('XML', () => {
     ['another root element', '<procedure/>', 'the root element is <procedure>'],
     [
       '33 levels of nesting',
-      buildDocumentXml(nestSections(32)),
+      buildDocumentXml(nestBlocks(32)),
       'elements are nested more than 32 deep',
     ],
     [
       '5,000 levels of nesting',
-      buildDocumentXml(nestSections(4999)),
+      buildDocumentXml(nestBlocks(4999)),
       'elements are nested more than 32 deep',
     ],
   ])('refuses %s', async (_, xml, expectedReason) => {
-    await expect(readBuiltPackage({ documents: [xml] })).rejects.toThrow(
-      DOCUMENT_PREFIX + expectedReason,
-    );
+    await expectDefect(readBuiltPackage({ documents: [xml] }), expectedReason);
   });
 
   test('accepts 32 levels of nesting', async () => {
-    expect((await readBuiltDocument(nestSections(31))).blocks).toHaveLength(1);
+    expect((await readBuiltDocument(nestBlocks(31))).blocks).toHaveLength(1);
   });
 });
 
@@ -54,7 +51,7 @@ describe('documents', () => {
   test.each([
     ['<step/>', 'unknown element <step> in <document>'],
     ['<text><i>A</i></text>', 'unknown element <i> in <text>'],
-    ['<ecamRef><b>A</b></ecamRef>', 'unknown element <b> in <ecamRef>'],
+    ['<ecamRef><b>A</b></ecamRef>', '<ecamRef> takes plain text only'],
     ['<text color="red">A</text>', 'unknown attribute "color" on <text>'],
     ['<text>5&deg;</text>', 'unknown character reference "&deg;"'],
     ['<text>1&#0;2</text>', 'unknown character reference "&#0;"'],
@@ -63,7 +60,10 @@ describe('documents', () => {
     ['<warning> </warning>', '<warning> is empty'],
     ['<section/>', '<section> is missing the attribute "title"'],
     ['<action><response>ON</response></action>', '<action> is missing its <challenge>'],
-    ['<action><response/><response/></action>', '<action> has more than one <response>'],
+    [
+      '<action><challenge>A</challenge><response/><response/></action>',
+      '<action> has more than one <response>',
+    ],
     ['<ecamRef documentIds="stall fire">A</ecamRef>', 'link to the unknown id "fire"'],
     [
       '<list><item><link documentIds="fire">A</link></item></list>',
@@ -77,19 +77,19 @@ describe('documents', () => {
     ['<image path="../a.png"/>', 'the path "../a.png" is outside the package'],
     ['<image path="C:\\a.png"/>', 'the path "C:\\a.png" is outside the package'],
   ])('refuses %s', async (body, expectedReason) => {
-    await expect(readBuiltDocument(body)).rejects.toThrow(DOCUMENT_PREFIX + expectedReason);
+    await expectDefect(readBuiltDocument(body), expectedReason);
   });
 
   test.each([
     ['<row><cell colspan="0"/></row>', 'colspan="0" on <cell> is not a whole number'],
-    ['<row><cell colspan="99999"/></row>', 'table row 1 spans 99999 columns'],
-    ['<row><cell rowspan="2"/></row>', 'rowspan="2" in table row 1 extends past the last row'],
+    ['<row><cell colspan="99999"/></row>', 'the row spans 99999 columns'],
+    ['<row><cell rowspan="2"/></row>', 'rowspan="2" on <cell> extends past the last row'],
     [
       '<row><cell/><cell rowspan="2"/></row><row><cell colspan="2"/></row>',
-      'colspan="2" in table row 2 overlaps',
+      'colspan="2" on <cell> overlaps',
     ],
   ])('refuses a table of %s', async (rows, expectedReason) => {
-    await expect(readBuiltDocument(`<table>${rows}</table>`)).rejects.toThrow(expectedReason);
+    await expectDefect(readBuiltDocument(`<table>${rows}</table>`), expectedReason);
   });
 
   test.each([
@@ -102,65 +102,64 @@ describe('documents', () => {
     [{ msns: '5999-5000' }, 'the reversed range "5999-5000"'],
     [{ msns: ',' }, 'msns="," on <document> has no MSN'],
     [{ emergencyType: 'evacuation' }, 'is allowed on tab EMR only'],
-    [
-      { tab: 'EMR', emergencyType: 'evacuation', role: 'emergencyLanding' },
-      'role="emergencyLanding" differ',
-    ],
+    [{ tab: 'EMR', role: 'evacuation' }, '"role" on <document>; rename it to "emergencyType"'],
   ])('refuses the attributes %j', async (attributes, expectedReason) => {
-    await expect(readBuiltDocument('', attributes)).rejects.toThrow(expectedReason);
+    await expectDefect(readBuiltDocument(undefined, attributes), expectedReason);
   });
 
   test('refuses a duplicate id and names both files', async () => {
-    await expect(
+    await expectDefect(
       readBuiltPackage({ documents: [buildDocumentXml(), buildDocumentXml()] }),
-    ).rejects.toThrow('duplicate id "stall" in documents/0.xml and documents/1.xml');
+      'documents/1.xml, line 1: duplicate id "stall", also in documents/0.xml',
+    );
   });
 
   test('refuses two documents of one emergencyType for one aircraft', async () => {
     const documents = ['', '5000-5999'].map((msns, id) =>
-      buildDocumentXml('', { id, tab: 'EMR', emergencyType: 'evacuation', msns }),
+      buildDocumentXml(undefined, { id, tab: 'EMR', emergencyType: 'evacuation', msns }),
     );
-    await expect(readBuiltPackage({ documents })).rejects.toThrow(
-      'both have emergencyType="evacuation" for MSN 5678',
+    await expectDefect(
+      readBuiltPackage({ documents }),
+      'documents/0.xml also has emergencyType="evacuation" for MSN 5678',
     );
   });
 
   test.each([
-    ['a GIF', 'GIF89a'],
-    ['an empty file', ''],
-    ['a truncated header', buildPngHeader(1, 1).slice(0, 20)],
-    ['zero pixels wide', buildPngHeader(0, 1)],
-  ])('refuses an image that is %s', async (_, content) => {
-    const documents = [buildDocumentXml('<image path="a.png"/>')];
-    await expect(readBuiltPackage({ documents, files: { 'a.png': content } })).rejects.toThrow(
-      'a.png is not a PNG or JPEG image',
-    );
+    ['', 'the document is empty'],
+    ['<section title="A"><actionBlock memory="true"/></section>', 'the document is empty'],
+    ['<text msns="1234">A</text>', 'the document is empty for MSN 5678'],
+  ])('refuses a procedure that holds only "%s"', async (body, expectedReason) => {
+    await expectDefect(readBuiltDocument(body), expectedReason);
   });
 });
 
 describe('manifest', () => {
   test.each([
     [{ 'manifest.xml': null }, 'manifest.xml is missing'],
-    [{ 'documents/0.xml': null }, 'documents/0.xml is listed in manifest.xml but is missing'],
-    [{ 'Extra.XML': '<document/>' }, 'Extra.XML is not listed in manifest.xml'],
+    [{ 'documents/0.xml': null }, 'documents/0.xml is listed but is missing'],
+    [{ 'Extra.XML': '<document/>' }, 'Extra.XML: the file is not listed in manifest.xml'],
   ])('refuses the files %j', async (files, expectedReason) => {
-    await expect(readWithFiles(files)).rejects.toThrow(`Package invalid: ${expectedReason}`);
+    await expectDefect(readWithFiles(files), expectedReason);
   });
 
   test.each([
-    ['<aircraft msn="01234"/>', 'duplicate MSN "01234"'],
+    ['<aircraft msn="01234"/>', 'msn="01234" on <aircraft> is a duplicate'],
     ['<aircraft msn="1, 2"/>', 'msn="1, 2" on <aircraft> is not a single MSN'],
-    ['<aircraft msn="560-5001"/>', 'MSN "560-5001" reads as a range that includes MSN "1234"'],
+    [
+      '<aircraft msn="560-5001"/>',
+      'msn="560-5001" on <aircraft> reads as a range that includes MSN "1234"',
+    ],
     [
       '<aircraft msn="1" registration="X-A"/><aircraft msn="2" registration="x-a"/>',
-      'duplicate registration "x-a"',
+      'registration="x-a" on <aircraft> is a duplicate',
     ],
-    ['<file path="Documents\\0.xml"/>', 'duplicate file "Documents\\0.xml"'],
-    ['<tab id="CAB"/><tab id="cab"/>', 'duplicate tab "CAB"'],
+    ['<file path="Documents\\0.xml"/>', 'path="Documents\\0.xml" on <file> is a duplicate'],
+    ['<tab id="CAB"/><tab id="cab"/>', 'id="cab" on <tab> is a duplicate'],
     ['<tab id="ABN" title="Other"/>', 'id="ABN" on <tab> is a standard tab'],
   ])('refuses %s', async (children, expectedReason) => {
-    await expect(readWithFiles({ 'manifest.xml': buildManifestXml(children) })).rejects.toThrow(
-      `manifest.xml: ${expectedReason}`,
+    await expectDefect(
+      readWithFiles({ 'manifest.xml': buildManifestXml(children) }),
+      `manifest.xml, line 2: ${expectedReason}`,
     );
   });
 
@@ -170,19 +169,21 @@ describe('manifest', () => {
     [{ effectiveDate: '2027-02-30' }, '"2027-02-30" on <manifest> is not a date'],
     [{ effectiveDate: '01/02/2027' }, '"01/02/2027" on <manifest> is not a date'],
   ])('refuses the attributes %j', async (attributes, expectedReason) => {
-    await expect(
+    await expectDefect(
       readWithFiles({ 'manifest.xml': buildManifestXml('', attributes) }),
-    ).rejects.toThrow(expectedReason);
+      expectedReason,
+    );
   });
 
   test('refuses a manifest without aircraft', async () => {
-    await expect(
+    await expectDefect(
       readBuiltPackage({ documents: [buildDocumentXml()], aircraft: [] }),
-    ).rejects.toThrow('no <aircraft> is listed');
+      '<manifest> is missing its <aircraft>',
+    );
   });
 
   test('refuses a manifest without files', async () => {
-    await expect(readBuiltPackage({ documents: [] })).rejects.toThrow('no <file> is listed');
+    await expectDefect(readBuiltPackage({ documents: [] }), '<manifest> is missing its <file>');
   });
 });
 
@@ -192,7 +193,7 @@ describe('trim tables', () => {
 
   test.each([
     ['one row', buildTableXml(25), 'needs at least two rows'],
-    ['a duplicate CG', buildTableXml(25, '25.0'), 'duplicate cgPercent "25"'],
+    ['a duplicate CG', buildTableXml(25, '25.0'), 'cgPercent="25.0" on <row> is a duplicate'],
     ['a decimal comma', buildTableXml(25, '30,5'), 'cgPercent="30,5" on <row> is not a number'],
     [
       'a duplicate variant',
@@ -200,9 +201,7 @@ describe('trim tables', () => {
       'duplicate trim table for variant "CX-200"',
     ],
   ])('refuses %s', async (_, tables, expectedReason) => {
-    await expect(readWithFiles({ 'trim.xml': `<trim>${tables}</trim>` })).rejects.toThrow(
-      expectedReason,
-    );
+    await expectDefect(readWithFiles({ 'trim.xml': `<trim>${tables}</trim>` }), expectedReason);
   });
 
   test('refuses a variant that the manifest spells differently', async () => {
@@ -211,8 +210,9 @@ describe('trim tables', () => {
       documents: [buildDocumentXml()],
       files: { 'trim.xml': `<trim>${buildTableXml(25, 30)}</trim>` },
     };
-    await expect(readBuiltPackage(options)).rejects.toThrow(
-      'trim.xml: variant "CX-200" is spelled "cx200" in the manifest',
+    await expectDefect(
+      readBuiltPackage(options),
+      'trim.xml, line 1: variant "CX-200" is spelled "cx200" in the manifest',
     );
   });
 });

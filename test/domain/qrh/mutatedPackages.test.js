@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
-import { PackageError } from '../../../domain/qrh/PackageError.js';
+import { formatInvalidPackage } from '../../../app/packages/defectMessages.js';
 import { readPackage } from '../../../domain/qrh/readPackage.js';
 import { buildPackageFiles, buildZip } from '../../support/buildPackageZip.js';
-import { buildPngHeader } from './fixtures.js';
+import { buildPng, expectDefect } from './fixtures.js';
 
 // Every text of the document is a marker, so the expected content needs no second XML parser.
 const MARKER_PATTERN = /Q\d\dZ/g;
@@ -26,7 +26,7 @@ const TRIM_XML = `<trim><trimTable>
 </trimTable></trim>`;
 const FILES = buildPackageFiles({
   documents: [DOCUMENT_XML],
-  files: { 'trim.xml': TRIM_XML, 'a.png': buildPngHeader(4, 3) },
+  files: { 'trim.xml': TRIM_XML, 'a.png': buildPng(4, 3) },
 });
 
 /** Deletes, copies or moves one member of `parts`, replaces it with `noise`, or truncates there. */
@@ -62,7 +62,7 @@ function assertXmlMutations(path, assertContent) {
     const zipBytes = await buildZip({ ...FILES, [path]: xml }, { compression: 'STORE' });
     await readPackage(zipBytes).then(
       (qrhPackage) => assertContent(qrhPackage, xml),
-      (error) => expect(error.message).toMatch(/^Package invalid: .*\.xml/),
+      (error) => expect(formatInvalidPackage(error.failure)).toMatch(/^Package invalid: .*\.xml/),
     );
   });
   return fc.assert(property, { seed: 1, numRuns: 200 });
@@ -99,12 +99,12 @@ test('a mutated trim table keeps every row or is refused by name', async () => {
   });
 });
 
-test('mutated ZIP bytes give the original package or a PackageError', async () => {
+test('mutated ZIP bytes give the original package or a refusal', async () => {
   const zipBytes = await buildZip(FILES);
-  const acceptedOutcomes = [await readPackage(zipBytes), PackageError];
+  const acceptedOutcomes = [await readPackage(zipBytes), 'invalidPackage'];
   const bytesArbitrary = createMutationArbitrary([...zipBytes], fc.nat(255));
   const property = fc.asyncProperty(bytesArbitrary, async (bytes) => {
-    const outcome = await readPackage(Uint8Array.from(bytes)).catch((error) => error.constructor);
+    const outcome = await readPackage(Uint8Array.from(bytes)).catch((error) => error.code);
     expect(acceptedOutcomes).toContainEqual(outcome);
   });
   await fc.assert(property, { seed: 1, numRuns: 200 });
@@ -112,13 +112,14 @@ test('mutated ZIP bytes give the original package or a PackageError', async () =
 
 test('refuses a tag that is both closing and self-closing', async () => {
   const xml = TRIM_XML.replace('<row cgPercent="35"', '</row cgPercent="35"');
-  await expect(readPackage(await buildZip({ ...FILES, 'trim.xml': xml }))).rejects.toThrow(
-    'trim.xml: malformed XML at "</row',
+  await expectDefect(
+    readPackage(await buildZip({ ...FILES, 'trim.xml': xml })),
+    'trim.xml, line 2: malformed XML at "</row',
   );
 });
 
 test('refuses a ZIP in which the name of trim.xml is damaged', async () => {
   const zipBytes = Buffer.from(await buildZip(FILES));
   zipBytes.write('trim.xm?', zipBytes.indexOf('trim.xml'));
-  await expect(readPackage(zipBytes)).rejects.toThrow('the ZIP file is incomplete or damaged');
+  await expectDefect(readPackage(zipBytes), 'the ZIP file is incomplete or damaged');
 });

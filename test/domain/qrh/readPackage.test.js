@@ -2,9 +2,9 @@ import { readPackage } from '../../../domain/qrh/readPackage.js';
 import { buildPackageZip } from '../../support/buildPackageZip.js';
 import {
   buildDocumentXml,
-  buildJpegHeader,
+  buildJpeg,
   buildManifestXml,
-  buildPngHeader,
+  buildPng,
   readBuiltDocument,
   readBuiltPackage,
 } from './fixtures.js';
@@ -59,7 +59,7 @@ describe('package content', () => {
 
   test('orders documents as the manifest lists them', async () => {
     const { documents } = await readBuiltPackage({
-      documents: ['a', 'b', 'c'].map((id) => buildDocumentXml('', { id })),
+      documents: ['a', 'b', 'c'].map((id) => buildDocumentXml(undefined, { id })),
       files: {
         'manifest.xml': buildManifestXml(
           '<file path="documents/2.xml"/><file path="documents/1.xml"/>',
@@ -71,7 +71,7 @@ describe('package content', () => {
 
   test('lists the custom tabs that have documents, titled by the manifest or by id', async () => {
     const { customTabs } = await readBuiltPackage({
-      documents: ['CAB', 'mel'].map((tab) => buildDocumentXml('', { id: tab, tab })),
+      documents: ['CAB', 'mel'].map((tab) => buildDocumentXml(undefined, { id: tab, tab })),
       files: {
         'manifest.xml': buildManifestXml(
           '<file path="documents/1.xml"/><tab id="cab" title="Cabin"/><tab id="X" title="Unused"/>',
@@ -85,7 +85,7 @@ describe('package content', () => {
   });
 
   test('reads each image once, with its type and size from its header', async () => {
-    const [pngBytes, jpegBytes] = [buildPngHeader(640, 480), buildJpegHeader(300, 700)];
+    const [pngBytes, jpegBytes] = [buildPng(640, 480), buildJpeg(300, 700)];
     const { documents, images } = await readBuiltPackage({
       documents: [
         buildDocumentXml(
@@ -111,26 +111,21 @@ describe('package content', () => {
     ['0012;7 8,', ['12', '7', '8']],
     ['0500 – 0599', ['500-599']],
   ])('reads msns="%s"', async (msns, expectedMsns) => {
-    expect((await readBuiltDocument('', { msns })).applicableMsns).toEqual(expectedMsns);
+    expect((await readBuiltDocument(undefined, { msns })).applicableMsns).toEqual(expectedMsns);
   });
 
   test('accepts an MSN with letters when the manifest lists it', async () => {
     const { documents } = await readBuiltPackage({
       aircraft: [{ msn: 'LJ-12' }],
-      documents: [buildDocumentXml('', { msns: 'lj-12' })],
+      documents: [buildDocumentXml(undefined, { msns: 'lj-12' })],
     });
     expect(documents[0].applicableMsns).toEqual(['LJ-12']);
-  });
-
-  test('accepts role as a synonym of emergencyType', async () => {
-    const document = await readBuiltDocument('', { tab: 'EMR', role: 'emergencyLanding' });
-    expect(document.emergencyType).toBe('emergencyLanding');
   });
 
   test('accepts two documents of one emergencyType for different aircraft', async () => {
     const { documents } = await readBuiltPackage({
       documents: ['1234', '5678'].map((msns) =>
-        buildDocumentXml('', { id: msns, tab: 'EMR', emergencyType: 'evacuation', msns }),
+        buildDocumentXml(undefined, { id: msns, tab: 'EMR', emergencyType: 'evacuation', msns }),
       ),
     });
     expect(documents).toHaveLength(2);
@@ -142,7 +137,7 @@ describe('a long import', () => {
 
   beforeEach(async () => {
     zipBytes = await buildPackageZip({
-      documents: ['a', 'b', 'c'].map((id) => buildDocumentXml('', { id })),
+      documents: ['a', 'b', 'c'].map((id) => buildDocumentXml(undefined, { id })),
     });
     let currentTimeMs = 0;
     jest.spyOn(Date, 'now').mockImplementation(() => (currentTimeMs += 100));

@@ -8,12 +8,12 @@ import { buildDocumentXml, readBuiltPackage } from './fixtures.js';
 const DOCUMENTS = [
   ['briefing', 'BRIEFING', '<text>Pressure of the oil. Report smoke.</text>'],
   ['avionics', 'AVIONICS', '<ecamRef>VENT SMOKE</ecamRef><text>Oil pressure, L/G</text>'],
-  ['smoke', 'SMOKE REMOVAL', ''],
+  ['smoke', 'SMOKE REMOVAL'],
   ['fire', 'ENGINE FIRE', '<ecamRef>ENG 1(2) FIRE</ecamRef><text>Discharge the agent</text>'],
-  ['thrust', 'A/THR OFF', ''],
-  ['takeoff', 'REJECTED TAKEOFF', ''],
-  ['evacuation', 'ÉVACUATION', ''],
-  ['apu', 'APU 1500', ''],
+  ['thrust', 'A/THR OFF'],
+  ['takeoff', 'REJECTED TAKEOFF'],
+  ['evacuation', 'ÉVACUATION'],
+  ['apu', 'APU 1500'],
   [
     'nested',
     'OTHER',

@@ -10,7 +10,7 @@ import {
   readSearchEntries,
   writePackageFiles,
 } from '../../../store/packages/packageFiles.js';
-import { buildDocumentXml, buildPngHeader, readBuiltPackage } from '../../domain/qrh/fixtures.js';
+import { buildDocumentXml, buildPng, readBuiltPackage } from '../../domain/qrh/fixtures.js';
 import { createNodeCrypto } from '../../fakes/crypto.js';
 import { createFakeFileStorage } from '../../fakes/fileStorage.js';
 import { createFakeLogger } from '../../fakes/logger.js';
@@ -20,7 +20,7 @@ const STALL_XML = buildDocumentXml('<image path="a.png" caption="Schéma"/>', {
   msns: '1234',
 });
 const SMOKE_XML = buildDocumentXml('<image path="b.png"/>', { id: 'smoke', tab: 'EMR' });
-const IMAGE_FILES = { 'a.png': buildPngHeader(1, 1), 'b.png': buildPngHeader(2, 2) };
+const IMAGE_FILES = { 'a.png': buildPng(1, 1), 'b.png': buildPng(2, 2) };
 
 const logger = createFakeLogger();
 let fileStorage;
