@@ -42,15 +42,18 @@ export async function reloadWithState(page, slices) {
   await page.reload();
 }
 
+/** In the open file dialog, picks `content` as the file `name`, or else the sample of that name. */
+export function pickFile(page, name, content) {
+  if (!content) return pressText(page, name);
+  return page
+    .getByLabel('File on this computer')
+    .setInputFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
 /** Imports `zipBytes`, or the sample package, from a screen that offers "Import ZIP". */
 export async function importZip(page, zipBytes) {
   await pressText(page, 'Import ZIP');
-  if (!zipBytes) return pressText(page, 'Use the sample package');
-  return page.getByLabel('Package file').setInputFiles({
-    name: 'package.zip',
-    mimeType: 'application/zip',
-    buffer: Buffer.from(zipBytes),
-  });
+  await pickFile(page, 'sample-package.zip', zipBytes);
 }
 
 /** Goes from first launch to the EMR tab of MSN 5678. */

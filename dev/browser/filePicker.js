@@ -1,32 +1,48 @@
-const SAMPLE_PACKAGE_URL = '/sample-package.zip';
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { createRoot } from 'react-dom/client';
+import { Appearance } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ThemeProvider } from '../../context/ThemeProvider.js';
+import { settingsChanged, settingsSlice } from '../../store/settings/settingsSlice.js';
+import { FileDialog } from './FileDialog.js';
 
-function showPickerDialog() {
-  const dialog = document.createElement('dialog');
-  dialog.innerHTML = `
-    <button name="sample">Use the sample package</button>
-    <input type="file" aria-label="Package file" />
-    <button name="cancel">Cancel</button>`;
-  document.body.append(dialog);
-  dialog.showModal();
+/** Like a phone's picker, the dialog is outside the app: it has its own React root. */
+function showFileDialog(themeStore) {
+  const container = document.body.appendChild(document.createElement('div'));
+  const root = createRoot(container);
 
   return new Promise((resolve) => {
-    dialog.querySelector('[name=sample]').onclick = () =>
-      resolve(fetch(SAMPLE_PACKAGE_URL).then((response) => response.blob()));
-    dialog.querySelector('input').onchange = (event) => resolve(event.target.files[0]);
-    dialog.querySelector('[name=cancel]').onclick = () => resolve(null);
-    dialog.onclose = () => resolve(null);
-  }).finally(() => dialog.remove());
+    root.render(
+      <Provider store={themeStore}>
+        <ThemeProvider>
+          <SafeAreaProvider>
+            <FileDialog onPick={resolve} />
+          </SafeAreaProvider>
+        </ThemeProvider>
+      </Provider>,
+    );
+  }).finally(() => {
+    root.unmount();
+    container.remove();
+  });
 }
 
-/** Offers the sample package or a file on disk. */
+/** Offers the sample files or a file on disk. */
 export function createBrowserFilePicker() {
+  const themeStore = configureStore({ reducer: combineSlices(settingsSlice) });
+  // The app passes its theme to system dialogs through this function, which react-native-web lacks.
+  Appearance.setColorScheme = (scheme) =>
+    themeStore.dispatch(settingsChanged({ theme: scheme === 'unspecified' ? 'system' : scheme }));
+
   return {
     async pickFile() {
-      const blob = await showPickerDialog();
+      const file = await showFileDialog(themeStore);
       return (
-        blob && {
-          sizeBytes: blob.size,
-          readBytes: async () => new Uint8Array(await blob.arrayBuffer()),
+        file && {
+          name: file.name,
+          sizeBytes: file.size,
+          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
         }
       );
     },

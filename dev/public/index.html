@@ -23,20 +23,6 @@
       * {
         overflow-anchor: none;
       }
-      dialog {
-        border: 0;
-        border-radius: 12px;
-        font: 16px system-ui;
-      }
-      dialog[open] {
-        display: grid;
-        gap: 12px;
-      }
-      dialog button,
-      dialog input {
-        min-height: 44px;
-        font: inherit;
-      }
     </style>
   </head>
   <body>

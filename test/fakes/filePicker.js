@@ -1,10 +1,12 @@
-/** Picks `fileBytes`, or cancels while it is null. */
+/** Picks `fileBytes` under `fileName`, or cancels while `fileBytes` is null. */
 export function createFakeFilePicker() {
   return {
+    fileName: 'package.zip',
     fileBytes: null,
     async pickFile() {
-      const { fileBytes } = this;
-      return fileBytes && { sizeBytes: fileBytes.length, readBytes: async () => fileBytes };
+      const { fileName, fileBytes } = this;
+      if (!fileBytes) return null;
+      return { name: fileName, sizeBytes: fileBytes.length, readBytes: async () => fileBytes };
     },
   };
 }
