@@ -7,9 +7,20 @@ export const getText = (page, text) =>
 
 export const getRole = (page, role, name) => page.getByRole(role, { name, exact: true }).last();
 
-export const pressText = (page, text) => getText(page, text).click();
+/** Playwright would also wait for a control that ignores taps, but it scrolls the page meanwhile. */
+export async function waitForTapGuard(locator) {
+  const acceptsTaps = (element) => getComputedStyle(element).pointerEvents !== 'none';
+  await locator.page().waitForFunction(acceptsTaps, await locator.elementHandle());
+}
 
-export const pressButton = (page, name) => getRole(page, 'button', name).click();
+export async function pressLocator(locator, clickOptions) {
+  await waitForTapGuard(locator);
+  await locator.click(clickOptions);
+}
+
+export const pressText = (page, text) => pressLocator(getText(page, text));
+
+export const pressButton = (page, name) => pressLocator(getRole(page, 'button', name));
 
 const KEY_LABELS = { '.': 'Decimal point', '-': 'Plus or minus' };
 
@@ -22,9 +33,9 @@ export async function openTab(page, tabId) {
   const name = new RegExp(`^${tabId},`);
   const settingsTab = getRole(page, 'tab', /^SET,/);
   await settingsTab.waitFor();
-  if (await getRole(page, 'tab', name).isVisible()) return getRole(page, 'tab', name).click();
-  await settingsTab.click({ delay: 900 });
-  return getRole(page, 'link', name).click();
+  if (await getRole(page, 'tab', name).isVisible()) return pressLocator(getRole(page, 'tab', name));
+  await pressLocator(settingsTab, { delay: 900 });
+  return pressLocator(getRole(page, 'link', name));
 }
 
 /** Starts the app again from a stored state that holds only `slices`. */

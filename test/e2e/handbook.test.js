@@ -5,7 +5,9 @@ import {
   loadSampleHandbook,
   openTab,
   pressButton,
+  pressLocator,
   pressText,
+  waitForTapGuard,
 } from '../../dev/automation/previewActions.js';
 
 let preview;
@@ -43,10 +45,10 @@ test('Back from a link returns to the same scroll offset', async () => {
 
 test('"Next" scrolls to the header of the next checklist', async () => {
   await openTab(page, 'CKL');
-  for (const index of [0, 1, 2, 3]) await page.getByRole('checkbox').nth(index).click();
+  for (const index of [0, 1, 2, 3]) await pressLocator(page.getByRole('checkbox').nth(index));
 
   await pressButton(page, 'Next: Before start');
-  await getRole(page, 'checkbox', /^Parking brake/).hover();
+  await waitForTapGuard(getRole(page, 'checkbox', /^Parking brake/));
 
   const aircraftBox = await getText(page, /MSN 5678/).boundingBox();
   const headerBox = await getRole(page, 'button', /^Before start/).boundingBox();
