@@ -20,7 +20,7 @@ const getBannerProps = (verb) => ({
 });
 
 /** Says why Bluetooth cannot be used, if so. `verb` is "pair", "sync" or "share". */
-export function BluetoothBanner({ verb, style }) {
+export function BluetoothBanner({ verb }) {
   const bannerProps = getBannerProps(verb)[useSelector(selectBluetoothState)];
-  return bannerProps ? <Banner icon="bluetooth" style={style} {...bannerProps} /> : null;
+  return bannerProps ? <Banner icon="bluetooth" {...bannerProps} /> : null;
 }
