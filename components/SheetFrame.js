@@ -34,6 +34,8 @@ export function SheetFrame({ onClose, children }) {
     <>
       <Touchable
         aria-hidden
+        role="none"
+        focusable={false}
         testID="backdrop"
         hasPressFeedback={false}
         onPress={onClose}
