@@ -3,6 +3,7 @@ import { createFirebaseClient } from './airlineServer/createFirebaseClient.js';
 import { fetchServerConfig } from './airlineServer/fetchServerConfig.js';
 import { createBilling } from './billing.js';
 import { createBluetooth } from './bluetooth/createBluetooth.js';
+import { createClipboard } from './clipboard.js';
 import { createCrypto } from './crypto.js';
 import { createEntitlementServer } from './entitlementServer.js';
 import { createFilePicker } from './filePicker.js';
@@ -34,6 +35,7 @@ export function createServices() {
     entitlementServer: createEntitlementServer({
       projectId: process.env.EXPO_PUBLIC_PUBLISHER_PROJECT_ID,
     }),
+    clipboard: createClipboard(),
     crypto: createCrypto(loadQuickCrypto),
     filePicker: createFilePicker(),
     fileStorage,

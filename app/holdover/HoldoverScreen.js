@@ -10,7 +10,7 @@ import { isIcePelletCondition } from '../../domain/holdover/weatherConditions.js
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { selectHoldoverInputs, selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
-import { clearStaleHoldover } from '../../store/holdover/holdoverThunks.js';
+import { clearStaleHoldover } from '../../store/holdover/stopThunks.js';
 import { ShareButton } from '../share/ShareButton.js';
 import { HoldoverInputs } from './inputs/HoldoverInputs.js';
 import { AllowanceCard } from './result/AllowanceCard.js';

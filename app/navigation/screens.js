@@ -1,8 +1,7 @@
-import { AltitudeScreen } from '../altitude/AltitudeScreen.js';
+import { createLazyComponent } from '../../components/createLazyComponent.js';
 import { ChecklistsScreen } from '../checklist/ChecklistsScreen.js';
 import { CrewRestScreen } from '../crewRest/CrewRestScreen.js';
 import { EmergencyScreen } from '../emergency/EmergencyScreen.js';
-import { HoldoverTab } from '../entitlement/HoldoverTab.js';
 import { DutyHistoryScreen } from '../ftl/DutyHistoryScreen.js';
 import { DutyScreen } from '../ftl/DutyScreen.js';
 import { AircraftPickerScreen } from '../packages/AircraftPickerScreen.js';
@@ -26,9 +25,9 @@ const TAB_SCREENS = {
   CKL: ChecklistsScreen,
   SOP: ManualScreen,
   OEB: ManualScreen,
-  ALT: AltitudeScreen,
+  ALT: createLazyComponent(() => require('../altitude/AltitudeScreen.js').AltitudeScreen),
   FTL: DutyScreen,
-  HOT: HoldoverTab,
+  HOT: createLazyComponent(() => require('../entitlement/HoldoverTab.js').HoldoverTab),
   VER: VersionsScreen,
   SET: SettingsScreen,
 };

@@ -9,6 +9,7 @@ import { createDevBilling } from '../standIns/billing.js';
 import { createDevEntitlementServer } from '../standIns/entitlementServer.js';
 import { createBrowserBluetooth } from './bluetooth.js';
 import { BrowserQrScannerView } from './BrowserQrScannerView.js';
+import { createBrowserClipboard } from './clipboard.js';
 import { browserCryptoModule } from './cryptoModule.js';
 import { createBrowserFilePicker } from './filePicker.js';
 import { createBrowserFileStorage } from './fileStorage.js';
@@ -27,6 +28,7 @@ export function createBrowserServices() {
     airlineServer: createDevAirlineServer(secureStorage),
     billing: createDevBilling(secureStorage),
     bluetooth: createBrowserBluetooth(deviceName),
+    clipboard: createBrowserClipboard(),
     entitlementServer: createDevEntitlementServer(),
     crypto: createCrypto(() => browserCryptoModule),
     filePicker: createBrowserFilePicker(),

@@ -1,13 +1,12 @@
-const AUGUST_INDEX = 7;
+// Nothing that the launch evaluates may import this module, since it holds both sets of tables.
+import faaGuidelines from './data/faa-2026-27.json' with { type: 'json' };
+import tcGuidelines from './data/tc-2026-27.json' with { type: 'json' };
 
-// An inline require is evaluated on the first call, which keeps the tables out of start-up.
-const GUIDELINE_LOADERS = {
-  FAA: () => require('./data/faa-2026-27.json'),
-  TC: () => require('./data/tc-2026-27.json'),
-};
+const AUGUST_INDEX = 7;
+const GUIDELINES_BY_AUTHORITY = { FAA: faaGuidelines, TC: tcGuidelines };
 
 /** Returns the content of the data file of `authority`, "FAA" or "TC". */
-export const loadGuidelines = (authority) => GUIDELINE_LOADERS[authority]();
+export const loadGuidelines = (authority) => GUIDELINES_BY_AUTHORITY[authority];
 
 /** The `season` "2026-27" is out of date from 1 August 2027. */
 export function isSeasonOutOfDate(season, now) {

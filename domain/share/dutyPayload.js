@@ -57,15 +57,17 @@ export const buildDutyPayload = ({ senderName, duty, periods }) => ({
   periods: periods.map(omitAlarm),
 });
 
-/** Returns `{ share: { senderName, duty, periods } }` or `{ error }` for any JSON value. */
+/** Returns `{ share: { senderName, duty, periods } }` or `{ failure }` for any JSON value. */
 export function readDutyPayload(payload) {
-  if (!matchesSchema(payload, headerSchema)) return { error: 'unreadable' };
+  if (!matchesSchema(payload, headerSchema)) return { failure: { code: 'unreadable' } };
   const versionError = findVersionError(payload.v, PAYLOAD_VERSION);
-  if (versionError) return { error: versionError };
-  if (!matchesSchema(payload, dutyPayloadSchema)) return { error: 'invalidValues' };
+  if (versionError) return { failure: { code: versionError } };
+  if (!matchesSchema(payload, dutyPayloadSchema)) return { failure: { code: 'invalidValues' } };
 
   const { sender, duty, periods } = payload;
   const hasValidContent = duty ? isDutyConsistent(duty) : periods.length > 0;
-  if (!hasValidContent || !arePeriodsConsistent(periods)) return { error: 'invalidValues' };
+  if (!hasValidContent || !arePeriodsConsistent(periods)) {
+    return { failure: { code: 'invalidValues' } };
+  }
   return { share: { senderName: readDeviceName(sender), duty, periods } };
 }

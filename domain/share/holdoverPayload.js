@@ -102,18 +102,18 @@ function readTimer({ timer, crosscheck }, receivedAt) {
 }
 
 /**
- * Returns `{ share: { senderName, receivedAt, inputs, startAt, holds, limits } }` or `{ error }`
+ * Returns `{ share: { senderName, receivedAt, inputs, startAt, holds, limits } }` or `{ failure }`
  * for any JSON value.
  */
 export function readHoldoverPayload(payload, receivedAt) {
-  if (!matchesSchema(payload, holdoverHeaderSchema)) return { error: 'unreadable' };
+  if (!matchesSchema(payload, holdoverHeaderSchema)) return { failure: { code: 'unreadable' } };
   const headerError = findHeaderError(payload);
-  if (headerError) return { error: headerError };
-  if (!matchesSchema(payload, holdoverPayloadSchema)) return { error: 'invalidValues' };
+  if (headerError) return { failure: { code: headerError } };
+  if (!matchesSchema(payload, holdoverPayloadSchema)) return { failure: { code: 'invalidValues' } };
 
   const inputs = { ...readCompanionFields(payload), ...payload.crosscheck?.inputs };
   const isConsistent = !payload.crosscheck || isExtensionConsistent(payload, inputs);
-  if (!isConsistent || !isFluidListed(inputs)) return { error: 'invalidValues' };
+  if (!isConsistent || !isFluidListed(inputs)) return { failure: { code: 'invalidValues' } };
 
   const senderName = readDeviceName(payload.sender);
   return { share: { senderName, receivedAt, inputs, ...readTimer(payload, receivedAt) } };

@@ -3,7 +3,6 @@ import { mixed } from 'yup';
 import { decodeJson, encodeJson } from '../radio/framing.js';
 import { ATT_RESULT } from '../radio/gatt.js';
 import { readInfo, startDiscovery } from './discovery.js';
-import { SHARE_PROTOCOLS } from './protocols.js';
 
 const FAILURE_BY_ATT_RESULT = {
   [ATT_RESULT.unexpectedFrame]: 'notReceiving',
@@ -12,25 +11,28 @@ const FAILURE_BY_ATT_RESULT = {
   [ATT_RESULT.busy]: 'busy',
 };
 
-/** Sends and receives shares between devices that need not be paired. */
+/**
+ * Sends and receives shares between devices that need not be paired. Each `protocol` is a value of
+ * SHARE_PROTOCOLS, which the caller imports because it holds the holdover tables.
+ */
 export function createNearbyShare({ radio, crypto }) {
   let launchId;
 
   /**
-   * Makes this device visible for shares of `kind` and looks for others. `onShare(share)` returns
+   * Makes this device visible for shares of `protocol` and looks for others. `onShare(share)` returns
    * whether it has taken the share. Returns a stop function.
    */
-  function start(kind, { deviceName, onDevicesChanged, onShare, onRefused }) {
-    const { service, buildInfo, readPayload } = SHARE_PROTOCOLS[kind];
+  function start(protocol, { deviceName, onDevicesChanged, onShare, onRefused }) {
+    const { service, buildInfo, readPayload } = protocol;
     const { info, inbox } = service.characteristics;
 
     // The sender measures its timer before the first frame. Counting from the last frame would
     // add the transfer time to the holdover time.
     function handlePayload(payload, _centralId, firstFrameAt) {
-      const { share, error } = readPayload(decodeJson(payload, mixed()), firstFrameAt);
+      const { share, failure } = readPayload(decodeJson(payload, mixed()), firstFrameAt);
       if (share) return onShare(share) ? ATT_RESULT.accepted : ATT_RESULT.busy;
-      onRefused(error);
-      return error === 'differentSeasons' ? ATT_RESULT.incompatible : ATT_RESULT.refused;
+      onRefused(failure.code);
+      return failure.code === 'differentSeasons' ? ATT_RESULT.incompatible : ATT_RESULT.refused;
     }
 
     launchId ??= crypto.createUuid();
@@ -48,8 +50,8 @@ export function createNearbyShare({ radio, crypto }) {
   }
 
   /** Resolves to "delivered", "deliveredPartly" or the name of the failure. */
-  async function send(kind, address, share) {
-    const { service, findIncompatibility, buildPayload, isPayloadPartial } = SHARE_PROTOCOLS[kind];
+  async function send(protocol, address, share) {
+    const { service, findIncompatibility, buildPayload, isPayloadPartial } = protocol;
     let connection;
     try {
       connection = await radio.connect(address);

@@ -15,7 +15,7 @@ import {
   timerChanged,
   timerRestored,
 } from './holdoverSlice.js';
-import { clearStaleHoldover } from './holdoverThunks.js';
+import { clearStaleHoldover } from './stopThunks.js';
 
 async function findNotificationProblem(notificationGateway, outcomes) {
   const statuses = outcomes.map(({ status }) => status);

@@ -1,12 +1,11 @@
 import { evaluateInputs } from '../../domain/holdover/evaluateInputs.js';
-import { DEFAULT_INPUTS, listStaleInputs } from '../../domain/holdover/inputs.js';
+import { DEFAULT_INPUTS } from '../../domain/holdover/inputs.js';
 import { applySnowVisibility } from '../../domain/holdover/snowIntensity.js';
 import {
   createSharedTimer,
   createTimer,
   isDuplicateHold,
   isTimerExpired,
-  isTimerStale,
   setTimerStart,
   shortenTimer,
 } from '../../domain/holdover/timer.js';
@@ -14,14 +13,13 @@ import { noticeShown } from '../notices/noticeSlice.js';
 import {
   holdMarked,
   inputsChanged,
-  inputsCleared,
-  selectEnteredAtByInput,
   selectHoldoverInputs,
   selectHoldoverTimer,
   selectSnowVisibility,
   timerChanged,
   timerRestored,
 } from './holdoverSlice.js';
+import { clearStaleHoldover } from './stopThunks.js';
 
 const applyChanges =
   (changes, snowVisibility) =>
@@ -77,16 +75,6 @@ export const markHold =
     dispatch(holdMarked(now));
     haptics.playTick();
   };
-
-/** Prevents the timer and weather of an earlier departure from applying to the next one. */
-export const clearStaleHoldover = () => (dispatch, getState) => {
-  const now = Date.now();
-  if (isTimerStale(selectHoldoverTimer(getState()), now)) dispatch(timerChanged(null));
-  if (selectHoldoverTimer(getState())) return;
-
-  const staleNames = listStaleInputs(selectEnteredAtByInput(getState()), now);
-  if (staleNames.length > 0) dispatch(inputsCleared(staleNames));
-};
 
 export const stopTimer = () => (dispatch, getState) => {
   const undoAction = timerRestored(getState().holdover);

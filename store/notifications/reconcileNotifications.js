@@ -21,6 +21,10 @@ function isObsolete(scheduledEntry, expectedEntries, now) {
   return !isRinging && !includesEntry(expectedEntries, scheduledEntry);
 }
 
+// Android still lists an alert that a force stop has removed, or that was set without exact timing.
+const needsScheduling = (entry, scheduledEntries) =>
+  entry.kind === 'alert' || !includesEntry(scheduledEntries, entry);
+
 async function applyEntries({ gateway, logError }, idPrefix, expectedEntries) {
   const permittedEntries = await filterPermitted(gateway, expectedEntries);
   const scheduledEntries = await gateway.listScheduled();
@@ -34,7 +38,7 @@ async function applyEntries({ gateway, logError }, idPrefix, expectedEntries) {
   );
   await Promise.all(
     permittedEntries
-      .filter((entry) => entry.firesAt > now && !includesEntry(scheduledEntries, entry))
+      .filter((entry) => entry.firesAt > now && needsScheduling(entry, scheduledEntries))
       .map(({ id, firesAt, ...content }) => gateway.schedule(id, firesAt, content).catch(logError)),
   );
 

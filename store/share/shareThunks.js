@@ -1,3 +1,4 @@
+import { SHARE_PROTOCOLS } from '../../peer/share/protocols.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { selectDeviceName } from '../peers/peersSlice.js';
 import { requestBluetoothAccess } from '../peers/peerThunks.js';
@@ -30,7 +31,7 @@ export const startSharing =
 
     dispatch(sharingStarted(kind));
     dispatch(requestBluetoothAccess());
-    const stopNearbyShare = nearbyShare.start(kind, {
+    const stopNearbyShare = nearbyShare.start(SHARE_PROTOCOLS[kind], {
       deviceName: selectDeviceName(getState()),
       onDevicesChanged: (devices) => dispatch(devicesChanged(devices)),
       onShare: handleShare,
@@ -49,7 +50,7 @@ export const sendShare =
     const senderName = selectDeviceName(getState());
     const share = { ...selectOutgoingShare(getState(), kind), senderName };
     dispatch(deliveryChanged({ device, status: 'sending' }));
-    const status = await nearbyShare.send(kind, device.address, share);
+    const status = await nearbyShare.send(SHARE_PROTOCOLS[kind], device.address, share);
 
     if (selectActiveShareKind(getState()) === kind) {
       dispatch(deliveryChanged({ device, status }));

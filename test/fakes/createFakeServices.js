@@ -1,6 +1,7 @@
 import { createFakeAirlineServer } from './airlineServer.js';
 import { createFakeBilling } from './billing.js';
 import { createFakeBluetooth } from './bluetooth.js';
+import { createFakeClipboard } from './clipboard.js';
 import { createNodeCrypto } from './crypto.js';
 import { createFakeEntitlementServer } from './entitlementServer.js';
 import { createFakeFilePicker } from './filePicker.js';
@@ -18,6 +19,7 @@ import { createFakeSystemShare } from './systemShare.js';
 
 export function createFakeServices(overrides) {
   return {
+    clipboard: createFakeClipboard(),
     crypto: createNodeCrypto(),
     filePicker: createFakeFilePicker(),
     fileStorage: createFakeFileStorage(),

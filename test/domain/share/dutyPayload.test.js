@@ -54,8 +54,10 @@ test.each([
   [{ v: 0 }, 'remoteOutdated'],
   [{ v: 2 }, 'localOutdated'],
   [{ duty: null }, 'invalidValues'],
-])('a payload with %j is refused as %s', (overrides, error) => {
-  expect(readDutyPayload({ ...createPayload(buildDuty()), ...overrides })).toEqual({ error });
+])('a payload with %j is refused as %s', (overrides, code) => {
+  expect(readDutyPayload({ ...createPayload(buildDuty()), ...overrides })).toEqual({
+    failure: { code },
+  });
 });
 
 test.each([
@@ -68,7 +70,9 @@ test.each([
   ['a report between two minutes', { reportAt: parseTime('08:00') + 1000 }],
   ['no sector', { sectorTimes: [] }],
 ])('a duty with %s is refused', (_name, fields) => {
-  expect(readDutyPayload(createPayload(buildDuty(fields)))).toEqual({ error: 'invalidValues' });
+  expect(readDutyPayload(createPayload(buildDuty(fields)))).toEqual({
+    failure: { code: 'invalidValues' },
+  });
 });
 
 test.each([
@@ -79,18 +83,20 @@ test.each([
 ])('a rest period with %s is refused', (_name, captain) => {
   const payload = createPayload(createNightDuty(), createPeriods({ captain }));
 
-  expect(readDutyPayload(payload)).toEqual({ error: 'invalidValues' });
+  expect(readDutyPayload(payload)).toEqual({ failure: { code: 'invalidValues' } });
 });
 
 test('a deeply nested value is refused', () => {
   const duty = JSON.parse(`${'['.repeat(8000)}${']'.repeat(8000)}`);
 
-  expect(readDutyPayload({ ...createPayload(null), duty })).toEqual({ error: 'invalidValues' });
+  expect(readDutyPayload({ ...createPayload(null), duty })).toEqual({
+    failure: { code: 'invalidValues' },
+  });
 });
 
 test.each(Object.keys(createPayload(buildDuty()).duty))('a duty without %s is refused', (field) => {
   const payload = createPayload(buildDuty());
   delete payload.duty[field];
 
-  expect(readDutyPayload(payload)).toEqual({ error: 'invalidValues' });
+  expect(readDutyPayload(payload)).toEqual({ failure: { code: 'invalidValues' } });
 });

@@ -60,12 +60,12 @@ describe('between two Crosscheck devices', () => {
   test('a newer extension is refused, since it may hold shorter limits', () => {
     const payload = { ...createPayload(), crosscheck: { v: 2 } };
 
-    expect(readHoldoverPayload(payload, NOW)).toEqual({ error: 'localOutdated' });
+    expect(readHoldoverPayload(payload, NOW)).toEqual({ failure: { code: 'localOutdated' } });
   });
 
   test('an unlisted fluid is refused instead of read as the generic one', () => {
     expect(readHoldoverPayload(createPayload({ fluidId: 'new-brand' }), NOW)).toEqual({
-      error: 'invalidValues',
+      failure: { code: 'invalidValues' },
     });
   });
 });
@@ -185,7 +185,9 @@ describe('from the companion app', () => {
     [{ timer: { state: 'running' } }, 'invalidValues'],
     [{ timer: { state: 'running', startedSecAgo: -60 } }, 'invalidValues'],
     [{ flapsExtended: null }, 'invalidValues'],
-  ])('a payload with %j is refused as %s', (overrides, error) => {
-    expect(readHoldoverPayload(createCompanionPayload(overrides), NOW)).toEqual({ error });
+  ])('a payload with %j is refused as %s', (overrides, code) => {
+    expect(readHoldoverPayload(createCompanionPayload(overrides), NOW)).toEqual({
+      failure: { code },
+    });
   });
 });

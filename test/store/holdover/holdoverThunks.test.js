@@ -4,10 +4,10 @@ import { HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
 import {
   acceptSharedHoldover,
   changeInputs,
-  clearStaleHoldover,
   markHold,
   stopTimer,
 } from '../../../store/holdover/holdoverThunks.js';
+import { clearStaleHoldover } from '../../../store/holdover/stopThunks.js';
 import { appForegrounded } from '../../../store/lifecycleActions.js';
 import {
   FREEZING_RAIN_INPUTS,

@@ -32,7 +32,14 @@ test('schedules a missing entry', async () => {
   ]);
 });
 
-test('makes no call for an entry that is already scheduled', async () => {
+test('schedules a listed alert again, since the device may have lost it', async () => {
+  const entry = { ...createEntry('rest/a'), kind: 'alert' };
+  seedEntry(entry);
+  await reconcileEntries(entry);
+  expect(gateway.calls).toEqual([{ method: 'schedule', id: entry.id, firesAt: entry.firesAt }]);
+});
+
+test('makes no call for an alarm that is already scheduled', async () => {
   seedEntry(createEntry('rest/a'));
   await reconcileEntries(createEntry('rest/a'));
   expect(gateway.calls).toEqual([]);

@@ -1,0 +1,1 @@
+export const createBrowserClipboard = () => ({ readText: () => navigator.clipboard.readText() });
