@@ -6,12 +6,12 @@ import { SeverityIcon } from '../../components/document/SeverityIcon.js';
 import { Icon } from '../../components/Icon.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/layout.js';
-import { findMatchingLine } from '../../domain/qrh/searchExcerpt.js';
+import { findBestMatch } from '../../domain/qrh/searchExcerpt.js';
 import { useDocument } from '../../hooks/useHandbook.js';
 
 function MatchingLine({ fileName, query }) {
   const { currentData: document } = useDocument(fileName);
-  const line = document && findMatchingLine(document, query);
+  const line = document && findBestMatch(document.blocks, query)?.line;
   return line ? (
     <AppText variant="caption">
       <HighlightedText text={line} />

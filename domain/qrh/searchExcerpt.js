@@ -1,54 +1,69 @@
-import { listEcamTexts, listTextLines } from './documentContent.js';
-import { createSearchIndex, searchDocuments } from './search.js';
-import { normalizeText, splitTerms } from './searchText.js';
+import { listTextLines } from './documentContent.js';
+import { parseQuery } from './searchQuery.js';
+import { normalizeText } from './searchText.js';
+
+const MAX_EXCERPT_LENGTH = 160;
+const EXCERPT_LEAD_LENGTH = 40;
+
+/** Returns the terms to look for in a text. Filler words count only when there is nothing else. */
+function listKeyTerms(query) {
+  const terms = parseQuery(query).at(-1);
+  const keyTerms = terms.filter(({ isFiller }) => !isFiller);
+  return keyTerms.length > 0 ? keyTerms : terms;
+}
 
 /** Scores each contained term by its length, with a bonus at a word start and for the phrase. */
 function scoreLine(line, terms, phrase) {
-  const text = ` ${normalizeText(line)}`;
-  const termScore = terms
-    .filter((term) => text.includes(term))
-    .reduce((score, term) => score + term.length + (text.includes(` ${term}`) ? 1 : 0), 0);
-  return termScore + (text.includes(phrase) ? 1 : 0);
+  const words = ` ${normalizeText(line)} `;
+  let score = words.includes(phrase) ? 1 : 0;
+  for (const { text, wordStart, equivalents } of terms) {
+    if (words.includes(wordStart) || equivalents.some((word) => words.includes(` ${word} `))) {
+      score += text.length + 1;
+    } else if (words.includes(text)) {
+      score += text.length;
+    }
+  }
+  return score;
 }
 
-function findEcamTextWithTypo(document, query) {
-  const ecamTexts = listEcamTexts(document);
-  const entries = ecamTexts.map((ecam, index) => ({ id: index, title: '', ecam, body: '' }));
-  const [bestMatch] = searchDocuments(createSearchIndex(entries), query);
-  return bestMatch ? ecamTexts[bestMatch.id] : null;
-}
-
-/** Returns the original text of the first line of `document` that best matches, or null. */
-export function findMatchingLine(document, query) {
-  const terms = splitTerms(query);
+/** Returns `{ line, blockIndex }` of the first line in `blocks` that best matches, or null. */
+export function findBestMatch(blocks, query) {
+  const terms = listKeyTerms(query);
   if (terms.length === 0) return null;
   const phrase = normalizeText(query);
-  let bestMatch = { line: null, score: 0 };
-  for (const line of listTextLines(document)) {
-    const score = scoreLine(line, terms, phrase);
-    if (score > bestMatch.score) bestMatch = { line, score };
-  }
-  return bestMatch.line ?? findEcamTextWithTypo(document, query);
+  let bestMatch = null;
+  let bestScore = 0;
+  blocks.forEach((block, blockIndex) => {
+    for (const line of listTextLines({ blocks: [block] })) {
+      const score = scoreLine(line, terms, phrase);
+      if (score > bestScore) [bestMatch, bestScore] = [{ line, blockIndex }, score];
+    }
+  });
+  return bestMatch;
 }
 
-/** Returns `{ first, last }`, the inclusive character indexes, for each occurrence of `term`. */
-function findOccurrences(foldedCharacters, term) {
-  const foldedText = foldedCharacters.join('');
-  const characterIndexes = foldedCharacters.flatMap((folded, index) =>
-    Array(folded.length).fill(index),
-  );
-  // A term holds only letters or digits, so it needs no escaping.
-  return [...foldedText.matchAll(new RegExp(term, 'g'))].map(({ index }) => ({
-    first: characterIndexes[index],
-    last: characterIndexes[index + term.length - 1],
-  }));
+/** Returns the normalised text of `characters`, and the character behind each of its indexes. */
+function foldCharacters(characters) {
+  const foldedByCharacter = new Map();
+  const characterIndexes = [];
+  let foldedText = '';
+  characters.forEach((character, index) => {
+    if (!foldedByCharacter.has(character)) {
+      foldedByCharacter.set(character, character.trim() === '' ? ' ' : normalizeText(character));
+    }
+    foldedText += foldedByCharacter.get(character);
+    while (characterIndexes.length < foldedText.length) characterIndexes.push(index);
+  });
+  return { foldedText, characterIndexes };
 }
 
 /** Prefers occurrences at a word start, so that "e" marks ENGINE once and not twice. */
-function findHighlights(foldedCharacters, term) {
-  const occurrences = findOccurrences(foldedCharacters, term);
+function findOccurrences(foldedText, { text, equivalents }) {
+  // A term holds only letters or digits, so it needs no escaping.
+  const wholeWords = equivalents.map((word) => `\\b${word}\\b`);
+  const occurrences = [...foldedText.matchAll(new RegExp([text, ...wholeWords].join('|'), 'g'))];
   const wordStarts = occurrences.filter(
-    ({ first }) => first === 0 || foldedCharacters[first - 1].trim() === '',
+    ({ index }) => index === 0 || foldedText[index - 1] === ' ',
   );
   return wordStarts.length > 0 ? wordStarts : occurrences;
 }
@@ -57,16 +72,36 @@ function findHighlights(foldedCharacters, term) {
 export function splitByMatches(text, query) {
   // A combining mark stays with its base character.
   const characters = text.match(/[^][\u0300-\u036f]*/g) ?? [];
-  const foldedCharacters = characters.map((character) =>
-    character.trim() === '' ? ' ' : normalizeText(character),
-  );
-  const highlights = splitTerms(query).flatMap((term) => findHighlights(foldedCharacters, term));
+  const { foldedText, characterIndexes } = foldCharacters(characters);
+  const isMatchByIndex = Array(characters.length).fill(false);
+  for (const term of listKeyTerms(query)) {
+    for (const { 0: occurrence, index } of findOccurrences(foldedText, term)) {
+      const lastIndex = characterIndexes[index + occurrence.length - 1];
+      isMatchByIndex.fill(true, characterIndexes[index], lastIndex + 1);
+    }
+  }
 
   const segments = [];
-  characters.forEach((character, index) => {
-    const isMatch = highlights.some(({ first, last }) => index >= first && index <= last);
-    if (segments.at(-1)?.isMatch === isMatch) segments.at(-1).text += character;
-    else segments.push({ text: character, isMatch });
+  let startIndex = 0;
+  isMatchByIndex.forEach((isMatch, index) => {
+    if (isMatchByIndex[index + 1] === isMatch) return;
+    segments.push({ text: characters.slice(startIndex, index + 1).join(''), isMatch });
+    startIndex = index + 1;
   });
   return segments;
+}
+
+/** Shortens a long `line` to the whole words around its first match, so no figure is cut. */
+export function createExcerpt(line, query) {
+  if (line.length <= MAX_EXCERPT_LENGTH) return line;
+  const [firstSegment, secondSegment] = splitByMatches(line, query);
+  const matchIndex = secondSegment?.isMatch ? firstSegment.text.length : 0;
+  const startIndex = line.lastIndexOf(' ', matchIndex - EXCERPT_LEAD_LENGTH) + 1;
+  const endIndex = `${line} `.indexOf(' ', Math.min(startIndex + MAX_EXCERPT_LENGTH, line.length));
+  const parts = [
+    startIndex > 0 && '…',
+    line.slice(startIndex, endIndex),
+    endIndex < line.length && '…',
+  ];
+  return parts.filter(Boolean).join(' ');
 }

@@ -1,0 +1,137 @@
+// A heading is the title, the ECAM references and the category of a document.
+// Each search returns results of the form that searchDocuments does, in which an id can repeat.
+import SearchableMap from 'minisearch/SearchableMap';
+import { expandWords } from './abbreviations.js';
+import { createTerm, listSpellings } from './searchQuery.js';
+import { splitTerms } from './searchText.js';
+
+const MATCH_TYPE_RANKS = { title: 0, ecam: 1, category: 2 };
+
+// One edit turns a number or a short abbreviation into a different one: ENG 1 and 2, APU and GPU.
+const TYPO_TOLERANT_TERM_PATTERN = /^\D{4,30}$/;
+const NUMBER_PATTERN = /^\d/;
+
+export function indexHeadings(searchEntries) {
+  const vocabulary = new Set();
+  const fieldsByText = new Map();
+
+  function indexField(text = '') {
+    if (!fieldsByText.has(text)) {
+      const [words] = listSpellings(text);
+      const allWords = [...new Set([...words, ...splitTerms(text), ...expandWords(words)])];
+      allWords.forEach((word) => vocabulary.add(word));
+      fieldsByText.set(text, { words, text: ` ${allWords.join(' ')} ` });
+    }
+    return fieldsByText.get(text);
+  }
+
+  const headings = searchEntries.map(({ id, title, ecam, category }) => {
+    const { words: titleWords, text: titleText } = indexField(title);
+    const titleAndEcamText = titleText + indexField(ecam).text;
+    const text = titleAndEcamText + indexField(category).text;
+    return { id, titleWords, titleText, titleAndEcamText, text };
+  });
+  return { headings, vocabulary: SearchableMap.from(vocabulary.entries()) };
+}
+
+/**
+ * Matches `terms`, which are all in the heading. A word of the title scores above an equivalent,
+ * and that above a prefix. The shorter title wins a tie.
+ */
+function createMatch(heading, terms) {
+  const { titleWords, titleText, titleAndEcamText } = heading;
+  let matchType = 'title';
+  let score = 1 / (2 + titleWords.length);
+  for (const { text, wordStart, wholeWord } of terms) {
+    if (!titleAndEcamText.includes(wordStart)) matchType = 'category';
+    else if (matchType === 'title' && !titleText.includes(wordStart)) matchType = 'ecam';
+    if (titleAndEcamText.includes(wholeWord)) score += titleWords.includes(text) ? 2 : 1;
+  }
+  return { heading, matchType, rank: MATCH_TYPE_RANKS[matchType], score };
+}
+
+const sortResults = (matches) =>
+  matches
+    .sort((first, second) => first.rank - second.rank || second.score - first.score)
+    .map(({ heading: { id }, matchType, missingTerm }) =>
+      missingTerm ? { id, matchType, missingTerm } : { id, matchType },
+    );
+
+function coversTitle({ titleWords }, terms) {
+  const isTyped = (word) =>
+    terms.some(({ text, equivalents }) => word.startsWith(text) || equivalents.includes(word));
+  return titleWords.every(isTyped);
+}
+
+function findMatches({ headings }, terms) {
+  if (terms.length === 0) return [];
+  const filterByTerm = (candidates, { wordStart }) =>
+    candidates.filter(({ text }) => text.includes(wordStart));
+  return terms.reduce(filterByTerm, headings).map((heading) => createMatch(heading, terms));
+}
+
+const removeFillers = (terms) => terms.filter(({ isFiller }) => !isFiller);
+
+/** Returns the headings that have every term, then those that lack only filler words. */
+export function findCompleteMatches(headingIndex, terms) {
+  const keyTerms = removeFillers(terms);
+  const termLists = keyTerms.length < terms.length ? [terms, keyTerms] : [terms];
+  return termLists.flatMap((termList) => sortResults(findMatches(headingIndex, termList)));
+}
+
+/**
+ * Returns the headings that have all terms but one, in three groups: the terms spell the
+ * `wholeTitle` ("left engine fire"), or `severalWords` of the heading, or a `singleWord`.
+ */
+export function findPartialMatches(headingIndex, terms) {
+  const keyTerms = removeFillers(terms);
+  // A number is never spare: ENG 3 FIRE is not ENG 1 FIRE.
+  const spareTerms = keyTerms.filter(({ text }) => !NUMBER_PATTERN.test(text));
+  const matches = spareTerms.flatMap((spareTerm) =>
+    findMatches(
+      headingIndex,
+      keyTerms.filter((term) => term !== spareTerm),
+    ).map((match) => ({ ...match, missingTerm: spareTerm.text })),
+  );
+  if (keyTerms.length <= 2) {
+    return { wholeTitle: [], severalWords: [], singleWord: sortResults(matches) };
+  }
+  const wholeTitle = sortResults(matches.filter(({ heading }) => coversTitle(heading, keyTerms)));
+  return { wholeTitle, severalWords: sortResults(matches), singleWord: [] };
+}
+
+// An edit distance counts two swapped letters as two edits, so those spellings are listed too.
+function listTranspositions(text) {
+  return Array.from(
+    { length: text.length - 1 },
+    (_, index) => text.slice(0, index) + text[index + 1] + text[index] + text.slice(index + 2),
+  );
+}
+
+function listCorrections({ text }, vocabulary) {
+  if (!TYPO_TOLERANT_TERM_PATTERN.test(text)) return [];
+  return [
+    ...vocabulary.fuzzyGet(text, 1).keys(),
+    ...listTranspositions(text).filter((prefix) => vocabulary.atPrefix(prefix).size > 0),
+  ].map(createTerm);
+}
+
+/** Returns the matches when each of `terms` may have one typing error. */
+export function findTypoMatches({ headings, vocabulary }, terms) {
+  const termChoices = removeFillers(terms).map((term) => [
+    term,
+    ...listCorrections(term, vocabulary),
+  ]);
+  if (termChoices.every((choices) => choices.length === 1)) return [];
+
+  const findTerm = ({ text }, choices) => choices.find(({ wordStart }) => text.includes(wordStart));
+  const matches = headings
+    .filter((heading) => termChoices.every((choices) => findTerm(heading, choices)))
+    .map((heading) =>
+      createMatch(
+        heading,
+        termChoices.map((choices) => findTerm(heading, choices)),
+      ),
+    );
+  return sortResults(matches);
+}
