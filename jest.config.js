@@ -11,6 +11,9 @@ const ES_MODULE_PACKAGES = [
   'react-redux',
 ];
 
+// The plugin turns import() into require(), since Jest runs the sources as CommonJS.
+const BABEL_OPTIONS = { presets: ['expo/internal/babel-preset'], plugins: ['dynamic-import-node'] };
+
 const getTestPatterns = (directories) =>
   directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`);
 
@@ -18,7 +21,7 @@ const createNodeProject = (displayName, directories) => ({
   displayName,
   testMatch: getTestPatterns(directories),
   testEnvironment: 'node',
-  transform: { '\\.js$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
+  transform: { '\\.js$': ['babel-jest', BABEL_OPTIONS] },
 });
 
 const createAppProject = (platform, directories) => ({
@@ -29,7 +32,7 @@ const createAppProject = (platform, directories) => ({
     '\\.[jt]sx?$': [
       'babel-jest',
       {
-        presets: ['expo/internal/babel-preset'],
+        ...BABEL_OPTIONS,
         caller: { name: 'metro', bundler: 'jest', platform },
       },
     ],

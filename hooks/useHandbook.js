@@ -11,8 +11,7 @@ import {
 export const useCatalog = () => useGetCatalogQuery(useSelector(selectHandbookKey));
 
 export function useDocument(fileName) {
-  const { packageId } = useSelector(selectHandbookKey);
-  return useGetDocumentQuery({ packageId, fileName });
+  return useGetDocumentQuery({ ...useSelector(selectHandbookKey), fileName });
 }
 
 export function useTabDocuments(tab, category) {

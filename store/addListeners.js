@@ -1,5 +1,6 @@
 import { addCrewRestListeners } from './crewRest/crewRestListeners.js';
 import { addEntitlementListeners } from './entitlement/entitlementListeners.js';
+import { addHandbookCacheListeners } from './handbook/handbookCacheListeners.js';
 import { addHandbookListeners } from './handbook/handbookListeners.js';
 import { addHoldoverListeners } from './holdover/holdoverListeners.js';
 import { addPeerListeners } from './peers/peerListeners.js';
@@ -12,6 +13,7 @@ export function addListeners(startListening) {
   addPersistenceListeners(startListening);
   addCrewRestListeners(startListening);
   addEntitlementListeners(startListening);
+  addHandbookCacheListeners(startListening);
   addHoldoverListeners(startListening);
   addPeerListeners(startListening);
   addServerListeners(startListening);

@@ -37,7 +37,7 @@ function EmergencyProcedures({ interruptedDocumentId }) {
   useEffect(() => {
     summaries
       ?.filter((summary) => summary.emergencyType)
-      .forEach(({ fileName }) => prefetchDocument({ packageId: handbookKey.packageId, fileName }));
+      .forEach(({ fileName }) => prefetchDocument({ ...handbookKey, fileName }));
   }, [handbookKey, prefetchDocument, summaries]);
 
   if (!summaries) return <QueryFallback query={indexQuery} />;

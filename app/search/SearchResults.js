@@ -11,7 +11,8 @@ import { SPACING } from '../../constants/layout.js';
 import { createSearchIndex, searchDocuments } from '../../domain/qrh/search.js';
 import { formatCount } from '../../domain/text/formatNumber.js';
 import { useCatalog } from '../../hooks/useHandbook.js';
-import { selectHandbookKey, useGetSearchEntriesQuery } from '../../store/handbook/handbookApi.js';
+import { selectHandbookKey } from '../../store/handbook/handbookApi.js';
+import { useGetSearchEntriesQuery } from '../../store/search/searchApi.js';
 import { SearchResultRow } from './SearchResultRow.js';
 
 // The entries are cached for each package and MSN, so every later search reuses this index.

@@ -1,14 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { createApi, skipToken } from '@reduxjs/toolkit/query/react';
 import { getFailure } from '../../domain/failure.js';
-import { isApplicable } from '../../domain/qrh/applicability.js';
+import { filterDocumentByMsn, isApplicable } from '../../domain/qrh/applicability.js';
 import {
   getImagePath,
   readCatalog,
   readDocument,
   readDocumentOrPlaceholder,
   readEmergencyIndex,
-  readSearchEntries,
 } from '../packages/packageFiles.js';
 import { selectActivePackageId, selectSelectedAircraft } from '../packages/packagesSlice.js';
 
@@ -24,21 +23,31 @@ async function runFileQuery(readData, { extra, dispatch }) {
   }
 }
 
-/** Loads package files on demand and caches them in memory. Lists are filtered by MSN here. */
+export const getHandbookTag = ({ packageId, msn }) => ({
+  type: 'Handbook',
+  id: `${packageId} ${msn}`,
+});
+
+/** The `providesTags` of a query whose result leaves the cache with its `{ packageId, msn }`. */
+export const provideHandbookTag = (_result, _error, handbookKey) => [getHandbookTag(handbookKey)];
+
+/** Loads package files on demand and caches them. Lists and blocks are filtered by MSN here. */
 export const handbookApi = createApi({
   reducerPath: 'handbookApi',
   baseQuery: runFileQuery,
   // Package files are immutable.
   keepUnusedDataFor: Infinity,
-  tagTypes: ['TabDocuments'],
+  tagTypes: ['Handbook', 'TabDocuments'],
   endpoints: (build) => ({
     getEmergencyIndex: build.query({
+      providesTags: provideHandbookTag,
       query:
         ({ packageId, msn }) =>
         async (services) =>
           filterByMsn(await readEmergencyIndex(services, packageId), msn),
     }),
     getCatalog: build.query({
+      providesTags: provideHandbookTag,
       query:
         ({ packageId, msn }) =>
         async ({ fileStorage }) => {
@@ -47,34 +56,27 @@ export const handbookApi = createApi({
         },
     }),
     getDocument: build.query({
+      providesTags: provideHandbookTag,
       query:
-        ({ packageId, fileName }) =>
-        ({ fileStorage }) =>
-          readDocument(fileStorage, packageId, fileName),
+        ({ packageId, msn, fileName }) =>
+        async ({ fileStorage }) =>
+          filterDocumentByMsn(await readDocument(fileStorage, packageId, fileName), msn),
     }),
     getTabDocuments: build.query({
-      providesTags: ['TabDocuments'],
+      providesTags: (_result, _error, handbookKey) => [getHandbookTag(handbookKey), 'TabDocuments'],
       query:
         ({ packageId, msn, tab, category }) =>
         async (services, dispatch) => {
-          const { getCatalog } = handbookApi.endpoints;
-          const catalog = await dispatch(
-            getCatalog.initiate({ packageId, msn }, { subscribe: false }),
-          ).unwrap();
-          return Promise.all(
+          const catalog = await dispatch(loadCatalog({ packageId, msn }));
+          const documents = await Promise.all(
             catalog.documents
               .filter(
                 (summary) => summary.tab === tab && (!category || summary.category === category),
               )
               .map((summary) => readDocumentOrPlaceholder(services, packageId, summary)),
           );
+          return documents.map((document) => filterDocumentByMsn(document, msn));
         },
-    }),
-    getSearchEntries: build.query({
-      query:
-        ({ packageId, msn }) =>
-        async (services) =>
-          filterByMsn(await readSearchEntries(services, packageId), msn),
     }),
     getImageUri: build.query({
       query:
@@ -96,11 +98,13 @@ export const {
   useGetCatalogQuery,
   useGetDocumentQuery,
   useGetTabDocumentsQuery,
-  useGetSearchEntriesQuery,
   useGetImageUriQuery,
   useGetFleetQuery,
   usePrefetch,
 } = handbookApi;
+
+export const loadCatalog = (handbookKey) => (dispatch) =>
+  dispatch(handbookApi.endpoints.getCatalog.initiate(handbookKey, { subscribe: false })).unwrap();
 
 export const reloadTabDocuments = () => handbookApi.util.invalidateTags(['TabDocuments']);
 

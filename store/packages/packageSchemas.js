@@ -1,4 +1,4 @@
-import { array, number, object } from 'yup';
+import { array, mixed, number, object } from 'yup';
 import { listTextLines } from '../../domain/qrh/documentContent.js';
 import {
   createEnumSchema,
@@ -41,6 +41,8 @@ export const catalogSchema = object({
   aircraft: array().required(),
   trimTables: array().required(),
   documents: array().required(),
+  // The SHA-256 of each image by file name. A package stored in format 1 has none.
+  imageHashes: mixed().default({}),
 });
 
 export const documentSchema = object({

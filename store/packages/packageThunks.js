@@ -1,10 +1,8 @@
 // A ZIP import and a server update install alike: stagePackage, then activatePackage or
 // discardStagedPackage. Only activation changes what is installed, through one rename.
 import { isSameMsn } from '../../domain/qrh/applicability.js';
-import { readPackage } from '../../domain/qrh/readPackage.js';
 import { flushState } from '../persistence/persistenceThunks.js';
 import { deletePackageDirectory, markInstalled, markStaged } from './packageDirectories.js';
-import { writePackageFiles } from './packageFiles.js';
 import { qrhPackageSchema, STORED_PACKAGE_VERSION } from './packageSchemas.js';
 import {
   downloadDiscarded,
@@ -16,8 +14,6 @@ import {
   selectSelectedAircraft,
 } from './packagesSlice.js';
 import { savePreviousRevision } from './previousRevision.js';
-
-const READ_PROGRESS_FRACTION = 0.8;
 
 /** Never rejects: the next launch deletes a directory that remains. */
 export const deletePackage =
@@ -32,22 +28,20 @@ export const deletePackage =
 
 /**
  * Validates `zipBytes` and writes the package into a new directory.
- * Resolves to `{ qrhPackage, aircraft }`; rejects as readPackage does.
+ * Resolves to `{ qrhPackage, aircraft }`; rejects as streamPackage does.
  */
 export const stagePackage =
   (zipBytes, { source, onProgress, signal }) =>
   async (dispatch, _getState, { fileStorage, crypto }) => {
-    const content = await readPackage(zipBytes, {
-      signal,
-      onProgress: (fraction) => onProgress?.(fraction * READ_PROGRESS_FRACTION),
-    });
+    // Loaded here, so that a launch does not evaluate the ZIP and XML libraries.
+    const { writePackageFiles } = await import('./writePackageFiles.js');
     const id = crypto.createUuid();
+    let content;
     try {
       await markStaged(fileStorage, id);
-      await writePackageFiles({ fileStorage, crypto }, id, content, {
+      content = await writePackageFiles({ fileStorage, crypto }, id, zipBytes, {
+        onProgress,
         signal,
-        onProgress: (fraction) =>
-          onProgress?.(READ_PROGRESS_FRACTION + fraction * (1 - READ_PROGRESS_FRACTION)),
       });
     } catch (error) {
       await dispatch(deletePackage(id));
@@ -59,13 +53,14 @@ export const stagePackage =
       storedVersion: STORED_PACKAGE_VERSION,
       aircraftType: content.aircraftType,
       qrhVersion: content.qrhVersion,
+      operator: content.operator,
       effectiveDate: content.effectiveDate,
       source,
       importedAt: Date.now(),
       checksum: crypto.computeSha256(zipBytes),
       customTabs: content.customTabs,
       aircraftCount: content.aircraft.length,
-      documentCount: content.documents.length,
+      documentCount: content.documentCount,
     });
     return { qrhPackage, aircraft: content.aircraft };
   };

@@ -1,0 +1,57 @@
+import { streamPackage } from '../../domain/qrh/readPackage.js';
+import { createSearchEntry } from '../../domain/qrh/searchEntries.js';
+import { createDerivedFileWriter, EMERGENCY_INDEX, SEARCH_ENTRIES } from './derivedFiles.js';
+import { getCatalogPath, getDocumentPath, getImagePath, isEmergency } from './packageFiles.js';
+
+// Matches only the property of an image block: inside a JSON string the quotes would be escaped.
+const IMAGE_FILE_NAME_PATTERN = /"fileName":"([^"]+)"/g;
+
+/**
+ * Hashes what the reader of a document sees, so `applicableMsns` is left out. Image file names
+ * depend on the rest of the package, so each is hashed as its image's digest.
+ */
+function computeContentHash(crypto, { applicableMsns, ...content }, imageHashes) {
+  const json = JSON.stringify(content);
+  return crypto.computeSha256(
+    json.replace(IMAGE_FILE_NAME_PATTERN, (_, fileName) => imageHashes.get(fileName)),
+  );
+}
+
+/**
+ * Writes each document of `zipBytes` as it is parsed, and resolves to the result of `streamPackage`
+ * with a `documentCount`. After a rejection, the caller deletes the partial files.
+ */
+export async function writePackageFiles({ fileStorage, crypto }, packageId, zipBytes, options) {
+  const emergencyWriter = createDerivedFileWriter(fileStorage, packageId, EMERGENCY_INDEX);
+  const searchWriter = createDerivedFileWriter(fileStorage, packageId, SEARCH_ENTRIES);
+  const imageHashes = new Map();
+  const summaries = [];
+
+  async function onImage({ fileName, bytes }) {
+    await fileStorage.writeFile(getImagePath(packageId, fileName), bytes);
+    imageHashes.set(fileName, crypto.computeSha256(bytes));
+  }
+
+  async function onDocument(document) {
+    const { blocks, ...metadata } = document;
+    const fileName = `${summaries.length}.json`;
+    const contentHash = computeContentHash(crypto, document, imageHashes);
+    const summary = { ...metadata, fileName, contentHash };
+    summaries.push(summary);
+    await fileStorage.writeFile(getDocumentPath(packageId, fileName), JSON.stringify(document));
+    await searchWriter.addEntry(createSearchEntry(document));
+    if (isEmergency(summary)) await emergencyWriter.addEntry(summary);
+  }
+
+  const content = await streamPackage(zipBytes, { ...options, onImage, onDocument });
+  await searchWriter.finish();
+  await emergencyWriter.finish();
+  const catalog = {
+    aircraft: content.aircraft,
+    trimTables: content.trimTables,
+    documents: summaries,
+    imageHashes: Object.fromEntries(imageHashes),
+  };
+  await fileStorage.writeFile(getCatalogPath(packageId), JSON.stringify(catalog));
+  return { ...content, documentCount: summaries.length };
+}
