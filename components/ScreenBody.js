@@ -26,21 +26,33 @@ export function CentredColumn({ children }) {
   return <View style={[styles.singleColumn, styles.fill]}>{children}</View>;
 }
 
-/** `primary` beside `secondary` on a tablet, and above it on a phone. */
-export function TwoColumnBody({ primary, secondary, ...scrollViewProps }) {
+/** `primary` beside `secondary` on a tablet, and above it on a phone. `header` spans both. */
+export function TwoColumnBody({ header, primary, secondary, ...scrollViewProps }) {
   const isTablet = useIsTablet();
   const textScale = useWindowDimensions().width >= LARGE_TEXT_MIN_WIDTH ? TABLET_TEXT_SCALE : 1;
   const columnStyle = [styles.column, isTablet && styles.fill];
+  const columns = (
+    <View style={isTablet ? styles.twoColumns : styles.column}>
+      <TapGuardView style={columnStyle}>{primary}</TapGuardView>
+      <TapGuardView style={columnStyle}>{secondary}</TapGuardView>
+    </View>
+  );
 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, isTablet && styles.twoColumns]}
+      contentContainerStyle={styles.content}
       {...scrollViewProps}
     >
       <TextScaleContext value={textScale}>
-        <TapGuardView style={columnStyle}>{primary}</TapGuardView>
-        <TapGuardView style={columnStyle}>{secondary}</TapGuardView>
+        {header ? (
+          <TapGuardView style={styles.column}>
+            {header}
+            {columns}
+          </TapGuardView>
+        ) : (
+          columns
+        )}
       </TextScaleContext>
     </ScrollView>
   );

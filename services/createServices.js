@@ -5,6 +5,7 @@ import { createBilling } from './billing.js';
 import { createBluetooth } from './bluetooth/createBluetooth.js';
 import { createClipboard } from './clipboard.js';
 import { createCrypto } from './crypto.js';
+import { createDeviceTimeZone } from './deviceTimeZone.js';
 import { createEntitlementServer } from './entitlementServer.js';
 import { createFilePicker } from './filePicker.js';
 import { createFileStorage } from './fileStorage.js';
@@ -39,6 +40,7 @@ export function createServices() {
     crypto: createCrypto(loadQuickCrypto),
     filePicker: createFilePicker(),
     fileStorage,
+    deviceTimeZone: createDeviceTimeZone(),
     haptics: createHaptics(),
     keepAwake: createKeepAwake(logger),
     billing: createBilling(),

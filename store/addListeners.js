@@ -1,5 +1,6 @@
 import { addCrewRestListeners } from './crewRest/crewRestListeners.js';
 import { addEntitlementListeners } from './entitlement/entitlementListeners.js';
+import { addDutyListeners } from './ftl/dutyListeners.js';
 import { addHandbookCacheListeners } from './handbook/handbookCacheListeners.js';
 import { addHandbookListeners } from './handbook/handbookListeners.js';
 import { addHoldoverListeners } from './holdover/holdoverListeners.js';
@@ -12,6 +13,7 @@ export function addListeners(startListening) {
   addHandbookListeners(startListening);
   addPersistenceListeners(startListening);
   addCrewRestListeners(startListening);
+  addDutyListeners(startListening);
   addEntitlementListeners(startListening);
   addHandbookCacheListeners(startListening);
   addHoldoverListeners(startListening);

@@ -4,7 +4,10 @@ import { checklistSlice } from './checklist/checklistSlice.js';
 import { alarmStatusSlice } from './crewRest/alarmStatusSlice.js';
 import { crewRestSlice } from './crewRest/crewRestSlice.js';
 import { entitlementSlice } from './entitlement/entitlementSlice.js';
-import { dutySlice } from './ftl/dutySlice.js';
+import { dayTotalsSlice } from './ftl/dayTotalsSlice.js';
+import { dutiesSlice } from './ftl/dutiesSlice.js';
+import { dutySettingsSlice } from './ftl/dutySettingsSlice.js';
+import { dutyViewSlice } from './ftl/dutyViewSlice.js';
 import { currentStepsSlice } from './handbook/currentStepsSlice.js';
 import { handbookApi } from './handbook/handbookApi.js';
 import { holdoverSlice } from './holdover/holdoverSlice.js';
@@ -27,7 +30,10 @@ export const rootReducer = combineSlices(
   crewRestSlice,
   currentStepsSlice,
   damagedDataSlice,
-  dutySlice,
+  dayTotalsSlice,
+  dutiesSlice,
+  dutySettingsSlice,
+  dutyViewSlice,
   entitlementSlice,
   handbookApi,
   holdoverSlice,

@@ -1,7 +1,14 @@
+import { dutySchema } from '../domain/ftl/dutySchema.js';
+import { dayTotalSchema, dutySettingsSchema } from '../domain/ftl/rosterSchemas.js';
 import { altitudeSchema } from './altitude/altitudeSlice.js';
 import { checklistSchema } from './checklist/checklistSlice.js';
 import { crewRestSchema } from './crewRest/crewRestSlice.js';
-import { dutyStateSchema } from './ftl/dutySlice.js';
+import {
+  migrateCrewRest,
+  migrateDayTotals,
+  migrateDuties,
+  migrateDutySettings,
+} from './ftl/fromFormat1.js';
 import { currentStepsSchema } from './handbook/currentStepsSlice.js';
 import { holdoverSchema } from './holdover/holdoverSlice.js';
 import { packagesSchema } from './packages/packagesSlice.js';
@@ -36,7 +43,7 @@ export const STORED_SLICES = {
     schema: crewRestSchema,
     feature: 'ftl',
     usesPreviousSave: true,
-    fromFormat1: (state) => state.crewRest,
+    fromFormat1: migrateCrewRest,
   },
   currentSteps: {
     schema: currentStepsSchema,
@@ -48,11 +55,23 @@ export const STORED_SLICES = {
     feature: 'settings',
     usesPreviousSave: true,
   },
-  duty: {
-    schema: dutyStateSchema,
+  dayTotals: {
+    entitySchema: dayTotalSchema,
     feature: 'ftl',
     usesPreviousSave: true,
-    fromFormat1: (state) => state.duty,
+    fromFormat1: migrateDayTotals,
+  },
+  duties: {
+    entitySchema: dutySchema,
+    feature: 'ftl',
+    usesPreviousSave: true,
+    fromFormat1: migrateDuties,
+  },
+  dutySettings: {
+    schema: dutySettingsSchema,
+    feature: 'ftl',
+    usesPreviousSave: true,
+    fromFormat1: migrateDutySettings,
   },
   holdover: {
     schema: holdoverSchema,

@@ -9,7 +9,7 @@ import { findCrewId, REST_CREWS } from '../../domain/crewRest/restCrews.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { selectRestPlan } from '../../store/crewRest/crewRestSelectors.js';
-import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
+import { replaceRestPeriods } from '../../store/crewRest/crewRestThunks.js';
 import { ShareButton } from '../share/ShareButton.js';
 import { CruiseTimerCard } from './CruiseTimerCard.js';
 import { NextRotationCard } from './NextRotationCard.js';
@@ -84,7 +84,7 @@ export function CrewRestScreen() {
             {
               label: 'Clear',
               variant: 'destructive',
-              onPress: () => dispatch(restPeriodsReplaced([])),
+              onPress: () => dispatch(replaceRestPeriods([])),
             },
           ]}
           onClose={clearPrompt.close}

@@ -18,12 +18,11 @@ import {
 } from '../../domain/time/formatTime.js';
 import { SECOND_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { useLastPassedInstant } from '../../hooks/useLastPassedInstant.js';
 import { selectAlarmStatus } from '../../store/crewRest/alarmStatusSlice.js';
 import { armCruiseTimer } from '../../store/crewRest/alarmThunks.js';
 import { selectCrewRest } from '../../store/crewRest/crewRestSelectors.js';
-import { cruiseTimerStopped } from '../../store/crewRest/crewRestSlice.js';
-import { startCruiseTimer } from '../../store/crewRest/crewRestThunks.js';
-import { useLastPassedInstant } from './useLastPassedInstant.js';
+import { startCruiseTimer, stopCruiseTimer } from '../../store/crewRest/crewRestThunks.js';
 
 const STOP_PRESS_DURATION_MS = 800;
 const STOP_ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Stop the timer' }];
@@ -59,7 +58,7 @@ function RunningTimerCard({ startAt }) {
 
   function handleStop() {
     haptics.playTick();
-    dispatch(cruiseTimerStopped());
+    dispatch(stopCruiseTimer());
   }
 
   return (
@@ -88,7 +87,7 @@ function ArmedTimerCard({ startAt }) {
           ? 'Notifications are off: keep Crosscheck open for the nudge 1 minute before the start.'
           : 'You get a nudge 1 minute before the start.'}
       </AppText>
-      <Button label="Disarm" variant="secondary" onPress={() => dispatch(cruiseTimerStopped())} />
+      <Button label="Disarm" variant="secondary" onPress={() => dispatch(stopCruiseTimer())} />
     </ActiveTimerCard>
   );
 }

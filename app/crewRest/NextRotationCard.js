@@ -11,8 +11,8 @@ import {
 import { formatClockTime, formatWeekday } from '../../domain/time/formatTime.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { useLastPassedInstant } from '../../hooks/useLastPassedInstant.js';
 import { RestTimeline } from './RestTimeline.js';
-import { useLastPassedInstant } from './useLastPassedInstant.js';
 
 function CountdownPill({ at }) {
   const minutes = Math.ceil((at - useCurrentTime(MINUTE_MS)) / MINUTE_MS);

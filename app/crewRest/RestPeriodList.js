@@ -5,13 +5,13 @@ import { findPeriodViolation } from '../../domain/crewRest/plannedRest.js';
 import { getAlarmAt } from '../../domain/crewRest/restNotifications.js';
 import { listRotationTimes } from '../../domain/crewRest/rotations.js';
 import { DAY_MS } from '../../domain/time/units.js';
+import { useLastPassedInstant } from '../../hooks/useLastPassedInstant.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { selectAlarmStatus } from '../../store/crewRest/alarmStatusSlice.js';
 import { toggleRestAlarm } from '../../store/crewRest/alarmThunks.js';
 import { selectRestAlertMinutes } from '../../store/crewRest/crewRestSelectors.js';
 import { RestPeriodRow } from './RestPeriodRow.js';
 import { RestPeriodSheet } from './RestPeriodSheet.js';
-import { useLastPassedInstant } from './useLastPassedInstant.js';
 
 export function RestPeriodList({ plan }) {
   const { periods } = plan;

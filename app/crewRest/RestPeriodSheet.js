@@ -9,8 +9,7 @@ import { TextField } from '../../components/TextField.js';
 import { resolveTimeRange } from '../../domain/crewRest/cruiseTimes.js';
 import { editPeriod, MAX_LABEL_LENGTH } from '../../domain/crewRest/editPeriod.js';
 import { REST_ROLES } from '../../domain/crewRest/restCrews.js';
-import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
-import { deleteRestPeriod } from '../../store/crewRest/crewRestThunks.js';
+import { deleteRestPeriod, replaceRestPeriods } from '../../store/crewRest/crewRestThunks.js';
 import { EMPTY_RANGE_DIGITS, TimeRangeEntry } from './TimeRangeEntry.js';
 
 const validationSchema = object({ crewLabel: string().trim().required('Enter a name') });
@@ -34,7 +33,7 @@ export function RestPeriodSheet({ period, periods, onClose }) {
       setErrorMessage(result.errorMessage);
       return;
     }
-    dispatch(restPeriodsReplaced(result.periods));
+    dispatch(replaceRestPeriods(result.periods));
     onClose();
   }
 

@@ -29,7 +29,7 @@ export function RestPlanBanner({ plan, onSplitAgain }) {
     return (
       <Banner
         title="This rest does not fit the flight"
-        message="Rest periods and alarms do not move when the duty’s times change."
+        message="Rest periods and alarms do not move with a delay."
         actions={actions}
       />
     );

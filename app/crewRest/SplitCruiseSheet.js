@@ -16,10 +16,11 @@ import { getDurationMinutes, isPlannedForDuty } from '../../domain/crewRest/plan
 import { findCrewId, listCrewIds, REST_CREWS } from '../../domain/crewRest/restCrews.js';
 import { getRestWindow } from '../../domain/crewRest/rotations.js';
 import { getMinCruiseMinutes, splitCruise } from '../../domain/crewRest/splitCruise.js';
+import { assignCrewRest } from '../../domain/ftl/editSectors.js';
 import { listOperatedSectors } from '../../domain/ftl/sectors.js';
 import { formatDuration, formatUtcTime } from '../../domain/time/formatTime.js';
-import { restPeriodsReplaced } from '../../store/crewRest/crewRestSlice.js';
-import { crewRestSectorSelected } from '../../store/ftl/dutySlice.js';
+import { replaceRestPeriods } from '../../store/crewRest/crewRestThunks.js';
+import { saveDuty } from '../../store/ftl/dutyThunks.js';
 import { CONTROLLED_REST_MESSAGE } from './RestPlanBanner.js';
 import { EMPTY_RANGE_DIGITS, TimeRangeEntry } from './TimeRangeEntry.js';
 
@@ -80,8 +81,8 @@ export function SplitCruiseSheet({ plan: { periods, duty }, onClose }) {
       setErrorMessage(range.errorMessage ?? 'The cruise is too short to split');
       return;
     }
-    if (sector) dispatch(crewRestSectorSelected(sector.id));
-    dispatch(restPeriodsReplaced(splitPeriods));
+    if (sector) dispatch(saveDuty({ ...duty, sectors: assignCrewRest(duty.sectors, sector.id) }));
+    dispatch(replaceRestPeriods(splitPeriods));
     onClose();
   }
 

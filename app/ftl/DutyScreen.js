@@ -1,60 +1,38 @@
-import { useSelector } from 'react-redux';
-import { IconButton } from '../../components/IconButton.js';
-import { OptionSheet } from '../../components/OptionSheet.js';
-import { Screen } from '../../components/Screen.js';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { useSheet } from '../../hooks/useSheet.js';
-import { selectDuty } from '../../store/ftl/dutySlice.js';
-import { ShareButton } from '../share/ShareButton.js';
-import { CurrentDuty } from './CurrentDuty.js';
-import { useEntryZoneSetting } from './entry/useEntryZoneSetting.js';
-import { getDeviceOffsetMinutes } from './getDeviceOffsetMinutes.js';
-import { NoDutyView } from './NoDutyView.js';
+import { selectNeedsDutySetup } from '../../store/ftl/dutySettingsSlice.js';
+import { askForDutySetup } from '../../store/ftl/dutyThunks.js';
+import { selectDutyView } from '../../store/ftl/dutyViewSlice.js';
+import { DutyView } from './DutyView.js';
 import { NewDutySheet } from './report/NewDutySheet.js';
-import { useEntryZone } from './useEntryZone.js';
+import { RosterView } from './roster/RosterView.js';
 
-export function DutyScreen({ navigation }) {
-  const duty = useSelector(selectDuty);
-  const zone = useEntryZone(duty ?? { localOffsetMinutes: getDeviceOffsetMinutes() });
-  const { onChange: changeEntryZone, ...entryZoneSetting } = useEntryZoneSetting();
+/** The FTL tab. Role and home base are asked before the first duty. */
+export function DutyScreen() {
+  const dispatch = useDispatch();
+  const view = useSelector(selectDutyView);
+  const store = useStore();
   const newDutySheet = useSheet();
-  const entryZoneSheet = useSheet();
+
+  function openNewDuty(date) {
+    if (selectNeedsDutySetup(store.getState())) dispatch(askForDutySetup());
+    else newDutySheet.open(date);
+  }
 
   return (
-    <Screen
-      title="Flight duty"
-      subtitle={`EASA ORO.FTL · times ${zone.fullLabel}`}
-      subtitleHint="Switches between local time and UTC"
-      onSubtitlePress={entryZoneSheet.open}
-      actions={
-        <>
-          <IconButton
-            icon="bed-outline"
-            label="Crew rest"
-            onPress={() => navigation.navigate('CrewRest')}
-          />
-          <ShareButton kind="duty" />
-          <IconButton icon="add-circle-outline" label="New duty" onPress={newDutySheet.open} />
-        </>
-      }
-    >
-      {duty ? (
-        // The key closes open editors when a received duty replaces this one, even under the same id.
-        <CurrentDuty
-          key={`${duty.id} ${duty.needsConfirmation}`}
-          duty={duty}
-          onNewDuty={newDutySheet.open}
-        />
+    <>
+      {view === 'duty' ? (
+        <DutyView onNewDuty={openNewDuty} />
       ) : (
-        <NoDutyView onNewDuty={newDutySheet.open} />
+        <RosterView onNewDuty={openNewDuty} />
       )}
-      {newDutySheet.isOpen && <NewDutySheet onClose={newDutySheet.close} />}
-      {entryZoneSheet.isOpen && (
-        <OptionSheet
-          {...entryZoneSetting}
-          onSelect={changeEntryZone}
-          onClose={entryZoneSheet.close}
+      {newDutySheet.isOpen && (
+        <NewDutySheet
+          date={newDutySheet.value}
+          asksSectorTimes={view === 'roster'}
+          onClose={newDutySheet.close}
         />
       )}
-    </Screen>
+    </>
   );
 }

@@ -1,10 +1,17 @@
-import { formatCalendarDate } from './dutyText.js';
+import { formatDate } from '../../domain/time/formatTime.js';
 
 export const FTL_NOTICES = {
-  restNoLongerChecked: () => ({
-    tone: 'caution',
-    message: 'The minimum rest after this duty is no longer checked',
+  dutyDeleted: ({ hasAlarm }) => ({
+    message: hasAlarm ? 'Duty and rest alarm deleted' : 'Duty deleted',
   }),
-  historyRecordDeleted: ({ date }) => ({ message: `${formatCalendarDate(date)} deleted` }),
-  sectorDeleted: ({ sectorNumber }) => ({ message: `Sector ${sectorNumber} deleted` }),
+  dutySetupNeeded: () => ({ message: 'Answer the question above first' }),
+  dutyCopied: ({ date }) => ({ message: `Copied to ${formatDate(Date.parse(date))}` }),
+  dutyTimesRemoved: () => ({ message: 'Sector times removed' }),
+  dayTotalDeleted: ({ date }) => ({ message: `${formatDate(Date.parse(date))} deleted` }),
+  sectorDeleted: ({ sectorNumber, hadRest }) => ({
+    message: `Sector ${sectorNumber}${hadRest ? ', its crew rest and alarms' : ''} deleted`,
+  }),
+  sectorRetimed: ({ sectorNumber, isOnBlocks, timeText }) => ({
+    message: `Sector ${sectorNumber} ${isOnBlocks ? 'on' : 'off'}-blocks ${timeText}`,
+  }),
 };

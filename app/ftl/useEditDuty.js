@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
-import { editDuty } from '../../store/ftl/dutyThunks.js';
+import { saveDuty } from '../../store/ftl/dutyThunks.js';
 
-/** Returns a function that stores changed fields of `duty`. */
+/** Returns a function that stores changed fields of `duty`. With a `notice`, they can be undone. */
 export function useEditDuty(duty) {
   const dispatch = useDispatch();
-  return (changes) => dispatch(editDuty({ id: duty.id, ...changes }));
+  return (changes, notice) => dispatch(saveDuty({ ...duty, ...changes }, notice));
 }

@@ -2,8 +2,8 @@ import { createLazyComponent } from '../../components/createLazyComponent.js';
 import { ChecklistsScreen } from '../checklist/ChecklistsScreen.js';
 import { CrewRestScreen } from '../crewRest/CrewRestScreen.js';
 import { EmergencyScreen } from '../emergency/EmergencyScreen.js';
-import { DutyHistoryScreen } from '../ftl/DutyHistoryScreen.js';
 import { DutyScreen } from '../ftl/DutyScreen.js';
+import { DutyTotalsScreen } from '../ftl/totals/DutyTotalsScreen.js';
 import { AircraftPickerScreen } from '../packages/AircraftPickerScreen.js';
 import { PackagesScreen } from '../packages/PackagesScreen.js';
 import { WhatChangedScreen } from '../packages/WhatChangedScreen.js';
@@ -45,7 +45,7 @@ export const DETAIL_SCREENS = {
   Search: SearchScreen,
   TabOrder: TabOrderScreen,
   CrewRest: CrewRestScreen,
-  DutyHistory: DutyHistoryScreen,
+  DutyTotals: DutyTotalsScreen,
   Pairing: PairingScreen,
   Server: ServerScreen,
   VersionRecord: VersionRecordScreen,

@@ -3,24 +3,23 @@ import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { formatTimeRange } from '../../domain/crewRest/rotations.js';
 import { getActualReportAt } from '../../domain/ftl/delayedReporting.js';
+import { getWorkStartAt } from '../../domain/ftl/dutyTimes.js';
 import { isSectorEmpty } from '../../domain/ftl/sectors.js';
 import { listAlarmChanges } from '../../domain/share/alarmChanges.js';
-import { formatClockTime, formatUtcTime } from '../../domain/time/formatTime.js';
+import { formatUtcTime } from '../../domain/time/formatTime.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { selectCrewRest } from '../../store/crewRest/crewRestSelectors.js';
-import { selectDuty } from '../../store/ftl/dutySlice.js';
-import { formatDay, PILOT_COUNT_LABELS } from '../ftl/dutyText.js';
-import { useEntryZone } from '../ftl/useEntryZone.js';
+import { selectReplacedCrewRest, selectReplacedDuty } from '../../store/share/shareSelectors.js';
+import { PILOT_COUNT_LABELS } from '../ftl/dutyText.js';
+import { useDutyClocks } from '../ftl/useDutyClocks.js';
 import { SummaryList } from './SummaryList.js';
 
 function ReplacedDutyBanner({ duty }) {
-  const { offsetMinutes, formatTime } = useEntryZone(duty);
-  const reportText = `${formatDay(duty.reportAt, offsetMinutes)}, ${formatTime(duty.reportAt)}`;
+  const { report } = useDutyClocks({ duty });
   return (
     <Banner
-      title="Replaces your open duty"
-      message={`Report ${reportText}. To keep it in your history, close that duty first.`}
+      title="Replaces your duty"
+      message={`Report ${report.formatDayAndTime(getWorkStartAt(duty))}.`}
     />
   );
 }
@@ -34,7 +33,7 @@ function describeAlarmChange({ crewLabel, alarmAt, nextAlarmAt }) {
 
 function ReplacedRestBanner({ receivedPeriods }) {
   const now = useCurrentTime(MINUTE_MS);
-  const crewRest = useSelector(selectCrewRest);
+  const crewRest = useSelector(selectReplacedCrewRest);
   if (crewRest.periods.length === 0) return null;
 
   const sentences = listAlarmChanges(crewRest, receivedPeriods, now).map(describeAlarmChange);
@@ -49,8 +48,8 @@ function ReplacedRestBanner({ receivedPeriods }) {
 }
 
 function DutySummary({ duty }) {
-  const { offsetMinutes, fullLabel } = useEntryZone(duty);
-  const formatTime = (instant) => (instant ? formatClockTime(instant, offsetMinutes) : 'not set');
+  const { report: clock } = useDutyClocks({ duty });
+  const formatTime = (instant) => (instant ? clock.formatClock(instant) : 'not set');
   const sectorRows = duty.sectors.map((sector, index) => ({
     label: sector.isPositioning ? `Sector ${index + 1}, positioning` : `Sector ${index + 1}`,
     value: isSectorEmpty(sector)
@@ -60,7 +59,7 @@ function DutySummary({ duty }) {
 
   return (
     <SummaryList
-      title={`${formatDay(duty.reportAt, offsetMinutes)} · ${fullLabel}`}
+      title={`${clock.formatDay(getWorkStartAt(duty))} · ${clock.fullLabel}`}
       rows={[
         { label: 'Report', value: formatTime(duty.reportAt) },
         duty.delay && { label: 'Delayed to', value: formatTime(getActualReportAt(duty)) },
@@ -73,7 +72,7 @@ function DutySummary({ duty }) {
 
 /** A received duty and crew rest, below what accepting them replaces. */
 export function DutyOffer({ offer: { duty, periods } }) {
-  const ownDuty = useSelector(selectDuty);
+  const ownDuty = useSelector(selectReplacedDuty);
   const periodRows = periods.map((period) => ({
     label: period.crewLabel,
     value: formatTimeRange(period),

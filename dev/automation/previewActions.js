@@ -73,3 +73,9 @@ export async function loadSampleHandbook(page) {
   await pressText(page, 'X-SAMB');
   await getText(page, 'EMERGENCY EVACUATION').waitFor();
 }
+
+/** Answers the FTL tab's first two questions. Without a duty, the report editor then opens. */
+export async function answerDutySetup(page) {
+  await pressButton(page, 'Flight crew');
+  await pressButton(page, /^On .* time$/);
+}

@@ -1,4 +1,5 @@
 import { createCrypto } from '../../services/crypto.js';
+import { createDeviceTimeZone } from '../../services/deviceTimeZone.js';
 import { createLogger } from '../../services/logger.js';
 import { createFakeHaptics } from '../../test/fakes/haptics.js';
 import { createFakeKeepAwake } from '../../test/fakes/keepAwake.js';
@@ -33,6 +34,7 @@ export function createBrowserServices() {
     crypto: createCrypto(() => browserCryptoModule),
     filePicker: createBrowserFilePicker(),
     fileStorage,
+    deviceTimeZone: createDeviceTimeZone(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     liveActivity: createFakeLiveActivity(),

@@ -1,7 +1,10 @@
 // The table is large: nothing that launch evaluates may import this module.
+import { normalizeText } from '../qrh/searchText.js';
+import { formatZoneCity } from '../time/timeZones.js';
 import airportTable from './airportTable.json' with { type: 'json' };
 
 let airportsByCode = null;
+let searchIndex = null;
 
 /** Each row of the table is "IATA ICAO Name". */
 function getAirportsByCode() {
@@ -36,4 +39,26 @@ export function parseRoute(text) {
   const word = words.find((candidate) => !/^[a-z][a-z\d]{2,3}$/i.test(candidate));
   if (word) return { failure: { code: 'airportCodeInvalid', word } };
   return { codes: words.map(normaliseAirportCode) };
+}
+
+const MAX_MATCH_COUNT = 8;
+
+/** The `airports` whose code or name, and the `timeZones` whose city, match `query`. */
+export function searchLocations(query) {
+  const words = ` ${normalizeText(query)}`;
+  searchIndex ??= [...new Set(getAirportsByCode().values())].map((airport) => ({
+    airport,
+    name: ` ${normalizeText(airport.name)}`,
+  }));
+  const namedAirports = searchIndex
+    .filter(({ name }) => name.includes(words))
+    .map(({ airport }) => airport);
+  const airports = new Set([findAirport(query.trim()), ...namedAirports].filter(Boolean));
+  const timeZones = Object.keys(airportTable.rowsByTimeZone).filter((timeZone) =>
+    ` ${normalizeText(formatZoneCity(timeZone))}`.includes(words),
+  );
+  return {
+    airports: [...airports].slice(0, MAX_MATCH_COUNT),
+    timeZones: timeZones.slice(0, MAX_MATCH_COUNT),
+  };
 }

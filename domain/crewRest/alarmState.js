@@ -38,14 +38,22 @@ export function getAlarmState(period, { restAlertMinutes, alarmStatus, now }) {
 }
 
 /** Returns the period whose pending alarm a change has removed with it or moved into the past. */
-export function findPeriodWithDroppedAlarm(previousCrewRest, crewRest, now) {
-  const listPendingPeriods = ({ periods, restAlertMinutes }) =>
-    periods.filter((period) => getAlarmAt(period, restAlertMinutes) > now);
-  const pendingIds = listPendingPeriods(crewRest).map(({ id }) => id);
-  return listPendingPeriods(previousCrewRest).find(
-    ({ id, alarmOn }) => alarmOn && !pendingIds.includes(id),
+export function findPeriodWithDroppedAlarm(previousCrewRests, crewRests, now) {
+  const listPeriodsWithAlarm = (rests) =>
+    rests.flatMap(({ periods, restAlertMinutes }) =>
+      periods.filter((period) => period.alarmOn && getAlarmAt(period, restAlertMinutes) > now),
+    );
+  const pendingIds = listPeriodsWithAlarm(crewRests).map(({ id }) => id);
+  const isSwitchedOff = ({ id, endAt }) =>
+    crewRests.some(({ periods }) =>
+      periods.some((period) => period.id === id && period.endAt === endAt && !period.alarmOn),
+    );
+  return listPeriodsWithAlarm(previousCrewRests).find(
+    (period) => !pendingIds.includes(period.id) && !isSwitchedOff(period),
   );
 }
 
 export const isNudgeBlocked = ({ results }) =>
-  results.some(({ id, status }) => id === NUDGE_ID && ['denied', 'failed'].includes(status));
+  results.some(
+    ({ id, status }) => id.startsWith(NUDGE_ID) && ['denied', 'failed'].includes(status),
+  );

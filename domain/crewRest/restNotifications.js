@@ -9,7 +9,8 @@ export const TEST_ALARM_ID = 'testAlarm';
 export const NUDGE_ID = `${REST_ID_PREFIX}nudge`;
 export const NUDGE_TITLE = 'Crew rest starts in 1 minute';
 
-export const getAlarmId = (period) => `${REST_ID_PREFIX}alarm/${period.id}`;
+// Periods of different duties have the same ids.
+export const getAlarmId = (period) => `${REST_ID_PREFIX}alarm/${period.id}/${period.endAt}`;
 
 export const getAlarmAt = (period, restAlertMinutes) => period.endAt - restAlertMinutes * MINUTE_MS;
 
@@ -28,7 +29,7 @@ export function listRestNotifications(crewRest) {
   const nudgeAt = getNudgeAt(crewRest);
   if (nudgeAt === null) return alarms;
   const nudge = {
-    id: NUDGE_ID,
+    id: `${NUDGE_ID}/${nudgeAt}`,
     firesAt: nudgeAt,
     kind: 'alert',
     title: NUDGE_TITLE,

@@ -1,5 +1,4 @@
 import { addMinutes, getMinutesBetween } from '../time/intervals.js';
-import { mapInstants } from '../time/mapInstants.js';
 import { resolveFdpStart } from './delayedReporting.js';
 import { applyFdpOptions } from './fdpOptions.js';
 import { calculateStandbyLimits } from './standby.js';
@@ -54,13 +53,28 @@ function findBasicCell(context) {
 }
 
 function calculateMargin(limitAt, plannedOnBlocksAt) {
-  if (plannedOnBlocksAt === null) return NO_MARGIN;
+  if (!Number.isFinite(plannedOnBlocksAt)) return NO_MARGIN;
   const marginMinutes = getMinutesBetween(plannedOnBlocksAt, limitAt);
   if (marginMinutes < 0) return { marginMinutes, marginStatus: 'red' };
   return { marginMinutes, marginStatus: marginMinutes < GREEN_MARGIN_MINUTES ? 'amber' : 'green' };
 }
 
-function calculateLimits(partialInput) {
+function canReadTables({ acclimatisation, referenceZone, lookupInstants, sectorCount }) {
+  const hasReferenceZone = typeof referenceZone === 'string' || Number.isFinite(referenceZone);
+  return (
+    [...lookupInstants, sectorCount].every(Number.isFinite) &&
+    (acclimatisation === 'acclimatised'
+      ? hasReferenceZone
+      : acclimatisation in UNKNOWN_STATE_TABLES)
+  );
+}
+
+/**
+ * Calculates the maximum flight duty period by the procedure in docs/duty-rules.md.
+ * `reportAt`, `sectorCount` and either `referenceTimeZone` or `referenceOffsetMinutes` are required.
+ * Besides the limits and the rejection `codes`, the result holds each intermediate value.
+ */
+export function calculateFdp(partialInput) {
   const input = { ...DEFAULT_INPUT, ...partialInput };
   const { fdpStartAt, lookupInstants, delayRule } = resolveFdpStart(input);
   const { cabinCreditMinutes, codes } = calculateCabinCredit(input);
@@ -68,13 +82,15 @@ function calculateLimits(partialInput) {
     ...input,
     fdpStartAt,
     cabinCreditMinutes,
+    referenceZone: input.referenceTimeZone ?? input.referenceOffsetMinutes ?? null,
     lookupInstants: lookupInstants.map((instant) => addMinutes(instant, cabinCreditMinutes)),
   };
+  const refuseLimit = (code) => ({ ...NO_LIMIT, fdpStartAt, codes: [...codes, code] });
+  if (!Number.isFinite(fdpStartAt) || !canReadTables(context))
+    return refuseLimit('input_incomplete');
 
   const { lookupAt, minutes: basicFdpMinutes } = findBasicCell(context);
-  if (basicFdpMinutes === null) {
-    return { ...NO_LIMIT, fdpStartAt, codes: [...codes, 'sector_count_not_allowed'] };
-  }
+  if (basicFdpMinutes === null) return refuseLimit('sector_count_not_allowed');
 
   const options = applyFdpOptions({ ...context, basicFdpMinutes });
   const { appliedOption, fdpMinutes, cabinMaxMinutes } = options;
@@ -88,6 +104,7 @@ function calculateLimits(partialInput) {
 
   const maxFdpMinutes = applyLimits(fdpMinutes + cabinCreditMinutes);
   const limitAt = addMinutes(fdpStartAt, maxFdpMinutes);
+  if (!Number.isFinite(limitAt)) return refuseLimit('input_incomplete');
 
   // ORO.FTL.205(f): discretion adds to neither a planned extension nor the cabin credit.
   const { maxIncreaseMinutes, maxIncreaseAugmentedMinutes } = tables.commanderDiscretion;
@@ -113,17 +130,4 @@ function calculateLimits(partialInput) {
     discretionBaseMinutes,
     discretionMinutes,
   };
-}
-
-/**
- * Calculates the maximum flight duty period by the procedure in docs/duty-rules.md.
- * `reportAt`, `referenceOffsetMinutes` and `sectorCount` are required. Besides the limits and the
- * rejection `codes`, the result holds each intermediate value.
- *
- * Instants are epoch milliseconds or ISO 8601 text; the result uses the form of `reportAt`.
- */
-export function calculateFdp(input) {
-  if (typeof input.reportAt !== 'string') return calculateLimits(input);
-  const result = calculateLimits(mapInstants(input, Date.parse));
-  return mapInstants(result, (instant) => new Date(instant).toISOString().replace('.000Z', 'Z'));
 }

@@ -1,35 +1,26 @@
-// A date is a "YYYY-MM-DD" string without a time zone, so dates compare as strings.
-import { addMinutes } from '../time/intervals.js';
+// A date is "YYYY-MM-DD" and a month "YYYY-MM", without a time zone, so they compare as strings.
+// A day index counts days since 1970-01-01; sums over many days use it for speed.
+import { getWallTime } from '../time/timeZones.js';
 import { DAY_MS } from '../time/units.js';
 
-export const getCalendarDate = (instant, offsetMinutes = 0) =>
-  new Date(addMinutes(instant, offsetMinutes)).toISOString().slice(0, 10);
+export const getDayIndex = (instant, zone) => Math.floor(getWallTime(instant, zone) / DAY_MS);
 
-export const addDays = (date, dayCount) => getCalendarDate(Date.parse(date) + dayCount * DAY_MS);
+/** The day index of a date, or of the first day of a month. */
+export const parseDayIndex = (date) => Date.parse(date) / DAY_MS;
 
-export const getInstantOnDate = (date, minuteOfDay, offsetMinutes) =>
-  addMinutes(Date.parse(date), minuteOfDay - offsetMinutes);
+export const formatDayIndex = (dayIndex) => new Date(dayIndex * DAY_MS).toISOString().slice(0, 10);
 
-/** Every range of `dayCount` consecutive days that contains `date`. */
-export const listDayRanges = (date, dayCount) =>
-  Array.from({ length: dayCount }, (_, index) => ({
-    firstDate: addDays(date, index - dayCount + 1),
-    lastDate: addDays(date, index),
-  }));
+export const addDays = (date, dayCount) => formatDayIndex(parseDayIndex(date) + dayCount);
 
-/** Every range of `monthCount` consecutive calendar months that contains `date`. */
-export function listMonthRanges(date, monthCount) {
-  const [year, month] = date.split('-').map(Number);
-  return Array.from({ length: monthCount }, (_, index) => ({
-    firstDate: getCalendarDate(Date.UTC(year, month + index - monthCount, 1)),
-    lastDate: getCalendarDate(Date.UTC(year, month + index, 0)),
-  }));
+export const getMonthOfDate = (date) => date.slice(0, 7);
+
+export function addMonths(month, monthCount) {
+  const [year, monthNumber] = month.split('-').map(Number);
+  return new Date(Date.UTC(year, monthNumber - 1 + monthCount)).toISOString().slice(0, 7);
 }
 
-export function getYearRange(date) {
-  const [year] = date.split('-');
-  return { firstDate: `${year}-01-01`, lastDate: `${year}-12-31` };
+export function listDatesOfMonth(month) {
+  const firstDay = parseDayIndex(month);
+  const length = parseDayIndex(addMonths(month, 1)) - firstDay;
+  return Array.from({ length }, (_, index) => formatDayIndex(firstDay + index));
 }
-
-export const filterByDateRange = (records, { firstDate, lastDate }) =>
-  records.filter(({ date }) => date >= firstDate && date <= lastDate);

@@ -1,16 +1,12 @@
-import { getMinutesBetween } from '../time/intervals.js';
-import { getZoneOffsetMinutes } from '../time/timeZones.js';
-import { resolveAcclimatisation } from './acclimatisation.js';
-import { buildFdpInput, buildSplitDuty, MINIMUM_IN_FLIGHT_REST } from './buildFdpInput.js';
+import { addMinutes, getMinutesBetween } from '../time/intervals.js';
 import { calculateFdp } from './calculateFdp.js';
-import { getCalendarDate } from './calendarDates.js';
-import { checkHistoryLimits } from './checkHistoryLimits.js';
-import { getActualReportAt, resolveFdpStart } from './delayedReporting.js';
-import { countExtensions } from './history.js';
-import { calculateRestAfterDuty } from './minimumRest.js';
-import { findLastOperatedIndex } from './sectors.js';
-import { findPreviousTime, getOnBlocksIndex } from './sectorTimes.js';
-import tables from './tables.json' with { type: 'json' };
+import { evaluateRoster } from './checkRoster.js';
+import { getDelayMinutes, restoreSchedule } from './delays.js';
+import { compareDuties } from './dutyTimes.js';
+import { calculateRestAfter } from './restAfterDuty.js';
+import { buildSplitDuty, MINIMUM_IN_FLIGHT_REST } from './rules/buildFdpInput.js';
+import { listCumulativeTotals } from './rules/cumulativeLimits.js';
+import { canJoin } from './rules/dutyPeriods.js';
 
 /** The limit that `request` for `option` would give, or the code that rejects it. */
 function previewOption(input, option, request) {
@@ -19,94 +15,112 @@ function previewOption(input, option, request) {
   return { code, limitAt: code ? null : limitAt };
 }
 
-function previewSplitDuty(duty, input) {
-  const request = input.splitDuty ?? buildSplitDuty(duty, 'suitable');
-  return request
-    ? previewOption(input, 'splitDuty', request)
-    : { code: 'split_break_too_short', limitAt: null };
+function previewOptions(duty, input) {
+  const splitDuty = input.splitDuty ?? buildSplitDuty(duty, 'suitable');
+  const minimumRest = { ...input.inFlightRest, ...MINIMUM_IN_FLIGHT_REST };
+  return {
+    extension: previewOption(input, 'plannedExtension', true),
+    splitDuty: splitDuty
+      ? previewOption(input, 'splitDuty', splitDuty)
+      : { code: 'split_break_too_short', limitAt: null },
+    // The limit that the minimum in-flight rest would give while none is planned.
+    limitWithRestAt:
+      input.inFlightRest?.isPlanned === false
+        ? previewOption(input, 'inFlightRest', minimumRest).limitAt
+        : null,
+  };
 }
 
-/** The limit that the minimum in-flight rest would give while none is planned, otherwise null. */
-function previewUnplannedRest(duty, input, plannedRest) {
-  const ownRestMinutes =
-    duty.crewType === 'CC'
-      ? plannedRest.cabinRestMinutes
-      : (plannedRest.landingPilotRestMinutes ?? plannedRest.reliefPilotRestMinutes);
-  if (!input.inFlightRest || ownRestMinutes !== null) return null;
-  return previewOption(input, 'inFlightRest', { ...input.inFlightRest, ...MINIMUM_IN_FLIGHT_REST })
-    .limitAt;
+/** The cumulative limits that the duty keeps now, but would exceed by running to its FDP limit. */
+function listLimitsAtRisk({ duty, endAt, limitAt }, totals) {
+  const addedMinutes = getMinutesBetween(endAt, addMinutes(limitAt, duty.postFlightMinutes));
+  return totals
+    .filter(
+      ({ field, leftMinutes }) =>
+        field === 'dutyMinutes' && leftMinutes >= 0 && leftMinutes < addedMinutes,
+    )
+    .map(({ rule }) => rule);
 }
 
-/** CS FTL.1.225(b)(1). */
-function exceedsStandbyDuration(duty) {
-  if (duty.standby?.type !== 'other') return false;
-  return (
-    getMinutesBetween(duty.standby.startAt, getActualReportAt(duty)) >
-    tables.standby.other.maxDurationMinutes
+/** The findings of the next duty, and those of any later duty that only this one's delay causes. */
+function listLaterFindings(roster, index) {
+  const { duties, results, context } = roster;
+  const duty = duties[index];
+  const isDelayed = duty.sectors.some((sector) => getDelayMinutes(sector) !== 0);
+  const scheduledDuty = { ...duty, sectors: restoreSchedule(duty.sectors) };
+  const scheduledResults = isDelayed
+    ? evaluateRoster(duties.with(index, scheduledDuty), context.settings, roster).results
+    : results;
+
+  return results.slice(index + 1).flatMap((result, offset) =>
+    result.findings
+      .map((finding) => ({
+        result,
+        finding,
+        isCausedByDelay: !scheduledResults[index + 1 + offset].violations.includes(finding.rule),
+      }))
+      .filter(
+        ({ finding, isCausedByDelay }) =>
+          finding.rule !== 'overlap' && (offset === 0 || isCausedByDelay),
+      ),
   );
 }
 
-/** Without the last on-blocks there is no margin, but an earlier time can already be too late. */
-function isIncompleteDutyPastLimit(duty, { limitAt, marginMinutes }) {
-  if (limitAt === null || marginMinutes !== null) return false;
-  return findPreviousTime(duty, getOnBlocksIndex(findLastOperatedIndex(duty.sectors))) > limitAt;
+/** The totals of each limit, for whichever of the duty's `days` has the highest. */
+function listHighestTotals(ledger, days) {
+  const [firstTotals, lastTotals] = [days[0], days.at(-1)].map(({ day }) =>
+    listCumulativeTotals(ledger, day),
+  );
+  return firstTotals.map((total, index) => ({
+    ...(lastTotals[index].totalMinutes > total.totalMinutes ? lastTotals[index] : total),
+    missing: total.missing,
+  }));
 }
 
-/**
- * Every result of a stored duty. Returns null while the user must confirm a received duty or give
- * their state of acclimatisation.
- */
-export function evaluateDuty({ duty, history, plannedRest, homeBaseTimeZone, hasFrm }) {
-  const getHomeBaseOffsetMinutes = (instant) =>
-    homeBaseTimeZone ? getZoneOffsetMinutes(homeBaseTimeZone, instant) : duty.localOffsetMinutes;
-  const homeBaseOffsetMinutes = getHomeBaseOffsetMinutes(duty.reportAt);
-  const acclimatisation = resolveAcclimatisation(duty, homeBaseOffsetMinutes);
-  if (duty.needsConfirmation || acclimatisation === null) return null;
-
-  // A duty that is received again after it was closed must not count twice.
-  const otherRecords = history.filter((record) => record.dutyId !== duty.id);
-  // History is dated at home base: dates from several zones would shorten 7 consecutive days.
-  const dates = [resolveFdpStart(duty).fdpStartAt, findPreviousTime(duty)].map((instant) =>
-    getCalendarDate(instant, homeBaseOffsetMinutes),
-  );
-  const otherExtensionCountIn7Days = countExtensions(otherRecords, dates);
-  const input = buildFdpInput(duty, {
-    acclimatisation,
-    hasFrm,
-    plannedRest,
-    otherExtensionCountIn7Days,
-  });
-  const fdp = calculateFdp(input);
-  const historyChecks = checkHistoryLimits({
-    duty,
-    history: otherRecords,
-    homeBaseOffsetMinutes,
-    input,
-    fdp,
-  });
-  const violations = [
-    ...historyChecks.violations,
-    exceedsStandbyDuration(duty) && 'standbyDuration',
-    isIncompleteDutyPastLimit(duty, fdp) && 'sectorPastLimit',
-  ].filter(Boolean);
+/** The result of one duty of `roster`, from evaluateRoster, with everything that its screen explains. */
+export function evaluateDuty(roster, dutyId) {
+  const index = roster.duties.findLastIndex(({ id }) => id === dutyId);
+  const result = roster.results[index];
+  const period = roster.periods.findLast(({ firstEntry }) => firstEntry.dutyIndex <= index);
+  const { input, fdp, missing } = period.flightEntry?.dutyIndex === index ? period.flight : {};
+  const totals = listHighestTotals(roster.ledger, roster.daysByDuty[index]);
 
   return {
-    ...historyChecks,
-    homeBaseOffsetMinutes,
+    ...result,
+    ...(result.limitAt !== null && {
+      ...previewOptions(result.duty, input),
+      limitsAtRisk: listLimitsAtRisk(result, totals),
+    }),
     input,
     fdp,
-    violations,
-    status: violations.length > 0 ? 'red' : fdp.marginStatus,
-    extension: previewOption(input, 'plannedExtension', true),
-    splitDuty: previewSplitDuty(duty, input),
-    limitWithRestAt: previewUnplannedRest(duty, input, plannedRest),
-    rest: calculateRestAfterDuty(duty, {
-      getHomeBaseOffsetMinutes,
-      // A missing or outdated rest plan does not show that the crew took no in-flight rest.
-      afterInFlightRest:
-        fdp.appliedOption === 'inFlightRest' ||
-        fdp.rejections.inFlightRest === 'in_flight_rest_too_short',
-      afterPlannedExtension: fdp.appliedOption === 'plannedExtension',
-    }),
+    missingInput: missing,
+    acclimatisation: period.acclimatisation,
+    previousResult: roster.results[index - 1] ?? null,
+    rest: period.lastEntry.dutyIndex === index ? calculateRestAfter(period) : null,
+    isPeriodEnd: period.lastEntry.dutyIndex === index,
+    rotation: period.rotations.ended,
+    totals,
+    laterFindings: listLaterFindings(roster, index),
   };
+}
+
+/** The result of evaluateDuty that an unsaved `duty` would have after the earlier duties of `roster`. */
+export function previewDuty(roster, duty) {
+  const earlierDuties = roster.duties.filter(
+    (other) => other.id !== duty.id && compareDuties(other, duty) <= 0,
+  );
+  return evaluateDuty(
+    evaluateRoster([...earlierDuties, duty], roster.context.settings, roster),
+    duty.id,
+  );
+}
+
+/** The duty before that of `evaluation`, if the two can form one duty period; otherwise null. */
+export function findJoinableDuty(evaluation) {
+  const { previousResult, duty } = evaluation;
+  if (!previousResult || !canJoin(previousResult, evaluation)) return null;
+  const types = [previousResult.duty.type, duty.type];
+  return types.includes('reserve') || types.every((type) => type === 'flight')
+    ? null
+    : previousResult.duty;
 }

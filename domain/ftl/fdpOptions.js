@@ -9,8 +9,8 @@ import {
 import { findLowestCell } from './tableLookup.js';
 import tables from './tables.json' with { type: 'json' };
 
-const getWoclMinutes = (interval, offsetMinutes) =>
-  sumIntervalMinutes(listWindowOverlaps(interval, tables.wocl, offsetMinutes));
+const getWoclMinutes = (interval, zone) =>
+  sumIntervalMinutes(listWindowOverlaps(interval, tables.wocl, zone));
 
 /** CS FTL.1.205(c)(3). Returns null when the rest is below the first row. */
 function findCabinMaxMinutes({ cabinFacilityClass, cabinRestMinutes }) {
@@ -48,7 +48,7 @@ function evaluateInFlightRest({ inFlightRest, sectorCount, crewType }) {
 
 /** ORO.FTL.220 and CS FTL.1.220. */
 function evaluateSplitDuty(context, appliedOption) {
-  const { splitDuty, acclimatisation, referenceOffsetMinutes, basicFdpMinutes } = context;
+  const { splitDuty, acclimatisation, referenceZone, basicFdpMinutes } = context;
   const rules = tables.splitDuty;
   if (appliedOption) return { code: 'split_combination_not_allowed' };
   if (acclimatisation === 'unknown') return { code: 'split_requires_frm' };
@@ -64,8 +64,8 @@ function evaluateSplitDuty(context, appliedOption) {
   // Without a reference time, any break may overlap the WOCL.
   const needsSuitableAccommodation =
     breakMinutes >= rules.suitableAccommodationFromBreakMinutes ||
-    referenceOffsetMinutes === null ||
-    getWoclMinutes({ startAt, endAt }, referenceOffsetMinutes) > 0;
+    referenceZone === null ||
+    getWoclMinutes({ startAt, endAt }, referenceZone) > 0;
   if (needsSuitableAccommodation && splitDuty.accommodation !== 'suitable') {
     return { code: 'split_suitable_accommodation_required' };
   }
@@ -77,7 +77,7 @@ function evaluateSplitDuty(context, appliedOption) {
 
 /** ORO.FTL.205(d) and CS FTL.1.205(b). */
 function evaluatePlannedExtension(context, appliedOption) {
-  const { fdpStartAt, cabinCreditMinutes, referenceOffsetMinutes } = context;
+  const { fdpStartAt, cabinCreditMinutes, referenceZone } = context;
   const rules = tables.plannedExtension;
   if (appliedOption) return { code: 'extension_combination_not_allowed' };
   if (context.acclimatisation !== 'acclimatised') {
@@ -91,7 +91,7 @@ function evaluatePlannedExtension(context, appliedOption) {
   if (fdpMinutes === null) return { code: 'extension_not_in_table' };
 
   const endAt = addMinutes(fdpStartAt, fdpMinutes + cabinCreditMinutes);
-  const woclMinutes = getWoclMinutes({ startAt: fdpStartAt, endAt }, referenceOffsetMinutes);
+  const woclMinutes = getWoclMinutes({ startAt: fdpStartAt, endAt }, referenceZone);
   const { maxSectorCount } = rules.woclSectorLimits.findLast(
     (row) => woclMinutes >= row.fromOverlapMinutes,
   );

@@ -1,4 +1,5 @@
 import { getStartOfDay } from '../time/clockTime.js';
+import { getWallTime, listWallTimeInstants } from '../time/timeZones.js';
 import { HOUR_MS } from '../time/units.js';
 
 const EDGE_PADDING = 18;
@@ -31,7 +32,7 @@ function separateLabels(markers, width) {
 }
 
 /** Maps instants to x positions. `markers` is `[{ label, instant }]`. */
-export function layOutTimeline({ startAt, endAt, offsetMinutes, width, markers }) {
+export function layOutTimeline({ startAt, endAt, zone, width, markers }) {
   const widthPerMs = (width - 2 * EDGE_PADDING) / (endAt - startAt);
   const getX = (instant) => EDGE_PADDING + (instant - startAt) * widthPerMs;
 
@@ -40,11 +41,12 @@ export function layOutTimeline({ startAt, endAt, offsetMinutes, width, markers }
     TICK_STEP_HOURS.find((hours) => hours >= minStepHours) ?? Math.ceil(minStepHours);
   const tickInstants = [];
   for (
-    let tickAt = getStartOfDay(startAt, offsetMinutes);
-    tickAt <= endAt;
-    tickAt += stepHours * HOUR_MS
+    let wallTime = getStartOfDay(getWallTime(startAt, zone));
+    wallTime <= getWallTime(endAt, zone);
+    wallTime += stepHours * HOUR_MS
   ) {
-    if (tickAt >= startAt) tickInstants.push(tickAt);
+    const [tickAt] = listWallTimeInstants(wallTime, zone);
+    if (tickAt >= startAt && getWallTime(tickAt, zone) === wallTime) tickInstants.push(tickAt);
   }
 
   const orderedMarkers = markers

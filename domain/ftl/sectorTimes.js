@@ -1,6 +1,6 @@
 // A duty's block times form one ascending sequence. `timeIndex` 0 is the first off-blocks, 1 the
 // first on-blocks, 2 the second off-blocks, and so on. A time that is not entered is null.
-import { getNextClockInstant } from '../time/intervals.js';
+import { getNextZonedInstant, getWallTime, listWallTimeInstants } from '../time/timeZones.js';
 import { HOUR_MS } from '../time/units.js';
 import { getActualReportAt } from './delayedReporting.js';
 
@@ -10,6 +10,8 @@ const MAX_INTERVAL_MS = 20 * HOUR_MS;
 export const getOffBlocksIndex = (sectorIndex) => 2 * sectorIndex;
 export const getOnBlocksIndex = (sectorIndex) => 2 * sectorIndex + 1;
 export const getSectorIndex = (timeIndex) => Math.floor(timeIndex / 2);
+
+export const isOnBlocksIndex = (timeIndex) => timeIndex % 2 === 1;
 
 export const listSectorTimes = (sectors) =>
   sectors.flatMap((sector) => [sector.offBlocksAt, sector.onBlocksAt]);
@@ -32,38 +34,15 @@ export function getSectorBounds(duty, sector) {
   return { startAt, endAt };
 }
 
-const mapSectorTimes = (sectors, mapTime) =>
-  sectors.map((sector, index) => ({
-    ...sector,
-    offBlocksAt: mapTime(sector.offBlocksAt, getOffBlocksIndex(index)),
-    onBlocksAt: mapTime(sector.onBlocksAt, getOnBlocksIndex(index)),
-  }));
-
-export const shiftSectorTimes = (sectors, { firstTimeIndex, shiftMs }) =>
-  mapSectorTimes(sectors, (instant, index) =>
-    isEntered(instant) && index >= firstTimeIndex ? instant + shiftMs : instant,
-  );
-
-export const clearSectorTimes = (sectors, { firstTimeIndex }) =>
-  mapSectorTimes(sectors, (instant, index) => (index >= firstTimeIndex ? null : instant));
-
-/**
- * Dates a typed clock time against the previous time. Returns null when it is out of order.
- * When it passes a later time, `conflict` is `{ firstTimeIndex, shiftMs }` and `sectors` must go
- * through shiftSectorTimes or clearSectorTimes before they are stored.
- */
-export function enterSectorTime(duty, { timeIndex, minuteOfDay, offsetMinutes }) {
+/** Dates a typed clock time against the previous time. Returns null when it is out of order. */
+export function resolveSectorTime(duty, { timeIndex, minuteOfDay, zone }) {
   const previousAt = findPreviousTime(duty, timeIndex);
-  const enteredAt = getNextClockInstant(previousAt, minuteOfDay, offsetMinutes);
-  if (enteredAt - previousAt > MAX_INTERVAL_MS) return null;
-
-  const sectors = mapSectorTimes(duty.sectors, (instant, index) =>
-    index === timeIndex ? enteredAt : instant,
-  );
-  const nextAt = findFirstTime(sectors, timeIndex + 1);
-  if (nextAt === null || enteredAt <= nextAt) return { enteredAt, sectors, conflict: null };
-
-  // Shifting by the whole delay preserves the later block times and turnarounds.
-  const shiftMs = enteredAt - (listSectorTimes(duty.sectors)[timeIndex] ?? nextAt);
-  return { enteredAt, sectors, conflict: { firstTimeIndex: timeIndex + 1, shiftMs } };
+  // The first time of a duty without a report stays within half a day of its old value.
+  const anchorAt = previousAt ?? findFirstTime(duty.sectors) - 12 * HOUR_MS;
+  const enteredAt = getNextZonedInstant(anchorAt, minuteOfDay, zone);
+  if (previousAt !== null && enteredAt - previousAt > MAX_INTERVAL_MS) return null;
+  // Of a clock time that the end of summer time repeats, the later one has the smaller margin.
+  return isOnBlocksIndex(timeIndex)
+    ? listWallTimeInstants(getWallTime(enteredAt, zone), zone).at(-1)
+    : enteredAt;
 }

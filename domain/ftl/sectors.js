@@ -3,6 +3,8 @@ import { getMinutesBetween } from '../time/intervals.js';
 /** The tables end at 10 operated sectors; the rest leaves room for positioning. */
 export const MAX_SECTOR_COUNT = 12;
 
+export const hasSectors = ({ type }) => type === 'flight' || type === 'positioning';
+
 export const hasSectorTimes = (sector) => sector.offBlocksAt !== null && sector.onBlocksAt !== null;
 
 export const isSectorEmpty = (sector) => sector.offBlocksAt === null && sector.onBlocksAt === null;

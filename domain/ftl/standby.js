@@ -5,19 +5,19 @@ import tables from './tables.json' with { type: 'json' };
 const { airport: AIRPORT_RULES, other: OTHER_RULES } = tables.standby;
 
 /** Standby that starts at night counts from the earlier of 07:00 and the first contact. */
-function getCountedStartAt({ startAt, contactAt }, referenceOffsetMinutes) {
-  if (!contactAt || referenceOffsetMinutes === null) return startAt;
+function getCountedStartAt({ startAt, contactAt }, referenceZone) {
+  if (!contactAt || referenceZone === null) return startAt;
   const [night] = listWindowOverlaps(
     { startAt, endAt: contactAt },
     OTHER_RULES.nightWindow,
-    referenceOffsetMinutes,
+    referenceZone,
   );
   return night?.startAt === startAt ? night.endAt : startAt;
 }
 
 /** CS FTL.1.225. `standbyCapMinutes` is the FDP left under the combined limit, or null. */
 export function calculateStandbyLimits(context, appliedOption) {
-  const { standby, fdpStartAt, referenceOffsetMinutes } = context;
+  const { standby, fdpStartAt, referenceZone } = context;
   if (!standby) return { standbyMinutes: 0, standbyReductionMinutes: 0, standbyCapMinutes: null };
 
   if (standby.type === 'airport') {
@@ -36,7 +36,7 @@ export function calculateStandbyLimits(context, appliedOption) {
   }
 
   const standbyMinutes = getMinutesBetween(
-    getCountedStartAt(standby, referenceOffsetMinutes),
+    getCountedStartAt(standby, referenceZone),
     getActualReportAt(context),
   );
   const thresholdMinutes = ['inFlightRest', 'splitDuty'].includes(appliedOption)

@@ -1,4 +1,4 @@
-import { getMinuteOfDay } from '../time/intervals.js';
+import { getZonedMinuteOfDay } from '../time/timeZones.js';
 
 function isInClockBand({ fromMinute, toMinute }, minuteOfDay) {
   return fromMinute <= toMinute
@@ -10,10 +10,10 @@ function isInClockBand({ fromMinute, toMinute }, minuteOfDay) {
  * Returns the lowest cell of `table` among `lookupInstants`, as `{ lookupAt, minutes }`.
  * `minutes` is null for a cell that is not allowed, which counts as the lowest.
  */
-export function findLowestCell(table, { lookupInstants, referenceOffsetMinutes, sectorCount }) {
+export function findLowestCell(table, { lookupInstants, referenceZone, sectorCount }) {
   return lookupInstants
     .map((lookupAt) => {
-      const minuteOfDay = getMinuteOfDay(lookupAt, referenceOffsetMinutes);
+      const minuteOfDay = getZonedMinuteOfDay(lookupAt, referenceZone);
       const { maxFdpMinutes } = table.bands.find((band) => isInClockBand(band, minuteOfDay));
       return { lookupAt, minutes: maxFdpMinutes[sectorCount - 1] ?? null };
     })

@@ -2,15 +2,15 @@ import { object } from 'yup';
 import { findCrewId, REST_CREWS } from '../crewRest/restCrews.js';
 import { listRotationTimes } from '../crewRest/rotations.js';
 import { getActualReportAt } from '../ftl/delayedReporting.js';
-import { findReportError } from '../ftl/reportTimes.js';
+import { findReportFailure } from '../ftl/reportTimes.js';
 import { listSectorTimes } from '../ftl/sectorTimes.js';
 import { createEnumSchema } from '../schemaFields.js';
-import { DAY_MS } from '../time/units.js';
+import { DAY_MS, MINUTE_MS } from '../time/units.js';
 import { dutyPayloadSchema } from './dutySchema.js';
 import { findVersionError, matchesSchema, readDeviceName, versionSchema } from './payloadFields.js';
 
 const PAYLOAD_TYPE = 'crosscheck.duty';
-const PAYLOAD_VERSION = 1;
+const PAYLOAD_VERSION = 2;
 // Far above any real duty. It bounds the calculations that iterate over days or minutes.
 const MAX_SPAN_MS = 7 * DAY_MS;
 
@@ -25,10 +25,16 @@ const isValidSequence = (instants) =>
 
 function isDutyConsistent(duty) {
   const { standby, sectors } = duty;
-  const instants = [standby?.startAt, getActualReportAt(duty), ...listSectorTimes(sectors)];
+  const instants = [
+    standby?.startAt,
+    getActualReportAt(duty),
+    ...listSectorTimes(sectors),
+    duty.endAt,
+  ];
   return (
-    !findReportError(duty) &&
+    !findReportFailure(duty) &&
     isValidSequence(instants.filter(Number.isFinite)) &&
+    instants.every((instant) => !instant || instant % MINUTE_MS === 0) &&
     hasUniqueIds(sectors) &&
     sectors.filter((sector) => sector.carriesCrewRest).length <= 1
   );
@@ -40,7 +46,8 @@ const arePeriodsConsistent = (periods) =>
   periods.every(({ startAt, endAt }) => startAt < endAt) &&
   periods.every(({ role }) => REST_CREWS[findCrewId(periods)].roles.includes(role));
 
-const omitPersonalFields = ({ crewType, needsConfirmation, ...sharedFields }) => sharedFields;
+const omitPersonalFields = ({ crewType, needsConfirmation, restPlan, ...sharedFields }) =>
+  sharedFields;
 const omitAlarm = ({ alarmOn, ...sharedFields }) => sharedFields;
 
 export const buildDutyInfo = ({ id, name }) => ({ v: PAYLOAD_VERSION, id, name });

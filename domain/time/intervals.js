@@ -1,5 +1,6 @@
 import { getStartOfDay } from './clockTime.js';
-import { DAY_MS, MINUTE_MS } from './units.js';
+import { getWallTime, listWallTimeInstants } from './timeZones.js';
+import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY } from './units.js';
 
 export const addMinutes = (instant, minutes) => instant + minutes * MINUTE_MS;
 
@@ -21,11 +22,17 @@ export function getPreviousClockInstant(anchorAt, minuteOfDay, offsetMinutes) {
 }
 
 /** The parts of an interval that lie within a daily window, which may wrap past midnight. */
-export function listWindowOverlaps({ startAt, endAt }, dailyWindow, offsetMinutes) {
+export function listWindowOverlaps({ startAt, endAt }, { startMinute, endMinuteExclusive }, zone) {
+  const endMinute = endMinuteExclusive + (endMinuteExclusive > startMinute ? 0 : MINUTES_PER_DAY);
+  const lastWallTime = getWallTime(endAt, zone);
   const overlaps = [];
-  for (let dayAt = getStartOfDay(startAt, offsetMinutes) - DAY_MS; dayAt < endAt; dayAt += DAY_MS) {
-    const opensAt = addMinutes(dayAt, dailyWindow.startMinute);
-    const closesAt = getNextClockInstant(opensAt, dailyWindow.endMinuteExclusive, offsetMinutes);
+  for (
+    let midnight = getStartOfDay(getWallTime(startAt, zone)) - DAY_MS;
+    midnight <= lastWallTime;
+    midnight += DAY_MS
+  ) {
+    const [opensAt] = listWallTimeInstants(addMinutes(midnight, startMinute), zone);
+    const [closesAt] = listWallTimeInstants(addMinutes(midnight, endMinute), zone);
     const overlap = { startAt: Math.max(startAt, opensAt), endAt: Math.min(endAt, closesAt) };
     if (overlap.startAt < overlap.endAt) overlaps.push(overlap);
   }

@@ -5,17 +5,20 @@ import {
   REST_ID_PREFIX,
   TEST_ALARM_ID,
 } from '../../domain/crewRest/restNotifications.js';
+import { DAY_MS } from '../../domain/time/units.js';
 import { reconcileNotifications } from '../notifications/reconcileNotifications.js';
 import { restAlarmsReconciled } from './alarmStatusSlice.js';
-import { selectCrewRest } from './crewRestSelectors.js';
-import { cruiseTimerArmed, restAlarmToggled } from './crewRestSlice.js';
+import { selectPendingCrewRests, selectRestPeriods } from './crewRestSelectors.js';
+import { changeCrewRest } from './crewRestThunks.js';
 
 export const reconcileRestAlarms =
   () =>
   async (dispatch, getState, { notificationGateway, logger }) => {
     const capabilities = await notificationGateway.getCapabilities();
     // Read after the await, so the last run in the queue always has the latest state.
-    const entries = listRestNotifications(selectCrewRest(getState()));
+    const entries = selectPendingCrewRests(getState(), Date.now() - DAY_MS).flatMap(
+      listRestNotifications,
+    );
     const results = await reconcileNotifications(
       { notificationGateway, logger },
       REST_ID_PREFIX,
@@ -27,15 +30,18 @@ export const reconcileRestAlarms =
 /** A refused request is stored too, so the alarm is set as soon as permission is granted. */
 export const toggleRestAlarm =
   (id, alarmOn) =>
-  async (dispatch, _getState, { notificationGateway }) => {
+  async (dispatch, getState, { notificationGateway }) => {
     if (alarmOn) await notificationGateway.requestPermission('alarm');
-    dispatch(restAlarmToggled({ id, alarmOn }));
+    const periods = selectRestPeriods(getState()).map((period) =>
+      period.id === id ? { ...period, alarmOn } : period,
+    );
+    dispatch(changeCrewRest({ periods }));
   };
 
 export const armCruiseTimer =
   () =>
   async (dispatch, _getState, { notificationGateway }) => {
-    dispatch(cruiseTimerArmed());
+    dispatch(changeCrewRest({ cruiseTimer: { isArmed: true } }));
     await notificationGateway.requestPermission('alert');
     await dispatch(reconcileRestAlarms());
   };

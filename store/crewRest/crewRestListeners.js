@@ -2,17 +2,17 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { findPeriodWithDroppedAlarm } from '../../domain/crewRest/alarmState.js';
 import { getNudgeAt, getTimerStartAt } from '../../domain/crewRest/cruiseTimer.js';
 import { buildRestActivity } from '../../domain/crewRest/restActivity.js';
-import { isDutyEnded } from '../ftl/dutySlice.js';
+import { dutiesChanged } from '../ftl/dutiesSlice.js';
 import { appBackgrounded, appClosed, isAppActivated } from '../lifecycleActions.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { reconcileRestAlarms } from './alarmThunks.js';
 import { createDeadlineTimer } from './createDeadlineTimer.js';
-import { selectCrewRest, selectRestPeriods } from './crewRestSelectors.js';
+import { selectAllCrewRests, selectPendingCrewRests } from './crewRestSelectors.js';
 import { crewRestSlice } from './crewRestSlice.js';
 
 // Matching actions instead of state changes lets a second press on a toggle retry a failed alarm.
-const isCrewRestAction = isAnyOf(...Object.values(crewRestSlice.actions));
-const needsDeviceUpdate = isAnyOf(isCrewRestAction, isDutyEnded, isAppActivated);
+const isCrewRestAction = isAnyOf(dutiesChanged, ...Object.values(crewRestSlice.actions));
+const needsDeviceUpdate = isAnyOf(isCrewRestAction, isAppActivated);
 const isAppDeactivated = isAnyOf(appBackgrounded, appClosed);
 
 function addAlarmListeners(startListening) {
@@ -22,11 +22,11 @@ function addAlarmListeners(startListening) {
   });
 
   startListening({
-    matcher: isAnyOf(isCrewRestAction, isDutyEnded),
+    matcher: isCrewRestAction,
     effect(_action, { dispatch, getOriginalState, getState }) {
       const period = findPeriodWithDroppedAlarm(
-        selectCrewRest(getOriginalState()),
-        selectCrewRest(getState()),
+        selectPendingCrewRests(getOriginalState(), Date.now()),
+        selectPendingCrewRests(getState(), Date.now()),
         Date.now(),
       );
       if (period) dispatch(noticeShown({ code: 'restAlarmDropped', crewLabel: period.crewLabel }));
@@ -42,10 +42,9 @@ function addNudgeListeners(startListening) {
     matcher: needsDeviceUpdate,
     effect(_action, { dispatch, getState, extra: { haptics } }) {
       clearDeadline();
-      const crewRest = selectCrewRest(getState());
-      const nudgeAt = getNudgeAt(crewRest);
-      if (nudgeAt === null || nudgeAt <= Date.now()) return;
-      setDeadline(nudgeAt, () => {
+      const crewRest = selectAllCrewRests(getState()).find((rest) => getNudgeAt(rest) > Date.now());
+      if (!crewRest) return;
+      setDeadline(getNudgeAt(crewRest), () => {
         if (Date.now() >= getTimerStartAt(crewRest)) return;
         haptics.playAlert();
         dispatch(noticeShown({ code: 'restStartsSoon' }));
@@ -69,7 +68,10 @@ function addLiveActivityListeners(startListening) {
   startListening({
     matcher: needsDeviceUpdate,
     effect: (_action, { getState, extra: { liveActivity } }) =>
-      updateLiveActivity(liveActivity, selectRestPeriods(getState())),
+      updateLiveActivity(
+        liveActivity,
+        selectPendingCrewRests(getState(), Date.now())[0]?.periods ?? [],
+      ),
   });
   startListening({ matcher: isAppDeactivated, effect: clearDeadline });
 }

@@ -1,18 +1,46 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { calculatePlannedRestMinutes } from '../../domain/crewRest/plannedRest.js';
-import { selectCrewRestSector, selectDuty } from '../ftl/dutySlice.js';
+import { selectDuties } from '../ftl/dutiesSlice.js';
+import { selectDuty, selectDutySelectedAt } from '../ftl/dutyViewSlice.js';
 
-export const selectCrewRest = (state) => state.crewRest;
-export const selectRestPeriods = (state) => state.crewRest.periods;
+export const selectUnassignedRest = (state) => state.crewRest;
 export const selectRestAlertMinutes = (state) => state.crewRest.restAlertMinutes;
 
-/** The periods with the duty and the sector that they are checked against. */
-export const selectRestPlan = createSelector(
-  [selectRestPeriods, selectDuty, selectCrewRestSector],
-  (periods, duty, sector) => ({ periods, duty, sector }),
+/** The duty whose rest is shown, or null for rest without a duty, which shows until it is over. */
+export function selectRestDuty(state) {
+  const duty = selectDuty(state);
+  const { periods } = selectUnassignedRest(state);
+  const hasUnassignedRest = periods.some(({ endAt }) => endAt > selectDutySelectedAt(state));
+  return duty?.type === 'flight' && !hasUnassignedRest ? duty : null;
+}
+
+/** The shown `{ periods, cruiseTimer, restAlertMinutes }`. */
+export const selectCrewRest = createSelector(
+  [selectUnassignedRest, (state) => selectRestDuty(state)?.restPlan],
+  (unassignedRest, restPlan) => ({ ...unassignedRest, ...restPlan }),
 );
 
-export const selectPlannedRestMinutes = createSelector(
-  [selectRestPlan],
-  calculatePlannedRestMinutes,
+export const selectRestPeriods = (state) => selectCrewRest(state).periods;
+
+/** Every crew rest that has periods, in the shape of selectCrewRest and in time order. */
+export const selectAllCrewRests = createSelector(
+  [selectUnassignedRest, selectDuties],
+  (unassignedRest, duties) =>
+    [unassignedRest, ...duties.map(({ restPlan }) => restPlan)]
+      .filter(({ periods }) => periods.length > 0)
+      .map((restPlan) => ({ ...unassignedRest, ...restPlan }))
+      .sort((first, second) => first.periods[0].startAt - second.periods[0].startAt),
+);
+
+/** The crew rests that are not over at `now`. */
+export const selectPendingCrewRests = (state, now) =>
+  selectAllCrewRests(state).filter(({ periods }) => periods.some(({ endAt }) => endAt > now));
+
+/** The shown periods with the duty and the sector that they are checked against. */
+export const selectRestPlan = createSelector(
+  [selectRestPeriods, selectRestDuty],
+  (periods, duty) => ({
+    periods,
+    duty,
+    sector: duty?.sectors.find((sector) => sector.carriesCrewRest),
+  }),
 );

@@ -1,21 +1,51 @@
-import { suggestRestSector } from '../../domain/crewRest/cruiseTimes.js';
-import { findNextRotation } from '../../domain/crewRest/rotations.js';
-import { selectRestPeriods } from '../crewRest/crewRestSelectors.js';
-import { restPeriodsReplaced } from '../crewRest/crewRestSlice.js';
-import { noticeDismissed, selectNotice } from '../notices/noticeSlice.js';
-import { crewRestSectorSelected, dutyEdited, dutyStarted } from './dutySlice.js';
+import { getDutyStartAt } from '../../domain/ftl/dutyTimes.js';
+import { noticeDismissed, noticeShown, selectNotice } from '../notices/noticeSlice.js';
+import { dutiesChanged, selectDuties } from './dutiesSlice.js';
+import { dutySettingsChanged } from './dutySettingsSlice.js';
+import { dutySelected, dutyViewChosen } from './dutyViewSlice.js';
 
-/** Unfinished crew rest that was planned without a duty is assigned to `duty`, with its alarms. */
-export const startDuty = (duty) => (dispatch, getState) => {
-  const now = Date.now();
-  dispatch(dutyStarted({ ...duty, savedAt: now }));
-  const hasUnfinishedRest = findNextRotation(selectRestPeriods(getState()), now) !== null;
-  if (hasUnfinishedRest) dispatch(crewRestSectorSelected(suggestRestSector(duty).id));
-  else dispatch(restPeriodsReplaced([]));
+const selectDutyById = (state, dutyId) => selectDuties(state).findLast(({ id }) => id === dutyId);
+
+export const showDuty = (dutyId) => (dispatch) => {
+  dispatch(dutySelected(dutyId));
+  dispatch(dutyViewChosen('duty'));
 };
 
-/** Stores `changes` and withdraws the undo of an earlier edit, which would overwrite them. */
-export const editDuty = (changes) => (dispatch, getState) => {
-  if (dutyEdited.match(selectNotice(getState())?.undoAction)) dispatch(noticeDismissed());
-  dispatch(dutyEdited(changes));
+/** Stores and selects `duty`. With a `notice`, the user can undo the change. */
+export const saveDuty = (duty, notice) => (dispatch, getState) => {
+  const savedDuty = selectDutyById(getState(), duty.id);
+  // The undo of an earlier edit would overwrite this one.
+  if (dutiesChanged.match(selectNotice(getState())?.undoAction)) dispatch(noticeDismissed());
+  dispatch(dutiesChanged({ saved: [{ ...duty, savedAt: Date.now() }] }));
+  dispatch(dutySelected(duty.id));
+  if (notice) {
+    const undoAction = dutiesChanged(
+      savedDuty ? { saved: [savedDuty] } : { deletedIds: [duty.id] },
+    );
+    dispatch(noticeShown({ ...notice, undoAction }));
+  }
+};
+
+export const deleteDuty = (duty) => (dispatch) => {
+  const hasAlarm = duty.restPlan.periods.some(
+    ({ alarmOn, endAt }) => alarmOn && endAt > Date.now(),
+  );
+  dispatch(dutiesChanged({ deletedIds: [duty.id] }));
+  dispatch(
+    noticeShown({ code: 'dutyDeleted', hasAlarm, undoAction: dutiesChanged({ saved: [duty] }) }),
+  );
+};
+
+/** Sets the user's role, also in the duties that are still to come or unconfirmed. */
+export const chooseCrewType = (crewType) => (dispatch, getState) => {
+  const saved = selectDuties(getState())
+    .filter((duty) => duty.needsConfirmation || getDutyStartAt(duty) > Date.now())
+    .map((duty) => ({ ...duty, crewType }));
+  dispatch(dutySettingsChanged({ crewType }));
+  dispatch(dutiesChanged({ saved }));
+};
+
+export const askForDutySetup = () => (dispatch) => {
+  dispatch(dutyViewChosen('duty'));
+  dispatch(noticeShown({ code: 'dutySetupNeeded' }));
 };

@@ -1,11 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { mayBeRunning } from '../../domain/ftl/dutyPhase.js';
+import { getDutyStartAt } from '../../domain/ftl/dutyTimes.js';
 import { listMissingInputs } from '../../domain/holdover/inputs.js';
-import { selectRestPeriods } from '../crewRest/crewRestSelectors.js';
+import {
+  selectRestDuty,
+  selectRestPeriods,
+  selectUnassignedRest,
+} from '../crewRest/crewRestSelectors.js';
 import { selectIsHoldoverUnlocked } from '../entitlement/entitlementSlice.js';
-import { selectDuty } from '../ftl/dutySlice.js';
+import { selectDuties } from '../ftl/dutiesSlice.js';
 import { selectHoldoverInputs, selectHoldoverTimer } from '../holdover/holdoverSlice.js';
 
-const selectOutgoingDuty = createSelector([selectDuty, selectRestPeriods], (duty, periods) =>
+const selectOutgoingDuty = createSelector([selectRestDuty, selectRestPeriods], (duty, periods) =>
   duty || periods.length > 0 ? { duty, periods } : null,
 );
 
@@ -36,4 +42,23 @@ export const selectRecipients = createSelector(
     })),
     ...deliveries.filter(({ device }) => devices.every(({ id }) => id !== device.id)),
   ],
+);
+
+/** The user's flight duty that the pending offer overlaps, and that accepting it replaces; or null. */
+export const selectReplacedDuty = createSelector(
+  [selectDuties, (state) => selectPendingOffer(state, 'duty')],
+  (duties, offer) => {
+    if (!offer) return null;
+    const overlapsOffer = (duty) =>
+      offer.duty
+        ? mayBeRunning(duty, getDutyStartAt(offer.duty)) ||
+          mayBeRunning(offer.duty, getDutyStartAt(duty))
+        : mayBeRunning(duty, offer.periods[0].startAt);
+    return duties.findLast((duty) => duty.type === 'flight' && overlapsOffer(duty)) ?? null;
+  },
+);
+
+export const selectReplacedCrewRest = createSelector(
+  [selectUnassignedRest, selectReplacedDuty],
+  (unassignedRest, duty) => ({ ...unassignedRest, ...duty?.restPlan }),
 );

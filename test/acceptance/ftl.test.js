@@ -1,19 +1,20 @@
 import { screen } from '@testing-library/react-native';
+import { openSectorTimes } from '../app/ftl/openDutyTab.js';
+import { buildDutyState } from '../fixtures/ftlDuties.js';
 import {
   openTab,
   pressButton,
   pressKeys,
+  pressText,
   renderAppWithoutData,
   restartApp,
 } from '../support/renderApp.js';
 
-beforeEach(() => {
-  // The device is at UTC+1.
-  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-60);
-});
-
 async function enterReport(digits, sectorCount) {
-  const app = await renderAppWithoutData({ state: { duty: { homeBaseTimeZone: 'Europe/Paris' } } });
+  const app = await renderAppWithoutData({
+    state: buildDutyState(null, { homeBase: 'Europe/Paris' }),
+  });
+  app.services.deviceTimeZone.timeZone = 'Europe/Paris';
   await openTab('FTL');
   await pressButton('Enter report time');
   await pressKeys(digits);
@@ -33,7 +34,8 @@ test('acceptance 6: a report at 08:00 local with 4 sectors shows 20:00 local and
 test('acceptance 7: a margin of 45 minutes makes the scale amber', async () => {
   await enterReport('800', 4);
 
-  await pressButton(/^Sector 4 on-blocks/);
+  await openSectorTimes(4);
+  await pressText(/^On /);
   await pressKeys('1915');
   await pressButton('Done');
 
@@ -43,7 +45,7 @@ test('acceptance 7: a margin of 45 minutes makes the scale amber', async () => {
 
 test('acceptance 8: a last sector 23:30–01:10 is on blocks the next day after reopening', async () => {
   const app = await enterReport('1800', 2);
-  await pressButton(/^Sector 2 off-blocks/);
+  await openSectorTimes(2);
   await pressKeys('2330');
   await pressKeys('0110');
   await pressButton('Done');
@@ -51,8 +53,5 @@ test('acceptance 8: a last sector 23:30–01:10 is on blocks the next day after 
   await restartApp(app);
   await openTab('FTL');
 
-  expect(screen.getByLabelText('Sector 2 off-blocks, Tue 12 Jan 23:30 local')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Sector 2 on-blocks, Wed 13 Jan 01:10 local')).toHaveTextContent(
-    '01:10+1',
-  );
+  expect(screen.getByText('23:30 – 01:10+1')).toBeOnTheScreen();
 });

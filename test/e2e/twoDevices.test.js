@@ -1,6 +1,7 @@
 import { launchPreview } from '../../dev/automation/launchPreview.js';
 import { openOtherDevice, pairPages } from '../../dev/automation/pairingActions.js';
 import {
+  answerDutySetup,
   getText,
   loadSampleHandbook,
   openTab,
@@ -47,7 +48,7 @@ test('a reloaded tab reconnects and syncs again', async () => {
 
 test('a duty shared from one tab gives the same limit on the other', async () => {
   for (const page of [captain, firstOfficer]) await openTab(page, 'FTL');
-  await pressButton(captain, 'Enter report time');
+  await answerDutySetup(captain);
   await pressKeys(captain, '0800');
   await pressButton(captain, 'Done');
   for (const page of [captain, firstOfficer]) await pressButton(page, 'Share duty');
@@ -55,6 +56,7 @@ test('a duty shared from one tab gives the same limit on the other', async () =>
   await pressText(captain, 'Send');
   await getText(captain, 'Delivered').waitFor();
   await pressButton(firstOfficer, 'Accept');
+  await answerDutySetup(firstOfficer);
   for (const title of ['Report time', 'Acclimatisation', 'Standby', 'Rest']) {
     await pressText(firstOfficer, title);
   }

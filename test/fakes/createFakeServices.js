@@ -3,6 +3,7 @@ import { createFakeBilling } from './billing.js';
 import { createFakeBluetooth } from './bluetooth.js';
 import { createFakeClipboard } from './clipboard.js';
 import { createNodeCrypto } from './crypto.js';
+import { createFakeDeviceTimeZone } from './deviceTimeZone.js';
 import { createFakeEntitlementServer } from './entitlementServer.js';
 import { createFakeFilePicker } from './filePicker.js';
 import { createFakeFileStorage } from './fileStorage.js';
@@ -23,6 +24,7 @@ export function createFakeServices(overrides) {
     crypto: createNodeCrypto(),
     filePicker: createFakeFilePicker(),
     fileStorage: createFakeFileStorage(),
+    deviceTimeZone: createFakeDeviceTimeZone(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     billing: createFakeBilling(),

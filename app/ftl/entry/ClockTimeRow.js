@@ -3,10 +3,9 @@ import { Button } from '../../../components/Button.js';
 import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { parseClockDigits } from '../../../domain/time/clockTime.js';
-import { formatClockTime } from '../../../domain/time/formatTime.js';
 import { SheetRow } from './SheetRow.js';
 
-function ClockTimeSheet({ title, instant, zone, resolveInstant, onChange, onClose }) {
+function ClockTimeSheet({ title, instant, clock, resolveInstant, onChange, onClose }) {
   const [digits, setDigits] = useState(null);
   const minuteOfDay = parseClockDigits(digits);
   const enteredAt = minuteOfDay === null ? null : resolveInstant(minuteOfDay);
@@ -31,26 +30,26 @@ function ClockTimeSheet({ title, instant, zone, resolveInstant, onChange, onClos
       <ClockTimeEntry
         digits={digits}
         onChangeDigits={setDigits}
-        currentText={instant && formatClockTime(instant, zone.offsetMinutes)}
-        hint={shownAt ? zone.formatEntryHint(shownAt) : `Time, ${zone.fullLabel}`}
+        currentText={instant && clock.formatClock(instant)}
+        hint={shownAt ? clock.formatEntryHint(shownAt) : `Time, ${clock.fullLabel}`}
       />
     </Sheet>
   );
 }
 
 /** Edits an optional instant. `resolveInstant(minuteOfDay)` gives a typed clock time its date. */
-export function ClockTimeRow({ title, subtitle, instant = null, zone, ...sheetProps }) {
+export function ClockTimeRow({ title, disabled, instant = null, clock, ...sheetProps }) {
   return (
     <SheetRow
       title={title}
-      subtitle={subtitle}
-      value={instant === null ? 'None' : zone.formatWeekdayTime(instant)}
+      disabled={disabled}
+      value={instant === null ? 'None' : clock.formatWeekdayTime(instant)}
       valueColor={instant === null ? 'textSecondary' : 'primary'}
       renderSheet={(onClose) => (
         <ClockTimeSheet
           title={title}
           instant={instant}
-          zone={zone}
+          clock={clock}
           onClose={onClose}
           {...sheetProps}
         />

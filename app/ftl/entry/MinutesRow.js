@@ -1,11 +1,11 @@
 import { NumberEntrySheet } from '../../../components/NumberEntrySheet.js';
 import { SheetRow } from './SheetRow.js';
 
-export function MinutesRow({ title, subtitle, minutes, minMinutes = 0, maxMinutes, onChange }) {
+export function MinutesRow({ title, minutes, minMinutes = 0, maxMinutes, onChange, ...rowProps }) {
   return (
     <SheetRow
       title={title}
-      subtitle={subtitle}
+      {...rowProps}
       value={`${minutes} min`}
       renderSheet={(onClose) => (
         <NumberEntrySheet

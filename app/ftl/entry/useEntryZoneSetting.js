@@ -1,8 +1,12 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { dutySettingsChanged, selectIsUtcEntry } from '../../../store/ftl/dutySlice.js';
+import { dutySettingsChanged, selectIsUtcEntry } from '../../../store/ftl/dutySettingsSlice.js';
 
 const OPTIONS = [
-  { value: false, label: 'Local time', description: 'The zone where the duty starts' },
+  {
+    value: false,
+    label: 'Local time',
+    description: 'At each airport, or else where the duty starts',
+  },
   { value: true, label: 'UTC' },
 ];
 

@@ -2,42 +2,38 @@ import { useSelector } from 'react-redux';
 import { OptionRow } from '../../../components/OptionSheet.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SectionLabel } from '../../../components/SectionLabel.js';
-import { SelectRow } from '../../../components/SelectRow.js';
-import { calculateAcclimatisation, isDistantZone } from '../../../domain/ftl/acclimatisation.js';
+import { isDistantZone, lookUpAcclimatisation } from '../../../domain/ftl/acclimatisation.js';
 import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
-import { selectHomeBaseOffsetMinutes } from '../../../store/ftl/dutySlice.js';
+import { getZoneDifferenceMinutes } from '../../../domain/time/timeZones.js';
+import { selectHomeBase } from '../../../store/ftl/rosterSelectors.js';
 import { formatAcclimatisation } from '../dutyText.js';
 import { listElapsedOptions } from '../entry/listElapsedOptions.js';
-import { UTC_OFFSET_OPTIONS } from '../entry/utcOffsetOptions.js';
+import { ZoneRow } from '../entry/LocationSheet.js';
+import { explainAcclimatisation } from './reportTexts.js';
 
 const ELAPSED_OPTIONS = listElapsedOptions(tables.acclimatisation);
 
-export function AcclimatisationOptions({ duty, onChange }) {
-  const homeBaseOffsetMinutes = useSelector(selectHomeBaseOffsetMinutes);
-  const { localOffsetMinutes } = duty;
-  const {
-    type = 'otherZone',
-    acclimatisedOffsetMinutes = homeBaseOffsetMinutes ?? localOffsetMinutes,
-    elapsedMinutes = null,
-  } = duty.acclimatisation ?? {};
-  const isDistant = isDistantZone(acclimatisedOffsetMinutes, localOffsetMinutes);
+/** Shows the state that the roster gives, and lets the user give another. */
+export function AcclimatisationOptions({ evaluation, onChange }) {
+  const { duty, origin, startAt, acclimatisation } = evaluation;
+  const homeBase = useSelector(selectHomeBase);
+  const answer = duty.acclimatisation;
+  const timeZone = answer?.timeZone ?? homeBase.timeZone;
+  const elapsedMinutes = answer?.elapsedMinutes ?? null;
+  const differenceMinutes = getZoneDifferenceMinutes(timeZone, origin.timeZone, startAt);
 
-  const changeOtherZone = (changes) =>
-    onChange({
-      acclimatisation: { type: 'otherZone', acclimatisedOffsetMinutes, elapsedMinutes, ...changes },
-    });
+  const changeAnswer = (type, values) =>
+    onChange({ acclimatisation: { type, timeZone: null, elapsedMinutes: null, ...values } });
+  const changeOtherZone = (values) =>
+    changeAnswer('otherZone', { timeZone, elapsedMinutes, ...values });
 
   function renderElapsedOption({ value, label }) {
-    const result = calculateAcclimatisation({
-      acclimatisedOffsetMinutes,
-      localOffsetMinutes,
-      elapsedMinutes: value,
-    });
+    const state = lookUpAcclimatisation(differenceMinutes, value);
     return (
       <OptionRow
         key={value}
         title={label}
-        subtitle={`${formatAcclimatisation(result)} (${result.state})`}
+        subtitle={`${formatAcclimatisation({ state, referenceTimeZone: timeZone })} (${state})`}
         isSelected={value === elapsedMinutes}
         onPress={() => changeOtherZone({ elapsedMinutes: value })}
       />
@@ -47,32 +43,43 @@ export function AcclimatisationOptions({ duty, onChange }) {
   return (
     <>
       <SheetRows>
-        <SelectRow
+        {(answer || acclimatisation.state) && (
+          <OptionRow
+            title={
+              answer
+                ? 'From your roster'
+                : `From your roster: ${formatAcclimatisation(acclimatisation)}`
+            }
+            subtitle={!answer && `${explainAcclimatisation(acclimatisation)} ORO.FTL.105(1)`}
+            isSelected={!answer}
+            onPress={() => onChange({ acclimatisation: null })}
+          />
+        )}
+        <ZoneRow
           title="Last acclimatised in"
-          options={UTC_OFFSET_OPTIONS}
-          value={acclimatisedOffsetMinutes}
-          onChange={(value) => changeOtherZone({ acclimatisedOffsetMinutes: value })}
+          timeZone={answer || !acclimatisation.state ? timeZone : acclimatisation.previousTimeZone}
+          onChange={(value) => changeOtherZone({ timeZone: value })}
         />
       </SheetRows>
-      {isDistant && (
+      {(answer || !acclimatisation.state) && isDistantZone(timeZone, origin.timeZone, startAt) && (
         <>
           <SectionLabel>Time since you reported there</SectionLabel>
           <SheetRows>{ELAPSED_OPTIONS.map(renderElapsedOption)}</SheetRows>
         </>
       )}
-      <SectionLabel>{isDistant ? 'Or choose your state' : 'Your state'}</SectionLabel>
+      <SectionLabel>Or choose your state</SectionLabel>
       <SheetRows>
         <OptionRow
           title="Acclimatised here"
           subtitle="Local time sets the limit"
-          isSelected={type === 'local' || (type === 'otherZone' && !isDistant)}
-          onPress={() => onChange({ acclimatisation: { type: 'local' } })}
+          isSelected={answer?.type === 'local'}
+          onPress={() => changeAnswer('local')}
         />
         <OptionRow
           title="Unknown state"
           subtitle="Also after moving on to another zone"
-          isSelected={type === 'unknown'}
-          onPress={() => onChange({ acclimatisation: { type: 'unknown' } })}
+          isSelected={answer?.type === 'unknown'}
+          onPress={() => changeAnswer('unknown')}
         />
       </SheetRows>
     </>

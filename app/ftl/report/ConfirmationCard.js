@@ -1,22 +1,19 @@
-import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { OptionRow } from '../../../components/OptionSheet.js';
 import { SheetRows } from '../../../components/RowGroup.js';
-import { resolveAcclimatisation } from '../../../domain/ftl/acclimatisation.js';
 import { getActualReportAt } from '../../../domain/ftl/delayedReporting.js';
+import { calculateDutyRestMinutes } from '../../../domain/ftl/rules/buildFdpInput.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { useToggleList } from '../../../hooks/useToggleList.js';
-import { selectPlannedRestMinutes } from '../../../store/crewRest/crewRestSelectors.js';
-import { selectHomeBaseOffsetMinutes } from '../../../store/ftl/dutySlice.js';
 import { formatAcclimatisation, formatCrew, joinTexts } from '../dutyText.js';
+import { useDutyClocks } from '../useDutyClocks.js';
 import { useEditDuty } from '../useEditDuty.js';
-import { useEntryZone } from '../useEntryZone.js';
 
-function formatStandby(standby, zone) {
+function formatStandby(standby, clock) {
   if (!standby) return 'None';
-  return `${standby.type === 'airport' ? 'Airport' : 'Home or hotel'}, from ${zone.formatWeekdayTime(standby.startAt)}`;
+  return `${standby.type === 'airport' ? 'Airport' : 'Home or hotel'}, from ${clock.formatWeekdayTime(standby.startAt)}`;
 }
 
 function formatInFlightRest({ crewType, facilityClass, cabinFacilityClass }, { cabinRestMinutes }) {
@@ -36,22 +33,22 @@ function formatRest(duty, plannedRest) {
 }
 
 /** Replaces the limit of a received duty until the user has confirmed their personal inputs. */
-export function ConfirmationCard({ duty, onEdit }) {
+export function ConfirmationCard({ evaluation, onEdit }) {
+  const { duty, acclimatisation } = evaluation;
   const editDuty = useEditDuty(duty);
-  const zone = useEntryZone(duty);
-  const homeBaseOffsetMinutes = useSelector(selectHomeBaseOffsetMinutes);
-  const plannedRest = useSelector(selectPlannedRestMinutes);
+  const clock = useDutyClocks(evaluation).report;
+  const plannedRest = calculateDutyRestMinutes(duty);
   const [checkedKeys, toggleKey] = useToggleList();
 
   const valueTexts = {
     'Report time': joinTexts([
-      zone.formatWeekdayTime(duty.reportAt),
-      duty.delay && `Delayed to ${zone.formatTime(getActualReportAt(duty))}`,
+      clock.formatWeekdayTime(duty.reportAt),
+      duty.delay && `Delayed to ${clock.formatTime(getActualReportAt(duty))}`,
       formatCrew(duty),
       duty.crewType === 'CC' && `Pilots report ${duty.flightCrewReportDifferenceMinutes} min later`,
     ]),
-    Acclimatisation: formatAcclimatisation(resolveAcclimatisation(duty, homeBaseOffsetMinutes)),
-    Standby: formatStandby(duty.standby, zone),
+    Acclimatisation: formatAcclimatisation(acclimatisation),
+    Standby: formatStandby(duty.standby, clock),
     Rest: formatRest(duty, plannedRest),
   };
   // The key includes the value, so a changed value needs a new check.

@@ -3,14 +3,9 @@ import { SheetRows } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { SelectRow } from '../../../components/SelectRow.js';
 import { Sheet } from '../../../components/Sheet.js';
-import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/entryLimits.js';
-import { PILOT_COUNT_LABELS } from '../dutyText.js';
+import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/dutySchema.js';
+import { CREW_TYPE_OPTIONS, PILOT_COUNT_LABELS } from '../dutyText.js';
 import { MinutesRow } from '../entry/MinutesRow.js';
-
-const CREW_TYPE_OPTIONS = [
-  { value: 'FC', label: 'Flight crew' },
-  { value: 'CC', label: 'Cabin crew' },
-];
 
 const PILOT_COUNT_OPTIONS = Object.entries(PILOT_COUNT_LABELS).map(([value, label]) => ({
   value,

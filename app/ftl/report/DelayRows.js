@@ -1,20 +1,17 @@
 import { SheetRows } from '../../../components/RowGroup.js';
 import { ToggleRow } from '../../../components/Toggle.js';
 import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
-import {
-  getMinutesBetween,
-  getNextClockInstant,
-  getPreviousClockInstant,
-} from '../../../domain/time/intervals.js';
+import { getMinutesBetween } from '../../../domain/time/intervals.js';
+import { getNextZonedInstant, getPreviousZonedInstant } from '../../../domain/time/timeZones.js';
 import { ClockTimeRow } from '../entry/ClockTimeRow.js';
-import { useEntryZone } from '../useEntryZone.js';
 
-export function DelayRows({ duty, onChange }) {
+const SINGLE_DELAY = { undisturbed: false, secondNotificationAt: null, finalReportAt: null };
+
+export function DelayRows({ duty, clock, onChange }) {
   const { reportAt, delay } = duty;
-  const zone = useEntryZone(duty);
-  const changeDelay = (changes) => onChange({ delay: { ...delay, ...changes } });
+  const changeDelay = (changes) => onChange({ delay: { ...SINGLE_DELAY, ...delay, ...changes } });
   const resolveAfterReport = (minuteOfDay) =>
-    getNextClockInstant(reportAt, minuteOfDay, zone.offsetMinutes);
+    getNextZonedInstant(reportAt, minuteOfDay, clock.zone);
 
   const hasSecondDelay = Boolean(delay?.finalReportAt);
   const canBeRestPeriod =
@@ -29,7 +26,7 @@ export function DelayRows({ duty, onChange }) {
   }
 
   function changeSecondDelay(finalReportAt) {
-    if (finalReportAt === null) onChange({ delay: { delayedReportAt: delay.delayedReportAt } });
+    if (finalReportAt === null) changeDelay(SINGLE_DELAY);
     else changeDelay({ finalReportAt });
   }
 
@@ -38,7 +35,7 @@ export function DelayRows({ duty, onChange }) {
       <ClockTimeRow
         title="Delayed to"
         instant={delay?.delayedReportAt}
-        zone={zone}
+        clock={clock}
         resolveInstant={resolveAfterReport}
         onChange={changeFirstDelay}
       />
@@ -54,7 +51,7 @@ export function DelayRows({ duty, onChange }) {
         <ClockTimeRow
           title="Delayed again to"
           instant={delay.finalReportAt}
-          zone={zone}
+          clock={clock}
           resolveInstant={resolveAfterReport}
           onChange={changeSecondDelay}
         />
@@ -63,9 +60,9 @@ export function DelayRows({ duty, onChange }) {
         <ClockTimeRow
           title="Told again at"
           instant={delay.secondNotificationAt}
-          zone={zone}
+          clock={clock}
           resolveInstant={(minuteOfDay) =>
-            getPreviousClockInstant(delay.finalReportAt, minuteOfDay, zone.offsetMinutes)
+            getPreviousZonedInstant(delay.finalReportAt, minuteOfDay, clock.zone)
           }
           onChange={(secondNotificationAt) => changeDelay({ secondNotificationAt })}
         />

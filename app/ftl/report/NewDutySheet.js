@@ -1,42 +1,38 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { createDuty } from '../../../domain/ftl/createDuty.js';
-import { dutySettingsChanged, selectDutyPresets } from '../../../store/ftl/dutySlice.js';
-import { startDuty } from '../../../store/ftl/dutyThunks.js';
-import { useHomeBaseTimeZone } from '../entry/useHomeBaseSetting.js';
-import { getDeviceOffsetMinutes } from '../getDeviceOffsetMinutes.js';
-import { useCloseDutyPrompt } from '../history/useCloseDutyPrompt.js';
-import { ReportSheet } from './ReportSheet.js';
+import { Sheet } from '../../../components/Sheet.js';
+import { createDuty } from '../../../domain/ftl/dutySchema.js';
+import { hasSectors } from '../../../domain/ftl/sectors.js';
+import { addDuty } from '../../../store/crewRest/crewRestThunks.js';
+import { selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
+import { selectDutyEvaluation } from '../../../store/ftl/rosterSelectors.js';
+import { useSectorTimesSheetProps } from '../sectors/SectorTimesSheet.js';
+import { useReportSheetProps } from './ReportSheet.js';
 
-/** Asks what to do with the current duty, if there is one, and then opens an empty report. */
-export function NewDutySheet({ onClose }) {
+/** The report of a new duty on `date`, or today. With `asksSectorTimes`, the same sheet goes on to them. */
+export function NewDutySheet({ date, asksSectorTimes, onClose }) {
   const dispatch = useDispatch();
-  const presets = useSelector(selectDutyPresets);
-  const homeBaseTimeZone = useHomeBaseTimeZone();
-  const prompt = useCloseDutyPrompt();
+  const { crewType, postFlightMinutes } = useSelector(selectDutySettings);
+  const evaluation = useSelector(selectDutyEvaluation);
   const [initialDuty] = useState(() =>
-    createDuty({
-      ...presets,
-      id: nanoid(),
-      reportAt: Date.now(),
-      localOffsetMinutes: getDeviceOffsetMinutes(),
-    }),
+    createDuty({ id: nanoid(), crewType, postFlightMinutes, sectors: [{}, {}] }),
   );
+  const isSaved = evaluation?.duty.id === initialDuty.id && hasSectors(evaluation.duty);
 
-  function handleSave(duty) {
-    // Storing the preset keeps the home base from following the device into another zone.
-    dispatch(dutySettingsChanged({ homeBaseTimeZone }));
-    dispatch(startDuty(duty));
-  }
+  const reportProps = useReportSheetProps({
+    initialDuty,
+    initialDate: date,
+    onSave(duty) {
+      dispatch(addDuty(duty));
+      if (!asksSectorTimes || !hasSectors(duty)) onClose();
+    },
+  });
+  const sectorTimesProps = useSectorTimesSheetProps({
+    evaluation: isSaved ? evaluation : { duty: initialDuty },
+    initialTimeIndex: 0,
+    onClose,
+  });
 
-  return (
-    <ReportSheet
-      isNew
-      initialDuty={initialDuty}
-      prompt={prompt && { ...prompt, onCancel: onClose }}
-      onSave={handleSave}
-      onClose={onClose}
-    />
-  );
+  return <Sheet {...(isSaved ? sectorTimesProps : reportProps)} onClose={onClose} />;
 }

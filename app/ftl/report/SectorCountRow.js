@@ -1,10 +1,9 @@
-import { nanoid } from '@reduxjs/toolkit';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { SPACING } from '../../../constants/layout.js';
-import { createSector } from '../../../domain/ftl/createDuty.js';
+import { insertSector } from '../../../domain/ftl/editSectors.js';
 import { isSectorEmpty, MAX_SECTOR_COUNT } from '../../../domain/ftl/sectors.js';
 
 /** Adds sectors and removes empty ones. A sector with times is deleted from its own menu. */
@@ -27,7 +26,7 @@ export function SectorCountRow({ sectors, onChange }) {
         icon="add-circle-outline"
         label="More sectors"
         disabled={sectors.length >= MAX_SECTOR_COUNT}
-        onPress={() => onChange([...sectors, createSector({ id: nanoid() })])}
+        onPress={() => onChange(insertSector(sectors, sectors.length))}
       />
     </View>
   );

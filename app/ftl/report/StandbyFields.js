@@ -1,8 +1,7 @@
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
-import { getPreviousClockInstant } from '../../../domain/time/intervals.js';
+import { getPreviousZonedInstant } from '../../../domain/time/timeZones.js';
 import { ClockTimeRow } from '../entry/ClockTimeRow.js';
-import { useEntryZone } from '../useEntryZone.js';
 
 const STANDBY_OPTIONS = [
   { value: null, label: 'None' },
@@ -10,42 +9,46 @@ const STANDBY_OPTIONS = [
   { value: 'other', label: 'Home/hotel' },
 ];
 
-export function StandbyFields({ duty, onChange }) {
+/** With `followsHomeStandby`, the roster already holds the standby, and only the call is asked. */
+export function StandbyFields({ duty, clock, followsHomeStandby, onChange }) {
   const { reportAt, standby } = duty;
-  const zone = useEntryZone(duty);
   const changeStandby = (changes) =>
-    onChange({ standby: { startAt: null, contactAt: null, ...standby, ...changes } });
+    onChange({ standby: { startAt: null, ...standby, ...changes } });
   const resolveBeforeReport = (minuteOfDay) =>
-    getPreviousClockInstant(reportAt, minuteOfDay, zone.offsetMinutes);
+    getPreviousZonedInstant(reportAt, minuteOfDay, clock.zone);
 
   return (
     <>
-      <SegmentedControl
-        label="Standby"
-        options={STANDBY_OPTIONS}
-        value={standby?.type ?? null}
-        onChange={(type) => (type ? changeStandby({ type }) : onChange({ standby: null }))}
-      />
-      {standby && (
-        <SheetRows>
+      {(standby || !followsHomeStandby) && (
+        <SegmentedControl
+          label="Standby"
+          options={STANDBY_OPTIONS}
+          value={standby?.type ?? null}
+          onChange={(type) =>
+            type ? changeStandby({ type }) : onChange({ standby: null, contactAt: null })
+          }
+        />
+      )}
+      <SheetRows>
+        {standby && (
           <ClockTimeRow
             title="Standby from"
             instant={standby.startAt}
-            zone={zone}
+            clock={clock}
             resolveInstant={resolveBeforeReport}
             onChange={(startAt) => changeStandby({ startAt })}
           />
-          {standby.type === 'other' && (
-            <ClockTimeRow
-              title="First called at"
-              instant={standby.contactAt}
-              zone={zone}
-              resolveInstant={resolveBeforeReport}
-              onChange={(contactAt) => changeStandby({ contactAt })}
-            />
-          )}
-        </SheetRows>
-      )}
+        )}
+        {(standby?.type === 'other' || followsHomeStandby) && (
+          <ClockTimeRow
+            title="First called at"
+            instant={duty.contactAt}
+            clock={clock}
+            resolveInstant={resolveBeforeReport}
+            onChange={(contactAt) => onChange({ contactAt })}
+          />
+        )}
+      </SheetRows>
     </>
   );
 }

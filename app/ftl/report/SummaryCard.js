@@ -1,28 +1,34 @@
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
 import { Icon } from '../../../components/Icon.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { ROW_MIN_HEIGHT, SPACING } from '../../../constants/layout.js';
-import { resolveAcclimatisation } from '../../../domain/ftl/acclimatisation.js';
 import { getActualReportAt } from '../../../domain/ftl/delayedReporting.js';
-import { formatClockTime } from '../../../domain/time/formatTime.js';
-import { selectHomeBaseOffsetMinutes } from '../../../store/ftl/dutySlice.js';
-import { formatAcclimatisation, formatCrew, formatRelativeDay, joinTexts } from '../dutyText.js';
-import { useEntryZone } from '../useEntryZone.js';
+import { getZonedDate } from '../../../domain/time/timeZones.js';
+import {
+  DUTY_TYPE_LABELS,
+  formatAcclimatisation,
+  formatCrew,
+  formatRelativeDay,
+  joinTexts,
+} from '../dutyText.js';
+import { useDutyClocks } from '../useDutyClocks.js';
 import { useToday } from '../useToday.js';
 
-export function SummaryCard({ duty, onPress }) {
-  const homeBaseOffsetMinutes = useSelector(selectHomeBaseOffsetMinutes);
-  const { offsetMinutes, formatTime } = useEntryZone(duty);
-  const today = useToday(offsetMinutes);
+export function SummaryCard({ evaluation, onPress }) {
+  const { duty, startAt, acclimatisation, input } = evaluation;
+  const { zone, formatClock, formatTime } = useDutyClocks(evaluation).report;
+  const dayText = formatRelativeDay(getZonedDate(duty.reportAt ?? startAt, zone), useToday(zone));
+  const isFlight = duty.type === 'flight';
   const summaryText = joinTexts([
-    `${formatRelativeDay(duty.reportAt, today, offsetMinutes)} ${formatTime(duty.reportAt)}`,
-    duty.delay && `Delayed to ${formatClockTime(getActualReportAt(duty), offsetMinutes)}`,
-    formatCrew(duty),
-    formatAcclimatisation(resolveAcclimatisation(duty, homeBaseOffsetMinutes)),
-    duty.standby && 'After standby',
+    duty.reportAt === null
+      ? `${dayText}, no report time`
+      : `${dayText} ${formatTime(duty.reportAt)}`,
+    duty.delay && `Delayed to ${formatClock(getActualReportAt(duty))}`,
+    isFlight ? formatCrew(duty) : DUTY_TYPE_LABELS[duty.type],
+    isFlight && formatAcclimatisation(acclimatisation),
+    (duty.standby ?? input?.standby) && 'After standby',
     duty.restReductionMinutes > 0 && 'After reduced rest',
   ]);
 

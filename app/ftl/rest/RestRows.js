@@ -1,16 +1,15 @@
-import { useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SelectRow } from '../../../components/SelectRow.js';
-import { getZoneDifferenceMinutes } from '../../../domain/ftl/acclimatisation.js';
-import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/entryLimits.js';
+import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/dutySchema.js';
+import { hasSectors } from '../../../domain/ftl/sectors.js';
 import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
 import { formatDuration } from '../../../domain/time/formatTime.js';
-import { selectHomeBaseOffsetMinutes } from '../../../store/ftl/dutySlice.js';
+import { dutySettingsChanged } from '../../../store/ftl/dutySettingsSlice.js';
 import { listElapsedOptions } from '../entry/listElapsedOptions.js';
+import { AirportZoneRow, ZoneRow } from '../entry/LocationSheet.js';
 import { MinutesRow } from '../entry/MinutesRow.js';
-import { UTC_OFFSET_OPTIONS } from '../entry/utcOffsetOptions.js';
 import { useEditDuty } from '../useEditDuty.js';
-import { PostFlightRow } from './PostFlightRow.js';
 
 const ELAPSED_OPTIONS = listElapsedOptions(tables.timeZoneRest);
 const DIFFERENCE_OPTIONS = [
@@ -24,25 +23,57 @@ const DIFFERENCE_OPTIONS = [
 const findDifferenceIndex = (minutes) =>
   DIFFERENCE_OPTIONS.findLastIndex(({ value }) => minutes >= value);
 
-export function RestRows({ duty }) {
+/** For a rotation whose earlier duties are not in the roster. */
+function listRotationRows({ duty, rotation }, editDuty) {
+  const differenceIndex = findDifferenceIndex(rotation.maxDifferenceMinutes);
+  return [
+    <SelectRow
+      key="difference"
+      title="Time difference"
+      subtitle="Farthest layover"
+      options={DIFFERENCE_OPTIONS.slice(findDifferenceIndex(rotation.derivedDifferenceMinutes))}
+      value={DIFFERENCE_OPTIONS[differenceIndex].value}
+      onChange={(rotationDifferenceMinutes) => editDuty({ rotationDifferenceMinutes })}
+    />,
+    differenceIndex > 0 && !rotation.isDerived && (
+      <SelectRow
+        key="elapsed"
+        title="Time away from base"
+        options={ELAPSED_OPTIONS}
+        value={duty.rotationElapsedMinutes ?? ELAPSED_OPTIONS.at(-1).value}
+        onChange={(rotationElapsedMinutes) => editDuty({ rotationElapsedMinutes })}
+      />
+    ),
+  ];
+}
+
+export function RestRows({ evaluation }) {
+  const { duty, destination, rotation } = evaluation;
+  const dispatch = useDispatch();
   const editDuty = useEditDuty(duty);
-  const homeBaseOffsetMinutes = useSelector(selectHomeBaseOffsetMinutes) ?? duty.localOffsetMinutes;
-  const isAway = duty.restLocation === 'away';
-  // The rotation's time difference is at least that of the reporting point.
-  const minIndex = findDifferenceIndex(
-    getZoneDifferenceMinutes(duty.localOffsetMinutes, homeBaseOffsetMinutes),
-  );
-  const differenceIndex = Math.max(minIndex, findDifferenceIndex(duty.rotationDifferenceMinutes));
+  const isAway = !destination.isHome;
+
+  function changePostFlight(postFlightMinutes) {
+    editDuty({ postFlightMinutes });
+    dispatch(dutySettingsChanged({ postFlightMinutes }));
+  }
 
   return (
     <SheetRows>
-      <PostFlightRow duty={duty} />
-      {isAway && (
-        <SelectRow
+      {hasSectors(duty) && (
+        <MinutesRow
+          title="Post-flight duty"
+          minutes={duty.postFlightMinutes}
+          maxMinutes={MAX_ENTRY_MINUTES.postFlightMinutes}
+          onChange={changePostFlight}
+        />
+      )}
+      {isAway && destination.code && <AirportZoneRow airportCode={destination.code} />}
+      {isAway && !destination.code && hasSectors(duty) && (
+        <ZoneRow
           title="Zone where you rest"
-          options={UTC_OFFSET_OPTIONS}
-          value={duty.restOffsetMinutes}
-          onChange={(restOffsetMinutes) => editDuty({ restOffsetMinutes })}
+          timeZone={duty.restTimeZone}
+          onChange={(restTimeZone) => editDuty({ restTimeZone })}
         />
       )}
       {isAway && (
@@ -53,23 +84,7 @@ export function RestRows({ duty }) {
           onChange={(oneWayTravelMinutes) => editDuty({ oneWayTravelMinutes })}
         />
       )}
-      {!isAway && (
-        <SelectRow
-          title="Time difference"
-          subtitle="Farthest layover"
-          options={DIFFERENCE_OPTIONS.slice(minIndex)}
-          value={DIFFERENCE_OPTIONS[differenceIndex].value}
-          onChange={(rotationDifferenceMinutes) => editDuty({ rotationDifferenceMinutes })}
-        />
-      )}
-      {!isAway && differenceIndex > 0 && (
-        <SelectRow
-          title="Time away from base"
-          options={ELAPSED_OPTIONS}
-          value={duty.rotationElapsedMinutes ?? ELAPSED_OPTIONS.at(-1).value}
-          onChange={(rotationElapsedMinutes) => editDuty({ rotationElapsedMinutes })}
-        />
-      )}
+      {rotation && listRotationRows(evaluation, editDuty)}
     </SheetRows>
   );
 }

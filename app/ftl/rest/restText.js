@@ -1,10 +1,7 @@
+import { findRestReference } from '../../../domain/ftl/rules/restBetweenDuties.js';
 import { formatCount } from '../../../domain/text/formatNumber.js';
-import {
-  formatClockTime,
-  formatDuration,
-  formatUtcOffset,
-} from '../../../domain/time/formatTime.js';
-import { formatDay } from '../dutyText.js';
+import { formatDuration } from '../../../domain/time/formatTime.js';
+import { joinTexts } from '../dutyText.js';
 
 export const REST_LOCATION_OPTIONS = [
   { value: 'home', label: 'Home base' },
@@ -12,29 +9,35 @@ export const REST_LOCATION_OPTIONS = [
   { value: 'home_with_accommodation', label: 'Base hotel' },
 ];
 
-/** "Wed 13 Jan 08:15 (UTC+1)". The place of rest may be in another zone than the duty. */
-export const formatRestTime = (instant, offsetMinutes) =>
-  `${formatDay(instant, offsetMinutes)} ${formatClockTime(instant, offsetMinutes)} (${formatUtcOffset(offsetMinutes)})`;
-
-/** The calculation of `rest`, a result of calculateRestAfterDuty, for CalculationLines. */
-export function explainRest(rest, duty) {
+/** The calculation of the rest after a duty, for CalculationLines. */
+export function explainRest({ rest, rotation, destination }, clock) {
   const explainAddition = (title, minutes, reference) =>
     minutes > 0 && { title, value: `+${formatDuration(minutes)}`, reference };
 
   return [
-    { title: 'Duty ends', value: formatRestTime(rest.startAt, rest.offsetMinutes) },
+    {
+      title: 'Duty ends',
+      value: clock.formatDayAndTime(rest.startAt),
+      detail: destination.isHome
+        ? 'At home base'
+        : `Away, after a time difference of ${rest.isZoneUnknown ? 'unknown size' : formatDuration(rest.timeDifferenceMinutes)}`,
+    },
     {
       title: 'Basic rest',
       value: formatDuration(Math.max(rest.precedingDutyMinutes, rest.floorMinutes)),
       detail: `The greater of the ${formatDuration(rest.precedingDutyMinutes)} duty and ${formatDuration(rest.floorMinutes)}`,
-      reference: duty.augmentation === 'none' ? 'ORO.FTL.235' : 'ORO.FTL.235, CS FTL.1.205(c)(6)',
+      reference: findRestReference(rest),
     },
     explainAddition('After an extension', rest.extensionAdditionMinutes, 'ORO.FTL.205(d)(1)'),
     explainAddition('Travel over 0:30', rest.travelAdditionMinutes, 'AMC1 ORO.FTL.235(b)'),
-    explainAddition('After a reduced rest', duty.restReductionMinutes, 'CS FTL.1.235(c)'),
+    explainAddition('After a reduced rest', rest.restReductionMinutes, 'CS FTL.1.235(c)'),
     rest.localNights > 0 && {
       title: 'After the rotation',
       value: formatCount(rest.localNights, 'local night'),
+      detail: joinTexts([
+        `Up to ${formatDuration(rotation.maxDifferenceMinutes)} from home`,
+        rotation.isDerived && `${formatDuration(rotation.elapsedMinutes)} away`,
+      ]),
       reference: 'CS FTL.1.235(b)(3)',
     },
   ].filter(Boolean);

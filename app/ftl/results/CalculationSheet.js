@@ -1,16 +1,14 @@
 import { Banner } from '../../../components/Banner.js';
 import { Sheet } from '../../../components/Sheet.js';
-import { explainFdp } from '../../../domain/ftl/explainFdp.js';
-import { useEntryZone } from '../useEntryZone.js';
+import { useDutyClocks } from '../useDutyClocks.js';
 import { CalculationLines } from './CalculationLines.js';
+import { explainFdp } from './explainFdp.js';
 
-export function CalculationSheet({ duty, evaluation, onClose }) {
-  const zone = useEntryZone(duty);
+export function CalculationSheet({ evaluation, onClose }) {
+  const clocks = useDutyClocks(evaluation);
   return (
     <Sheet title="How it is calculated" onClose={onClose}>
-      <CalculationLines
-        lines={explainFdp(evaluation.input, evaluation.fdp, zone.formatWeekdayTime)}
-      />
+      <CalculationLines lines={explainFdp(evaluation, clocks)} />
       <Banner
         tone="neutral"
         message="Your operator’s approved scheme or your agreement may differ, and takes precedence."

@@ -5,13 +5,14 @@ import { ToggleRow } from '../../../components/Toggle.js';
 import { useEditDuty } from '../useEditDuty.js';
 import { OptionOutcome } from './OptionOutcome.js';
 
-export function ExtensionSheet({ duty, evaluation, onClose }) {
+export function ExtensionSheet({ evaluation, onClose }) {
+  const { duty } = evaluation;
   const editDuty = useEditDuty(duty);
 
   return (
     <Sheet title="Extension" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <OptionOutcome
-        duty={duty}
+        evaluation={evaluation}
         option={evaluation.extension}
         isApplied={evaluation.fdp.appliedOption === 'plannedExtension'}
         message="An extension applies only if it was rostered in advance. It cannot be added on the day."
@@ -19,7 +20,7 @@ export function ExtensionSheet({ duty, evaluation, onClose }) {
       <SheetRows>
         <ToggleRow
           title="Rostered with an extension"
-          subtitle={`${evaluation.input.otherExtensionCountIn7Days} of 2 used by other duties in 7 days`}
+          subtitle={`${evaluation.input.otherExtensionCountIn7Days} of 2 used by earlier duties in 7 days`}
           isOn={duty.plannedExtension}
           onChange={(plannedExtension) => editDuty({ plannedExtension })}
         />

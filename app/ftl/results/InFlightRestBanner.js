@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../../components/Banner.js';
-import { useEntryZone } from '../useEntryZone.js';
+import { useDutyClocks } from '../useDutyClocks.js';
 import { REJECTION_TEXTS } from './rejectionTexts.js';
 
 /** Says whether the limit of an augmented crew counts in-flight rest. */
-export function InFlightRestBanner({ duty, evaluation }) {
-  const { fdp, limitWithRestAt } = evaluation;
+export function InFlightRestBanner({ evaluation }) {
+  const { duty, fdp, limitWithRestAt } = evaluation;
   const navigation = useNavigation();
-  const zone = useEntryZone(duty);
+  const clock = useDutyClocks(evaluation).limit;
   const isCabinCrew = duty.crewType === 'CC';
   const code = fdp.rejections.inFlightRest;
   const openCrewRest = () => navigation.navigate('CrewRest');
@@ -19,7 +19,7 @@ export function InFlightRestBanner({ duty, evaluation }) {
     return (
       <Banner
         title="This limit is without in-flight rest"
-        message={`No rest is planned yet. With ${restText}, it becomes ${zone.formatWeekdayTime(limitWithRestAt)}.`}
+        message={`No rest is planned yet. With ${restText}, it becomes ${clock.formatWeekdayTime(limitWithRestAt)}.`}
         actions={[
           { label: isCabinCrew ? 'Plan cabin rest' : 'Plan crew rest', onPress: openCrewRest },
         ]}

@@ -1,13 +1,11 @@
 import { Banner } from '../../../components/Banner.js';
-import { formatViolation } from '../dutyText.js';
-import { useEntryZone } from '../useEntryZone.js';
+import { RULE_TEXTS } from '../findings/findingTexts.js';
 import { InFlightRestBanner } from './InFlightRestBanner.js';
 import { REJECTION_TEXTS } from './rejectionTexts.js';
 
 /** The inputs that the limit could not count, and the limits that may end the duty earlier. */
-export function LimitBanners({ duty, evaluation }) {
-  const { fdp, violations, limitsAtRisk, earliestStartAt } = evaluation;
-  const zone = useEntryZone(duty);
+export function LimitBanners({ evaluation }) {
+  const { fdp, limitsAtRisk } = evaluation;
   const rejections = [
     { title: 'The extension does not count', code: fdp.rejections.plannedExtension },
     { title: 'The split duty does not count', code: fdp.rejections.splitDuty },
@@ -19,21 +17,14 @@ export function LimitBanners({ duty, evaluation }) {
 
   return (
     <>
-      <InFlightRestBanner duty={duty} evaluation={evaluation} />
+      <InFlightRestBanner evaluation={evaluation} />
       {rejections.map(({ title, code }) => (
         <Banner key={code} title={title} message={REJECTION_TEXTS[code].reason} />
       ))}
       {limitsAtRisk.length > 0 && (
         <Banner
           title="A cumulative limit comes first"
-          message={`${limitsAtRisk.map(formatViolation).join('. ')} if this duty runs to the latest on-blocks.`}
-        />
-      )}
-      {violations.includes('minimumRest') && (
-        <Banner
-          tone="warning"
-          title="Minimum rest is not complete"
-          message={`After your last recorded duty, the earliest report or standby is ${zone.formatWeekdayTime(earliestStartAt)}.`}
+          message={`Running to the latest on-blocks would exceed ${limitsAtRisk.map((rule) => RULE_TEXTS[rule].name).join(' and ')}.`}
         />
       )}
     </>

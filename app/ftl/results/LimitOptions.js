@@ -2,21 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { SPACING } from '../../../constants/layout.js';
-import { formatClockTime } from '../../../domain/time/formatTime.js';
 import { useSheet } from '../../../hooks/useSheet.js';
-import { useEntryZone } from '../useEntryZone.js';
+import { useDutyClocks } from '../useDutyClocks.js';
 import { DiscretionSheet } from './DiscretionSheet.js';
 import { ExtensionSheet } from './ExtensionSheet.js';
 import { REJECTION_TEXTS } from './rejectionTexts.js';
 import { SplitDutySheet } from './SplitDutySheet.js';
 
-function LimitOption({ title, limitAt, code, condition, isApplied, zone, onPress }) {
+function LimitOption({ title, limitAt, code, condition, isApplied, clock, onPress }) {
   const allowedNote = isApplied ? 'In the limit' : condition;
   const note = code ? REJECTION_TEXTS[code].summary : allowedNote;
 
   return (
     <Touchable
-      aria-label={`${title}, ${code ? 'not allowed' : zone.formatTime(limitAt)}, ${note}`}
+      aria-label={`${title}, ${code ? 'not allowed' : clock.formatTime(limitAt)}, ${note}`}
       onPress={onPress}
       style={styles.option}
     >
@@ -25,11 +24,11 @@ function LimitOption({ title, limitAt, code, condition, isApplied, zone, onPress
       </AppText>
       <View style={styles.time}>
         <AppText variant="heading" color={code ? 'textSecondary' : 'text'}>
-          {code ? '–' : formatClockTime(limitAt, zone.offsetMinutes)}
+          {code ? '–' : clock.formatClock(limitAt)}
         </AppText>
         {!code && (
           <AppText variant="small" color="textSecondary">
-            {zone.label}
+            {clock.label}
           </AppText>
         )}
       </View>
@@ -40,11 +39,11 @@ function LimitOption({ title, limitAt, code, condition, isApplied, zone, onPress
   );
 }
 
-export function LimitOptions({ duty, evaluation }) {
+export function LimitOptions({ evaluation }) {
   const { fdp, extension, splitDuty } = evaluation;
-  const zone = useEntryZone(duty);
+  const clock = useDutyClocks(evaluation).limit;
   const sheet = useSheet();
-  const sheetProps = { duty, evaluation, onClose: sheet.close };
+  const sheetProps = { evaluation, onClose: sheet.close };
 
   return (
     <>
@@ -54,7 +53,7 @@ export function LimitOptions({ duty, evaluation }) {
           title="Extension"
           condition="If rostered"
           isApplied={fdp.appliedOption === 'plannedExtension'}
-          zone={zone}
+          clock={clock}
           onPress={() => sheet.open('extension')}
         />
         <LimitOption
@@ -62,14 +61,14 @@ export function LimitOptions({ duty, evaluation }) {
           title="Split duty"
           condition="With a room"
           isApplied={fdp.appliedOption === 'splitDuty'}
-          zone={zone}
+          clock={clock}
           onPress={() => sheet.open('splitDuty')}
         />
         <LimitOption
           title="Discretion"
           limitAt={fdp.discretionLimitAt}
           condition="Commander"
-          zone={zone}
+          clock={clock}
           onPress={() => sheet.open('discretion')}
         />
       </View>

@@ -1,10 +1,10 @@
 import { Banner } from '../../../components/Banner.js';
-import { useEntryZone } from '../useEntryZone.js';
+import { useDutyClocks } from '../useDutyClocks.js';
 import { REJECTION_TEXTS } from './rejectionTexts.js';
 
 /** The limit that an option gives, or why it is not allowed. `option` is `{ limitAt, code }`. */
-export function OptionOutcome({ duty, option, isApplied, message }) {
-  const zone = useEntryZone(duty);
+export function OptionOutcome({ evaluation, option, isApplied, message }) {
+  const clock = useDutyClocks(evaluation).limit;
   if (option.code) {
     return <Banner title="Not allowed" message={REJECTION_TEXTS[option.code].reason} />;
   }
@@ -12,7 +12,7 @@ export function OptionOutcome({ duty, option, isApplied, message }) {
   return (
     <Banner
       tone={isApplied ? 'success' : 'primary'}
-      title={`The limit ${isApplied ? 'is' : 'would be'} ${zone.formatWeekdayTime(option.limitAt)}`}
+      title={`The limit ${isApplied ? 'is' : 'would be'} ${clock.formatWeekdayTime(option.limitAt)}`}
       message={message}
     />
   );

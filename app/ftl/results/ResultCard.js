@@ -7,16 +7,16 @@ import { StatusPill } from '../../../components/StatusPill.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { TONES } from '../../../constants/colors.js';
 import { SPACING } from '../../../constants/layout.js';
-import { formatClockTime, formatDuration, formatWeekday } from '../../../domain/time/formatTime.js';
+import { formatDuration } from '../../../domain/time/formatTime.js';
 import { useSheet } from '../../../hooks/useSheet.js';
-import { formatViolation } from '../dutyText.js';
-import { useEntryZone } from '../useEntryZone.js';
+import { STATUS_TONES } from '../dutyText.js';
+import { NotCheckedRow } from '../findings/NotCheckedRow.js';
+import { useDutyClocks } from '../useDutyClocks.js';
 import { CalculationSheet } from './CalculationSheet.js';
 import { LimitOptions } from './LimitOptions.js';
 import { MarginScale } from './MarginScale.js';
+import { ResultTime } from './ResultTime.js';
 import { TimeLeft } from './TimeLeft.js';
-
-const STATUS_TONES = { green: 'success', amber: 'caution', red: 'warning' };
 
 function MarginPill({ evaluation, onEnterTimes }) {
   const { marginMinutes, marginStatus } = evaluation.fdp;
@@ -35,9 +35,9 @@ function MarginPill({ evaluation, onEnterTimes }) {
   return <StatusPill tone={tone} icon={TONES[tone].icon} label={label} />;
 }
 
-export function ResultCard({ duty, evaluation, onEnterTimes }) {
-  const { fdp, status, violations } = evaluation;
-  const zone = useEntryZone(duty);
+export function ResultCard({ evaluation, onEnterTimes }) {
+  const { fdp, status, notChecked } = evaluation;
+  const clock = useDutyClocks(evaluation).limit;
   const calculationSheet = useSheet();
 
   return (
@@ -57,31 +57,9 @@ export function ResultCard({ duty, evaluation, onEnterTimes }) {
             <Icon name="information-circle-outline" size={18} color="primary" />
           </View>
         </View>
-        <View style={styles.row}>
-          <AppText variant="result" color={status === 'red' ? 'warning' : 'text'}>
-            {formatClockTime(fdp.limitAt, zone.offsetMinutes)}
-          </AppText>
-          <View>
-            <AppText
-              variant="caption"
-              color="textSecondary"
-            >{`${formatWeekday(fdp.limitAt, zone.offsetMinutes)}, ${zone.label}`}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {zone.formatOtherZoneTime(fdp.limitAt)}
-            </AppText>
-          </View>
-        </View>
+        <ResultTime instant={fdp.limitAt} clock={clock} isWarning={status === 'red'} />
       </Touchable>
       <View style={styles.status}>
-        {violations.map((violation) => (
-          <StatusPill
-            key={violation}
-            tone="warning"
-            icon="warning"
-            label={formatViolation(violation)}
-            style={styles.violation}
-          />
-        ))}
         <View style={styles.spacedRow}>
           <MarginPill evaluation={evaluation} onEnterTimes={onEnterTimes} />
           <TimeLeft evaluation={evaluation} />
@@ -89,9 +67,10 @@ export function ResultCard({ duty, evaluation, onEnterTimes }) {
         <MarginScale status={status} marginMinutes={fdp.marginMinutes} />
       </View>
       <Divider />
-      <LimitOptions duty={duty} evaluation={evaluation} />
+      <LimitOptions evaluation={evaluation} />
+      <NotCheckedRow notChecked={notChecked} evaluation={evaluation} />
       {calculationSheet.isOpen && (
-        <CalculationSheet duty={duty} evaluation={evaluation} onClose={calculationSheet.close} />
+        <CalculationSheet evaluation={evaluation} onClose={calculationSheet.close} />
       )}
     </Card>
   );
@@ -101,13 +80,6 @@ const styles = StyleSheet.create({
   result: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: 0 },
   status: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   pillButton: { maxWidth: '100%', paddingVertical: SPACING.md, marginVertical: -SPACING.md },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
-    marginVertical: -SPACING.xs,
-  },
   spacedRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -116,5 +88,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   maximum: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  violation: { alignSelf: 'flex-start' },
 });

@@ -3,13 +3,12 @@ import { ListRow } from '../../../components/ListRow.js';
 import { OptionRow } from '../../../components/OptionSheet.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { Sheet } from '../../../components/Sheet.js';
-import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/entryLimits.js';
+import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/dutySchema.js';
 import { findLongestGroundTime } from '../../../domain/ftl/sectors.js';
 import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
-import { formatClockTime } from '../../../domain/time/formatTime.js';
 import { MinutesRow } from '../entry/MinutesRow.js';
+import { useDutyClocks } from '../useDutyClocks.js';
 import { useEditDuty } from '../useEditDuty.js';
-import { useEntryZone } from '../useEntryZone.js';
 import { OptionOutcome } from './OptionOutcome.js';
 
 const ACCOMMODATION_OPTIONS = [
@@ -18,15 +17,16 @@ const ACCOMMODATION_OPTIONS = [
   { value: 'suitable', title: 'Suitable accommodation', subtitle: 'Your own room with a bed' },
 ];
 
-export function SplitDutySheet({ duty, evaluation, onClose }) {
+export function SplitDutySheet({ evaluation, onClose }) {
+  const { duty } = evaluation;
   const editDuty = useEditDuty(duty);
-  const zone = useEntryZone(duty);
+  const clock = useDutyClocks(evaluation).limit;
   const groundTime = findLongestGroundTime(duty.sectors);
 
   return (
     <Sheet title="Split duty" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <OptionOutcome
-        duty={duty}
+        evaluation={evaluation}
         option={evaluation.splitDuty}
         isApplied={evaluation.fdp.appliedOption === 'splitDuty'}
         message="Half of one break spent in accommodation is added to the maximum FDP."
@@ -35,7 +35,7 @@ export function SplitDutySheet({ duty, evaluation, onClose }) {
         {groundTime && (
           <ListRow
             title="Longest stop"
-            value={`${formatClockTime(groundTime.onBlocksAt, zone.offsetMinutes)} – ${zone.formatTime(groundTime.offBlocksAt)}`}
+            value={`${clock.formatClock(groundTime.onBlocksAt)} – ${clock.formatTime(groundTime.offBlocksAt)}`}
             valueColor="text"
           />
         )}

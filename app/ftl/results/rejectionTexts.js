@@ -40,7 +40,7 @@ export const REJECTION_TEXTS = {
   },
   extension_count_exceeded: {
     summary: '2 used in 7 days',
-    reason: 'Your history already holds 2 extensions within 7 days of this duty.',
+    reason: 'Your roster already holds 2 extensions in the 7 days up to this duty.',
   },
   extension_not_in_table: {
     summary: 'Not in the table',

@@ -1,59 +1,68 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { useDispatch } from 'react-redux';
+import { useState } from 'react';
 import { ListRow } from '../../../components/ListRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { Sheet } from '../../../components/Sheet.js';
-import { createSector } from '../../../domain/ftl/createDuty.js';
-import { MAX_SECTOR_COUNT } from '../../../domain/ftl/sectors.js';
-import { crewRestSectorSelected, dutyEdited } from '../../../store/ftl/dutySlice.js';
-import { noticeShown } from '../../../store/notices/noticeSlice.js';
+import { assignCrewRest, insertSector, replaceSectors } from '../../../domain/ftl/editSectors.js';
+import { hasSectorTimes, MAX_SECTOR_COUNT } from '../../../domain/ftl/sectors.js';
+import { getOffBlocksIndex, getOnBlocksIndex } from '../../../domain/ftl/sectorTimes.js';
 import { useEditDuty } from '../useEditDuty.js';
+import { useDelaySheetProps } from './DelaySheet.js';
+import { useSectorTimeActions } from './useSectorTimeActions.js';
 
-export function SectorMenu({ duty, index, onClose }) {
-  const dispatch = useDispatch();
-  const editDuty = useEditDuty(duty);
+export function SectorMenu({ evaluation, index, isRunning, onClose }) {
+  const { duty } = evaluation;
   const { sectors } = duty;
   const sector = sectors[index];
+  const editDuty = useEditDuty(duty);
+  const { recordNow } = useSectorTimeActions(evaluation);
+  const [isDelaying, setIsDelaying] = useState(false);
+  const delayProps = useDelaySheetProps({
+    evaluation,
+    timeIndex: sector.isOffBlocksActual ? getOnBlocksIndex(index) : getOffBlocksIndex(index),
+    onClose,
+  });
+  if (isDelaying) return <Sheet {...delayProps} onClose={onClose} />;
+
   const isFull = sectors.length >= MAX_SECTOR_COUNT;
-
-  function insertSector(insertionIndex) {
-    editDuty({ sectors: sectors.toSpliced(insertionIndex, 0, createSector({ id: nanoid() })) });
-  }
-
-  function togglePositioning() {
-    const changes = { isPositioning: !sector.isPositioning, carriesCrewRest: false };
-    editDuty({ sectors: sectors.with(index, { ...sector, ...changes }) });
-  }
-
-  function deleteSector() {
-    editDuty({ sectors: sectors.toSpliced(index, 1) });
-    dispatch(
-      noticeShown({
-        code: 'sectorDeleted',
-        sectorNumber: index + 1,
-        undoAction: dutyEdited({ id: duty.id, sectors }),
+  const saveSectors = (nextSectors, notice) => editDuty(replaceSectors(duty, nextSectors), notice);
+  const togglePositioning = () =>
+    saveSectors(
+      sectors.with(index, {
+        ...sector,
+        isPositioning: !sector.isPositioning,
+        carriesCrewRest: false,
       }),
     );
-  }
+  const hadRest = sector.carriesCrewRest && duty.restPlan.periods.length > 0;
 
   const items = [
+    isRunning && {
+      icon: 'play-outline',
+      title: 'Off-blocks now',
+      onSelect: () => recordNow(getOffBlocksIndex(index)),
+    },
+    isRunning && {
+      icon: 'stop-outline',
+      title: 'On-blocks now',
+      onSelect: () => recordNow(getOnBlocksIndex(index)),
+    },
     {
       icon: 'arrow-up',
       title: 'Insert a sector before',
       disabled: isFull,
-      onSelect: () => insertSector(index),
+      onSelect: () => saveSectors(insertSector(sectors, index)),
     },
     {
       icon: 'arrow-down',
       title: 'Insert a sector after',
       disabled: isFull,
-      onSelect: () => insertSector(index + 1),
+      onSelect: () => saveSectors(insertSector(sectors, index + 1)),
     },
     {
       icon: 'bed-outline',
       title: 'Carry the crew rest',
       disabled: sector.carriesCrewRest || sector.isPositioning,
-      onSelect: () => dispatch(crewRestSectorSelected(sector.id)),
+      onSelect: () => editDuty({ sectors: assignCrewRest(sectors, sector.id) }),
     },
     {
       icon: sector.isPositioning ? 'airplane-outline' : 'briefcase-outline',
@@ -65,14 +74,25 @@ export function SectorMenu({ duty, index, onClose }) {
       title: 'Delete sector',
       titleColor: 'warning',
       disabled: sectors.length === 1,
-      onSelect: deleteSector,
+      onSelect: () =>
+        saveSectors(sectors.toSpliced(index, 1), {
+          code: 'sectorDeleted',
+          sectorNumber: index + 1,
+          hadRest,
+        }),
     },
   ];
 
   return (
     <Sheet title={`Sector ${index + 1}`} onClose={onClose}>
       <SheetRows>
-        {items.map(({ onSelect, ...rowProps }) => (
+        <ListRow
+          icon="time-outline"
+          title="Delay"
+          disabled={!hasSectorTimes(sector) || sector.isOnBlocksActual}
+          onPress={() => setIsDelaying(true)}
+        />
+        {items.filter(Boolean).map(({ onSelect, ...rowProps }) => (
           <ListRow
             key={rowProps.title}
             {...rowProps}

@@ -1,100 +1,152 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
-import { Icon } from '../../../components/Icon.js';
 import { IconButton } from '../../../components/IconButton.js';
+import { StatusPill } from '../../../components/StatusPill.js';
 import { Touchable } from '../../../components/Touchable.js';
-import { ROW_MIN_HEIGHT, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/layout.js';
-import { getBlockMinutes, hasSectorTimes } from '../../../domain/ftl/sectors.js';
+import { ROW_MIN_HEIGHT, SPACING } from '../../../constants/layout.js';
+import { useTheme } from '../../../context/ThemeProvider.js';
+import { getDayIndex } from '../../../domain/ftl/calendarDates.js';
+import { getDelayMinutes, isSectorFlown } from '../../../domain/ftl/delays.js';
+import { getBlockMinutes, hasSectorTimes, isSectorEmpty } from '../../../domain/ftl/sectors.js';
 import { getOffBlocksIndex, getOnBlocksIndex } from '../../../domain/ftl/sectorTimes.js';
-import { getStartOfDay } from '../../../domain/time/clockTime.js';
-import { formatClockTime, formatDuration } from '../../../domain/time/formatTime.js';
-import { DAY_MS } from '../../../domain/time/units.js';
-import { formatDay } from '../dutyText.js';
-import { useEntryZone } from '../useEntryZone.js';
+import { formatSignedNumber } from '../../../domain/text/formatNumber.js';
+import { formatDuration } from '../../../domain/time/formatTime.js';
+import { joinTexts, STATUS_TONES } from '../dutyText.js';
+import { ButtonRow } from '../entry/ButtonRow.js';
+import { useDutyClocks } from '../useDutyClocks.js';
 
-function BlockTime({ duty, name, instant, onPress }) {
-  const { offsetMinutes, formatTime } = useEntryZone(duty);
-  if (instant === null) {
-    return (
-      <Touchable aria-label={`${name}, not entered`} onPress={onPress} style={styles.time}>
-        <AppText variant="subheading" color="primary">
-          ––:––
-        </AppText>
-      </Touchable>
-    );
-  }
-
-  const dayCount = Math.floor((instant - getStartOfDay(duty.reportAt, offsetMinutes)) / DAY_MS);
+function LatestOffBlocks({ fdp, remainingMs, clock, isCurrent }) {
+  const color = isCurrent && fdp.marginStatus !== 'green' ? STATUS_TONES[fdp.marginStatus] : 'text';
   return (
-    <Touchable
-      aria-label={`${name}, ${formatDay(instant, offsetMinutes)} ${formatTime(instant)}`}
-      onPress={onPress}
-      style={styles.time}
-    >
-      <AppText variant="subheading">{formatClockTime(instant, offsetMinutes)}</AppText>
-      {dayCount > 0 && <AppText variant="small" color="textSecondary">{`+${dayCount}`}</AppText>}
-    </Touchable>
+    <View style={styles.latest}>
+      <AppText weight="medium" color={color}>
+        {clock.formatClock(fdp.limitAt - remainingMs)}
+      </AppText>
+      <AppText variant="small" color="textSecondary">
+        latest off-blocks
+      </AppText>
+      <AppText
+        variant="small"
+        color="textSecondary"
+      >{`discretion ${clock.formatClock(fdp.discretionLimitAt - remainingMs)}`}</AppText>
+    </View>
   );
 }
 
-export function SectorRow({ duty, index, onEditTime, onOpenMenu }) {
+/** `remainingMs` is from listRemainingDurationsMs, or null. The current sector has `buttons`. */
+export function SectorRow({ evaluation, index, remainingMs, buttons, onEditTime, onOpenMenu }) {
+  const { duty, startAt, fdp } = evaluation;
+  const { colors } = useTheme();
+  const { report, getSectorClock } = useDutyClocks(evaluation);
   const sector = duty.sectors[index];
-  const name = `Sector ${index + 1}`;
+  const { from, to, offBlocksAt, onBlocksAt } = sector;
+  const [offBlocksIndex, onBlocksIndex] = [getOffBlocksIndex(index), getOnBlocksIndex(index)];
+  const isCurrent = buttons.length > 0;
+  const delayMinutes = getDelayMinutes(sector);
+
+  function formatBlockTime(instant, timeIndex) {
+    if (instant === null) return '––:––';
+    const clock = getSectorClock(timeIndex);
+    const dayCount =
+      getDayIndex(instant, clock.zone) - getDayIndex(duty.reportAt ?? startAt, report.zone);
+    return `${clock.formatClock(instant)}${dayCount === 0 ? '' : formatSignedNumber(dayCount)}`;
+  }
+
+  const timesText = isSectorEmpty(sector)
+    ? 'Enter times'
+    : `${formatBlockTime(offBlocksAt, offBlocksIndex)} – ${formatBlockTime(onBlocksAt, onBlocksIndex)}`;
+  const timesColor = isSectorEmpty(sector) ? 'primary' : 'text';
+  const noteText = joinTexts([
+    sector.flightNumber,
+    hasSectorTimes(sector) && `Block ${formatDuration(getBlockMinutes(sector))}`,
+    sector.isPositioning && 'Positioning',
+    sector.carriesCrewRest && 'Crew rest',
+  ]);
+  const hasRoute = Boolean(from ?? to);
 
   return (
-    <View style={styles.row}>
-      <AppText color="textSecondary" style={styles.number}>
-        {index + 1}
-      </AppText>
-      <View style={styles.content}>
-        <View style={styles.times}>
-          <BlockTime
-            duty={duty}
-            name={`${name} off-blocks`}
-            instant={sector.offBlocksAt}
-            onPress={() => onEditTime(getOffBlocksIndex(index))}
-          />
-          <Icon name={sector.isPositioning ? 'briefcase-outline' : 'airplane'} size={18} />
-          <BlockTime
-            duty={duty}
-            name={`${name} on-blocks`}
-            instant={sector.onBlocksAt}
-            onPress={() => onEditTime(getOnBlocksIndex(index))}
-          />
-          {hasSectorTimes(sector) && (
-            <AppText variant="caption" color="textSecondary" style={styles.duration}>
-              {formatDuration(getBlockMinutes(sector))}
-            </AppText>
-          )}
-        </View>
-        {(sector.isPositioning || sector.carriesCrewRest) && (
-          <AppText variant="small" color="textSecondary" style={styles.note}>
-            {sector.isPositioning ? 'Positioning' : 'Carries the crew rest'}
+    <View style={isCurrent && { backgroundColor: colors.primarySurface }}>
+      <View style={styles.row}>
+        <Touchable
+          accessibilityHint={`Edits the times of sector ${index + 1}`}
+          onPress={() =>
+            onEditTime(offBlocksAt !== null && onBlocksAt === null ? onBlocksIndex : offBlocksIndex)
+          }
+          style={styles.sector}
+        >
+          <AppText color="textSecondary" style={styles.number}>
+            {index + 1}
           </AppText>
-        )}
+          <View style={styles.content}>
+            <View style={styles.texts}>
+              {hasRoute && <AppText weight="medium">{`${from ?? '?'} – ${to ?? '?'}`}</AppText>}
+              <View style={styles.times}>
+                <AppText
+                  variant={hasRoute ? 'caption' : 'body'}
+                  weight={hasRoute ? 'regular' : 'medium'}
+                  color={timesColor}
+                >
+                  {timesText}
+                </AppText>
+                {delayMinutes > 0 && (
+                  <AppText
+                    variant="caption"
+                    color="caution"
+                  >{`+${formatDuration(delayMinutes)}`}</AppText>
+                )}
+              </View>
+              {noteText !== '' && (
+                <AppText variant="small" color="textSecondary">
+                  {noteText}
+                </AppText>
+              )}
+            </View>
+            {isSectorFlown(duty.sectors, index) && (
+              <View>
+                <StatusPill tone="success" icon="checkmark-circle" label="Flown" />
+              </View>
+            )}
+            {remainingMs !== null && (
+              <LatestOffBlocks
+                fdp={fdp}
+                remainingMs={remainingMs}
+                clock={getSectorClock(offBlocksIndex)}
+                isCurrent={isCurrent}
+              />
+            )}
+          </View>
+        </Touchable>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Sector ${index + 1} menu`}
+          onPress={onOpenMenu}
+        />
       </View>
-      <IconButton icon="ellipsis-horizontal" label={`${name} menu`} onPress={onOpenMenu} />
+      {isCurrent && <ButtonRow buttons={buttons} style={styles.buttons} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  row: { flexDirection: 'row', alignItems: 'center' },
+  sector: {
+    flex: 1,
     minHeight: ROW_MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
-  number: { minWidth: 20, marginRight: SPACING.xs },
-  content: { flex: 1 },
-  times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  time: {
-    minWidth: 68,
-    minHeight: TOUCH_TARGET_SIZE,
+  number: { minWidth: 22 },
+  content: {
+    flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 2,
+    columnGap: SPACING.xs,
   },
-  duration: { marginLeft: 'auto' },
-  note: { marginTop: -SPACING.sm, marginBottom: SPACING.sm, pointerEvents: 'none' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.xs },
+  latest: { alignItems: 'flex-end' },
+  buttons: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

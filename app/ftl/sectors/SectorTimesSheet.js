@@ -1,62 +1,89 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
-import { Button } from '../../../components/Button.js';
 import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { Sheet } from '../../../components/Sheet.js';
-import { SPACING } from '../../../constants/layout.js';
 import {
-  enterSectorTime,
+  clearSectorTime,
+  hasSchedule,
+  keepSchedule,
+  replaceSchedule,
+  retimeSectors,
+} from '../../../domain/ftl/delays.js';
+import { getWorkStartAt } from '../../../domain/ftl/dutyTimes.js';
+import {
   findPreviousTime,
   getOffBlocksIndex,
   getOnBlocksIndex,
   getSectorIndex,
   listSectorTimes,
+  resolveSectorTime,
 } from '../../../domain/ftl/sectorTimes.js';
 import { CLOCK_DIGIT_COUNT, parseClockDigits } from '../../../domain/time/clockTime.js';
-import { formatClockTime } from '../../../domain/time/formatTime.js';
-import { useSheet } from '../../../hooks/useSheet.js';
-import { createConflictPrompt } from '../entry/createConflictPrompt.js';
+import { useLastPassedInstant } from '../../../hooks/useLastPassedInstant.js';
+import { selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
+import { formatRoute, joinTexts } from '../dutyText.js';
+import { ButtonRow } from '../entry/ButtonRow.js';
+import { useDutyClocks } from '../useDutyClocks.js';
 import { useEditDuty } from '../useEditDuty.js';
-import { useEntryZone } from '../useEntryZone.js';
 
-/** Enters block times one after another. A fourth digit stores the time and selects the next. */
-export function SectorTimesSheet({ duty, initialTimeIndex, onClose }) {
+/**
+ * The props of the Sheet that enters block times one after another. A fourth digit stores the time
+ * and selects the next, and an emptied time is removed.
+ */
+export function useSectorTimesSheetProps({ evaluation, initialTimeIndex, onClose }) {
+  const { duty } = evaluation;
   const editDuty = useEditDuty(duty);
-  const zone = useEntryZone(duty);
+  const { getSectorClock } = useDutyClocks(evaluation);
+  const { minTurnaroundMinutes } = useSelector(selectDutySettings);
   const [timeIndex, setTimeIndex] = useState(initialTimeIndex);
   const [digits, setDigits] = useState(null);
   const [isOutOfOrder, setIsOutOfOrder] = useState(false);
-  const conflictPrompt = useSheet();
+  // These keep the first entered times, so that correcting a typing error brings later sectors back.
+  const [editedSectors, setEditedSectors] = useState(null);
 
+  const hasStarted = useLastPassedInstant([getWorkStartAt(duty)]) > 0;
+  const clock = getSectorClock(timeIndex);
   const times = listSectorTimes(duty.sectors);
   const sectorIndex = getSectorIndex(timeIndex);
   const isLastTime = timeIndex === times.length - 1;
-  const previousText = zone.formatWeekdayTime(findPreviousTime(duty, timeIndex));
+  const previousAt = findPreviousTime(duty, timeIndex);
+  const previousText = previousAt && clock.formatWeekdayTime(previousAt);
+  // A duty without a report is dated by its sector times, so it keeps one.
+  const isClearing = digits === '' && (duty.reportAt !== null || times.filter(Boolean).length > 1);
   const formatTimeAt = (index) =>
-    times[index] === null ? '––:––' : formatClockTime(times[index], zone.offsetMinutes);
+    times[index] === null ? '––:––' : getSectorClock(index).formatClock(times[index]);
 
   function resolveDigits(typedDigits) {
     const minuteOfDay = parseClockDigits(typedDigits);
-    if (minuteOfDay === null) return null;
-    return enterSectorTime(duty, { timeIndex, minuteOfDay, offsetMinutes: zone.offsetMinutes });
+    return minuteOfDay === null
+      ? null
+      : resolveSectorTime(duty, { timeIndex, minuteOfDay, zone: clock.zone });
+  }
+
+  /** Before the report, a typed time changes the plan. Afterwards it shows as a delay. */
+  function saveTime(instant) {
+    const scheduledSectors = keepSchedule(editedSectors ?? duty.sectors);
+    const sectors = instant
+      ? retimeSectors(scheduledSectors, { timeIndex, instant, minTurnaroundMinutes })
+      : clearSectorTime(scheduledSectors, timeIndex);
+    const isPlanning = !hasStarted && !hasSchedule(duty.sectors);
+    setEditedSectors(sectors);
+    editDuty({ sectors: isPlanning ? replaceSchedule(sectors) : sectors });
   }
 
   /** A `nextTimeIndex` of null closes the sheet. */
-  function finishEntry(sectors, nextTimeIndex) {
-    if (sectors !== duty.sectors) editDuty({ sectors });
+  function submitDigits(nextTimeIndex, typedDigits = digits) {
+    const instant = resolveDigits(typedDigits);
+    if (instant === null && typedDigits !== null && !isClearing) {
+      setIsOutOfOrder(parseClockDigits(typedDigits) !== null);
+      return;
+    }
+    if (typedDigits !== null) saveTime(instant);
     setDigits(null);
     if (nextTimeIndex === null) onClose();
     else setTimeIndex(nextTimeIndex);
-  }
-
-  function submitDigits(nextTimeIndex, typedDigits = digits) {
-    const entry = resolveDigits(typedDigits);
-    if (typedDigits === null) finishEntry(duty.sectors, nextTimeIndex);
-    else if (entry === null) setIsOutOfOrder(parseClockDigits(typedDigits) !== null);
-    else if (entry.conflict) conflictPrompt.open({ ...entry, nextTimeIndex });
-    else finishEntry(entry.sectors, nextTimeIndex);
   }
 
   function handleChangeDigits(nextDigits) {
@@ -67,74 +94,65 @@ export function SectorTimesSheet({ duty, initialTimeIndex, onClose }) {
     }
   }
 
-  const prompt =
-    conflictPrompt.isOpen &&
-    createConflictPrompt({
-      ...conflictPrompt.value,
-      zone,
-      onResolve: (sectors) => finishEntry(sectors, conflictPrompt.value.nextTimeIndex),
-      onClose: conflictPrompt.close,
-    });
-  const shownAt = digits === null ? times[timeIndex] : resolveDigits(digits)?.enteredAt;
+  const shownAt = digits === null ? times[timeIndex] : resolveDigits(digits);
+  const emptyHint = previousText ? `After ${previousText}` : clock.fullLabel;
   const timeOptions = [
     { name: 'Off', value: getOffBlocksIndex(sectorIndex) },
     { name: 'On', value: getOnBlocksIndex(sectorIndex) },
   ].map(({ name, value }) => ({ value, label: `${name} ${formatTimeAt(value)}` }));
+  const buttons = [
+    {
+      label: 'Previous',
+      variant: 'secondary',
+      disabled: timeIndex === 0,
+      onPress: () => submitDigits(timeIndex - 1),
+    },
+    {
+      label: 'Next',
+      variant: 'secondary',
+      // An empty time disables Next, so that a tap after a fourth digit does not skip it.
+      disabled: isLastTime || (digits === null && times[timeIndex] === null),
+      onPress: () => submitDigits(timeIndex + 1),
+    },
+    {
+      label: 'Done',
+      disabled: digits !== null && !isClearing && parseClockDigits(digits) === null,
+      onPress: () => submitDigits(null),
+    },
+  ];
 
-  const footer = (
-    <View style={styles.buttons}>
-      <Button
-        label="Previous"
-        variant="secondary"
-        disabled={timeIndex === 0}
-        onPress={() => submitDigits(timeIndex - 1)}
-        style={styles.button}
-      />
-      {/* An empty time disables Next, so that a tap after a fourth digit does not skip it. */}
-      <Button
-        label="Next"
-        variant="secondary"
-        disabled={isLastTime || (digits === null && times[timeIndex] === null)}
-        onPress={() => submitDigits(timeIndex + 1)}
-        style={styles.button}
-      />
-      <Button
-        label="Done"
-        disabled={digits !== null && parseClockDigits(digits) === null}
-        onPress={() => submitDigits(null)}
-        style={styles.button}
-      />
-    </View>
-  );
-
-  return (
-    <Sheet
-      title={`Sector ${sectorIndex + 1} of ${duty.sectors.length}`}
-      hasChanges={digits !== null}
-      prompt={prompt}
-      onClose={onClose}
-      footer={footer}
-    >
-      {isOutOfOrder && (
-        <Banner tone="warning" message={`Enter a time after the previous one, ${previousText}.`} />
-      )}
-      <SegmentedControl
-        label="Off-blocks or on-blocks"
-        options={timeOptions}
-        value={timeIndex}
-        onChange={(index) => submitDigits(index)}
-      />
-      <ClockTimeEntry
-        digits={digits}
-        onChangeDigits={handleChangeDigits}
-        currentText={formatTimeAt(timeIndex)}
-        hint={shownAt ? zone.formatEntryHint(shownAt) : `After ${previousText}`}
-      />
-    </Sheet>
-  );
+  return {
+    title: joinTexts([
+      `Sector ${sectorIndex + 1} of ${duty.sectors.length}`,
+      formatRoute([duty.sectors[sectorIndex]]),
+    ]),
+    hasChanges: digits !== null,
+    footer: <ButtonRow buttons={buttons} />,
+    children: (
+      <Fragment key="sectorTimes">
+        {isOutOfOrder && (
+          <Banner
+            tone="warning"
+            message={`Enter a time after the previous one, ${previousText}.`}
+          />
+        )}
+        <SegmentedControl
+          label="Off-blocks or on-blocks"
+          options={timeOptions}
+          value={timeIndex}
+          onChange={(index) => submitDigits(index)}
+        />
+        <ClockTimeEntry
+          digits={digits}
+          onChangeDigits={handleChangeDigits}
+          currentText={formatTimeAt(timeIndex)}
+          hint={shownAt ? clock.formatEntryHint(shownAt) : emptyHint}
+        />
+      </Fragment>
+    ),
+  };
 }
 
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, minWidth: '30%', paddingHorizontal: SPACING.sm },
-});
+export function SectorTimesSheet(props) {
+  return <Sheet {...useSectorTimesSheetProps(props)} onClose={props.onClose} />;
+}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
 import { SPACING } from '../../../constants/layout.js';
@@ -9,8 +8,7 @@ import { layOutTimeline } from '../../../domain/ftl/layOutTimeline.js';
 import { findPreviousTime } from '../../../domain/ftl/sectorTimes.js';
 import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
 import { listWindowOverlaps } from '../../../domain/time/intervals.js';
-import { selectRestPeriods } from '../../../store/crewRest/crewRestSelectors.js';
-import { useEntryZone } from '../useEntryZone.js';
+import { useDutyClocks } from '../useDutyClocks.js';
 import { TimelineChart } from './TimelineChart.js';
 import { TIMELINE_HEIGHT } from './timelineGeometry.js';
 
@@ -47,10 +45,10 @@ function LegendItem({ color, label }) {
   );
 }
 
-export function TimelineCard({ duty, evaluation }) {
-  const { input, fdp } = evaluation;
-  const { offsetMinutes, fullLabel, formatTime } = useEntryZone(duty);
-  const restPeriods = useSelector(selectRestPeriods);
+export function TimelineCard({ evaluation }) {
+  const { duty, input, fdp } = evaluation;
+  const clock = useDutyClocks(evaluation).limit;
+  const { zone, fullLabel, formatTime } = clock;
   const [width, setWidth] = useState(0);
 
   const markers = listMarkers(evaluation);
@@ -58,11 +56,11 @@ export function TimelineCard({ duty, evaluation }) {
     startAt: fdp.fdpStartAt,
     endAt: Math.max(findPreviousTime(duty), ...markers.map((marker) => marker.instant)),
   };
-  const restIntervals = listRestIntervals(restPeriods, range);
+  const restIntervals = listRestIntervals(duty.restPlan.periods, range);
   const woclIntervals =
-    input.referenceOffsetMinutes === null
+    input.referenceTimeZone === null
       ? []
-      : listWindowOverlaps(range, tables.wocl, input.referenceOffsetMinutes);
+      : listWindowOverlaps(range, tables.wocl, input.referenceTimeZone);
 
   const describeInterval = (name, { startAt, endAt }) =>
     `${name} from ${formatTime(startAt)} to ${formatTime(endAt)}`;
@@ -84,8 +82,8 @@ export function TimelineCard({ duty, evaluation }) {
         {width >= MIN_CHART_WIDTH && (
           <TimelineChart
             width={width}
-            layout={layOutTimeline({ ...range, offsetMinutes, width, markers })}
-            offsetMinutes={offsetMinutes}
+            layout={layOutTimeline({ ...range, zone, width, markers })}
+            clock={clock}
             limitAt={fdp.limitAt}
             sectors={duty.sectors}
             woclIntervals={woclIntervals}

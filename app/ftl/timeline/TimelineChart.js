@@ -2,7 +2,6 @@ import { Fragment } from 'react';
 import { Line, Rect, Svg } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { hasSectorTimes } from '../../../domain/ftl/sectors.js';
-import { formatClockTime } from '../../../domain/time/formatTime.js';
 import { NowCursor } from './NowCursor.js';
 import { TIMELINE_HEIGHT, TIMELINE_Y as Y } from './timelineGeometry.js';
 import { TimelineLabel } from './TimelineLabel.js';
@@ -14,7 +13,7 @@ const DIGIT_WIDTH = 9;
 export function TimelineChart({
   width,
   layout,
-  offsetMinutes,
+  clock,
   limitAt,
   sectors,
   woclIntervals,
@@ -86,7 +85,7 @@ export function TimelineChart({
       ))}
       {layout.tickInstants.map((instant) => (
         <TimelineLabel key={instant} x={getX(instant)} y={Y.tickLabel}>
-          {formatClockTime(instant, offsetMinutes)}
+          {clock.formatClock(instant)}
         </TimelineLabel>
       ))}
       {layout.markers.map((marker) => (

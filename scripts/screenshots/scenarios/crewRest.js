@@ -5,8 +5,9 @@ import {
   pressKeys,
   pressText,
 } from '../../../dev/automation/previewActions.js';
-import { createSector } from '../../../domain/ftl/createDuty.js';
+import { createSector } from '../../../domain/ftl/dutySchema.js';
 import {
+  buildRestState,
   createNightDuty,
   createPeriods,
   parseUtc,
@@ -14,8 +15,7 @@ import {
 
 const createState = (crewRest, dutyOverrides) => ({
   settings: { hasCompletedOnboarding: true },
-  duty: { current: createNightDuty(dutyOverrides), homeBaseTimeZone: 'UTC' },
-  crewRest,
+  ...buildRestState(createNightDuty(dutyOverrides), crewRest),
 });
 
 async function openCrewRestAt(page, time, day) {

@@ -1,204 +1,181 @@
 import {
+  getRole,
   getText,
   openTab,
   pressButton,
   pressKeys,
+  pressLocator,
   pressText,
 } from '../../../dev/automation/previewActions.js';
 import {
+  buildDayTotal,
   buildDuty,
   buildDutyState,
-  buildRecord,
+  buildFlight,
   parseTime,
 } from '../../../test/fixtures/ftlDuties.js';
+import { buildViennaRoster } from '../../../test/fixtures/ftlRoster.js';
 
-const OFFSET_MINUTES = 60;
+const timeZone = 'Europe/Paris';
 const NIGHT_SECTORS = [
   ['18:15', '22:25'],
   ['23:20', '03:30+1'],
 ];
+const VIENNA_SETTINGS = { homeBase: 'VIE', knownFromDate: '2025-12-01' };
 
-const parseLocalTime = (text) => parseTime(text, OFFSET_MINUTES);
-const scrollTo = (page, text) => getText(page, text).scrollIntoViewIfNeeded();
-
-/** Three years of five duties a week. */
-const buildHistory = (dutyMinutes) =>
-  Array.from({ length: 780 }, (_, index) =>
-    buildRecord(1 + index + 2 * Math.floor(index / 5), {
-      dutyMinutes: index < 5 ? dutyMinutes : 380 + ((index * 35) % 150),
-      flightMinutes: 130 + ((index * 25) % 100),
-      hasExtension: index === 2,
-    }),
-  );
-
-function createScenario({ dutyFields, sliceFields, periods = [], time = '21:40' }, runSteps) {
-  const duty = dutyFields
-    ? buildDuty({ report: '17:15', localOffsetMinutes: OFFSET_MINUTES, ...dutyFields })
-    : null;
+/** `time` is Paris time on DUTY_DATE. `runSteps` receives helpers that press texts and capture. */
+function createScenario(state, time, runSteps) {
   return {
-    state: {
-      ...buildDutyState(duty, { homeBaseTimeZone: 'Europe/Paris', ...sliceFields }),
-      crewRest: { periods },
-      settings: { hasCompletedOnboarding: true },
-    },
+    state: { ...state, settings: { hasCompletedOnboarding: true } },
     async run({ page, capture }) {
-      await page.clock.setSystemTime(parseLocalTime(time));
+      await page.clock.setSystemTime(parseTime(time, timeZone));
+      await page.reload();
       await openTab(page, 'FTL');
+
+      async function pressTexts(...texts) {
+        for (const text of texts) await pressText(page, text);
+      }
       async function captureSheet(text, name) {
         await pressText(page, text);
         await capture(name);
         await pressButton(page, 'Close');
       }
-      await runSteps({ page, capture, captureSheet });
+      const scrollTo = (text) => getText(page, text).scrollIntoViewIfNeeded();
+      await runSteps({ page, capture, captureSheet, pressTexts, scrollTo });
     },
   };
 }
 
 export const firstDuty = createScenario(
-  { sliceFields: { isHomeBaseConfirmed: false }, time: '16:00' },
-  async ({ page, capture, captureSheet }) => {
+  {},
+  '16:00',
+  async ({ page, capture, captureSheet, pressTexts }) => {
+    await capture('duty-role');
+    await pressTexts('Flight crew');
+    await capture('duty-home-base');
+    await pressTexts('Choose an airport or zone');
+    await getRole(page, 'textbox', 'Airport code, name or city').fill('paris');
+    await capture('duty-home-base-search');
+    await pressTexts('ORY');
     await capture('duty-empty');
-    await pressButton(page, 'Enter report time');
-    await pressKeys(page, '2460');
-    await capture('duty-report-refused');
-    await pressButton(page, 'Clear');
+    await pressTexts('Roster');
+    await capture('roster-empty');
+    await pressTexts('Duty', 'Enter report time');
     await pressKeys(page, '1715');
     await capture('duty-report');
-    await pressText(page, 'Delay or standby');
-    await pressText(page, 'Home/hotel');
+    await pressButton(page, 'Another date');
+    await capture('duty-report-date');
+    await pressButton(page, 'Close');
+    await pressTexts('Route');
+    await getRole(page, 'textbox', 'Airports in order').fill('ORY MMMX CUU');
+    await capture('duty-report-route');
+    await pressTexts('Done', 'Delay or standby', 'Home/hotel');
     await capture('duty-report-standby');
-    await page.getByRole('radio', { name: 'None' }).click();
-    await pressButton(page, 'Done');
-    await pressText(page, 'Crew');
-    await pressText(page, 'Cabin crew');
+    await pressLocator(getRole(page, 'radio', 'None'));
+    await pressTexts('Done');
+    await captureSheet('Acclimatisation', 'duty-report-acclimatisation');
+    await pressTexts('Crew', 'Cabin crew');
     await captureSheet('3 pilots', 'duty-report-crew');
-    await pressButton(page, 'Done');
+    await pressTexts('Done');
     await capture('duty-rest-not-planned');
-    await pressText(page, 'Enter sector times');
-    await pressKeys(page, '18151800');
+    await captureSheet(/^Not checked/, 'duty-not-checked');
+    await pressTexts('Enter sector times');
+    await pressKeys(page, '18151100');
     await capture('duty-sector-out-of-order');
   },
 );
 
-export const activeDuty = createScenario(
-  { dutyFields: { sectorTimes: NIGHT_SECTORS }, sliceFields: { history: buildHistory(450) } },
-  async ({ page, capture, captureSheet }) => {
+export const nightDuty = createScenario(
+  buildDutyState(buildDuty({ report: '17:15', timeZone, sectorTimes: NIGHT_SECTORS }), {
+    homeBase: timeZone,
+  }),
+  '21:40',
+  async ({ page, capture, captureSheet, pressTexts, scrollTo }) => {
     await capture('duty-active');
     await captureSheet('Latest on-blocks', 'duty-calculation');
     await captureSheet('Extension', 'duty-option-extension');
     await captureSheet('Split duty', 'duty-option-split');
     await captureSheet('Discretion', 'duty-option-discretion');
-    await pressButton(page, 'Sector 1 menu');
-    await capture('duty-sector-menu');
-    await pressButton(page, 'Close');
-    await pressButton(page, /^Sector 1 on-blocks/);
-    await capture('duty-sector-times');
-    await pressKeys(page, '2340');
-    await capture('duty-sector-overlap');
-    await pressButton(page, 'Move 1:15 later');
-    await pressButton(page, 'Done');
-    await scrollTo(page, /^Today/);
-    await capture('duty-over-limit');
     await captureSheet('Minimum rest', 'duty-minimum-rest');
-    await captureSheet('Close duty', 'duty-close');
-    await scrollTo(page, 'Duty history');
+    await pressButton(page, 'Sector 2 menu');
+    await capture('duty-sector-menu');
+    await pressTexts('Delay', '+1:00');
+    await scrollTo(/^Today/);
+    await capture('duty-discretion-used');
+    await page.clock.runFor(10_000);
+    await pressTexts('Totals and opening balances');
+    await capture('duty-totals');
+    await captureSheet('Add a day total', 'duty-day-total');
+    await pressTexts('December 2026');
+    await pressKeys(page, '7230');
+    await capture('duty-opening-balance');
+  },
+);
+
+export const delayedDuty = createScenario(
+  buildDutyState(buildViennaRoster(60, 13), VIENNA_SETTINGS),
+  '08:15-1',
+  async ({ page, capture, captureSheet, pressTexts, scrollTo }) => {
+    await pressButton(page, 'Sector 1 menu');
+    await pressTexts('On-blocks now', 'Delay');
+    await pressKeys(page, '0955');
+    await capture('duty-delay');
+    await pressTexts('Done');
+    await page.clock.runFor(10_000);
+    await scrollTo('Add sector');
+    await capture('duty-delayed-sectors');
+    await scrollTo('Delete duty');
     await capture('duty-cumulative');
-    await pressText(page, 'Duty history');
-    await capture('duty-history');
-    await captureSheet('Mon 11 Jan 2027', 'duty-history-day');
+    await scrollTo(/^Today/);
+    await capture('duty-delayed');
+    await pressTexts('Roster');
+    await capture('roster');
+    await captureSheet(/^Tuesday’s/, 'roster-finding');
+    await pressTexts('Home standby');
+    await capture('duty-standby');
   },
 );
 
-export const augmentedDuty = createScenario(
-  {
-    dutyFields: {
-      augmentation: '4FC',
-      facilityClass: 1,
-      sectorTimes: [
-        ['17:45', '18:50', { isPositioning: true }],
-        ['20:20', '08:40+1', { carriesCrewRest: true }],
-      ],
-    },
-    periods: [
-      ['reliefCrew', '21:00', '02:00+1'],
-      ['landingCrew', '02:00+1', '07:40+1'],
-    ].map(([role, start, end]) => ({
-      id: role,
-      role,
-      crewLabel: role,
-      startAt: parseLocalTime(start),
-      endAt: parseLocalTime(end),
-      alarmOn: false,
-    })),
-  },
-  ({ capture }) => capture('duty-augmented'),
-);
+const LONG_HAUL_DUTIES = [
+  buildFlight(0, 'FRA SIN', '20:30', '08:40+1', { augmentation: '3FC' }),
+  buildDuty({ day: 3, report: null, route: 'SIN FRA', sectorTimes: [['15:50', '05:10+1']] }),
+  buildDuty({ day: 6, label: 'Simulator', end: '14:00' }),
+  buildFlight(7, 'FRA MUC', '10:00', '11:00', {
+    type: 'positioning',
+    sectorTimes: [['10:30', '11:30', { isPositioning: true }]],
+  }),
+];
 
-export const cumulativeBreach = createScenario(
-  {
-    dutyFields: {
-      report: '09:30',
-      sectorTimes: Array.from({ length: 8 }, (_, index) => [
-        `${10 + index}:00`,
-        `${10 + index}:35`,
-      ]),
-    },
-    sliceFields: { history: buildHistory(660) },
-    time: '17:50',
-  },
-  ({ capture }) => capture('duty-breach'),
-);
-
-export const shortRest = createScenario(
-  {
-    dutyFields: { sectorTimes: NIGHT_SECTORS, restLocation: 'away' },
-    sliceFields: {
-      history: [
-        buildRecord(0, {
-          rest: {
-            startAt: parseLocalTime('08:00'),
-            earliestReportAt: parseLocalTime('20:00'),
-            offsetMinutes: OFFSET_MINUTES,
-          },
-        }),
-      ],
-    },
-  },
-  async ({ capture, captureSheet }) => {
-    await capture('duty-short-rest');
-    await captureSheet('Minimum rest', 'duty-minimum-rest-away');
+export const longHaul = createScenario(
+  buildDutyState(LONG_HAUL_DUTIES, {
+    homeBase: 'FRA',
+    dayTotals: [buildDayTotal(-4, { flightMinutes: 310 })],
+  }),
+  '12:00-4',
+  async ({ capture, pressTexts }) => {
+    await pressTexts('Roster');
+    await capture('roster-long-haul');
+    await pressTexts('SIN FRA');
+    await capture('duty-report-missing');
   },
 );
 
-export const positioningOnly = createScenario(
-  {
-    dutyFields: { sectorTimes: [['18:15', '22:25', { isPositioning: true }]] },
-    sliceFields: { history: buildHistory(660) },
-  },
-  ({ capture }) => capture('duty-positioning-only'),
-);
-
-export const distantZone = createScenario(
-  { dutyFields: { localOffsetMinutes: -300 } },
+export const distantReport = createScenario(
+  buildDutyState(buildDuty({ report: '12:00', timeZone: 'America/New_York' }), { homeBase: 'CDG' }),
+  '17:00',
   ({ capture }) => capture('duty-acclimatisation'),
 );
 
 export const receivedDuty = createScenario(
-  { dutyFields: { sectorTimes: NIGHT_SECTORS, needsConfirmation: true } },
-  async ({ page, capture }) => {
-    await pressText(page, 'Report time');
-    await capture('duty-received');
-  },
+  buildDutyState(
+    buildDuty({ report: '17:15', timeZone, sectorTimes: NIGHT_SECTORS, needsConfirmation: true }),
+  ),
+  '16:00',
+  ({ capture }) => capture('duty-confirmation'),
 );
 
 export const staleDuty = createScenario(
-  { dutyFields: { sectorTimes: Array(11).fill([]) }, time: '09:00+2' },
-  async ({ page, capture }) => {
-    await capture('duty-stale-without-limit');
-    await pressText(page, 'Duty history');
-    await capture('duty-history-empty');
-    await openTab(page, 'SET');
-    await scrollTo(page, 'Operator has FRM');
-    await capture('duty-settings');
-  },
+  buildDutyState(buildDuty({ report: '17:15', timeZone, sectorTimes: NIGHT_SECTORS })),
+  '16:00+3',
+  ({ capture }) => capture('duty-stale'),
 );

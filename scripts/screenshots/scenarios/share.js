@@ -13,12 +13,12 @@ import { MINUTE_MS } from '../../../domain/time/units.js';
 import { encodeJson, splitIntoFrames } from '../../../peer/radio/framing.js';
 import { COMPANION_SERVICE } from '../../../peer/radio/gatt.js';
 import {
+  buildRestState,
   createNightDuty,
   createPeriods,
   parseUtc,
 } from '../../../test/domain/crewRest/fixtures.js';
 import { createCompanionPayload } from '../../../test/domain/share/fixtures.js';
-import { buildDutyState } from '../../../test/fixtures/ftlDuties.js';
 
 const createState = (deviceName, slices) => ({
   settings: { hasCompletedOnboarding: true },
@@ -26,10 +26,10 @@ const createState = (deviceName, slices) => ({
   ...slices,
 });
 
-const createDutySlices = (firstOfficerPeriod) => ({
-  ...buildDutyState(createNightDuty()),
-  crewRest: { periods: createPeriods({ firstOfficer: firstOfficerPeriod }) },
-});
+const createDutySlices = (firstOfficerPeriod) =>
+  buildRestState(createNightDuty(), {
+    periods: createPeriods({ firstOfficer: firstOfficerPeriod }),
+  });
 
 const createHoldoverSlices = () => ({
   holdover: {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createSector } from '../../../domain/ftl/createDuty.js';
+import { createSector } from '../../../domain/ftl/dutySchema.js';
 import { createNightDuty, createPeriods, parseUtc } from '../../domain/crewRest/fixtures.js';
 import { pressButton, pressKeys, pressRole, pressText, typeText } from '../../support/renderApp.js';
 import { renderCrewRest } from './renderCrewRest.js';
@@ -64,7 +64,7 @@ test('keeps typed times when the split is closed by mistake', async () => {
   expect(screen.getByRole('radio', { name: 'End 07:00' })).toBeOnTheScreen();
 });
 
-test('a new duty removes finished rest that was planned without a duty', async () => {
+test('a new duty does not take finished rest that was planned without a duty', async () => {
   await renderCrewRest({ time: '10:00', duty: null });
   await pressButton('Back');
   await pressButton('Enter report time');

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { formatClockTime } from '../../../domain/time/formatTime.js';
-import { createNightDuty, createPeriods, parseUtc } from '../../domain/crewRest/fixtures.js';
+import {
+  buildRestState,
+  createNightDuty,
+  createPeriods,
+  parseUtc,
+} from '../../domain/crewRest/fixtures.js';
 import { openTab, pressButton, pressRole, renderAppWithoutData } from '../../support/renderApp.js';
 
 export async function openCrewRest() {
@@ -17,12 +22,7 @@ export async function renderCrewRest({
   cruiseTimer = null,
 } = {}) {
   jest.setSystemTime(parseUtc(time, day));
-  const app = await renderAppWithoutData({
-    state: {
-      duty: { current: duty, homeBaseTimeZone: 'UTC' },
-      crewRest: { periods, cruiseTimer },
-    },
-  });
+  const app = await renderAppWithoutData({ state: buildRestState(duty, { periods, cruiseTimer }) });
   await openCrewRest();
   return app;
 }

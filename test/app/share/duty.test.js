@@ -1,6 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { createNightDuty, createPeriods, parseUtc } from '../../domain/crewRest/fixtures.js';
-import { buildDuty, buildDutyState, buildRecord } from '../../fixtures/ftlDuties.js';
+import { listEntities } from '../../../store/ftl/monthPartitions.js';
+import {
+  buildRestState,
+  createNightDuty,
+  createPeriods,
+  parseUtc,
+} from '../../domain/crewRest/fixtures.js';
+import { buildDuty, buildDutyState } from '../../fixtures/ftlDuties.js';
 import { pairApps } from '../../support/pairApps.js';
 import { advanceTime, openTab, pressButton, pressText } from '../../support/renderApp.js';
 import { createForeignDevice } from '../../support/shareDevices.js';
@@ -8,10 +14,11 @@ import { readStoredState } from '../../support/storedState.js';
 import { openDutyTab } from '../ftl/openDutyTab.js';
 import { renderAppsOnTab, sendToFirstOfficer } from './shareApps.js';
 
-const createNightState = (periodOverrides) => ({
-  ...buildDutyState(createNightDuty()),
-  crewRest: { periods: createPeriods(periodOverrides) },
-});
+const createNightState = (periodOverrides) =>
+  buildRestState(createNightDuty(), { periods: createPeriods(periodOverrides) });
+
+const readStoredDuties = async ({ services }) =>
+  listEntities((await readStoredState(services)).duties);
 
 const listAlarmTimes = ({ services }) =>
   [...services.notificationGateway.entries.values()].map(({ firesAt }) => firesAt);
@@ -24,7 +31,10 @@ async function renderOffer(captainState, firstOfficerState) {
 }
 
 test('a user with no duty receives one and sees its limit only after confirming', async () => {
-  const { captain, firstOfficer } = await renderOffer(buildDutyState(buildDuty()));
+  const { captain, firstOfficer } = await renderOffer(
+    buildDutyState(buildDuty()),
+    buildDutyState(null),
+  );
   expect(captain.getByText('Delivered')).toBeOnTheScreen();
 
   await pressButton('Accept', firstOfficer);
@@ -38,25 +48,28 @@ test('a user with no duty receives one and sees its limit only after confirming'
 });
 
 test('an offer names the duty that it would replace, and declining keeps that duty', async () => {
-  const ownDuty = buildDuty({ report: '05:15' });
+  const ownDuty = buildDuty({ report: '22:15' });
   const { firstOfficer } = await renderOffer(createNightState(), buildDutyState(ownDuty));
-  expect(firstOfficer.getByText(/^Report Tue 12 Jan, 05:15 local/)).toBeOnTheScreen();
+  expect(firstOfficer.getByText(/^Report Tue 12 Jan, 22:15 local/)).toBeOnTheScreen();
 
   await pressButton('Decline', firstOfficer);
 
-  expect((await readStoredState(firstOfficer.services)).duty.current).toEqual(ownDuty);
+  expect(await readStoredDuties(firstOfficer)).toEqual([ownDuty]);
 });
 
-test('the receiver keeps their crew type and history', async () => {
-  const fields = { presets: { crewType: 'CC' }, history: [buildRecord(2)] };
-  const { firstOfficer } = await renderOffer(createNightState(), buildDutyState(null, fields));
+test('the receiver keeps their crew type and other duties', async () => {
+  const ownDuty = buildDuty({ day: -2 });
+  const { firstOfficer } = await renderOffer(
+    createNightState(),
+    buildDutyState(ownDuty, { crewType: 'CC' }),
+  );
 
   await pressButton('Accept', firstOfficer);
 
-  expect((await readStoredState(firstOfficer.services)).duty).toMatchObject({
-    current: createNightDuty({ crewType: 'CC', needsConfirmation: true }),
-    history: fields.history,
-  });
+  expect(await readStoredDuties(firstOfficer)).toMatchObject([
+    ownDuty,
+    { crewType: 'CC', needsConfirmation: true },
+  ]);
 });
 
 test('the alarm of the receiver follows its period, and that of the sender is not set', async () => {
@@ -76,7 +89,7 @@ test('the alarm of the receiver follows its period, and that of the sender is no
 
 test('an alarm with no period in the offer is announced before and after its removal', async () => {
   const { firstOfficer } = await renderOffer(
-    buildDutyState(buildDuty()),
+    buildDutyState(createNightDuty()),
     createNightState({ firstOfficer: { alarmOn: true } }),
   );
   expect(firstOfficer.getByText(/alarm for First officer will be removed/)).toBeOnTheScreen();
@@ -94,10 +107,9 @@ test('crew rest without a duty keeps the duty of the receiver and asks for confi
 
   await pressButton('Accept', firstOfficer);
 
-  expect(await readStoredState(firstOfficer.services)).toMatchObject({
-    duty: { current: createNightDuty({ needsConfirmation: true }) },
-    crewRest: { periods: createPeriods() },
-  });
+  expect(await readStoredDuties(firstOfficer)).toMatchObject([
+    { id: 'duty', needsConfirmation: true, restPlan: { periods: createPeriods() } },
+  ]);
 });
 
 describe('an unanswered offer', () => {

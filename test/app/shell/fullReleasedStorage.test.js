@@ -19,7 +19,7 @@ test.each([
   ['ALT', ['−18 °C', '996 hPa', '12,500 m']],
   ['VER', ['Latest 5.2', 'Installed 8.0', 'Manuals', 'Weather', 'Waiting to upload']],
   ['SET', ['pilot@airline.example', 'Update coming', 'Right tablet', 'Light', 'Large', '10 min']],
-  ['FTL', ['Max FDP 17:00', '3:00 margin', '30:15 / 60 h', '97:45 / 190 h', '742:30 / 1000 h']],
+  ['FTL', ['Max FDP 17:00', '3:00 margin', '29:45', '92:15', '257:30']],
 ])('%s shows its stored values', async (tabId, expectedTexts) => {
   await launchFixtureTwice();
 

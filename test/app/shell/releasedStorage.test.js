@@ -57,7 +57,7 @@ test('the stored history gives the cumulative totals', async () => {
   await launchFixture('state-after-duty.json', '2027-01-07T09:00Z');
   await openTab('FTL');
 
-  await pressText('Duty history');
+  await pressText('Roster');
 
-  expect(screen.getByText('13:00 / 60 h')).toBeOnTheScreen();
+  expect(screen.getByText('47:00')).toBeOnTheScreen();
 });

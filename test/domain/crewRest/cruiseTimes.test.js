@@ -3,7 +3,7 @@ import {
   suggestCruise,
   suggestRestSector,
 } from '../../../domain/crewRest/cruiseTimes.js';
-import { createSector } from '../../../domain/ftl/createDuty.js';
+import { createSector } from '../../../domain/ftl/dutySchema.js';
 import { createNightDuty, createRange, parseUtc } from './fixtures.js';
 
 const NO_PRESET = { startAt: null, endAt: null };

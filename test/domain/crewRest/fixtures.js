@@ -1,5 +1,6 @@
 import { splitCruise } from '../../../domain/crewRest/splitCruise.js';
-import { createDuty, createSector } from '../../../domain/ftl/createDuty.js';
+import { createDuty, createSector } from '../../../domain/ftl/dutySchema.js';
+import { buildDutyState } from '../../fixtures/ftlDuties.js';
 
 export const parseUtc = (clockTime, day = 13) => Date.parse(`2027-01-${day}T${clockTime}Z`);
 
@@ -10,7 +11,7 @@ export const createNightDuty = (overrides) =>
   createDuty({
     id: 'duty',
     reportAt: parseUtc('22:30', 12),
-    localOffsetMinutes: 0,
+    savedAt: parseUtc('22:30', 12),
     augmentation: '3FC',
     sectors: [
       createSector({
@@ -29,3 +30,9 @@ export const createPeriods = (overridesByRole = {}) =>
     ...period,
     ...overridesByRole[period.role],
   }));
+
+/** The stored state with `restPlan` in `duty`, or planned without one when `duty` is null. */
+export const buildRestState = (duty, restPlan) =>
+  duty
+    ? buildDutyState({ ...duty, restPlan: { ...duty.restPlan, ...restPlan } })
+    : { ...buildDutyState(null), crewRest: restPlan };

@@ -1,6 +1,6 @@
 import { calculatePlannedRestMinutes } from '../../../domain/crewRest/plannedRest.js';
 import { splitCruise } from '../../../domain/crewRest/splitCruise.js';
-import { createSector } from '../../../domain/ftl/createDuty.js';
+import { createSector } from '../../../domain/ftl/dutySchema.js';
 import { createNightDuty, createPeriods, createRange, parseUtc } from './fixtures.js';
 
 const NOT_PLANNED = {

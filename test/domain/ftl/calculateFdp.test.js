@@ -198,3 +198,32 @@ test.each([
     });
   },
 );
+
+test('reads the table in the reference zone at the instant of the lookup', () => {
+  const input = {
+    reportAt: Date.parse('2027-10-30T16:00Z'),
+    referenceTimeZone: 'Europe/Paris',
+    // 05:00 winter time.
+    delay: { delayedReportAt: Date.parse('2027-10-31T04:00Z'), undisturbed: true },
+  };
+
+  expect(formatMaxFdp(input)).toBe('12:00');
+});
+
+test.each([
+  { reportAt: NaN },
+  { reportAt: null },
+  { reportAt: '2027-01-12T12:00:00Z' },
+  { referenceOffsetMinutes: undefined },
+  { sectorCount: NaN },
+  { plannedOnBlocksAt: NaN },
+  { plannedOnBlocksAt: undefined },
+  { restReductionMinutes: NaN },
+  { standby: { type: 'airport' } },
+  { splitDuty: { ...SPLIT_DUTY, excludedMinutes: NaN } },
+])('gives no margin for the unknown value in %o', (input) => {
+  expect(calculateNoonFdp({ plannedOnBlocksAt: parseTime('15:00'), ...input })).toMatchObject({
+    marginMinutes: null,
+    marginStatus: null,
+  });
+});

@@ -6,7 +6,7 @@ import { parseTime } from '../../fixtures/ftlDuties.js';
 const RANGE = {
   startAt: parseTime('17:15', 330),
   endAt: parseTime('06:15+1', 330),
-  offsetMinutes: 330,
+  zone: 330,
 };
 const LABELS = ['Limit', 'Ext', 'Split', 'CD'];
 

@@ -12,7 +12,7 @@ test.each([
   ['default values', {}],
   ['the most sectors', { sectorTimes: Array(MAX_SECTOR_COUNT).fill([]) }],
   ['positioning', { sectorTimes: [['09:00', '10:00', { isPositioning: true }], ['11:00']] }],
-  ['a standby', { standby: { type: 'other', startAt: parseTime('02:00'), contactAt: null } }],
+  ['a standby', { standby: { type: 'other', startAt: parseTime('02:00') } }],
   [
     'two delays',
     {
@@ -26,12 +26,12 @@ test.each([
   [
     'another zone',
     {
-      acclimatisation: { type: 'otherZone', acclimatisedOffsetMinutes: 345, elapsedMinutes: null },
+      acclimatisation: { type: 'otherZone', timeZone: 'Asia/Kathmandu', elapsedMinutes: null },
     },
   ],
 ])('a duty with %s arrives with every field except the personal ones', (_name, fields) => {
   const duty = buildDuty(fields);
-  const { crewType, needsConfirmation, ...expectedDuty } = duty;
+  const { crewType, needsConfirmation, restPlan, ...expectedDuty } = duty;
 
   expect(readDutyPayload(createPayload(duty)).share.duty).toEqual(expectedDuty);
 });
@@ -51,8 +51,8 @@ test('crew rest can be shared without a duty', () => {
 test.each([
   [{ type: 'noice.share' }, 'unreadable'],
   [{ v: '1' }, 'unreadable'],
-  [{ v: 0 }, 'remoteOutdated'],
-  [{ v: 2 }, 'localOutdated'],
+  [{ v: 1 }, 'remoteOutdated'],
+  [{ v: 3 }, 'localOutdated'],
   [{ duty: null }, 'invalidValues'],
 ])('a payload with %j is refused as %s', (overrides, code) => {
   expect(readDutyPayload({ ...createPayload(buildDuty()), ...overrides })).toEqual({

@@ -4,8 +4,10 @@ import { buildDutyPayload } from '../../../domain/share/dutyPayload.js';
 import { buildHoldoverPayload } from '../../../domain/share/holdoverPayload.js';
 import { encodeJson } from '../../../peer/radio/framing.js';
 import { ATT_RESULT } from '../../../peer/radio/gatt.js';
-import { selectDutyEvaluation } from '../../../store/ftl/dutySelectors.js';
-import { dutyEdited } from '../../../store/ftl/dutySlice.js';
+import { homeBaseChosen } from '../../../store/ftl/dutySettingsSlice.js';
+import { saveDuty } from '../../../store/ftl/dutyThunks.js';
+import { selectDuty } from '../../../store/ftl/dutyViewSlice.js';
+import { selectDutyEvaluation } from '../../../store/ftl/rosterSelectors.js';
 import { acceptDutyOffer, acceptHoldoverOffer } from '../../../store/share/offerThunks.js';
 import { payloadRefused } from '../../../store/share/shareSlice.js';
 import { createNightDuty, createPeriods, parseUtc } from '../../domain/crewRest/fixtures.js';
@@ -78,7 +80,7 @@ async function checkMutations(kind, payload, expectCorrectReading) {
   const sender = createForeignDevice(network, kind);
   const receiver = await createSharingDevice(network, 'Receiver', kind);
   const getUserData = () =>
-    ['duty', 'crewRest', 'holdover'].map((name) => receiver.getState()[name]);
+    ['duties', 'crewRest', 'holdover'].map((name) => receiver.getState()[name]);
   const results = new Set();
 
   const property = fc.asyncProperty(createMutationArbitrary(payload), async (bytes) => {
@@ -116,24 +118,27 @@ test('a mutated duty is read as sent, or is refused by name and changes nothing'
   const duty = createNightDuty({
     acclimatisation: { type: 'local' },
     delay: { delayedReportAt: parseUtc('23:00', 12) },
-    standby: { type: 'other', startAt: parseUtc('18:00', 12), contactAt: parseUtc('20:00', 12) },
+    standby: { type: 'other', startAt: parseUtc('18:00', 12) },
+    contactAt: parseUtc('20:00', 12),
   });
   const payload = buildDutyPayload({ senderName: 'Captain', duty, periods: createPeriods() });
 
   await checkMutations('duty', payload, ({ dispatch, getState }, json) => {
-    const expectedDuty = json.duty ?? getState().duty.current;
+    dispatch(homeBaseChosen('LHR'));
     dispatch(acceptDutyOffer());
-    expect(getState().duty.current).toEqual({
-      ...expectedDuty,
+    const { id, savedAt, ...expectedFields } = json.duty ?? {};
+    const receivedDuty = selectDuty(getState());
+    expect(receivedDuty).toMatchObject({
+      ...expectedFields,
       crewType: 'FC',
       needsConfirmation: true,
     });
-    expect(new Set(getState().crewRest.periods)).toEqual(
+    expect(new Set(receivedDuty.restPlan.periods)).toEqual(
       new Set(json.periods.map((period) => ({ ...period, alarmOn: false }))),
     );
 
-    dispatch(dutyEdited({ id: expectedDuty.id, needsConfirmation: false }));
-    expect(selectDutyEvaluation(getState()).fdp.limitAt).toBeGreaterThan(expectedDuty.reportAt);
+    dispatch(saveDuty({ ...receivedDuty, needsConfirmation: false }));
+    expect(selectDutyEvaluation(getState()).limitAt).toBeGreaterThan(receivedDuty.reportAt);
   });
 });
 

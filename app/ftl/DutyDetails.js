@@ -1,0 +1,65 @@
+import { hasSectors } from '../../domain/ftl/sectors.js';
+import { useSheet } from '../../hooks/useSheet.js';
+import { DutyActions } from './DutyActions.js';
+import { DutyLayout } from './DutyLayout.js';
+import { OtherDutyBanner } from './OtherDutyBanner.js';
+import { ReportSheet } from './report/ReportSheet.js';
+import { SummaryCard } from './report/SummaryCard.js';
+import { AfterDutyCard } from './rest/AfterDutyCard.js';
+import { DutyResults } from './results/DutyResults.js';
+import { SectorList } from './sectors/SectorList.js';
+import { SectorTimesSheet } from './sectors/SectorTimesSheet.js';
+import { HomeBaseBanner } from './setup/HomeBaseBanner.js';
+import { TimelineCard } from './timeline/TimelineCard.js';
+import { TotalsCard } from './totals/TotalsCard.js';
+import { useEditDuty } from './useEditDuty.js';
+
+export function DutyDetails({ evaluation, onNewDuty }) {
+  const { duty, limitAt, totals } = evaluation;
+  const editDuty = useEditDuty(duty);
+  const reportSheet = useSheet();
+  const sectorTimesSheet = useSheet();
+
+  const header = (
+    <>
+      <HomeBaseBanner evaluation={evaluation} />
+      <OtherDutyBanner duty={duty} onNewDuty={onNewDuty} />
+      <SummaryCard evaluation={evaluation} onPress={reportSheet.open} />
+      <DutyResults
+        evaluation={evaluation}
+        onEditReport={reportSheet.open}
+        onEditTime={sectorTimesSheet.open}
+      />
+      {limitAt !== null && <TimelineCard evaluation={evaluation} />}
+    </>
+  );
+  const totalsCard = <TotalsCard totals={totals} />;
+  const sectorList = hasSectors(duty) && (
+    <SectorList evaluation={evaluation} onEditTime={sectorTimesSheet.open} />
+  );
+
+  return (
+    <>
+      <DutyLayout
+        header={header}
+        sectors={sectorList}
+        rest={
+          evaluation.isPeriodEnd &&
+          duty.type !== 'reserve' && <AfterDutyCard evaluation={evaluation} />
+        }
+        totals={totalsCard}
+        actions={<DutyActions evaluation={evaluation} />}
+      />
+      {reportSheet.isOpen && (
+        <ReportSheet initialDuty={duty} onSave={editDuty} onClose={reportSheet.close} />
+      )}
+      {sectorTimesSheet.isOpen && (
+        <SectorTimesSheet
+          evaluation={evaluation}
+          initialTimeIndex={sectorTimesSheet.value}
+          onClose={sectorTimesSheet.close}
+        />
+      )}
+    </>
+  );
+}

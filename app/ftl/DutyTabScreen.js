@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Screen } from '../../components/Screen.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { SPACING } from '../../constants/layout.js';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { dutyViewChosen, selectDutyView } from '../../store/ftl/dutyViewSlice.js';
+
+const VIEW_OPTIONS = [
+  { value: 'duty', label: 'Duty' },
+  { value: 'roster', label: 'Roster' },
+];
+
+/** A Screen with the switch between Duty and Roster: in the header on a tablet, below it on a phone. */
+export function DutyTabScreen({ actions, children, ...headerProps }) {
+  const dispatch = useDispatch();
+  const isTablet = useIsTablet();
+  const view = useSelector(selectDutyView);
+
+  const viewSwitch = (
+    <View style={isTablet ? styles.headerSwitch : styles.bodySwitch}>
+      <SegmentedControl
+        label="View"
+        options={VIEW_OPTIONS}
+        value={view}
+        onChange={(nextView) => dispatch(dutyViewChosen(nextView))}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      {...headerProps}
+      actions={
+        <>
+          {isTablet && viewSwitch}
+          {actions}
+        </>
+      }
+    >
+      {!isTablet && viewSwitch}
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerSwitch: { width: 260, marginRight: SPACING.sm },
+  bodySwitch: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

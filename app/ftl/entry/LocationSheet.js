@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../../components/Banner.js';
+import { ListRow } from '../../../components/ListRow.js';
+import { SheetRows } from '../../../components/RowGroup.js';
+import { SearchField } from '../../../components/SearchField.js';
+import { Sheet } from '../../../components/Sheet.js';
+import { BASE_TIME_ZONES } from '../../../constants/timeZones.js';
+import { useServices } from '../../../context/ServicesProvider.js';
+import { findAirport, searchLocations } from '../../../domain/airports/airports.js';
+import { findAirportZone } from '../../../domain/ftl/rules/locations.js';
+import { formatUtcOffset } from '../../../domain/time/formatTime.js';
+import {
+  formatZoneCity,
+  getZoneOffsetMinutes,
+  isTimeZone,
+} from '../../../domain/time/timeZones.js';
+import { HOUR_MS } from '../../../domain/time/units.js';
+import { useCurrentTime } from '../../../hooks/useCurrentTime.js';
+import {
+  airportTimeZoneChosen,
+  selectAirportTimeZones,
+} from '../../../store/ftl/dutySettingsSlice.js';
+import { formatLocation, joinTexts } from '../dutyText.js';
+import { SheetRow } from './SheetRow.js';
+
+const MIN_QUERY_LENGTH = 2;
+
+function listLocations(query, deviceZone) {
+  if (query.trim().length < MIN_QUERY_LENGTH) {
+    return [...new Set([deviceZone, ...BASE_TIME_ZONES])].map((timeZone) => ({ timeZone }));
+  }
+  const { airports, timeZones } = searchLocations(query);
+  return [
+    ...airports.map(({ iata, name, timeZone }) => ({ code: iata, name, timeZone })),
+    ...timeZones.map((timeZone) => ({ timeZone })),
+  ];
+}
+
+/** Finds an airport or a zone, and passes `{ code?, timeZone }` to `onSelect`. */
+export function LocationSheet({ title, onSelect, onClose }) {
+  const { deviceTimeZone } = useServices();
+  const now = useCurrentTime(HOUR_MS);
+  const [query, setQuery] = useState('');
+  const locations = listLocations(query, deviceTimeZone.getTimeZone()).filter(({ timeZone }) =>
+    isTimeZone(timeZone),
+  );
+
+  function renderLocation(location) {
+    const { code, name, timeZone } = location;
+    const offsetText = formatUtcOffset(getZoneOffsetMinutes(timeZone, now));
+    return (
+      <ListRow
+        key={code ?? timeZone}
+        icon={code ? 'airplane-outline' : 'globe-outline'}
+        title={formatLocation(location)}
+        subtitle={joinTexts([name, `Now ${offsetText}`])}
+        trailing={null}
+        onPress={() => {
+          onClose();
+          onSelect(location);
+        }}
+      />
+    );
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <SearchField
+        autoFocus
+        placeholder="Airport code, name or city"
+        value={query}
+        onChangeText={setQuery}
+      />
+      {locations.length === 0 && (
+        <Banner
+          tone="neutral"
+          icon="search"
+          message="Nothing matches. Try a larger airport in the same time zone."
+        />
+      )}
+      <SheetRows>{locations.map(renderLocation)}</SheetRows>
+    </Sheet>
+  );
+}
+
+/** Shows and edits an IANA zone. */
+export function ZoneRow({ title, timeZone, onChange }) {
+  return (
+    <SheetRow
+      title={title}
+      value={timeZone ? formatZoneCity(timeZone) : 'Select'}
+      renderSheet={(onClose) => (
+        <LocationSheet
+          title={title}
+          onSelect={(location) => onChange(location.timeZone)}
+          onClose={onClose}
+        />
+      )}
+    />
+  );
+}
+
+/** The zone of an airport. The user's choice applies to every duty. */
+export function AirportZoneRow({ airportCode }) {
+  const dispatch = useDispatch();
+  const timeZone = findAirportZone(airportCode, useSelector(selectAirportTimeZones));
+  const title = `Time zone of ${airportCode}`;
+  const chooseZone = (location) =>
+    dispatch(airportTimeZoneChosen({ airportCode, timeZone: location.timeZone }));
+
+  return (
+    <SheetRow
+      title={airportCode}
+      subtitle={findAirport(airportCode)?.name ?? 'Not in the airport list'}
+      value={timeZone ? formatLocation({ timeZone }) : 'Choose its zone'}
+      valueColor={timeZone ? 'primary' : 'caution'}
+      renderSheet={(onClose) => (
+        <LocationSheet title={title} onSelect={chooseZone} onClose={onClose} />
+      )}
+    />
+  );
+}

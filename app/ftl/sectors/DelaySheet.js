@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { Button } from '../../../components/Button.js';
+import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
+import { Sheet } from '../../../components/Sheet.js';
+import {
+  findPreviousTime,
+  getSectorIndex,
+  isOnBlocksIndex,
+  listSectorTimes,
+  resolveSectorTime,
+} from '../../../domain/ftl/sectorTimes.js';
+import { parseClockDigits } from '../../../domain/time/clockTime.js';
+import { formatDuration } from '../../../domain/time/formatTime.js';
+import { addMinutes, getMinutesBetween } from '../../../domain/time/intervals.js';
+import { ButtonRow } from '../entry/ButtonRow.js';
+import { useDutyClocks } from '../useDutyClocks.js';
+import { useSectorTimeActions } from './useSectorTimeActions.js';
+
+const PRESET_MINUTES = [15, 30, 45, 60];
+
+/** Moves the expected time at `timeIndex` to a typed time, or by a preset. */
+export function DelaySheet({ evaluation, timeIndex, onClose }) {
+  return <Sheet {...useDelaySheetProps({ evaluation, timeIndex, onClose })} onClose={onClose} />;
+}
+
+export function useDelaySheetProps({ evaluation, timeIndex, onClose }) {
+  const { duty } = evaluation;
+  const { delayTo } = useSectorTimeActions(evaluation);
+  const clock = useDutyClocks(evaluation).getSectorClock(timeIndex);
+  const [digits, setDigits] = useState(null);
+
+  const currentAt = listSectorTimes(duty.sectors)[timeIndex];
+  const minuteOfDay = parseClockDigits(digits);
+  const typedAt =
+    minuteOfDay === null
+      ? null
+      : resolveSectorTime(duty, { timeIndex, minuteOfDay, zone: clock.zone });
+  const timeName = isOnBlocksIndex(timeIndex) ? 'on-blocks' : 'off-blocks';
+
+  function submitTime(instant) {
+    delayTo(timeIndex, instant);
+    onClose();
+  }
+
+  function getHint() {
+    if (typedAt !== null) {
+      return `${clock.formatEntryHint(typedAt)} · ${typedAt < currentAt ? '' : '+'}${formatDuration(getMinutesBetween(currentAt, typedAt))}`;
+    }
+    if (minuteOfDay === null) return `New ${timeName}, ${clock.fullLabel}`;
+    return `After ${clock.formatWeekdayTime(findPreviousTime(duty, timeIndex))}`;
+  }
+
+  const presetButtons = PRESET_MINUTES.map((minutes) => ({
+    label: `+${formatDuration(minutes)}`,
+    variant: 'secondary',
+    onPress: () => submitTime(addMinutes(currentAt, minutes)),
+  }));
+
+  return {
+    title: `Delay sector ${getSectorIndex(timeIndex) + 1}`,
+    hasChanges: digits !== null,
+    footer: <Button label="Done" disabled={typedAt === null} onPress={() => submitTime(typedAt)} />,
+    children: (
+      <>
+        <ButtonRow buttons={presetButtons} />
+        <ClockTimeEntry
+          digits={digits}
+          onChangeDigits={setDigits}
+          currentText={currentAt && clock.formatClock(currentAt)}
+          hint={getHint()}
+        />
+      </>
+    ),
+  };
+}

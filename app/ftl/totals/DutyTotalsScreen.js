@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Card } from '../../../components/Card.js';
+import { ListRow } from '../../../components/ListRow.js';
+import { RowGroup } from '../../../components/RowGroup.js';
+import { Screen } from '../../../components/Screen.js';
+import { TwoColumnBody } from '../../../components/ScreenBody.js';
+import {
+  addDays,
+  addMonths,
+  getMonthOfDate,
+  parseDayIndex,
+} from '../../../domain/ftl/calendarDates.js';
+import { listCumulativeTotals } from '../../../domain/ftl/rules/cumulativeLimits.js';
+import { formatDuration } from '../../../domain/time/formatTime.js';
+import { formatZoneCity } from '../../../domain/time/timeZones.js';
+import { useSheet } from '../../../hooks/useSheet.js';
+import { selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
+import { selectHomeBase, selectRoster } from '../../../store/ftl/rosterSelectors.js';
+import { formatMonth, joinTexts } from '../dutyText.js';
+import { SheetRow } from '../entry/SheetRow.js';
+import { useToday } from '../useToday.js';
+import { DayTotalSheet } from './DayTotalSheet.js';
+import { KnownFromRow } from './KnownFromRow.js';
+import { OpeningBalanceSheet } from './OpeningBalanceSheet.js';
+import { TotalBars } from './TotalBars.js';
+
+const BALANCE_MONTH_COUNT = 12;
+
+/** The periods of the last 12 months that are over: this month ends with yesterday. */
+function listBalancePeriods(today) {
+  const yesterday = addDays(today, -1);
+  return Array.from({ length: BALANCE_MONTH_COUNT }, (_, index) => {
+    const month = addMonths(getMonthOfDate(today), -index);
+    return { month, lastDate: index === 0 ? yesterday : addDays(addMonths(month, 1), -1) };
+  }).filter(({ month, lastDate }) => lastDate > month);
+}
+
+export function DutyTotalsScreen() {
+  const { openingBalances } = useSelector(selectDutySettings);
+  const homeBase = useSelector(selectHomeBase);
+  const today = useToday(homeBase.timeZone);
+  const { ledger } = useSelector((state) => selectRoster(state, getMonthOfDate(today)));
+  const balanceSheet = useSheet();
+  // Days are usually added in sequence, so a new one starts from the last one saved.
+  const [lastSavedDate, setLastSavedDate] = useState(null);
+  const periods = listBalancePeriods(today);
+
+  function renderPeriod({ month, lastDate }, index) {
+    const balance = openingBalances.find((candidate) => candidate.month === month);
+    const range = { firstDay: parseDayIndex(month), lastDay: parseDayIndex(lastDate) };
+    const minutes = ledger.sumMinutes('flightMinutes', range);
+    const isKnown = !ledger.findMissing('flightMinutes', range);
+    return (
+      <ListRow
+        key={month}
+        title={formatMonth(month)}
+        subtitle={joinTexts([
+          index === 0 && 'Until yesterday',
+          !balance && isKnown && 'From your duties',
+          !isKnown && minutes > 0 && `At least ${formatDuration(minutes)}`,
+        ])}
+        value={isKnown ? formatDuration(minutes) : 'Enter'}
+        valueColor={isKnown ? 'text' : 'primary'}
+        onPress={() => balanceSheet.open(index)}
+      />
+    );
+  }
+
+  const totals = (
+    <>
+      <Card isPadded={false}>
+        <TotalBars totals={listCumulativeTotals(ledger, parseDayIndex(today))} />
+      </Card>
+      <RowGroup>
+        <KnownFromRow />
+        <SheetRow
+          title="Add a day total"
+          subtitle="For a past duty whose times you do not have"
+          renderSheet={(onClose) => (
+            <DayTotalSheet
+              date={lastSavedDate ?? addDays(today, -1)}
+              onSaved={setLastSavedDate}
+              onClose={onClose}
+            />
+          )}
+        />
+      </RowGroup>
+    </>
+  );
+
+  return (
+    <Screen
+      title="Totals"
+      subtitle={`Today, in calendar days on ${formatZoneCity(homeBase.timeZone)} time`}
+    >
+      <TwoColumnBody
+        primary={totals}
+        secondary={
+          <RowGroup label="Opening balances · flight time">{periods.map(renderPeriod)}</RowGroup>
+        }
+      />
+      {balanceSheet.isOpen && (
+        <OpeningBalanceSheet
+          periods={periods}
+          initialIndex={balanceSheet.value}
+          onClose={balanceSheet.close}
+        />
+      )}
+    </Screen>
+  );
+}

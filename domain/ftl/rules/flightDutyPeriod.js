@@ -1,0 +1,86 @@
+import { getMinutesBetween } from '../../time/intervals.js';
+import { calculateFdp } from '../calculateFdp.js';
+import { getDayIndex } from '../calendarDates.js';
+import { getActualReportAt } from '../delayedReporting.js';
+import { findLastOperatedIndex } from '../sectors.js';
+import { findPreviousTime, getOnBlocksIndex } from '../sectorTimes.js';
+import tables from '../tables.json' with { type: 'json' };
+import { buildFdpInput } from './buildFdpInput.js';
+import { describeMissing } from './dutyPeriods.js';
+import { EARLIER_DUTIES, reportFinding, reportNotChecked } from './outcomes.js';
+
+// ORO.FTL.205(d)(1).
+const EXTENSION_PERIOD_DAYS = 7;
+
+function findMissingInput({ entries, flightEntry, acclimatisation }) {
+  const entryWithoutReport = entries.find(({ duty }) => duty.reportAt === null);
+  if (entryWithoutReport) return describeMissing('reportTime', entryWithoutReport);
+  if (flightEntry.duty.needsConfirmation) return { code: 'confirmation' };
+  return acclimatisation.state === null ? acclimatisation.missing : null;
+}
+
+/**
+ * The `input` and result `fdp` of calculateFdp, both null without a flight duty or while something
+ * is `missing`. `extensionDays` holds the last day at home base of each recent extended duty.
+ */
+export function calculateFlight(previous, period, { home, hasFrm }) {
+  const firstDay = getDayIndex(period.startAt, home.timeZone) - EXTENSION_PERIOD_DAYS + 1;
+  const extensionDays = previous.flight.extensionDays.filter((day) => day >= firstDay);
+  const missing = period.flightEntry && findMissingInput(period);
+  if (!period.flightEntry || missing) return { input: null, fdp: null, missing, extensionDays };
+
+  const input = buildFdpInput(period, { hasFrm, otherExtensionCountIn7Days: extensionDays.length });
+  const fdp = calculateFdp(input);
+  if (fdp.appliedOption === 'plannedExtension') {
+    extensionDays.push(getDayIndex(period.endAt, home.timeZone));
+  }
+  return { input, fdp, missing, extensionDays, firstExtensionDay: firstDay };
+}
+
+export function checkMaximumFdp(_previous, { flightEntry, flight: { input, fdp, missing } }) {
+  if (!flightEntry) return null;
+  if (missing) return reportNotChecked(flightEntry, 'fdp', missing);
+  if (fdp.codes.includes('sector_count_not_allowed')) {
+    return reportFinding(flightEntry, 'sectorCount', { sectorCount: input.sectorCount });
+  }
+
+  // Without the last on-blocks there is no margin, but an earlier time can already be too late.
+  const { duty } = flightEntry;
+  const lastTimeAt = findPreviousTime(
+    duty,
+    getOnBlocksIndex(findLastOperatedIndex(duty.sectors)) + 1,
+  );
+  if (fdp.limitAt !== null && lastTimeAt > fdp.limitAt) {
+    return reportFinding(flightEntry, 'fdp', {
+      excessMinutes: getMinutesBetween(fdp.limitAt, lastTimeAt),
+      maxFdpMinutes: fdp.maxFdpMinutes,
+      isRestUnplanned: input.inFlightRest?.isPlanned === false,
+    });
+  }
+  const missingTimes = fdp.marginMinutes === null && describeMissing('sectorTimes', flightEntry);
+  return reportNotChecked(flightEntry, 'fdp', missingTimes);
+}
+
+/** A limit is shown on these assumptions, so the result names them. */
+export function checkFdpAssumptions(_previous, period, { knownFromDay }) {
+  const { flightEntry, flight, acclimatisation } = period;
+  if (!flight.fdp) return null;
+  const isCountUnknown =
+    flight.fdp.appliedOption === 'plannedExtension' && flight.firstExtensionDay < knownFromDay;
+  return [
+    reportNotChecked(flightEntry, 'acclimatisation', acclimatisation.missing),
+    reportNotChecked(flightEntry, 'extensionCount', isCountUnknown && EARLIER_DUTIES),
+  ];
+}
+
+/** CS FTL.1.225(b)(1). Standby lasts until the actual report of its call-out. */
+export function checkStandbyDuration(_previous, { firstEntry, firstDutyEntry, startAt, endAt }) {
+  if (firstEntry.type !== 'otherStandby') return null;
+  const calledOutDuty = firstDutyEntry?.duty;
+  const standbyEndAt = calledOutDuty?.delay
+    ? getActualReportAt(calledOutDuty)
+    : (firstDutyEntry?.startAt ?? endAt);
+  const excessMinutes =
+    getMinutesBetween(startAt, standbyEndAt) - tables.standby.other.maxDurationMinutes;
+  return excessMinutes > 0 && reportFinding(firstEntry, 'standbyDuration', { excessMinutes });
+}

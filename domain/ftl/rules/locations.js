@@ -1,0 +1,89 @@
+// A location is `{ code, timeZone, isHome, missing }`. `code` is null without an airport. While
+// its zone is `missing`, a location carries the zone of the location before it.
+import { findAirport, normaliseAirportCode } from '../../airports/airports.js';
+import { getZoneDifferenceMinutes, isTimeZone } from '../../time/timeZones.js';
+import { describeMissing } from './dutyPeriods.js';
+
+/** The zone of the airport `code`, or null. The user's `airportTimeZones` override the table. */
+export function findAirportZone(code, airportTimeZones) {
+  if (code === null) return null;
+  const airport = findAirport(code);
+  const timeZone = airportTimeZones[airport?.iata ?? code] ?? airport?.timeZone;
+  return isTimeZone(timeZone) ? timeZone : null;
+}
+
+/** `homeBase` is an airport code or an IANA zone. Returns null when its zone is unknown. */
+export function locateHomeBase(homeBase, airportTimeZones) {
+  const isZoneName = homeBase === 'UTC' || homeBase.includes('/');
+  const timeZone = isZoneName ? homeBase : findAirportZone(homeBase, airportTimeZones);
+  if (!isTimeZone(timeZone)) return null;
+  const code = isZoneName ? null : normaliseAirportCode(homeBase);
+  return { code, timeZone, isHome: true, missing: null };
+}
+
+/** Without both codes, any location on home base time counts as home base: its rest is longer. */
+function createLocation({ code, timeZone }, instant, { home }) {
+  const isHome =
+    code && home.code
+      ? code === home.code
+      : getZoneDifferenceMinutes(timeZone, home.timeZone, instant) === 0;
+  return { code, timeZone, isHome, missing: null };
+}
+
+function locateAirport(typedCode, lastLocation, instant, context) {
+  const code = normaliseAirportCode(typedCode);
+  const timeZone = findAirportZone(code, context.airportTimeZones);
+  if (timeZone) return createLocation({ code, timeZone }, instant, context);
+  return { ...lastLocation, code, isHome: false, missing: { code: 'airport', airportCode: code } };
+}
+
+function locateOrigin({ duty, startAt }, lastLocation, context) {
+  const { sectors, timeZone } = duty;
+  if (sectors[0]?.from) return locateAirport(sectors[0].from, lastLocation, startAt, context);
+  if (timeZone === null) return lastLocation;
+  const hasStayed =
+    !lastLocation.missing &&
+    getZoneDifferenceMinutes(timeZone, lastLocation.timeZone, startAt) === 0;
+  return hasStayed
+    ? { ...lastLocation, timeZone }
+    : createLocation({ code: null, timeZone }, startAt, context);
+}
+
+/** Sectors without a last airport are taken to end at home base, unless the user says otherwise. */
+function locateDestination(entry, origin, context) {
+  const { sectors, restLocation, restTimeZone } = entry.duty;
+  const code = sectors.at(-1)?.to;
+  if (code || sectors.length === 0) {
+    const location = code ? locateAirport(code, origin, entry.endAt, context) : origin;
+    return restLocation === null ? location : { ...location, isHome: restLocation !== 'away' };
+  }
+  if (restLocation !== 'away') return context.home;
+  return {
+    code: null,
+    timeZone: restTimeZone ?? origin.timeZone,
+    isHome: false,
+    missing: restTimeZone ? null : describeMissing('restZone', entry),
+  };
+}
+
+/** The `origin` and `destination` of `period`, and all `locations` that it touches. */
+export function locatePeriod(previous, { entries }, context) {
+  // Standby that names no location is where its call-out starts.
+  const namesOrigin = ({ duty }) => duty.sectors[0]?.from ?? duty.timeZone;
+  const origin = locateOrigin(
+    entries.find(namesOrigin) ?? entries[0],
+    previous.destination,
+    context,
+  );
+
+  const locations = [origin];
+  let destination = origin;
+  for (const entry of entries) {
+    for (const { to } of entry.duty.sectors.slice(0, -1)) {
+      if (to) locations.push(locateAirport(to, destination, entry.endAt, context));
+    }
+    destination = locateDestination(entry, destination, context);
+    locations.push(destination);
+  }
+  return { origin, destination, locations };
+}

@@ -1,0 +1,87 @@
+import { getStartOfDay } from '../../time/clockTime.js';
+import { addMinutes, getMinutesBetween } from '../../time/intervals.js';
+import { getWallTime, listWallTimeInstants } from '../../time/timeZones.js';
+import { DAY_MS } from '../../time/units.js';
+import { isDistantZone } from '../acclimatisation.js';
+import { getDayIndex } from '../calendarDates.js';
+import { EARLIER_DUTIES } from './outcomes.js';
+
+// ORO.FTL.105(16): 8 hours, both elapsed and on the clock, within 22:00–08:00.
+const LOCAL_NIGHT = { minutes: 8 * 60, startMinute: -2 * 60, endMinute: 8 * 60 };
+// No rule needs more than 5 local nights.
+const MAX_COUNTED_REST_MS = 7 * DAY_MS;
+
+/** The instants at which the local nights of a rest in `zone` are complete. */
+export function listLocalNightEnds({ startAt, endAt = startAt + MAX_COUNTED_REST_MS }, zone) {
+  const getInstant = (wallTime, minutes) =>
+    listWallTimeInstants(addMinutes(wallTime, minutes), zone)[0];
+  const lastWallTime = getWallTime(endAt, zone);
+  const nightEnds = [];
+
+  for (
+    let midnight = getStartOfDay(getWallTime(startAt, zone));
+    midnight < lastWallTime;
+    midnight += DAY_MS
+  ) {
+    const nightStartAt = Math.max(startAt, getInstant(midnight, LOCAL_NIGHT.startMinute));
+    const nightEndAt = Math.max(
+      addMinutes(nightStartAt, LOCAL_NIGHT.minutes),
+      getInstant(getWallTime(nightStartAt, zone), LOCAL_NIGHT.minutes),
+    );
+    if (nightEndAt <= Math.min(endAt, getInstant(midnight, LOCAL_NIGHT.endMinute))) {
+      nightEnds.push(nightEndAt);
+    }
+  }
+  return nightEnds;
+}
+
+function measureInterval(startAt, endAt, zone) {
+  const countedStartAt = Math.max(startAt, endAt - MAX_COUNTED_REST_MS);
+  return {
+    startAt,
+    minutes: getMinutesBetween(startAt, endAt),
+    nightCount: listLocalNightEnds({ startAt: countedStartAt, endAt }, zone).length,
+  };
+}
+
+/** Returns true when `period` starts far from the last arrival, so a duty or a zone is missing. */
+export const startsInOtherZone = ({ destination }, { origin, startAt }) =>
+  isDistantZone(destination.timeZone, origin.timeZone, startAt);
+
+/** Before `knownFromAt`, a free day may hold a duty that was not entered, unless it is a layover. */
+function followsDirectly(previous, period, { home, knownFromAt }) {
+  const { destination, endAt } = previous;
+  const isLayover =
+    !destination.isHome && !period.origin.isHome && period.startAt - endAt <= MAX_COUNTED_REST_MS;
+  return (
+    Number.isFinite(endAt) &&
+    (knownFromAt <= endAt ||
+      isLayover ||
+      getDayIndex(period.startAt, home.timeZone) - getDayIndex(endAt, home.timeZone) <= 1)
+  );
+}
+
+/**
+ * The gap before `period`, as `{ startAt, minutes, nightCount }`. A finding is proved against the
+ * whole gap. `known` is the part that certainly was rest, and `missing` says why it is not all.
+ */
+export function measureRest(previous, period, context) {
+  const { timeZone } = previous.destination;
+  const rest = measureInterval(previous.endAt, period.startAt, timeZone);
+  const measureKnownFrom = (knownStartAt, missing) => ({
+    ...rest,
+    known: measureInterval(Math.min(knownStartAt, period.startAt), period.startAt, timeZone),
+    missing,
+  });
+
+  if (startsInOtherZone(previous, period)) {
+    return measureKnownFrom(period.startAt, previous.destination.missing ?? EARLIER_DUTIES);
+  }
+  if (!followsDirectly(previous, period, context)) {
+    const knownStartAt = period.missingStart ? period.startAt : context.knownFromAt;
+    return measureKnownFrom(knownStartAt, EARLIER_DUTIES);
+  }
+  const missingTime = period.missingStart ?? previous.missingEnd;
+  if (missingTime) return measureKnownFrom(period.startAt, missingTime);
+  return { ...rest, known: rest, missing: null };
+}

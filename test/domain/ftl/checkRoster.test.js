@@ -1,0 +1,86 @@
+import { execFileSync } from 'node:child_process';
+import * as fc from 'fast-check';
+import { checkRoster, evaluateRoster } from '../../../domain/ftl/checkRoster.js';
+import { createDuty } from '../../../domain/ftl/dutySchema.js';
+import { compareDuties } from '../../../domain/ftl/dutyTimes.js';
+import { shiftDuty } from '../../../domain/ftl/reportTimes.js';
+import { HOUR_MS } from '../../../domain/time/units.js';
+import { parseInstants } from '../../fixtures/ftlDuties.js';
+import rosterCases from '../../fixtures/rosterCases.json' with { type: 'json' };
+
+const INPUTS = parseInstants(rosterCases).map(({ input }) => input);
+const listViolations = (input) => checkRoster(input).map(({ violations }) => violations);
+
+test('returns the results in the order of the given duties', () => {
+  const [input] = INPUTS;
+
+  const violations = listViolations({ ...input, duties: input.duties.toReversed() });
+
+  expect(violations).toEqual(listViolations(input).toReversed());
+});
+
+test('refuses a home base whose zone is unknown', () => {
+  expect(() => checkRoster({ homeBase: 'CUU', duties: [] })).toThrow('homeBaseUnknown');
+});
+
+test('a check that resumes from an earlier one equals a new check', () => {
+  const edits = fc.record({ index: fc.nat(), hours: fc.option(fc.integer({ min: -60, max: 60 })) });
+
+  fc.assert(
+    fc.property(fc.constantFrom(...INPUTS), edits, ({ duties: fields, ...settings }, edit) => {
+      const duties = fields.map(createDuty);
+      const index = edit.index % duties.length;
+      const replacements =
+        edit.hours === null ? [] : [shiftDuty(duties[index], edit.hours * HOUR_MS)];
+      const editedDuties = duties.toSpliced(index, 1, ...replacements).sort(compareDuties);
+
+      const resumed = evaluateRoster(editedDuties, settings, evaluateRoster(duties, settings));
+
+      expect(resumed.results).toEqual(evaluateRoster(editedDuties, settings).results);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+});
+
+describe.each([null, undefined, NaN])('a time that is %s', (unknownValue) => {
+  const [{ duties, ...settings }] = INPUTS;
+  const [duty] = duties;
+  const changeSector = (field) => ({
+    ...duty,
+    sectors: [{ ...duty.sectors[0], [field]: unknownValue }],
+  });
+
+  test.each([
+    ['report', { ...duty, reportAt: unknownValue }],
+    ['on-blocks', changeSector('onBlocksAt')],
+    ['only time', { type: 'flight', reportAt: unknownValue, sectors: [{}] }],
+  ])('as the %s leaves the FDP not checked and without a status', (_name, incompleteDuty) => {
+    const [result] = checkRoster({ ...settings, duties: [incompleteDuty] });
+
+    expect(result.status).toBeNull();
+    expect(result.notChecked.map(({ rule }) => rule)).toContain('fdp');
+  });
+});
+
+// Jest cannot change its own time zone, so each zone gets a plain Node process.
+test.each(['America/New_York', 'Australia/Lord_Howe'])(
+  'a device in %s gives the same results',
+  (timeZone) => {
+    const script = `
+    import { readFileSync } from 'node:fs';
+    import { checkRoster } from './domain/ftl/checkRoster.js';
+    console.log(JSON.stringify(JSON.parse(readFileSync(0, 'utf8')).map(checkRoster)));
+  `;
+
+    const output = execFileSync(
+      process.execPath,
+      ['--no-warnings', '--input-type=module', '--eval', script],
+      {
+        input: JSON.stringify(INPUTS),
+        env: { TZ: timeZone },
+      },
+    );
+
+    expect(JSON.parse(output)).toEqual(INPUTS.map(checkRoster));
+  },
+);
