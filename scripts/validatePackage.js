@@ -1,9 +1,14 @@
 import { parseArgs } from 'node:util';
+import { isConvertibleFile } from '../domain/conversion/fileFormats.js';
+import { writePackage } from '../domain/conversion/package/writePackage.js';
 import { filterDocumentByMsn, isApplicable } from '../domain/qrh/applicability.js';
 import { listLinks } from '../domain/qrh/documentContent.js';
+import { readPackage } from '../domain/qrh/readPackage.js';
+import { createMappedDraft } from './mapColumns.js';
 import { InputError, readPackageFile } from './readInputFile.js';
+import { readSourceFile, reportInputError } from './readSourceFile.js';
 
-const USAGE = 'Usage: npm run package:validate -- FILE.zip [--json]';
+const USAGE = 'Usage: npm run package:validate -- FILE.zip|FILE.xlsx [--json]';
 
 const createUsageError = (message) => new InputError(`${message}\n${USAGE}`);
 
@@ -14,8 +19,10 @@ function parseArguments() {
   });
   const unknownOption = Object.keys(values).find((name) => name !== 'json');
   if (unknownOption) throw createUsageError(`Unknown option "${unknownOption}".`);
-  if (positionals.length !== 1) throw createUsageError('Expected the path of one ZIP file.');
-  return { zipPath: positionals[0], printsJson: values.json };
+  if (positionals.length !== 1) {
+    throw createUsageError('Expected the path of one ZIP file or workbook.');
+  }
+  return { typedPath: positionals[0], printsJson: values.json };
 }
 
 function listTabCounts({ documents, customTabs }) {
@@ -69,12 +76,15 @@ function formatJson(qrhPackage) {
   return JSON.stringify({ ...qrhPackage, images }, null, 2);
 }
 
+async function readAnyPackage(typedPath) {
+  if (!isConvertibleFile(typedPath)) return (await readPackageFile(typedPath)).qrhPackage;
+  return readPackage(await writePackage(createMappedDraft(await readSourceFile(typedPath))));
+}
+
 try {
-  const { zipPath, printsJson } = parseArguments();
-  const { qrhPackage } = await readPackageFile(zipPath);
+  const { typedPath, printsJson } = parseArguments();
+  const qrhPackage = await readAnyPackage(typedPath);
   console.log(printsJson ? formatJson(qrhPackage) : formatSummary(qrhPackage));
 } catch (error) {
-  if (!(error instanceof InputError)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
+  reportInputError(error);
 }

@@ -1,0 +1,111 @@
+import { FailureError } from '../failure.js';
+import { isSameMsn } from '../qrh/applicability.js';
+import { applyOutline } from './layout/applyOutline.js';
+import { readGrid } from './layout/readGrid.js';
+import { getHeadingStyle, readParagraph } from './layout/readParagraph.js';
+import {
+  completeTitles,
+  flagScopeHeading,
+  joinCalloutLabels,
+  keepContentsAsText,
+  separateProcedures,
+} from './layout/refineRows.js';
+import { getFullText } from './rows.js';
+import { isGrid } from './sourceParts.js';
+import { GUIDE_SHEET, PROCEDURES_SHEET, RECORD_SHEETS } from './workbook/columns.js';
+import { createEmptyRecord, readRecordSheet } from './workbook/readRecordSheet.js';
+
+const MARGIN_TITLE = 'Page headers and footers';
+const DEFAULT_SHEET_NAME_PATTERN = /^(sheet|tabelle|feuil|hoja|foglio|blad|лист) ?\d+$/i;
+
+const isSpacing = (row) => row.type === 'text' && !row.flags[0] && !row.link && !getFullText(row);
+
+/** Infers only what the file does not state in a Type or Title column. */
+function inferStructure(rows) {
+  const hasColumn = (key) => rows.some(({ columnIndexes }) => columnIndexes?.[key] !== undefined);
+  const lines = hasColumn('type') ? rows : joinCalloutLabels(keepContentsAsText(rows));
+  const titledLines = hasColumn('title') ? lines : applyOutline(lines);
+  return hasColumn('type') && hasColumn('tab') ? titledLines : titledLines.map(flagScopeHeading);
+}
+
+const finishRows = (rows, fallbackTitle) =>
+  completeTitles(
+    rows.filter((row) => !isSpacing(row)),
+    fallbackTitle,
+  );
+
+function readSheet(grid, context, hasOtherSheets) {
+  const isNamed =
+    grid.name !== PROCEDURES_SHEET.name && !DEFAULT_SHEET_NAME_PATTERN.test(grid.name);
+  const sheetName = isNamed ? grid.name : '';
+  const rows = finishRows(inferStructure(readGrid(grid, context)), sheetName);
+  const lacksCategory = ({ type, category }) => hasOtherSheets && type === 'title' && !category;
+  return rows.map((row) => (lacksCategory(row) ? { ...row, category: sheetName } : row));
+}
+
+function readRecordSheets(sheets) {
+  const records = {};
+  const otherSheets = new Set(sheets);
+  for (const [field, definition] of Object.entries({ ...RECORD_SHEETS, guide: GUIDE_SHEET })) {
+    const sheet = sheets.find((grid) => readRecordSheet(grid, definition));
+    records[field] = sheet ? readRecordSheet(sheet, definition) : [];
+    otherSheets.delete(sheet);
+  }
+  const hasContent = ({ rows, attachments }) => rows.length + attachments.length > 0;
+  return { records, procedureSheets: [...otherSheets].filter(hasContent) };
+}
+
+/**
+ * Interprets the result of readSource. `mappings` has the user's keys for range ids (see
+ * findRanges.js). Returns a draft: `rows`, the `handbook` record, the records of `fleet`, `trim`
+ * and `tabs`, the `ranges` of columns that were read, and the `defects` of single cells.
+ */
+export function createDraft(source, mappings = {}) {
+  const defects = [];
+  const context = {
+    mappings,
+    ranges: [],
+    reportDefect: (code, columnKey, { text: value, location }) =>
+      defects.push({ code, columnKey, value, location }),
+  };
+  const readPart = (part) =>
+    isGrid(part) ? readGrid(part, context) : readParagraph(part, getHeadingStyle(part));
+  const { records, procedureSheets } = readRecordSheets(source.sheets);
+
+  const rows = [
+    separateProcedures(finishRows(source.rows.map(flagScopeHeading))),
+    finishRows(inferStructure(source.parts.flatMap(readPart))),
+    ...procedureSheets.map((grid) => readSheet(grid, context, procedureSheets.length > 1)),
+    finishRows(source.marginParts.flatMap(readPart), MARGIN_TITLE),
+  ].flat();
+  if (rows.length === 0) throw new FailureError('sourceEmpty');
+
+  const { handbook, fleet, trim, tabs } = records;
+  return {
+    rows,
+    handbook: handbook[0] ?? createEmptyRecord(RECORD_SHEETS.handbook),
+    fleet,
+    trim,
+    tabs,
+    ranges: context.ranges,
+    defects,
+  };
+}
+
+/** Splits typed MSNs or registrations at commas, semicolons and spaces. */
+export const splitList = (text) => text.split(/[\s,;]+/).filter(Boolean);
+
+/** Returns `draft` with the given `details` in place of its own, and any new MSN in its fleet. */
+export function nameAircraft(draft, { aircraftType, qrhVersion, aircraft = [] }) {
+  const { handbook, fleet } = draft;
+  const isNew = ({ msn }) => !fleet.some((listed) => isSameMsn(listed.msn ?? '', msn));
+  return {
+    ...draft,
+    handbook: {
+      ...handbook,
+      aircraftType: aircraftType ?? handbook.aircraftType,
+      qrhVersion: qrhVersion ?? handbook.qrhVersion,
+    },
+    fleet: [...fleet, ...aircraft.filter(isNew)],
+  };
+}

@@ -1,0 +1,81 @@
+import { getMatchingFraction } from '../lists.js';
+import { describeColumns } from './columnKinds.js';
+import { isResponse } from './vocabulary.js';
+
+const SIDE_KEYS = { number: 'number', role: 'role', filler: 'ignore' };
+const DATA_KINDS = ['mark', 'quantity'];
+
+const createTableLayout = (isCertain) => ({ keys: null, isDecided: true, isCertain });
+
+/** Returns the keys of `columns`, given those of its main columns in order. */
+function mergeKeys(columns, mainColumns, mainKeys) {
+  return columns.map((column) => mainKeys[mainColumns.indexOf(column)] ?? SIDE_KEYS[column.kind]);
+}
+
+function listMainColumns(columns) {
+  const mainColumns = columns.filter(({ kind }) => !SIDE_KEYS[kind]);
+  // Beside a lone challenge, "BOTH" or "1" is its response.
+  const lastColumn = columns.findLast(({ kind }) => kind !== 'filler');
+  const isResponseMissing = mainColumns.length === 1 && mainColumns[0].kind !== 'steps';
+  return isResponseMissing ? [...new Set([...mainColumns, lastColumn])] : mainColumns;
+}
+
+const holdsBareResponses = ({ cells }) =>
+  getMatchingFraction(cells, ({ text }) => /^\p{L}+$/u.test(text) && isResponse(text)) >= 0.5;
+
+function decideMainKeys(kinds, isPairDoubtful) {
+  const pattern = `${kinds.join(' ')} `;
+  if (kinds.length === 1 || /^(steps )+$/.test(pattern)) return kinds.map(() => 'text');
+  const isPair = kinds.length === 2 && kinds[0] !== 'steps' && !isPairDoubtful;
+  if (!isPair && !/^(words (response|quantity) )+$/.test(pattern)) return null;
+  return kinds.map((_, index) => (index % 2 === 0 ? 'text' : 'response'));
+}
+
+/** The likeliest reading, which the user confirms or corrects. */
+function suggestMainKeys(columns) {
+  const lineCount = Math.max(...columns.map(({ cells }) => cells.length));
+  const changesOften = ({ cells }) =>
+    cells.filter(({ text }, index) => text !== cells[index - 1]?.text).length > lineCount / 2;
+  const textIndex = Math.max(columns.findIndex(changesOften), 0);
+  const filledColumns = columns
+    .slice(textIndex + 1)
+    .filter(({ cells }) => cells.length >= lineCount / 2);
+  const responseColumn = filledColumns.find(({ kind }) => kind === 'response') ?? filledColumns[0];
+  const keysFromText = ['text', 'title', 'category'];
+  return columns.map((column, index) =>
+    column === responseColumn ? 'response' : (keysFromText[textIndex - index] ?? 'extra'),
+  );
+}
+
+// The cells of a list keep to their columns. Those of a form are merged across them.
+function isForm(columns) {
+  const spansNextColumn = ({ cells }, index) =>
+    cells.some((cell) => cell.columnIndex + cell.columnSpan > columns[index + 1]?.columnIndex);
+  return columns.filter(spansNextColumn).length > 2;
+}
+
+/**
+ * Returns `{ columnIndexes, keys, isDecided, isCertain }` for columns that no header names. `keys`
+ * is null for a table, and only a suggestion unless `isDecided`.
+ */
+export function guessColumns(rows, { hasGap, isWordTable }) {
+  // A cell that is alone in its row, such as a title, says nothing about the columns.
+  const columns = describeColumns(rows.filter((cells) => cells.length > 1));
+  const columnIndexes = columns.map(({ columnIndex }) => columnIndex);
+  const mainColumns = listMainColumns(columns);
+  const kinds = mainColumns.map(({ kind }) => kind);
+
+  const dataFraction = getMatchingFraction(kinds.slice(1), (kind) => DATA_KINDS.includes(kind));
+  const hasMarks = kinds.includes('mark');
+  if (DATA_KINDS.includes(kinds[0]) || (dataFraction > 0.7 && (kinds.length > 2 || hasMarks))) {
+    return { columnIndexes, ...createTableLayout(!hasMarks) };
+  }
+  const isReversed = kinds[1] === 'words' && holdsBareResponses(mainColumns[0]);
+  const decidedKeys = kinds.length === 0 ? [] : decideMainKeys(kinds, hasGap || isReversed);
+  const hasOneRow = columns.every(({ cells }) => cells.length === 1);
+  if (!decidedKeys && (isWordTable || hasOneRow || isForm(columns))) {
+    return { columnIndexes, ...createTableLayout(false) };
+  }
+  const keys = mergeKeys(columns, mainColumns, decidedKeys ?? suggestMainKeys(mainColumns));
+  return { columnIndexes, keys, isDecided: Boolean(decidedKeys), isCertain: true };
+}

@@ -1,0 +1,65 @@
+import { createRow } from '../rows.js';
+import { splitLine } from './splitLine.js';
+import { isProse, isResponse } from './vocabulary.js';
+
+const CONCEALMENT_CODES = ['hiddenText', 'struckText', 'cellError'];
+
+/** A line with such a flag may not be what the crew is meant to do, so it is never a step. */
+export const hasConcealedText = (flags) =>
+  flags.some(({ code }) => CONCEALMENT_CODES.includes(code));
+
+/** Returns what sets a Word paragraph apart as a heading (see applyOutline.js), or null. */
+export function getHeadingStyle({ style: { outlineLevel, fill, isBold, fontSize } }) {
+  if (outlineLevel !== undefined) return { outlineLevel };
+  if (fill) return { box: fill };
+  return isBold ? { fontSize } : null;
+}
+
+function readLine(line, paragraph, headingStyle) {
+  const { location, listLevel, followsGap } = paragraph;
+  const { flagCode, ...fields } = hasConcealedText(paragraph.flags)
+    ? { type: 'text' }
+    : splitLine(line, paragraph);
+  const createLineRow = (rowFields, code) =>
+    createRow({
+      text: line,
+      source: line,
+      location,
+      followsGap,
+      flags: code ? [...paragraph.flags, { code }] : paragraph.flags,
+      ...rowFields,
+    });
+
+  if (headingStyle?.outlineLevel !== undefined && !/\.{3}|\. \.|…|\t/.test(line)) {
+    return createLineRow({ type: 'heading', headingStyle });
+  }
+  // "ENGINE FIRE - IN FLIGHT" is a title, whereas a bold "Thrust - IDLE" is a step.
+  const isDashedHeading =
+    headingStyle &&
+    fields.response &&
+    !isResponse(fields.response) &&
+    /\s[-–—]\s+$/.test(line.slice(0, -fields.response.length));
+  if (isDashedHeading) return createLineRow({ type: 'heading', headingStyle }, 'titleOrStep');
+  if (fields.type || flagCode) return createLineRow(fields, flagCode);
+
+  const isBullet = listLevel !== undefined;
+  if (headingStyle && !isProse(line)) {
+    return createLineRow({ type: 'heading', headingStyle: isBullet ? null : headingStyle });
+  }
+  return createLineRow(isBullet ? { type: 'listItem', level: listLevel } : {});
+}
+
+/** Returns the rows of a paragraph, or of a cell that is alone in its row. */
+export function readParagraph(paragraph, headingStyle) {
+  const { type, text, image, isOmitted, location, flags } = paragraph;
+  if (type) return [createRow({ type, text, image, isOmitted, location, flags })];
+
+  // Line breaks separate several steps, or wrap a single one.
+  const lines = text.split('\n').flatMap((line) => line.trim() || []);
+  const hasSeveralSteps =
+    lines.length > 1 &&
+    lines.filter((line) => splitLine(line, paragraph).type === 'step').length > 1;
+  return hasSeveralSteps
+    ? lines.map((line) => readLine(line, paragraph, null))
+    : [readLine(text, paragraph, headingStyle)];
+}

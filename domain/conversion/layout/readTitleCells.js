@@ -1,0 +1,39 @@
+import { createRow } from '../rows.js';
+import { createKeywordLookup, DOCUMENT_TABS } from '../workbook/columns.js';
+
+const GROUP_KEYS = ['tab', 'category'];
+
+const findTab = createKeywordLookup(DOCUMENT_TABS);
+
+const getValue = (line, key) =>
+  key === 'tab' && line.tab
+    ? (findTab(line.tab.text) ?? line.tab.text.toUpperCase())
+    : line[key]?.text;
+
+/**
+ * Returns `readTitleCells(line)`, to be called for each line of a list in order. That returns a
+ * title row when the line's Tab, Category or Title starts a document, and otherwise null.
+ */
+export function createTitleReader() {
+  const values = { tab: '', category: '', title: '' };
+  // An empty cell repeats the one above, except in a column that spells out its repeats.
+  const spelledOutKeys = new Set();
+
+  return function readTitleCells(line) {
+    const isTitleOnly = line.title && !line.type && !line.text && !line.response;
+    const isChanged = (key) => line[key] && getValue(line, key) !== values[key];
+    if (!isTitleOnly && !isChanged('title') && !GROUP_KEYS.some(isChanged)) {
+      for (const key of GROUP_KEYS) if (line[key]) spelledOutKeys.add(key);
+      return null;
+    }
+
+    for (const key of GROUP_KEYS) {
+      values[key] = getValue(line, key) ?? (spelledOutKeys.has(key) ? '' : values[key]);
+    }
+    values.title = line.title?.text ?? values.title;
+    const { tab, category, title: text } = values;
+    const { location, flags } = line.title ?? line.category ?? line.tab;
+    const msns = isTitleOnly ? line.msns?.text : undefined;
+    return createRow({ type: 'title', text, tab, category, msns, location, flags });
+  };
+}

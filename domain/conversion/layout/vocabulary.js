@@ -1,0 +1,44 @@
+// Words that checklists share. They are evidence of a layout, and never change a line's text.
+const ROLE =
+  '(?:PF|PM|PNF|CAPT|CPT|CA|CDR|CMD|PIC|SIC|F/?O|F/?E|CM ?[1-3]|P[12]|[LR](?:HS|SP)|BOTH|ALL|CAPTAIN|COPILOT|PILOT)';
+const ROLES = `${ROLE}(?: ?[-/,&+] ?${ROLE}){0,2}`;
+
+const ROLE_PATTERN = new RegExp(`^[([]?(?:${ROLES}|[BCFLR])[)\\]]?$`, 'i');
+const ROLE_PREFIX_PATTERN = new RegExp(`^(?:(${ROLES})\\s*[|:\\t]|[([](${ROLES})[)\\]])\\s*`, 'i');
+const RESPONSE_PATTERN =
+  /^(_{2}|[+-]?\d(?!\d*[.)]\s)|(on|off|set|check(ed)?|verif(y|ied)|confirm(ed)?|completed?|closed?|open|auto|norm(al)?|(dis)?arm(ed)?|up|down|idle|full|push|pull|press|(un)?lock(ed)?|secured?|test(ed)?|removed?|retract(ed)?|as (req|rq|des|nee)\w*)\b)/i;
+const MAX_SHORT_LENGTH = 80;
+
+export const isRole = (text) => ROLE_PATTERN.test(text);
+export const isResponse = (text) => RESPONSE_PATTERN.test(text);
+export const isMark = (text) => /^[xX•●*✓✔☐□-]$/.test(text);
+export const isItemNumber = (text) => /^\(?\d{1,4}(\.\d{1,3})*[a-z]?[.)]?$/.test(text);
+export const isQuantity = (text) => /^[<>≤≥+−-]?\s?\d[\d\s.,:/–-]*[^\d\s]{0,4}$/.test(text);
+export const isCondition = (text) => /^\W{0,3}(if|when|unless|in case)\b/i.test(text);
+export const isMemoryHeading = (text) =>
+  /^\W{0,3}(memory|recall|immediate) (items?|actions?)\W*$/i.test(text);
+
+export const countWords = (text) => text.split(/\s+/).length;
+
+export const isProse = (text) =>
+  text.length > MAX_SHORT_LENGTH || (/[^.][.!]$/.test(text) && countWords(text) > 6);
+
+/** Whether `text` could name a checklist, whatever its look. */
+export const canBeTitle = (text) =>
+  /\p{L}/u.test(text) &&
+  !text.startsWith('(') &&
+  !isProse(text) &&
+  !isCondition(text) &&
+  !isMemoryHeading(text);
+
+/** Returns "warning", "caution" or "note" for a label of that word, or undefined. */
+export const findCalloutType = (label) =>
+  /^\W{0,4}(warning|caution|note)\W{0,4}$/i.exec(label)?.[1].toLowerCase();
+
+/** Splits "PF | Flaps" into `{ role: 'PF', text: 'Flaps' }`. */
+export function splitRolePrefix(line) {
+  const match = ROLE_PREFIX_PATTERN.exec(line);
+  return match
+    ? { role: match[1] ?? match[2], text: line.slice(match[0].length) }
+    : { role: '', text: line };
+}

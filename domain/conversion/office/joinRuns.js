@@ -1,0 +1,52 @@
+// A run is `{ text, fontName, isSuperscript, concealment }`. `concealment` is the flag code of text
+// that the page does not show as valid: "hiddenText" or "struckText".
+import { codePoint as findDingbat } from 'dingbat-to-unicode';
+import { cleanText } from '../sourceParts.js';
+
+const SYMBOL_FONT_PATTERN = /^(symbol|webdings|wingdings( [23])?)$/i;
+const PRIVATE_USE_PATTERN = /[\uE000-\uF8FF]/g;
+const UNKNOWN_SYMBOL = '[?]';
+const BASELINE_CHARACTERS = '0123456789+-()';
+const SUPERSCRIPT_CHARACTERS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁽⁾';
+
+/** A symbol font shows "D" as Δ. Office stores its characters with or without the offset F000. */
+const translateSymbols = (text, fontName) =>
+  text.replace(
+    /\S/g,
+    (character) => findDingbat(fontName, character.charCodeAt(0) % 0xf000)?.string ?? character,
+  );
+
+// Without this, 10³ would read 103.
+const raiseDigits = (text) =>
+  text.replace(
+    /[\d+()-]/g,
+    (character) => SUPERSCRIPT_CHARACTERS[BASELINE_CHARACTERS.indexOf(character)],
+  );
+
+function formatRun({ text, fontName, isSuperscript }, addFlag) {
+  const isSymbolFont = SYMBOL_FONT_PATTERN.test(fontName);
+  const translatedText = isSymbolFont ? translateSymbols(text, fontName) : text;
+  const shownText = translatedText.replace(PRIVATE_USE_PATTERN, UNKNOWN_SYMBOL);
+  if (shownText !== text) addFlag('symbol');
+  return isSuperscript ? raiseDigits(shownText) : shownText;
+}
+
+/**
+ * Returns `{ text, flags }`. Concealed text stays, in square brackets, so that a struck-out 2 before
+ * a 3 never reads as 23.
+ */
+export function joinRuns(runs) {
+  const flags = [];
+  const addFlag = (code) => flags.some((flag) => flag.code === code) || flags.push({ code });
+  let text = '';
+  let isInBrackets = false;
+
+  for (const run of runs) {
+    const isConcealed = Boolean(run.concealment) && (isInBrackets || run.text.trim() !== '');
+    if (isConcealed) addFlag(run.concealment);
+    if (isConcealed !== isInBrackets) text += isConcealed ? '[' : ']';
+    isInBrackets = isConcealed;
+    text += formatRun(run, addFlag);
+  }
+  return { text: cleanText(isInBrackets ? `${text}]` : text), flags };
+}
