@@ -3,11 +3,11 @@ import { createRadio } from './radio/createRadio.js';
 import { createNearbyShare } from './share/createNearbyShare.js';
 
 /** Creating these objects does not touch Bluetooth, so it shows no permission prompt. */
-export function createPeerServices({ bluetooth, crypto, secureStorage }) {
-  const radio = createRadio(bluetooth);
+export function createPeerServices({ bluetooth, crypto, logger, secureStorage }) {
+  const radio = createRadio({ bluetooth, logger });
   return {
     radio,
-    peerLink: createPeerLink({ radio, crypto, secureStorage }),
-    nearbyShare: createNearbyShare({ radio, crypto }),
+    peerLink: createPeerLink({ radio, crypto, logger, secureStorage }),
+    nearbyShare: createNearbyShare({ radio, crypto, logger }),
   };
 }

@@ -1,12 +1,13 @@
+import { addHandbookListeners } from './checklist/handbookListeners.js';
 import { addCrewRestListeners } from './crewRest/crewRestListeners.js';
 import { addEntitlementListeners } from './entitlement/entitlementListeners.js';
 import { addDutyListeners } from './ftl/dutyListeners.js';
 import { addHandbookCacheListeners } from './handbook/handbookCacheListeners.js';
-import { addHandbookListeners } from './handbook/handbookListeners.js';
 import { addHoldoverListeners } from './holdover/holdoverListeners.js';
-import { addPeerListeners } from './peers/peerListeners.js';
+import { addPairingListeners } from './pairing/pairingListeners.js';
 import { addPersistenceListeners } from './persistence/persistenceListeners.js';
 import { addServerListeners } from './server/serverListeners.js';
+import { addSyncListeners } from './sync/syncListeners.js';
 import { addVersionListeners } from './versions/versionListeners.js';
 
 export function addListeners(startListening) {
@@ -17,7 +18,8 @@ export function addListeners(startListening) {
   addEntitlementListeners(startListening);
   addHandbookCacheListeners(startListening);
   addHoldoverListeners(startListening);
-  addPeerListeners(startListening);
+  addPairingListeners(startListening);
+  addSyncListeners(startListening);
   addServerListeners(startListening);
   addVersionListeners(startListening);
 }

@@ -12,3 +12,9 @@ export const appBackgrounded = createAction('lifecycle/appBackgrounded');
 export const appClosed = createAction('lifecycle/appClosed');
 
 export const isAppActivated = isAnyOf(appLaunched, appForegrounded);
+
+/**
+ * Dispatched with the current time when a synced entry is far in the future. It would outrank every
+ * later one, so its slice discards or backdates it.
+ */
+export const clockSetBack = createAction('lifecycle/clockSetBack');

@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { altitudeSlice } from './altitude/altitudeSlice.js';
 import { checklistSlice } from './checklist/checklistSlice.js';
+import { currentStepsSlice } from './checklist/currentStepsSlice.js';
 import { alarmStatusSlice } from './crewRest/alarmStatusSlice.js';
 import { crewRestSlice } from './crewRest/crewRestSlice.js';
 import { entitlementSlice } from './entitlement/entitlementSlice.js';
@@ -8,19 +9,19 @@ import { dayTotalsSlice } from './ftl/dayTotalsSlice.js';
 import { dutiesSlice } from './ftl/dutiesSlice.js';
 import { dutySettingsSlice } from './ftl/dutySettingsSlice.js';
 import { dutyViewSlice } from './ftl/dutyViewSlice.js';
-import { currentStepsSlice } from './handbook/currentStepsSlice.js';
 import { handbookApi } from './handbook/handbookApi.js';
 import { holdoverSlice } from './holdover/holdoverSlice.js';
 import { noticeSlice } from './notices/noticeSlice.js';
 import { packagesSlice } from './packages/packagesSlice.js';
-import { peersSlice } from './peers/peersSlice.js';
-import { peerStatusSlice } from './peers/peerStatusSlice.js';
+import { pairingSlice } from './pairing/pairingSlice.js';
+import { radioSlice } from './pairing/radioSlice.js';
 import { damagedDataSlice } from './persistence/damagedDataSlice.js';
 import { persistenceSlice } from './persistence/persistenceSlice.js';
 import { requestsSlice } from './requests/requestsSlice.js';
 import { serverSlice } from './server/serverSlice.js';
 import { settingsSlice } from './settings/settingsSlice.js';
 import { shareSlice } from './share/shareSlice.js';
+import { syncSlice } from './sync/syncSlice.js';
 import { versionsSlice } from './versions/versionsSlice.js';
 
 export const rootReducer = combineSlices(
@@ -39,12 +40,13 @@ export const rootReducer = combineSlices(
   holdoverSlice,
   noticeSlice,
   packagesSlice,
-  peerStatusSlice,
-  peersSlice,
+  pairingSlice,
   persistenceSlice,
+  radioSlice,
   requestsSlice,
   serverSlice,
   settingsSlice,
   shareSlice,
+  syncSlice,
   versionsSlice,
 );

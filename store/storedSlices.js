@@ -1,7 +1,9 @@
 import { dutySchema } from '../domain/ftl/dutySchema.js';
 import { dayTotalSchema, dutySettingsSchema } from '../domain/ftl/rosterSchemas.js';
-import { altitudeSchema } from './altitude/altitudeSlice.js';
+import { altitudeSchema, migrateAltitude } from './altitude/altitudeSlice.js';
 import { checklistSchema } from './checklist/checklistSlice.js';
+import { currentStepsSchema } from './checklist/currentStepsSlice.js';
+import { migrateChecklist } from './checklist/migrateChecklist.js';
 import { crewRestSchema } from './crewRest/crewRestSlice.js';
 import {
   migrateCrewRest,
@@ -9,10 +11,9 @@ import {
   migrateDuties,
   migrateDutySettings,
 } from './ftl/fromFormat1.js';
-import { currentStepsSchema } from './handbook/currentStepsSlice.js';
 import { holdoverSchema } from './holdover/holdoverSlice.js';
 import { packagesSchema } from './packages/packagesSlice.js';
-import { peersSchema } from './peers/peersSlice.js';
+import { pairingSchema } from './pairing/pairingSlice.js';
 import { damagedDataSchema } from './persistence/damagedDataSlice.js';
 import { serverSchema } from './server/serverSlice.js';
 import { settingsSchema } from './settings/settingsSlice.js';
@@ -32,12 +33,12 @@ export const STORED_SLICES = {
   altitude: {
     schema: altitudeSchema,
     feature: 'altitude',
-    fromFormat1: (state) => state.altitude,
+    fromFormat1: migrateAltitude,
   },
   checklist: {
     schema: checklistSchema,
     feature: 'checklist',
-    fromFormat1: (state) => state.checklist,
+    fromFormat1: migrateChecklist,
   },
   crewRest: {
     schema: crewRestSchema,
@@ -84,11 +85,11 @@ export const STORED_SLICES = {
     usesPreviousSave: true,
     fromFormat1: (state) => state.packages,
   },
-  peers: {
-    schema: peersSchema,
+  pairing: {
+    schema: pairingSchema,
     feature: 'pairing',
     usesPreviousSave: true,
-    fromFormat1: (state) => state.peers,
+    fromFormat1: ({ peers: { receivedItemIds, ...pairing } }) => pairing,
   },
   server: {
     schema: serverSchema,

@@ -1,8 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { NumberEntrySheet } from '../../components/NumberEntrySheet.js';
 import { ALTITUDE_INPUT_RANGES } from '../../domain/altitude/altitudeInputs.js';
-import { selectAltitudeInputs } from '../../store/altitude/altitudeSlice.js';
-import { setAltitudeInput } from '../../store/altitude/altitudeThunks.js';
+import { selectAltitudeInputs, setAltitudeInput } from '../../store/altitude/altitudeSlice.js';
 
 const INPUT_LABELS = {
   isaDeviationC: { title: 'ISA deviation', unit: '°C' },

@@ -7,8 +7,7 @@ import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/layout.js';
 import { formatSignedNumber } from '../../domain/text/formatNumber.js';
-import { selectAltitudeInputs } from '../../store/altitude/altitudeSlice.js';
-import { setAltitudeInput } from '../../store/altitude/altitudeThunks.js';
+import { selectAltitudeInputs, setAltitudeInput } from '../../store/altitude/altitudeSlice.js';
 
 const SCALE_OPTIONS = [
   { value: 'icao', label: 'ICAO FL' },

@@ -47,7 +47,7 @@ export function AltitudeScreen() {
       subtitle={`Up to ${formatAltitude(maxAltitudeFeet)} ft`}
       actions={
         <>
-          <SyncStatusButton scope="altitude" />
+          <SyncStatusButton topicName="altitude" />
           <IconButton icon="options-outline" label="Maximum altitude" onPress={editMaximum} />
         </>
       }

@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { SectionStatus } from '../../components/document/checklist/SectionStatus.js';
 import { DocumentList } from '../../components/document/DocumentList.js';
 import { NoDocumentsView } from '../../components/document/NoDocumentsView.js';
@@ -9,22 +9,19 @@ import { SidebarCard, SidebarLayout, SidebarRow } from '../../components/Sidebar
 import { TapGuardView } from '../../components/TapGuard.js';
 import { useTabDocuments } from '../../hooks/useHandbook.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
-import { selectExpansions } from '../../store/checklist/checklistSelectors.js';
+import { selectExpandedIds } from '../../store/checklist/checklistSelectors.js';
 import { setSectionExpanded } from '../../store/checklist/checklistThunks.js';
 
 export function ChecklistSections({ banners }) {
   const dispatch = useDispatch();
   const isTablet = useIsTablet();
   const query = useTabDocuments('CKL');
-  const expansions = useSelector(selectExpansions);
   const [scrollRequest, setScrollRequest] = useState(null);
 
   const sections = query.currentData;
-  // The first section is open until the crew closes it.
-  const expandedIds = useMemo(
-    () =>
-      sections?.map(({ id }) => id).filter((id, index) => expansions[id]?.expanded ?? index === 0),
-    [sections, expansions],
+  const expandedIds = useSelector(
+    (state) => selectExpandedIds(state, sections ?? []),
+    shallowEqual,
   );
 
   if (!sections) return <QueryFallback query={query} />;

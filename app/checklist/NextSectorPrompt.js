@@ -1,11 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { Prompt } from '../../components/Prompt.js';
-import { startNextSector } from '../../store/checklist/checklistThunks.js';
-import { selectActivePeer } from '../../store/peers/peersSlice.js';
+import { startNextSector } from '../../store/checklist/resetThunks.js';
+import { selectPeerName } from '../../store/pairing/pairingSlice.js';
 
 export function NextSectorPrompt({ onClose }) {
   const dispatch = useDispatch();
-  const peerName = useSelector((state) => selectActivePeer(state)?.name);
+  const peerName = useSelector(selectPeerName);
   const resetScope = peerName ? `, here and on ${peerName}` : '';
 
   return (

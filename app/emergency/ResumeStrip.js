@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { StatusStrip } from '../../components/StatusStrip.js';
 import { useCatalog } from '../../hooks/useHandbook.js';
-import { selectCurrentStepId } from '../../store/handbook/currentStepsSlice.js';
+import { selectCurrentStepId } from '../../store/checklist/currentStepsSlice.js';
 
 /** Reopens a procedure at its marked step. Renders nothing once the mark is gone. */
 export function ResumeStrip({ documentId }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
-import { selectCurrentStepId } from '../../store/handbook/currentStepsSlice.js';
+import { selectCurrentStepId } from '../../store/checklist/currentStepsSlice.js';
 
 /**
  * Makes a tap on the EMR tab open EVAC. If that closes a procedure with a marked step, its id

@@ -8,7 +8,7 @@ import { Sheet } from '../../components/Sheet.js';
 import { TextField } from '../../components/TextField.js';
 import { deviceNameSchema } from '../../domain/sync/deviceName.js';
 import { useSheet } from '../../hooks/useSheet.js';
-import { deviceRenamed, selectDeviceName } from '../../store/peers/peersSlice.js';
+import { deviceRenamed, selectDeviceName } from '../../store/pairing/pairingSlice.js';
 
 const formSchema = object({ name: deviceNameSchema });
 

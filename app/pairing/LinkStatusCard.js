@@ -4,14 +4,13 @@ import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { StatusPill } from '../../components/StatusPill.js';
-import { SYNC_STATUS_PILLS } from '../../components/sync/syncStatusPills.js';
-import { selectSyncStatus } from '../../store/peers/peerSelectors.js';
-import { selectActivePeer } from '../../store/peers/peersSlice.js';
-import { selectIsConnected } from '../../store/peers/peerStatusSlice.js';
+import { SYNC_STATUS_PILLS } from '../../components/sync/syncTexts.js';
+import { selectActivePeer } from '../../store/pairing/pairingSlice.js';
+import { selectIsConnected, selectSyncStatus } from '../../store/sync/syncSlice.js';
 import { PairingMessage } from './PairingMessage.js';
 
-function ScopeRow({ title, scope }) {
-  const status = useSelector((state) => selectSyncStatus(state, scope));
+function TopicRow({ title, topicName }) {
+  const status = useSelector((state) => selectSyncStatus(state, topicName));
   return <ListRow title={title} trailing={<StatusPill {...SYNC_STATUS_PILLS[status]} />} />;
 }
 
@@ -43,8 +42,8 @@ export function LinkStatusCard() {
             : 'Reconnects when it is nearby with Crosscheck open. If it does not, pair again.'
         }
       />
-      <ScopeRow title="Checklists" scope="checklist" />
-      <ScopeRow title="Altitude table" scope="altitude" />
+      <TopicRow title="Checklists" topicName="checklist" />
+      <TopicRow title="Altitude table" topicName="altitude" />
     </RowGroup>
   );
 }

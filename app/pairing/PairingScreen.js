@@ -6,12 +6,12 @@ import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
 import { BluetoothBanner } from '../../components/sync/BluetoothBanner.js';
 import { SyncPausedBanner } from '../../components/sync/SyncPausedBanner.js';
-import { selectPairing } from '../../store/peers/peerStatusSlice.js';
 import {
-  offerPairing,
+  hostPairing,
   requestBluetoothAccess,
   startCodeScan,
-} from '../../store/peers/peerThunks.js';
+} from '../../store/pairing/pairingThunks.js';
+import { selectPairingProgress } from '../../store/pairing/radioSlice.js';
 import { DeviceNameGroup } from './DeviceNameGroup.js';
 import { LinkStatusCard } from './LinkStatusCard.js';
 import { PairingSheet } from './PairingSheet.js';
@@ -21,12 +21,12 @@ export function PairingScreen() {
   const dispatch = useDispatch();
   // Each tab can hold this screen, and only one may show the sheet.
   const isFocused = useIsFocused();
-  const pairing = useSelector(selectPairing);
+  const pairing = useSelector(selectPairingProgress);
   const [code, setCode] = useState(null);
 
   async function showCode() {
     await dispatch(requestBluetoothAccess());
-    setCode(dispatch(offerPairing()));
+    setCode(dispatch(hostPairing()));
   }
 
   async function scanCode() {

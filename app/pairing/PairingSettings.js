@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
-import { selectActivePeer } from '../../store/peers/peersSlice.js';
+import { selectActivePeer } from '../../store/pairing/pairingSlice.js';
 
 export function PairingSettings() {
   const navigation = useNavigation();

@@ -4,8 +4,8 @@ import { Button } from '../../components/Button.js';
 import { LoadingView } from '../../components/LoadingView.js';
 import { Sheet } from '../../components/Sheet.js';
 import { BluetoothBanner } from '../../components/sync/BluetoothBanner.js';
-import { selectIsBluetoothBlocked } from '../../store/peers/peerSelectors.js';
-import { cancelPairing, confirmPairing } from '../../store/peers/peerThunks.js';
+import { cancelPairing, confirmPairing } from '../../store/pairing/pairingThunks.js';
+import { selectIsBluetoothBlocked } from '../../store/pairing/radioSlice.js';
 import { PAIRING_FAILURES } from './pairingFailures.js';
 import { PairingMessage } from './PairingMessage.js';
 import { CodeStep, ConfirmStep, ScanStep } from './pairingSteps.js';
@@ -20,20 +20,27 @@ function StepContent({ pairing, code }) {
     case 'scanning':
       return <ScanStep />;
     case 'connecting':
-      return <LoadingView message="Connecting to the other device" />;
+      return (
+        <>
+          <BluetoothBanner verb="pair" />
+          <LoadingView message="Connecting to the other device" />
+        </>
+      );
+    case 'finishing':
+      return <LoadingView message="Finishing on both devices" />;
     case 'confirming':
       return (
         <ConfirmStep peerName={pairing.peerName} verificationCode={pairing.verificationCode} />
       );
     default:
-      return <PairingMessage tone="caution" {...PAIRING_FAILURES[pairing.error]} />;
+      return <PairingMessage tone="caution" {...PAIRING_FAILURES[pairing.failure.code]} />;
   }
 }
 
 export function PairingSheet({ pairing, code, onRetry }) {
   const dispatch = useDispatch();
-  const { step, error, isConfirmed } = pairing;
-  const isCameraRefused = error === 'cameraRefused';
+  const { step, failure, isConfirmed } = pairing;
+  const isCameraRefused = failure?.code === 'cameraRefused';
   const handleClose = () => dispatch(cancelPairing());
 
   const buttons = (

@@ -4,8 +4,8 @@ import { Button } from '../../components/Button.js';
 import { Sheet } from '../../components/Sheet.js';
 import { formatDate } from '../../domain/time/formatTime.js';
 import { useSheet } from '../../hooks/useSheet.js';
-import { activePeerChanged } from '../../store/peers/peersSlice.js';
-import { forgetPeer } from '../../store/peers/peerThunks.js';
+import { activePeerChanged } from '../../store/pairing/pairingSlice.js';
+import { forgetPeer } from '../../store/pairing/pairingThunks.js';
 
 export function SavedPeerSheet({ peer, isActive, onClose }) {
   const dispatch = useDispatch();

@@ -3,8 +3,8 @@ import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { formatUtcDateTime } from '../../domain/time/formatTime.js';
 import { useSheet } from '../../hooks/useSheet.js';
-import { selectActivePeer, selectSavedPeers } from '../../store/peers/peersSlice.js';
-import { selectIsConnected } from '../../store/peers/peerStatusSlice.js';
+import { selectActivePeer, selectSavedPeers } from '../../store/pairing/pairingSlice.js';
+import { selectIsConnected } from '../../store/sync/syncSlice.js';
 import { SavedPeerSheet } from './SavedPeerSheet.js';
 
 export function SavedPeersGroup() {

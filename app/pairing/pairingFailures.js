@@ -1,4 +1,6 @@
-/** The PairingMessage props for each `error` of a failed pairing. */
+import { VERSION_FAILURE_TEXTS } from '../../components/sync/syncTexts.js';
+
+/** The PairingMessage props for each failure code of a pairing. */
 export const PAIRING_FAILURES = {
   cameraRefused: {
     icon: 'camera-outline',
@@ -15,16 +17,7 @@ export const PAIRING_FAILURES = {
     title: 'Not a Crosscheck pairing code',
     message: 'On the other device, open Pairing and tap “Show my code”.',
   },
-  olderPeer: {
-    icon: 'download-outline',
-    title: 'Update required on the other device',
-    message: 'Its version of Crosscheck is too old to pair with this one.',
-  },
-  newerPeer: {
-    icon: 'download-outline',
-    title: 'Update required on this device',
-    message: 'The other device has a newer version of Crosscheck.',
-  },
+  ...VERSION_FAILURE_TEXTS,
   expired: {
     icon: 'time-outline',
     title: 'The code has expired',
@@ -45,7 +38,7 @@ export const PAIRING_FAILURES = {
     title: 'The link was lost',
     message: 'Keep Crosscheck open on both devices and try again.',
   },
-  storage: {
+  secretNotSaved: {
     icon: 'key-outline',
     title: 'The pairing could not be saved',
     message: 'Secure storage on this device did not respond. Try again.',

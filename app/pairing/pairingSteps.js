@@ -7,9 +7,8 @@ import { BRAND_COLORS, DARK_COLORS } from '../../constants/colors.js';
 import { RADIUS, SPACING } from '../../constants/layout.js';
 import { useServices } from '../../context/ServicesProvider.js';
 import { useTheme } from '../../context/ThemeProvider.js';
-import { selectDeviceName } from '../../store/peers/peersSlice.js';
-import { pairingChanged } from '../../store/peers/peerStatusSlice.js';
-import { joinPairing } from '../../store/peers/peerThunks.js';
+import { selectDeviceName } from '../../store/pairing/pairingSlice.js';
+import { failPairing, joinPairing } from '../../store/pairing/pairingThunks.js';
 import { PairingMessage } from './PairingMessage.js';
 
 const SQUARE_SIZE = 256;
@@ -39,10 +38,7 @@ export function ScanStep() {
   const { colors } = useTheme();
   const { QrScannerView } = useServices();
   const handleScanned = useCallback((text) => dispatch(joinPairing(text)), [dispatch]);
-  const handleUnavailable = useCallback(
-    (error) => dispatch(pairingChanged({ step: 'failed', error })),
-    [dispatch],
-  );
+  const handleUnavailable = useCallback((code) => dispatch(failPairing(code)), [dispatch]);
 
   return (
     <PairingMessage

@@ -4,7 +4,7 @@ import { NoDocumentsView } from '../../components/document/NoDocumentsView.js';
 import { QueryFallback } from '../../components/document/QueryFallback.js';
 import { useTabDocuments } from '../../hooks/useHandbook.js';
 import { useToggleList } from '../../hooks/useToggleList.js';
-import { selectCurrentStepId } from '../../store/handbook/currentStepsSlice.js';
+import { selectCurrentStepId } from '../../store/checklist/currentStepsSlice.js';
 
 function CollapsibleDocuments({ documents }) {
   const store = useStore();

@@ -7,8 +7,8 @@ import { SheetRows } from '../../components/RowGroup.js';
 import { SectionLabel } from '../../components/SectionLabel.js';
 import { BluetoothBanner } from '../../components/sync/BluetoothBanner.js';
 import { useTheme } from '../../context/ThemeProvider.js';
-import { selectIsBluetoothBlocked } from '../../store/peers/peerSelectors.js';
-import { selectDeviceName } from '../../store/peers/peersSlice.js';
+import { selectDeviceName } from '../../store/pairing/pairingSlice.js';
+import { selectIsBluetoothBlocked } from '../../store/pairing/radioSlice.js';
 import {
   selectOutgoingShare,
   selectRecipients,
@@ -55,6 +55,7 @@ export function NearbyDevices({ kind }) {
 
   return (
     <>
+      <BluetoothBanner verb="share" />
       {refusal && <Banner title="A share was refused" message={REFUSAL_TEXTS[refusal]} />}
       <Banner
         tone="primary"

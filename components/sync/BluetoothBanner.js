@@ -1,7 +1,8 @@
 import { Linking } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectBluetoothState } from '../../store/peers/peerStatusSlice.js';
+import { selectBluetoothState, selectScanFailure } from '../../store/pairing/radioSlice.js';
 import { Banner } from '../Banner.js';
+import { describeFailure } from '../failureTexts.js';
 
 const getBannerProps = (verb) => ({
   off: {
@@ -19,8 +20,28 @@ const getBannerProps = (verb) => ({
   },
 });
 
+const SCAN_FAILURE_TEXTS = {
+  locationOff: {
+    title: 'Turn on Location to find devices',
+    message: 'Android 11 and earlier need it to search over Bluetooth.',
+    actions: [
+      {
+        label: 'Open settings',
+        onPress: () => Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS'),
+      },
+    ],
+  },
+  scanFailed: {
+    title: 'Cannot search for devices',
+    message: 'Crosscheck keeps trying. If this stays, turn Bluetooth off and on.',
+  },
+};
+
 /** Says why Bluetooth cannot be used, if so. `verb` is "pair", "sync" or "share". */
-export function BluetoothBanner({ verb }) {
-  const bannerProps = getBannerProps(verb)[useSelector(selectBluetoothState)];
-  return bannerProps ? <Banner icon="bluetooth" {...bannerProps} /> : null;
+export function BluetoothBanner({ verb, style }) {
+  const stateProps = getBannerProps(verb)[useSelector(selectBluetoothState)];
+  const scanFailure = useSelector(selectScanFailure);
+  const bannerProps =
+    stateProps ?? (scanFailure && describeFailure(scanFailure, SCAN_FAILURE_TEXTS));
+  return bannerProps ? <Banner icon="bluetooth" style={style} {...bannerProps} /> : null;
 }

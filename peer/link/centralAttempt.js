@@ -12,7 +12,7 @@ const { info, hello, uplink, downlink } = CROSSCHECK_SERVICE.characteristics;
  */
 export function startCentralAttempt(
   address,
-  { radio, crypto, secret, expectedPublicKey, onOpened, onEnded },
+  { radio, crypto, logger, secret, expectedPublicKey, onOpened, onEnded },
 ) {
   const keyPair = crypto.createKeyPair();
   let connection = null;
@@ -29,14 +29,14 @@ export function startCentralAttempt(
     onEnded();
   }
 
-  async function sendPayload(characteristic, payload) {
-    const result = await connection.send(characteristic, payload);
-    if (result !== ATT_RESULT.accepted) throw new Error(`Write failed with ATT result ${result}`);
+  async function sendPayload(characteristic, payload, onFrameSent) {
+    const result = await connection.writePayload(characteristic, payload, onFrameSent);
+    if (result !== ATT_RESULT.accepted) endAttempt();
   }
 
   // Payloads of the peripheral's previous session can arrive before the reply.
   function handleReply(payload) {
-    const remotePublicKey = decodeReply(payload);
+    const remotePublicKey = decodeReply(payload, logger);
     if (!remotePublicKey) return;
     if (expectedPublicKey && !expectedPublicKey.equals(remotePublicKey)) return;
     const keys = deriveSessionKeys(crypto, { role: 'central', secret, keyPair, remotePublicKey });
@@ -45,8 +45,9 @@ export function startCentralAttempt(
     clearTimeout(handshakeTimeoutId);
     session = createSession({
       crypto,
+      logger,
       keys,
-      sendPayload: (bytes) => sendPayload(uplink, bytes),
+      sendPayload: (bytes, onFrameSent) => sendPayload(uplink, bytes, onFrameSent),
       onOpened,
       onClosed: endAttempt,
     });
@@ -59,14 +60,18 @@ export function startCentralAttempt(
       return;
     }
     handshakeTimeoutId = setTimeout(endAttempt, HANDSHAKE_TIMEOUT_MS);
-    connection.subscribe(downlink, (payload) =>
-      session ? session.receivePayload(payload) : handleReply(payload),
-    );
+    connection.subscribe(downlink, {
+      onFrame: () => session?.reportFrameReceived(),
+      onPayload: (payload) => (session ? session.receivePayload(payload) : handleReply(payload)),
+    });
     // A subscription has no completion event. Requests run in order, so this read waits for it.
     await connection.read(info);
     await sendPayload(hello, encodeHello(crypto, secret, keyPair.publicKey));
   }
 
-  sendHello().catch(endAttempt);
+  sendHello().catch((error) => {
+    logger.logError('sync/connect', error);
+    endAttempt();
+  });
   return endAttempt;
 }

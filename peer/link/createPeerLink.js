@@ -7,7 +7,8 @@ import { startPeripheralRole } from './peripheralRole.js';
 const getSecretKey = (deviceId) => `peerSecret.${deviceId}`;
 
 /** Pairs with a device and keeps a session with it. Every secret stays inside this object. */
-export function createPeerLink({ radio, crypto, secureStorage }) {
+export function createPeerLink({ secureStorage, ...roleServices }) {
+  const { crypto, logger } = roleServices;
   let activeLink = null;
   let pairing = null;
 
@@ -16,7 +17,7 @@ export function createPeerLink({ radio, crypto, secureStorage }) {
 
   function replacePairing(options) {
     pairing?.cancel();
-    pairing = startPairing({ ...options, saveSecret });
+    pairing = startPairing({ ...options, logger, saveSecret });
   }
 
   function disconnect() {
@@ -41,15 +42,15 @@ export function createPeerLink({ radio, crypto, secureStorage }) {
 
       const startRole = role === 'central' ? startCentralRole : startPeripheralRole;
       const secret = Buffer.from(secretText, 'base64');
-      link.stopRole = startRole({ radio, crypto, secret, onOpened });
+      link.stopRole = startRole({ ...roleServices, secret, onOpened });
     },
 
     /** Starts pairing as the peripheral. Returns the text of the QR code. */
-    offerPairing(profile, onProgress) {
+    hostPairing(profile, onProgress) {
       const pairingKeyPair = crypto.createKeyPair();
       const token = crypto.createRandomBytes(TOKEN_BYTES);
       const startRole = (onOpened) =>
-        startPeripheralRole({ radio, crypto, secret: token, pairingKeyPair, onOpened });
+        startPeripheralRole({ ...roleServices, secret: token, pairingKeyPair, onOpened });
       replacePairing({ role: 'peripheral', profile, startRole, onProgress });
       return formatPairingCode({ publicKey: pairingKeyPair.publicKey, token });
     },
@@ -57,7 +58,12 @@ export function createPeerLink({ radio, crypto, secureStorage }) {
     /** Starts pairing as the central, with the content of a scanned QR code. */
     joinPairing({ publicKey, token }, profile, onProgress) {
       const startRole = (onOpened) =>
-        startCentralRole({ radio, crypto, secret: token, expectedPublicKey: publicKey, onOpened });
+        startCentralRole({
+          ...roleServices,
+          secret: token,
+          expectedPublicKey: publicKey,
+          onOpened,
+        });
       replacePairing({ role: 'central', profile, startRole, onProgress });
     },
 

@@ -5,14 +5,15 @@ import { Buffer } from 'buffer';
 import { number, object, string } from 'yup';
 import { decodeJson, encodeJson } from '../radio/framing.js';
 
-export const PROTOCOL_VERSION = 1;
+// Every protocol version shares this handshake, so that two devices can tell that they differ.
+const HANDSHAKE_VERSION = 1;
 
 const KEY_BYTES = 32;
 const PROOF_BYTES = 12;
 const VERIFICATION_DIGIT_COUNT = 6;
 
 const replySchema = object({
-  v: number().required().oneOf([PROTOCOL_VERSION]),
+  v: number().required().oneOf([HANDSHAKE_VERSION]),
   publicKey: string()
     .required()
     .matches(/^[A-Za-z0-9+/]{43}=$/),
@@ -24,7 +25,7 @@ const helloSchema = replySchema.shape({
     .matches(/^[A-Za-z0-9+/]{16}$/),
 });
 
-const formatLabel = (purpose) => `crosscheck/${PROTOCOL_VERSION}/${purpose}`;
+const formatLabel = (purpose) => `crosscheck/${HANDSHAKE_VERSION}/${purpose}`;
 
 // The proof lets a peripheral refuse other crews' devices, with no device id in clear text.
 const computeProof = (crypto, secret, publicKey) =>
@@ -32,14 +33,14 @@ const computeProof = (crypto, secret, publicKey) =>
 
 export const encodeHello = (crypto, secret, publicKey) =>
   encodeJson({
-    v: PROTOCOL_VERSION,
+    v: HANDSHAKE_VERSION,
     publicKey: publicKey.toString('base64'),
     proof: computeProof(crypto, secret, publicKey).toString('base64'),
   });
 
 /** Returns the central's public key, or null unless `payload` is a hello made with `secret`. */
-export function decodeHello(crypto, secret, payload) {
-  const hello = decodeJson(payload, helloSchema);
+export function decodeHello({ crypto, logger }, secret, payload) {
+  const hello = decodeJson(payload, helloSchema, logger);
   if (!hello) return null;
   const publicKey = Buffer.from(hello.publicKey, 'base64');
   const expectedProof = computeProof(crypto, secret, publicKey);
@@ -47,11 +48,11 @@ export function decodeHello(crypto, secret, payload) {
 }
 
 export const encodeReply = (publicKey) =>
-  encodeJson({ v: PROTOCOL_VERSION, publicKey: publicKey.toString('base64') });
+  encodeJson({ v: HANDSHAKE_VERSION, publicKey: publicKey.toString('base64') });
 
 /** Returns the peripheral's public key, or null when `payload` is not a reply. */
-export function decodeReply(payload) {
-  const reply = decodeJson(payload, replySchema);
+export function decodeReply(payload, logger) {
+  const reply = decodeJson(payload, replySchema, logger);
   return reply && Buffer.from(reply.publicKey, 'base64');
 }
 

@@ -1,94 +1,67 @@
-// The JSON messages inside an encrypted session. docs/bluetooth.md describes each one.
-import { array, boolean, lazy, mixed, number, object, string } from 'yup';
-import { isValidAltitudeInput } from '../../domain/altitude/altitudeInputs.js';
-import { isFarFuture } from '../../domain/sync/clockSkew.js';
+// The JSON messages of pairing and sync. docs/bluetooth.md describes each one.
+import { array, boolean, number, object, string } from 'yup';
+import { instantSchema, requiredTextSchema } from '../../domain/schemaFields.js';
 import { deviceNameSchema } from '../../domain/sync/deviceName.js';
-import { decodeJson, encodeJson } from '../radio/framing.js';
+import { encodeJson } from '../radio/framing.js';
 
-// Far below the payload limit, so that acknowledgements pass between batches on a slow link.
-const MAX_BATCH_BYTES = 512;
-const MAX_DATE_MS = 8.64e15;
+/** Raise it when a message or a topic changes. The handshake, `ack` and `profile` never change. */
+export const PROTOCOL_VERSION = 2;
 
-const countSchema = number().required().integer().min(0);
-const instantSchema = countSchema.max(MAX_DATE_MS);
-const textSchema = string().required();
-const STAMP_FIELDS = {
-  updatedAt: instantSchema.test(
-    'future',
-    'updatedAt is far in the future',
-    (updatedAt) => !isFarFuture(updatedAt, Date.now()),
-  ),
-  updatedBy: string(),
-};
+const MAX_BATCH_BYTES = 8192;
 
-function createUnionSchema(fieldsByType) {
-  const schemas = new Map(
-    Object.entries(fieldsByType).map(([type, fields]) => [type, object(fields)]),
-  );
-  const unknownTypeSchema = mixed().test('type', 'type is unknown', () => false);
-  return lazy((value) => schemas.get(value?.type) ?? unknownTypeSchema);
-}
-
-const checklistChangeSchema = createUnionSchema({
-  item: {
-    ...STAMP_FIELDS,
-    sectionIndex: countSchema,
-    itemKey: textSchema,
-    checked: boolean().required(),
-  },
-  expansion: { ...STAMP_FIELDS, sectionIndex: countSchema, expanded: boolean().required() },
-  sectionReset: { ...STAMP_FIELDS, sectionIndex: countSchema },
-  fullReset: STAMP_FIELDS,
-});
-
-const altitudeChangeSchema = object({ ...STAMP_FIELDS, name: textSchema }).test(
-  'value',
-  'value is invalid for name',
-  ({ name, value }) => isValidAltitudeInput(name, value),
-);
+const revisionSchema = number().required().integer().min(0);
 
 const handbookSchema = object({
-  aircraftType: textSchema,
-  qrhVersion: textSchema,
-  msn: textSchema,
-  checklistHash: textSchema,
+  aircraftType: requiredTextSchema,
+  qrhVersion: requiredTextSchema,
+  msn: requiredTextSchema,
+  contentHash: requiredTextSchema,
 });
 
-const messageSchema = createUnionSchema({
-  ack: { count: countSchema },
-  profile: { deviceId: textSchema.max(64), name: deviceNameSchema },
-  confirm: {},
-  decline: {},
-  clock: { now: instantSchema },
-  handbook: { revision: countSchema, handbook: handbookSchema.nullable() },
-  checklist: { changes: array(checklistChangeSchema).required() },
-  snapshotEnd: { revision: countSchema },
-  altitude: { changes: array(altitudeChangeSchema).required() },
+const MESSAGE_SCHEMAS = {
+  profile: object({
+    deviceId: string().required().max(64),
+    name: deviceNameSchema,
+    protocolVersion: number().integer(),
+  }),
+  confirm: object(),
+  decline: object(),
+  clock: object({ now: instantSchema }),
+  handbook: object({ revision: revisionSchema, handbook: handbookSchema.nullable() }),
+  entries: object({ topic: requiredTextSchema, entries: array(array().required()).required() }),
+  snapshotEnd: object({ revision: revisionSchema }),
+  review: object({ isPending: boolean().required() }),
+};
+
+export const isValidMessage = (message) =>
+  Object.hasOwn(MESSAGE_SCHEMAS, message.type) &&
+  MESSAGE_SCHEMAS[message.type].isValidSync(message, { strict: true });
+
+export const createProfileMessage = ({ deviceId, name }) => ({
+  type: 'profile',
+  deviceId,
+  name,
+  protocolVersion: PROTOCOL_VERSION,
 });
 
-/** Returns the message in `plaintext`, or null when it is invalid. */
-export const decodeMessage = (plaintext) => decodeJson(plaintext, messageSchema);
+/** Returns the failure "olderPeer" or "newerPeer", or null. Protocol 1 did not state its version. */
+export function findVersionFailure(remoteVersion = 1) {
+  if (remoteVersion === PROTOCOL_VERSION) return null;
+  return { code: remoteVersion < PROTOCOL_VERSION ? 'olderPeer' : 'newerPeer' };
+}
 
-/** Omits `updatedBy` from the sender's own changes, which shortens a check by a quarter. */
-export const omitSenderId = (changes, senderId) =>
-  changes.map(({ updatedBy, ...change }) =>
-    updatedBy === senderId ? change : { ...change, updatedBy },
-  );
-
-export const restoreSenderId = (changes, senderId) =>
-  changes.map((change) => ({ updatedBy: senderId, ...change }));
-
-export function splitIntoBatches(changes) {
+/** Splits `values` into arrays that each fit in one message. */
+export function splitIntoBatches(values) {
   const batches = [];
   let batchBytes = Infinity;
-  for (const change of changes) {
-    const changeBytes = encodeJson(change).length;
-    if (batchBytes + changeBytes > MAX_BATCH_BYTES) {
+  for (const value of values) {
+    const valueBytes = encodeJson(value).length;
+    if (batchBytes + valueBytes > MAX_BATCH_BYTES) {
       batches.push([]);
       batchBytes = 0;
     }
-    batches.at(-1).push(change);
-    batchBytes += changeBytes;
+    batches.at(-1).push(value);
+    batchBytes += valueBytes;
   }
   return batches;
 }

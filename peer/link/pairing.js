@@ -1,17 +1,21 @@
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/units.js';
+import { createProfileMessage, isValidMessage } from './messages.js';
 
 const CONNECT_TIMEOUTS = {
-  peripheral: { timeoutMs: 5 * MINUTE_MS, error: 'expired' },
-  central: { timeoutMs: 30 * SECOND_MS, error: 'notFound' },
+  peripheral: { timeoutMs: 5 * MINUTE_MS, code: 'expired' },
+  central: { timeoutMs: 30 * SECOND_MS, code: 'notFound' },
 };
 
 /**
  * Runs one pairing on the session that `startRole(onOpened)` produces. The secret is saved only
  * after both users have confirmed. `onProgress` receives, in this order:
  *   { step: 'confirming', peerName, verificationCode, isConfirmed }
- *   { step: 'paired', peer: { deviceId, name, role } } or { step: 'failed', error }
+ *   { step: 'finishing', peer: { deviceId, name, role } } or { step: 'failed', failure }
+ *
+ * The other side may have missed the last confirmation. Only a session that opens with the saved
+ * secret proves that both have it.
  */
-export function startPairing({ role, profile, startRole, saveSecret, onProgress }) {
+export function startPairing({ role, profile, startRole, saveSecret, logger, onProgress }) {
   let session = null;
   let remoteProfile = null;
   let isConfirmed = false;
@@ -20,7 +24,7 @@ export function startPairing({ role, profile, startRole, saveSecret, onProgress 
   let hasStopped = false;
 
   const connectTimeout = CONNECT_TIMEOUTS[role];
-  const timeoutId = setTimeout(() => failPairing(connectTimeout.error), connectTimeout.timeoutMs);
+  const timeoutId = setTimeout(() => failPairing(connectTimeout.code), connectTimeout.timeoutMs);
   const stopRole = startRole(handleOpened);
 
   const isAgreed = () => isConfirmed && isRemoteConfirmed && !isCancelled;
@@ -31,17 +35,20 @@ export function startPairing({ role, profile, startRole, saveSecret, onProgress 
     stopRole();
   }
 
-  function failPairing(error) {
+  function failPairing(code) {
     stopPairing();
-    if (!isCancelled) onProgress({ step: 'failed', error });
+    if (!isCancelled) onProgress({ step: 'failed', failure: { code } });
   }
 
   function completePairing() {
     stopPairing();
     const { deviceId, name } = remoteProfile;
     saveSecret(deviceId, session.keys.pairingSecret).then(
-      () => onProgress({ step: 'paired', peer: { deviceId, name, role } }),
-      () => failPairing('storage'),
+      () => onProgress({ step: 'finishing', peer: { deviceId, name, role } }),
+      (error) => {
+        logger.logError('pairing/saveSecret', error);
+        failPairing('secretNotSaved');
+      },
     );
   }
 
@@ -53,6 +60,10 @@ export function startPairing({ role, profile, startRole, saveSecret, onProgress 
   }
 
   function handleMessage(message) {
+    if (!isValidMessage(message)) {
+      session.close();
+      return;
+    }
     if (message.type === 'profile') remoteProfile ??= message;
     if (message.type === 'confirm') isRemoteConfirmed = true;
     if (message.type === 'decline') failPairing('declined');
@@ -68,7 +79,7 @@ export function startPairing({ role, profile, startRole, saveSecret, onProgress 
   function handleOpened(openedSession) {
     clearTimeout(timeoutId);
     session = openedSession;
-    session.send({ type: 'profile', ...profile });
+    session.sendMessage(createProfileMessage(profile));
     return { onMessage: handleMessage, onClosed: handleClosed };
   }
 
@@ -76,7 +87,7 @@ export function startPairing({ role, profile, startRole, saveSecret, onProgress 
     confirm() {
       if (hasStopped || !remoteProfile) return;
       isConfirmed = true;
-      session.send({ type: 'confirm' });
+      session.sendMessage({ type: 'confirm' });
       reportConfirmation();
     },
 
@@ -85,7 +96,7 @@ export function startPairing({ role, profile, startRole, saveSecret, onProgress 
       if (hasStopped || isAgreed()) return;
       isCancelled = true;
       if (session) {
-        session.send({ type: 'decline' });
+        session.sendMessage({ type: 'decline' });
         session.closeAfterDelivery();
       } else {
         stopPairing();

@@ -8,7 +8,7 @@ const { hello, uplink, downlink } = CROSSCHECK_SERVICE.characteristics;
  * Advertises and accepts sessions from a central that knows `secret`. With `pairingKeyPair`, the
  * key pair of a QR code, it accepts a single session. Returns a stop function.
  */
-export function startPeripheralRole({ radio, crypto, secret, pairingKeyPair, onOpened }) {
+export function startPeripheralRole({ radio, crypto, logger, secret, pairingKeyPair, onOpened }) {
   const sessions = new Map();
   const usedPublicKeys = new Set();
   let isAccepting = true;
@@ -27,7 +27,7 @@ export function startPeripheralRole({ radio, crypto, secret, pairingKeyPair, onO
   }
 
   function handleHello(payload, centralId) {
-    const remotePublicKey = isAccepting && decodeHello(crypto, secret, payload);
+    const remotePublicKey = isAccepting && decodeHello({ crypto, logger }, secret, payload);
     if (!remotePublicKey) return ATT_RESULT.refused;
     // With `pairingKeyPair`, a repeated public key would repeat the session's keys and nonces.
     if (usedPublicKeys.has(remotePublicKey.toString('hex'))) return ATT_RESULT.refused;
@@ -43,17 +43,22 @@ export function startPeripheralRole({ radio, crypto, secret, pairingKeyPair, onO
     if (!keys) return ATT_RESULT.refused;
 
     sessions.get(centralId)?.close();
-    const sendPayload = (bytes) => radio.notify(centralId, downlink, bytes);
+    const sendPayload = (bytes, onFrameSent) =>
+      radio.notify(centralId, downlink, bytes, onFrameSent);
     const replyDelivery = sendPayload(encodeReply(keyPair.publicKey));
     const session = createSession({
       crypto,
+      logger,
       keys,
       sendPayload,
       onOpened: handleOpened,
       onClosed: () => sessions.delete(centralId),
     });
     sessions.set(centralId, session);
-    replyDelivery.catch(session.close);
+    replyDelivery.catch((error) => {
+      logger.logError('sync/accept', error);
+      session.close();
+    });
     return ATT_RESULT.accepted;
   }
 
@@ -66,6 +71,7 @@ export function startPeripheralRole({ radio, crypto, secret, pairingKeyPair, onO
   const stopFunctions = [
     radio.receive(hello, { onPayload: handleHello }),
     radio.receive(uplink, {
+      onFrame: (centralId) => sessions.get(centralId)?.reportFrameReceived(),
       onPayload: handleUplink,
       onCentralDisconnected: (centralId) => sessions.get(centralId)?.close(),
     }),

@@ -1,13 +1,16 @@
 import { Buffer } from 'buffer';
-import { encodeJson } from '../radio/framing.js';
-import { decodeMessage } from './messages.js';
+import { object } from 'yup';
+import { requiredTextSchema } from '../../domain/schemaFields.js';
+import { decodeJson, encodeJson } from '../radio/framing.js';
 
 // A loss in one direction is detected after the sum of both, which must stay below 5 s.
 const HEARTBEAT_INTERVAL_MS = 1000;
-const ACK_TIMEOUT_MS = 3500;
+const FRAME_TIMEOUT_MS = 3500;
 // Each session compares the two clocks once, so a clock that is set needs a new session.
 const MAX_CLOCK_JUMP_MS = 60_000;
 const NONCE_BYTES = 12;
+
+const envelopeSchema = object({ type: requiredTextSchema }).required();
 
 function createNonce(counter) {
   const nonce = Buffer.alloc(NONCE_BYTES);
@@ -15,35 +18,54 @@ function createNonce(counter) {
   return nonce;
 }
 
+/** Calls `onTimeout` unless it is restarted within FRAME_TIMEOUT_MS. */
+function startWatchdog(onTimeout) {
+  let timeoutId = setTimeout(onTimeout, FRAME_TIMEOUT_MS);
+  return {
+    restart() {
+      clearTimeout(timeoutId);
+      timeoutId &&= setTimeout(onTimeout, FRAME_TIMEOUT_MS);
+    },
+    cancel() {
+      clearTimeout(timeoutId);
+      timeoutId = null;
+    },
+  };
+}
+
 /**
- * An encrypted, ordered and acknowledged message stream. The nonce is the message's index in its
- * direction, so an altered, replayed or missing message fails to decrypt and closes the session.
+ * An encrypted, ordered and acknowledged stream of `{ type, ...fields }`. The nonce is a message's
+ * index in its direction, so an altered, replayed or missing one closes the session. So does a
+ * direction without frames; a message may take any time.
  *
- * `onOpened(session)` is called once the other side is authenticated. It returns the session's
- * listener: `{ onMessage(message), onDelivered(), onClosed() }`.
+ * `sendPayload(bytes, onFrameSent)` rejects on link loss. `onOpened(session)` is called once the
+ * other side is authenticated, and returns `{ onMessage(message), onDelivered(), onClosed() }`.
+ * That listener validates the fields of each message.
  */
-export function createSession({ crypto, keys, sendPayload, onOpened, onClosed }) {
+export function createSession({ crypto, logger, keys, sendPayload, onOpened, onClosed }) {
   const outbox = [];
+  const receiveWatchdog = startWatchdog(close);
+  const sendWatchdog = startWatchdog(close);
+  const heartbeatIntervalId = setInterval(sendAck, HEARTBEAT_INTERVAL_MS);
   let listener = null;
   let sentCount = 0;
   let receivedCount = 0;
   let acknowledgedCount = 0;
   let requiredAckCount = 0;
   let lastAckAt = 0;
-  let lastReceivedAt = Date.now();
+  let lastFrameAt = Date.now();
   let isAckDue = false;
   let isSending = false;
   let isEnding = false;
   let isClosed = false;
-  let ackTimeoutId = setTimeout(close, ACK_TIMEOUT_MS);
-  const heartbeatIntervalId = setInterval(sendAck, HEARTBEAT_INTERVAL_MS);
 
   const isDelivered = () => outbox.length === 0 && acknowledgedCount >= requiredAckCount;
 
   function close() {
     if (isClosed) return;
     isClosed = true;
-    clearTimeout(ackTimeoutId);
+    receiveWatchdog.cancel();
+    sendWatchdog.cancel();
     clearInterval(heartbeatIntervalId);
     onClosed();
     listener?.onClosed();
@@ -54,7 +76,9 @@ export function createSession({ crypto, keys, sendPayload, onOpened, onClosed })
   }
 
   function takeNextMessage() {
-    if (isAckDue) {
+    // On a very slow link, consecutive heartbeats would keep every other message waiting.
+    const followsAck = sentCount > requiredAckCount;
+    if (isAckDue && !(followsAck && outbox.length > 0)) {
       isAckDue = false;
       return { type: 'ack', count: receivedCount };
     }
@@ -65,11 +89,16 @@ export function createSession({ crypto, keys, sendPayload, onOpened, onClosed })
   async function flushOutbox() {
     if (isSending) return;
     isSending = true;
-    while (!isClosed && (isAckDue || outbox.length > 0)) {
-      const plaintext = encodeJson(takeNextMessage());
-      const payload = crypto.encrypt(keys.sendKey, createNonce(sentCount), plaintext);
-      sentCount += 1;
-      await sendPayload(payload).catch(close);
+    try {
+      while (!isClosed && (isAckDue || outbox.length > 0)) {
+        const plaintext = encodeJson(takeNextMessage());
+        const payload = crypto.encrypt(keys.sendKey, createNonce(sentCount), plaintext);
+        sentCount += 1;
+        await sendPayload(payload, sendWatchdog.restart);
+      }
+    } catch (error) {
+      logger.logError('sync/send', error);
+      close();
     }
     isSending = false;
     closeIfEnded();
@@ -82,14 +111,12 @@ export function createSession({ crypto, keys, sendPayload, onOpened, onClosed })
   }
 
   function handleAck({ count }) {
-    // Android pauses timers in the background but still delivers messages.
-    if (Date.now() - lastAckAt > HEARTBEAT_INTERVAL_MS) sendAck();
-    // Only a growing count proves that both directions work.
-    if (count <= acknowledgedCount) return;
+    if (!Number.isInteger(count) || count > sentCount) {
+      close();
+      return;
+    }
     const wasDelivered = isDelivered();
     acknowledgedCount = count;
-    clearTimeout(ackTimeoutId);
-    ackTimeoutId = setTimeout(close, ACK_TIMEOUT_MS);
     if (!wasDelivered && isDelivered()) listener.onDelivered?.();
     closeIfEnded();
   }
@@ -98,10 +125,10 @@ export function createSession({ crypto, keys, sendPayload, onOpened, onClosed })
     keys,
     close,
 
-    /** Whether the other side has applied every message passed to `send`. */
+    /** Whether the other side has handled every message passed to `sendMessage`. */
     isDelivered,
 
-    send(message) {
+    sendMessage(message) {
       if (isClosed) return;
       outbox.push(message);
       flushOutbox();
@@ -112,17 +139,23 @@ export function createSession({ crypto, keys, sendPayload, onOpened, onClosed })
       closeIfEnded();
     },
 
+    /** Call it for every frame, and before `receivePayload` for the last one of a payload. */
+    reportFrameReceived() {
+      if (Math.abs(Date.now() - lastFrameAt) > MAX_CLOCK_JUMP_MS) close();
+      lastFrameAt = Date.now();
+      receiveWatchdog.restart();
+      // Android pauses timers in the background but still delivers frames.
+      if (lastFrameAt - lastAckAt > HEARTBEAT_INTERVAL_MS) sendAck();
+    },
+
     receivePayload(payload) {
       if (isClosed) return;
       const plaintext = crypto.decrypt(keys.receiveKey, createNonce(receivedCount), payload);
-      const message = plaintext && decodeMessage(plaintext);
-      const isAckInvalid = message?.type === 'ack' && message.count > sentCount;
-      const hasClockJumped = Math.abs(Date.now() - lastReceivedAt) > MAX_CLOCK_JUMP_MS;
-      if (!message || isAckInvalid || hasClockJumped) {
+      const message = plaintext && decodeJson(plaintext, envelopeSchema, logger);
+      if (!message) {
         close();
         return;
       }
-      lastReceivedAt = Date.now();
       receivedCount += 1;
       listener ??= onOpened(session);
       if (message.type === 'ack') {

@@ -1,13 +1,14 @@
+import { Mutex } from 'async-mutex';
 import { COMPANION_SERVICE } from './gatt.js';
 
 const RETRY_DELAY_MS = 3000;
 
 /** Keeps the single advertisement in line with the current requests. */
-export function createAdvertiser(bluetooth, startServer) {
+export function createAdvertiser({ bluetooth, logger }, startServer) {
   const requests = new Set();
+  const mutex = new Mutex();
   // Null while Bluetooth is off, which also removes the services and the advertisement.
   let peripheral = null;
-  let updateQueue = Promise.resolve();
   let retryTimeoutId;
 
   // The companion app scans only for its own UUID, whereas Crosscheck scans for both.
@@ -30,9 +31,10 @@ export function createAdvertiser(bluetooth, startServer) {
 
   function queueUpdate() {
     clearTimeout(retryTimeoutId);
-    updateQueue = updateQueue
-      .then(() => applyRequests(peripheral))
-      .catch(() => {
+    mutex
+      .runExclusive(() => applyRequests(peripheral))
+      .catch((error) => {
+        logger.logError('bluetooth/advertise', error);
         if (peripheral) retryTimeoutId = setTimeout(queueUpdate, RETRY_DELAY_MS);
       });
   }

@@ -18,14 +18,18 @@ export function createConnectionPool(bluetooth) {
 
   async function openConnection(entry) {
     await pendingDisconnects.get(entry.address);
-    return bluetooth.connect(entry.address, () => dropEntry(entry));
+    try {
+      return await bluetooth.connect(entry.address, () => dropEntry(entry));
+    } catch (error) {
+      dropEntry(entry);
+      throw error;
+    }
   }
 
   function getEntry(address) {
     if (!entries.has(address)) {
       const entry = { address, leases: new Set() };
       entry.connectionPromise = openConnection(entry);
-      entry.connectionPromise.catch(() => dropEntry(entry));
       entries.set(address, entry);
     }
     return entries.get(address);
@@ -42,18 +46,20 @@ export function createConnectionPool(bluetooth) {
       read: (characteristic) => connection.read(characteristic),
 
       /** Writes `payload` frame by frame. Resolves to the ATT result; rejects on link loss. */
-      async send(characteristic, payload) {
+      async writePayload(characteristic, payload, onFrameSent) {
         for (const frame of splitIntoFrames(payload, connection.chunkSize)) {
           if (!entry.leases.has(lease)) throw new Error(`Connection to ${address} is closed`);
           const result = await connection.write(characteristic, frame);
           if (result !== ATT_RESULT.accepted) return result;
+          onFrameSent?.();
         }
         return ATT_RESULT.accepted;
       },
 
-      subscribe(characteristic, onPayload) {
+      subscribe(characteristic, { onFrame, onPayload }) {
         const assembler = createFrameAssembler();
         const unsubscribe = connection.subscribe(characteristic, (frame) => {
+          onFrame();
           const { payload } = assembler.addFrame(frame);
           if (payload && entry.leases.has(lease)) onPayload(payload);
         });

@@ -7,12 +7,15 @@ import { createScanner } from './scanner.js';
  * The only user of the `bluetooth` transport. It frames payloads and lets the paired link and
  * shares run at the same time. Scans and advertisements resume whenever Bluetooth turns on.
  */
-export function createRadio(bluetooth) {
-  const scanner = createScanner(bluetooth);
+export function createRadio({ bluetooth, logger }) {
+  const statusListeners = new Set();
+  const reportStatus = (fields) => statusListeners.forEach((listener) => listener(fields));
+  const scanner = createScanner({ bluetooth, logger }, (scanFailure) =>
+    reportStatus({ scanFailure }),
+  );
   const connectionPool = createConnectionPool(bluetooth);
   const server = createGattServer(bluetooth);
-  const advertiser = createAdvertiser(bluetooth, server.start);
-  const stateListeners = new Set();
+  const advertiser = createAdvertiser({ bluetooth, logger }, server.startServer);
   let state = 'unknown';
   let stopWatchingState = null;
 
@@ -27,50 +30,53 @@ export function createRadio(bluetooth) {
       server.dropCentrals();
       bluetooth.stopServer();
     }
-    stateListeners.forEach((listener) => listener(state));
+    reportStatus({ bluetoothState: state });
   }
 
-  function start() {
+  function watchState() {
     stopWatchingState?.();
     stopWatchingState = bluetooth.watchState(setState);
   }
 
   return {
-    /** Starts, or reads the state again. Call it only once the user has been asked for access. */
-    start,
+    /** Starts the radio, or reads its state again. The user must have been asked for access. */
+    watchState,
 
     /** Shows the system's permission prompt if it is due, then starts. */
     async requestAccess() {
       await bluetooth.requestPermission();
-      start();
+      watchState();
     },
 
-    /** `listener` receives "on", "off", "unauthorized", "unsupported" or "unknown". */
-    addStateListener: (listener) => stateListeners.add(listener),
+    /**
+     * `listener` receives `{ scanFailure }`, which is null once scanning works, or
+     * `{ bluetoothState }`: "on", "off", "unauthorized", "unsupported" or "unknown".
+     */
+    addStatusListener: (listener) => statusListeners.add(listener),
 
     /** `scan(listener)` reports `{ address, serviceUuids }` repeatedly. Returns a stop function. */
     scan: scanner.scan,
 
-    /** `connect(address, onDisconnected)` resolves to `{ read, send, subscribe, release }`. */
+    /** `connect(address, onDisconnected)` resolves to `{ read, writePayload, subscribe, release }`. */
     connect: connectionPool.connect,
 
     /** `advertise(service)` returns a stop function. The companion service takes precedence. */
     advertise: advertiser.advertise,
 
     /**
-     * `receive(characteristic, { onPayload, onCentralDisconnected })` returns a stop function.
+     * `receive(characteristic, { onPayload, onFrame, onCentralDisconnected })` returns a stop function.
      * `onPayload(payload, centralId, firstFrameAt)` returns the ATT result of the last write.
      */
     receive: server.receive,
 
-    /** `notify(centralId, characteristic, payload)` resolves when the last frame is sent. */
+    /** `notify(centralId, characteristic, payload, onFrameSent)` resolves after the last frame. */
     notify: server.notify,
 
     /** Sets the bytes that centrals read from `characteristic`. */
     setReadValue: (characteristic, value) => bluetooth.setReadValue(characteristic, value),
 
     close() {
-      stateListeners.clear();
+      statusListeners.clear();
       stopWatchingState?.();
       setState('unknown');
     },

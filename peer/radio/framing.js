@@ -9,11 +9,13 @@ const FIRST_HEADER_BYTES = 5;
 
 export const encodeJson = (value) => Buffer.from(JSON.stringify(value));
 
-/** Returns the JSON value in `payload`, or null when it is not JSON or fails the Yup `schema`. */
-export function decodeJson(payload, schema) {
+/** Returns the JSON value in `payload`, or null when it is empty, not JSON or fails `schema`. */
+export function decodeJson(payload, schema, logger) {
+  if (payload.length === 0) return null;
   try {
     return schema.validateSync(JSON.parse(payload.toString()), { strict: true });
-  } catch {
+  } catch (error) {
+    logger.logError('bluetooth/decode', error);
     return null;
   }
 }

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createFrameAssembler, splitIntoFrames } from './framing.js';
 import { ATT_RESULT, GATT_SERVICES } from './gatt.js';
 
@@ -21,10 +22,11 @@ export function createGattServer(bluetooth) {
     if (offset !== 0) return ATT_RESULT.invalidOffset;
 
     deleteIdleCentrals();
-    const central = centrals.get(centralId) ?? { assemblers: {}, notifyQueue: Promise.resolve() };
+    const central = centrals.get(centralId) ?? { assemblers: {}, notifyMutex: new Mutex() };
     centrals.set(centralId, Object.assign(central, { chunkSize, lastWriteAt: Date.now() }));
     central.assemblers[characteristicUuid] ??= createFrameAssembler();
 
+    receiver.onFrame?.(centralId);
     const { result, payload, firstFrameAt } =
       central.assemblers[characteristicUuid].addFrame(value);
     return payload ? receiver.onPayload(payload, centralId, firstFrameAt) : result;
@@ -36,7 +38,7 @@ export function createGattServer(bluetooth) {
   }
 
   return {
-    start: () =>
+    startServer: () =>
       bluetooth.startServer(GATT_SERVICES, {
         onWrite: handleWrite,
         onCentralDisconnected: dropCentral,
@@ -49,17 +51,16 @@ export function createGattServer(bluetooth) {
       };
     },
 
-    async notify(centralId, characteristic, payload) {
+    async notify(centralId, characteristic, payload, onFrameSent) {
       const central = centrals.get(centralId);
       if (!central) throw new Error(`Central ${centralId} is not connected`);
-      const delivery = central.notifyQueue.then(async () => {
+      return central.notifyMutex.runExclusive(async () => {
         for (const frame of splitIntoFrames(payload, central.chunkSize)) {
           await bluetooth.notify(centralId, characteristic, frame);
+          if (centrals.get(centralId) !== central) throw new Error(`Central ${centralId} has left`);
+          onFrameSent?.();
         }
       });
-      // The caller receives the rejection; the queue continues with the next payload.
-      central.notifyQueue = delivery.catch(() => {});
-      return delivery;
     },
 
     dropCentrals: () => [...centrals.keys()].forEach(dropCentral),

@@ -1,3 +1,4 @@
+import { getFailure } from '../../domain/failure.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { GATT_SERVICES } from './gatt.js';
 
@@ -7,11 +8,21 @@ const MAX_SCAN_DURATION_MS = 4 * MINUTE_MS;
 
 const SERVICE_UUIDS = GATT_SERVICES.map(({ uuid }) => uuid);
 
-/** Shares the transport's single scan between any number of listeners. */
-export function createScanner(bluetooth) {
+/**
+ * Shares the transport's single scan between any number of listeners, and restarts a failed one.
+ * `onFailureChanged` receives the failure, and null once a scan works or none is needed.
+ */
+export function createScanner({ bluetooth, logger }, onFailureChanged) {
   const listeners = new Set();
   let isPoweredOn = false;
   let activeScan = null;
+  let failure = null;
+
+  function setFailure(nextFailure) {
+    if (nextFailure?.code === failure?.code) return;
+    failure = nextFailure;
+    onFailureChanged(failure);
+  }
 
   function startScanIfNeeded() {
     if (activeScan || !isPoweredOn || listeners.size === 0) return;
@@ -22,10 +33,14 @@ export function createScanner(bluetooth) {
     };
     activeScan = scan;
     bluetooth.startScan(SERVICE_UUIDS, {
-      onAdvertisement: (advertisement) =>
-        [...listeners].forEach((listener) => listener(advertisement)),
-      onError() {
+      onAdvertisement(advertisement) {
+        setFailure(null);
+        [...listeners].forEach((listener) => listener(advertisement));
+      },
+      onError(error) {
+        logger.logError('bluetooth/scan', error);
         scan.hasFailed = true;
+        if (scan === activeScan) setFailure(getFailure(error));
       },
     });
   }
@@ -38,6 +53,7 @@ export function createScanner(bluetooth) {
   }
 
   function reviewScan() {
+    if (!activeScan.hasFailed || listeners.size === 0) setFailure(null);
     activeScan.durationMs += MIN_SCAN_DURATION_MS;
     const needsRestart = activeScan.hasFailed || activeScan.durationMs >= MAX_SCAN_DURATION_MS;
     if (needsRestart || listeners.size === 0) {
@@ -57,6 +73,7 @@ export function createScanner(bluetooth) {
 
     setPoweredOn(value) {
       isPoweredOn = value;
+      setFailure(null);
       if (isPoweredOn) startScanIfNeeded();
       else stopScan();
     },

@@ -14,14 +14,14 @@ const infoSchema = object({
 });
 
 /** Resolves to the info of the connected device, or to null when it is not receiving. */
-export const readInfo = async (connection, service) =>
-  decodeJson(await connection.read(service.characteristics.info), infoSchema);
+export const readInfo = async (connection, service, logger) =>
+  decodeJson(await connection.read(service.characteristics.info), infoSchema, logger);
 
 /**
  * Reports the devices that are receiving on `service`, as `[{ id, name, address }]` in order of
  * discovery. Returns a stop function.
  */
-export function startDiscovery(radio, service, onDevicesChanged) {
+export function startDiscovery({ radio, logger }, service, onDevicesChanged) {
   const entries = new Map();
   const devices = new Map();
 
@@ -40,10 +40,11 @@ export function startDiscovery(radio, service, onDevicesChanged) {
     entry.nextReadAt = Infinity;
     try {
       connection = await radio.connect(address);
-      info = await readInfo(connection, service);
+      info = await readInfo(connection, service, logger);
       if (entries.get(address) === entry) updateDevice(address, info);
-    } catch {
+    } catch (error) {
       // A later advertisement retries the read.
+      logger.logError('share/discover', error);
     } finally {
       connection?.release();
       entry.nextReadAt = Date.now() + (info ? LISTED_READ_INTERVAL_MS : UNLISTED_READ_INTERVAL_MS);

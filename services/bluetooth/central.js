@@ -1,5 +1,6 @@
 import { Buffer } from 'buffer';
 import { BleAndroidErrorCode, BleErrorCode, ScanMode } from 'react-native-ble-plx';
+import { FailureError } from '../../domain/failure.js';
 
 const CONNECTION_OPTIONS = { requestMTU: 517, timeout: 10_000 };
 const SCAN_OPTIONS = { allowDuplicates: true, scanMode: ScanMode.Balanced };
@@ -19,6 +20,11 @@ function findAttResult({ errorCode, attErrorCode, androidErrorCode }) {
     androidErrorCode === BleAndroidErrorCode.Error;
   // Android reports results from 0x80 as `androidErrorCode`.
   return isLinkFailure ? null : (attErrorCode ?? androidErrorCode);
+}
+
+function createScanError(cause) {
+  const isLocationOff = cause.errorCode === BleErrorCode.LocationServicesDisabled;
+  return new FailureError(isLocationOff ? 'locationOff' : 'scanFailed', { cause });
 }
 
 async function connect({ manager, logStopError }, address, onDisconnected) {
@@ -83,11 +89,12 @@ export function createCentral(getManager, logger) {
       connect({ manager: getManager(), logStopError }, address, onDisconnected),
 
     startScan(serviceUuids, { onAdvertisement, onError }) {
+      const reportError = (error) => onError(createScanError(error));
       function handleScanResult(error, device) {
-        if (error) onError(error);
+        if (error) reportError(error);
         else onAdvertisement({ address: device.id, serviceUuids: device.serviceUUIDs ?? [] });
       }
-      getManager().startDeviceScan(serviceUuids, SCAN_OPTIONS, handleScanResult).catch(onError);
+      getManager().startDeviceScan(serviceUuids, SCAN_OPTIONS, handleScanResult).catch(reportError);
     },
 
     stopScan: () => getManager().stopDeviceScan().catch(logStopError),

@@ -1,18 +1,40 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { calculateSectionProgress } from '../../domain/checklist/calculateSectionProgress.js';
 import { findTrimTable, getCgStatus } from '../../domain/checklist/calculateTrim.js';
+import { isAnswer } from '../../domain/checklist/checklistEntries.js';
+import { createKey, parseKey } from '../../domain/checklist/entryKeys.js';
 import { selectCatalog } from '../handbook/handbookApi.js';
 import { selectSelectedAircraft } from '../packages/packagesSlice.js';
+import { selectDeviceId } from '../settings/settingsSlice.js';
 
-const selectItems = (state) => state.checklist.changes.items;
+export const selectChecklistEntries = (state) => state.checklist.entries;
 
-export const selectChecklistChanges = (state) => state.checklist.changes;
+export const selectAnswers = createSelector([selectChecklistEntries], (entries) =>
+  Object.values(entries).filter(isAnswer),
+);
 
-export const selectCgText = (state) => state.checklist.cgText;
+export const selectReceivedKeys = (state) => state.checklist.receivedKeys;
+
+export const selectReceivedCheckCount = (state) =>
+  selectAnswers(state).filter(({ key }) => selectReceivedKeys(state).includes(key)).length;
+
+const selectItems = createSelector([selectAnswers], (answers) =>
+  Object.fromEntries(
+    answers.map(({ key, enteredAt }) => {
+      const { id, documentId } = parseKey(key);
+      return [id, { itemId: id, sectionId: documentId, checked: true, updatedAt: enteredAt }];
+    }),
+  ),
+);
+
+const selectOwnCg = (state) =>
+  selectChecklistEntries(state)[createKey('cg', selectDeviceId(state))];
+
+export const selectCgText = (state) => selectOwnCg(state)?.value?.text ?? '';
 
 /** The time at which the CG was entered, or Infinity without a CG. */
 export const selectCgEnteredAt = (state) =>
-  selectCgText(state) === '' ? Infinity : state.checklist.cgEnteredAt;
+  selectCgText(state) === '' ? Infinity : selectOwnCg(state).enteredAt;
 
 /** The selected aircraft's trim table; undefined without one, or until the catalog has loaded. */
 export const selectTrimTable = (state) =>
@@ -36,9 +58,17 @@ export const selectSectionHasChecks = (state, sectionId) =>
 export const selectOldestCheckAt = (state) =>
   Math.min(...selectCheckedItems(state).map((item) => item.updatedAt));
 
-export const selectSectorStartedAt = (state) => state.checklist.changes.fullReset?.updatedAt;
+export const selectSectorStartedAt = (state) =>
+  selectChecklistEntries(state)[createKey('nextSector')]?.updatedAt;
 
-export const selectExpansions = (state) => state.checklist.changes.expansions;
+/** The first of `sections` is open until the crew closes it. */
+export const selectExpandedIds = (state, sections) =>
+  sections
+    .map(({ id }) => id)
+    .filter(
+      (id, index) =>
+        selectChecklistEntries(state)[createKey('expansion', id)]?.value ?? index === 0,
+    );
 
 /** Called as `(state, section)`, where `section` is a CKL document. */
 export const selectSectionProgress = createSelector(

@@ -1,37 +1,40 @@
-import { isSimultaneousCheck } from '../../domain/checklist/checklistChanges.js';
-import { createStamp } from '../../domain/sync/lastWriteWins.js';
+import { isSimultaneousEntry } from '../../domain/checklist/checklistEntries.js';
+import { createKey, parseKey } from '../../domain/checklist/entryKeys.js';
 import { noticeDismissed, noticeShown, selectNotice } from '../notices/noticeSlice.js';
-import { getSharedTime } from '../peers/peersSlice.js';
+import { getSharedTime } from '../pairing/pairingSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
+import { createLocalEntries } from '../syncedState/createLocalEntries.js';
 import {
+  selectAnswers,
   selectCgText,
-  selectChecklistChanges,
+  selectChecklistEntries,
   selectIsItemChecked,
   selectSectionProgress,
 } from './checklistSelectors.js';
-import { cgTextChanged, checklistChanged } from './checklistSlice.js';
+import { checklistEntriesMerged } from './checklistSlice.js';
 
-const recordChange = (change) => (dispatch, getState) => {
-  const { latestUpdatedAt } = getState().checklist;
-  const stamp = createStamp(selectDeviceId(getState()), getSharedTime(getState()), latestUpdatedAt);
-  dispatch(checklistChanged({ ...change, ...stamp }));
+/** Stores `writes`, `[{ key, value }]`, and returns their entries. */
+export const writeEntries = (writes) => (dispatch, getState) => {
+  const entries = createLocalEntries(getState(), selectChecklistEntries(getState()), writes);
+  dispatch(checklistEntriesMerged(entries));
+  return entries;
 };
 
 /** Toggles the check of an action or a condition. */
 export const toggleItem =
-  (sectionId, itemId) =>
+  (itemId) =>
   (dispatch, getState, { haptics }) => {
-    const checked = !selectIsItemChecked(getState(), itemId);
-    dispatch(recordChange({ type: 'item', sectionId, itemId, checked }));
+    const value = selectIsItemChecked(getState(), itemId) ? null : 'checked';
+    dispatch(writeEntries([{ key: createKey('answer', itemId), value }]));
     haptics.playTick();
   };
 
-/** Toggles an item unless that would undo the check which the other pilot has just made. */
-export const requestItemToggle = (sectionId, itemId) => (dispatch, getState) => {
+/** Toggles an item unless that would undo what the other pilot has just done. */
+export const requestItemToggle = (itemId) => (dispatch, getState) => {
   const state = getState();
-  const item = selectChecklistChanges(state).items[itemId];
-  if (isSimultaneousCheck(item, selectDeviceId(state), getSharedTime(state))) return;
-  dispatch(toggleItem(sectionId, itemId));
+  const entry = selectChecklistEntries(state)[createKey('answer', itemId)];
+  if (isSimultaneousEntry(entry, selectDeviceId(state), getSharedTime(state))) return;
+  dispatch(toggleItem(itemId));
 };
 
 /** Handles a tap on an item. A section with the trim calculator accepts checks only with a CG. */
@@ -40,22 +43,25 @@ export const pressItem = (section, itemId) => (dispatch, getState) => {
   if (needsCg && !selectIsItemChecked(getState(), itemId)) {
     dispatch(noticeShown({ code: 'cgNeeded' }));
   } else {
-    dispatch(requestItemToggle(section.id, itemId));
+    dispatch(requestItemToggle(itemId));
   }
 };
 
-export const setSectionExpanded = (sectionId, expanded) =>
-  recordChange({ type: 'expansion', sectionId, expanded });
-
-export const resetSection = (sectionId) => recordChange({ type: 'sectionReset', sectionId });
-
-export const startNextSector = () => recordChange({ type: 'fullReset' });
+export const setSectionExpanded = (sectionId, isExpanded) =>
+  writeEntries([{ key: createKey('expansion', sectionId), value: isExpanded }]);
 
 /** Sets the CG and unchecks `trimSectionIds`, whose checks confirmed the trim of the previous CG. */
-export const enterCg = (cgText, trimSectionIds) => (dispatch, getState) => {
-  if (cgText === selectCgText(getState())) return;
-  if (selectNotice(getState())?.code === 'cgNeeded') dispatch(noticeDismissed());
-  dispatch(cgTextChanged({ cgText, now: getSharedTime(getState()) }));
-  // Also without local checks, since the paired device may hold one that has not arrived.
-  trimSectionIds.forEach((sectionId) => dispatch(resetSection(sectionId)));
-};
+export const enterCg =
+  (text, trimSectionIds = []) =>
+  (dispatch, getState) => {
+    const state = getState();
+    if (text === selectCgText(state)) return;
+    if (selectNotice(state)?.code === 'cgNeeded') dispatch(noticeDismissed());
+    const key = createKey('cg', selectDeviceId(state));
+    const firstEnteredAt =
+      selectChecklistEntries(state)[key]?.value?.firstEnteredAt ?? getSharedTime(state);
+    const unchecks = selectAnswers(state)
+      .filter((answer) => trimSectionIds.includes(parseKey(answer.key).documentId))
+      .map((answer) => ({ key: answer.key, value: null }));
+    dispatch(writeEntries([{ key, value: { text, firstEnteredAt } }, ...unchecks]));
+  };

@@ -1,6 +1,6 @@
 import { isEffective } from '../../domain/server/packageUpdates.js';
 import { selectHasChecklistEntries } from '../checklist/checklistSelectors.js';
-import { currentStepsSlice } from '../handbook/currentStepsSlice.js';
+import { currentStepsSlice } from '../checklist/currentStepsSlice.js';
 import { selectChangesHandbook, selectInstalledPackageOfType } from '../packages/packagesSlice.js';
 
 const selectHasMarkedSteps = (state) =>

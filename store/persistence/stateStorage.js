@@ -1,4 +1,4 @@
-import { STORED_STATE_VERSION } from './storedSchema.js';
+import { STORED_STATE_VERSION } from './stateFiles.js';
 
 const STATE_DIRECTORY = 'state';
 const TEMPORARY_PATH = `${STATE_DIRECTORY}/pending.tmp`;

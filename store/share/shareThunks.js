@@ -1,7 +1,7 @@
 import { SHARE_PROTOCOLS } from '../../peer/share/protocols.js';
 import { noticeShown } from '../notices/noticeSlice.js';
-import { selectDeviceName } from '../peers/peersSlice.js';
-import { requestBluetoothAccess } from '../peers/peerThunks.js';
+import { selectDeviceName } from '../pairing/pairingSlice.js';
+import { requestBluetoothAccess } from '../pairing/pairingThunks.js';
 import {
   selectActiveShareKind,
   selectOutgoingShare,
@@ -31,7 +31,7 @@ export const startSharing =
 
     dispatch(sharingStarted(kind));
     dispatch(requestBluetoothAccess());
-    const stopNearbyShare = nearbyShare.start(SHARE_PROTOCOLS[kind], {
+    const stopNearbyShare = nearbyShare.startReceiving(SHARE_PROTOCOLS[kind], {
       deviceName: selectDeviceName(getState()),
       onDevicesChanged: (devices) => dispatch(devicesChanged(devices)),
       onShare: handleShare,
@@ -50,7 +50,7 @@ export const sendShare =
     const senderName = selectDeviceName(getState());
     const share = { ...selectOutgoingShare(getState(), kind), senderName };
     dispatch(deliveryChanged({ device, status: 'sending' }));
-    const status = await nearbyShare.send(SHARE_PROTOCOLS[kind], device.address, share);
+    const status = await nearbyShare.sendShare(SHARE_PROTOCOLS[kind], device.address, share);
 
     if (selectActiveShareKind(getState()) === kind) {
       dispatch(deliveryChanged({ device, status }));

@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+import { FailureError } from '../../domain/failure.js';
 import { createFakeBluetoothNetwork } from './bluetoothNetwork.js';
 
 const ADVERTISING_INTERVAL_MS = 250;
@@ -113,6 +114,8 @@ export function createFakeBluetooth({
     address,
     permissionRequestCount: 0,
     scanStartCount: 0,
+    /** The failure code of every scan that starts, or null. */
+    scanFailureCode: null,
     connect,
 
     isStarted: () => stateListener !== null,
@@ -136,10 +139,11 @@ export function createFakeBluetooth({
         stateListener = null;
       };
     },
-    startScan(serviceUuids, { onAdvertisement }) {
+    startScan(serviceUuids, { onAdvertisement, onError }) {
       if (scan) throw new Error('A scan is already running');
       bluetooth.scanStartCount += 1;
-      scan = { serviceUuids, onAdvertisement };
+      if (bluetooth.scanFailureCode) onError(new FailureError(bluetooth.scanFailureCode));
+      else scan = { serviceUuids, onAdvertisement };
     },
     stopScan() {
       scan = null;

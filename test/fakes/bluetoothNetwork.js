@@ -16,6 +16,7 @@ export function createFakeBluetoothNetwork({ chunkSize = 20, chunkDelayMs = 30 }
 
   const network = {
     chunkSize,
+    chunkDelayMs,
     isInRange: true,
 
     /** Every write and notification sent: `{ type, from, to, uuid, value }`. */
@@ -29,7 +30,7 @@ export function createFakeBluetoothNetwork({ chunkSize = 20, chunkDelayMs = 30 }
     sendPacket(packet) {
       if (packet.type === 'write' || packet.type === 'notify') network.dataPackets.push(packet);
       if (packet.type === 'response') deliverPacket(packet);
-      else setTimeout(() => deliverPacket(packet), chunkDelayMs);
+      else setTimeout(() => deliverPacket(packet), network.chunkDelayMs);
     },
   };
   return network;

@@ -2,6 +2,7 @@ import { createRadio } from '../../peer/radio/createRadio.js';
 import { ATT_RESULT, COMPANION_SERVICE, CROSSCHECK_SERVICE } from '../../peer/radio/gatt.js';
 import { createFakeBluetooth } from '../fakes/bluetooth.js';
 import { createFakeBluetoothNetwork } from '../fakes/bluetoothNetwork.js';
+import { createFakeLogger } from '../fakes/logger.js';
 import { createPairedDevices } from '../support/peerDevices.js';
 import { runWithTimers } from '../support/runWithTimers.js';
 
@@ -15,7 +16,7 @@ async function startRadios() {
   const network = createFakeBluetoothNetwork();
   const [sender, receiver] = ['sender', 'receiver'].map((address) => {
     const bluetooth = createFakeBluetooth({ network, address });
-    return { bluetooth, radio: createRadio(bluetooth) };
+    return { bluetooth, radio: createRadio({ bluetooth, logger: createFakeLogger() }) };
   });
   await sender.radio.requestAccess();
   await receiver.radio.requestAccess();
@@ -34,7 +35,7 @@ async function scanForUuid({ radio }) {
 
 async function sendToInbox(sender, receiver) {
   const connection = await sender.radio.connect(receiver.bluetooth.address);
-  return connection.send(inbox, PAYLOAD).finally(connection.release);
+  return connection.writePayload(inbox, PAYLOAD).finally(connection.release);
 }
 
 test("answers the last write with the receiver's result", async () => {
@@ -86,6 +87,23 @@ test('starts at most 5 scans in 30 s', async () => {
   }
 
   expect(sender.bluetooth.scanStartCount).toBe(5);
+});
+
+test('reports a failed scan once, and its recovery', async () => {
+  const { sender } = await startRadios();
+  const listener = jest.fn();
+  sender.radio.addStatusListener(listener);
+  sender.bluetooth.scanFailureCode = 'locationOff';
+
+  sender.radio.scan(() => {});
+  await jest.advanceTimersByTimeAsync(20_000);
+  sender.bluetooth.scanFailureCode = null;
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(listener.mock.calls.flat()).toEqual([
+    { scanFailure: { code: 'locationOff' } },
+    { scanFailure: null },
+  ]);
 });
 
 test.each([

@@ -6,3 +6,7 @@ export const createChecklistXml = (content) =>
 
 export const createEvacuationXml = (content) =>
   `<document id="evacuation" tab="EMR" emergencyType="evacuation" title="EVACUATION">${content}</document>`;
+
+export const TRIM_XML = `<trim><trimTable>
+  <row cgPercent="20" thsDeg="2.0"/><row cgPercent="40" thsDeg="-2.0"/>
+</trimTable></trim>`;

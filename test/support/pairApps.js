@@ -16,7 +16,7 @@ async function seedDevice(network, deviceName, { state, ...handbookOptions } = {
   const bluetooth = createFakeBluetooth({ network, address: deviceName });
   const services = createFakeServices({ bluetooth });
   await seedHandbook(services, handbookOptions);
-  await seedStoredState(services, { ...state, peers: { deviceName } });
+  await seedStoredState(services, { ...state, pairing: { deviceName } });
   return { deviceName, services, launchCount: 0 };
 }
 

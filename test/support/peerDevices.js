@@ -1,32 +1,26 @@
 // Devices without screens, for the sync tests and the sync benchmark.
-import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { parseKey } from '../../domain/checklist/entryKeys.js';
 import { createPeerServices } from '../../peer/createPeerServices.js';
-import { altitudeSlice } from '../../store/altitude/altitudeSlice.js';
-import { selectCheckedItems } from '../../store/checklist/checklistSelectors.js';
-import { checklistSlice } from '../../store/checklist/checklistSlice.js';
+import { selectAnswers } from '../../store/checklist/checklistSelectors.js';
 import { toggleItem } from '../../store/checklist/checklistThunks.js';
-import { currentStepsSlice } from '../../store/handbook/currentStepsSlice.js';
 import { handbookApi } from '../../store/handbook/handbookApi.js';
 import { appLaunched } from '../../store/lifecycleActions.js';
-import { noticeSlice } from '../../store/notices/noticeSlice.js';
-import {
-  aircraftSelected,
-  packageInstalled,
-  packagesSlice,
-} from '../../store/packages/packagesSlice.js';
+import { aircraftSelected, packageInstalled } from '../../store/packages/packagesSlice.js';
 import { stagePackage } from '../../store/packages/packageThunks.js';
-import { addPeerListeners } from '../../store/peers/peerListeners.js';
-import { selectSyncStatus } from '../../store/peers/peerSelectors.js';
-import { deviceRenamed, peersSlice } from '../../store/peers/peersSlice.js';
-import { peerStatusSlice } from '../../store/peers/peerStatusSlice.js';
+import { addPairingListeners } from '../../store/pairing/pairingListeners.js';
+import { deviceRenamed } from '../../store/pairing/pairingSlice.js';
 import {
   confirmPairing,
+  hostPairing,
   joinPairing,
-  offerPairing,
   requestBluetoothAccess,
   startCodeScan,
-} from '../../store/peers/peerThunks.js';
-import { settingsChanged, settingsSlice } from '../../store/settings/settingsSlice.js';
+} from '../../store/pairing/pairingThunks.js';
+import { rootReducer } from '../../store/rootReducer.js';
+import { settingsChanged } from '../../store/settings/settingsSlice.js';
+import { addSyncListeners } from '../../store/sync/syncListeners.js';
+import { selectSyncStatus } from '../../store/sync/syncSlice.js';
 import { createFakeBluetooth } from '../fakes/bluetooth.js';
 import { createFakeBluetoothNetwork } from '../fakes/bluetoothNetwork.js';
 import { createNodeCrypto } from '../fakes/crypto.js';
@@ -40,26 +34,19 @@ import { runWithTimers } from './runWithTimers.js';
 const CONNECT_DURATION_MS = 5000;
 const SECTION_IDS = ['trim', 'taxi', 'landing'];
 
-const reducer = combineSlices(
-  altitudeSlice,
-  checklistSlice,
-  currentStepsSlice,
-  handbookApi,
-  noticeSlice,
-  packagesSlice,
-  peersSlice,
-  peerStatusSlice,
-  settingsSlice,
-);
-
 const advanceJestTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 
-function buildHandbookZip({ response = 'SET', sectionIds = SECTION_IDS, ...manifestFields }) {
+function buildHandbookZip({
+  response = 'SET',
+  sectionIds = SECTION_IDS,
+  otherXml,
+  ...manifestFields
+}) {
   const action = `<action><challenge>Flaps</challenge><response>${response}</response></action>`;
   const documents = sectionIds.map(
     (id) => `<document id="${id}" tab="CKL" category="Normal" title="${id}">${action}</document>`,
   );
-  return buildPackageZip({ documents, ...manifestFields });
+  return buildPackageZip({ documents: documents.concat(otherXml ?? []), ...manifestFields });
 }
 
 export function createPeerDevice(
@@ -77,9 +64,10 @@ export function createPeerDevice(
   };
   const extra = { ...services, ...createPeerServices(services) };
   const { middleware, startListening } = createListenerMiddleware({ extra });
-  addPeerListeners(startListening);
+  addPairingListeners(startListening);
+  addSyncListeners(startListening);
   const store = configureStore({
-    reducer,
+    reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },
@@ -97,12 +85,12 @@ export function createPeerDevice(
   return {
     ...store,
     ...extra,
-    getSyncStatus: (scope = 'checklist') => selectSyncStatus(getState(), scope),
+    getSyncStatus: (topicName = 'checklist') => selectSyncStatus(getState(), topicName),
     getCheckedIds: () =>
-      selectCheckedItems(getState())
-        .map(({ itemId }) => itemId)
+      selectAnswers(getState())
+        .map(({ key }) => parseKey(key).id)
         .sort(),
-    toggleItem: (itemId) => dispatch(toggleItem(itemId.split(':')[0], itemId)),
+    toggleItem: (itemId) => dispatch(toggleItem(itemId)),
     selectAircraft(msn) {
       dispatch(
         aircraftSelected({ packageId: getState().packages.activePackageId, aircraft: { msn } }),
@@ -121,7 +109,7 @@ export function createPeerDevice(
 
 export async function showCode(device) {
   await device.dispatch(requestBluetoothAccess());
-  return device.dispatch(offerPairing());
+  return device.dispatch(hostPairing());
 }
 
 export async function scanCode(device, code, advanceTime = advanceJestTime) {
@@ -138,15 +126,23 @@ export async function pairDevices(peripheral, central, advanceTime = advanceJest
   await advanceTime(CONNECT_DURATION_MS);
 }
 
-/** Resolves to two synced devices: `captain` is the peripheral and `firstOfficer` the central. */
-export async function createPairedDevices(network = createFakeBluetoothNetwork()) {
+/** Resolves to two devices with the same handbook that are not paired. */
+export async function createDevices(network, handbookOptions) {
   const captain = createPeerDevice(network, 'Captain');
   const firstOfficer = createPeerDevice(network, 'First officer');
-  await captain.installHandbook();
-  await firstOfficer.installHandbook();
+  await captain.installHandbook(handbookOptions);
+  await firstOfficer.installHandbook(handbookOptions);
+  return { captain, firstOfficer };
+}
+
+/** Resolves to two synced devices: `captain` is the peripheral and `firstOfficer` the central. */
+export async function createPairedDevices(network = createFakeBluetoothNetwork()) {
+  const { captain, firstOfficer } = await createDevices(network);
   await pairDevices(captain, firstOfficer);
   return { network, captain, firstOfficer };
 }
+
+export const waitForDelivery = () => advanceJestTime(3000);
 
 export async function moveOutOfRange(network) {
   network.isInRange = false;

@@ -8,6 +8,7 @@ import { appClosed } from '../../store/lifecycleActions.js';
 import { startSharing } from '../../store/share/shareThunks.js';
 import { createFakeBluetooth } from '../fakes/bluetooth.js';
 import { createFakeServices } from '../fakes/createFakeServices.js';
+import { createFakeLogger } from '../fakes/logger.js';
 import { runWithTimers } from './runWithTimers.js';
 import { seedEntitlement } from './seedEntitlement.js';
 import { seedStoredState } from './storedState.js';
@@ -23,7 +24,7 @@ export async function createSharingDevice(network, deviceName, kind, state) {
   const bluetooth = createFakeBluetooth({ network, address: deviceName });
   const services = createFakeServices({ bluetooth });
   await seedEntitlement(services);
-  await seedStoredState(services, { ...state, peers: { deviceName } });
+  await seedStoredState(services, { ...state, pairing: { deviceName } });
   const store = await runWithTimers(createAppStore(services));
   openStores.push(store);
   const stopSharing = store.dispatch(startSharing(kind));
@@ -35,11 +36,14 @@ export async function createSharingDevice(network, deviceName, kind, state) {
 export function createForeignDevice(network, kind, info) {
   const { service } = SHARE_PROTOCOLS[kind];
   const { characteristics } = service;
-  const radio = createRadio(createFakeBluetooth({ network, address: 'foreign' }));
+  const radio = createRadio({
+    bluetooth: createFakeBluetooth({ network, address: 'foreign' }),
+    logger: createFakeLogger(),
+  });
   const receivedPayloads = [];
   const setInfo = (value) => radio.setReadValue(characteristics.info, encodeJson(value));
 
-  radio.start();
+  radio.watchState();
   setInfo(info ?? null);
   radio.advertise(service);
   radio.receive(characteristics.inbox, {
@@ -55,7 +59,7 @@ export function createForeignDevice(network, kind, info) {
     /** Resolves to the ATT result. */
     async sendBytes(address, bytes) {
       const connection = await radio.connect(address);
-      return connection.send(characteristics.inbox, bytes).finally(connection.release);
+      return connection.writePayload(characteristics.inbox, bytes).finally(connection.release);
     },
   };
 }

@@ -5,7 +5,7 @@ import { useTheme } from '../../../context/ThemeProvider.js';
 import {
   selectCurrentStepId,
   toggleCurrentStep,
-} from '../../../store/handbook/currentStepsSlice.js';
+} from '../../../store/checklist/currentStepsSlice.js';
 import { Touchable } from '../../Touchable.js';
 import { ChecklistItemRow } from '../checklist/ChecklistItemRow.js';
 import { ActionLine } from './ActionLine.js';

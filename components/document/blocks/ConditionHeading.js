@@ -29,7 +29,7 @@ export function ConditionHeading({ document, block }) {
           <HighlightedText text={block.text} />
         </AppText>
       </View>
-      {isChecklist && <DoesNotApplyButton section={document} condition={block} />}
+      {isChecklist && <DoesNotApplyButton condition={block} />}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { requestItemToggle } from '../../../store/checklist/checklistThunks.js';
 import { StatusPill } from '../../StatusPill.js';
 import { Touchable } from '../../Touchable.js';
 
-export function DoesNotApplyButton({ section, condition }) {
+export function DoesNotApplyButton({ condition }) {
   const dispatch = useDispatch();
   const isMarked = useSelector((state) => selectIsItemChecked(state, condition.itemId));
 
@@ -15,7 +15,7 @@ export function DoesNotApplyButton({ section, condition }) {
       role="checkbox"
       aria-label={`Does not apply: ${condition.text}`}
       aria-checked={isMarked}
-      onPress={() => dispatch(requestItemToggle(section.id, condition.itemId))}
+      onPress={() => dispatch(requestItemToggle(condition.itemId))}
       style={styles.button}
     >
       <StatusPill

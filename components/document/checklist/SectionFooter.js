@@ -7,7 +7,7 @@ import {
   selectSectionHasChecks,
   selectSectionProgress,
 } from '../../../store/checklist/checklistSelectors.js';
-import { resetSection } from '../../../store/checklist/checklistThunks.js';
+import { resetDocument } from '../../../store/checklist/resetThunks.js';
 import { Button } from '../../Button.js';
 import { Prompt } from '../../Prompt.js';
 import { EndMarker } from '../EndMarker.js';
@@ -50,7 +50,7 @@ export function SectionFooter({ document: section, nextDocument, onContinue }) {
             {
               label: 'Reset',
               variant: 'destructive',
-              onPress: () => dispatch(resetSection(section.id)),
+              onPress: () => dispatch(resetDocument(section.id)),
             },
           ]}
           onClose={resetPrompt.close}

@@ -49,6 +49,12 @@ export const unpaired = {
     await capture('pairing-scan');
     await scanText(page, UNANSWERED_CODE);
     await capture('pairing-connecting');
+    await page.evaluate(() => {
+      const { bluetooth } = window.previewServices;
+      bluetooth.scanFailureCode = 'locationOff';
+      ['off', 'on'].forEach(bluetooth.setState);
+    });
+    await capture('pairing-location-off');
     await pressButton(page, 'Cancel');
     await pressText(page, 'Scan a code');
     await scanText(page, 'Gate B12');
@@ -70,7 +76,7 @@ export const unpaired = {
 };
 
 export const paired = {
-  state: { peers: { deviceName: 'First officer' } },
+  state: { pairing: { deviceName: 'First officer' } },
   async run({ page, capture }) {
     async function captureAfterText(text, screenName) {
       await getText(page, text).waitFor();

@@ -22,7 +22,7 @@ import { createCompanionPayload } from '../../../test/domain/share/fixtures.js';
 
 const createState = (deviceName, slices) => ({
   settings: { hasCompletedOnboarding: true },
-  peers: { deviceName },
+  pairing: { deviceName },
   ...slices,
 });
 

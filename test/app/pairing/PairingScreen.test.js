@@ -71,7 +71,7 @@ describe('with a paired device', () => {
     await pairApps({ captain, firstOfficer });
   });
 
-  test('a restarted app reconnects and says how many checks it received', async () => {
+  test('a restarted app reconnects and catches up without a question', async () => {
     network.isInRange = false;
     await fireAndSettle(captain.getAllByRole('checkbox')[0], 'press');
 
@@ -80,29 +80,30 @@ describe('with a paired device', () => {
     await advanceTime(10_000);
     await openTab('CKL', firstOfficer);
 
-    expect(firstOfficer.getByText('Synced')).toBeOnTheScreen();
-    expect(firstOfficer.getByText('1 check came from the other device')).toBeOnTheScreen();
-    expect(firstOfficer.getByText('Reset')).toBeOnTheScreen();
+    expect(firstOfficer.getAllByRole('checkbox')[0]).toBeChecked();
+    expect(firstOfficer.queryByText(/came from the other device/)).toBeNull();
   });
 
-  test('the question about received checks survives a restart', async () => {
-    network.isInRange = false;
+  test('"Keep mine" restores a check on the device that reset it without a link', async () => {
     await fireAndSettle(captain.getAllByRole('checkbox')[0], 'press');
+    network.isInRange = false;
     await advanceTime(5000);
+    await pressButton('Next sector', firstOfficer);
+    await pressButton('Reset for next sector', firstOfficer);
     network.isInRange = true;
     await advanceTime(10_000);
 
-    await firstOfficer.restart();
-    await openTab('CKL', firstOfficer);
+    await pressText('Keep mine', captain);
+    await advanceTime(2000);
 
-    expect(firstOfficer.getByText('1 check came from the other device')).toBeOnTheScreen();
+    expect(firstOfficer.getAllByRole('checkbox')[0]).toBeChecked();
   });
 
   test('sync resumes on return from granting the permission in the system settings', async () => {
     const { bluetooth } = captain.services;
     act(() => bluetooth.setState('unauthorized'));
     await setAppState('background');
-    expect(captain.getByText('No link')).toBeOnTheScreen();
+    expect(captain.getByText('Allow Bluetooth to sync')).toBeOnTheScreen();
 
     bluetooth.grantPermission();
     await setAppState('active');

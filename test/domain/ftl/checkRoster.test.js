@@ -68,8 +68,7 @@ test.each(['America/New_York', 'Australia/Lord_Howe'])(
   (timeZone) => {
     const script = `
     import { readFileSync } from 'node:fs';
-    import { checkRoster } from './domain/ftl/checkRoster.js';
-    console.log(JSON.stringify(JSON.parse(readFileSync(0, 'utf8')).map(checkRoster)));
+        console.log(JSON.stringify(JSON.parse(readFileSync(0, 'utf8')).map(checkRoster)));
   `;
 
     const output = execFileSync(

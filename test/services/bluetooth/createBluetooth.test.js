@@ -106,6 +106,19 @@ test.each([
   await expect(connection.write(inbox, Buffer.from([1]))).rejects.toMatchObject(nativeError);
 });
 
+test.each([
+  [601, 'locationOff'],
+  [600, 'scanFailed'],
+])('the native scan error %i is reported as %s', (errorCode, expectedCode) => {
+  installNativeModules();
+  const onError = jest.fn();
+  createBluetooth(createFakeLogger()).startScan([CROSSCHECK_SERVICE.uuid], { onError });
+
+  DeviceEventEmitter.emit('ScanEvent', [JSON.stringify({ errorCode }), null]);
+
+  expect(onError.mock.lastCall[0].failure).toEqual({ code: expectedCode });
+});
+
 test('answers the parts of a long write once, with the first error', async () => {
   const { native } = await connectAdapters({ onWrite: ({ offset }) => (offset ? 0x07 : 0) });
   const writes = [0, 18].map((offset) => ({ offset, value: 'AQ==' }));

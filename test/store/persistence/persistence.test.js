@@ -1,4 +1,4 @@
-import { setAltitudeInput } from '../../../store/altitude/altitudeThunks.js';
+import { setAltitudeInput } from '../../../store/altitude/altitudeSlice.js';
 import { selectDamagedFeatures } from '../../../store/persistence/damagedDataSlice.js';
 import {
   selectLoadFailure,
@@ -36,7 +36,7 @@ test('a crash at any file operation of a save keeps all of its changes or none',
     store.dispatch(settingsChanged({ keepAwake: true }));
     await store.dispatch(flushState());
     const { settings, altitude } = await readStoredState(services);
-    outcomes.add(`${settings.theme} ${altitude.inputs.qnhHpa?.value}`);
+    outcomes.add(`${settings.theme} ${altitude.entries.qnhHpa?.value}`);
   }
 
   expect([...outcomes]).toEqual(['system undefined', 'light 990']);

@@ -2,12 +2,13 @@ import {
   activePeerChanged,
   deviceRenamed,
   selectSavedPeers,
-} from '../../../store/peers/peersSlice.js';
-import { selectPairing } from '../../../store/peers/peerStatusSlice.js';
-import { cancelPairing, confirmPairing } from '../../../store/peers/peerThunks.js';
+} from '../../../store/pairing/pairingSlice.js';
+import { cancelPairing, confirmPairing } from '../../../store/pairing/pairingThunks.js';
+import { selectPairingProgress } from '../../../store/pairing/radioSlice.js';
 import { createFakeBluetoothNetwork } from '../../fakes/bluetoothNetwork.js';
 import {
   createPeerDevice,
+  moveIntoRange,
   moveOutOfRange,
   pairDevices,
   scanCode,
@@ -19,7 +20,7 @@ let captain;
 let firstOfficer;
 let reliefPilot;
 
-const getPairing = (device) => selectPairing(device.getState());
+const getPairing = (device) => selectPairingProgress(device.getState());
 const getPeerNames = (device) => selectSavedPeers(device.getState()).map(({ name }) => name);
 
 beforeEach(() => {
@@ -55,7 +56,7 @@ test('saves nothing when one user confirms and the other cancels', async () => {
   captain.dispatch(cancelPairing());
   await jest.advanceTimersByTimeAsync(5000);
 
-  expect(getPairing(firstOfficer)).toEqual({ step: 'failed', error: 'declined' });
+  expect(getPairing(firstOfficer)).toEqual({ step: 'failed', failure: { code: 'declined' } });
   expect(getPairing(captain)).toBeNull();
   expect([...captain.secureStorage.items, ...firstOfficer.secureStorage.items]).toEqual([]);
 });
@@ -79,7 +80,7 @@ test('a second device cannot use a scanned code', async () => {
   await scanCode(reliefPilot, code);
   await jest.advanceTimersByTimeAsync(30_000);
 
-  expect(getPairing(reliefPilot)).toEqual({ step: 'failed', error: 'notFound' });
+  expect(getPairing(reliefPilot)).toEqual({ step: 'failed', failure: { code: 'notFound' } });
   expect(getPairing(captain).peerName).toBe('First officer');
 });
 
@@ -96,25 +97,58 @@ test('a code expires after 5 minutes', async () => {
   await showCode(captain);
   await jest.advanceTimersByTimeAsync(300_000);
 
-  expect(getPairing(captain)).toEqual({ step: 'failed', error: 'expired' });
+  expect(getPairing(captain)).toEqual({ step: 'failed', failure: { code: 'expired' } });
 });
 
 test.each([
   ['https://example.com/boarding-pass', 'foreignCode'],
-  ['crosscheck-pair:1:AAAA', 'foreignCode'],
-  ['crosscheck-pair:0:AAAA', 'olderPeer'],
-  ['crosscheck-pair:2:AAAA', 'newerPeer'],
-])('scanning %s fails with %s', async (text, error) => {
+  ['crosscheck-pair:2:AAAA', 'foreignCode'],
+  ['crosscheck-pair:1:AAAA', 'olderPeer'],
+  ['crosscheck-pair:3:AAAA', 'newerPeer'],
+])('scanning %s fails with %s', async (text, code) => {
   await scanCode(firstOfficer, text);
 
-  expect(getPairing(firstOfficer)).toEqual({ step: 'failed', error });
+  expect(getPairing(firstOfficer)).toEqual({ step: 'failed', failure: { code } });
 });
 
 test('reports a link loss before the confirmation', async () => {
   await scanCode(firstOfficer, await showCode(captain));
   await moveOutOfRange(network);
 
-  expect(getPairing(captain)).toEqual({ step: 'failed', error: 'linkLost' });
+  expect(getPairing(captain)).toEqual({ step: 'failed', failure: { code: 'linkLost' } });
+});
+
+describe.each(['central', 'peripheral'])('when the %s confirms last', (role) => {
+  async function loseLinkAfterConfirm(delayMs) {
+    const devices = role === 'central' ? [captain, firstOfficer] : [firstOfficer, captain];
+    await scanCode(firstOfficer, await showCode(captain));
+    devices[0].dispatch(confirmPairing());
+    await jest.advanceTimersByTimeAsync(1000);
+    devices[1].dispatch(confirmPairing());
+    await jest.advanceTimersByTimeAsync(delayMs);
+    await moveOutOfRange(network);
+    await jest.advanceTimersByTimeAsync(30_000);
+  }
+
+  test('a link loss at once fails on both devices', async () => {
+    await loseLinkAfterConfirm(0);
+
+    expect([captain, firstOfficer].map((device) => getPairing(device).failure.code)).toEqual([
+      'linkLost',
+      'linkLost',
+    ]);
+  });
+
+  test.each(Array.from({ length: 50 }, (_, index) => index * 30))(
+    'a link loss %i ms later pairs both devices or neither',
+    async (delayMs) => {
+      await loseLinkAfterConfirm(delayMs);
+
+      await moveIntoRange(network);
+
+      expect(getPeerNames(captain).length).toBe(getPeerNames(firstOfficer).length);
+    },
+  );
 });
 
 test('reports a secret that cannot be saved', async () => {
@@ -122,8 +156,8 @@ test('reports a secret that cannot be saved', async () => {
 
   await pairDevices(captain, firstOfficer);
 
-  expect(getPairing(captain)).toEqual({ step: 'failed', error: 'storage' });
-  expect(getPeerNames(captain)).toEqual([]);
+  expect(getPairing(captain)).toEqual({ step: 'failed', failure: { code: 'secretNotSaved' } });
+  expect([captain, firstOfficer].flatMap(getPeerNames)).toEqual([]);
 });
 
 test('pairing again with swapped roles replaces the saved peer', async () => {

@@ -2,21 +2,31 @@ import { parsePairingCode } from '../../peer/link/pairingCode.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import {
   getDeviceProfile,
+  pairingAgreed,
   peerForgotten,
   peerPaired,
   peerRestored,
   selectActivePeer,
+  selectPendingPeer,
   selectSavedPeer,
-} from './peersSlice.js';
-import { pairingChanged, selectPairing } from './peerStatusSlice.js';
+} from './pairingSlice.js';
+import { pairingProgressed, selectPairingProgress } from './radioSlice.js';
 
-const createProgressHandler = (dispatch) => (progress) => {
-  if (progress.step === 'paired') {
-    dispatch(peerPaired({ ...progress.peer, pairedAt: Date.now() }));
-    dispatch(noticeShown({ code: 'paired', peerName: progress.peer.name }));
-  } else {
-    dispatch(pairingChanged(progress));
-  }
+const createProgressHandler = (dispatch) => (progress) =>
+  dispatch(
+    progress.step === 'finishing'
+      ? pairingAgreed({ ...progress.peer, pairedAt: Date.now() })
+      : pairingProgressed(progress),
+  );
+
+export const failPairing = (code) => pairingProgressed({ step: 'failed', failure: { code } });
+
+/** Dispatched for each session that opens. */
+export const completePendingPairing = () => (dispatch, getState) => {
+  const peer = selectPendingPeer(getState());
+  if (!peer) return;
+  dispatch(peerPaired());
+  dispatch(noticeShown({ code: 'paired', peerName: peer.name }));
 };
 
 /** The outcome appears in `selectBluetoothState`. */
@@ -26,26 +36,26 @@ export const requestBluetoothAccess =
     radio.requestAccess();
 
 /** Returns the text of the QR code, which holds a secret and so stays out of the store. */
-export const offerPairing =
+export const hostPairing =
   () =>
   (dispatch, getState, { peerLink }) => {
-    dispatch(pairingChanged({ step: 'showingCode' }));
-    return peerLink.offerPairing(getDeviceProfile(getState()), createProgressHandler(dispatch));
+    dispatch(pairingProgressed({ step: 'showingCode' }));
+    return peerLink.hostPairing(getDeviceProfile(getState()), createProgressHandler(dispatch));
   };
 
-export const startCodeScan = () => pairingChanged({ step: 'scanning' });
+export const startCodeScan = () => pairingProgressed({ step: 'scanning' });
 
 export const joinPairing =
   (scannedText) =>
   (dispatch, getState, { peerLink }) => {
     // The camera reports the same code many times a second.
-    if (selectPairing(getState())?.step !== 'scanning') return;
-    const { error, ...code } = parsePairingCode(scannedText);
-    if (error) {
-      dispatch(pairingChanged({ step: 'failed', error }));
+    if (selectPairingProgress(getState())?.step !== 'scanning') return;
+    const { failure, ...code } = parsePairingCode(scannedText);
+    if (failure) {
+      dispatch(failPairing(failure.code));
       return;
     }
-    dispatch(pairingChanged({ step: 'connecting' }));
+    dispatch(pairingProgressed({ step: 'connecting' }));
     peerLink.joinPairing(code, getDeviceProfile(getState()), createProgressHandler(dispatch));
   };
 
@@ -58,7 +68,7 @@ export const cancelPairing =
   () =>
   (dispatch, _getState, { peerLink }) => {
     peerLink.cancelPairing();
-    dispatch(pairingChanged(null));
+    dispatch(pairingProgressed(null));
   };
 
 /** A listener deletes the pairing secret once the undo has gone. */

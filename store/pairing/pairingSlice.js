@@ -1,15 +1,14 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { number, object } from 'yup';
 import {
   createEnumSchema,
   createListSchema,
+  createOptionalSchema,
   instantSchema,
   optionalTextSchema,
   requiredTextSchema,
 } from '../../domain/schemaFields.js';
 import { formatDefaultDeviceName } from '../../domain/sync/deviceName.js';
-import { checklistChanged, isFullReset } from '../checklist/checklistSlice.js';
-import { isHandbookChanged } from '../packages/packagesSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
 
 const findPeer = (state, deviceId) => state.saved.find((peer) => peer.deviceId === deviceId);
@@ -25,26 +24,34 @@ const peerSchema = object({
   clockOffsetMs: number().default(0),
 });
 
-export const peersSchema = object({
+export const pairingSchema = object({
   // Null until the user edits it.
   deviceName: optionalTextSchema,
   saved: createListSchema(peerSchema),
   activePeerId: optionalTextSchema,
-  // The items that a peer had checked while the two were not in sync, until the user keeps them.
-  receivedItemIds: createListSchema(requiredTextSchema),
+  // A peer that both users have confirmed. It is saved once a session proves that it has the secret.
+  pendingPeer: createOptionalSchema(peerSchema),
 });
 
-export const peersSlice = createSlice({
-  name: 'peers',
-  initialState: peersSchema.cast({}),
+export const pairingSlice = createSlice({
+  name: 'pairing',
+  initialState: pairingSchema.cast({}),
   reducers: {
     deviceRenamed(state, { payload: name }) {
       state.deviceName = name;
     },
-    peerPaired(state, { payload: peer }) {
-      const savedPeer = { ...peer, lastSeenAt: peer.pairedAt, clockOffsetMs: 0 };
-      state.saved = [savedPeer, ...omitPeer(state, peer.deviceId)];
-      state.activePeerId = peer.deviceId;
+    pairingAgreed(state, { payload: peer }) {
+      state.pendingPeer = { ...peer, lastSeenAt: peer.pairedAt, clockOffsetMs: 0 };
+      state.saved = omitPeer(state, peer.deviceId);
+      state.activePeerId = null;
+    },
+    peerPaired(state) {
+      state.saved = [state.pendingPeer, ...omitPeer(state, state.pendingPeer.deviceId)];
+      state.activePeerId = state.pendingPeer.deviceId;
+      state.pendingPeer = null;
+    },
+    pendingPeerExpired(state) {
+      state.pendingPeer = null;
     },
     peerUpdated(state, { payload: { deviceId, ...changedFields } }) {
       const peer = findPeer(state, deviceId);
@@ -52,6 +59,7 @@ export const peersSlice = createSlice({
     },
     activePeerChanged(state, { payload: deviceId }) {
       state.activePeerId = deviceId;
+      state.pendingPeer = null;
     },
     peerForgotten(state, { payload: deviceId }) {
       state.saved = omitPeer(state, deviceId);
@@ -59,27 +67,11 @@ export const peersSlice = createSlice({
     },
     peerRestored(state, { payload: { peer, isActive } }) {
       state.saved = [peer, ...omitPeer(state, peer.deviceId)];
-      if (isActive) state.activePeerId ??= peer.deviceId;
+      if (isActive && !state.pendingPeer) state.activePeerId ??= peer.deviceId;
     },
-    checkReceived(state, { payload: itemId }) {
-      if (!state.receivedItemIds.includes(itemId)) state.receivedItemIds.push(itemId);
-    },
-    receivedChecksAccepted(state) {
-      state.receivedItemIds = [];
-    },
-  },
-  extraReducers: (builder) => {
-    builder
-      .addCase(checklistChanged, (state, { payload: { itemId } }) => {
-        const index = state.receivedItemIds.indexOf(itemId);
-        if (index >= 0) state.receivedItemIds.splice(index, 1);
-      })
-      .addMatcher(isAnyOf(isFullReset, isHandbookChanged), (state) => {
-        state.receivedItemIds = [];
-      });
   },
   selectors: {
-    selectReceivedItemIds: (state) => state.receivedItemIds,
+    selectPendingPeer: (state) => state.pendingPeer,
     selectSavedPeers: (state) => state.saved,
     selectSavedPeer: findPeer,
     selectActivePeer: (state) => findPeer(state, state.activePeerId),
@@ -93,23 +85,25 @@ export const {
   activePeerChanged,
   peerForgotten,
   peerRestored,
-  checkReceived,
-  receivedChecksAccepted,
-} = peersSlice.actions;
-export const { selectSavedPeers, selectSavedPeer, selectActivePeer, selectReceivedItemIds } =
-  peersSlice.selectors;
+  pairingAgreed,
+  pendingPeerExpired,
+} = pairingSlice.actions;
+export const { selectSavedPeers, selectSavedPeer, selectActivePeer, selectPendingPeer } =
+  pairingSlice.selectors;
 
 export const selectDeviceName = (state) =>
-  state.peers.deviceName ?? formatDefaultDeviceName(selectDeviceId(state));
+  state.pairing.deviceName ?? formatDefaultDeviceName(selectDeviceId(state));
 
 export const getDeviceProfile = (state) => ({
   deviceId: selectDeviceId(state),
   name: selectDeviceName(state),
 });
 
-/**
- * The current time on the faster of the two paired clocks. Stamping changes with it orders them
- * correctly even when they are made out of range.
- */
-export const getSharedTime = (state) =>
-  Date.now() + Math.max(0, selectActivePeer(state)?.clockOffsetMs ?? 0);
+export const selectPeerName = (state) => selectActivePeer(state)?.name;
+
+/** How far the faster of the two paired clocks is ahead of this device's. */
+export const selectClockLeadMs = (state) =>
+  Math.max(0, selectActivePeer(state)?.clockOffsetMs ?? 0);
+
+/** The time on the faster clock, which orders entries even when they are made out of range. */
+export const getSharedTime = (state) => Date.now() + selectClockLeadMs(state);

@@ -1,15 +1,16 @@
-import { DAY_MS, MINUTE_MS } from '../../../domain/time/units.js';
-import { selectAltitudeInputs } from '../../../store/altitude/altitudeSlice.js';
-import { setAltitudeInput } from '../../../store/altitude/altitudeThunks.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
+import { selectAltitudeInputs, setAltitudeInput } from '../../../store/altitude/altitudeSlice.js';
 import { selectCgText, selectOldestCheckAt } from '../../../store/checklist/checklistSelectors.js';
-import { enterCg, startNextSector } from '../../../store/checklist/checklistThunks.js';
+import { enterCg } from '../../../store/checklist/checklistThunks.js';
 import {
   selectCurrentStepId,
   toggleCurrentStep,
-} from '../../../store/handbook/currentStepsSlice.js';
+} from '../../../store/checklist/currentStepsSlice.js';
+import { acceptResets, startNextSector } from '../../../store/checklist/resetThunks.js';
 import { appForegrounded } from '../../../store/lifecycleActions.js';
+import { selectHeldEntries } from '../../../store/sync/syncSlice.js';
 import { pairDevicesWithClocks } from '../../support/deviceClocks.js';
-import { moveIntoRange, moveOutOfRange } from '../../support/peerDevices.js';
+import { moveIntoRange, moveOutOfRange, waitForDelivery } from '../../support/peerDevices.js';
 
 const YEAR_MS = 365 * DAY_MS;
 
@@ -21,7 +22,6 @@ async function pairDevices(clockOffsetMs) {
   ({ network, captain, firstOfficer } = await pairDevicesWithClocks(clockOffsetMs));
 }
 
-const waitForDelivery = () => jest.advanceTimersByTimeAsync(2000);
 const waitForReconnection = () => jest.advanceTimersByTimeAsync(10_000);
 const getStatuses = (scope) => [captain.getSyncStatus(scope), firstOfficer.getSyncStatus(scope)];
 
@@ -47,8 +47,9 @@ describe.each([10, -10])('with a clock that is %i minutes ahead', (offsetMinutes
     firstOfficer.dispatch(startNextSector());
     await jest.advanceTimersByTimeAsync(2000);
     captain.toggleItem('taxi:1');
-    captain.dispatch(enterCg('27.5', []));
+    captain.dispatch(enterCg('27.5'));
     await moveIntoRange(network);
+    captain.dispatch(acceptResets(selectHeldEntries(captain.getState())));
 
     expect(captain.getCheckedIds()).toEqual(['taxi:1']);
     expect(selectCgText(captain.getState())).toBe('27.5');
@@ -72,7 +73,7 @@ describe.each([1, -1])('with a clock that is %i year ahead', (offsetYears) => {
     expect(captain.getState()).toEqual(expect.objectContaining({ checklist, altitude }));
   });
 
-  test('both devices stamp the true time once it is corrected out of range', async () => {
+  test('both devices record the true time once it is corrected out of range', async () => {
     await moveOutOfRange(network);
     firstOfficer.clock.offsetMs = 0;
 
@@ -104,13 +105,28 @@ test('a clock that jumps a year ahead during a session pauses sync', async () =>
   expect(captain.getCheckedIds()).toEqual([]);
 });
 
+test('both devices show the later QNH after both clocks are set back without a link', async () => {
+  await pairDevices(0);
+  captain.dispatch(setAltitudeInput('qnhHpa', 1000));
+  await waitForDelivery();
+  await moveOutOfRange(network);
+  captain.dispatch(setAltitudeInput('qnhHpa', 980));
+
+  for (const { clock } of [captain, firstOfficer]) clock.offsetMs = -2 * HOUR_MS;
+  await moveIntoRange(network);
+
+  for (const { getState } of [captain, firstOfficer]) {
+    expect(selectAltitudeInputs(getState()).qnhHpa).toBe(980);
+  }
+});
+
 describe('after a clock that was a year ahead is corrected', () => {
   beforeEach(async () => {
     await pairDevices(YEAR_MS);
     await moveOutOfRange(network);
     firstOfficer.dispatch(startNextSector());
     firstOfficer.toggleItem('taxi:0');
-    firstOfficer.dispatch(enterCg('27.5', []));
+    firstOfficer.dispatch(enterCg('27.5'));
     firstOfficer.dispatch(setAltitudeInput('qnhHpa', 990));
     firstOfficer.dispatch(toggleCurrentStep('fire', 'fire:3'));
     firstOfficer.clock.offsetMs = 0;

@@ -1,12 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { object } from 'yup';
 import { MAX_ENTRY_AGE_MS } from '../../domain/checklist/entryAge.js';
+import { createKey } from '../../domain/checklist/entryKeys.js';
 import { createMapSchema, instantSchema, requiredTextSchema } from '../../domain/schemaFields.js';
-import { isFarFuture } from '../../domain/sync/clockSkew.js';
-import { isFullReset } from '../checklist/checklistSlice.js';
+import { isFutureEntry } from '../../domain/sync/clockSkew.js';
+import { checklistEntriesMerged } from '../checklist/checklistSlice.js';
+import { clockSetBack } from '../lifecycleActions.js';
 import { isHandbookChanged } from '../packages/packagesSlice.js';
-import { clockSetBack } from '../peers/clockActions.js';
-import { getSharedTime } from '../peers/peersSlice.js';
+import { getSharedTime } from '../pairing/pairingSlice.js';
 
 const keepMarksAfter = (marks, instant) =>
   Object.fromEntries(Object.entries(marks).filter(([, { markedAt }]) => markedAt > instant));
@@ -31,14 +32,15 @@ export const currentStepsSlice = createSlice({
     builder
       .addCase(clockSetBack, (state, { payload: now }) => {
         for (const [documentId, { markedAt }] of Object.entries(state)) {
-          if (isFarFuture(markedAt, now)) delete state[documentId];
+          if (isFutureEntry({ updatedAt: markedAt }, now)) delete state[documentId];
         }
       })
       .addMatcher(isHandbookChanged, () => ({}))
       // A reset can arrive late from the paired device.
-      .addMatcher(isFullReset, (state, { payload: reset }) =>
-        keepMarksAfter(state, reset.updatedAt),
-      );
+      .addMatcher(checklistEntriesMerged.match, (state, { payload: entries }) => {
+        const reset = entries.find(({ key }) => key === createKey('nextSector'));
+        return reset ? keepMarksAfter(state, reset.updatedAt) : state;
+      });
   },
   selectors: {
     selectCurrentStepId: (state, documentId) => state[documentId]?.itemId,

@@ -1,0 +1,57 @@
+// A reset is never withdrawn. Its undo writes the cleared entries again, so it syncs like any edit.
+import {
+  countCrewWork,
+  isCrewWork,
+  listClearedEntries,
+} from '../../domain/checklist/checklistEntries.js';
+import { createKey } from '../../domain/checklist/entryKeys.js';
+import { mergeEntries } from '../../domain/sync/lastWriteWins.js';
+import { noticeShown } from '../notices/noticeSlice.js';
+import { selectSelectedAircraft } from '../packages/packagesSlice.js';
+import { createLocalEntries } from '../syncedState/createLocalEntries.js';
+import { selectChecklistEntries, selectReceivedKeys } from './checklistSelectors.js';
+import { checklistEntriesMerged } from './checklistSlice.js';
+import { writeEntries } from './checklistThunks.js';
+
+const restoreEntries = (clearedEntries, aircraft) => (dispatch, getState) => {
+  if (selectSelectedAircraft(getState()) !== aircraft) return;
+  const entries = selectChecklistEntries(getState());
+  const isStillCleared = ({ key }) => (entries[key]?.value ?? null) === null;
+  dispatch(writeEntries(clearedEntries.filter(isStillCleared)));
+};
+
+export const showUndoNotice = (notice, clearedEntries) => (dispatch, getState) => {
+  const undoAction = restoreEntries(clearedEntries, selectSelectedAircraft(getState()));
+  dispatch(noticeShown({ ...notice, ...countCrewWork(clearedEntries), undoAction }));
+};
+
+const writeWithUndo = (writes) => (dispatch, getState) => {
+  const previousEntries = selectChecklistEntries(getState());
+  const clearedEntries = listClearedEntries(previousEntries, dispatch(writeEntries(writes)));
+  if (clearedEntries.some(isCrewWork)) {
+    dispatch(showUndoNotice({ code: 'checksReset' }, clearedEntries));
+  }
+};
+
+export const resetDocument = (documentId) =>
+  writeWithUndo([{ key: createKey('reset', documentId), value: true }]);
+
+export const startNextSector = () => writeWithUndo([{ key: createKey('nextSector'), value: true }]);
+
+export const resetReceivedChecks = () => (dispatch, getState) =>
+  dispatch(writeWithUndo(selectReceivedKeys(getState()).map((key) => ({ key, value: null }))));
+
+/** Applies `resets`, which the paired device made without a link. */
+export const acceptResets = (resets) => (dispatch, getState) => {
+  const clearedEntries = listClearedEntries(selectChecklistEntries(getState()), resets);
+  dispatch(checklistEntriesMerged(resets));
+  dispatch(showUndoNotice({ code: 'checksReset' }, clearedEntries));
+};
+
+/** Keeps, on both devices, what `resets` would clear on this one. */
+export const declineResets = (resets) => (dispatch, getState) => {
+  const entries = selectChecklistEntries(getState());
+  const clearedEntries = listClearedEntries(entries, resets);
+  const keptEntries = createLocalEntries(getState(), mergeEntries(entries, resets), clearedEntries);
+  dispatch(checklistEntriesMerged([...resets, ...keptEntries]));
+};
