@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { SPACING } from '../constants/layout.js';
 import {
   selectActivePackage,
   selectInstalledPackages,
   selectSelectedAircraft,
 } from '../store/packages/packagesSlice.js';
 import { Button } from './Button.js';
+import { RevisionCaution } from './RevisionCaution.js';
 import { Screen } from './Screen.js';
 import { SearchButton } from './SearchButton.js';
 import { StatusView } from './StatusView.js';
@@ -61,7 +64,12 @@ export function HandbookScreen({ title, status, actions, hasSearch = true, child
         </>
       }
     >
+      <RevisionCaution qrhPackage={qrhPackage} style={styles.caution} />
       <Fragment key={`${qrhPackage.id} ${aircraft.msn}`}>{children}</Fragment>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  caution: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+});

@@ -1,5 +1,4 @@
 import { createAirlineServer } from './airlineServer/createAirlineServer.js';
-import { createFirebaseClient } from './airlineServer/createFirebaseClient.js';
 import { fetchServerConfig } from './airlineServer/fetchServerConfig.js';
 import { createBilling } from './billing.js';
 import { createBluetooth } from './bluetooth/createBluetooth.js';
@@ -19,6 +18,7 @@ import { QrScannerView } from './QrScannerView.js';
 import { createSecureStorage } from './secureStorage.js';
 import { createStoreLookup } from './storeLookup.js';
 import { createSystemShare } from './systemShare.js';
+import { waitForLaunch } from './waitForLaunch.js';
 
 // The library loads at its first use, because opening the handbook needs no cryptography.
 const loadQuickCrypto = () => require('react-native-quick-crypto');
@@ -31,7 +31,11 @@ export function createServices() {
   return {
     airlineServer: createAirlineServer({
       fetchServerConfig,
-      createFirebaseClient: (firebaseConfig) => createFirebaseClient(firebaseConfig, secureStorage),
+      async createFirebaseClient(firebaseConfig, appName) {
+        await waitForLaunch();
+        const { createFirebaseClient } = await import('./airlineServer/createFirebaseClient.js');
+        return createFirebaseClient(firebaseConfig, { appName, secureStorage });
+      },
     }),
     entitlementServer: createEntitlementServer({
       projectId: process.env.EXPO_PUBLIC_PUBLISHER_PROJECT_ID,

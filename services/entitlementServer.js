@@ -1,11 +1,6 @@
-import { initializeApp } from 'firebase/app';
-import { getFunctions, httpsCallable } from 'firebase/functions';
 import { parseEntitlementReply } from '../domain/entitlement/entitlement.js';
 import { SERVER_TIMEOUT_MS } from '../domain/server/runWithTimeout.js';
-
-/** The publisher's project is a Firebase app of its own, which no airline address can replace. */
-export const getPublisherFunctions = (projectId) =>
-  getFunctions(initializeApp({ projectId }, 'publisher'));
+import { waitForLaunch } from './waitForLaunch.js';
 
 /**
  * Each method resolves to `{ id, status }`: "active", "revoked" or "none".
@@ -13,8 +8,9 @@ export const getPublisherFunctions = (projectId) =>
  */
 export function createEntitlementServer({ projectId, timeoutMs = SERVER_TIMEOUT_MS }) {
   async function callFunction(functionName, parameters) {
-    const options = { timeout: timeoutMs };
-    const callable = httpsCallable(getPublisherFunctions(projectId), functionName, options);
+    await waitForLaunch();
+    const { getPublisherFunction } = await import('./publisherFunctions.js');
+    const callable = getPublisherFunction(projectId, functionName, timeoutMs);
     const { data } = await callable(parameters);
     return parseEntitlementReply(data);
   }

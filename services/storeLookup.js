@@ -19,10 +19,10 @@ function createBatches(parameterName, ids) {
   }));
 }
 
-async function fetchApps(batch, signal) {
+async function fetchApps(batch, country, signal) {
   const query = new URLSearchParams({
     ...batch,
-    country: getCountry(),
+    country,
     entity: 'software',
     // Apple's cache can be a day old, and a unique URL bypasses it.
     timestamp: String(Date.now()),
@@ -30,6 +30,10 @@ async function fetchApps(batch, signal) {
   const response = await fetch(`${LOOKUP_URL}?${query}`, { signal }).catch(
     rethrowAs('unreachable'),
   );
+  // The reply for a country without a storefront.
+  if (response.status === 400 && country !== DEFAULT_COUNTRY) {
+    return fetchApps(batch, DEFAULT_COUNTRY, signal);
+  }
   if (!response.ok) throw new FailureError('refused');
   const { results } = await response.json().catch(rethrowAs('invalidResponse'));
   if (!Array.isArray(results)) throw new FailureError('invalidResponse');
@@ -46,7 +50,7 @@ export function createStoreLookup() {
         ...createBatches('bundleId', appStoreIds.filter(isBundleId)),
       ];
       const replies = await runWithTimeout((signal) =>
-        Promise.all(batches.map((batch) => fetchApps(batch, signal))),
+        Promise.all(batches.map((batch) => fetchApps(batch, getCountry(), signal))),
       );
 
       const versions = new Map();

@@ -15,8 +15,10 @@ import { holdoverSchema } from './holdover/holdoverSlice.js';
 import { packagesSchema } from './packages/packagesSlice.js';
 import { pairingSchema } from './pairing/pairingSlice.js';
 import { damagedDataSchema } from './persistence/damagedDataSlice.js';
+import { migratePackagesState, migrateServerState } from './server/serverMigrations.js';
 import { serverSchema } from './server/serverSlice.js';
 import { settingsSchema } from './settings/settingsSlice.js';
+import { migrateVersionsState } from './versions/migrateVersionsState.js';
 import { versionsSchema } from './versions/versionsSlice.js';
 
 /**
@@ -83,7 +85,7 @@ export const STORED_SLICES = {
     schema: packagesSchema,
     feature: 'packages',
     usesPreviousSave: true,
-    fromFormat1: (state) => state.packages,
+    fromFormat1: migratePackagesState,
   },
   pairing: {
     schema: pairingSchema,
@@ -95,7 +97,7 @@ export const STORED_SLICES = {
     schema: serverSchema,
     feature: 'server',
     usesPreviousSave: true,
-    fromFormat1: (state) => state.server,
+    fromFormat1: migrateServerState,
   },
   settings: {
     schema: settingsSchema,
@@ -107,6 +109,6 @@ export const STORED_SLICES = {
     schema: versionsSchema,
     feature: 'versions',
     usesPreviousSave: true,
-    fromFormat1: (state) => state.versions,
+    fromFormat1: migrateVersionsState,
   },
 };

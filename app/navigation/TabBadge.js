@@ -3,6 +3,8 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { RADIUS } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeProvider.js';
+import { HOUR_MS } from '../../domain/time/units.js';
+import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useTabs } from '../../hooks/useTabs.js';
 import { selectOutdatedCount } from '../../store/versions/versionSelectors.js';
 
@@ -10,9 +12,13 @@ import { selectOutdatedCount } from '../../store/versions/versionSelectors.js';
 export function TabBadge({ tabId, style }) {
   const { colors } = useTheme();
   const { overflowTabs } = useTabs();
+  // A revision becomes effective at midnight UTC.
+  const now = useCurrentTime(HOUR_MS);
   const leadsToVersions =
     tabId === 'VER' || (tabId === 'SET' && overflowTabs.some(({ id }) => id === 'VER'));
-  const outdatedCount = useSelector((state) => (leadsToVersions ? selectOutdatedCount(state) : 0));
+  const outdatedCount = useSelector((state) =>
+    leadsToVersions ? selectOutdatedCount(state, now) : 0,
+  );
   if (outdatedCount === 0) return null;
 
   return (

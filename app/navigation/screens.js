@@ -6,19 +6,15 @@ import { DutyScreen } from '../ftl/DutyScreen.js';
 import { DutyTotalsScreen } from '../ftl/totals/DutyTotalsScreen.js';
 import { AircraftPickerScreen } from '../packages/AircraftPickerScreen.js';
 import { PackagesScreen } from '../packages/PackagesScreen.js';
-import { WhatChangedScreen } from '../packages/WhatChangedScreen.js';
 import { PairingScreen } from '../pairing/PairingScreen.js';
 import { CategoriesScreen } from '../procedures/CategoriesScreen.js';
 import { CategoryScreen } from '../procedures/CategoryScreen.js';
 import { DocumentScreen } from '../procedures/DocumentScreen.js';
 import { ManualScreen } from '../procedures/ManualScreen.js';
 import { SearchScreen } from '../search/SearchScreen.js';
-import { ServerScreen } from '../server/ServerScreen.js';
 import { ErrorLogScreen } from '../settings/ErrorLogScreen.js';
 import { SettingsScreen } from '../settings/SettingsScreen.js';
 import { TabOrderScreen } from '../settings/TabOrderScreen.js';
-import { VersionRecordScreen } from '../versions/VersionRecordScreen.js';
-import { VersionsScreen } from '../versions/VersionsScreen.js';
 
 const TAB_SCREENS = {
   EMR: EmergencyScreen,
@@ -28,7 +24,7 @@ const TAB_SCREENS = {
   ALT: createLazyComponent(() => require('../altitude/AltitudeScreen.js').AltitudeScreen),
   FTL: DutyScreen,
   HOT: createLazyComponent(() => require('../entitlement/HoldoverTab.js').HoldoverTab),
-  VER: VersionsScreen,
+  VER: createLazyComponent(() => require('../versions/VersionsScreen.js').VersionsScreen),
   SET: SettingsScreen,
 };
 
@@ -47,7 +43,11 @@ export const DETAIL_SCREENS = {
   CrewRest: CrewRestScreen,
   DutyTotals: DutyTotalsScreen,
   Pairing: PairingScreen,
-  Server: ServerScreen,
-  VersionRecord: VersionRecordScreen,
-  WhatChanged: WhatChangedScreen,
+  Server: createLazyComponent(() => require('../server/ServerScreen.js').ServerScreen),
+  VersionRecord: createLazyComponent(
+    () => require('../versions/VersionRecordScreen.js').VersionRecordScreen,
+  ),
+  WhatChanged: createLazyComponent(
+    () => require('../revisions/WhatChangedScreen.js').WhatChangedScreen,
+  ),
 };

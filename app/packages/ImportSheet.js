@@ -4,8 +4,8 @@ import { Button } from '../../components/Button.js';
 import { describeFailure } from '../../components/failureTexts.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Sheet } from '../../components/Sheet.js';
+import { InstallRiskList } from '../revisions/InstallRiskList.js';
 import { DefectReport } from './DefectReport.js';
-import { InstallRiskList } from './InstallRiskList.js';
 
 export function ImportSheet({
   request: { status, progress, result, failure },

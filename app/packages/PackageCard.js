@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Prompt } from '../../components/Prompt.js';
+import { RevisionCaution } from '../../components/RevisionCaution.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { StatusPill } from '../../components/StatusPill.js';
 import { SPACING } from '../../constants/layout.js';
@@ -14,7 +15,7 @@ import { selectActivePackageId } from '../../store/packages/packagesSlice.js';
 import { removePackage } from '../../store/packages/packageThunks.js';
 
 const SOURCE_LABELS = {
-  zip: 'From a ZIP file',
+  zip: 'From a file',
   server: 'From the airline server',
   recovered: 'Recovered without its version',
 };
@@ -46,6 +47,7 @@ export function PackageCard({ qrhPackage }) {
           <AppText variant="caption" color="textSecondary">
             {SOURCE_LABELS[source]}, {formatUtcDateTime(importedAt)}
           </AppText>
+          <RevisionCaution qrhPackage={qrhPackage} style={styles.caution} />
         </View>
         <ListRow
           icon="airplane-outline"
@@ -85,6 +87,7 @@ export function PackageCard({ qrhPackage }) {
 
 const styles = StyleSheet.create({
   summary: { gap: 2, padding: SPACING.lg },
+  caution: { marginTop: SPACING.sm },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,12 +3,12 @@ import { useServices } from '../../context/ServicesProvider.js';
 import { rethrowAs } from '../../domain/failure.js';
 import { assertZipSize } from '../../domain/qrh/limits.js';
 import { useRequest } from '../../hooks/useRequest.js';
-import { selectInstallRisks } from '../../store/installation/installRisks.js';
 import {
   activatePackage,
   discardStagedPackage,
   stagePackage,
 } from '../../store/packages/packageThunks.js';
+import { selectInstallRisks } from '../../store/revisions/installRisks.js';
 
 /**
  * Runs a ZIP import. The `progress` of `request` is a fraction, and its `result` is
@@ -35,7 +35,7 @@ export function useZipImport(onInstalled) {
     const stagedPackage = await dispatch(
       stagePackage(zipBytes, { source: 'zip', onProgress: reportProgress, signal }),
     );
-    const risks = selectInstallRisks(store.getState(), stagedPackage.qrhPackage, Date.now());
+    const risks = selectInstallRisks(store.getState(), stagedPackage, Date.now());
     return risks.length > 0 ? { stagedPackage, risks } : installPackage(stagedPackage);
   }
 

@@ -1,32 +1,15 @@
 import { findFocusedRoute, useNavigation, useNavigationState } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { StatusStrip } from '../../components/StatusStrip.js';
-import { isEffective } from '../../domain/server/packageUpdates.js';
-import { MINUTE_MS } from '../../domain/time/units.js';
-import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { selectIsLoginExpired } from '../../store/server/serverRequests.js';
-import { selectFailedUpdate } from '../../store/server/serverSelectors.js';
-
-function FailedUpdateStrip({ listing, onPress }) {
-  const now = useCurrentTime(MINUTE_MS);
-  if (!isEffective(listing, now)) return null;
-
-  return (
-    <StatusStrip
-      tone="caution"
-      message={`Update not downloaded: ${listing.aircraftType} QRH ${listing.qrhVersion}`}
-      actionLabel="Details"
-      onPress={onPress}
-    />
-  );
-}
+import { selectOverdueUpdate } from '../../store/server/serverSelectors.js';
 
 /** Links to the server screen while the handbook in use cannot be updated. */
-export function FailureStrip() {
+export function FailureStrip({ now }) {
   const navigation = useNavigation();
   const isOnServerScreen = useNavigationState((state) => findFocusedRoute(state).name === 'Server');
   const isLoginExpired = useSelector(selectIsLoginExpired);
-  const failedUpdate = useSelector(selectFailedUpdate);
+  const listing = useSelector((state) => selectOverdueUpdate(state, now));
   const openServerScreen = () => navigation.navigate('Server');
 
   if (isOnServerScreen) return null;
@@ -40,7 +23,12 @@ export function FailureStrip() {
       />
     );
   }
-  return failedUpdate ? (
-    <FailedUpdateStrip listing={failedUpdate} onPress={openServerScreen} />
+  return listing ? (
+    <StatusStrip
+      tone="caution"
+      message={`Update not downloaded: ${listing.aircraftType} QRH ${listing.qrhVersion}`}
+      actionLabel="Details"
+      onPress={openServerScreen}
+    />
   ) : null;
 }

@@ -5,11 +5,10 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Prompt } from '../../components/Prompt.js';
 import { SPACING } from '../../constants/layout.js';
-import { MINUTE_MS } from '../../domain/time/units.js';
-import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { isEffective } from '../../domain/revisions/revisionSchedule.js';
 import {
   selectActivePackageId,
-  selectDownloadedPackageOfType,
+  selectDownloadedPackage,
   selectInstalledPackageOfType,
 } from '../../store/packages/packagesSlice.js';
 import { cancelDownload, selectDownload } from '../../store/server/serverRequests.js';
@@ -20,21 +19,50 @@ import { FailureBanner } from './FailureBanner.js';
 import { ListingHeader } from './ListingHeader.js';
 import { useInstallPrompt } from './useInstallPrompt.js';
 
-export function ListingCard({ listing }) {
+function DownloadControls({ listing, label, isPrimary, onDownload }) {
+  const dispatch = useDispatch();
+  const download = useSelector((state) => selectDownload(state, listing.checksum));
+
+  if (download.status === 'pending') {
+    return (
+      <DownloadProgress
+        progress={download.progress}
+        onCancel={() => dispatch(cancelDownload(listing.checksum))}
+      />
+    );
+  }
+  return download.status === 'failed' ? (
+    <>
+      <FailureBanner failure={download.failure} />
+      <Button label="Try again" variant="secondary" onPress={onDownload} />
+    </>
+  ) : (
+    <Button
+      label={label}
+      aria-label={`${label} ${listing.aircraftType}`}
+      icon="cloud-download-outline"
+      variant={isPrimary ? 'primary' : 'secondary'}
+      onPress={onDownload}
+    />
+  );
+}
+
+export function ListingCard({ listing, now }) {
   const { aircraftType, checksum } = listing;
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const now = useCurrentTime(MINUTE_MS);
   const { prompt, requestInstall } = useInstallPrompt();
   const installedPackage = useSelector((state) =>
     selectInstalledPackageOfType(state, aircraftType),
   );
-  const downloadedPackage = useSelector((state) =>
-    selectDownloadedPackageOfType(state, aircraftType),
-  );
-  const download = useSelector((state) => selectDownload(state, checksum));
+  const downloadedPackage = useSelector((state) => selectDownloadedPackage(state, checksum));
   const status = useSelector((state) => selectListingStatus(state, listing, now));
   const activePackageId = useSelector(selectActivePackageId);
+  const isInstalled = installedPackage?.checksum === checksum;
+  const isEarly = !isEffective(listing, now);
+  const hasComparison = isInstalled
+    ? Boolean(installedPackage.previousQrhVersion)
+    : Boolean(installedPackage && downloadedPackage);
 
   async function startDownload() {
     const qrhPackage = await dispatch(downloadCurrentPackage(listing));
@@ -44,50 +72,39 @@ export function ListingCard({ listing }) {
 
   return (
     <Card style={styles.card}>
-      <ListingHeader listing={listing} status={status} installedPackage={installedPackage} />
-      {(status === 'notInstalled' || status === 'available') && (
-        <Button
-          label="Download"
-          aria-label={`Download ${aircraftType}`}
-          icon="cloud-download-outline"
-          variant={activePackageId && !installedPackage ? 'secondary' : 'primary'}
-          onPress={startDownload}
+      <ListingHeader
+        listing={listing}
+        status={status}
+        isEarly={isEarly}
+        installedVersion={isInstalled ? undefined : installedPackage?.qrhVersion}
+      />
+      {!isInstalled && !downloadedPackage && (
+        <DownloadControls
+          listing={listing}
+          label={isEarly ? 'Download early' : 'Download'}
+          isPrimary={!isEarly && (!activePackageId || Boolean(installedPackage))}
+          onDownload={startDownload}
         />
       )}
-      {status === 'downloading' && (
-        <DownloadProgress
-          progress={download.progress}
-          onCancel={() => dispatch(cancelDownload(checksum))}
-        />
-      )}
-      {status === 'failed' && (
-        <>
-          <FailureBanner failure={download.failure} />
-          <Button label="Try again" variant="secondary" onPress={startDownload} />
-        </>
-      )}
-      {status === 'ready' && (
-        <Button label="Install" onPress={() => requestInstall(downloadedPackage)} />
-      )}
-      {status === 'notYetEffective' && (
+      {downloadedPackage && (
         <Button
-          label="Install early"
-          variant="secondary"
+          label={isEarly ? 'Install early' : 'Install'}
+          variant={isEarly ? 'secondary' : 'primary'}
           onPress={() => requestInstall(downloadedPackage)}
         />
       )}
-      {status === 'current' && installedPackage.id !== activePackageId && (
+      {isInstalled && installedPackage.id !== activePackageId && (
         <Button
           label="Select aircraft"
           variant="secondary"
           onPress={() => navigation.navigate('AircraftPicker', { packageId: installedPackage.id })}
         />
       )}
-      {status === 'current' && Boolean(installedPackage.previousQrhVersion) && (
+      {hasComparison && (
         <Button
           label="What changed"
           variant="secondary"
-          onPress={() => navigation.navigate('WhatChanged', { aircraftType })}
+          onPress={() => navigation.navigate('WhatChanged', { aircraftType, checksum })}
         />
       )}
       {prompt && <Prompt {...prompt} />}

@@ -9,13 +9,14 @@ import { useStatusPill } from './useStatusPill.js';
 
 const formatSize = (sizeBytes) => `${Math.max(0.1, sizeBytes / BYTES_PER_MB).toFixed(1)}\u00A0MB`;
 
-export function ListingHeader({ listing, status, installedPackage }) {
+export function ListingHeader({ listing, status, isEarly, installedVersion }) {
   const { aircraftType, qrhVersion, effectiveDate, sizeBytes } = listing;
-  const pill = useStatusPill(status);
+  const pill = useStatusPill(status, aircraftType);
   const details = [
     `QRH ${qrhVersion} · ${formatSize(sizeBytes)}`,
-    effectiveDate && `Effective ${formatDate(Date.parse(effectiveDate))}`,
-    installedPackage && status !== 'current' && `Replaces QRH ${installedPackage.qrhVersion}`,
+    effectiveDate &&
+      `${isEarly ? 'Not effective until' : 'Effective'} ${formatDate(Date.parse(effectiveDate))}`,
+    installedVersion && !isEarly && `Replaces QRH ${installedVersion}`,
   ].filter(Boolean);
 
   return (

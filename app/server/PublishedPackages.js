@@ -1,19 +1,20 @@
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { RowGroup } from '../../components/RowGroup.js';
-import {
-  selectAccount,
-  selectLastCheckAt,
-  selectListings,
-} from '../../store/server/serverSlice.js';
+import { MINUTE_MS } from '../../domain/time/units.js';
+import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { selectAvailableListings } from '../../store/server/serverSelectors.js';
+import { selectHasListings, selectInvalidListings } from '../../store/server/serverSlice.js';
 import { CheckFailureBanner } from './CheckFailureBanner.js';
 import { ListingCard } from './ListingCard.js';
 import { UpdateCheckRow } from './UpdateCheckRow.js';
 
 export function PublishedPackages() {
-  const hasAirline = useSelector((state) => Boolean(selectAccount(state)?.airlineId));
-  const hasChecked = useSelector(selectLastCheckAt) !== null;
-  const listings = useSelector(selectListings);
+  const now = useCurrentTime(MINUTE_MS);
+  const listings = useSelector((state) => selectAvailableListings(state, now), shallowEqual);
+  const isListComplete = useSelector(
+    (state) => selectHasListings(state) && selectInvalidListings(state).length === 0,
+  );
 
   return (
     <>
@@ -21,7 +22,7 @@ export function PublishedPackages() {
         <UpdateCheckRow />
       </RowGroup>
       <CheckFailureBanner />
-      {hasAirline && hasChecked && listings.length === 0 && (
+      {isListComplete && listings.length === 0 && (
         <Banner
           tone="neutral"
           title="Nothing published yet"
@@ -29,7 +30,7 @@ export function PublishedPackages() {
         />
       )}
       {listings.map((listing) => (
-        <ListingCard key={listing.id} listing={listing} />
+        <ListingCard key={listing.id} listing={listing} now={now} />
       ))}
     </>
   );

@@ -14,6 +14,11 @@ export function ServerBenefits() {
         title="The handbook works offline"
         subtitle="It never needs a connection or a login."
       />
+      <ListRow
+        icon="eye-outline"
+        title="Your airline sees who is current"
+        subtitle="This device reports its name, the app’s version and its revisions of the airline’s handbooks."
+      />
     </RowGroup>
   );
 }

@@ -4,6 +4,7 @@ import { TwoColumnBody } from '../../components/ScreenBody.js';
 import { selectIsLoginExpired } from '../../store/server/serverRequests.js';
 import { selectAccount } from '../../store/server/serverSlice.js';
 import { AccountCard } from './AccountCard.js';
+import { DeviceReportCard } from './DeviceReportCard.js';
 import { PublishedPackages } from './PublishedPackages.js';
 import { ServerBenefits } from './ServerBenefits.js';
 import { SignInForm } from './SignInForm.js';
@@ -16,7 +17,16 @@ export function ServerScreen() {
     <Screen title="Airline server" subtitle={account?.airlineName ?? 'Sign in and stay current'}>
       <TwoColumnBody
         primary={account && !isLoginExpired ? <PublishedPackages /> : <SignInForm />}
-        secondary={account ? <AccountCard account={account} /> : <ServerBenefits />}
+        secondary={
+          account ? (
+            <>
+              {account.airlineId && <DeviceReportCard airlineName={account.airlineName} />}
+              <AccountCard account={account} />
+            </>
+          ) : (
+            <ServerBenefits />
+          )
+        }
       />
     </Screen>
   );

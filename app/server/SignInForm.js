@@ -55,6 +55,7 @@ export function SignInForm() {
           ref={passwordRef}
           name="password"
           label="Password"
+          hint="New account? Set one with “Forgot password?”."
           secureTextEntry={!isPasswordVisible}
           autoCapitalize="none"
           autoCorrect={false}

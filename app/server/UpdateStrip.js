@@ -1,21 +1,16 @@
 import { useSelector } from 'react-redux';
 import { Prompt } from '../../components/Prompt.js';
 import { StatusStrip } from '../../components/StatusStrip.js';
-import { findReadyUpdate } from '../../domain/server/packageUpdates.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import {
-  selectActivePackage,
-  selectDownloadedPackages,
-} from '../../store/packages/packagesSlice.js';
+import { selectReadyUpdate } from '../../store/server/serverSelectors.js';
+import { selectAccount } from '../../store/server/serverSlice.js';
 import { FailureStrip } from './FailureStrip.js';
 import { useInstallPrompt } from './useInstallPrompt.js';
 
-function ReadyUpdateStrip({ downloadedPackages }) {
-  const now = useCurrentTime(MINUTE_MS);
+function ReadyUpdateStrip({ now }) {
   const { prompt, requestInstall } = useInstallPrompt();
-  const activePackage = useSelector(selectActivePackage);
-  const readyPackage = findReadyUpdate(downloadedPackages, activePackage?.aircraftType, now);
+  const readyPackage = useSelector((state) => selectReadyUpdate(state, now));
   if (!readyPackage) return null;
 
   return (
@@ -31,17 +26,18 @@ function ReadyUpdateStrip({ downloadedPackages }) {
   );
 }
 
-/** Hidden on EMR, where a stray tap must never replace the procedure being read. */
-export function UpdateStrip({ activeTabId }) {
-  const downloadedPackages = useSelector(selectDownloadedPackages);
-  if (activeTabId === 'EMR') return null;
-
+function AccountStrips() {
+  const now = useCurrentTime(MINUTE_MS);
   return (
     <>
-      <FailureStrip />
-      {downloadedPackages.length > 0 && (
-        <ReadyUpdateStrip downloadedPackages={downloadedPackages} />
-      )}
+      <FailureStrip now={now} />
+      <ReadyUpdateStrip now={now} />
     </>
   );
+}
+
+/** Hidden on EMR, where a stray tap must never replace the procedure being read. */
+export function UpdateStrip({ activeTabId }) {
+  const isSignedIn = useSelector(selectAccount) !== null;
+  return isSignedIn && activeTabId !== 'EMR' ? <AccountStrips /> : null;
 }

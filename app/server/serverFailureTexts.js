@@ -14,6 +14,26 @@ export const SERVER_FAILURE_TEXTS = {
     title: 'Server reply not understood',
     message: 'Tell your airline’s data administrator.',
   },
+  invalidListing: ({ aircraftType, fieldName }) => ({
+    title: `One ${aircraftType ?? 'published'} revision cannot be read`,
+    message: `Tell your airline’s data administrator that its “${fieldName}” is missing or invalid.`,
+  }),
+  listingRemoved: {
+    title: 'This revision is no longer published',
+    message: 'Check for updates to get the one that applies.',
+  },
+  downloadServiceBlocked: {
+    title: 'Downloads are not set up on the server',
+    message: 'Tell your airline’s data administrator that the download function cannot be called.',
+  },
+  packageFileMissing: {
+    title: 'The file is missing on the server',
+    message: 'Ask your airline’s data administrator to publish this revision again.',
+  },
+  downloadLinkRefused: ({ status }) => ({
+    title: 'The file host refused the download link',
+    message: `Ask your airline’s data administrator to check its signing key and clock (HTTP ${status}).`,
+  }),
   signInRequired: {
     title: 'Your login has expired',
     message: 'Sign in again to receive updates. Your handbook stays on this device.',

@@ -1,9 +1,12 @@
 import { useStore } from 'react-redux';
 import { useSheet } from '../../hooks/useSheet.js';
-import { selectInstallRisks } from '../../store/installation/installRisks.js';
-import { installDownloadedPackage } from '../../store/server/downloadThunks.js';
-import { InstallRiskList } from '../packages/InstallRiskList.js';
+import { selectInstallRisks } from '../../store/revisions/installRisks.js';
+import {
+  installDownloadedPackage,
+  openDownloadedPackage,
+} from '../../store/server/downloadThunks.js';
 import { useFinishInstall } from '../packages/useFinishInstall.js';
+import { InstallRiskList } from '../revisions/InstallRiskList.js';
 
 /**
  * `requestInstall(qrhPackage)` installs a downloaded package, or asks first when that has risks.
@@ -19,10 +22,12 @@ export function useInstallPrompt() {
     if (isInstalled) finishInstall(qrhPackage);
   }
 
-  function requestInstall(qrhPackage) {
-    const risks = selectInstallRisks(store.getState(), qrhPackage, Date.now());
+  async function requestInstall(qrhPackage) {
+    const stagedPackage = await store.dispatch(openDownloadedPackage(qrhPackage.id));
+    if (!stagedPackage) return;
+    const risks = selectInstallRisks(store.getState(), stagedPackage, Date.now());
     if (risks.length > 0) riskPrompt.open({ qrhPackage, risks });
-    else installPackage(qrhPackage);
+    else await installPackage(qrhPackage);
   }
 
   const createPrompt = ({ qrhPackage, risks }) => ({

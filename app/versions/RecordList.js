@@ -10,6 +10,7 @@ const SECTION_TITLES = {
   outdated: 'Update available',
   local: 'On this device',
   server: 'Synced with your airline',
+  builtIn: 'In this app',
 };
 const RENDERED_SCREEN_COUNT = 7;
 
@@ -21,7 +22,7 @@ const renderSectionHeader = ({ section }) => (
   <SectionLabel style={styles.sectionLabel}>{SECTION_TITLES[section.key]}</SectionLabel>
 );
 
-export function RecordList({ records, header, emptyView, isRefreshing, onRefresh }) {
+export function RecordList({ records, header, footer, isRefreshing, onRefresh }) {
   const { colors } = useTheme();
   const sections = useMemo(() => groupRecords(records), [records]);
 
@@ -34,7 +35,8 @@ export function RecordList({ records, header, emptyView, isRefreshing, onRefresh
       stickySectionHeadersEnabled={false}
       windowSize={RENDERED_SCREEN_COUNT}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyView}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={
@@ -52,5 +54,6 @@ export function RecordList({ records, header, emptyView, isRefreshing, onRefresh
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { flexGrow: 1 },
   sectionLabel: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -10,7 +10,8 @@ import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/layout.js';
 import { getStatusLabel, RecordStatus } from './RecordStatus.js';
 
-function getIcon({ syncMode, isPublished, isPending }) {
+function getIcon({ icon, syncMode, isPublished, isPending }) {
+  if (icon) return icon;
   if (syncMode === 'local') return 'apps-outline';
   if (isPublished) return 'business-outline';
   return isPending ? 'cloud-upload-outline' : 'cloud-done-outline';
@@ -25,17 +26,27 @@ function listDetails({ installed, latestVersion, status, isMissingFromStore, isP
   ].filter(Boolean);
 }
 
+/** Returns the arguments of `navigate`, or null for a row that opens nothing. */
+function getDestination({ id, syncMode, screenName }) {
+  if (syncMode !== 'builtIn') return ['VersionRecord', { recordId: id }];
+  return screenName ? [screenName] : null;
+}
+
 // Assessed records are new objects after any change, so `memo` compares their fields as props.
 export const RecordRow = memo(function RecordRow({ isFirst, isLast, ...record }) {
   const navigation = useNavigation();
   const details = listDetails(record);
   const isCurrent = record.status === 'current';
+  const statusLabel = record.status && getStatusLabel(record.status);
+  const destination = getDestination(record);
+  const Container = destination ? Touchable : View;
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
-      <Touchable
-        aria-label={[record.name, ...details, getStatusLabel(record.status)].join(', ')}
-        onPress={() => navigation.navigate('VersionRecord', { recordId: record.id })}
+      <Container
+        accessible
+        aria-label={[record.name, ...details, statusLabel].filter(Boolean).join(', ')}
+        onPress={destination && (() => navigation.navigate(...destination))}
         style={styles.row}
       >
         <IconTile icon={getIcon(record)} size={40} />
@@ -48,10 +59,10 @@ export const RecordRow = memo(function RecordRow({ isFirst, isLast, ...record })
               </AppText>
             ))}
           </View>
-          {!isCurrent && <RecordStatus status={record.status} />}
+          {statusLabel && !isCurrent && <RecordStatus status={record.status} />}
         </View>
         {isCurrent && <Icon name="checkmark-circle" size={22} color="success" />}
-      </Touchable>
+      </Container>
       {!isLast && <Divider />}
     </CardSegment>
   );

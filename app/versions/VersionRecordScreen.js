@@ -1,6 +1,7 @@
 import { FormikProvider } from 'formik';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
+import { Prompt } from '../../components/Prompt.js';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
 import { UnsavedChangesPrompt } from '../../components/UnsavedChangesPrompt.js';
@@ -21,8 +22,8 @@ function getSubtitle(record, form) {
 }
 
 export function VersionRecordScreen({ route }) {
-  const { form, record, canSync, isDetached, hasChanges, handleToggleArchived, handleDelete } =
-    useRecordEditor(route.params?.recordId);
+  const editor = useRecordEditor(route.params?.recordId);
+  const { form, record, canSync, isDetached, hasChanges, stopSyncPrompt } = editor;
 
   const fields = (
     <>
@@ -43,15 +44,20 @@ export function VersionRecordScreen({ route }) {
         <RecordActions
           record={record}
           hasChanges={hasChanges}
-          onToggleArchived={handleToggleArchived}
-          onDelete={handleDelete}
+          onToggleArchived={editor.handleToggleArchived}
+          onDelete={editor.handleDelete}
         />
       )}
     </>
   );
   // Save is in the header so that the keyboard never covers it.
   const saveButton = (
-    <Button variant="plain" label="Save" disabled={form.isSubmitting} onPress={form.submitForm} />
+    <Button
+      variant="plain"
+      label="Save"
+      disabled={form.isSubmitting || editor.isFinished}
+      onPress={form.submitForm}
+    />
   );
 
   return (
@@ -59,6 +65,16 @@ export function VersionRecordScreen({ route }) {
       <FormikProvider value={form}>
         <TwoColumnBody primary={fields} secondary={options} />
       </FormikProvider>
+      {stopSyncPrompt.isOpen && (
+        <Prompt
+          title={`Stop syncing ${record.name}?`}
+          message="It stays on this device, and is removed from the server and your other devices."
+          actions={[
+            { label: 'Stop syncing', variant: 'destructive', onPress: editor.handleStopSync },
+          ]}
+          onClose={stopSyncPrompt.close}
+        />
+      )}
       <UnsavedChangesPrompt hasChanges={hasChanges} />
     </Screen>
   );

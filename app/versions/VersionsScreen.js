@@ -16,6 +16,7 @@ import { ArchiveFilter, ArchiveFilterSidebar } from './ArchiveFilter.js';
 import { NoRecordsView } from './NoRecordsView.js';
 import { RecordList } from './RecordList.js';
 import { RefreshBanners } from './RefreshBanners.js';
+import { useBuiltInRecords } from './useBuiltInRecords.js';
 
 const SEARCH_MIN_RECORD_COUNT = 12;
 
@@ -26,17 +27,19 @@ export function VersionsScreen({ navigation }) {
   const dispatch = useDispatch();
   const isTablet = useIsTablet();
   const records = useSelector(selectRecords);
+  const builtInRecords = useBuiltInRecords();
   const lastCheckAt = useSelector(selectLastCheckAt);
   const isRefreshing = useSelector((state) => selectIsPending(state, REFRESH_KEY));
   const [isArchived, setIsArchived] = useState(false);
   const [query, setQuery] = useState('');
   const sortedRecords = useMemo(() => sortRecords(records), [records]);
   const visibleRecords = useMemo(
-    () => filterRecords(sortedRecords, { isArchived, query }),
-    [sortedRecords, isArchived, query],
+    () => filterRecords([...sortedRecords, ...builtInRecords], { isArchived, query }),
+    [sortedRecords, builtInRecords, isArchived, query],
   );
 
   const isSearching = query !== '';
+  const isEmpty = !visibleRecords.some(({ syncMode }) => isSearching || syncMode !== 'builtIn');
   const hasSearch = isSearching || records.length >= SEARCH_MIN_RECORD_COUNT;
   const filterProps = { isArchived, onChange: setIsArchived };
   const handleRefresh = () => dispatch(refreshVersions());
@@ -81,8 +84,10 @@ export function VersionsScreen({ navigation }) {
         <RecordList
           records={visibleRecords}
           header={listHeader}
-          emptyView={
-            <NoRecordsView isSearching={isSearching} isArchived={isArchived} onAdd={handleAdd} />
+          footer={
+            isEmpty ? (
+              <NoRecordsView isSearching={isSearching} isArchived={isArchived} onAdd={handleAdd} />
+            ) : null
           }
           isRefreshing={isRefreshing}
           onRefresh={handleRefresh}

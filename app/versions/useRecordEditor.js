@@ -8,6 +8,7 @@ import {
   parseFormValues,
   recordFormSchema,
 } from '../../domain/versions/recordForm.js';
+import { useSheet } from '../../hooks/useSheet.js';
 import { noticeShown } from '../../store/notices/noticeSlice.js';
 import { createRecord, deleteRecord, updateRecord } from '../../store/versions/recordThunks.js';
 import { selectAccountKey, selectRecord } from '../../store/versions/versionSelectors.js';
@@ -23,6 +24,7 @@ export function useRecordEditor(recordId) {
   const hasAirlineAccount = useSelector(selectAccountKey) !== null;
   const [openedRecord] = useState(storedRecord);
   const [isFinished, setIsFinished] = useState(false);
+  const stopSyncPrompt = useSheet();
 
   const initialValues = createFormValues(openedRecord);
   const isDetached = Boolean(openedRecord) && !storedRecord && !isFinished;
@@ -33,13 +35,20 @@ export function useRecordEditor(recordId) {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
 
-  function handleSubmit(values) {
+  function saveValues(values) {
     if (storedRecord) {
       dispatch(updateRecord(recordId, parseChangedValues(values, initialValues)));
     } else {
       dispatch(createRecord(parseFormValues(canSync ? values : { ...values, syncMode: 'local' })));
     }
     setIsFinished(true);
+  }
+
+  // Formik ends the submission when the returned promise resolves.
+  async function handleSubmit(values) {
+    const stopsSync = storedRecord?.syncMode === 'server' && values.syncMode === 'local';
+    if (stopsSync) stopSyncPrompt.open();
+    else saveValues(values);
   }
 
   function handleToggleArchived() {
@@ -75,6 +84,9 @@ export function useRecordEditor(recordId) {
     canSync,
     isDetached,
     hasChanges: form.dirty && !isFinished,
+    isFinished,
+    stopSyncPrompt,
+    handleStopSync: () => saveValues(form.values),
     handleToggleArchived,
     handleDelete,
   };

@@ -9,9 +9,9 @@ export const fetchServerConfigOverHttp = (serverUrl, signal) =>
   fetchServerConfig(serverUrl.replace(/^https:/, 'http:'), signal);
 
 export function connectToEmulators(client, host) {
-  connectAuthEmulator(client.auth, `http://${host}:${EMULATOR_PORTS.auth}`, {
-    disableWarnings: true,
-  });
+  const authOrigin = `http://${host}:${EMULATOR_PORTS.auth}`;
+  connectAuthEmulator(client.auth, authOrigin, { disableWarnings: true });
+  client.tokenOrigin = `${authOrigin}/securetoken.googleapis.com`;
   connectFirestoreEmulator(client.firestore, host, EMULATOR_PORTS.firestore);
   connectFunctionsEmulator(client.functions, host, EMULATOR_PORTS.functions);
   return client;

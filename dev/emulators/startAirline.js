@@ -7,7 +7,7 @@ import { createTestLogin } from './testLogins.js';
 
 const getHostDirectory = (airlineId) => path.resolve('.firebase/file-hosts', airlineId);
 
-export async function publishPackage(airlineId, zipBytes) {
+export async function publishPackage(airlineId, zipBytes, options) {
   const directory = getHostDirectory(airlineId);
   const file = path.join(directory, 'source.zip');
   await mkdir(directory, { recursive: true });
@@ -16,6 +16,7 @@ export async function publishPackage(airlineId, zipBytes) {
     airline: airlineId,
     file,
     'output-directory': directory,
+    ...options,
   });
 }
 

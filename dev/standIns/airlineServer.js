@@ -20,7 +20,10 @@ export function createDevAirlineServer(secureStorage) {
   const createClient = Platform.OS === 'web' ? createBrowserClient : createFirebaseClient;
   return createAirlineServer({
     fetchServerConfig: fetchServerConfigOverHttp,
-    createFirebaseClient: (firebaseConfig) =>
-      connectToEmulators(createClient(firebaseConfig, secureStorage), getEmulatorHost()),
+    createFirebaseClient: (firebaseConfig, appName) =>
+      connectToEmulators(
+        createClient(firebaseConfig, { appName, secureStorage }),
+        getEmulatorHost(),
+      ),
   });
 }

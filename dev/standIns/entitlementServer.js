@@ -1,8 +1,6 @@
 import { connectFunctionsEmulator } from 'firebase/functions';
-import {
-  createEntitlementServer,
-  getPublisherFunctions,
-} from '../../services/entitlementServer.js';
+import { createEntitlementServer } from '../../services/entitlementServer.js';
+import { getPublisherFunctions } from '../../services/publisherFunctions.js';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID } from '../emulators/emulatorConfig.js';
 import { getEmulatorHost } from '../emulators/getEmulatorHost.js';
 

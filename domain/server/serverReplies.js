@@ -1,4 +1,4 @@
-import { array, number, object, string } from 'yup';
+import { number, object, string } from 'yup';
 import { FailureError } from '../failure.js';
 import { optionalTextSchema, requiredTextSchema } from '../schemaFields.js';
 import { serverRecordSchema } from '../versions/recordSchema.js';
@@ -15,30 +15,58 @@ const serverConfigSchema = object({
   firebase: firebaseConfigSchema,
 });
 
-/** A listing is a `packages` document: the description of one published package. */
+/** A listing is a `packages` document: the description of one published revision. */
 export const listingSchema = object({
   id: requiredTextSchema,
   aircraftType: requiredTextSchema,
   qrhVersion: requiredTextSchema,
-  effectiveDate: optionalTextSchema.matches(/^\d{4}-\d{2}-\d{2}$/),
+  effectiveDate: optionalTextSchema.matches(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/),
   checksum: requiredTextSchema.matches(/^[0-9a-f]{64}$/),
   sizeBytes: number().required().integer().positive(),
+  publishedAt: number().default(0),
 });
 
-function parseReply(schema, reply, errorCode) {
+/** Describes a `packages` document that listingSchema refuses because of `fieldName`. */
+export const invalidListingSchema = object({
+  id: requiredTextSchema,
+  aircraftType: optionalTextSchema,
+  fieldName: requiredTextSchema,
+});
+
+/** Parses the text of crosscheck.json. */
+export function parseServerConfig(text) {
   try {
-    return schema.validateSync(reply, { stripUnknown: true });
-  } catch (error) {
-    throw new FailureError(errorCode, { cause: error });
+    return serverConfigSchema.json().validateSync(text.trim(), { stripUnknown: true });
+  } catch (cause) {
+    throw new FailureError('invalidServerConfig', { cause });
   }
 }
 
-/** Parses the text of crosscheck.json. */
-export const parseServerConfig = (text) =>
-  parseReply(serverConfigSchema.json(), text.trim(), 'invalidServerConfig');
+/** Parses each document alone, so that a malformed one hides no other. */
+function parseDocuments(schema, documents) {
+  const values = [];
+  const failures = [];
+  for (const document of documents) {
+    try {
+      values.push(schema.validateSync(document, { stripUnknown: true }));
+    } catch (error) {
+      failures.push({ document, fieldName: error.path });
+    }
+  }
+  return { values, failures };
+}
 
-export const parseListings = (documents) =>
-  parseReply(array(listingSchema), documents, 'invalidResponse');
+export function parseListings(documents) {
+  const { values, failures } = parseDocuments(listingSchema, documents);
+  const invalidListings = failures.map(({ document: { id, aircraftType }, fieldName }) => ({
+    id,
+    aircraftType: (typeof aircraftType === 'string' && aircraftType) || null,
+    fieldName,
+  }));
+  return { listings: values, invalidListings };
+}
 
-export const parseVersionRecords = (documents) =>
-  parseReply(array(serverRecordSchema), documents, 'invalidResponse');
+export function parseVersionRecords(documents) {
+  const { values, failures } = parseDocuments(serverRecordSchema, documents);
+  return { records: values, invalidIds: failures.map(({ document }) => document.id) };
+}

@@ -1,4 +1,4 @@
-import { compareVersions } from './compareVersions.js';
+import { canBeEarlierDate, compareVersions } from './compareVersions.js';
 import { isVersionOutdated } from './isVersionOutdated.js';
 import { getAppStoreId } from './storeId.js';
 
@@ -13,7 +13,10 @@ function getStatus({ installed, latestVersion, appStoreId, isMissingFromStore })
   }
   if (!installed) return 'installedUnknown';
   if (isVersionOutdated(installed, latestVersion)) return 'outdated';
-  return compareVersions(installed, latestVersion) === null ? 'notComparable' : 'current';
+  const isCertain =
+    compareVersions(installed, latestVersion) !== null &&
+    !canBeEarlierDate(installed, latestVersion);
+  return isCertain ? 'current' : 'notComparable';
 }
 
 /**

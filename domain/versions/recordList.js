@@ -1,6 +1,8 @@
-const GROUP_KEYS = ['outdated', 'local', 'server'];
+const GROUP_KEYS = ['outdated', 'local', 'server', 'builtIn'];
 
-const getGroupKey = ({ status, syncMode }) => (status === 'outdated' ? 'outdated' : syncMode);
+export const needsUpdate = ({ status }) => status === 'outdated' || status === 'withdrawn';
+
+const getGroupKey = (record) => (needsUpdate(record) ? 'outdated' : record.syncMode);
 
 export function sortRecords(records) {
   const collator = new Intl.Collator('en', { numeric: true });

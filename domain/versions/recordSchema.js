@@ -1,10 +1,13 @@
 import { boolean, object, string } from 'yup';
 import {
+  createMapSchema,
   flagSchema,
   instantSchema,
   optionalTextSchema,
   requiredTextSchema,
 } from '../schemaFields.js';
+
+export const EDITABLE_FIELD_NAMES = ['name', 'installed', 'latest', 'storeId', 'notes', 'archived'];
 
 export const recordSchema = object({
   id: requiredTextSchema,
@@ -22,4 +25,6 @@ export const serverRecordSchema = recordSchema.shape({
   airlineId: requiredTextSchema,
   ownerId: optionalTextSchema,
   isPublished: boolean().required(),
+  // The time of the last edit of each field.
+  fieldUpdatedAt: createMapSchema(instantSchema),
 });

@@ -2,8 +2,10 @@ import { createHash } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { string } from 'yup';
+import { getSchedule, isEffective } from '../../domain/revisions/revisionSchedule.js';
 import { signUrl } from '../../functions/packages/signUrl.js';
 import { readPackageFile, resolvePath } from '../readInputFile.js';
+import { formatSchedule, readRevisions, updateRevisions } from './publishedRevisions.js';
 import { readAirline } from './readAirline.js';
 import { airlineIdOption, runAdminCommand } from './runAdminCommand.js';
 
@@ -50,10 +52,9 @@ await runAdminCommand({
       );
     }
 
-    const packageId = `${airlineId}_${encodeURIComponent(aircraftType)}`;
-    const reference = firestore.collection('packages').doc(packageId);
-    const previousQrhVersion = (await reference.get()).get('qrhVersion');
-    await reference.set({
+    const now = Date.now();
+    const revision = {
+      id: `${airlineId}_${checksum}`,
       airlineId,
       aircraftType,
       qrhVersion,
@@ -61,11 +62,19 @@ await runAdminCommand({
       checksum,
       sizeBytes: zipBytes.length,
       url,
-      publishedAt: Date.now(),
-    });
-    const effect = previousQrhVersion
-      ? `in place of QRH ${previousQrhVersion}`
-      : 'as a new aircraft type';
-    return `Published ${aircraftType} QRH ${qrhVersion} for ${airlineId} ${effect}`;
+      publishedAt: now,
+    };
+    const { revisions } = await readRevisions(firestore, airlineId);
+    const previous = getSchedule(
+      revisions,
+      aircraftType,
+      isEffective(revision, now) ? now : Date.parse(effectiveDate),
+    ).current;
+    const schedule = await updateRevisions(firestore, revision, (entries) => [
+      ...entries.filter((entry) => entry.checksum !== checksum),
+      revision,
+    ]);
+    const effect = previous ? `in place of QRH ${previous.qrhVersion}` : 'as a new aircraft type';
+    return `Published ${aircraftType} QRH ${qrhVersion} for ${airlineId} ${effect}\n${formatSchedule(schedule)}`;
   },
 });

@@ -2,16 +2,12 @@ import { FailureError } from '../../domain/failure.js';
 import { runWithTimeout, SERVER_TIMEOUT_MS } from '../../domain/server/runWithTimeout.js';
 import { createSession } from './createSession.js';
 import { downloadFile } from './downloadFile.js';
-import {
-  deleteVersionRecord,
-  getPackageDownloadUrl,
-  listPackages,
-  listVersionRecords,
-  saveVersionRecord,
-} from './memberRequests.js';
 import { rethrowFirebaseError } from './serverErrors.js';
 
-/** The airline's Firebase project. Every network call has a timeout and fails with a FailureError. */
+/**
+ * The airline's Firebase project. Every network call has a timeout and fails with a FailureError.
+ * `createFirebaseClient(firebaseConfig, appName)` may return a promise.
+ */
 export function createAirlineServer({
   fetchServerConfig,
   createFirebaseClient,
@@ -20,12 +16,12 @@ export function createAirlineServer({
   const session = createSession({ fetchServerConfig, createFirebaseClient });
   const runRequest = (request) => runWithTimeout(request, timeoutMs).catch(rethrowFirebaseError);
 
-  function runMemberRequest(request, ...requestArguments) {
+  function runMemberRequest(requestName, ...requestArguments) {
     return runRequest(async (signal) => {
       const member = await session.requireMember();
       // A write that starts after its timeout could replace a newer one.
       if (signal.aborted) throw new FailureError('unreachable');
-      return request(member, ...requestArguments);
+      return member.client.memberRequests[requestName](member, ...requestArguments);
     });
   }
 
@@ -47,16 +43,25 @@ export function createAirlineServer({
     /** Renews the ID token and resolves to its `airlineId` claim, or null. */
     refreshAirlineId: () => runRequest(session.refreshAirlineId),
 
-    listPackages: () => runMemberRequest(listPackages),
+    /** Resolves to the airline's `packages` documents, which are not validated. */
+    listPackages: () => runMemberRequest('listPackages'),
 
     async downloadPackage({ id, sizeBytes }, { onProgress, signal }) {
-      const url = await runMemberRequest(getPackageDownloadUrl, id);
+      const url = await runMemberRequest('getPackageDownloadUrl', id);
       return downloadFile(url, { sizeBytes, timeoutMs, onProgress, signal });
     },
 
     /** Resolves to the user's own records and the airline's published ones. */
-    listVersionRecords: () => runMemberRequest(listVersionRecords),
-    saveVersionRecord: (record) => runMemberRequest(saveVersionRecord, record),
-    deleteVersionRecord: (id, ownerId) => runMemberRequest(deleteVersionRecord, id, ownerId),
+    listVersionRecords: () => runMemberRequest('listVersionRecords'),
+
+    /**
+     * In one transaction, calls `resolveWrite({ document, deletedAt })` with the state of a record
+     * and writes the `fields` or the `deletedAt` of its result. Resolves to that result.
+     */
+    changeVersionRecord: (id, ownerId, resolveWrite) =>
+      runMemberRequest('changeVersionRecord', id, ownerId, resolveWrite),
+
+    /** Takes `{ deviceId, deviceName, appVersion, packages }`. */
+    saveDeviceReport: (report) => runMemberRequest('saveDeviceReport', report),
   };
 }

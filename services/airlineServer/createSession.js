@@ -1,6 +1,6 @@
-import { sendPasswordResetEmail, signInWithEmailAndPassword, signOut } from 'firebase/auth';
 import { FailureError } from '../../domain/failure.js';
-import { getAppName } from './createFirebaseClient.js';
+
+const getAppName = ({ projectId, appId, apiKey }) => `${projectId}.${appId}.${apiKey}`;
 
 async function readAirlineId(user, { forceRefresh = false } = {}) {
   const { claims } = await user.getIdTokenResult(forceRefresh);
@@ -9,6 +9,7 @@ async function readAirlineId(user, { forceRefresh = false } = {}) {
 
 /** Tracks the signed-in user and that user's Firebase project. */
 export function createSession({ fetchServerConfig, createFirebaseClient }) {
+  // The values are promises.
   const clientsByAppName = new Map();
   // { firebaseConfig, userId }, or null while signed out.
   let identity = null;
@@ -25,20 +26,30 @@ export function createSession({ fetchServerConfig, createFirebaseClient }) {
   function getClient(firebaseConfig) {
     const appName = getAppName(firebaseConfig);
     if (!clientsByAppName.has(appName)) {
-      clientsByAppName.set(appName, createFirebaseClient(firebaseConfig));
+      clientsByAppName.set(appName, Promise.resolve(createFirebaseClient(firebaseConfig, appName)));
     }
     return clientsByAppName.get(appName);
   }
 
-  /** Resolves to `{ user, firestore, functions }`, or null without a valid login. */
+  /** Resolves to `{ user, client }`, or null without a valid login. */
   async function findLogin() {
     await restoration;
     if (!identity) return null;
-    const { auth, firestore, functions } = getClient(identity.firebaseConfig);
-    await auth.authStateReady();
-    // A sign-in that completes after its timeout can replace `currentUser`.
-    const user = auth.currentUser;
-    return user && user.uid === identity?.userId ? { user, firestore, functions } : null;
+    const appName = getAppName(identity.firebaseConfig);
+    const clientPromise = getClient(identity.firebaseConfig);
+    const client = await clientPromise;
+    try {
+      // A sign-in that completes after its timeout can replace the user.
+      const user = await client.getUser();
+      return user && user.uid === identity?.userId ? { user, client } : null;
+    } catch (error) {
+      // A client reads the stored user only once, so the next call needs a new one.
+      if (clientsByAppName.get(appName) === clientPromise) {
+        clientsByAppName.delete(appName);
+        await client.close();
+      }
+      throw error;
+    }
   }
 
   async function requireLogin() {
@@ -52,8 +63,8 @@ export function createSession({ fetchServerConfig, createFirebaseClient }) {
 
     async signIn({ serverUrl, email, password }, signal) {
       const { airlineName, firebase: firebaseConfig } = await fetchServerConfig(serverUrl, signal);
-      const { auth } = getClient(firebaseConfig);
-      const { user } = await signInWithEmailAndPassword(auth, email, password);
+      const client = await getClient(firebaseConfig);
+      const { user } = await client.signIn(email, password);
       const account = {
         userId: user.uid,
         email: user.email,
@@ -68,13 +79,16 @@ export function createSession({ fetchServerConfig, createFirebaseClient }) {
     async signOut() {
       const previousIdentity = identity;
       setIdentity(null);
-      if (previousIdentity) await signOut(getClient(previousIdentity.firebaseConfig).auth);
+      if (!previousIdentity) return;
+      const client = await getClient(previousIdentity.firebaseConfig);
+      await client.signOut();
     },
 
     async sendPasswordReset({ serverUrl, email }, signal) {
       const { firebase: firebaseConfig } = await fetchServerConfig(serverUrl, signal);
+      const client = await getClient(firebaseConfig);
       try {
-        await sendPasswordResetEmail(getClient(firebaseConfig).auth, email);
+        await client.sendPasswordReset(email);
       } catch (error) {
         // The result must not reveal whether `email` has an account.
         if (error.code !== 'auth/user-not-found') throw error;
@@ -86,12 +100,12 @@ export function createSession({ fetchServerConfig, createFirebaseClient }) {
     refreshAirlineId: async () =>
       readAirlineId((await requireLogin()).user, { forceRefresh: true }),
 
-    /** Resolves to `{ userId, airlineId, firestore, functions }`. */
+    /** Resolves to `{ userId, airlineId, client }`. */
     async requireMember() {
-      const { user, firestore, functions } = await requireLogin();
+      const { user, client } = await requireLogin();
       const airlineId = await readAirlineId(user);
       if (!airlineId) throw new FailureError('noAirline');
-      return { userId: user.uid, airlineId, firestore, functions };
+      return { userId: user.uid, airlineId, client };
     },
   };
 }

@@ -1,6 +1,11 @@
 import { FailureError, rethrowAs } from '../../domain/failure.js';
 import { runWithTimeout } from '../../domain/server/runWithTimeout.js';
 
+function getFailureCode(status) {
+  if (status === 404) return 'packageFileMissing';
+  return [401, 403, 410].includes(status) ? 'downloadLinkRefused' : 'unreachable';
+}
+
 async function readBody(reader, { sizeBytes, timeoutMs, onProgress }) {
   const readChunk = () =>
     runWithTimeout(() => reader.read(), timeoutMs).catch(rethrowAs('downloadInterrupted'));
@@ -31,7 +36,8 @@ export async function downloadFile(url, { sizeBytes, timeoutMs, onProgress, sign
       () => fetch(url, { signal: request.signal }).catch(rethrowAs('unreachable')),
       timeoutMs,
     );
-    if (!response.ok) throw new FailureError(response.status >= 500 ? 'unreachable' : 'refused');
+    const { ok, status } = response;
+    if (!ok) throw new FailureError(getFailureCode(status), { status });
     return await readBody(response.body.getReader(), { sizeBytes, timeoutMs, onProgress });
   } catch (error) {
     request.abort();

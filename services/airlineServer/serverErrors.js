@@ -1,4 +1,3 @@
-import { FirebaseError } from 'firebase/app';
 import { FailureError } from '../../domain/failure.js';
 
 const CODES_BY_FIREBASE_CODE = {
@@ -18,13 +17,32 @@ const CODES_BY_FIREBASE_CODE = {
   'functions/deadline-exceeded': 'unreachable',
   'functions/unavailable': 'unreachable',
   'deadline-exceeded': 'unreachable',
+  'resource-exhausted': 'unreachable',
   internal: 'unreachable',
   unavailable: 'unreachable',
   unknown: 'unreachable',
 };
 
+// Auth turns the text of an error that it does not know into a code.
+const AUTH_OUTAGE_PATTERN = /^auth\/.*(unavailable|internal|backend|quota)/;
+
+// Google's front end sends these for a function that is not deployed or not public.
+const BLOCKED_FUNCTION_CODES = [
+  'functions/not-found',
+  'functions/permission-denied',
+  'functions/unauthenticated',
+];
+
 /** Rethrows an error of the Firebase SDK as a FailureError, and any other error unchanged. */
 export function rethrowFirebaseError(error) {
-  if (!(error instanceof FirebaseError)) throw error;
-  throw new FailureError(CODES_BY_FIREBASE_CODE[error.code] ?? 'refused', { cause: error });
+  if (error.name !== 'FirebaseError') throw error;
+  const defaultCode = AUTH_OUTAGE_PATTERN.test(error.code) ? 'unreachable' : 'refused';
+  throw new FailureError(CODES_BY_FIREBASE_CODE[error.code] ?? defaultCode, { cause: error });
+}
+
+/** A refusal by getPackageDownloadUrl itself has `details`. */
+export function rethrowDownloadUrlError(cause) {
+  if (cause.details?.reason === 'notListed') throw new FailureError('listingRemoved', { cause });
+  const isBlocked = !cause.details && BLOCKED_FUNCTION_CODES.includes(cause.code);
+  throw isBlocked ? new FailureError('downloadServiceBlocked', { cause }) : cause;
 }

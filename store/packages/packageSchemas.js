@@ -4,6 +4,7 @@ import {
   createEnumSchema,
   createIntegerSchema,
   createListSchema,
+  createOptionalSchema,
   instantSchema,
   optionalTextSchema,
   requiredTextSchema,
@@ -20,6 +21,8 @@ export const qrhPackageSchema = object({
   operator: optionalTextSchema,
   effectiveDate: optionalTextSchema,
   source: createEnumSchema(['zip', 'server', 'recovered']),
+  // The airline from whose server it was downloaded.
+  publisher: createOptionalSchema(object({ id: requiredTextSchema, name: requiredTextSchema })),
   importedAt: instantSchema,
   checksum: requiredTextSchema,
   customTabs: createListSchema(object({ id: requiredTextSchema, title: requiredTextSchema })),

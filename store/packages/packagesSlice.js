@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { object } from 'yup';
+import { findByChecksum } from '../../domain/revisions/revisionSchedule.js';
 import {
   createListSchema,
   createOptionalSchema,
@@ -15,11 +16,13 @@ const findByType = (packages, aircraftType) =>
   packages.find((qrhPackage) => qrhPackage.aircraftType === aircraftType);
 const excludeType = (packages, aircraftType) =>
   packages.filter((qrhPackage) => qrhPackage.aircraftType !== aircraftType);
+const isOnDevice = ({ installed, downloaded }, checksum) =>
+  Boolean(findByChecksum([...installed, ...downloaded], checksum));
 
 export const packagesSchema = object({
   // One package per aircraft type.
   installed: createListSchema(qrhPackageSchema),
-  // Staged packages from the airline server that await installation, one per aircraft type.
+  // Staged packages from the airline server that await installation.
   downloaded: createListSchema(qrhPackageSchema),
   activePackageId: optionalTextSchema,
   // An aircraft of the active package; null until the user selects one.
@@ -59,8 +62,7 @@ export const packagesSlice = createSlice({
     },
     packageDownloaded(state, { payload: qrhPackage }) {
       // The same content can be imported from a ZIP file during the download.
-      if (state.installed.some(({ checksum }) => checksum === qrhPackage.checksum)) return;
-      state.downloaded = [...excludeType(state.downloaded, qrhPackage.aircraftType), qrhPackage];
+      if (!isOnDevice(state, qrhPackage.checksum)) state.downloaded.push(qrhPackage);
     },
     downloadDiscarded(state, { payload: packageId }) {
       state.downloaded = state.downloaded.filter(({ id }) => id !== packageId);
@@ -81,8 +83,8 @@ export const packagesSlice = createSlice({
     selectInstalledPackageOfType: (state, aircraftType) =>
       findByType(state.installed, aircraftType),
     selectDownloadedPackages: (state) => state.downloaded,
-    selectDownloadedPackageOfType: (state, aircraftType) =>
-      findByType(state.downloaded, aircraftType),
+    selectDownloadedPackage: (state, checksum) => findByChecksum(state.downloaded, checksum),
+    selectIsOnDevice: isOnDevice,
     selectActivePackage: findActivePackage,
     selectActivePackageId: (state) => state.activePackageId,
     selectSelectedAircraft: (state) => state.selectedAircraft,
@@ -101,7 +103,8 @@ export const {
   selectInstalledPackages,
   selectInstalledPackageOfType,
   selectDownloadedPackages,
-  selectDownloadedPackageOfType,
+  selectDownloadedPackage,
+  selectIsOnDevice,
   selectActivePackage,
   selectActivePackageId,
   selectSelectedAircraft,

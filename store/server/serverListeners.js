@@ -1,9 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { appLaunched, isAppActivated } from '../lifecycleActions.js';
-import { packageRemoved } from '../packages/packagesSlice.js';
-import { cancelDownload } from './serverRequests.js';
+import { packageInstalled, packageRemoved } from '../packages/packagesSlice.js';
+import { createQueuedEffect } from '../requests/createQueuedEffect.js';
+import { reportDevice } from './reportThunks.js';
+import { cancelDownload, REPORT_KEY } from './serverRequests.js';
 import { selectMissingUpdates } from './serverSelectors.js';
-import { selectAccount, selectFirebaseConfig, signedIn } from './serverSlice.js';
+import { checkAnswered, selectAccount, selectFirebaseConfig, signedIn } from './serverSlice.js';
 import { checkForUpdates } from './serverThunks.js';
 
 export function addServerListeners(startListening) {
@@ -22,13 +24,18 @@ export function addServerListeners(startListening) {
   });
 
   startListening({
+    matcher: isAnyOf(checkAnswered, packageInstalled, packageRemoved),
+    effect: createQueuedEffect(REPORT_KEY, reportDevice),
+  });
+
+  startListening({
     actionCreator: packageRemoved,
     effect(_action, { dispatch, getOriginalState, getState }) {
-      const remainingUpdates = selectMissingUpdates(getState());
-      const obsoleteUpdate = selectMissingUpdates(getOriginalState()).find(
-        (listing) => !remainingUpdates.includes(listing),
-      );
-      if (obsoleteUpdate) dispatch(cancelDownload(obsoleteUpdate.checksum));
+      const now = Date.now();
+      const remainingUpdates = selectMissingUpdates(getState(), now);
+      for (const listing of selectMissingUpdates(getOriginalState(), now)) {
+        if (!remainingUpdates.includes(listing)) dispatch(cancelDownload(listing.checksum));
+      }
     },
   });
 }

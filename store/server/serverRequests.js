@@ -3,6 +3,7 @@ import { requestsCleared, selectIsPending, selectRequest } from '../requests/req
 // These requests belong to one login, and are cleared when it changes.
 const SESSION_KEY_PREFIX = 'server/session/';
 export const CHECK_KEY = `${SESSION_KEY_PREFIX}check`;
+export const REPORT_KEY = `${SESSION_KEY_PREFIX}report`;
 export const getDownloadKey = (checksum) => `${SESSION_KEY_PREFIX}download/${checksum}`;
 
 export const clearSessionRequests = () => requestsCleared(SESSION_KEY_PREFIX);

@@ -1,45 +1,77 @@
+import { assessRevision } from '../../domain/revisions/assessRevision.js';
 import {
   getListingStatus,
   getMostUrgentStatus,
   listMissingUpdates,
-} from '../../domain/server/packageUpdates.js';
+  listReadyUpdates,
+} from '../../domain/revisions/packageUpdates.js';
+import { isEffective, listAvailableListings } from '../../domain/revisions/revisionSchedule.js';
 import {
   selectActivePackage,
-  selectDownloadedPackageOfType,
+  selectDownloadedPackage,
   selectDownloadedPackages,
   selectInstalledPackageOfType,
   selectInstalledPackages,
 } from '../packages/packagesSlice.js';
-import { selectCheckFailure, selectDownload } from './serverRequests.js';
-import { selectListings } from './serverSlice.js';
+import { selectCheckFailure, selectDownload, selectIsChecking } from './serverRequests.js';
+import { selectInvalidListings, selectLastKnownListings, selectListings } from './serverSlice.js';
 
-export const selectMissingUpdates = (state) =>
-  listMissingUpdates({
-    listings: selectListings(state),
-    installed: selectInstalledPackages(state),
-    downloaded: selectDownloadedPackages(state),
-  });
+const selectRevisions = (state) => ({
+  listings: selectLastKnownListings(state) ?? [],
+  installed: selectInstalledPackages(state),
+  downloaded: selectDownloadedPackages(state),
+});
 
-/** Returns the listing of an update of the handbook in use that a failure keeps off the device. */
-export function selectFailedUpdate(state) {
-  const activeType = selectActivePackage(state)?.aircraftType;
-  return selectMissingUpdates(state).find(({ aircraftType, checksum }) => {
-    const { status } = selectDownload(state, checksum);
-    const hasFailed =
-      status === 'failed' || (status !== 'pending' && selectCheckFailure(state) !== null);
-    return aircraftType === activeType && hasFailed;
-  });
+const findOfActiveType = (state, revisions) =>
+  revisions.find(({ aircraftType }) => aircraftType === selectActivePackage(state)?.aircraftType);
+
+export const selectAvailableListings = (state, now) =>
+  listAvailableListings(selectListings(state), now);
+
+export const selectMissingUpdates = (state, now) => listMissingUpdates(selectRevisions(state), now);
+
+/** Returns a downloaded package to install, that of the handbook in use first. */
+export function selectReadyUpdate(state, now) {
+  const readyPackages = listReadyUpdates(selectRevisions(state), now);
+  return findOfActiveType(state, readyPackages) ?? readyPackages[0];
 }
+
+/** Returns the current listing of the handbook in use while nothing is bringing it to the device. */
+export function selectOverdueUpdate(state, now) {
+  const listings = selectMissingUpdates(state, now);
+  const isInProgress =
+    (selectIsChecking(state) && !selectCheckFailure(state)) ||
+    listings.some(({ checksum }) => selectDownload(state, checksum).status === 'pending');
+  const overdueListings = listings.filter((listing) => !isInProgress && isEffective(listing, now));
+  return findOfActiveType(state, overdueListings);
+}
+
+/** Whether the last check read every listing that can be of `aircraftType`, or of any without it. */
+export const selectIsCheckComplete = (state, aircraftType) =>
+  selectListings(state).length > 0 &&
+  !selectCheckFailure(state) &&
+  selectInvalidListings(state).every(
+    (listing) => aircraftType && listing.aircraftType && listing.aircraftType !== aircraftType,
+  );
+
+export const selectRevisionAssessment = (state, qrhPackage, now) =>
+  assessRevision(qrhPackage, selectLastKnownListings(state), now);
 
 export const selectListingStatus = (state, listing, now) =>
   getListingStatus(listing, {
     installedPackage: selectInstalledPackageOfType(state, listing.aircraftType),
-    downloadedPackage: selectDownloadedPackageOfType(state, listing.aircraftType),
+    isDownloaded: Boolean(selectDownloadedPackage(state, listing.checksum)),
     download: selectDownload(state, listing.checksum),
     now,
   });
 
-export const selectOverallStatus = (state, now) =>
-  getMostUrgentStatus(
-    selectListings(state).map((listing) => selectListingStatus(state, listing, now)),
+/** Returns the most urgent status of a listing, or "withdrawn" for a package with no successor. */
+export function selectOverallStatus(state, now) {
+  const hasWithdrawnPackage = selectInstalledPackages(state)
+    .map((qrhPackage) => selectRevisionAssessment(state, qrhPackage, now))
+    .some(({ status, currentListing }) => status === 'withdrawn' && !currentListing);
+  const statuses = selectAvailableListings(state, now).map((listing) =>
+    selectListingStatus(state, listing, now),
   );
+  return hasWithdrawnPackage ? 'withdrawn' : getMostUrgentStatus(statuses);
+}

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { object } from 'yup';
 import {
   createListSchema,
@@ -7,7 +7,14 @@ import {
   optionalTextSchema,
   requiredTextSchema,
 } from '../../domain/schemaFields.js';
-import { firebaseConfigSchema, listingSchema } from '../../domain/server/serverReplies.js';
+import {
+  firebaseConfigSchema,
+  invalidListingSchema,
+  listingSchema,
+} from '../../domain/server/serverReplies.js';
+import { packageInstalled, packageRemoved } from '../packages/packagesSlice.js';
+
+const NO_LISTINGS = [];
 
 const accountSchema = object({
   userId: requiredTextSchema,
@@ -23,46 +30,79 @@ export const serverSchema = object({
   // Kept after a sign-out, to fill in the next sign-in.
   serverUrl: optionalTextSchema,
   firebaseConfig: createOptionalSchema(firebaseConfigSchema),
-  listings: createListSchema(listingSchema),
-  // The last check that the server answered.
+  // Null before the first reply. They outlast the login, so that a superseded handbook stays marked.
+  listings: createOptionalSchema(createListSchema(listingSchema)),
+  invalidListings: createListSchema(invalidListingSchema),
+  // The last check that the server answered for this login.
   lastCheckAt: optionalInstantSchema,
+  // Null until the server has a report of the packages that are installed now.
+  reportedAt: optionalInstantSchema,
 });
 
 const initialState = serverSchema.cast({});
+
+const hasListings = ({ account, lastCheckAt }) => Boolean(account?.airlineId && lastCheckAt);
 
 export const serverSlice = createSlice({
   name: 'server',
   initialState,
   reducers: {
-    signedIn: (_state, { payload: { account, serverUrl, firebaseConfig } }) => ({
+    signedIn: ({ listings }, { payload: { account, serverUrl, firebaseConfig } }) => ({
       ...initialState,
+      listings,
       account,
       serverUrl,
       firebaseConfig,
     }),
-    signedOut: ({ serverUrl }) => ({ ...initialState, serverUrl }),
-    airlineIdRefreshed(state, { payload: airlineId }) {
+    signedOut: ({ listings, serverUrl }) => ({ ...initialState, listings, serverUrl }),
+    /** The `airlineId` of the payload is null for an account without an airline. */
+    checkAnswered(state, { payload: { airlineId, listings, invalidListings, checkedAt } }) {
       state.account.airlineId = airlineId;
-    },
-    listingsReceived(state, { payload: { listings, checkedAt } }) {
-      state.listings = listings;
+      state.invalidListings = invalidListings;
       state.lastCheckAt = checkedAt;
+      if (!airlineId) return;
+      // A listing that has become malformed is not withdrawn.
+      const isInvalid = ({ id }) => invalidListings.some((listing) => listing.id === id);
+      state.listings = [...listings, ...(state.listings ?? []).filter(isInvalid)];
     },
+    deviceReported(state, { payload: reportedAt }) {
+      state.reportedAt = reportedAt;
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addMatcher(isAnyOf(packageInstalled, packageRemoved), (state) => {
+      state.reportedAt = null;
+    });
   },
   selectors: {
     selectAccount: (state) => state.account,
     selectServerUrl: (state) => state.serverUrl,
     selectFirebaseConfig: (state) => state.firebaseConfig,
-    selectListings: (state) => state.listings,
+    /** Whether the server has sent listings to the present login. */
+    selectHasListings: hasListings,
+    selectListings: (state) => (hasListings(state) && state.listings) || NO_LISTINGS,
+    selectLastKnownListings: (state) => state.listings,
+    selectInvalidListings: (state) => state.invalidListings,
     selectLastCheckAt: (state) => state.lastCheckAt,
+    selectReportedAt: (state) => state.reportedAt,
+    /** The `publisher` of the packages that the signed-in account downloads. */
+    selectPublisher: ({ account }) => ({
+      id: `${account.projectId}/${account.airlineId}`,
+      name: account.airlineName,
+    }),
   },
 });
 
-export const { signedIn, signedOut, airlineIdRefreshed, listingsReceived } = serverSlice.actions;
+export const { signedIn, signedOut, checkAnswered, deviceReported } = serverSlice.actions;
 export const {
   selectAccount,
   selectServerUrl,
   selectFirebaseConfig,
+  selectHasListings,
   selectListings,
+  selectLastKnownListings,
+  selectInvalidListings,
   selectLastCheckAt,
+  selectReportedAt,
+  selectPublisher,
 } = serverSlice.selectors;

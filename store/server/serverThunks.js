@@ -1,11 +1,12 @@
 import {
-  isContentFailure,
-  isListingMismatch,
-  isWithdrawn,
-} from '../../domain/server/packageUpdates.js';
+  findByChecksum,
+  getSchedule,
+  isEffective,
+} from '../../domain/revisions/revisionSchedule.js';
 import { parseServerAddress } from '../../domain/server/serverAddress.js';
+import { parseListings } from '../../domain/server/serverReplies.js';
 import { runRequest } from '../requests/runRequest.js';
-import { discardWithdrawnPackages, downloadPackage } from './downloadThunks.js';
+import { discardObsoleteDownloads, downloadPackage } from './downloadThunks.js';
 import {
   cancelDownload,
   CHECK_KEY,
@@ -15,13 +16,16 @@ import {
 } from './serverRequests.js';
 import { selectMissingUpdates } from './serverSelectors.js';
 import {
-  airlineIdRefreshed,
-  listingsReceived,
+  checkAnswered,
   selectAccount,
+  selectHasListings,
   selectListings,
   signedIn,
   signedOut,
 } from './serverSlice.js';
+
+// The published file is at fault, so that downloading it again would fail again.
+const CONTENT_FAILURE_CODES = ['invalidPackage', 'checksumMismatch'];
 
 /** Takes the values of signInSchema as typed. */
 export const signIn =
@@ -51,20 +55,20 @@ export const signOut =
       .catch((error) => logger.logError('server/signOut', error));
     dispatch(clearSessionRequests());
     dispatch(signedOut());
-    await Promise.all([tokenDeletion, dispatch(discardWithdrawnPackages())]);
+    await Promise.all([tokenDeletion, dispatch(discardObsoleteDownloads())]);
   };
 
 const fetchListings =
   ({ signal }) =>
   async (dispatch, getState, { airlineServer }) => {
     const airlineId = await airlineServer.refreshAirlineId();
-    const listings = airlineId ? await airlineServer.listPackages() : [];
+    const documents = airlineId ? await airlineServer.listPackages() : [];
     if (signal.aborted) return;
-    for (const listing of selectListings(getState())) {
-      if (isWithdrawn(listing, listings)) dispatch(cancelDownload(listing.checksum));
+    const previousListings = selectListings(getState());
+    dispatch(checkAnswered({ airlineId, ...parseListings(documents), checkedAt: Date.now() }));
+    for (const { checksum } of previousListings) {
+      if (!findByChecksum(selectListings(getState()), checksum)) dispatch(cancelDownload(checksum));
     }
-    dispatch(airlineIdRefreshed(airlineId));
-    dispatch(listingsReceived({ listings, checkedAt: Date.now() }));
   };
 
 /** Resolves to whether the listings were refreshed. */
@@ -74,24 +78,23 @@ const refreshListings = () => async (dispatch, getState) => {
     runRequest(CHECK_KEY, (taskOptions) => dispatch(fetchListings(taskOptions))),
   );
   if (status !== 'succeeded') return false;
-  await dispatch(discardWithdrawnPackages());
+  await dispatch(discardObsoleteDownloads());
   return true;
 };
 
 /**
- * Resolves as downloadPackage does. The server sends the file of its current listing, which does
- * not match `listing` when a publication has replaced that since the last check.
+ * Resolves as downloadPackage does. When an effective `listing` has been superseded or withdrawn
+ * since the last check, it downloads the revision that applies now.
  */
 export const downloadCurrentPackage = (listing) => async (dispatch, getState) => {
   const qrhPackage = await dispatch(downloadPackage(listing));
-  const failure = selectDownload(getState(), listing.checksum)?.failure;
-  if (!failure || !isListingMismatch(failure)) return qrhPackage;
+  const { failure } = selectDownload(getState(), listing.checksum);
+  if (failure?.code !== 'listingRemoved') return qrhPackage;
 
   await dispatch(refreshListings());
-  const replacement = selectListings(getState()).find(
-    ({ id, checksum }) => id === listing.id && checksum !== listing.checksum,
-  );
-  return replacement ? dispatch(downloadPackage(replacement)) : null;
+  const { current } = getSchedule(selectListings(getState()), listing.aircraftType, Date.now());
+  const isReplaced = current && current.id !== listing.id && isEffective(listing, Date.now());
+  return isReplaced ? dispatch(downloadPackage(current)) : null;
 };
 
 /**
@@ -103,12 +106,14 @@ export const checkForUpdates =
   async (dispatch, getState) => {
     const isRefreshed = await dispatch(refreshListings());
     if (!isRefreshed) return;
+    const listMissingUpdates = () =>
+      selectHasListings(getState()) ? selectMissingUpdates(getState(), Date.now()) : [];
 
     // One download at a time, because each is held in memory.
-    for (const listing of selectMissingUpdates(getState())) {
-      const failure = selectDownload(getState(), listing.checksum)?.failure;
-      const isSkipped = isAutomatic && failure && isContentFailure(failure);
-      const isStillMissing = selectMissingUpdates(getState()).includes(listing);
+    for (const listing of listMissingUpdates()) {
+      const { failure } = selectDownload(getState(), listing.checksum);
+      const isSkipped = isAutomatic && CONTENT_FAILURE_CODES.includes(failure?.code);
+      const isStillMissing = listMissingUpdates().includes(listing);
       if (isStillMissing && !isSkipped) await dispatch(downloadPackage(listing));
     }
   };

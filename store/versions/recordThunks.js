@@ -1,5 +1,6 @@
+import { listEdits } from '../../domain/versions/recordChanges.js';
 import { selectAccount } from '../server/serverSlice.js';
-import { selectAccountKey, selectRecord } from './versionSelectors.js';
+import { selectAccountKey, selectRecord, selectRegister } from './versionSelectors.js';
 import {
   changeQueued,
   deviceFieldsSaved,
@@ -16,13 +17,19 @@ function createSaveAction(state, fields, updatedAt) {
   const { id, name, installed, latest, storeId, notes, archived } = fields;
   const record = { id, name, installed, latest, storeId, notes, archived, updatedAt };
   if (fields.syncMode === 'local') return localRecordSaved(record);
-
-  const accountKey = selectAccountKey(state);
-  if (fields.isPublished) return deviceFieldsSaved({ accountKey, id, installed, archived });
+  if (fields.isPublished) return deviceFieldsSaved({ id, installed, archived });
 
   const { userId, airlineId } = selectAccount(state);
-  const serverRecord = { ...record, airlineId, ownerId: userId, isPublished: false };
-  return changeQueued({ accountKey, change: { id, updatedAt, record: serverRecord } });
+  const baseRecord = selectRecord(state, id);
+  const queuedChange = selectRegister(state).pendingChanges[id];
+  const change = {
+    id,
+    updatedAt,
+    record: { ...record, airlineId, ownerId: userId, isPublished: false, fieldUpdatedAt: {} },
+    edits: baseRecord ? listEdits(baseRecord, record, queuedChange?.edits) : {},
+    isNew: queuedChange?.isNew ?? !baseRecord,
+  };
+  return changeQueued({ accountKey: selectAccountKey(state), change });
 }
 
 const writeRecord = (fields) => (dispatch, getState) => {
@@ -39,7 +46,7 @@ export const createRecord =
 /** Returns the action that restores the record, even after the deletion has been uploaded. */
 export const deleteRecord = (id) => (dispatch, getState) => {
   const record = selectRecord(getState(), id);
-  const change = { id, updatedAt: getNextUpdatedAt(record), record: null };
+  const change = { id, updatedAt: getNextUpdatedAt(record), record: null, edits: {} };
   if (record.syncMode === 'local') dispatch(localRecordDeleted(id));
   else dispatch(changeQueued({ accountKey: selectAccountKey(getState()), change }));
   return createSaveAction(getState(), record, getNextUpdatedAt(change));

@@ -1,5 +1,6 @@
+import { FailureError } from '../../domain/failure.js';
 import { parseVersionRecords } from '../../domain/server/serverReplies.js';
-import { isUploadRequired } from '../../domain/versions/accountRegister.js';
+import { resolveChange } from '../../domain/versions/recordChanges.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { selectIsPending } from '../requests/requestsSlice.js';
 import { runRequest } from '../requests/runRequest.js';
@@ -17,22 +18,21 @@ export const STORE_CHECK_KEY = 'versions/storeCheck';
 export const REFRESH_KEY = 'versions/refresh';
 
 const uploadChange =
-  (recordId) =>
+  (id) =>
   async (dispatch, getState, { airlineServer }) => {
     const accountKey = selectAccountKey(getState());
-    const { pendingChanges, serverRecords } = selectRegister(getState());
-    const change = pendingChanges[recordId];
-    const serverRecord = serverRecords[recordId];
-    const isRequired = isUploadRequired(change, serverRecord);
+    const { userId } = selectAccount(getState());
+    const change = selectRegister(getState()).pendingChanges[id];
 
-    if (isRequired && change.record) {
-      await airlineServer.saveVersionRecord(change.record);
-    } else if (isRequired) {
-      await airlineServer.deleteVersionRecord(recordId, selectAccount(getState()).userId);
-    } else if (serverRecord.updatedAt !== change.updatedAt) {
-      dispatch(noticeShown({ code: 'recordEditSuperseded', name: serverRecord.name }));
+    function resolveWrite({ document, deletedAt }) {
+      const [serverRecord = null] = parseVersionRecords(document ? [document] : []).records;
+      if (document && !serverRecord) throw new FailureError('invalidResponse');
+      return resolveChange(change, { serverRecord, deletedAt });
     }
-    dispatch(changeSettled({ accountKey, change, isUploaded: isRequired }));
+
+    const { record, conflict } = await airlineServer.changeVersionRecord(id, userId, resolveWrite);
+    if (conflict) dispatch(noticeShown({ code: conflict, name: (record ?? change.record).name }));
+    dispatch(changeSettled({ accountKey, id, updatedAt: change.updatedAt, record }));
   };
 
 /** Reads the account's records, then uploads its queue. It stops when the account changes. */
@@ -42,22 +42,22 @@ const exchangeRecords =
     const accountKey = selectAccountKey(getState());
     const hasAccountChanged = () => selectAccountKey(getState()) !== accountKey;
 
-    const records = parseVersionRecords(await airlineServer.listVersionRecords());
+    const { records, invalidIds } = parseVersionRecords(await airlineServer.listVersionRecords());
     if (hasAccountChanged()) return;
-    dispatch(serverRecordsReceived({ accountKey, records, receivedAt: Date.now() }));
+    dispatch(serverRecordsReceived({ accountKey, records, invalidIds, receivedAt: Date.now() }));
 
-    let refusalError;
+    let recordError = invalidIds.length > 0 ? new FailureError('invalidResponse') : null;
     for (const recordId of Object.keys(selectRegister(getState()).pendingChanges)) {
       if (hasAccountChanged()) return;
       try {
         await dispatch(uploadChange(recordId));
       } catch (error) {
         // A refused change stays queued without blocking the changes after it.
-        if (error.code !== 'refused') throw error;
-        refusalError = error;
+        if (!['refused', 'invalidResponse'].includes(error.code)) throw error;
+        recordError = error;
       }
     }
-    if (refusalError) throw refusalError;
+    if (recordError) throw recordError;
   };
 
 export const syncRecords = () => async (dispatch, getState) => {

@@ -1,11 +1,24 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { assessRevision } from '../../domain/revisions/assessRevision.js';
 import {
   EMPTY_REGISTER,
   getAccountKey,
   listSyncedRecords,
 } from '../../domain/versions/accountRegister.js';
 import { assessRecord } from '../../domain/versions/assessRecord.js';
-import { selectAccount } from '../server/serverSlice.js';
+import { needsUpdate } from '../../domain/versions/recordList.js';
+import { selectInstalledPackages } from '../packages/packagesSlice.js';
+import { selectIsCheckComplete } from '../server/serverSelectors.js';
+import { selectAccount, selectLastKnownListings } from '../server/serverSlice.js';
+
+const RECORD_STATUSES_BY_REVISION_STATUS = {
+  current: 'current',
+  superseded: 'outdated',
+  withdrawn: 'withdrawn',
+  notPublished: 'notComparable',
+  notYetEffective: 'notYetEffective',
+  unknown: 'latestUnknown',
+};
 
 export const selectAccountKey = (state) => getAccountKey(selectAccount(state));
 
@@ -14,20 +27,53 @@ export const selectRegister = (state) =>
 
 /** The standalone records and those of the signed-in account, as returned by assessRecord. */
 export const selectRecords = createSelector(
-  [(state) => state.versions.localRecords, selectRegister, (state) => state.versions.storeVersions],
-  (localRecords, register, storeVersions) =>
+  [
+    (state) => state.versions.localRecords,
+    selectRegister,
+    (state) => state.versions.deviceFields,
+    (state) => state.versions.storeVersions,
+  ],
+  (localRecords, register, deviceFields, storeVersions) =>
     [
       ...Object.values(localRecords).map((record) => ({ ...record, syncMode: 'local' })),
-      ...listSyncedRecords(register).map((record) => ({ ...record, syncMode: 'server' })),
+      ...listSyncedRecords(register, deviceFields).map((record) => ({
+        ...record,
+        syncMode: 'server',
+      })),
     ].map((record) => assessRecord(record, storeVersions)),
 );
 
 export const selectRecord = (state, id) => selectRecords(state).find((record) => record.id === id);
 
-export const selectOutdatedCount = createSelector(
-  [selectRecords],
-  (records) => records.filter(({ archived, status }) => !archived && status === 'outdated').length,
+/** The installed handbooks, with the fields that assessRecord gives a record. */
+export const selectHandbookRecords = createSelector(
+  [
+    selectInstalledPackages,
+    selectLastKnownListings,
+    (state) => selectIsCheckComplete(state),
+    (_state, now) => now,
+  ],
+  (installedPackages, listings, isCheckComplete, now) =>
+    installedPackages.map((qrhPackage) => {
+      const { status, currentListing } = assessRevision(qrhPackage, listings, now);
+      const isUnconfirmed = status === 'current' && !isCheckComplete;
+      return {
+        id: qrhPackage.id,
+        name: `${qrhPackage.aircraftType} handbook`,
+        installed: qrhPackage.qrhVersion,
+        latestVersion: currentListing?.qrhVersion,
+        status: isUnconfirmed ? 'unchecked' : RECORD_STATUSES_BY_REVISION_STATUS[status],
+      };
+    }),
 );
+
+const selectOutdatedRecordCount = createSelector(
+  [selectRecords],
+  (records) => records.filter((record) => !record.archived && needsUpdate(record)).length,
+);
+
+export const selectOutdatedCount = (state, now) =>
+  selectOutdatedRecordCount(state) + selectHandbookRecords(state, now).filter(needsUpdate).length;
 
 export const selectAppStoreIds = createSelector([selectRecords], (records) => [
   ...new Set(records.map((record) => record.appStoreId).filter(Boolean)),

@@ -5,7 +5,11 @@ import {
   optionalInstantSchema,
   optionalTextSchema,
 } from '../../domain/schemaFields.js';
-import { EMPTY_REGISTER, registerSchema } from '../../domain/versions/accountRegister.js';
+import {
+  deviceFieldsSchema,
+  EMPTY_REGISTER,
+  registerSchema,
+} from '../../domain/versions/accountRegister.js';
 import { recordSchema } from '../../domain/versions/recordSchema.js';
 
 function getRegister(state, accountKey) {
@@ -17,6 +21,8 @@ export const versionsSchema = object({
   localRecords: createMapSchema(recordSchema),
   // Keyed by account, so that a queued change can only upload with the login that made it.
   registers: createMapSchema(registerSchema),
+  // Keyed by the id of a published record.
+  deviceFields: createMapSchema(deviceFieldsSchema),
   // Keyed by App Store id. Results depend on the device's country, so they are never synced.
   storeVersions: createMapSchema(optionalTextSchema),
   storeCheckedAt: optionalInstantSchema,
@@ -32,25 +38,31 @@ export const versionsSlice = createSlice({
     localRecordDeleted(state, { payload: id }) {
       delete state.localRecords[id];
     },
-    deviceFieldsSaved(state, { payload: { accountKey, id, installed, archived } }) {
-      getRegister(state, accountKey).deviceFields[id] = { installed, archived };
+    deviceFieldsSaved(state, { payload: { id, installed, archived } }) {
+      state.deviceFields[id] = { installed, archived };
     },
     changeQueued(state, { payload: { accountKey, change } }) {
       getRegister(state, accountKey).pendingChanges[change.id] = change;
     },
-    changeSettled(state, { payload: { accountKey, change, isUploaded } }) {
+    /** `record` is what the server has after the change of `updatedAt`, or null. */
+    changeSettled(state, { payload: { accountKey, id, updatedAt, record } }) {
       const { serverRecords, pendingChanges } = getRegister(state, accountKey);
-      // An edit made during the upload stays queued.
-      if (pendingChanges[change.id].updatedAt === change.updatedAt) {
-        delete pendingChanges[change.id];
+      if (record) serverRecords[id] = record;
+      else delete serverRecords[id];
+
+      // Only what was done during the upload stays queued.
+      const change = pendingChanges[id];
+      if (change.updatedAt === updatedAt) delete pendingChanges[id];
+      for (const [fieldName, { editedAt }] of Object.entries(change.edits)) {
+        if (editedAt <= updatedAt) delete change.edits[fieldName];
       }
-      if (!isUploaded) return;
-      if (change.record) serverRecords[change.id] = change.record;
-      else delete serverRecords[change.id];
     },
-    serverRecordsReceived(state, { payload: { accountKey, records, receivedAt } }) {
+    serverRecordsReceived(state, { payload: { accountKey, records, invalidIds, receivedAt } }) {
       const register = getRegister(state, accountKey);
-      register.serverRecords = Object.fromEntries(records.map((record) => [record.id, record]));
+      const lastValidRecords = invalidIds.flatMap((id) => register.serverRecords[id] ?? []);
+      register.serverRecords = Object.fromEntries(
+        [...records, ...lastValidRecords].map((record) => [record.id, record]),
+      );
       register.syncedAt = receivedAt;
     },
     storeVersionsReceived(state, { payload: { storeVersions, receivedAt } }) {

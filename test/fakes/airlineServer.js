@@ -45,7 +45,11 @@ export function createFakeAirlineServer() {
     downloadCount: 0,
     // Record id -> record, including its `id`
     versionRecords: new Map(),
+    // Record id -> the time of its deletion
+    deletions: new Map(),
     writeCount: 0,
+    // Each saved report, with its `ownerId`
+    deviceReports: [],
 
     restoreSession(session) {
       server.userId = session?.userId ?? null;
@@ -85,6 +89,7 @@ export function createFakeAirlineServer() {
 
     async downloadPackage({ id }, { onProgress }) {
       assertMember();
+      if (!server.packages.has(id)) throw new FailureError('listingRemoved');
       server.downloadCount += 1;
       onProgress(1);
       return server.packages.get(id).zipBytes;
@@ -98,20 +103,22 @@ export function createFakeAirlineServer() {
       );
     },
 
-    async saveVersionRecord(record) {
-      const { id, ownerId, name, installed, latest, storeId, notes, archived, updatedAt } = record;
+    async changeVersionRecord(id, ownerId, resolveWrite) {
       assertWritable(id, ownerId);
-      server.writeCount += 1;
-      server.versionRecords.set(id, {
-        ...{ id, airlineId: server.airlineId, ownerId, isPublished: false },
-        ...{ name, installed, latest, storeId, notes, archived, updatedAt },
-      });
+      const document = server.versionRecords.get(id) ?? null;
+      const write = resolveWrite({ document, deletedAt: server.deletions.get(id) ?? null });
+      if (write.fields) server.versionRecords.set(id, { ...document, ...write.fields });
+      if (write.deletedAt) {
+        server.versionRecords.delete(id);
+        server.deletions.set(id, write.deletedAt);
+      }
+      if (write.fields || write.deletedAt) server.writeCount += 1;
+      return write;
     },
 
-    async deleteVersionRecord(id, ownerId) {
-      assertWritable(id, ownerId);
-      server.writeCount += 1;
-      server.versionRecords.delete(id);
+    async saveDeviceReport(report) {
+      assertMember();
+      server.deviceReports.push({ ...report, ownerId: server.userId });
     },
   };
   return server;

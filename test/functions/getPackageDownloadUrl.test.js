@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 import { addMember, publishPackage, startAirline } from '../../dev/emulators/startAirline.js';
@@ -12,9 +13,11 @@ const OTHER_AIRLINE_MEMBER = 'member@url-south.example';
 const USER_WITHOUT_AIRLINE = 'visitor@url-north.example';
 let airlines;
 let zipBytes;
+let listingId;
 
 beforeAll(async () => {
   zipBytes = await buildRevisionZip('1');
+  listingId = `url-north_${createHash('sha256').update(zipBytes).digest('hex')}`;
   airlines = await Promise.all([startAirline('url-north'), startAirline('url-south')]);
   await Promise.all([
     publishPackage('url-north', zipBytes),
@@ -25,7 +28,7 @@ beforeAll(async () => {
 });
 afterAll(() => airlines.forEach(({ fileHost }) => fileHost.close()));
 
-async function requestUrl(email, packageId = 'url-north_CX-200') {
+async function requestUrl(email, packageId = listingId) {
   const { auth, functions } = createEmulatorClient();
   if (email) await signInWithEmailAndPassword(auth, email, TEST_PASSWORD);
   const { data } = await httpsCallable(functions, 'getPackageDownloadUrl')({ packageId });

@@ -12,7 +12,13 @@ import {
 import { getFirestoreAs, seedDocument } from './rulesEnvironment.js';
 
 const PACKAGE_PATH = 'packages/north_CX-200';
-const CLOSED_PATHS = ['airlines/north', 'entitlements/owner', 'unknownCollection/owner'];
+const CLOSED_PATHS = [
+  'airlines/north',
+  'entitlements/owner',
+  'supersededPackages/north_CX-200',
+  'users/owner',
+  'unknownCollection/owner',
+];
 const FIELDS = { airlineId: 'north', ownerId: 'owner' };
 
 const getReference = (userId, path) => doc(getFirestoreAs(userId), path);

@@ -1,8 +1,10 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteDoc, doc, getDoc, setDoc, updateDoc } from 'firebase/firestore';
+import { EDITABLE_FIELD_NAMES } from '../../domain/versions/recordSchema.js';
 import { getFirestoreAs, seedDocument } from './rulesEnvironment.js';
 
 const RECORD_PATH = 'versionRecords/charts';
+// As version 1.0.0 writes it.
 const RECORD = {
   airlineId: 'north',
   ownerId: 'owner',
@@ -44,6 +46,9 @@ describe('a new record', () => {
     { archived: 'no' },
     { updatedAt: '2027-01-12' },
     { role: 'administrator' },
+    { fieldUpdatedAt: 1 },
+    { fieldUpdatedAt: { role: 1 } },
+    ...EDITABLE_FIELD_NAMES.map((name) => ({ fieldUpdatedAt: { [name]: 'today' } })),
   ])('is refused with %j', (fields) => assertFails(createAsOwner(fields)));
 
   test.each(Object.keys(RECORD))('is refused without %s', (fieldName) => {
@@ -61,6 +66,12 @@ describe('a new record', () => {
 });
 
 describe('a missing record', () => {
+  test('is read by a member', () => assertSucceeds(getDoc(getRecordAs('owner'))));
+
+  test.each(['userWithoutAirline', 'signedOutUser'])('cannot be read by %s', (userId) =>
+    assertFails(getDoc(getRecordAs(userId))),
+  );
+
   test('is deleted again by a member', () => assertSucceeds(deleteDoc(getRecordAs('owner'))));
 
   test('cannot be deleted without a login', () =>
@@ -74,6 +85,16 @@ describe('a private record', () => {
 
   test('is updated by its owner', () =>
     assertSucceeds(updateDoc(getRecordAs('owner'), { installed: '2.1' })));
+
+  test('is updated with the time of each field', () => {
+    const fieldUpdatedAt = Object.fromEntries(EDITABLE_FIELD_NAMES.map((name) => [name, 1]));
+    return assertSucceeds(updateDoc(getRecordAs('owner'), { fieldUpdatedAt }));
+  });
+
+  test('is replaced by version 1.0.0 after a later version has edited it', async () => {
+    await seedDocument(RECORD_PATH, { ...RECORD, fieldUpdatedAt: { notes: 1 } });
+    await assertSucceeds(createAsOwner());
+  });
 
   test('is deleted by its owner', () => assertSucceeds(deleteDoc(getRecordAs('owner'))));
 

@@ -73,7 +73,7 @@ test.each([
   ['configureAirline', { 'base-url': 'http://files.example' }, '--base-url must be an HTTPS URL'],
   ['configureAirline', { 'base-url': 'https://files.example/qrh?a=1' }, 'without a query'],
   ['assignAirline', { email: MEMBER, airline: 'unknown-air' }, '"unknown-air" does not exist'],
-  ['assignAirline', { email: 'unknown@admin-air.example' }, 'No user has the e-mail address'],
+  ['assignAirline', { email: 'unknown@admin-air.example', remove: true }, 'is not a member'],
   ['publishPackage', { file: 'missing.zip', 'output-directory': '.' }, 'the file does not exist'],
   ['publishPackage', { file: 'docs', 'output-directory': '.' }, 'docs: it is a directory'],
   ['publishVersionRecord', {}, '--name is a required field'],

@@ -10,10 +10,8 @@ import { addMember } from '../../dev/emulators/startAirline.js';
 import { TEST_PASSWORD } from '../../dev/emulators/testLogins.js';
 import { createDevBilling } from '../../dev/standIns/billing.js';
 import { HOLDOVER_PRODUCT_ID } from '../../domain/entitlement/entitlement.js';
-import {
-  createEntitlementServer,
-  getPublisherFunctions,
-} from '../../services/entitlementServer.js';
+import { createEntitlementServer } from '../../services/entitlementServer.js';
+import { getPublisherFunctions } from '../../services/publisherFunctions.js';
 import { createFakeSecureStorage } from '../fakes/secureStorage.js';
 import { createEmulatorClient } from '../support/emulatorClients.js';
 

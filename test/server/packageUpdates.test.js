@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
-import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, updateDoc } from 'firebase/firestore';
 import { setLogLevel } from 'firebase/firestore/lite';
+import { connectFunctionsEmulator } from 'firebase/functions';
 import {
   EMULATOR_PORTS,
   EMULATOR_PROJECT_ID,
@@ -29,6 +28,7 @@ import { createFakeServices } from '../fakes/createFakeServices.js';
 import { buildRevisionZip } from '../support/buildRevisionZip.js';
 import { createEmulatorAirlineServer, createEmulatorClient } from '../support/emulatorClients.js';
 import { waitForState } from '../support/waitForState.js';
+import { writeServerDocument } from '../support/writeServerDocument.js';
 import { startStubServer, stubFirestore } from './startStubServer.js';
 
 const AIRLINE_ID = 'updates-air';
@@ -53,19 +53,11 @@ async function publishRevision(qrhVersion) {
 }
 
 /** Lists `bytes` without the validation of the administrator's command. */
-async function listUnvalidatedBytes(bytes) {
-  const environment = await initializeTestEnvironment({
-    projectId: EMULATOR_PROJECT_ID,
-    firestore: { host: LOOPBACK_HOST, port: EMULATOR_PORTS.firestore },
+const listUnvalidatedBytes = (bytes) =>
+  writeServerDocument(`packages/${select(selectListings)[0].id}`, {
+    checksum: createHash('sha256').update(bytes).digest('hex'),
+    sizeBytes: bytes.length,
   });
-  await environment.withSecurityRulesDisabled((context) =>
-    updateDoc(doc(context.firestore(), 'packages', select(selectListings)[0].id), {
-      checksum: createHash('sha256').update(bytes).digest('hex'),
-      sizeBytes: bytes.length,
-    }),
-  );
-  await environment.cleanup();
-}
 
 async function expectOnlyRevision(qrhVersion) {
   const { fileStorage } = services;
@@ -162,6 +154,30 @@ describe('the installed package keeps working after', () => {
     });
     await expectOnlyRevision('1');
   });
+
+  test('a package file that is missing from the host', async () => {
+    await publishRevision('2');
+    stubFileHost((response) => response.writeHead(404).end());
+    await store.dispatch(checkForUpdates());
+
+    expect(getDownloadFailure().code).toBe('packageFileMissing');
+    await expectOnlyRevision('1');
+  });
+
+  test.each([401, 403, 404])(
+    'HTTP %i for a function that is not public or not deployed',
+    async (status) => {
+      await publishRevision('2');
+      const port = await startStubServer((_request, response) =>
+        response.writeHead(status).end('<html></html>'),
+      );
+      connectFunctionsEmulator(client.functions, LOOPBACK_HOST, port);
+      await store.dispatch(checkForUpdates());
+
+      expect(getDownloadFailure()).toEqual({ code: 'downloadServiceBlocked' });
+      await expectOnlyRevision('1');
+    },
+  );
 
   test('a check that the server never answers', async () => {
     await stubFirestore(client, ignoreRequest);

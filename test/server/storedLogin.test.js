@@ -24,8 +24,11 @@ let storedSession;
 async function launchAdapter(session) {
   await Promise.all(getApps().map(deleteApp));
   airlineServer = createEmulatorAirlineServer({
-    createFirebaseClient: (firebaseConfig) =>
-      connectToEmulators(createFirebaseClient(firebaseConfig, secureStorage), LOOPBACK_HOST),
+    createFirebaseClient: (firebaseConfig, appName) =>
+      connectToEmulators(
+        createFirebaseClient(firebaseConfig, { appName, secureStorage }),
+        LOOPBACK_HOST,
+      ),
   });
   airlineServer.restoreSession(session);
 }
@@ -66,6 +69,41 @@ test('keeps the login through a launch without a network', async () => {
 
   expect(offlineError.code).toBe('unreachable');
   expect(await airlineServer.refreshAirlineId()).toBe(AIRLINE_ID);
+});
+
+describe('a launch at which Firebase Auth answers with an error', () => {
+  async function launchWithReply(status, message) {
+    const fetchSpy = jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(async () => Response.json({ error: { message } }, { status }));
+    await launchAdapter(storedSession);
+    const [{ reason }] = await Promise.allSettled([
+      airlineServer.refreshAirlineId(),
+      airlineServer.getIdToken(),
+    ]);
+    fetchSpy.mockRestore();
+    return reason;
+  }
+
+  test.each([
+    [503, 'The service is currently unavailable.'],
+    [429, 'QUOTA_EXCEEDED'],
+    [403, 'Requests from this client are blocked.'],
+  ])('keeps the login after HTTP %i', async (status, message) => {
+    expect(await launchWithReply(status, message)).toMatchObject({ code: 'unreachable' });
+    expect(await airlineServer.refreshAirlineId()).toBe(AIRLINE_ID);
+  });
+
+  test.each(['TOKEN_EXPIRED', 'USER_DISABLED'])('deletes the login after %s', async (message) => {
+    expect(await launchWithReply(400, message)).toMatchObject({ code: 'signInRequired' });
+    expect(secureStorage.items.size).toBe(0);
+  });
+});
+
+test('signing out during the launch empties secure storage', async () => {
+  await launchAdapter(storedSession);
+  await airlineServer.signOut();
+  expect(secureStorage.items.size).toBe(0);
 });
 
 test('signing out empties secure storage', async () => {

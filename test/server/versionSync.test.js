@@ -94,6 +94,30 @@ test('a deletion reaches another device of its owner', async () => {
   expect(findRecord(device)).toBeUndefined();
 });
 
+test('edits of different fields on two devices are both kept', async () => {
+  await dispatchAndSync(device, createSyncedRecord());
+  const otherDevice = await createSignedInDevice(OWNER_EMAIL);
+  const { id } = findRecord(device);
+
+  await dispatchAndSync(otherDevice, updateRecord(id, { notes: 'Europe' }));
+  await dispatchAndSync(device, updateRecord(id, { archived: true }));
+  await dispatchAndSync(otherDevice, refreshVersions());
+
+  expect(findRecord(otherDevice)).toMatchObject({ notes: 'Europe', archived: true });
+});
+
+test('an older offline edit does not bring back a deleted record', async () => {
+  await dispatchAndSync(device, createSyncedRecord());
+  const otherDevice = await createSignedInDevice(OWNER_EMAIL);
+  const { id } = findRecord(device);
+
+  await dispatchOffline(updateRecord(id, { notes: 'Europe' }));
+  await dispatchAndSync(otherDevice, deleteRecord(id));
+  await dispatchAndSync(device, refreshVersions());
+
+  expect(findRecord(device)).toBeUndefined();
+});
+
 test('an offline refresh deletes no record', async () => {
   await dispatchAndSync(device, createSyncedRecord());
 
@@ -106,7 +130,7 @@ test('an offline refresh deletes no record', async () => {
 test('offline edits survive a restart and upload once', async () => {
   await dispatchOffline(createSyncedRecord());
   await dispatchOffline(updateRecord(findRecord(device).id, { installed: '2.1' }));
-  const saveSpy = jest.spyOn(device.services.airlineServer, 'saveVersionRecord');
+  const saveSpy = jest.spyOn(device.services.airlineServer, 'changeVersionRecord');
 
   await restartDevice();
   await restartDevice();

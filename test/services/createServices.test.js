@@ -1,10 +1,6 @@
 import { createServices } from '../../services/createServices.js';
 
-// Firebase's ES modules do not load under this Jest preset. test/server covers their adapters.
-jest.mock('firebase/app', () => ({}));
-jest.mock('firebase/auth', () => ({}));
-jest.mock('firebase/firestore/lite', () => ({}));
-jest.mock('firebase/functions', () => ({}));
+jest.mock('firebase/app', () => mockLoadLibrary('firebase/app'));
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -16,7 +12,7 @@ const mockLoadLibrary = jest.fn();
 
 beforeEach(() => mockLoadLibrary.mockReset());
 
-test('loads neither the crypto nor the widget library at start-up', () => {
+test('loads none of the crypto, widget and Firebase libraries at start-up', () => {
   createServices();
 
   expect(mockLoadLibrary).not.toHaveBeenCalled();

@@ -18,8 +18,9 @@ const WEATHER = {
 
 const { lookUpVersions } = createStoreLookup();
 
-const mockReply = (body, { ok = true } = {}) =>
-  fetch.mockResolvedValue({ ok, json: async () => body });
+const createResponse = (body, status = 200) => new Response(JSON.stringify(body), { status });
+const mockReply = (body, status) =>
+  fetch.mockImplementation(async () => createResponse(body, status));
 
 const getQueries = () =>
   fetch.mock.calls.map(([url]) => Object.fromEntries(new URL(url).searchParams));
@@ -41,6 +42,22 @@ test.each([null, '150'])('uses the US store for the region %p', async (regionCod
   await lookUpVersions(['11']);
 
   expect(getQueries()).toMatchObject([{ country: 'US' }]);
+});
+
+test('repeats the lookup in the US store for a country without a storefront', async () => {
+  getLocales.mockReturnValueOnce([{ regionCode: 'GL' }]);
+  fetch.mockResolvedValueOnce(
+    createResponse({ errorMessage: 'Invalid value(s) for key(s): [country]' }, 400),
+  );
+
+  expect(await lookUpVersions(['11'])).toEqual({ 11: '2.1' });
+  expect(getQueries()).toMatchObject([{ country: 'GL' }, { country: 'US' }]);
+});
+
+test('rejects when the US store answers 400 too', async () => {
+  mockReply({}, 400);
+
+  await expect(lookUpVersions(['11'])).rejects.toMatchObject({ code: 'refused' });
 });
 
 test('sends bundle ids in their own request', async () => {
@@ -69,7 +86,7 @@ test('maps an id that is absent or is not an app to null', async () => {
 });
 
 test('rejects an error status', async () => {
-  mockReply({ results: [] }, { ok: false });
+  mockReply({ results: [] }, 403);
 
   await expect(lookUpVersions(['11'])).rejects.toMatchObject({ code: 'refused' });
 });

@@ -38,7 +38,10 @@ const configureServer = (page, errorCode) =>
     ({ records, code }) => {
       const sendReply = () => (code ? Promise.reject({ code }) : Promise.resolve(records));
       const { airlineServer, storeLookup } = window.previewServices;
-      Object.assign(airlineServer, { listVersionRecords: sendReply, saveVersionRecord: sendReply });
+      Object.assign(airlineServer, {
+        listVersionRecords: sendReply,
+        changeVersionRecord: sendReply,
+      });
       storeLookup.isReachable = code !== 'unreachable';
     },
     { records: SERVER_RECORDS, code: errorCode },

@@ -58,6 +58,8 @@ test.each(['EMR', 'ABN', 'OPS', 'CKL', 'SOP', 'OEB'])(
 test('a new version keeps the selected aircraft', async () => {
   await importFile(await renderInstalledApp(), await buildZip({ qrhVersion: '2' }));
 
+  await pressButton('Install');
+
   await expectVersionInUse('2');
 });
 
@@ -129,6 +131,7 @@ test('a version without the selected MSN asks for another aircraft', async () =>
     await renderInstalledApp(),
     await buildZip({ qrhVersion: '2', aircraft: [{ msn: '9' }] }),
   );
+  await pressButton('Install');
 
   await openTab('EMR');
 
@@ -149,8 +152,8 @@ test('a new version clears the checks after a confirmation', async () => {
 });
 
 test.each([
-  ['2026-12-01', /earlier effective date/],
-  ['2027-06-01', /not effective yet/],
+  ['2026-12-01', /An earlier revision/],
+  ['2027-06-01', /not effective until 1 Jun 2027/],
 ])('asks before installing a revision effective on %s', async (effectiveDate, expectedMessage) => {
   await importFile(await renderInstalledApp(), await buildZip({ qrhVersion: '2', effectiveDate }));
 

@@ -46,6 +46,7 @@ test('a first launch goes from the sign-in to the evacuation procedure', async (
 test('downloads the revision that replaced the listed one after the last check', async () => {
   await publishOnFakeServer(services, buildRevisionZip('1'));
   await submitForm();
+  services.airlineServer.packages.clear();
   await publishOnFakeServer(services, buildRevisionZip('2'));
   await pressButton('Download CX-200');
   await pressText('X-SAMB');

@@ -3,7 +3,7 @@ import { DAY_MS } from '../../../domain/time/units.js';
 import { FAKE_ACCOUNT, FAKE_PASSWORD } from '../../fakes/airlineServer.js';
 import { createFakeServices } from '../../fakes/createFakeServices.js';
 import { buildRevisionZip } from '../../support/buildRevisionZip.js';
-import { publishOnFakeServer } from '../../support/publishOnFakeServer.js';
+import { publishOnFakeServer, publishRevision } from '../../support/publishOnFakeServer.js';
 import {
   fireAndSettle,
   openTab,
@@ -20,9 +20,6 @@ const UPDATE_READY_TEXT = 'Update ready: CX-200 QRH 2';
 const CHANGES_SUBTITLE = 'MSN 5678 · QRH 1 to 2';
 let services;
 
-const publishRevision = (manifestOptions) =>
-  publishOnFakeServer(services, buildRevisionZip('2', manifestOptions));
-
 const renderSignedInApp = (state) =>
   renderAppWithHandbook({
     services,
@@ -34,7 +31,7 @@ const renderSignedInApp = (state) =>
   });
 
 async function renderAppWithUpdate(manifestOptions) {
-  await publishRevision(manifestOptions);
+  await publishRevision(services, '2', manifestOptions);
   const app = await renderSignedInApp();
   await openTab('SET');
   return app;
@@ -73,7 +70,7 @@ test.each([
   ['a return to the foreground', () => setAppState('active')],
   ['a check from the settings', () => pressText('Check for updates')],
 ])('%s finds a new revision', async (_description, startCheck) => {
-  await publishRevision();
+  await publishRevision(services, '2');
   services.airlineServer.errorCode = 'unreachable';
   await renderSignedInApp();
   await openTab('SET');
@@ -104,13 +101,30 @@ test('an update is offered from its effective date', async () => {
 test('asks before going back to an earlier effective date', async () => {
   await renderAppWithUpdate({ effectiveDate: '2026-12-01' });
   await pressText(UPDATE_READY_TEXT);
-  expect(screen.getByText(/earlier effective date/)).toBeOnTheScreen();
+  expect(screen.getByText('An earlier revision')).toBeOnTheScreen();
   await pressButton('Later');
   await expectEvacuationText('Revision 1');
 });
 
+test('asks before installing a revision without the selected MSN', async () => {
+  await renderAppWithUpdate({ aircraft: [{ msn: '1234' }] });
+  await pressText(UPDATE_READY_TEXT);
+  expect(screen.getByText('MSN 5678 is not in this revision')).toBeOnTheScreen();
+});
+
+test('EMR says that the revision in use is superseded', async () => {
+  await publishRevision(services, '2');
+  await renderSignedInApp();
+  expect(await screen.findByText('QRH 1 is superseded by QRH 2')).toBeOnTheScreen();
+});
+
+test('EMR says that the revision in use is not effective yet', async () => {
+  await renderAppWithHandbook({ zip: buildRevisionZip('2', { effectiveDate: '2027-02-01' }) });
+  expect(screen.getByText('QRH 2 is not effective until 1 Feb 2027')).toBeOnTheScreen();
+});
+
 test('asks before clearing the marked step of a procedure', async () => {
-  await publishRevision();
+  await publishRevision(services, '2');
   await renderSignedInApp({ currentSteps: { evacuation: { itemId: '1', markedAt: Date.now() } } });
   await openTab('ABN');
   await pressText(UPDATE_READY_TEXT);
@@ -199,6 +213,7 @@ describe('What changed', () => {
     await openTab('SET');
     await pressText('Installed packages');
     await pressText('Import ZIP');
+    await pressButton('Install');
     expect(await screen.findByText('Changed · 1')).toBeOnTheScreen();
   });
 
@@ -216,6 +231,7 @@ describe('What changed', () => {
   test('follows the choice of another aircraft when the update drops the selected MSN', async () => {
     await renderAppWithUpdate({ aircraft: [{ msn: '1234', registration: 'X-SAMA' }] });
     await pressText(UPDATE_READY_TEXT);
+    await pressButton('Install now');
     await pressText('X-SAMA');
     expect(await screen.findByText('MSN 1234 · QRH 1 to 2')).toBeOnTheScreen();
   });

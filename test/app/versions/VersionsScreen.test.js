@@ -144,6 +144,17 @@ describe('form', () => {
     expect(screen.getByText('Charts')).toBeOnTheScreen();
   });
 
+  test('asks before archiving a record with unsaved edits', async () => {
+    await openVersions({ localRecords: [buildRecord()] });
+    await pressText('Charts');
+    await typeText('Notes', 'Europe');
+
+    await pressText('Archive');
+    await pressButton('Keep editing');
+
+    expect(screen.getByText('Archive')).toBeOnTheScreen();
+  });
+
   test('restores an archived record', async () => {
     await openVersions({ localRecords: [buildRecord({ archived: true })] });
     await pressText('Archived');
@@ -202,6 +213,18 @@ describe('synced records', () => {
     await restartApp(await restartApp(app));
 
     expect(airlineServer.writeCount).toBe(1);
+  });
+
+  test('removes a record from the server only after asking to stop syncing', async () => {
+    const { services } = await openVersions({ serverRecords: [buildServerRecord()] });
+    await pressText('Charts');
+    await pressText('Sync with your airline');
+
+    await pressButton('Save');
+    expect(services.airlineServer.versionRecords.size).toBe(1);
+
+    await pressButton('Stop syncing');
+    expect(services.airlineServer.versionRecords.size).toBe(0);
   });
 
   test('offers only the installed version of a published record for editing', async () => {

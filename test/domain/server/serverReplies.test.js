@@ -26,7 +26,22 @@ test.each([
   expect(() => parseServerConfig(text)).toThrow('invalidServerConfig');
 });
 
-test('refuses a listing without a checksum', () => {
-  const listing = { id: 'id', aircraftType: 'CX-200', qrhVersion: '1', sizeBytes: 1 };
-  expect(() => parseListings([listing])).toThrow('invalidResponse');
+test.each([
+  ['checksum', undefined],
+  ['effectiveDate', '2027-13-01'],
+  ['sizeBytes', 'large'],
+])('a listing whose %s is %j is reported and hides no other', (fieldName, value) => {
+  const listing = {
+    id: 'valid',
+    aircraftType: 'CX-200',
+    qrhVersion: '1',
+    checksum: '0'.repeat(64),
+    sizeBytes: 1,
+  };
+  expect(parseListings([{ ...listing, id: 'invalid', [fieldName]: value }, listing])).toMatchObject(
+    {
+      listings: [listing],
+      invalidListings: [{ id: 'invalid', aircraftType: 'CX-200', fieldName }],
+    },
+  );
 });

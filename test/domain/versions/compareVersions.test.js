@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { assessRecord } from '../../../domain/versions/assessRecord.js';
 import { compareVersions } from '../../../domain/versions/compareVersions.js';
 import { isVersionOutdated } from '../../../domain/versions/isVersionOutdated.js';
 
@@ -14,6 +15,9 @@ test.each([
   ['2.1.0-beta.2', '2.1.0'],
   ['v3.1 (456)', '3.2'],
   ['3.1 (456)', '3.1 (457)'],
+  ['1.4.0+456', '1.4.0+457'],
+  ['2026-12-24', '2027-01-21'],
+  ['5.2.26', '5.3.25'],
   ['1.90071992547409920', '1.90071992547409921'],
 ])('%p is outdated by %p', (installedVersion, latestVersion) => {
   expect(isVersionOutdated(installedVersion, latestVersion)).toBe(true);
@@ -41,10 +45,23 @@ test.each([
   ['24.12.2026', '21.01.2027'],
   ['28.01.2027', '25.02.2027'],
   ['12.24.2026', '1.21.2027'],
+  ['24.12.26', '21.01.27'],
+  ['24.12.26', '21.11.27'],
+  ['12.2026', '01.2027'],
+  ['3.1', '3.1 (457)'],
+  ['1.4.0+a1', '1.4.0+b2'],
   ['', ''],
   ['2.0', null],
 ])('%p cannot be compared with %p', (version, otherVersion) => {
   expect(compareVersions(version, otherVersion)).toBeNull();
+});
+
+test.each([
+  ['9.12.26', '5.1.27'],
+  ['12.26', '01.27'],
+  ['24122026', '21012027'],
+])('%p is not called up to date beside %p, since both can be dates', (installed, latest) => {
+  expect(assessRecord({ installed, latest }, {}).status).toBe('notComparable');
 });
 
 test('isVersionOutdated returns a boolean for any input', () => {

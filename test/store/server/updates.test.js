@@ -1,25 +1,15 @@
-import { createAppStore } from '../../../store/createAppStore.js';
-import { appClosed } from '../../../store/lifecycleActions.js';
 import {
   selectActivePackage,
   selectDownloadedPackages,
 } from '../../../store/packages/packagesSlice.js';
 import { removePackage } from '../../../store/packages/packageThunks.js';
 import { installDownloadedPackage } from '../../../store/server/downloadThunks.js';
-import {
-  cancelDownload,
-  selectDownload,
-  selectIsChecking,
-} from '../../../store/server/serverRequests.js';
+import { cancelDownload, selectDownload } from '../../../store/server/serverRequests.js';
 import { selectListings } from '../../../store/server/serverSlice.js';
 import { checkForUpdates, signOut } from '../../../store/server/serverThunks.js';
-import { FAKE_ACCOUNT } from '../../fakes/airlineServer.js';
-import { createFakeServices } from '../../fakes/createFakeServices.js';
 import { buildRevisionZip } from '../../support/buildRevisionZip.js';
 import { publishOnFakeServer } from '../../support/publishOnFakeServer.js';
-import { seedHandbook } from '../../support/seedHandbook.js';
-import { seedStoredState } from '../../support/storedState.js';
-import { waitForState } from '../../support/waitForState.js';
+import { launchSignedInStore } from './signedInStore.js';
 
 const INVALID_ZIP = new Uint8Array(100);
 let services;
@@ -55,14 +45,7 @@ async function expectOnlyRevision(expectedVersion) {
 }
 
 beforeEach(async () => {
-  services = createFakeServices();
-  await seedHandbook(services, { zip: buildRevisionZip('1') });
-  await seedStoredState(services, { server: { account: FAKE_ACCOUNT } });
-  store = await createAppStore(services);
-  await waitForState(store, (state) => !selectIsChecking(state));
-});
-afterEach(() => {
-  store.dispatch(appClosed());
+  ({ services, store } = await launchSignedInStore());
 });
 
 test('downloads an update without installing it', async () => {

@@ -1,77 +1,19 @@
-import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { FailureError } from '../../../domain/failure.js';
 import { appForegrounded } from '../../../store/lifecycleActions.js';
-import { noticeSlice, selectNotice } from '../../../store/notices/noticeSlice.js';
-import { requestsSlice, selectRequest } from '../../../store/requests/requestsSlice.js';
-import { serverSlice, signedIn, signedOut } from '../../../store/server/serverSlice.js';
+import { selectNotice } from '../../../store/notices/noticeSlice.js';
+import { selectRequest } from '../../../store/requests/requestsSlice.js';
+import { signedOut } from '../../../store/server/serverSlice.js';
 import { createRecord, deleteRecord, updateRecord } from '../../../store/versions/recordThunks.js';
 import { refreshVersions, SYNC_KEY } from '../../../store/versions/refreshThunks.js';
-import { addVersionListeners } from '../../../store/versions/versionListeners.js';
-import { selectOutdatedCount, selectRecords } from '../../../store/versions/versionSelectors.js';
-import { versionsSlice } from '../../../store/versions/versionsSlice.js';
-import { createFakeAirlineServer, FAKE_ACCOUNT } from '../../fakes/airlineServer.js';
-import { createNodeCrypto } from '../../fakes/crypto.js';
-import { createFakeLogger } from '../../fakes/logger.js';
-import { createFakeStoreLookup } from '../../fakes/storeLookup.js';
+import { selectOutdatedCount } from '../../../store/versions/versionSelectors.js';
 import {
   buildPublishedRecord,
   buildRecord,
   buildServerRecord,
 } from '../../support/versionRecords.js';
+import { createDevice } from './createDevice.js';
 
 const createSyncedRecord = (name) => createRecord(buildRecord({ name, syncMode: 'server' }));
-
-/** A store that is signed in as FAKE_ACCOUNT and has synced `serverRecords`. */
-async function createDevice(serverRecords = [buildServerRecord()]) {
-  const server = createFakeAirlineServer();
-  serverRecords.forEach((record) => server.versionRecords.set(record.id, record));
-  const extraArgument = {
-    airlineServer: server,
-    crypto: createNodeCrypto(),
-    logger: createFakeLogger(),
-    storeLookup: createFakeStoreLookup({ 11: '2.1' }),
-  };
-  const listeners = createListenerMiddleware();
-  addVersionListeners(listeners.startListening);
-  const store = configureStore({
-    reducer: combineSlices(noticeSlice, serverSlice, versionsSlice, requestsSlice),
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({
-        thunk: { extraArgument },
-        immutableCheck: false,
-        serializableCheck: false,
-      }).prepend(listeners.middleware),
-  });
-
-  async function dispatch(action) {
-    store.dispatch(action);
-    await new Promise(setImmediate);
-  }
-
-  async function signIn(accountFields) {
-    const account = { ...FAKE_ACCOUNT, ...accountFields };
-    Object.assign(server, {
-      userId: account.userId,
-      airlineId: account.airlineId,
-      errorCode: null,
-    });
-    await dispatch(signedIn({ account }));
-  }
-
-  await signIn();
-  return {
-    server,
-    dispatch,
-    signIn,
-    getState: store.getState,
-    getRecords: () => selectRecords(store.getState()),
-    async dispatchOffline(action) {
-      server.errorCode = 'unreachable';
-      await dispatch(action);
-      server.errorCode = null;
-    },
-  };
-}
 
 /** Runs `callback` after the next call of `methodName` has taken effect and before it returns. */
 function runBeforeReply(server, methodName, callback) {
@@ -122,13 +64,24 @@ describe('download', () => {
     expect(selectRequest(getState(), SYNC_KEY).failure.code).toBe('invalidResponse');
   });
 
+  test('a malformed record does not stop the sync of the others', async () => {
+    const { server, dispatch } = await createDevice([
+      buildServerRecord(),
+      { ...buildPublishedRecord(), id: 'malformed', name: undefined },
+    ]);
+
+    await dispatch(updateRecord('charts', { installed: '2.1' }));
+
+    expect(server.versionRecords.get('charts').installed).toBe('2.1');
+  });
+
   test('checks the store for an app that arrives in the same refresh', async () => {
     const { server, dispatch, getState } = await createDevice([]);
     server.versionRecords.set('charts', buildServerRecord({ storeId: '11' }));
 
     await dispatch(refreshVersions());
 
-    expect(selectOutdatedCount(getState())).toBe(1);
+    expect(selectOutdatedCount(getState(), Date.now())).toBe(1);
   });
 });
 
@@ -150,7 +103,7 @@ describe('upload', () => {
 
   test('does not repeat a write whose reply was lost', async () => {
     const { server, dispatch, getRecords } = await createDevice();
-    runBeforeReply(server, 'saveVersionRecord', () => {
+    runBeforeReply(server, 'changeVersionRecord', () => {
       throw new FailureError('unreachable');
     });
     await dispatch(updateRecord('charts', { installed: '2.1' }));
@@ -163,7 +116,7 @@ describe('upload', () => {
 
   test('uploads an edit that was made during an upload', async () => {
     const { server, dispatch } = await createDevice();
-    runBeforeReply(server, 'saveVersionRecord', () =>
+    runBeforeReply(server, 'changeVersionRecord', () =>
       dispatch(updateRecord('charts', { installed: '2.2' })),
     );
 
@@ -221,7 +174,7 @@ describe('accounts', () => {
     async (accountFields) => {
       const { server, dispatchOffline, signIn } = await createDevice([]);
       await dispatchOffline(createSyncedRecord('Weather'));
-      const saveSpy = jest.spyOn(server, 'saveVersionRecord');
+      const saveSpy = jest.spyOn(server, 'changeVersionRecord');
 
       await signIn(accountFields);
 
@@ -256,8 +209,8 @@ describe('accounts', () => {
     const { server, dispatch, dispatchOffline, signIn } = await createDevice([]);
     await dispatchOffline(createSyncedRecord('Weather'));
     await dispatchOffline(createSyncedRecord('Logbook'));
-    const saveSpy = jest.spyOn(server, 'saveVersionRecord');
-    runBeforeReply(server, 'saveVersionRecord', () => signIn({ userId: 'purser' }));
+    const saveSpy = jest.spyOn(server, 'changeVersionRecord');
+    runBeforeReply(server, 'changeVersionRecord', () => signIn({ userId: 'purser' }));
 
     await dispatch(appForegrounded());
 
@@ -282,6 +235,15 @@ describe('published record', () => {
     const { getRecords } = await createDevice([buildPublishedRecord({ latest: '2.0' })]);
 
     expect(getRecords()).toMatchObject([{ installed: '', status: 'installedUnknown' }]);
+  });
+
+  test('keeps the installed version when another user signs in', async () => {
+    const { dispatch, signIn, getRecords } = await createDevice([buildPublishedRecord()]);
+    await dispatch(updateRecord('charts', { installed: '2613' }));
+
+    await signIn({ userId: 'purser' });
+
+    expect(getRecords()).toMatchObject([{ installed: '2613' }]);
   });
 
   test('keeps the installed version on the device when the airline publishes again', async () => {

@@ -1,7 +1,7 @@
-import { compareRevisions } from '../../domain/server/compareRevisions.js';
+import { compareRevisions } from '../../domain/revisions/compareRevisions.js';
+import { handbookApi } from '../handbook/handbookApi.js';
 import { readCatalog } from '../packages/packageFiles.js';
 import { readPreviousRevision } from '../packages/previousRevision.js';
-import { handbookApi } from './handbookApi.js';
 
 export const { useGetRevisionChangesQuery } = handbookApi.injectEndpoints({
   // Fast Refresh evaluates this module again.

@@ -1,4 +1,4 @@
-import { compareRevisions } from '../../../domain/server/compareRevisions.js';
+import { compareRevisions } from '../../../domain/revisions/compareRevisions.js';
 
 const AIRCRAFT = { msn: '5678', variant: 'A' };
 const NO_CHANGES = { added: [], changed: [], removed: [], hasTrimChanged: false };

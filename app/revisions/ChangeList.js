@@ -10,7 +10,7 @@ import { CentredColumn } from '../../components/ScreenBody.js';
 import { SectionLabel } from '../../components/SectionLabel.js';
 import { StatusView } from '../../components/StatusView.js';
 import { SPACING } from '../../constants/layout.js';
-import { useGetRevisionChangesQuery } from '../../store/handbook/revisionApi.js';
+import { useGetRevisionChangesQuery } from '../../store/revisions/revisionApi.js';
 
 const CHANGE_TYPES = [
   { key: 'changed', label: 'Changed', icon: 'create-outline', tone: 'primary' },

@@ -1,0 +1,90 @@
+import Papa from 'papaparse';
+import { assessDeviceReport } from '../../domain/server/deviceReport.js';
+
+// In the order of the report.
+const STATUSES = ['outdated', 'never seen', 'current'];
+
+const COLUMN_TITLES = {
+  status: 'Status',
+  member: 'Member',
+  device: 'Device',
+  installed: 'Installed',
+  required: 'Required',
+  app: 'App',
+  lastReport: 'Last report',
+};
+
+// A spreadsheet evaluates a formula, and converts text such as "007", "TRUE" or "Mar 4".
+const CONVERTED_CELL_PATTERN =
+  /^\s*(?:[=+\-@#]|[^a-df-z]*\d[^a-df-z]*(?:[ap]m)?$|(?:true|false)\s*$|[\d\s./-]*(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[\d\s,./-]*$)/i;
+
+// Devices write these texts, and a control character could rewrite the terminal's lines.
+const replaceControlCharacters = (text) => text.replace(/[\p{Cc}\p{Cf}]/gu, ' ');
+
+const formatRevision = ({ aircraftType, qrhVersion }) => `${aircraftType} QRH ${qrhVersion}`;
+
+function formatRequirement({ aircraftType, qrhVersion, currentListing }) {
+  if (!currentListing) return `no ${aircraftType} revision is in effect`;
+  const suffix = currentListing.qrhVersion === qrhVersion ? ' as published' : '';
+  return `${formatRevision(currentListing)}${suffix}`;
+}
+
+function describeDevice(report, revisions, now) {
+  const { isCurrent, packages } = assessDeviceReport(report, revisions, now);
+  return {
+    status: isCurrent ? 'current' : 'outdated',
+    device: report.deviceName,
+    installed: packages.map(formatRevision).join('; ') || 'no handbook',
+    required: packages
+      .filter((entry) => !entry.isCurrent)
+      .map(formatRequirement)
+      .join('; '),
+    app: `v${report.appVersion}`,
+    lastReport: `${new Date(report.reportedAt).toISOString().slice(0, 16).replace('T', ' ')} UTC`,
+  };
+}
+
+/** Returns one row for each device of each of the Auth users `members`, and one if it has none. */
+export function buildReportRows({ members, reports, revisions }, now) {
+  const devicesByUserId = new Map(members.map(({ uid }) => [uid, []]));
+  for (const report of reports) {
+    devicesByUserId.get(report.ownerId)?.push(describeDevice(report, revisions, now));
+  }
+
+  return members
+    .flatMap(({ uid, email = uid }) => {
+      const devices = devicesByUserId.get(uid);
+      const rows = devices.length > 0 ? devices : [{ status: 'never seen' }];
+      return rows.map((row) => ({ ...row, member: email }));
+    })
+    .sort(
+      (row, other) =>
+        STATUSES.indexOf(row.status) - STATUSES.indexOf(other.status) ||
+        row.member.localeCompare(other.member),
+    );
+}
+
+const listCells = (rows) =>
+  [COLUMN_TITLES, ...rows].map((row) =>
+    Object.keys(COLUMN_TITLES).map((key) => replaceControlCharacters(row[key] ?? '')),
+  );
+
+export function formatTable(rows) {
+  const cellRows = listCells(rows);
+  const widths = cellRows[0].map((_, index) =>
+    cellRows.reduce((width, cells) => Math.max(width, cells[index].length), 0),
+  );
+  return cellRows
+    .map((cells) => cells.map((cell, index) => cell.padEnd(widths[index])).join('  '))
+    .map((line) => line.trimEnd())
+    .join('\n');
+}
+
+/** The byte order mark makes Excel read UTF-8. A cell that it would convert gets an apostrophe. */
+export const formatCsv = (rows) =>
+  `\uFEFF${Papa.unparse(listCells(rows), { quotes: true, escapeFormulae: CONVERTED_CELL_PATTERN })}\r\n`;
+
+export const formatSummary = (rows) =>
+  STATUSES.map((status) => `${rows.filter((row) => row.status === status).length} ${status}`).join(
+    ', ',
+  );

@@ -1,0 +1,22 @@
+// Each function takes the whole state of format 1.
+import { selectHasListings, selectPublisher } from './serverSlice.js';
+
+/** Format 1 stored unknown listings as an empty list, which now means that all are withdrawn. */
+export const migrateServerState = (state) => ({
+  ...state.server,
+  listings: selectHasListings(state) ? state.server.listings : null,
+});
+
+/** Format 1 stored no `publisher`. A downloaded package is taken to be the signed-in airline's. */
+export function migratePackagesState(state) {
+  const { installed = [], downloaded = [] } = state.packages;
+  const { airlineId, airlineName } = state.server?.account ?? {};
+  const publisher = airlineId && airlineName ? selectPublisher(state) : null;
+  const addPublisher = (entry) => (entry.source === 'server' ? { ...entry, publisher } : entry);
+
+  return {
+    ...state.packages,
+    installed: installed.map(addPublisher),
+    downloaded: downloaded.map(addPublisher),
+  };
+}
