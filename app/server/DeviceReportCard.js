@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { formatUtcDateTime } from '../../domain/time/formatTime.js';
-import { selectDeviceName } from '../../store/peers/peersSlice.js';
+import { selectDeviceName } from '../../store/pairing/pairingSlice.js';
 import { selectReportedAt } from '../../store/server/serverSlice.js';
 
 export function DeviceReportCard({ airlineName }) {

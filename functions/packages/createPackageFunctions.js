@@ -15,7 +15,7 @@ export function createPackageFunctions({ firestore }) {
     if (!auth) throw createRefusal('unauthenticated', 'noLogin', 'The request has no ID token');
     const { airlineId } = auth.token;
     if (!airlineId)
-      throw createRefusal('permission-denied', 'noAirline', 'The user has no airlineId claim');
+      {throw createRefusal('permission-denied', 'noAirline', 'The user has no airlineId claim');}
 
     const packageId = data?.packageId;
     if (typeof packageId !== 'string' || !PACKAGE_ID_PATTERN.test(packageId)) {

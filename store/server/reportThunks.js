@@ -1,7 +1,7 @@
 import { listReportedPackages } from '../../domain/server/deviceReport.js';
 import packageManifest from '../../package.json' with { type: 'json' };
 import { selectInstalledPackages } from '../packages/packagesSlice.js';
-import { selectDeviceName } from '../peers/peersSlice.js';
+import { selectDeviceName } from '../pairing/pairingSlice.js';
 import { runRequest } from '../requests/runRequest.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
 import { REPORT_KEY } from './serverRequests.js';
