@@ -1,7 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TONES } from '../constants/colors.js';
-import { SPACING, TOUCH_TARGET_SIZE } from '../constants/layout.js';
+import { SPACING, TAP_GUARD_DURATION_MS, TOUCH_TARGET_SIZE } from '../constants/layout.js';
 import { useTheme } from '../context/ThemeProvider.js';
+import { useIsRecent } from '../hooks/useIsRecent.js';
 import { useRestartTapGuard } from '../hooks/useTapGuard.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -41,6 +42,12 @@ export function StatusStrip({
   );
 }
 
+/** Briefly takes the taps that were aimed at a topmost strip which has just disappeared. */
+export function RemovedStripShield() {
+  const isRecent = useIsRecent(null, TAP_GUARD_DURATION_MS);
+  return isRecent && <View collapsable={false} style={styles.shield} />;
+}
+
 const styles = StyleSheet.create({
   strip: {
     minHeight: TOUCH_TARGET_SIZE,
@@ -52,4 +59,10 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   message: { flex: 1 },
+  shield: {
+    position: 'absolute',
+    top: -TOUCH_TARGET_SIZE,
+    width: '100%',
+    height: TOUCH_TARGET_SIZE,
+  },
 });

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { StatusStrip } from '../../components/StatusStrip.js';
+import { RemovedStripShield, StatusStrip } from '../../components/StatusStrip.js';
 import { TapGuard } from '../../components/TapGuard.js';
 import { noticeDismissed, selectNotice } from '../../store/notices/noticeSlice.js';
 import { CHECKLIST_NOTICES } from '../checklist/notices.js';
@@ -45,7 +45,7 @@ export function NoticeStrip() {
     if (notice.undoAction) dispatch(notice.undoAction);
   }
 
-  if (!notice) return null;
+  if (!notice) return <RemovedStripShield />;
   return (
     <TapGuard changeKey={notice}>
       <StatusStrip

@@ -89,7 +89,7 @@ export const timer = {
     await pressKeys(page, '0645');
     await pressButton(page, 'Set start');
     await capture('holdover-start-later');
-    await pressButton(page, 'Cancel');
+    for (const label of ['Cancel', 'Close', 'Discard changes']) await pressButton(page, label);
     await setClock(page, '07:01:10');
     await capture('holdover-timer-amber');
     await openTab(page, 'SET');

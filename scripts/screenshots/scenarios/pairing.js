@@ -97,6 +97,7 @@ export const paired = {
     await pressButton(page, 'Forget');
     await capture('pairing-forget');
     await pressButton(page, 'Cancel');
+    await pressButton(page, 'Close');
 
     await pressButton(page, 'Back');
     await capture('pairing-checks-received');
