@@ -6,6 +6,7 @@ import {
   openTab,
   pressButton,
   pressKeys,
+  pressLocator,
   pressText,
 } from '../../../dev/automation/previewActions.js';
 import { HOUR_MS } from '../../../domain/time/units.js';
@@ -13,7 +14,7 @@ import { buildPackageZip } from '../../../test/support/buildPackageZip.js';
 import { createActionXml, createChecklistXml } from '../../../test/support/documentXml.js';
 
 const toggleSection = (page, title) => pressButton(page, new RegExp(`^${title}`));
-const checkItem = (page, name) => getRole(page, 'checkbox', name).click();
+const checkItem = (page, name) => pressLocator(getRole(page, 'checkbox', name));
 
 export const checklists = {
   async run({ page, capture }) {
@@ -31,10 +32,11 @@ export const checklists = {
     await capture('checklists-condition');
     await toggleSection(page, 'After start');
     await toggleSection(page, 'Takeoff CG');
-    await pressKeys(page, '2');
+    await pressKeys(page, '45');
     await checkItem(page, /^Pitch trim/);
     await capture('checklists-trim-out-of-range');
-    await pressKeys(page, '7.5');
+    await pressButton(page, 'Clear');
+    await pressKeys(page, '27.5');
     await capture('checklists-trim');
     await pressButton(page, 'Next sector');
     await capture('checklists-next-sector');
