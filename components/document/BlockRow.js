@@ -9,7 +9,7 @@ import { CalloutBlock } from './blocks/CalloutBlock.js';
 import { ConditionHeading } from './blocks/ConditionHeading.js';
 import { EcamBlock } from './blocks/EcamBlock.js';
 import { ImageBlock } from './blocks/ImageBlock.js';
-import { ListBlock } from './blocks/ListBlock.js';
+import { ListLine } from './blocks/ListLine.js';
 import { SectionHeading } from './blocks/SectionHeading.js';
 import { TableBlock } from './blocks/TableBlock.js';
 import { TextBlock } from './blocks/TextBlock.js';
@@ -26,7 +26,7 @@ const BLOCK_COMPONENTS = {
   actionBlock: ActionBlockHeading,
   condition: ConditionHeading,
   action: ActionRow,
-  list: ListBlock,
+  listLine: ListLine,
   tablePage: TableBlock,
   image: ImageBlock,
   trimCalculator: TrimCalculator,

@@ -1,16 +1,28 @@
 import { StyleSheet, Text } from 'react-native';
 import { FONT_FAMILIES } from '../../constants/typography.js';
 import { useTheme } from '../../context/ThemeProvider.js';
+import { groupSpansByLink } from '../../domain/qrh/documentContent.js';
 import { useTapGuard } from '../../hooks/useTapGuard.js';
 import { AppText } from '../AppText.js';
 import { HighlightedText } from './HighlightedText.js';
 import { useDocumentLink } from './useDocumentLink.js';
 
-function LinkSpan({ span }) {
+const renderSpans = (spans) =>
+  spans.map(({ text, bold }, index) =>
+    bold ? (
+      <Text key={index} style={styles.bold}>
+        <HighlightedText text={text} />
+      </Text>
+    ) : (
+      <HighlightedText key={index} text={text} />
+    ),
+  );
+
+function InlineLink({ documentIds, children }) {
   const { colors } = useTheme();
-  const openLink = useDocumentLink(span.documentIds);
+  const openLink = useDocumentLink(documentIds);
   const isGuarded = useTapGuard();
-  if (!openLink) return `${span.text} (not applicable)`;
+  if (!openLink) return <>{children} (not applicable)</>;
   return (
     <Text
       role="link"
@@ -18,24 +30,24 @@ function LinkSpan({ span }) {
       onPress={openLink}
       style={[styles.link, isGuarded && styles.guarded, { color: colors.primary }]}
     >
-      {span.text}
+      {children}
     </Text>
   );
-}
-
-function Span({ span }) {
-  if (span.documentIds) return <LinkSpan span={span} />;
-  const text = <HighlightedText text={span.text} />;
-  return span.bold ? <Text style={styles.bold}>{text}</Text> : text;
 }
 
 /** A paragraph of spans. Takes the props of AppText. */
 export function InlineContent({ content, ...textProps }) {
   return (
     <AppText {...textProps}>
-      {content.map((span, index) => (
-        <Span key={index} span={span} />
-      ))}
+      {groupSpansByLink(content).map(({ spans, documentIds }, index) =>
+        documentIds ? (
+          <InlineLink key={index} documentIds={documentIds}>
+            {renderSpans(spans)}
+          </InlineLink>
+        ) : (
+          renderSpans(spans)
+        ),
+      )}
     </AppText>
   );
 }

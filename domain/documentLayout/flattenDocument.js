@@ -1,3 +1,4 @@
+import { layOutList } from './layOutList.js';
 import { layOutTable } from './layOutTable.js';
 
 // Deeper frames would leave no width for the text on a phone.
@@ -13,6 +14,7 @@ function addFrame(rows, type) {
 function createBlockRows(block, key, collapsedSectionKeys) {
   const row = { key, block, frames: [] };
   const flattenChildren = () => listBlockRows(block.blocks, key, collapsedSectionKeys);
+  const createPartRow = (part, index) => ({ ...row, key: `${key}/${index}`, block: part });
 
   switch (block.type) {
     case 'section':
@@ -25,12 +27,10 @@ function createBlockRows(block, key, collapsedSectionKeys) {
       return block.title ? [row, ...flattenChildren()] : flattenChildren();
     case 'deferred':
       return flattenChildren();
+    case 'list':
+      return layOutList(block).map(createPartRow);
     case 'table':
-      return layOutTable(block).map((page, index) => ({
-        ...row,
-        key: `${key}/${index}`,
-        block: page,
-      }));
+      return layOutTable(block).map(createPartRow);
     default:
       return [row];
   }

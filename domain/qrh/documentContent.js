@@ -1,5 +1,18 @@
 export const joinSpans = (spans) => spans.reduce((text, span) => text + span.text, '');
 
+/** Groups `spans` as `{ spans, documentIds? }`, so that a link with bold text is one group. */
+export function groupSpansByLink(spans) {
+  const groups = [];
+  for (const span of spans) {
+    const lastGroup = groups.at(-1);
+    const isSameLink =
+      lastGroup && lastGroup.documentIds?.join(' ') === span.documentIds?.join(' ');
+    if (isSameLink) lastGroup.spans.push(span);
+    else groups.push({ spans: [span], documentIds: span.documentIds });
+  }
+  return groups;
+}
+
 /** Returns `blocks` and all their descendants, in reading order. */
 export function flattenBlocks(blocks) {
   const flatBlocks = [];
@@ -26,6 +39,7 @@ function getOwnLines(block) {
     case 'action':
       return formatAction(block);
     case 'table':
+    case 'tablePage':
       return [block.title, ...block.rows.map(formatRow)];
     default:
       return block.content
@@ -34,9 +48,10 @@ function getOwnLines(block) {
   }
 }
 
-/** Returns the text of each paragraph, heading, action, table row and caption of `document`. */
-export const listTextLines = (document) =>
-  flattenBlocks(document.blocks).flatMap(getOwnLines).filter(Boolean);
+/** Returns the text of each paragraph, heading, action, table row and caption, without children. */
+export const listOwnLines = (blocks) => blocks.flatMap(getOwnLines).filter(Boolean);
+
+export const listTextLines = (document) => listOwnLines(flattenBlocks(document.blocks));
 
 export const listEcamTexts = (document) =>
   flattenBlocks(document.blocks)

@@ -1,47 +1,34 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '../../../constants/layout.js';
+import { TEXT_VARIANTS } from '../../../constants/typography.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
+import { fitTable } from '../../../domain/documentLayout/fitTable.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { AppText } from '../../AppText.js';
 import { Icon } from '../../Icon.js';
+import { CellSheet } from '../table/CellSheet.js';
+import { TableGrid } from '../table/TableGrid.js';
 import { useCaptionScale } from '../useCaptionScale.js';
-import { CELL_PADDING, TableRow } from './TableRow.js';
 
-// Just over a Rubik digit at the caption size, so that a figure never breaks across lines.
-const CHARACTER_WIDTH = 9.2;
-const MAX_PINNED_WIDTH_SHARE = 0.45;
-const FADE_WIDTH = 40;
-
-function calculateColumnEdges(columns, availableWidth, scale) {
-  const getMinWidth = (column) => column.minWidth * CHARACTER_WIDTH * scale + 2 * CELL_PADDING;
-  const sumColumns = (getValue) => columns.reduce((total, column) => total + getValue(column), 0);
-  const spareWidth = Math.max(0, availableWidth - sumColumns(getMinWidth));
-  const growthFactor = spareWidth / sumColumns((column) => column.preferredWidth);
-
-  const edges = [0];
-  for (const column of columns) {
-    edges.push(edges.at(-1) + getMinWidth(column) + column.preferredWidth * growthFactor);
-  }
-  return edges;
-}
+// The padding of the list and the card, and the frame. Only an estimate until the first layout.
+const USUAL_MARGIN = 4 * SPACING.lg + 2;
 
 export function TableBlock({ block }) {
   const { colors } = useTheme();
-  const scale = useCaptionScale();
-  const [availableWidth, setAvailableWidth] = useState(0);
-  const [scrollX] = useState(() => new Animated.Value(0));
+  const cellSheet = useSheet();
+  const windowWidth = useWindowDimensions().width;
+  const [tableWidth, setTableWidth] = useState(windowWidth - USUAL_MARGIN);
+  const layout = fitTable(
+    block,
+    tableWidth,
+    Math.ceil(TEXT_VARIANTS.caption.fontSize * useCaptionScale()),
+  );
 
-  const columnEdges = calculateColumnEdges(block.columns, availableWidth, scale);
-  const maxScrollX = columnEdges.at(-1) - availableWidth;
-  const isScrollable = availableWidth > 0 && maxScrollX > 1;
-  const pinsFirstColumn = isScrollable && columnEdges[1] < availableWidth * MAX_PINNED_WIDTH_SHARE;
-  // The fade keeps a figure that the edge cuts from being read as complete.
-  const fadeOpacity = scrollX.interpolate({
-    inputRange: [maxScrollX - CELL_PADDING, maxScrollX],
-    outputRange: [1, 0],
-    extrapolate: 'clamp',
-  });
+  // A hidden screen has no width.
+  function handleLayout({ nativeEvent }) {
+    if (nativeEvent.layout.width > 0) setTableWidth(nativeEvent.layout.width);
+  }
 
   return (
     <View style={styles.table}>
@@ -51,46 +38,20 @@ export function TableBlock({ block }) {
         </AppText>
       )}
       <View style={[styles.frame, { borderColor: colors.border }]}>
-        <Animated.ScrollView
-          horizontal
-          persistentScrollbar
-          bounces={false}
-          scrollEventThrottle={1}
-          onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-            useNativeDriver: true,
-          })}
-          onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
-        >
-          <View>
-            {block.rows.map((row, index) => (
-              <TableRow
-                key={index}
-                row={row}
-                isFirst={index === 0}
-                columnEdges={columnEdges}
-                scrollX={pinsFirstColumn && scrollX}
-              />
-            ))}
-          </View>
-        </Animated.ScrollView>
-        {isScrollable && (
-          <Animated.View style={[styles.fade, { opacity: fadeOpacity }]}>
-            <LinearGradient
-              colors={[`${colors.surface}00`, colors.surface]}
-              start={[0, 0]}
-              end={[1, 0]}
-              style={StyleSheet.absoluteFill}
-            />
-          </Animated.View>
-        )}
+        <View onLayout={handleLayout}>
+          <TableGrid page={block} layout={layout} onPressCell={cellSheet.open} />
+        </View>
       </View>
-      {isScrollable && (
+      {layout.snapOffsets.length > 1 && (
         <View style={styles.scrollHint}>
           <AppText variant="small" color="primary" style={styles.scrollHintText}>
             Scroll sideways for more
           </AppText>
           <Icon name="swap-horizontal" size={16} color="primary" />
         </View>
+      )}
+      {cellSheet.isOpen && (
+        <CellSheet page={block} {...cellSheet.value} onClose={cellSheet.close} />
       )}
     </View>
   );
@@ -99,14 +60,6 @@ export function TableBlock({ block }) {
 const styles = StyleSheet.create({
   table: { gap: 6, paddingVertical: SPACING.sm },
   frame: { borderWidth: 1, borderRadius: RADIUS.control, overflow: 'hidden' },
-  fade: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    width: FADE_WIDTH,
-    pointerEvents: 'none',
-  },
   scrollHint: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -78,10 +78,29 @@ test.each([
   expect(await screen.findByText('LATE AIRCRAFT')).toBeOnTheScreen();
 });
 
-test('a link without an applicable target is marked and is not pressable', async () => {
-  await renderBlocks('<text><link documentIds="early">TARGET</link></text>');
+test('a tapped table cell shows again with its headings', async () => {
+  await renderBlocks(`<table>
+    <row header="true"><cell>Weight</cell><cell>Dry</cell></row>
+    <row><cell>50 t</cell><cell>1,570</cell></row>
+  </table>`);
 
-  expect(await screen.findByText('TARGET (not applicable)')).toBeOnTheScreen();
+  await pressButton('1,570');
+
+  for (const text of ['Weight', '50 t', 'Dry', '1,570']) {
+    expect(screen.getAllByText(text, { includeHiddenElements: true })).toHaveLength(2);
+  }
+});
+
+test('a long list renders only the lines near the screen', async () => {
+  await renderBlocks(`<list>${'<item>Line</item>'.repeat(500)}</list>`);
+
+  expect(screen.getAllByText('Line').length).toBeLessThan(100);
+});
+
+test('a link without an applicable target is marked once and is not pressable', async () => {
+  await renderBlocks('<text><link documentIds="early">THE <b>TARGET</b></link></text>');
+
+  expect(await screen.findByText('THE TARGET (not applicable)')).toBeOnTheScreen();
   expect(screen.queryByRole('link')).toBeNull();
 });
 
