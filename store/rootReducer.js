@@ -18,6 +18,7 @@ import { radioSlice } from './pairing/radioSlice.js';
 import { damagedDataSlice } from './persistence/damagedDataSlice.js';
 import { persistenceSlice } from './persistence/persistenceSlice.js';
 import { requestsSlice } from './requests/requestsSlice.js';
+import { recentDocumentsSlice } from './search/recentDocumentsSlice.js';
 import { serverSlice } from './server/serverSlice.js';
 import { settingsSlice } from './settings/settingsSlice.js';
 import { shareSlice } from './share/shareSlice.js';
@@ -43,6 +44,7 @@ export const rootReducer = combineSlices(
   pairingSlice,
   persistenceSlice,
   radioSlice,
+  recentDocumentsSlice,
   requestsSlice,
   serverSlice,
   settingsSlice,

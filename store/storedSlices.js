@@ -15,6 +15,7 @@ import { holdoverSchema } from './holdover/holdoverSlice.js';
 import { packagesSchema } from './packages/packagesSlice.js';
 import { pairingSchema } from './pairing/pairingSlice.js';
 import { damagedDataSchema } from './persistence/damagedDataSlice.js';
+import { recentDocumentsSchema } from './search/recentDocumentsSlice.js';
 import { migratePackagesState, migrateServerState } from './server/serverMigrations.js';
 import { serverSchema } from './server/serverSlice.js';
 import { settingsSchema } from './settings/settingsSlice.js';
@@ -92,6 +93,11 @@ export const STORED_SLICES = {
     feature: 'pairing',
     usesPreviousSave: true,
     fromFormat1: ({ peers: { receivedItemIds, ...pairing } }) => pairing,
+  },
+  recentDocuments: {
+    schema: recentDocumentsSchema,
+    feature: 'settings',
+    usesPreviousSave: true,
   },
   server: {
     schema: serverSchema,

@@ -6,6 +6,7 @@ import { SingleDocument } from '../../components/document/SingleDocument.js';
 import { HandbookScreen } from '../../components/HandbookScreen.js';
 import { SidebarLayout } from '../../components/Sidebar.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useRecordView } from '../../hooks/useRecordView.js';
 import {
   selectHandbookKey,
   useGetEmergencyIndexQuery,
@@ -33,6 +34,7 @@ function EmergencyProcedures({ interruptedDocumentId }) {
       id === selection.documentId || emergencyType === selection.emergencyType,
   );
   useEvacuationShortcut(openSummary);
+  useRecordView(selection.documentId);
 
   useEffect(() => {
     summaries

@@ -11,7 +11,6 @@ import { CategoriesScreen } from '../procedures/CategoriesScreen.js';
 import { CategoryScreen } from '../procedures/CategoryScreen.js';
 import { DocumentScreen } from '../procedures/DocumentScreen.js';
 import { ManualScreen } from '../procedures/ManualScreen.js';
-import { SearchScreen } from '../search/SearchScreen.js';
 import { ErrorLogScreen } from '../settings/ErrorLogScreen.js';
 import { SettingsScreen } from '../settings/SettingsScreen.js';
 import { TabOrderScreen } from '../settings/TabOrderScreen.js';
@@ -38,7 +37,7 @@ export const DETAIL_SCREENS = {
   Document: DocumentScreen,
   ErrorLog: ErrorLogScreen,
   Packages: PackagesScreen,
-  Search: SearchScreen,
+  Search: createLazyComponent(() => require('../search/SearchScreen.js').SearchScreen),
   TabOrder: TabOrderScreen,
   CrewRest: CrewRestScreen,
   DutyTotals: DutyTotalsScreen,

@@ -6,6 +6,7 @@ import { HandbookScreen } from '../../components/HandbookScreen.js';
 import { CentredColumn } from '../../components/ScreenBody.js';
 import { findLinkTarget } from '../../domain/qrh/applicability.js';
 import { useCatalog } from '../../hooks/useHandbook.js';
+import { useRecordView } from '../../hooks/useRecordView.js';
 import { StaleChecksBanner } from '../checklist/StaleChecksBanner.js';
 
 /** The target of a link or search result: the first of `documentIds` that applies to the MSN. */
@@ -14,8 +15,9 @@ export function DocumentScreen({ route }) {
   const catalogQuery = useCatalog();
   const catalog = catalogQuery.currentData;
   const summary = catalog && findLinkTarget(documentIds, catalog.documents);
+  useRecordView(summary?.id);
   // A document that opens at a step has its own header out of view.
-  const title = initialItemId ? summary?.title : summary?.category;
+  const title = initialItemId || highlightQuery ? summary?.title : summary?.category;
 
   return (
     <HandbookScreen title={title ?? 'Handbook'}>

@@ -3,6 +3,7 @@ import { DocumentList } from '../../components/document/DocumentList.js';
 import { NoDocumentsView } from '../../components/document/NoDocumentsView.js';
 import { QueryFallback } from '../../components/document/QueryFallback.js';
 import { useTabDocuments } from '../../hooks/useHandbook.js';
+import { useRecordView } from '../../hooks/useRecordView.js';
 import { useToggleList } from '../../hooks/useToggleList.js';
 import { selectCurrentStepId } from '../../store/checklist/currentStepsSlice.js';
 
@@ -13,6 +14,7 @@ function CollapsibleDocuments({ documents }) {
   const [expandedIds, toggleDocument] = useToggleList(() =>
     documents.filter(isInitiallyExpanded).map(({ id }) => id),
   );
+  useRecordView(expandedIds.at(-1));
   return (
     <DocumentList
       documents={documents}

@@ -1,60 +1,48 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
 import { AppText } from '../../components/AppText.js';
 import { HighlightedText } from '../../components/document/HighlightedText.js';
-import { SeverityIcon } from '../../components/document/SeverityIcon.js';
-import { Icon } from '../../components/Icon.js';
-import { Touchable } from '../../components/Touchable.js';
-import { SPACING } from '../../constants/layout.js';
-import { findBestMatch } from '../../domain/qrh/searchExcerpt.js';
+import { flattenBlocks } from '../../domain/qrh/documentContent.js';
+import { createExcerpt, findBestMatch } from '../../domain/qrh/searchExcerpt.js';
 import { useDocument } from '../../hooks/useHandbook.js';
+import { DocumentRow } from './DocumentRow.js';
 
-function MatchingLine({ fileName, query }) {
-  const { currentData: document } = useDocument(fileName);
-  const line = document && findBestMatch(document.blocks, query)?.line;
-  return line ? (
-    <AppText variant="caption">
-      <HighlightedText text={line} />
-    </AppText>
-  ) : null;
+function findMatchingLine(document, matchType, query) {
+  const blocks = flattenBlocks(document.blocks);
+  if (matchType === 'body') return findBestMatch(blocks, query)?.line;
+  // After a typo, no reference holds the query as it was typed.
+  const ecamBlocks = blocks.filter(({ type }) => type === 'ecamRef');
+  return findBestMatch(ecamBlocks, query)?.line ?? ecamBlocks[0].text;
 }
 
-export function SearchResultRow({ summary, matchType, query }) {
-  const navigation = useNavigation();
-  const highlightQuery = matchType === 'body' ? query : '';
+function RowWithExcerpt({ summary, matchType, query, children }) {
+  const { currentData: document } = useDocument(summary.fileName);
+  const line = useMemo(
+    () => document && findMatchingLine(document, matchType, query),
+    [document, matchType, query],
+  );
 
   return (
-    <Touchable
-      role="link"
-      onPress={() => navigation.push('Document', { documentIds: [summary.id], highlightQuery })}
-      style={styles.row}
-    >
-      {summary.severity ? (
-        <SeverityIcon severity={summary.severity} />
-      ) : (
-        <Icon name="document-text-outline" size={22} />
+    <DocumentRow summary={summary} highlightQuery={matchType === 'body' ? query : line}>
+      {line && (
+        <AppText variant="caption">
+          <HighlightedText text={createExcerpt(line, query)} />
+        </AppText>
       )}
-      <View style={styles.texts}>
-        <AppText weight="medium">
-          <HighlightedText text={summary.title} />
-        </AppText>
-        <AppText variant="small" color="textSecondary">
-          {summary.tab} · {summary.category}
-        </AppText>
-        {matchType !== 'title' && <MatchingLine fileName={summary.fileName} query={query} />}
-      </View>
-      <Icon name="chevron-forward" />
-    </Touchable>
+      {children}
+    </DocumentRow>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  texts: { flex: 1, gap: 2 },
-});
+/** `result` is one of searchDocuments. */
+export function SearchResultRow({ summary, result: { matchType, missingTerm }, query }) {
+  const Row = ['ecam', 'body'].includes(matchType) ? RowWithExcerpt : DocumentRow;
+  return (
+    <Row summary={summary} matchType={matchType} query={query}>
+      {missingTerm && (
+        <AppText variant="caption" color="textSecondary">
+          Found without “{missingTerm}”
+        </AppText>
+      )}
+    </Row>
+  );
+}

@@ -14,6 +14,7 @@ import { useCatalog } from '../../hooks/useHandbook.js';
 import { selectHandbookKey } from '../../store/handbook/handbookApi.js';
 import { useGetSearchEntriesQuery } from '../../store/search/searchApi.js';
 import { SearchResultRow } from './SearchResultRow.js';
+import { SearchSuggestions } from './SearchSuggestions.js';
 
 // The entries are cached for each package and MSN, so every later search reuses this index.
 const getSearchIndex = weakMapMemoize(createSearchIndex);
@@ -27,35 +28,27 @@ export function SearchResults({ query }) {
     () => entries && searchDocuments(getSearchIndex(entries), query),
     [entries, query],
   );
+  const summariesById = useMemo(
+    () => new Map(catalog?.documents.map((summary) => [summary.id, summary])),
+    [catalog],
+  );
 
-  if (query === '') {
-    return (
-      <StatusView
-        icon="search-outline"
-        title="Find any procedure"
-        message="Type part of a title, an ECAM message or any words from the text."
-      />
-    );
-  }
   if (!catalog) return <QueryFallback query={catalogQuery} />;
   if (!results) return <QueryFallback query={entriesQuery} />;
+  if (query === '') return <SearchSuggestions entries={entries} summariesById={summariesById} />;
   if (results.length === 0) {
     return (
       <StatusView
         icon="search-outline"
         tone="neutral"
         title="No match"
-        message={`Nothing for this aircraft matches “${query}”. Try fewer words.`}
+        message={`Nothing for this aircraft matches “${query}”. Try other words.`}
       />
     );
   }
 
   const renderResult = (result) => (
-    <SearchResultRow
-      summary={catalog.documents.find(({ id }) => id === result.id)}
-      matchType={result.matchType}
-      query={query}
-    />
+    <SearchResultRow summary={summariesById.get(result.id)} result={result} query={query} />
   );
 
   return (
@@ -64,7 +57,7 @@ export function SearchResults({ query }) {
         query={query}
         data={results}
         renderRow={renderResult}
-        keyExtractor={({ id }) => id}
+        keyboardDismissMode="on-drag"
         ListHeaderComponent={
           <SectionLabel style={styles.count}>{formatCount(results.length, 'result')}</SectionLabel>
         }

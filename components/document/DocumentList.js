@@ -19,6 +19,7 @@ import { SectionHeader } from './checklist/SectionHeader.js';
 import { EndMarker } from './EndMarker.js';
 import { ProcedureHeader } from './ProcedureHeader.js';
 import { useDocumentScroll } from './useDocumentScroll.js';
+import { useMatchRowIndex } from './useMatchRowIndex.js';
 
 const END_LABELS = { OPS: 'End of data', OEB: 'End of bulletin' };
 const DRAW_DISTANCE = 400;
@@ -51,6 +52,7 @@ export function DocumentList({
     [documents, expandedIds, collapsedSectionKeys],
   );
   const { scrolledDocument, jumpCount, listProps } = useDocumentScroll(rows, scrollRequest);
+  const matchRowIndex = useMatchRowIndex(rows);
 
   function renderRow(row) {
     const { document } = row;
@@ -104,7 +106,9 @@ export function DocumentList({
             )}
             keyExtractor={getRowKey}
             getItemType={getRowType}
-            initialScrollIndex={initialItemId && findContextRowIndex(rows, initialItemId)}
+            initialScrollIndex={
+              initialItemId ? findContextRowIndex(rows, initialItemId) : matchRowIndex
+            }
             drawDistance={DRAW_DISTANCE}
             contentContainerStyle={styles.list}
           />

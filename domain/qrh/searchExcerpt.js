@@ -1,9 +1,12 @@
-import { listTextLines } from './documentContent.js';
+import { listOwnLines } from './documentContent.js';
 import { parseQuery } from './searchQuery.js';
 import { normalizeText } from './searchText.js';
 
 const MAX_EXCERPT_LENGTH = 160;
 const EXCERPT_LEAD_LENGTH = 40;
+// Punctuation that can stand inside a word or a figure.
+const JOINERS = "-/.,'’‐";
+const DIGIT_SEPARATOR_PATTERN = /(?<=\d)[.,](?=\d)/g;
 
 /** Returns the terms to look for in a text. Filler words count only when there is nothing else. */
 function listKeyTerms(query) {
@@ -26,7 +29,7 @@ function scoreLine(line, terms, phrase) {
   return score;
 }
 
-/** Returns `{ line, blockIndex }` of the first line in `blocks` that best matches, or null. */
+/** Returns `{ line, blockIndex }` of the first line in the flat `blocks` that best matches, or null. */
 export function findBestMatch(blocks, query) {
   const terms = listKeyTerms(query);
   if (terms.length === 0) return null;
@@ -34,7 +37,7 @@ export function findBestMatch(blocks, query) {
   let bestMatch = null;
   let bestScore = 0;
   blocks.forEach((block, blockIndex) => {
-    for (const line of listTextLines({ blocks: [block] })) {
+    for (const line of listOwnLines([block])) {
       const score = scoreLine(line, terms, phrase);
       if (score > bestScore) [bestMatch, bestScore] = [{ line, blockIndex }, score];
     }
@@ -49,7 +52,10 @@ function foldCharacters(characters) {
   let foldedText = '';
   characters.forEach((character, index) => {
     if (!foldedByCharacter.has(character)) {
-      foldedByCharacter.set(character, character.trim() === '' ? ' ' : normalizeText(character));
+      foldedByCharacter.set(
+        character,
+        JOINERS.includes(character) ? '' : normalizeText(character) || ' ',
+      );
     }
     foldedText += foldedByCharacter.get(character);
     while (characterIndexes.length < foldedText.length) characterIndexes.push(index);
@@ -57,11 +63,17 @@ function foldCharacters(characters) {
   return { foldedText, characterIndexes };
 }
 
-/** Prefers occurrences at a word start, so that "e" marks ENGINE once and not twice. */
+/**
+ * Prefers occurrences at a word start, so that "e" marks ENGINE once and not twice. A figure is
+ * marked whole or not at all, since a marked 570 in 1,570 could be read as the value.
+ */
 function findOccurrences(foldedText, { text, equivalents }) {
   // A term holds only letters or digits, so it needs no escaping.
-  const wholeWords = equivalents.map((word) => `\\b${word}\\b`);
-  const occurrences = [...foldedText.matchAll(new RegExp([text, ...wholeWords].join('|'), 'g'))];
+  const patterns = [
+    /^\d/.test(text) ? `(?<!\\d)${text}\\d*` : text,
+    ...equivalents.map((word) => `\\b${word}\\b`),
+  ];
+  const occurrences = [...foldedText.matchAll(new RegExp(patterns.join('|'), 'g'))];
   const wordStarts = occurrences.filter(
     ({ index }) => index === 0 || foldedText[index - 1] === ' ',
   );
@@ -74,7 +86,7 @@ export function splitByMatches(text, query) {
   const characters = text.match(/[^][\u0300-\u036f]*/g) ?? [];
   const { foldedText, characterIndexes } = foldCharacters(characters);
   const isMatchByIndex = Array(characters.length).fill(false);
-  for (const term of listKeyTerms(query)) {
+  for (const term of listKeyTerms(query.replace(DIGIT_SEPARATOR_PATTERN, ''))) {
     for (const { 0: occurrence, index } of findOccurrences(foldedText, term)) {
       const lastIndex = characterIndexes[index + occurrence.length - 1];
       isMatchByIndex.fill(true, characterIndexes[index], lastIndex + 1);

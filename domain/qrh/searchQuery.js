@@ -10,6 +10,8 @@ const FILLER_WORDS = new Set(
 
 // Without its punctuation, "T/O" or "T.O" would be the word "to".
 const TAKEOFF_PATTERN = /\bt[/.]o\b/gi;
+// Normalised text has "1 570" for 1,570.
+const THOUSANDS_PATTERN = /^(\d{1,3})(\d{3})$/;
 
 const countSingleCharacters = (terms) => terms.filter((term) => term.length === 1).length;
 
@@ -32,7 +34,9 @@ export const createTerm = (text) => ({
   text,
   wordStart: ` ${text}`,
   wholeWord: ` ${text} `,
-  equivalents: listEquivalents(text),
+  equivalents: THOUSANDS_PATTERN.test(text)
+    ? [text.replace(THOUSANDS_PATTERN, '$1 $2')]
+    : listEquivalents(text),
   isFiller: FILLER_WORDS.has(text),
 });
 

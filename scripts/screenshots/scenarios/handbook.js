@@ -1,5 +1,4 @@
 import {
-  getRole,
   getText,
   importZip,
   loadSampleHandbook,
@@ -9,11 +8,6 @@ import {
 } from '../../../dev/automation/previewActions.js';
 import { buildPackageZip } from '../../../test/support/buildPackageZip.js';
 import { createActionXml, createChecklistXml } from '../../../test/support/documentXml.js';
-
-async function searchHandbook(page, query) {
-  await pressButton(page, 'Search');
-  await getRole(page, 'textbox', 'Search procedures and ECAM').fill(query);
-}
 
 export const firstLaunch = {
   async run({ page, capture }) {
@@ -62,27 +56,6 @@ export const procedures = {
     await capture('operational-data');
     await openTab(page, 'CAB');
     await capture('custom-tab');
-  },
-};
-
-export const search = {
-  async run({ page, capture }) {
-    await loadSampleHandbook(page);
-    await searchHandbook(page, '');
-    await capture('search-empty');
-    await page.keyboard.type('eng fire');
-    await capture('search-results');
-    await page.keyboard.type(' zebra');
-    await capture('search-no-match');
-    await pressButton(page, 'Back');
-    await searchHandbook(page, 'landing distance');
-    await page.getByRole('link').first().click();
-    await capture('document-table');
-    await searchHandbook(page, 'exits');
-    await getRole(page, 'link', /exits.*CAB ·/i).click();
-    await capture('document-illustration');
-    await pressButton(page, /^Enlarge/);
-    await capture('document-illustration-full-screen');
   },
 };
 

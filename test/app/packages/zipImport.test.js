@@ -71,6 +71,15 @@ test('an invalid package gives the reason and keeps the prior data', async () =>
   await expectVersionInUse('1');
 });
 
+test('an invalid package lists each further defect with its file and line', async () => {
+  const documents = [createEvacuationXml('<step/>\n<note/>')];
+
+  await importFile(await renderInstalledApp(), await buildZip({ documents }));
+
+  expect(screen.getByText('documents/0.xml, line 2')).toBeOnTheScreen();
+  expect(screen.getByText('<note> is empty')).toBeOnTheScreen();
+});
+
 test('an oversized file is refused before it is read', async () => {
   const app = await renderInstalledApp();
   const readBytes = jest.fn();

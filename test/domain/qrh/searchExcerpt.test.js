@@ -32,6 +32,8 @@ describe('splitByMatches', () => {
     ['ENG 1(2)', 'eng2', '[ENG] 1([2])'],
     ['Landing distance', 'ldg dist', '[Landing] [dist]ance'],
     ['Lower the gear', 'the l/g', 'Lower the [gear]'],
+    ['1,570 or 570', '570', '1,570 or [570]'],
+    ['122 kt, 2,790 m', '2,790', '122 kt, [2,790] m'],
     ['ENGINE', '.*', 'ENGINE'],
   ])('marks %j for %j as %j', (text, query, expectedText) => {
     const markedSegments = splitByMatches(text, query).map((segment) =>

@@ -15,7 +15,7 @@ const DOCUMENTS = [
   ['Fires', 'Cabin fire in flight', 'Use the extinguisher.'],
   ['Forced landings', 'Ditching', 'Face the wind.'],
   ['Landing with a flat main tire', 'Procedure', 'Touch down on the good wheel.'],
-  ['Performance', 'Landing distance', 'Add a margin on a wet RWY.'],
+  ['Performance', 'Landing distance', 'Add 1,570 m on a wet RWY.'],
   ['Navigation', 'UNRELIABLE AIRSPEED', 'Set the amplifier.'],
   ['Limitations', 'Speed and wind limits', 'Gusts count.'],
   ['Systems', 'GEAR GRAVITY EXTENSION', 'Pull the handle.'],
@@ -51,6 +51,10 @@ test.each([
   ['wet runway', 'Landing distance'],
 ])('reads the abbreviations for %j', (query, expectedTitle) => {
   expect(listTitles(query)).toEqual([expectedTitle]);
+});
+
+test('finds a figure that is typed without its comma', () => {
+  expect(listTitles('1570')).toEqual(['Landing distance']);
 });
 
 test('ranks the typed word above its equivalent', () => {
