@@ -2,8 +2,6 @@ import { createLazyComponent } from '../../components/createLazyComponent.js';
 import { ChecklistsScreen } from '../checklist/ChecklistsScreen.js';
 import { CrewRestScreen } from '../crewRest/CrewRestScreen.js';
 import { EmergencyScreen } from '../emergency/EmergencyScreen.js';
-import { DutyScreen } from '../ftl/DutyScreen.js';
-import { DutyTotalsScreen } from '../ftl/totals/DutyTotalsScreen.js';
 import { AircraftPickerScreen } from '../packages/AircraftPickerScreen.js';
 import { PackagesScreen } from '../packages/PackagesScreen.js';
 import { PairingScreen } from '../pairing/PairingScreen.js';
@@ -12,7 +10,6 @@ import { CategoryScreen } from '../procedures/CategoryScreen.js';
 import { DocumentScreen } from '../procedures/DocumentScreen.js';
 import { ManualScreen } from '../procedures/ManualScreen.js';
 import { ErrorLogScreen } from '../settings/ErrorLogScreen.js';
-import { SettingsScreen } from '../settings/SettingsScreen.js';
 import { TabOrderScreen } from '../settings/TabOrderScreen.js';
 
 const TAB_SCREENS = {
@@ -21,10 +18,10 @@ const TAB_SCREENS = {
   SOP: ManualScreen,
   OEB: ManualScreen,
   ALT: createLazyComponent(() => require('../altitude/AltitudeScreen.js').AltitudeScreen),
-  FTL: DutyScreen,
+  FTL: createLazyComponent(() => require('../ftl/DutyScreen.js').DutyScreen),
   HOT: createLazyComponent(() => require('../entitlement/HoldoverTab.js').HoldoverTab),
   VER: createLazyComponent(() => require('../versions/VersionsScreen.js').VersionsScreen),
-  SET: SettingsScreen,
+  SET: createLazyComponent(() => require('../settings/SettingsScreen.js').SettingsScreen),
 };
 
 /** ABN, OPS and the airline's custom tabs share one screen. */
@@ -40,7 +37,9 @@ export const DETAIL_SCREENS = {
   Search: createLazyComponent(() => require('../search/SearchScreen.js').SearchScreen),
   TabOrder: TabOrderScreen,
   CrewRest: CrewRestScreen,
-  DutyTotals: DutyTotalsScreen,
+  DutyTotals: createLazyComponent(
+    () => require('../ftl/totals/DutyTotalsScreen.js').DutyTotalsScreen,
+  ),
   Pairing: PairingScreen,
   Server: createLazyComponent(() => require('../server/ServerScreen.js').ServerScreen),
   VersionRecord: createLazyComponent(

@@ -1,5 +1,5 @@
 // The table is large: nothing that launch evaluates may import this module.
-import { normalizeText } from '../qrh/searchText.js';
+import { splitTerms } from '../qrh/searchText.js';
 import { formatZoneCity } from '../time/timeZones.js';
 import airportTable from './airportTable.json' with { type: 'json' };
 
@@ -43,19 +43,22 @@ export function parseRoute(text) {
 
 const MAX_MATCH_COUNT = 8;
 
+const joinTerms = (text) => splitTerms(text).join(' ');
+
 /** The `airports` whose code or name, and the `timeZones` whose city, match `query`. */
 export function searchLocations(query) {
-  const words = ` ${normalizeText(query)}`;
+  const words = ` ${joinTerms(query)}`;
   searchIndex ??= [...new Set(getAirportsByCode().values())].map((airport) => ({
     airport,
-    name: ` ${normalizeText(airport.name)}`,
+    name: ` ${joinTerms(airport.name)} `,
   }));
-  const namedAirports = searchIndex
-    .filter(({ name }) => name.includes(words))
-    .map(({ airport }) => airport);
+  const listNamed = (text) =>
+    searchIndex.filter(({ name }) => name.includes(text)).map(({ airport }) => airport);
+  // Whole words rank before the starts of words.
+  const namedAirports = [...listNamed(`${words} `), ...listNamed(words)];
   const airports = new Set([findAirport(query.trim()), ...namedAirports].filter(Boolean));
   const timeZones = Object.keys(airportTable.rowsByTimeZone).filter((timeZone) =>
-    ` ${normalizeText(formatZoneCity(timeZone))}`.includes(words),
+    ` ${joinTerms(formatZoneCity(timeZone))}`.includes(words),
   );
   return {
     airports: [...airports].slice(0, MAX_MATCH_COUNT),

@@ -44,10 +44,12 @@ export function applyRoute(sectors, codes) {
 /** The changes that give `duty` these `sectors`. Its type follows them, and crew rest goes with the sector that carried it. */
 export function replaceSectors(duty, sectors) {
   const restSector = duty.sectors.find((sector) => sector.carriesCrewRest);
-  const losesRest = restSector && sectors.every(({ id }) => id !== restSector.id);
+  const type = sectors.every((sector) => sector.isPositioning) ? 'positioning' : 'flight';
+  const losesRest =
+    type !== 'flight' || (restSector && sectors.every(({ id }) => id !== restSector.id));
   return {
     sectors,
-    type: sectors.every((sector) => sector.isPositioning) ? 'positioning' : 'flight',
+    type,
     restPlan: losesRest ? { ...duty.restPlan, periods: [], cruiseTimer: null } : duty.restPlan,
   };
 }
@@ -62,7 +64,7 @@ export function changeDutyType(duty, type) {
     ...sector,
     isPositioning: type === 'positioning',
   }));
-  return { type, sectors, endAt: null, label: null };
+  return { ...replaceSectors(duty, sectors), endAt: null, label: null };
 }
 
 export const assignCrewRest = (sectors, sectorId) =>

@@ -7,6 +7,7 @@ import { calculateRestAfter } from './restAfterDuty.js';
 import { buildSplitDuty, MINIMUM_IN_FLIGHT_REST } from './rules/buildFdpInput.js';
 import { listCumulativeTotals } from './rules/cumulativeLimits.js';
 import { canJoin } from './rules/dutyPeriods.js';
+import { getRecoveryDueAt } from './rules/recoveryRest.js';
 
 /** The limit that `request` for `option` would give, or the code that rejects it. */
 function previewOption(input, option, request) {
@@ -31,18 +32,21 @@ function previewOptions(duty, input) {
   };
 }
 
-/** The cumulative limits that the duty keeps now, but would exceed by running to its FDP limit. */
-function listLimitsAtRisk({ duty, endAt, limitAt }, totals) {
+/** The other limits that the duty keeps now, but would exceed by running to its FDP limit. */
+function listLimitsAtRisk({ duty, endAt, limitAt }, totals, period) {
   const addedMinutes = getMinutesBetween(endAt, addMinutes(limitAt, duty.postFlightMinutes));
-  return totals
-    .filter(
-      ({ field, leftMinutes }) =>
-        field === 'dutyMinutes' && leftMinutes >= 0 && leftMinutes < addedMinutes,
-    )
+  return [
+    ...totals.filter(({ field }) => field === 'dutyMinutes'),
+    {
+      rule: 'recoveryRest',
+      leftMinutes: getMinutesBetween(endAt, getRecoveryDueAt(period.recovery)),
+    },
+  ]
+    .filter(({ leftMinutes }) => leftMinutes >= 0 && leftMinutes < addedMinutes)
     .map(({ rule }) => rule);
 }
 
-/** The findings of the next duty, and those of any later duty that only this one's delay causes. */
+/** The new findings of the next duty, and those of any later duty that this one's delay causes. */
 function listLaterFindings(roster, index) {
   const { duties, results, context } = roster;
   const duty = duties[index];
@@ -52,6 +56,10 @@ function listLaterFindings(roster, index) {
     ? evaluateRoster(duties.with(index, scheduledDuty), context.settings, roster).results
     : results;
 
+  // Each rest and FDP has its own finding; any other that both duties have has one cause.
+  const isShared = ({ rule }) =>
+    rule !== 'minimumRest' && rule !== 'fdp' && results[index].violations.includes(rule);
+
   return results.slice(index + 1).flatMap((result, offset) =>
     result.findings
       .map((finding) => ({
@@ -60,8 +68,7 @@ function listLaterFindings(roster, index) {
         isCausedByDelay: !scheduledResults[index + 1 + offset].violations.includes(finding.rule),
       }))
       .filter(
-        ({ finding, isCausedByDelay }) =>
-          finding.rule !== 'overlap' && (offset === 0 || isCausedByDelay),
+        ({ finding, isCausedByDelay }) => !isShared(finding) && (offset === 0 || isCausedByDelay),
       ),
   );
 }
@@ -89,7 +96,7 @@ export function evaluateDuty(roster, dutyId) {
     ...result,
     ...(result.limitAt !== null && {
       ...previewOptions(result.duty, input),
-      limitsAtRisk: listLimitsAtRisk(result, totals),
+      limitsAtRisk: listLimitsAtRisk(result, totals, period),
     }),
     input,
     fdp,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText.js';
 import { Banner } from '../../../components/Banner.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
@@ -80,6 +81,9 @@ export function LocationSheet({ title, onSelect, onClose }) {
         />
       )}
       <SheetRows>{locations.map(renderLocation)}</SheetRows>
+      <AppText variant="small" color="textSecondary">
+        Airports from airport-data-js by Aashish Vivekanand, CC BY 4.0
+      </AppText>
     </Sheet>
   );
 }

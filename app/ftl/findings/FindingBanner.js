@@ -76,10 +76,13 @@ export function FindingBanner({ finding, result, isShownDuty = false, note, acti
   const owner =
     result && !isShownDuty ? formatOwner(getZonedDate(result.startAt, clock.zone), today) : 'Your';
   const title = RULE_TEXTS[finding.rule].getTitle(finding, owner);
+  const formatReportTime = (instant) =>
+    clock.formatDay(instant) === clock.formatDay(result.startAt)
+      ? clock.formatTime(instant)
+      : clock.formatWeekdayTime(instant);
   const summary = joinTexts([
     note,
-    finding.earliestStartAt &&
-      `Earliest report ${clock.formatWeekdayTime(finding.earliestStartAt)}`,
+    finding.earliestStartAt && `Earliest report ${formatReportTime(finding.earliestStartAt)}`,
     finding.dueAt && `Due ${clock.formatWeekdayTime(finding.dueAt)}`,
   ]);
 

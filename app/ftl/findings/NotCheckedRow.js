@@ -57,7 +57,7 @@ function MissingInputAction({ missing, evaluation, onClose }) {
   if (code === 'openingBalances') {
     return renderLink('Enter opening balances', () => navigation.navigate('DutyTotals'));
   }
-  if (code === 'acclimatisation' && evaluation.acclimatisationState === 'D') {
+  if (code === 'acclimatisation' && evaluation?.acclimatisationState === 'D') {
     const acclimatisation = { type: 'local', timeZone: null, elapsedMinutes: null };
     return renderLink('I am acclimatised here', () =>
       dispatch(saveDuty({ ...evaluation.duty, acclimatisation })),
@@ -91,7 +91,7 @@ function NotCheckedSheet({ notChecked, evaluation, onClose }) {
         <AppText
           variant="caption"
           color="textSecondary"
-        >{`Needed for: ${items.map(getRuleName).join(' · ')}`}</AppText>
+        >{`Needed for: ${[...new Set(items.map(getRuleName))].join(' · ')}`}</AppText>
         <SheetRows>
           <MissingInputAction missing={missing} evaluation={evaluation} onClose={onClose} />
         </SheetRows>
@@ -111,7 +111,7 @@ function NotCheckedSheet({ notChecked, evaluation, onClose }) {
 /** Names the rules that lack data, and opens what to add. `evaluation` is that of the shown duty, if any. */
 export function NotCheckedRow({ notChecked, evaluation }) {
   const sheet = useSheet();
-  const otherCount = notChecked.length - 1;
+  const topics = new Set(notChecked.map(({ rule }) => RULE_TEXTS[rule].topic ?? 'rest'));
 
   return (
     <>
@@ -121,7 +121,7 @@ export function NotCheckedRow({ notChecked, evaluation }) {
           <Touchable accessibilityHint="Shows what to add" onPress={sheet.open} style={styles.row}>
             <Icon name="help-circle-outline" />
             <AppText variant="caption" color="textSecondary" style={styles.text}>
-              {`Not checked: ${getRuleName(notChecked[0])}${otherCount > 0 ? ` and ${otherCount} more` : ''}`}
+              {`Not checked: ${[...topics].join(', ')}`}
             </AppText>
             <Icon name="chevron-forward" />
           </Touchable>

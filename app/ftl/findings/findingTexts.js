@@ -6,7 +6,7 @@ export const CUMULATIVE_LIMIT_TEXTS = {
   duty14Days: { quantity: 'duty', period: '14 days' },
   duty28Days: { quantity: 'duty', period: '28 days' },
   flight28Days: { quantity: 'flight', period: '28 days' },
-  flightCalendarYear: { quantity: 'flight', period: 'the year' },
+  flightCalendarYear: { quantity: 'flight', period: 'this year' },
   flight12CalendarMonths: { quantity: 'flight', period: '12 months' },
 };
 
@@ -22,10 +22,11 @@ const LOCAL_NIGHT_READING =
 function createCumulativeTexts([rule, { quantity, period }]) {
   const hours = CUMULATIVE_LIMIT_MINUTES[rule] / 60;
   const texts = {
-    name: `${hours} h of ${quantity} in ${period}`,
-    getLabel: () => `Over ${hours} h`,
+    topic: 'totals',
+    name: `${hours}\u00a0h of ${quantity} in ${period}`,
+    getLabel: () => `${hours} h`,
     getTitle: (finding, owner) =>
-      `${owner} ${quantity} time is ${formatExcess(finding)} over ${hours} h in ${period}`,
+      `${owner} ${quantity} time is ${formatExcess(finding)} over ${hours}\u00a0h in ${period}`,
     rule: `At most ${hours} hours of ${quantity} time in ${period}.`,
     reading:
       'Days are calendar days at home base. Home standby counts a quarter, and reserve nothing.',
@@ -34,18 +35,23 @@ function createCumulativeTexts([rule, { quantity, period }]) {
 }
 
 /**
- * For each rule: its `name`, the `rule` in short, the `reading` where the regulation leaves a point
+ * For each rule: its `name`, its `topic` unless that is rest,
+ * the `rule` in short, the `reading` where the regulation leaves a point
  * open, and the pill label and title of a finding. `owner` is "Your" or, for example, "Tuesday’s".
  */
 export const RULE_TEXTS = {
   ...Object.fromEntries(Object.entries(CUMULATIVE_LIMIT_TEXTS).map(createCumulativeTexts)),
-  acclimatisation: { name: 'Acclimatisation' },
-  extensionCount: { name: 'Two extensions in 7 days' },
+  acclimatisation: { topic: 'acclimatisation', name: 'Acclimatisation' },
+  extensionCount: { topic: 'extensions', name: 'Two extensions in 7 days' },
   fdp: {
+    topic: 'FDP',
     name: 'Maximum FDP',
     getLabel: (finding) =>
       finding.isRestUnplanned ? 'Plan rest' : `FDP +${formatExcess(finding)}`,
-    getTitle: (finding, owner) => `${owner} FDP is ${formatExcess(finding)} too long`,
+    getTitle: (finding, owner) =>
+      finding.isRestUnplanned
+        ? `${owner} FDP needs its crew rest planned`
+        : `${owner} FDP is ${formatExcess(finding)} too long`,
     rule: 'The flight duty period ends at the last operated on-blocks. In-flight rest extends it only once the crew and their rest are entered.',
     reading:
       'Positioning or ground duty directly before the report starts the FDP. Without the time of the call, night standby counts in full.',
@@ -56,7 +62,7 @@ export const RULE_TEXTS = {
     rule: 'The tables end at 10 sectors, or 8 in an unknown state of acclimatisation. Positioning is no sector.',
   },
   standbyDuration: {
-    getLabel: (finding) => `Standby +${formatExcess(finding)}`,
+    getLabel: () => '16 h',
     getTitle: (finding, owner) => `${owner} standby is ${formatExcess(finding)} too long`,
     rule: 'Standby at home or in a hotel lasts at most 16 hours.',
   },
@@ -76,19 +82,19 @@ export const RULE_TEXTS = {
       'Rest is also due before standby. Reserve interrupts it, so the longest gap counts. The place of rest can be corrected on the duty before.',
   },
   reducedRestWithoutFrm: {
-    getLabel: () => 'Reduced rest',
+    getLabel: () => 'Reduced',
     getTitle: (_finding, owner) => `${owner} rest cannot be reduced`,
     rule: 'Rest can be reduced only under fatigue risk management, and never below 12:00 at home base or 10:00 away. If your operator has it, switch it on in SET.',
   },
   reducedRestCount: {
     name: 'Two reduced rests',
-    getLabel: () => 'Reduced rest',
+    getLabel: () => 'Reduced',
     getTitle: (_finding, owner) => `${owner} reduced rest is one too many`,
     rule: 'At most two reduced rests lie between two recovery rests.',
   },
   timeZoneRest: {
     name: 'Rest after a rotation',
-    getLabel: () => 'Local nights',
+    getLabel: () => 'Nights',
     getTitle: ({ nightCount, requiredNightCount }, owner) =>
       `${owner} rest has ${nightCount} of ${requiredNightCount} local nights`,
     rule: 'After a rotation with a time difference of 4:00 or more, the rest at home base holds 2 to 5 local nights.',
@@ -102,8 +108,8 @@ export const RULE_TEXTS = {
     reading: `Both rotations rest at least 4:00 from home base, the shorter way round, and one rest must hold all 3 nights. ${LOCAL_NIGHT_READING}`,
   },
   recoveryRest: {
-    name: 'Recovery rest',
-    getLabel: () => 'Recovery rest',
+    name: '168\u00a0h between recovery rests',
+    getLabel: () => '168 h',
     getTitle: (finding, owner) =>
       `${owner} duty ends ${formatExcess(finding)} after recovery rest is due`,
     rule: 'At most 168 hours lie between two rests of 36:00 with 2 local nights. Discretion cannot extend this.',
@@ -118,7 +124,7 @@ export const RULE_TEXTS = {
   },
   disruptiveTransition: {
     name: 'Late finish to early start',
-    getLabel: () => 'Local night',
+    getLabel: () => 'Night',
     getTitle: (_finding, owner) => `${owner} early start needs a local night before it`,
     rule: 'At home base, one local night lies between a late finish or night duty and an early start.',
     reading: `Other duties between the two flights change nothing. ${DISRUPTIVE_READING}`,
@@ -131,8 +137,9 @@ export const RULE_TEXTS = {
     reading: `The first rest of 36:00 with 2 local nights is the one judged. ${DISRUPTIVE_READING}`,
   },
   consecutiveNightSectors: {
+    topic: 'night duties',
     name: 'Consecutive night duties',
-    getLabel: () => 'Night sectors',
+    getLabel: () => 'Sectors',
     getTitle: ({ sectorCount }, owner) =>
       `${owner} consecutive nights include ${sectorCount} sectors`,
     rule: 'Each of two consecutive night duties has at most 4 sectors.',

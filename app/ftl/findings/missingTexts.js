@@ -37,6 +37,6 @@ export const MISSING_TEXTS = {
   }),
   dutyTimes: ({ dayText }) => ({
     title: `The duty times of ${dayText}`,
-    message: 'That day has only a total. Enter it as a duty with its times.',
+    message: 'That day has only a total. Enter it as a duty, and delete any total that you typed.',
   }),
 };

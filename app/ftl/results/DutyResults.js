@@ -48,7 +48,7 @@ export function DutyResults({ evaluation, onEditReport, onEditTime }) {
     return (
       <>
         {missingInput && <MissingInputCard evaluation={evaluation} onEditReport={onEditReport} />}
-        {duty.type !== 'flight' && <DutyEndCard evaluation={evaluation} />}
+        {!missingInput && !evaluation.fdp && <DutyEndCard evaluation={evaluation} />}
         <DutyFindings evaluation={evaluation} />
       </>
     );

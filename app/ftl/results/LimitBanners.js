@@ -23,7 +23,7 @@ export function LimitBanners({ evaluation }) {
       ))}
       {limitsAtRisk.length > 0 && (
         <Banner
-          title="A cumulative limit comes first"
+          title="Another limit comes first"
           message={`Running to the latest on-blocks would exceed ${limitsAtRisk.map((rule) => RULE_TEXTS[rule].name).join(' and ')}.`}
         />
       )}

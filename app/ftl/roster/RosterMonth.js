@@ -42,14 +42,16 @@ export function RosterMonth({ roster, month, today, clock, onChangeMonth, onNewD
     (total) => tightestTotals.includes(total) || (isTablet && TABLET_LIMITS.includes(total.rule)),
   );
 
-  const firstResult = days
+  const openResults = days
     .filter(({ date }) => !isCurrentMonth || date >= today)
-    .flatMap(({ results }) => results)
-    .find(({ findings }) => findings.length > 0);
+    .flatMap(({ results }) => results);
+  const firstResult = openResults.find(({ findings }) => findings.length > 0);
   const monthlyRest = checkMonthlyRest(roster, month);
-  const notChecked = [...totals, { rule: 'monthlyRest', missing: monthlyRest.missing }].filter(
-    ({ missing }) => missing,
-  );
+  const notChecked = [
+    ...openResults.flatMap((result) => result.notChecked),
+    { rule: 'monthlyRest', missing: monthlyRest.missing },
+    ...totals,
+  ].filter(({ missing }) => missing);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>

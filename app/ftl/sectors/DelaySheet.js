@@ -17,8 +17,10 @@ import { useDutyClocks } from '../useDutyClocks.js';
 import { useSectorTimeActions } from './useSectorTimeActions.js';
 
 const PRESET_MINUTES = [15, 30, 45, 60];
+// "55" is a delay in minutes, and "055" or "0055" a clock time.
+const MAX_MINUTE_DIGIT_COUNT = 2;
 
-/** Moves the expected time at `timeIndex` to a typed time, or by a preset. */
+/** Moves the expected time at `timeIndex` to a typed time, or by typed or preset minutes. */
 export function DelaySheet({ evaluation, timeIndex, onClose }) {
   return <Sheet {...useDelaySheetProps({ evaluation, timeIndex, onClose })} onClose={onClose} />;
 }
@@ -31,10 +33,12 @@ export function useDelaySheetProps({ evaluation, timeIndex, onClose }) {
 
   const currentAt = listSectorTimes(duty.sectors)[timeIndex];
   const minuteOfDay = parseClockDigits(digits);
-  const typedAt =
+  const isDuration = digits?.length > 0 && digits.length <= MAX_MINUTE_DIGIT_COUNT;
+  const clockAt =
     minuteOfDay === null
       ? null
       : resolveSectorTime(duty, { timeIndex, minuteOfDay, zone: clock.zone });
+  const typedAt = isDuration ? addMinutes(currentAt, Number(digits)) : clockAt;
   const timeName = isOnBlocksIndex(timeIndex) ? 'on-blocks' : 'off-blocks';
 
   function submitTime(instant) {
@@ -43,10 +47,11 @@ export function useDelaySheetProps({ evaluation, timeIndex, onClose }) {
   }
 
   function getHint() {
+    if (isDuration) return `${Number(digits)} min later: ${timeName} ${clock.formatTime(typedAt)}`;
     if (typedAt !== null) {
       return `${clock.formatEntryHint(typedAt)} · ${typedAt < currentAt ? '' : '+'}${formatDuration(getMinutesBetween(currentAt, typedAt))}`;
     }
-    if (minuteOfDay === null) return `New ${timeName}, ${clock.fullLabel}`;
+    if (minuteOfDay === null) return `New ${timeName} in ${clock.fullLabel}, or minutes of delay`;
     return `After ${clock.formatWeekdayTime(findPreviousTime(duty, timeIndex))}`;
   }
 

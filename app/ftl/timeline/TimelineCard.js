@@ -92,7 +92,7 @@ export function TimelineCard({ evaluation }) {
         )}
       </View>
       <View style={styles.legend}>
-        <LegendItem label={`Times ${fullLabel}`} />
+        <LegendItem label={fullLabel} />
         {woclIntervals.length > 0 && <LegendItem color="border" label="WOCL" />}
         {restIntervals.length > 0 && <LegendItem color="successGauge" label="Crew rest" />}
       </View>

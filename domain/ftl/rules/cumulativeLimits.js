@@ -43,7 +43,13 @@ const LIMITS = [
 
 function findMissing({ field, usesBalances }, range, ledger) {
   const missing = ledger.findMissing(field, range);
-  return usesBalances && missing === EARLIER_DUTIES ? { code: 'openingBalances' } : missing;
+  if (!missing || !usesBalances) return missing;
+  const earlierMonths = {
+    ...range,
+    lastDay: getMonthStart(range.lastDay, (monthIndex) => monthIndex) - 1,
+  };
+  const lacksBalance = ledger.findMissing(field, earlierMonths) === EARLIER_DUTIES;
+  return lacksBalance ? { code: 'openingBalances' } : missing;
 }
 
 /** For each limit, the highest total among the periods that contain `day`, later duties included. */

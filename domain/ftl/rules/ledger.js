@@ -39,8 +39,9 @@ function listLogbookRecords(records, loggedMinutesByDay) {
     for (const { minutes, utcDay, localDay } of flights) {
       const day = remainingMinutesByDay.get(utcDay) > 0 ? utcDay : localDay;
       const remainingMinutes = remainingMinutesByDay.get(day);
-      if (remainingMinutes > 0)
+      if (remainingMinutes > 0) {
         remainingMinutesByDay.set(day, Math.max(0, remainingMinutes - minutes));
+      }
     }
   }
   return [...remainingMinutesByDay].map(([day, flightMinutes]) => ({
@@ -76,11 +77,22 @@ function isCovered({ firstDay, lastDay }, orderedRanges) {
   return uncoveredDay > lastDay;
 }
 
+const mapMissingByDay = (records, field) =>
+  new Map(
+    records
+      .filter(({ missing }) => missing[field])
+      .map(({ day, missing }) => [day, missing[field]]),
+  );
+
 /** `totals` is from readTotals. A `field` is "dutyMinutes" or "flightMinutes". */
 export function createLedger(dutyRecords, { totals, knownFromDay }) {
   const ownRecords = dutyRecords.concat(totals.records);
   const records = ownRecords.concat(listLogbookRecords(ownRecords, totals.loggedMinutesByDay));
   const incompleteRecords = records.filter(({ missing }) => missing !== null);
+  const missingByField = {
+    dutyMinutes: mapMissingByDay(incompleteRecords, 'dutyMinutes'),
+    flightMinutes: mapMissingByDay(incompleteRecords, 'flightMinutes'),
+  };
   const days = records.map(({ day }) => day);
   const [minDay, maxDay] = [Math.min(...days), Math.max(...days)];
   const sumDutyMinutes = createRangeSum(records, 'dutyMinutes', minDay, maxDay);
@@ -113,14 +125,12 @@ export function createLedger(dutyRecords, { totals, knownFromDay }) {
       if (!isCovered({ firstDay, lastDay: Math.min(lastDay, knownFromDay - 1) }, statedRanges)) {
         return EARLIER_DUTIES;
       }
-      const record = incompleteRecords.findLast(
-        ({ day, missing }) =>
-          day >= firstDay &&
-          day <= lastDay &&
-          missing[field] &&
-          !isCovered({ firstDay: day, lastDay: day }, statedRanges),
-      );
-      return record?.missing[field] ?? null;
+      const missingByDay = missingByField[field];
+      for (let day = lastDay; day >= firstDay && missingByDay.size > 0; day -= 1) {
+        const missing = missingByDay.get(day);
+        if (missing && !isCovered({ firstDay: day, lastDay: day }, statedRanges)) return missing;
+      }
+      return null;
     },
   };
 }

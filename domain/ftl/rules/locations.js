@@ -14,11 +14,14 @@ export function findAirportZone(code, airportTimeZones) {
 
 /** `homeBase` is an airport code or an IANA zone. Returns null when its zone is unknown. */
 export function locateHomeBase(homeBase, airportTimeZones) {
-  const isZoneName = homeBase === 'UTC' || homeBase.includes('/');
-  const timeZone = isZoneName ? homeBase : findAirportZone(homeBase, airportTimeZones);
-  if (!isTimeZone(timeZone)) return null;
-  const code = isZoneName ? null : normaliseAirportCode(homeBase);
-  return { code, timeZone, isHome: true, missing: null };
+  const airportZone = findAirportZone(homeBase, airportTimeZones);
+  const home = {
+    code: airportZone && normaliseAirportCode(homeBase),
+    timeZone: airportZone ?? homeBase,
+    isHome: true,
+    missing: null,
+  };
+  return isTimeZone(home.timeZone) ? home : null;
 }
 
 /** Without both codes, any location on home base time counts as home base: its rest is longer. */
@@ -68,13 +71,12 @@ function locateDestination(entry, origin, context) {
 
 /** The `origin` and `destination` of `period`, and all `locations` that it touches. */
 export function locatePeriod(previous, { entries }, context) {
-  // Standby that names no location is where its call-out starts.
-  const namesOrigin = ({ duty }) => duty.sectors[0]?.from ?? duty.timeZone;
-  const origin = locateOrigin(
-    entries.find(namesOrigin) ?? entries[0],
-    previous.destination,
-    context,
-  );
+  // Standby and ground duty are at the airport from which their period leaves.
+  const originEntry =
+    entries.find(({ duty }) => duty.sectors[0]?.from) ??
+    entries.findLast(({ duty }) => duty.timeZone) ??
+    entries[0];
+  const origin = locateOrigin(originEntry, previous.destination, context);
 
   const locations = [origin];
   let destination = origin;

@@ -23,8 +23,10 @@ export function trackRecovery(previous, { rest, startAt, flightEntry, schedule }
   return recovery;
 }
 
+export const getRecoveryDueAt = ({ endAt }) => addMinutes(endAt, RULES.maxIntervalMinutes);
+
 export function checkRecoveryRest(_previous, { entries, recovery, missingEnd }) {
-  const dueAt = addMinutes(recovery.endAt, RULES.maxIntervalMinutes);
+  const dueAt = getRecoveryDueAt(recovery);
   return entries.map((entry) =>
     entry.endAt > dueAt
       ? reportFinding(entry, 'recoveryRest', {

@@ -113,7 +113,7 @@ export const nightDuty = createScenario(
 );
 
 export const delayedDuty = createScenario(
-  buildDutyState(buildViennaRoster(60, 13), VIENNA_SETTINGS),
+  buildDutyState(buildViennaRoster(44, 13), VIENNA_SETTINGS),
   '08:15-1',
   async ({ page, capture, captureSheet, pressTexts, scrollTo }) => {
     await pressButton(page, 'Sector 1 menu');

@@ -1,4 +1,4 @@
-import { findAirport, parseRoute } from '../../../domain/airports/airports.js';
+import { findAirport, parseRoute, searchLocations } from '../../../domain/airports/airports.js';
 import airportTable from '../../../domain/airports/airportTable.json' with { type: 'json' };
 import { isTimeZone } from '../../../domain/time/timeZones.js';
 
@@ -32,4 +32,17 @@ test('keeps a code that is not in the table', () => {
 
 test('names a word that is no airport code', () => {
   expect(parseRoute('VIE Paris').failure).toEqual({ code: 'airportCodeInvalid', word: 'Paris' });
+});
+
+test.each([
+  ['lszh', 'ZRH'],
+  ['Zürich ', 'ZRH'],
+  ['heathr', 'LHR'],
+  ['paris orly', 'ORY'],
+])('a search for %j lists %s first', (query, expectedCode) => {
+  expect(searchLocations(query).airports[0].iata).toBe(expectedCode);
+});
+
+test('a search finds a zone by its city', () => {
+  expect(searchLocations('new york').timeZones).toEqual(['America/New_York']);
 });

@@ -1,3 +1,4 @@
+import { addMonths, listDatesOfMonth } from '../../../../domain/ftl/calendarDates.js';
 import {
   buildDayTotal,
   buildDuty,
@@ -131,4 +132,21 @@ test('an earlier duty without sector times leaves the limits not checked', () =>
   expect(findMissingCode('flight28Days', [buildDuty({ day: -20 }), SHORT_FLIGHT])).toBe(
     'sectorTimes',
   );
+});
+
+test('with every earlier month entered, the 12 months ask only for the confirmation of the roster', () => {
+  const openingBalances = Array.from({ length: 12 }, (_, index) => addMonths('2026-01', index)).map(
+    (month) => ({
+      month,
+      lastDate: listDatesOfMonth(month).at(-1),
+      flightMinutes: 0,
+    }),
+  );
+
+  expect(
+    findMissingCode('flight12CalendarMonths', [SHORT_FLIGHT], {
+      openingBalances,
+      knownFromAt: null,
+    }),
+  ).toBe('earlierDuties');
 });

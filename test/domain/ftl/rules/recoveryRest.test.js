@@ -3,6 +3,7 @@ import { checkMonthlyRest } from '../../../../domain/ftl/rules/monthlyRest.js';
 import {
   buildDayTotal,
   buildDuty,
+  evaluateInRoster,
   findMissingCode,
   listViolations,
   ROSTER_SETTINGS,
@@ -58,4 +59,10 @@ describe('two rests of 2 local days in January', () => {
       missing: { code: 'earlierDuties' },
     });
   });
+});
+
+test('the 168 hours are at risk when they end before the FDP limit', () => {
+  const duties = [...listDays(-7, 7).map(buildShortDuty), buildDuty({ report: '07:00' })];
+
+  expect(evaluateInRoster(duties, {}, -1).limitsAtRisk).toEqual(['recoveryRest']);
 });
