@@ -1,23 +1,15 @@
-import {
-  buildRestState,
-  createNightDuty,
-  createPeriods,
-  parseUtc,
-} from '../../domain/crewRest/fixtures.js';
-import { createFakeServices } from '../../fakes/createFakeServices.js';
-import { renderAppWithoutData } from '../../support/renderApp.js';
+import { createFixtureServices } from '../../support/releasedStorage.js';
+import { renderApp } from '../../support/renderApp.js';
 
 jest.mock('../../../domain/airports/airportTable.json', () => {
   throw new Error('airportTable.json was loaded before FTL opened');
 });
 
-test('a stored duty restores its rest alarm without the airport table', async () => {
-  jest.setSystemTime(parseUtc('00:10'));
-  const services = createFakeServices();
-  services.notificationGateway.permission = 'granted';
-  const periods = createPeriods({ captain: { alarmOn: true } });
+test('a stored duty migrates and restores its rest alarms without the airport table', async () => {
+  jest.setSystemTime(Date.parse('2027-01-08T19:30Z'));
 
-  await renderAppWithoutData({ services, state: buildRestState(createNightDuty(), { periods }) });
+  const { services } = await renderApp({ services: createFixtureServices('storage-v1-full') });
 
-  expect(services.notificationGateway.entries.size).toBe(1);
+  const entries = await services.notificationGateway.listScheduled();
+  expect(entries.map(({ body }) => body)).toContain('Captain');
 });

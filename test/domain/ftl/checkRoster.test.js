@@ -68,7 +68,8 @@ test.each(['America/New_York', 'Australia/Lord_Howe'])(
   (timeZone) => {
     const script = `
     import { readFileSync } from 'node:fs';
-        console.log(JSON.stringify(JSON.parse(readFileSync(0, 'utf8')).map(checkRoster)));
+    import { checkRoster } from './domain/ftl/checkRoster.js';
+    console.log(JSON.stringify(JSON.parse(readFileSync(0, 'utf8')).map(checkRoster)));
   `;
 
     const output = execFileSync(
