@@ -1,4 +1,4 @@
-import { addDays } from '../../domain/ftl/calendarDates.js';
+import { addDays, LAST_DATE } from '../../domain/ftl/calendarDates.js';
 import { listRouteCodes } from '../../domain/ftl/editSectors.js';
 import { formatCount } from '../../domain/text/formatNumber.js';
 import { formatDate, formatDayAndMonth, formatWeekday } from '../../domain/time/formatTime.js';
@@ -33,6 +33,13 @@ export const formatDay = (instant) => `${formatWeekday(instant)} ${formatDayAndM
 /** "Tue 12 Jan 2027" for "2027-01-12" */
 export const formatCalendarDate = (date) =>
   `${formatWeekday(Date.parse(date))} ${formatDate(Date.parse(date))}`;
+
+/** "Tue 12 Jan", "Tue 12 Jan – Fri 15 Jan" or "Tue 12 Jan onwards" */
+export function formatDatePeriod({ firstDate, lastDate }) {
+  const firstText = formatDay(Date.parse(firstDate));
+  if (lastDate === LAST_DATE) return `${firstText} onwards`;
+  return lastDate === firstDate ? firstText : `${firstText} – ${formatDay(Date.parse(lastDate))}`;
+}
 
 /** "January 2027" for "2027-01" */
 export const formatMonth = (month) =>

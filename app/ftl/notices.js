@@ -8,6 +8,7 @@ export const FTL_NOTICES = {
   dutyCopied: ({ date }) => ({ message: `Copied to ${formatDate(Date.parse(date))}` }),
   dutyTimesRemoved: () => ({ message: 'Sector times removed' }),
   dayTotalDeleted: ({ date }) => ({ message: `${formatDate(Date.parse(date))} deleted` }),
+  rosterGapsClosed: () => ({ message: 'Those days now count as complete' }),
   sectorDeleted: ({ sectorNumber, hadRest }) => ({
     message: `Sector ${sectorNumber}${hadRest ? ', its crew rest and alarms' : ''} deleted`,
   }),

@@ -3,10 +3,18 @@
 import { getWallTime } from '../time/timeZones.js';
 import { DAY_MS } from '../time/units.js';
 
+/** The end of a period that has none. */
+export const LAST_DATE = '2199-12-31';
+
 export const getDayIndex = (instant, zone) => Math.floor(getWallTime(instant, zone) / DAY_MS);
 
 /** The day index of a date, or of the first day of a month. */
 export const parseDayIndex = (date) => Date.parse(date) / DAY_MS;
+
+export const parseDayRange = ({ firstDate, lastDate }) => ({
+  firstDay: parseDayIndex(firstDate),
+  lastDay: parseDayIndex(lastDate),
+});
 
 export const formatDayIndex = (dayIndex) => new Date(dayIndex * DAY_MS).toISOString().slice(0, 10);
 

@@ -10,6 +10,7 @@ import { addOutcomes, createResult } from './rules/dutyResults.js';
 import { createLedger, readTotals } from './rules/ledger.js';
 import { locateHomeBase } from './rules/locations.js';
 import { listRecordedDuties } from './rules/recordedDuties.js';
+import { describeGaps } from './rules/rosterGaps.js';
 
 function createContext(settings) {
   const {
@@ -18,6 +19,8 @@ function createContext(settings) {
     airportTimeZones = {},
     dayTotals = [],
     openingBalances = [],
+    rosterGaps = [],
+    logbookPeriods = [],
   } = settings;
   const home = homeBase && locateHomeBase(homeBase, airportTimeZones);
   if (!home) throw new FailureError('homeBaseUnknown', { homeBase });
@@ -31,7 +34,8 @@ function createContext(settings) {
     disruptiveScheduleType: settings.disruptiveScheduleType ?? 'either',
     knownFromAt: isKnown ? knownFromAt : Infinity,
     knownFromDay: isKnown ? getDayIndex(knownFromAt - 1, home.timeZone) + 1 : Infinity,
-    totals: readTotals({ dayTotals, openingBalances }),
+    gaps: describeGaps(rosterGaps, home.timeZone),
+    totals: readTotals({ dayTotals, openingBalances, logbookPeriods }),
     recordedDuties: listRecordedDuties(dayTotals, home.timeZone),
   };
 }
@@ -114,8 +118,8 @@ const createUndatedResult = (duty) => ({
  *
  * - `homeBase` is an airport code or an IANA zone.
  * - `knownFromAt`, optional, is the instant from which `duties` omit none.
- * - `disruptiveScheduleType`, `hasFrm`, `airportTimeZones`, `dayTotals` and `openingBalances` are
- *   optional; see rosterSchemas.js.
+ * - `disruptiveScheduleType`, `hasFrm`, `airportTimeZones`, `dayTotals`, `openingBalances`,
+ *   `rosterGaps` and `logbookPeriods` are optional; see rosterSchemas.js.
  *
  * A result has `findings`, their rule names as `violations`, the rules that are `notChecked`, and a
  * `status`: "red", "amber", "green", or null without a margin. That of a flight duty also has

@@ -9,8 +9,11 @@ function describeFreeDay({ periods, context }, startAt) {
   const index = periods.findLastIndex((period) => period.startAt < startAt);
   const [previous, next] = [periods[index], periods[index + 1]];
   const isRecovery = previous && next?.rest.missing === null && isRecoveryRest(next.rest);
+  const noonAt = startAt + DAY_MS / 2;
+  const isInGap = context.gaps.some((gap) => gap.startAt <= noonAt && noonAt < gap.endAt);
   return {
-    isKnown: Boolean(next) && (startAt >= context.knownFromAt || next.rest.missing === null),
+    isKnown:
+      Boolean(next) && ((startAt >= context.knownFromAt && !isInGap) || next.rest.missing === null),
     location: previous?.destination ?? context.home,
     recoveryMinutes: isRecovery && startAt - previous.endAt < DAY_MS ? next.rest.minutes : null,
   };

@@ -45,6 +45,9 @@ const openingBalanceSchema = object({
   flightMinutes: createIntegerSchema(0, MAX_MONTH_FLIGHT_MINUTES),
 });
 
+/** Ordered periods, each with both of its dates. */
+const periodsSchema = createListSchema(object({ firstDate: dateSchema, lastDate: dateSchema }));
+
 export const dutySettingsSchema = object({
   /** An airport code or an IANA zone. */
   homeBase: optionalTextSchema,
@@ -59,6 +62,10 @@ export const dutySettingsSchema = object({
   disruptiveScheduleType: createEnumSchema(['early', 'late', 'either']).default('either'),
   /** The user has confirmed that the roster omits no duty from this date on. */
   knownFromDate: createOptionalSchema(dateSchema),
+  /** Later days that an import has not covered, or on which it left an event unanswered. */
+  rosterGaps: periodsSchema,
+  /** The days whose flights are all in an imported logbook. */
+  logbookPeriods: periodsSchema,
   openingBalances: createListSchema(openingBalanceSchema),
   /** Zones that the user has given, by airport code. */
   airportTimeZones: createMapSchema(timeZoneSchema.required()),

@@ -1,7 +1,7 @@
 import { getDutyStartAt } from '../../domain/ftl/dutyTimes.js';
 import { noticeDismissed, noticeShown, selectNotice } from '../notices/noticeSlice.js';
 import { dutiesChanged, selectDuties } from './dutiesSlice.js';
-import { dutySettingsChanged } from './dutySettingsSlice.js';
+import { dutySettingsChanged, selectDutySettings } from './dutySettingsSlice.js';
 import { dutySelected, dutyViewChosen } from './dutyViewSlice.js';
 
 const selectDutyById = (state, dutyId) => selectDuties(state).findLast(({ id }) => id === dutyId);
@@ -43,6 +43,16 @@ export const chooseCrewType = (crewType) => (dispatch, getState) => {
     .map((duty) => ({ ...duty, crewType }));
   dispatch(dutySettingsChanged({ crewType }));
   dispatch(dutiesChanged({ saved }));
+};
+
+/** Records the user's word that no duty is missing in `gaps`. */
+export const closeRosterGaps = (gaps) => (dispatch, getState) => {
+  const { rosterGaps } = selectDutySettings(getState());
+  const staysOpen = ({ firstDate }) => gaps.every((gap) => gap.firstDate !== firstDate);
+  dispatch(dutySettingsChanged({ rosterGaps: rosterGaps.filter(staysOpen) }));
+  dispatch(
+    noticeShown({ code: 'rosterGapsClosed', undoAction: dutySettingsChanged({ rosterGaps }) }),
+  );
 };
 
 export const askForDutySetup = () => (dispatch) => {

@@ -19,7 +19,7 @@ export const selectHomeBase = createSelector(
 
 // A month is checked with the duties since January of the year before, which the 12-month limit
 // needs, and with the month after it.
-const getFirstCheckedMonth = (month) => `${Number(month.slice(0, 4)) - 1}-01`;
+export const getFirstCheckedMonth = (month) => `${Number(month.slice(0, 4)) - 1}-01`;
 
 /** Every input of checkRoster except `duties`, for a roster that starts in `firstMonth` or later. */
 export const selectRosterSettings = createSelector(

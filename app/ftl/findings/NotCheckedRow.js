@@ -13,7 +13,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../../constants/layout.js';
 import { getWallTime } from '../../../domain/time/timeZones.js';
 import { DAY_MS } from '../../../domain/time/units.js';
 import { useSheet } from '../../../hooks/useSheet.js';
-import { saveDuty, showDuty } from '../../../store/ftl/dutyThunks.js';
+import { closeRosterGaps, saveDuty, showDuty } from '../../../store/ftl/dutyThunks.js';
 import { selectHomeBase } from '../../../store/ftl/rosterSelectors.js';
 import { formatDay } from '../dutyText.js';
 import { AirportZoneRow } from '../entry/LocationSheet.js';
@@ -23,11 +23,14 @@ import { MISSING_TEXTS } from './missingTexts.js';
 
 const getRuleName = ({ rule }) => RULE_TEXTS[rule].name;
 
+export const formatTopics = (notChecked) =>
+  [...new Set(notChecked.map(({ rule }) => RULE_TEXTS[rule].topic ?? 'rest'))].join(', ');
+
 function groupByMissingInput(notChecked) {
   const groups = new Map();
   for (const item of notChecked) {
-    const { code, dutyId, airportCode } = item.missing;
-    const key = `${code} ${dutyId ?? airportCode}`;
+    const { code, dutyId, airportCode, firstDate } = item.missing;
+    const key = `${code} ${dutyId ?? airportCode ?? firstDate}`;
     groups.set(key, [...(groups.get(key) ?? []), item]);
   }
   return [...groups];
@@ -53,6 +56,9 @@ function MissingInputAction({ missing, evaluation, onClose }) {
   }
 
   if (code === 'earlierDuties') return <KnownFromRow />;
+  if (code === 'rosterGap') {
+    return renderLink('No duty is missing', () => dispatch(closeRosterGaps([missing])));
+  }
   if (code === 'airport') return <AirportZoneRow airportCode={airportCode} />;
   if (code === 'openingBalances') {
     return renderLink('Enter opening balances', () => navigation.navigate('DutyTotals'));
@@ -111,7 +117,6 @@ function NotCheckedSheet({ notChecked, evaluation, onClose }) {
 /** Names the rules that lack data, and opens what to add. `evaluation` is that of the shown duty, if any. */
 export function NotCheckedRow({ notChecked, evaluation }) {
   const sheet = useSheet();
-  const topics = new Set(notChecked.map(({ rule }) => RULE_TEXTS[rule].topic ?? 'rest'));
 
   return (
     <>
@@ -121,7 +126,7 @@ export function NotCheckedRow({ notChecked, evaluation }) {
           <Touchable accessibilityHint="Shows what to add" onPress={sheet.open} style={styles.row}>
             <Icon name="help-circle-outline" />
             <AppText variant="caption" color="textSecondary" style={styles.text}>
-              {`Not checked: ${[...topics].join(', ')}`}
+              {`Not checked: ${formatTopics(notChecked)}`}
             </AppText>
             <Icon name="chevron-forward" />
           </Touchable>

@@ -1,9 +1,15 @@
+import { formatDatePeriod } from '../dutyText.js';
+
 /** What to add for each code of a `missing` input. `dayText` names the duty or day concerned. */
 export const MISSING_TEXTS = {
   earlierDuties: () => ({
     title: 'Your earlier duties',
     message:
       'Add them to the roster, then give the date since which none is missing. The longest of these checks needs 28 days.',
+  }),
+  rosterGap: (gap) => ({
+    title: `Your duties of ${formatDatePeriod(gap)}`,
+    message: 'No import has confirmed them. Import or add what is missing.',
   }),
   laterDuties: () => ({ title: 'The rest of the month', message: 'Add its remaining duties.' }),
   acclimatisation: () => ({

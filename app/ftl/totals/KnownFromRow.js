@@ -2,6 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { formatDate } from '../../../domain/time/formatTime.js';
 import { dutySettingsChanged, selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
 import { selectHomeBase } from '../../../store/ftl/rosterSelectors.js';
+import { formatDatePeriod } from '../dutyText.js';
 import { DateSheet } from '../entry/DateSheet.js';
 import { SheetRow } from '../entry/SheetRow.js';
 import { useToday } from '../useToday.js';
@@ -9,19 +10,22 @@ import { useToday } from '../useToday.js';
 /** The date since which the roster omits no duty. Only then does a day without one count as rest. */
 export function KnownFromRow() {
   const dispatch = useDispatch();
-  const { knownFromDate } = useSelector(selectDutySettings);
+  const { knownFromDate, rosterGaps } = useSelector(selectDutySettings);
   const today = useToday(useSelector(selectHomeBase).timeZone);
 
   return (
     <SheetRow
       title="Roster complete since"
+      subtitle={rosterGaps.length > 0 && `Except ${rosterGaps.map(formatDatePeriod).join(', ')}`}
       value={knownFromDate ? formatDate(Date.parse(knownFromDate)) : 'Select'}
       renderSheet={(onClose) => (
         <DateSheet
           title="Roster complete since"
           message="From this date on, every duty is in your roster and the other days count as rest. Start on a day at home base."
           date={knownFromDate ?? today}
-          onSelect={(date) => dispatch(dutySettingsChanged({ knownFromDate: date }))}
+          onSelect={(date) =>
+            dispatch(dutySettingsChanged({ knownFromDate: date, rosterGaps: [] }))
+          }
           onClose={onClose}
         />
       )}

@@ -10,7 +10,7 @@ import { isDistantZone, lookUpAcclimatisation } from '../acclimatisation.js';
 import { calculateTimeZoneRest } from '../minimumRest.js';
 import { hasSectors } from '../sectors.js';
 import tables from '../tables.json' with { type: 'json' };
-import { EARLIER_DUTIES } from './outcomes.js';
+import { lacksDuties } from './outcomes.js';
 import { startsInOtherZone } from './restPeriods.js';
 
 const { elapsedBands } = tables.acclimatisation;
@@ -35,7 +35,7 @@ function applyRest(previous, period, { home }) {
       rest.minutes >= SETTLED_MINUTES && !isDistantZone(home.timeZone, origin.timeZone, startAt);
     track = isSettledAtHome ? createAssumedTrack(home.timeZone) : { ...track, needsAnswer: true };
   }
-  const hasUnknownDuties = rest.missing === EARLIER_DUTIES || rest.missing?.code === 'dutyTimes';
+  const hasUnknownDuties = lacksDuties(rest.missing) || rest.missing?.code === 'dutyTimes';
   if (hasUnknownDuties) track = { ...track, band: null, missing: ASSUMED };
   else if (rest.missing && track.leftAt !== null) track = { ...track, missing: rest.missing };
 

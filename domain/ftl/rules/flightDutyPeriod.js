@@ -8,6 +8,7 @@ import tables from '../tables.json' with { type: 'json' };
 import { buildFdpInput } from './buildFdpInput.js';
 import { describeMissing } from './dutyPeriods.js';
 import { EARLIER_DUTIES, reportFinding, reportNotChecked } from './outcomes.js';
+import { findGapMissing } from './rosterGaps.js';
 
 // ORO.FTL.205(d)(1).
 const EXTENSION_PERIOD_DAYS = 7;
@@ -62,14 +63,17 @@ export function checkMaximumFdp(_previous, { flightEntry, flight: { input, fdp, 
 }
 
 /** A limit is shown on these assumptions, so the result names them. */
-export function checkFdpAssumptions(_previous, period, { knownFromDay }) {
+export function checkFdpAssumptions(_previous, period, { knownFromDay, gaps }) {
   const { flightEntry, flight, acclimatisation } = period;
   if (!flight.fdp) return null;
-  const isCountUnknown =
-    flight.fdp.appliedOption === 'plannedExtension' && flight.firstExtensionDay < knownFromDay;
+  const firstDay = flight.firstExtensionDay;
+  const countedDays = { firstDay, lastDay: firstDay + EXTENSION_PERIOD_DAYS - 1 };
+  const missingDuties =
+    firstDay < knownFromDay ? EARLIER_DUTIES : findGapMissing(gaps, countedDays);
+  const isExtended = flight.fdp.appliedOption === 'plannedExtension';
   return [
     reportNotChecked(flightEntry, 'acclimatisation', acclimatisation.missing),
-    reportNotChecked(flightEntry, 'extensionCount', isCountUnknown && EARLIER_DUTIES),
+    reportNotChecked(flightEntry, 'extensionCount', isExtended && missingDuties),
   ];
 }
 

@@ -1,10 +1,10 @@
 // The duty and flight minutes of each day at home base, from duties, day totals, a logbook and
 // opening balances. A flight that is in several of them counts once.
-import { parseDayIndex } from '../calendarDates.js';
+import { parseDayIndex, parseDayRange } from '../calendarDates.js';
 import { EARLIER_DUTIES } from './outcomes.js';
 
 /** The parts of the ledger that do not depend on the duties. */
-export function readTotals({ dayTotals, openingBalances }) {
+export function readTotals({ dayTotals, openingBalances, logbookPeriods }) {
   const loggedMinutesByDay = new Map();
   const firstDayByDutyId = new Map();
   const records = [];
@@ -28,7 +28,12 @@ export function readTotals({ dayTotals, openingBalances }) {
     lastDay: parseDayIndex(lastDate),
     flightMinutes,
   }));
-  return { records, loggedMinutesByDay, balances };
+  return {
+    records,
+    loggedMinutesByDay,
+    balances,
+    logbookRanges: logbookPeriods.map(parseDayRange),
+  };
 }
 
 /** The logged flight time that `records` do not hold. A day without a record has no duty time. */
@@ -85,7 +90,7 @@ const mapMissingByDay = (records, field) =>
   );
 
 /** `totals` is from readTotals. A `field` is "dutyMinutes" or "flightMinutes". */
-export function createLedger(dutyRecords, { totals, knownFromDay }) {
+export function createLedger(dutyRecords, { totals, knownFromDay, gaps }) {
   const ownRecords = dutyRecords.concat(totals.records);
   const records = ownRecords.concat(listLogbookRecords(ownRecords, totals.loggedMinutesByDay));
   const incompleteRecords = records.filter(({ missing }) => missing !== null);
@@ -108,10 +113,7 @@ export function createLedger(dutyRecords, { totals, knownFromDay }) {
       sumRecordedFlightMinutes(range),
     );
 
-  const loggedDays = [...totals.loggedMinutesByDay.keys()];
-  const logbookRanges =
-    loggedDays.length > 0 ? [{ firstDay: loggedDays[0], lastDay: loggedDays.at(-1) }] : [];
-  const statedFlightRanges = [...totals.balances, ...logbookRanges].sort(
+  const statedFlightRanges = [...totals.balances, ...totals.logbookRanges].sort(
     (first, second) => first.firstDay - second.firstDay,
   );
 
@@ -125,6 +127,13 @@ export function createLedger(dutyRecords, { totals, knownFromDay }) {
       if (!isCovered({ firstDay, lastDay: Math.min(lastDay, knownFromDay - 1) }, statedRanges)) {
         return EARLIER_DUTIES;
       }
+      const isGapCovered = (gap) =>
+        isCovered(
+          { firstDay: Math.max(firstDay, gap.firstDay), lastDay: Math.min(lastDay, gap.lastDay) },
+          statedRanges,
+        );
+      const openGap = gaps.findLast((gap) => !isGapCovered(gap));
+      if (openGap) return openGap.missing;
       const missingByDay = missingByField[field];
       for (let day = lastDay; day >= firstDay && missingByDay.size > 0; day -= 1) {
         const missing = missingByDay.get(day);

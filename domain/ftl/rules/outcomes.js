@@ -1,6 +1,7 @@
 // A rule's outcome for one entry is a finding, or "not checked" with what is `missing`:
-// `{ code, ...values }`, where `code` is "earlierDuties", "reportTime", "endTime", "sectorTimes",
-// "dutyTimes", "airport", "restZone", "acclimatisation", "confirmation" or "openingBalances".
+// `{ code, ...values }`, where `code` is "earlierDuties", "rosterGap", "reportTime", "endTime",
+// "sectorTimes", "dutyTimes", "airport", "restZone", "acclimatisation", "confirmation" or
+// "openingBalances".
 
 const REFERENCES = {
   fdp: 'ORO.FTL.205',
@@ -37,3 +38,6 @@ export const reportNotChecked = ({ dutyIndex }, rule, missing) =>
   missing && { dutyIndex, notChecked: { rule, missing } };
 
 export const EARLIER_DUTIES = { code: 'earlierDuties' };
+
+/** Whether whole duties can be absent, as opposed to a time or a zone. */
+export const lacksDuties = (missing) => missing === EARLIER_DUTIES || missing?.code === 'rosterGap';

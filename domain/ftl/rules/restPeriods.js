@@ -48,15 +48,14 @@ function measureInterval(startAt, endAt, zone) {
 export const startsInOtherZone = ({ destination }, { origin, startAt }) =>
   isDistantZone(destination.timeZone, origin.timeZone, startAt);
 
-/** Before `knownFromAt`, a free day may hold a duty that was not entered, unless it is a layover. */
-function followsDirectly(previous, period, { home, knownFromAt }) {
+/** Outside the known roster, a free day may hold a duty that was not entered, unless it is a layover. */
+function followsDirectly(previous, period, { home }) {
   const { destination, endAt } = previous;
   const isLayover =
     !destination.isHome && !period.origin.isHome && period.startAt - endAt <= MAX_COUNTED_REST_MS;
   return (
     Number.isFinite(endAt) &&
-    (knownFromAt <= endAt ||
-      isLayover ||
+    (isLayover ||
       getDayIndex(period.startAt, home.timeZone) - getDayIndex(endAt, home.timeZone) <= 1)
   );
 }
@@ -77,7 +76,18 @@ export function measureRest(previous, period, context) {
   if (startsInOtherZone(previous, period)) {
     return measureKnownFrom(period.startAt, previous.destination.missing ?? EARLIER_DUTIES);
   }
-  if (!followsDirectly(previous, period, context)) {
+  const isDirect = followsDirectly(previous, period, context);
+  // A gap with an end can stand for an unanswered event, which even a short rest can hold.
+  const gap = context.gaps.findLast(
+    ({ startAt, endAt, isOpenEnded }) =>
+      startAt < period.startAt && endAt > previous.endAt && !(isOpenEnded && isDirect),
+  );
+  if (gap)
+    return measureKnownFrom(
+      period.missingStart ? period.startAt : Math.max(gap.endAt, context.knownFromAt),
+      gap.missing,
+    );
+  if (!isDirect && context.knownFromAt > previous.endAt) {
     const knownStartAt = period.missingStart ? period.startAt : context.knownFromAt;
     return measureKnownFrom(knownStartAt, EARLIER_DUTIES);
   }

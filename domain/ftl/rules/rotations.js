@@ -4,7 +4,7 @@ import { getMinutesBetween } from '../../time/intervals.js';
 import { getZoneDifferenceMinutes, getZoneShiftMinutes } from '../../time/timeZones.js';
 import { calculateTimeZoneRest } from '../minimumRest.js';
 import tables from '../tables.json' with { type: 'json' };
-import { EARLIER_DUTIES, reportFinding, reportNotChecked } from './outcomes.js';
+import { EARLIER_DUTIES, lacksDuties, reportFinding, reportNotChecked } from './outcomes.js';
 import { listLocalNightEnds } from './restPeriods.js';
 
 const { eastWestTransitionLocalNights: TRANSITION_NIGHT_COUNT, rows } = tables.timeZoneRest;
@@ -116,7 +116,7 @@ export function checkTimeZoneRest({ rotations: { ended } }, { firstEntry, origin
     });
   }
   if (!origin.isHome || rest.known.nightCount >= MAX_NIGHT_COUNT) return null;
-  const mayFollowRotation = ended?.nightCount > 0 || rest.missing === EARLIER_DUTIES;
+  const mayFollowRotation = ended?.nightCount > 0 || lacksDuties(rest.missing);
   return reportNotChecked(
     firstEntry,
     'timeZoneRest',

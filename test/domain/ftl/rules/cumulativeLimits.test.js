@@ -76,8 +76,8 @@ describe('a logbook', () => {
   });
 
   test('makes the flight time known up to the roster', () => {
-    const dayTotals = [buildLoggedFlight(-400, 60), buildLoggedFlight(-2, 60)];
-    const settings = { dayTotals, knownFromAt: parseTime('00:00-1') };
+    const logbookPeriods = [{ firstDate: '2025-12-08', lastDate: '2027-01-10' }];
+    const settings = { logbookPeriods, knownFromAt: parseTime('00:00-1') };
 
     expect(findMissingCode('flight12CalendarMonths', [SHORT_FLIGHT], settings)).toBeUndefined();
   });
