@@ -1,5 +1,5 @@
-import Papa from 'papaparse';
 import { assessDeviceReport } from '../../domain/server/deviceReport.js';
+import { escapeCellText, formatCsvRows } from '../../domain/text/csv.js';
 
 // In the order of the report.
 const STATUSES = ['outdated', 'never seen', 'current'];
@@ -13,10 +13,6 @@ const COLUMN_TITLES = {
   app: 'App',
   lastReport: 'Last report',
 };
-
-// A spreadsheet evaluates a formula, and converts text such as "007", "TRUE" or "Mar 4".
-const CONVERTED_CELL_PATTERN =
-  /^\s*(?:[=+\-@#]|[^a-df-z]*\d[^a-df-z]*(?:[ap]m)?$|(?:true|false)\s*$|[\d\s./-]*(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[\d\s,./-]*$)/i;
 
 // Devices write these texts, and a control character could rewrite the terminal's lines.
 const replaceControlCharacters = (text) => text.replace(/[\p{Cc}\p{Cf}]/gu, ' ');
@@ -80,9 +76,8 @@ export function formatTable(rows) {
     .join('\n');
 }
 
-/** The byte order mark makes Excel read UTF-8. A cell that it would convert gets an apostrophe. */
 export const formatCsv = (rows) =>
-  `\uFEFF${Papa.unparse(listCells(rows), { quotes: true, escapeFormulae: CONVERTED_CELL_PATTERN })}\r\n`;
+  formatCsvRows(listCells(rows).map((cells) => cells.map(escapeCellText)));
 
 export const formatSummary = (rows) =>
   STATUSES.map((status) => `${rows.filter((row) => row.status === status).length} ${status}`).join(
