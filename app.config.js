@@ -17,7 +17,10 @@ export default {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { NSAlarmKitUsageDescription: 'Crosscheck wakes you before your rest period ends.' },
+    infoPlist: {
+      NSAlarmKitUsageDescription:
+        'Crosscheck rings before your rest period ends and when a holdover time expires.',
+    },
   },
   android: {
     package: APPLICATION_ID,

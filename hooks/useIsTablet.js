@@ -5,3 +5,8 @@ export function useIsTablet() {
   const { width, height } = useWindowDimensions();
   return Math.min(width, height) >= TABLET_MIN_SIDE;
 }
+
+export function useIsPortraitTablet() {
+  const { width, height } = useWindowDimensions();
+  return useIsTablet() && height > width;
+}

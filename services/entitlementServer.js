@@ -23,7 +23,8 @@ export function createEntitlementServer({ projectId, timeoutMs = SERVER_TIMEOUT_
       try {
         return await callFunction('verifyPurchase', { signedTransaction });
       } catch (error) {
-        if (error.code === 'functions/permission-denied') return { status: 'rejected' };
+        // The SDK reports any HTTP 403 as permission-denied, also that of a hotel's network.
+        if (error.details?.status === 'rejected') return { status: 'rejected' };
         throw error;
       }
     },

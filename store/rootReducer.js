@@ -10,7 +10,9 @@ import { dutiesSlice } from './ftl/dutiesSlice.js';
 import { dutySettingsSlice } from './ftl/dutySettingsSlice.js';
 import { dutyViewSlice } from './ftl/dutyViewSlice.js';
 import { handbookApi } from './handbook/handbookApi.js';
+import { deicingLogSlice } from './holdover/deicingLogSlice.js';
 import { holdoverSlice } from './holdover/holdoverSlice.js';
+import { holdoverStatusSlice } from './holdover/holdoverStatusSlice.js';
 import { noticeSlice } from './notices/noticeSlice.js';
 import { packagesSlice } from './packages/packagesSlice.js';
 import { pairingSlice } from './pairing/pairingSlice.js';
@@ -38,7 +40,9 @@ export const rootReducer = combineSlices(
   dutyViewSlice,
   entitlementSlice,
   handbookApi,
+  deicingLogSlice,
   holdoverSlice,
+  holdoverStatusSlice,
   noticeSlice,
   packagesSlice,
   pairingSlice,

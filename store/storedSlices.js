@@ -1,5 +1,6 @@
 import { dutySchema } from '../domain/ftl/dutySchema.js';
 import { dayTotalSchema, dutySettingsSchema } from '../domain/ftl/rosterSchemas.js';
+import { logEntrySchema } from '../domain/holdover/deicingLog.js';
 import { altitudeSchema, migrateAltitude } from './altitude/altitudeSlice.js';
 import { checklistSchema } from './checklist/checklistSlice.js';
 import { currentStepsSchema } from './checklist/currentStepsSlice.js';
@@ -77,10 +78,15 @@ export const STORED_SLICES = {
     usesPreviousSave: true,
     fromFormat1: migrateDutySettings,
   },
+  deicingLog: {
+    entitySchema: logEntrySchema,
+    feature: 'holdover',
+    usesPreviousSave: true,
+  },
   holdover: {
     schema: holdoverSchema,
     feature: 'holdover',
-    fromFormat1: (state) => state.holdover,
+    fromFormat1: ({ holdover: { notificationProblem, ...holdover } }) => holdover,
   },
   packages: {
     schema: packagesSchema,

@@ -1,16 +1,21 @@
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { evaluateInputs } from '../../domain/holdover/evaluateInputs.js';
-import { selectHoldoverInputs } from '../../store/holdover/holdoverSlice.js';
-import { TimerPanel } from '../holdover/timer/TimerPanel.js';
+import { selectHoldover } from '../../store/holdover/holdoverSlice.js';
+import { TimerBanners } from '../holdover/timer/TimerBanners.js';
+import { TimerCard } from '../holdover/timer/TimerCard.js';
+import { TimerControls } from '../holdover/timer/TimerControls.js';
 
 /** An entitlement can end between de-icing and takeoff, when the crew still needs the timer. */
-export function LockedTimer({ timer }) {
-  const inputs = useSelector(selectHoldoverInputs);
+export function LockedTimer() {
+  const holdover = useSelector(selectHoldover);
+  const result = evaluateInputs(holdover.inputs);
 
   return (
     <>
-      <TimerPanel timer={timer} inputs={inputs} result={evaluateInputs(inputs)} />
+      <TimerCard holdover={holdover} result={result} />
+      <TimerBanners holdover={holdover} result={result} />
+      <TimerControls timer={holdover.timer} />
       <Banner
         icon="lock-closed"
         title="Holdover times are locked"

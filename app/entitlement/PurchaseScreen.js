@@ -3,7 +3,9 @@ import { Banner } from '../../components/Banner.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenBody } from '../../components/ScreenBody.js';
 import { useServices } from '../../context/ServicesProvider.js';
+import { selectLogEntries } from '../../store/holdover/deicingLogSlice.js';
 import { selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
+import { LogButton } from '../holdover/log/LogButton.js';
 import { AddOnSummary } from './AddOnSummary.js';
 import { LicenceCard } from './LicenceCard.js';
 import { LockedTimer } from './LockedTimer.js';
@@ -38,11 +40,13 @@ function UnlockOptions() {
 
 export function PurchaseScreen() {
   const timer = useSelector(selectHoldoverTimer);
+  // The log is the user's own record, and outlives the entitlement.
+  const hasLog = useSelector(selectLogEntries).length > 0;
 
   return (
-    <Screen title="Holdover" subtitle="Winter operations add-on">
+    <Screen title="Holdover" subtitle="Winter operations add-on" actions={hasLog && <LogButton />}>
       <ScreenBody>
-        {timer ? <LockedTimer timer={timer} /> : <AddOnSummary />}
+        {timer ? <LockedTimer /> : <AddOnSummary />}
         <UnlockOptions />
       </ScreenBody>
     </Screen>

@@ -7,7 +7,7 @@ import { isPurchaseSupported } from '../../domain/entitlement/entitlement.js';
 import { selectEntitlements } from '../../store/entitlement/entitlementSlice.js';
 import { restorePurchase, selectIsPurchaseBusy } from '../../store/entitlement/purchaseThunks.js';
 import { noticeShown } from '../../store/notices/noticeSlice.js';
-import { PURCHASE_MESSAGES } from './purchaseMessages.js';
+import { PURCHASE_MESSAGES, UNLOCKED_MESSAGES } from './purchaseMessages.js';
 
 function describeEntitlements({ purchase, airline }) {
   if (purchase) return 'Purchased';
@@ -23,7 +23,7 @@ export function PurchaseSettings() {
 
   async function handleRestore() {
     const status = await dispatch(restorePurchase());
-    if (status === 'active' || status in PURCHASE_MESSAGES) {
+    if (status in UNLOCKED_MESSAGES || status in PURCHASE_MESSAGES) {
       dispatch(noticeShown({ code: 'restoreFinished', status }));
     }
   }

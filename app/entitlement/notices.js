@@ -1,7 +1,7 @@
-import { PURCHASE_MESSAGES } from './purchaseMessages.js';
+import { PURCHASE_MESSAGES, UNLOCKED_MESSAGES } from './purchaseMessages.js';
 
 export const ENTITLEMENT_NOTICES = {
   restoreFinished: ({ status }) => ({
-    message: status === 'active' ? 'Purchase restored' : PURCHASE_MESSAGES[status].title,
+    message: UNLOCKED_MESSAGES[status] ?? PURCHASE_MESSAGES[status].title,
   }),
 };

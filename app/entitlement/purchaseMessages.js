@@ -1,3 +1,9 @@
+/** The notice of each restore that leaves HOT unlocked. */
+export const UNLOCKED_MESSAGES = {
+  active: 'Purchase restored',
+  owned: 'Already purchased. Holdover times stay unlocked.',
+};
+
 /** The Banner props of each purchase status that leaves HOT locked. */
 export const PURCHASE_MESSAGES = {
   pending: {
@@ -13,7 +19,7 @@ export const PURCHASE_MESSAGES = {
   },
   unverified: {
     title: 'Purchase not confirmed yet',
-    message: 'Connect to the internet to confirm it. You will not be charged again.',
+    message: 'Connect to the internet, or try another network. You will not be charged again.',
   },
   rejected: {
     title: 'Purchase not accepted',

@@ -3,30 +3,39 @@ import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { TextScaleContext } from '../../context/TextScaleContext.js';
 import { evaluateInputs } from '../../domain/holdover/evaluateInputs.js';
 import { formatTableName } from '../../domain/holdover/formatHoldover.js';
 import { loadGuidelines } from '../../domain/holdover/guidelines.js';
-import { isIcePelletCondition } from '../../domain/holdover/weatherConditions.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
-import { selectHoldoverInputs, selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
+import { useIsPortraitTablet, useIsTablet } from '../../hooks/useIsTablet.js';
+import { selectHoldover } from '../../store/holdover/holdoverSlice.js';
 import { clearStaleHoldover } from '../../store/holdover/stopThunks.js';
 import { ShareButton } from '../share/ShareButton.js';
 import { HoldoverInputs } from './inputs/HoldoverInputs.js';
+import { TableOptions } from './inputs/TableOptions.js';
+import { LogButton } from './log/LogButton.js';
+import { MetarCard } from './metar/MetarCard.js';
 import { AllowanceCard } from './result/AllowanceCard.js';
 import { ResultCard } from './result/ResultCard.js';
 import { ResultCautions } from './result/ResultCautions.js';
 import { SeasonBanner } from './result/SeasonBanner.js';
+import { TemperatureQuestion } from './result/TemperatureQuestion.js';
 import { UsageNotes } from './result/UsageNotes.js';
 import { WeatherTimesCard } from './result/WeatherTimesCard.js';
 import { StartControls } from './timer/StartControls.js';
-import { TimerPanel } from './timer/TimerPanel.js';
+import { TimerBanners } from './timer/TimerBanners.js';
+import { TimerCard } from './timer/TimerCard.js';
+import { TimerControls } from './timer/TimerControls.js';
+
+const FULL_WIDTH_TEXT_SCALE = 1.3;
 
 export function HoldoverScreen() {
   const dispatch = useDispatch();
   const isTablet = useIsTablet();
-  const inputs = useSelector(selectHoldoverInputs);
-  const timer = useSelector(selectHoldoverTimer);
+  const isPortraitTablet = useIsPortraitTablet();
+  const holdover = useSelector(selectHoldover);
+  const { inputs, timer } = holdover;
   const guidelines = loadGuidelines(inputs.authority);
   const result = evaluateInputs(inputs);
 
@@ -38,29 +47,40 @@ export function HoldoverScreen() {
     }, [dispatch]),
   );
 
-  const usageNotes = <UsageNotes guidelines={guidelines} inputs={inputs} />;
-  const resultColumn = (
+  const resultCard = timer ? (
+    <TimerCard holdover={holdover} result={result} />
+  ) : (
+    <ResultCard inputs={inputs} result={result} />
+  );
+  const header = (
     <>
       <SeasonBanner season={guidelines.season} />
+      {isPortraitTablet && (
+        <TextScaleContext value={FULL_WIDTH_TEXT_SCALE}>{resultCard}</TextScaleContext>
+      )}
+    </>
+  );
+  const resultColumn = (
+    <>
+      {!isPortraitTablet && resultCard}
+      {result.reason === 'implausibleTemperature' && <TemperatureQuestion inputs={inputs} />}
       {timer ? (
-        <TimerPanel timer={timer} inputs={inputs} result={result} />
+        <TimerBanners holdover={holdover} result={result} />
       ) : (
-        <>
-          <ResultCard inputs={inputs} result={result} />
-          <StartControls isBlocked={Boolean(result.reason)} />
-        </>
+        <StartControls isBlocked={Boolean(result.reason)} />
       )}
-      {isIcePelletCondition(inputs.weatherCondition) && result.reason !== 'missingInput' && (
-        <AllowanceCard guidelines={guidelines} inputs={inputs} />
-      )}
+      {result.isAllowance && <AllowanceCard allowance={result} inputs={inputs} />}
       <ResultCautions guidelines={guidelines} inputs={inputs} result={result} />
-      {isTablet && usageNotes}
+      <MetarCard holdover={holdover} />
+      {isTablet && <WeatherTimesCard inputs={inputs} />}
     </>
   );
   const inputColumn = (
     <>
-      <HoldoverInputs guidelines={guidelines} inputs={inputs} />
-      {isTablet ? <WeatherTimesCard inputs={inputs} /> : usageNotes}
+      <HoldoverInputs holdover={holdover} result={result} />
+      {timer && <TimerControls timer={timer} />}
+      <TableOptions inputs={inputs} />
+      <UsageNotes guidelines={guidelines} inputs={inputs} />
     </>
   );
 
@@ -68,9 +88,14 @@ export function HoldoverScreen() {
     <Screen
       title="Holdover"
       subtitle={formatTableName(guidelines, result.tableNumber)}
-      actions={<ShareButton kind="holdover" />}
+      actions={
+        <>
+          <LogButton />
+          <ShareButton kind="holdover" />
+        </>
+      }
     >
-      <TwoColumnBody primary={resultColumn} secondary={inputColumn} />
+      <TwoColumnBody header={header} primary={resultColumn} secondary={inputColumn} />
     </Screen>
   );
 }

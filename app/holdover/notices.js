@@ -1,8 +1,12 @@
 export const HOLDOVER_NOTICES = {
   holdoverExpiredByChange: () => ({
     tone: 'warning',
-    message: 'Holdover time has expired with this change.',
+    message: 'The time has expired with this change.',
   }),
-  holdoverTimerStopped: () => ({ message: 'Holdover timer stopped' }),
-  holdoverTimerRecalculated: () => ({ message: 'Holdover timer recalculated' }),
+  holdoverConditionsChanged: () => ({ message: 'Change applied to the timer' }),
+  holdoverStartMoved: () => ({ message: 'Start of the timer moved' }),
+  holdoverTimerRecalculated: () => ({ message: 'Timer recalculated' }),
+  holdRemoved: () => ({ message: 'Hold removed' }),
+  treatmentLogged: () => ({ message: 'Treatment saved to the deicing log' }),
+  logEntryDeleted: () => ({ message: 'Log entry deleted' }),
 };

@@ -8,6 +8,7 @@ import {
   getLimitInstants,
   hasHoldoverTime,
   isTimerExpired,
+  isTimerLonger,
 } from '../../domain/holdover/timer.js';
 import {
   isHoldoverOfferExpired,
@@ -17,7 +18,7 @@ import { formatUtcTime } from '../../domain/time/formatTime.js';
 import { SECOND_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
-import { listInputRows, listTimerRows } from './holdoverRows.js';
+import { listConditionRows, listTimerRows } from './holdoverRows.js';
 import { SummaryList } from './SummaryList.js';
 
 function describeOwnTimer(timer, now) {
@@ -31,11 +32,9 @@ function ReplacedTimerBanner({ ownTimer, offeredTimer, now }) {
   const message = describeOwnTimer(ownTimer, now);
   if (!offeredTimer) return <Banner title="Stops your timer" message={message} />;
 
-  const isLonger =
-    ownTimer.limits &&
-    offeredTimer.limits &&
-    getLimitInstants(offeredTimer).expiresAt > getLimitInstants(ownTimer).expiresAt;
-  const title = isLonger ? 'Replaces your timer with a longer one' : 'Replaces your timer';
+  const title = isTimerLonger(offeredTimer, ownTimer)
+    ? 'Replaces your timer with a longer one'
+    : 'Replaces your timer';
   return <Banner title={title} message={message} />;
 }
 
@@ -44,7 +43,8 @@ export function HoldoverOffer({ offer }) {
   const now = useCurrentTime(SECOND_MS);
   const ownTimer = useSelector(selectHoldoverTimer);
   const guidelines = loadGuidelines(offer.inputs.authority);
-  const offeredTimer = createSharedTimer(offer, evaluateInputs(offer.inputs), now);
+  const offeredTimer =
+    offer.timer && createSharedTimer(offer.timer, evaluateInputs(offer.inputs), now);
 
   if (isHoldoverOfferExpired(offer, now)) {
     return (
@@ -63,7 +63,7 @@ export function HoldoverOffer({ offer }) {
       {offeredTimer && <SummaryList title="Timer" rows={listTimerRows(offeredTimer, now)} />}
       <SummaryList
         title={`Conditions · ${formatTableName(guidelines)}`}
-        rows={listInputRows(guidelines, offer.inputs)}
+        rows={listConditionRows(offer, now)}
       />
     </>
   );

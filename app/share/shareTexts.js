@@ -7,7 +7,8 @@ export const SHARE_TEXTS = {
   holdover: {
     title: 'Share holdover',
     emptyMessage: 'To send, first select the fluid, temperature and weather.',
-    searchHint: 'Tap Share in HOT, or open No-ICE, on the other device.',
+    searchHint:
+      'On the other device, tap Share in HOT, which needs the holdover add-on, or open No-ICE.',
   },
 };
 

@@ -1,5 +1,6 @@
 import { formatSignedNumber } from '../text/formatNumber.js';
-import { formatDuration } from '../time/formatTime.js';
+import { formatDuration, formatTimer, formatUtcTime } from '../time/formatTime.js';
+import { getLimitInstants, isIncomplete, permitsContaminationCheck } from './timer.js';
 
 const TYPE_NUMERALS = { 1: 'I', 2: 'II', 3: 'III', 4: 'IV' };
 
@@ -19,15 +20,31 @@ export const formatLimitMinutes = ({ minMinutes, maxMinutes }) =>
 /** "15–30 min" */
 export const formatHoldoverRange = (limits) => `${formatLimitMinutes(limits)} min`;
 
+/** "15–30 min" for the limits of a timer, which can be null or zero. */
+export function formatLimits(limits) {
+  if (!limits) return 'Not known yet';
+  return limits.maxMinutes > 0 ? formatHoldoverRange(limits) : 'No time';
+}
+
+/** "15–30 min, expiring at 06:30 UTC" */
+export const formatTimerLimits = (timer) =>
+  `${formatHoldoverRange(timer.limits)}, expiring at ${formatUtcTime(getLimitInstants(timer).expiresAt)}`;
+
+/** "06:01 UTC · after 1:05". A start that was moved later can follow a hold. */
+export function formatHold({ startAt }, holdAt) {
+  const offsetText = holdAt < startAt ? 'before start' : `after ${formatTimer(holdAt - startAt)}`;
+  return `${formatUtcTime(holdAt)} · ${offsetText}`;
+}
+
 /** "1:50–2:15 h", or "12:00 h" for equal limits, in the notation of the published tables. */
 export function formatHoldoverHours({ minMinutes, maxMinutes }) {
   const maxText = `${formatDuration(maxMinutes)} h`;
   return minMinutes === maxMinutes ? maxText : `${formatDuration(minMinutes)}–${maxText}`;
 }
 
-/** "15–30 min" or "No time" for a lookup `result`, and null while an input is missing. */
+/** "15–30 min" or "No time" for a lookup `result`, and null while it is incomplete. */
 export function formatLookupResult(result) {
-  if (result.reason === 'missingInput') return null;
+  if (isIncomplete(result)) return null;
   return result.reason ? 'No time' : formatHoldoverRange(result);
 }
 
@@ -36,9 +53,10 @@ export function formatTableName({ authority, season }, tableNumber) {
   return tableNumber ? `${authority} ${season} · Table ${tableNumber}` : `${authority} ${season}`;
 }
 
-/** Transport Canada allows no contamination check in place of a new Type I treatment. */
-export function describeExpiryAction({ authority, fluidType }) {
-  return authority === 'TC' && fluidType === 1
-    ? 'A new treatment is required before takeoff.'
-    : 'A pre-takeoff contamination check or a new treatment is required.';
-}
+/** Takes a timer or a lookup result. */
+export const getTimeName = ({ isAllowance }) => (isAllowance ? 'Allowance' : 'Holdover');
+
+export const describeExpiryAction = (timer, inputs) =>
+  permitsContaminationCheck(timer, inputs)
+    ? 'A pre-takeoff contamination check or a new treatment is required.'
+    : 'A new treatment is required before takeoff.';

@@ -7,24 +7,31 @@ const GENERIC_FLUIDS = [2, 4].map((fluidType) => ({
   manufacturer: 'Any listed brand',
 }));
 
+// "Type IV", "type 4" or "typeiv". A brand name need not contain its type.
+const TYPE_PATTERN = /\btype?\s*(iv|i{1,3}|[1-4])\b/i;
+const TYPE_BY_NUMERAL = { i: 1, ii: 2, iii: 3, iv: 4 };
+
 const compactText = (text) => splitTerms(text).join('');
 
 const compareNames = (first, second) =>
   first.name.toLowerCase() < second.name.toLowerCase() ? -1 : 1;
 
 /**
- * Returns the choices of the fluid picker. `searchText` matches parts of the name or manufacturer,
- * ignoring case, spaces and punctuation. Searches and `recentFluids` cover every type; otherwise
- * `otherFluids` is limited to `fluidType`, which may be null.
+ * Returns the choices of the fluid picker. `searchText` matches a type and parts of the name or
+ * manufacturer, ignoring case, spaces and punctuation. Searches and `recentFluids` cover every
+ * type; otherwise `otherFluids` is limited to `fluidType`, which may be null.
  */
 export function groupFluids(guidelines, { fluidType, recentFluidIds, searchText }) {
-  const terms = searchText.split(/\s+/).map(compactText).filter(Boolean);
+  const numeral = TYPE_PATTERN.exec(searchText)?.[1].toLowerCase();
+  const searchedType = numeral && (TYPE_BY_NUMERAL[numeral] ?? Number(numeral));
+  const terms = searchText.replace(TYPE_PATTERN, '').split(/\s+/).map(compactText).filter(Boolean);
   const brands = [...guidelines.fluids].sort(compareNames);
-  const matches = [...GENERIC_FLUIDS, ...brands].filter(({ manufacturer, name }) => {
-    const fluidText = compactText(`${manufacturer} ${name}`);
-    return terms.every((term) => fluidText.includes(term));
+  const matches = [...GENERIC_FLUIDS, ...brands].filter((fluid) => {
+    const fluidText = compactText(`${fluid.manufacturer} ${fluid.name}`);
+    const hasSearchedType = !searchedType || fluid.fluidType === searchedType;
+    return hasSearchedType && terms.every((term) => fluidText.includes(term));
   });
-  const includesAllTypes = terms.length > 0 || fluidType === null;
+  const includesAllTypes = searchText.trim() !== '' || fluidType === null;
 
   return {
     recentFluids: recentFluidIds.flatMap((fluidId) => matches.filter(({ id }) => id === fluidId)),

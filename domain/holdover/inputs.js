@@ -5,7 +5,6 @@ import {
   flagSchema,
   optionalTextSchema,
 } from '../schemaFields.js';
-import { HOUR_MS } from '../time/units.js';
 
 export const FLUID_TYPES = [1, 2, 3, 4];
 export const DILUTIONS = [100, 75, 50];
@@ -24,20 +23,12 @@ export const inputsSchema = object({
   rampTestSpeed: createEnumSchema(['low', 'middle', 'high']).default('low'),
   weatherCondition: optionalTextSchema,
   oatC: createOptionalSchema(number()),
+  /** The temperature that the pilot has confirmed although it is implausible for the weather. */
+  confirmedOatC: createOptionalSchema(number()),
   flapsDeployed: flagSchema,
 });
 
 export const DEFAULT_INPUTS = inputsSchema.cast({});
-
-/** The inputs that the pilot observes, which become stale after OBSERVATION_MAX_AGE_MS. */
-export const OBSERVED_INPUT_NAMES = ['oatC', 'weatherCondition'];
-const OBSERVATION_MAX_AGE_MS = HOUR_MS;
-
-/** Returns the names of the inputs that are too old for a new timer. */
-export const listStaleInputs = (enteredAtByInput, now) =>
-  Object.keys(enteredAtByInput).filter(
-    (name) => now - enteredAtByInput[name] > OBSERVATION_MAX_AGE_MS,
-  );
 
 /** Returns the names of the `inputs` that the pilot must enter before any time is shown. */
 export function listMissingInputs({

@@ -1,4 +1,5 @@
 import { loadGuidelines } from './guidelines.js';
+import { getReportedSnowIntensity } from './metar/classifyWeather.js';
 
 /**
  * Returns the rows of the snowfall intensity table for `period` ("day" or "night") and `oatC`.
@@ -16,14 +17,25 @@ export function listSnowIntensities(guidelines, { period, oatC }) {
 }
 
 /**
- * Returns `inputs` with the weather condition of `snowVisibility`, which may be null. The same
+ * Returns the snow condition of `snowVisibility`, or null without it or a temperature. The same
  * visibility can mean heavier snow at another temperature or under another authority.
  */
-export function applySnowVisibility(inputs, snowVisibility) {
-  const { authority, oatC } = inputs;
-  if (!snowVisibility || oatC === null) return inputs;
+export function findSnowCondition(snowVisibility, { authority, oatC }) {
+  if (!snowVisibility || oatC === null) return null;
   const { period, maxVisibilityM } = snowVisibility;
   const rows = listSnowIntensities(loadGuidelines(authority), { period, oatC });
-  const { weatherCondition } = rows.find((row) => row.maxVisibilityM === maxVisibilityM);
-  return { ...inputs, weatherCondition };
+  return rows.find((row) => row.maxVisibilityM === maxVisibilityM)?.weatherCondition ?? null;
+}
+
+/** Returns the `{ period, maxVisibilityM }` of a METAR, or null without snow or a visibility. */
+export function getReportedSnowVisibility(report, { period, authority }) {
+  const { visibilityM, visibilitySm } = report;
+  if (visibilityM === null || !getReportedSnowIntensity(report)) return null;
+  // 5/8 SM converts to 1,006 m, which is in a milder row.
+  const { maxVisibilityM } = loadGuidelines(authority).snowfallIntensity.rows.find((row) =>
+    visibilitySm === null
+      ? visibilityM <= (row.maxVisibilityM ?? Infinity)
+      : visibilitySm <= (row.maxVisibilitySm ?? Infinity),
+  );
+  return { period, maxVisibilityM };
 }

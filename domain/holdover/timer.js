@@ -1,21 +1,49 @@
 import { number, object } from 'yup';
-import { createListSchema, createOptionalSchema, instantSchema } from '../schemaFields.js';
+import {
+  createEnumSchema,
+  createListSchema,
+  createOptionalSchema,
+  flagSchema,
+  instantSchema,
+  optionalTextSchema,
+  requiredTextSchema,
+} from '../schemaFields.js';
 import { getPreviousClockInstant } from '../time/intervals.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units.js';
+import { conditionsSchema } from './conditions.js';
+
+/** Null until the inputs of a started timer are complete. */
+const limitsSchema = createOptionalSchema(
+  object({ minMinutes: number().required(), maxMinutes: number().required() }),
+);
+
+/** The conditions and limits from `recordedAt` on. It names its table, which a new season replaces. */
+const recordSchema = conditionsSchema.shape({
+  kind: createEnumSchema(['entry', 'correction', 'share']),
+  recordedAt: instantSchema,
+  season: requiredTextSchema,
+  tableNumber: optionalTextSchema,
+  fluidName: optionalTextSchema,
+  limits: limitsSchema,
+});
 
 export const timerSchema = object({
   startAt: instantSchema,
   holds: createListSchema(instantSchema),
-  // Null while a shared timer lacks an input.
-  limits: createOptionalSchema(
-    object({ minMinutes: number().required(), maxMinutes: number().required() }),
-  ),
+  limits: limitsSchema,
+  /** Set once ice pellets have fallen on the treatment, whatever weather follows. */
+  isAllowance: flagSchema,
+  records: createListSchema(recordSchema),
 });
 
 /** The longest published holdover time (FAA Table 1). */
 export const MAX_START_AGE_HOURS = 12;
 
-const EXPIRED_TIMER_MAX_AGE_MS = MAX_START_AGE_HOURS * HOUR_MS;
+const MAX_START_AGE_MS = MAX_START_AGE_HOURS * HOUR_MS;
+
+/** Whether the lookup `result` waits for the pilot, and so says nothing about the time. */
+export const isIncomplete = ({ reason }) =>
+  reason === 'missingInput' || reason === 'implausibleTemperature';
 
 /** A lookup `result` with no time gives limits of 0 minutes, which expire the timer. */
 const getLimits = ({ minMinutes = 0, maxMinutes = 0 }) => ({ minMinutes, maxMinutes });
@@ -23,57 +51,78 @@ const getLimits = ({ minMinutes = 0, maxMinutes = 0 }) => ({ minMinutes, maxMinu
 const floorToSecond = (instant) => instant - (instant % SECOND_MS);
 
 /** Rounds `startAt` down, so that each limit coincides with a tick of the readout. */
-export function setTimerStart(timer, startAt) {
-  const roundedStartAt = floorToSecond(startAt);
-  const holds = timer.holds.filter((holdAt) => holdAt >= roundedStartAt);
-  return { ...timer, startAt: roundedStartAt, holds };
-}
+export const setTimerStart = (timer, startAt) => ({ ...timer, startAt: floorToSecond(startAt) });
 
 /** Returns a timer with the limits of the lookup `result`. */
-export function createTimer({ startAt, holds = [] }, result) {
-  const limits = result.reason === 'missingInput' ? null : getLimits(result);
-  return setTimerStart({ holds, limits }, startAt);
+export function createTimer({ startAt, holds = [], records = [] }, result) {
+  const limits = isIncomplete(result) ? null : getLimits(result);
+  return setTimerStart(
+    { holds, records, limits, isAllowance: Boolean(result.isAllowance) },
+    startAt,
+  );
 }
 
 /** Applies the lookup `result` of changed inputs without lengthening either limit. */
 export function shortenTimer(timer, result) {
   if (!timer.limits) return createTimer(timer, result);
+  // An unconfirmed time is safe to apply here, since it can only shorten the timer.
+  if (result.unconfirmedResult) return shortenTimer(timer, result.unconfirmedResult);
+  if (isIncomplete(result)) return timer;
+
   const { minMinutes, maxMinutes } = getLimits(result);
   const limits = {
     minMinutes: Math.min(timer.limits.minMinutes, minMinutes),
     maxMinutes: Math.min(timer.limits.maxMinutes, maxMinutes),
   };
-  return { ...timer, limits };
+  return { ...timer, limits, isAllowance: timer.isAllowance || Boolean(result.isAllowance) };
 }
 
 /**
- * Returns the timer of another device for the lookup `result` of its inputs, or null for a null
- * `startAt`. The optional `limits` are the sender's, which earlier weather may have shortened.
+ * Returns the timer of another device for the lookup `result` of its inputs. Its `limits`, which
+ * earlier weather may have shortened, are null when the sender states none.
  */
-export function createSharedTimer({ startAt, holds, limits }, result, now) {
-  if (startAt === null) return null;
-  const timer = createTimer({ startAt: Math.min(startAt, now), holds }, result);
-  return timer.limits && limits ? shortenTimer(timer, limits) : timer;
-}
+export const createSharedTimer = (sharedTimer, result, now) =>
+  shortenTimer(
+    setTimerStart({ ...sharedTimer, records: [] }, Math.min(sharedTimer.startAt, now)),
+    result,
+  );
 
 /** Whether a hold at `holdAt` would be the second tap of a double tap. */
 export const isDuplicateHold = ({ holds }, holdAt) =>
   holds.some((otherHoldAt) => Math.abs(holdAt - otherHoldAt) < SECOND_MS);
 
-/** Whether an earlier entry keeps `timer` shorter than the lookup `result` of the current inputs. */
-export const isTimerShortened = ({ limits }, result) =>
-  limits !== null &&
-  (limits.minMinutes < result.minMinutes || limits.maxMinutes < result.maxMinutes);
+/** Whether an earlier entry keeps `timer` stricter than the lookup `result` of the current inputs. */
+export function isTimerShortened({ limits, isAllowance }, result) {
+  if (!limits || result.reason) return false;
+  const hasShorterLimit =
+    limits.minMinutes < result.minMinutes || limits.maxMinutes < result.maxMinutes;
+  return hasShorterLimit || (isAllowance && !result.isAllowance);
+}
 
 /** False while an input is missing, and after an entry with no holdover time. */
 export const hasHoldoverTime = ({ limits }) => limits !== null && limits.maxMinutes > 0;
+
+/** No inspection extends an allowance, nor a Type I holdover time under Transport Canada. */
+export const permitsContaminationCheck = (timer, { authority, fluidType }) =>
+  !timer.isAllowance && !(authority === 'TC' && fluidType === 1);
 
 export const getLimitInstants = ({ startAt, limits }) => ({
   lowerLimitAt: startAt + limits.minMinutes * MINUTE_MS,
   expiresAt: startAt + limits.maxMinutes * MINUTE_MS,
 });
 
-/** `phase` is "within", "pastLowerLimit" or "expired". `timer.limits` must be set. */
+/** Whether either limit of `timer` is later than that of `otherTimer`. Both may be null. */
+export function isTimerLonger(timer, otherTimer) {
+  if (!timer?.limits || !otherTimer?.limits) return false;
+  const instants = getLimitInstants(timer);
+  const otherInstants = getLimitInstants(otherTimer);
+  return Object.keys(instants).some((name) => instants[name] > otherInstants[name]);
+}
+
+/**
+ * `phase` is "within", "pastLowerLimit" or "expired", and `countdownMs` is the time to the next
+ * limit. `timer.limits` must be set.
+ */
 export function getTimerStatus(timer, now) {
   const { lowerLimitAt, expiresAt } = getLimitInstants(timer);
   // A device clock that was set back must not give more than the published time.
@@ -81,7 +130,12 @@ export function getTimerStatus(timer, now) {
   const remainingMs = expiresAt - effectiveNow;
   const untilLowerLimitMs = lowerLimitAt - effectiveNow;
   const runningPhase = untilLowerLimitMs > 0 ? 'within' : 'pastLowerLimit';
-  return { phase: remainingMs > 0 ? runningPhase : 'expired', remainingMs, untilLowerLimitMs };
+  return {
+    phase: remainingMs > 0 ? runningPhase : 'expired',
+    countdownMs: untilLowerLimitMs > 0 ? untilLowerLimitMs : remainingMs,
+    remainingMs,
+    untilLowerLimitMs,
+  };
 }
 
 export const isTimerExpired = (timer, now) =>
@@ -91,7 +145,7 @@ export const isTimerExpired = (timer, now) =>
 export function isTimerStale(timer, now) {
   if (!timer) return false;
   const endAt = timer.limits ? getLimitInstants(timer).expiresAt : timer.startAt;
-  return now - endAt > EXPIRED_TIMER_MAX_AGE_MS;
+  return now - endAt > MAX_START_AGE_MS;
 }
 
 /**
@@ -100,5 +154,9 @@ export function isTimerStale(timer, now) {
  */
 export function resolvePastStart(clockMinutes, now) {
   const startAt = getPreviousClockInstant(now, clockMinutes, 0);
-  return now - startAt <= MAX_START_AGE_HOURS * HOUR_MS ? startAt : null;
+  return now - startAt <= MAX_START_AGE_MS ? startAt : null;
 }
+
+/** Like resolvePastStart, for a time in the next MAX_START_AGE_HOURS. */
+export const resolvePlannedTakeoff = (clockMinutes, now) =>
+  resolvePastStart(clockMinutes, now + MAX_START_AGE_MS);

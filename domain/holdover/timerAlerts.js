@@ -1,30 +1,52 @@
 import { formatUtcTime } from '../time/formatTime.js';
-import { describeExpiryAction, formatHoldoverRange } from './formatHoldover.js';
+import { describeExpiryAction, formatHoldoverRange, getTimeName } from './formatHoldover.js';
 import { getLimitInstants, isTimerExpired } from './timer.js';
 
 export const NOTIFICATION_ID_PREFIX = 'holdover:';
 
-/** Returns the notifications of `timer`, which may be null, in the form of reconcileNotifications. */
-export function listTimerNotifications(timer, inputs) {
+// Each kind has its own id, so that a change of kind cancels the other entry.
+const getExpiryId = (kind) => `${NOTIFICATION_ID_PREFIX}expiry:${kind}`;
+
+/** Returns the entries of reconcileNotifications. `expiryKind` is "alarm" or "alert". */
+export function listTimerNotifications({ timer, inputs }, expiryKind) {
   if (!timer?.limits) return [];
   const { lowerLimitAt, expiresAt } = getLimitInstants(timer);
+  const timeName = getTimeName(timer);
   const lowerLimitNotification = {
     id: `${NOTIFICATION_ID_PREFIX}lowerLimit`,
     firesAt: lowerLimitAt,
     kind: 'alert',
     title: 'Holdover lower limit reached',
-    body: `Holdover time expires at ${formatUtcTime(expiresAt)}.`,
+    body: `${timeName} time expires at ${formatUtcTime(expiresAt)}.`,
   };
   const expiryNotification = {
-    id: `${NOTIFICATION_ID_PREFIX}expiry`,
+    id: getExpiryId(expiryKind),
     firesAt: expiresAt,
-    kind: 'alert',
-    title: 'Holdover time expired',
-    body: describeExpiryAction(inputs),
+    kind: expiryKind,
+    title: `${timeName} time expired`,
+    body: describeExpiryAction(timer, inputs),
   };
   return lowerLimitAt < expiresAt
     ? [lowerLimitNotification, expiryNotification]
     : [expiryNotification];
+}
+
+/** `outcomes` is the result of reconcileNotifications. */
+export const isAlarmUnavailable = (outcomes) =>
+  outcomes.some(
+    ({ id, status }) => id === getExpiryId('alarm') && (status === 'denied' || status === 'failed'),
+  );
+
+/** Returns "denied", "failed", "inexact", "muted", "noAlarm", "silentMode" or null. */
+export function findAlertWarning(outcomes, capabilities) {
+  const statuses = outcomes.map(({ status }) => status);
+  if (statuses.includes('denied')) return 'denied';
+  if (statuses.includes('failed')) return 'failed';
+  if (!statuses.includes('scheduled')) return null;
+  if (!capabilities.hasExactTiming) return 'inexact';
+  if (capabilities.isAlarmMuted) return 'muted';
+  if (outcomes.some(({ id }) => id === getExpiryId('alert'))) return 'noAlarm';
+  return capabilities.ringsInSilentMode ? null : 'silentMode';
 }
 
 /** Returns the live activity content, or null when `timer` is not counting down. */
@@ -34,7 +56,7 @@ export function buildLiveActivityContent(timer, now) {
   const lowerLimitLine = `Lower limit ${formatUtcTime(lowerLimitAt)}`;
   const expiryLine = `Expires ${formatUtcTime(expiresAt)}`;
   return {
-    title: `Holdover ${formatHoldoverRange(timer.limits)}`,
+    title: `${getTimeName(timer)} ${formatHoldoverRange(timer.limits)}`,
     lines: lowerLimitAt < expiresAt ? [lowerLimitLine, expiryLine] : [expiryLine],
     startAt: timer.startAt,
     endAt: expiresAt,

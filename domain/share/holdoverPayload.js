@@ -1,5 +1,7 @@
-// Holdover shares use the companion protocol. The extension key `crosscheck` holds our exact ids
-// and the limits of the timer; the companion app ignores it.
+// Holdover shares use the companion protocol. The extension key `crosscheck` holds our exact ids,
+// the source and age of the weather and the limits of the timer; the companion app ignores it.
+import { deriveWeatherCondition } from '../holdover/conditionChanges.js';
+import { OBSERVED_INPUT_NAMES } from '../holdover/conditions.js';
 import { evaluateInputs } from '../holdover/evaluateInputs.js';
 import { findFluid } from '../holdover/fluids.js';
 import { loadGuidelines } from '../holdover/guidelines.js';
@@ -11,7 +13,7 @@ import { holdoverHeaderSchema, holdoverPayloadSchema, PAYLOAD_TYPE } from './hol
 import { findVersionError, matchesSchema, readDeviceName } from './payloadFields.js';
 
 const PROTOCOL_VERSION = 1;
-const EXTENSION_VERSION = 1;
+const EXTENSION_VERSION = 2;
 const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
 
 export const OFFER_MAX_AGE_MINUTES = 10;
@@ -55,12 +57,16 @@ function buildTimer(timer, now) {
   return {
     state: 'running',
     startedSecAgo: getElapsedSeconds(now),
-    holdMarksSec: timer.holds.map(getElapsedSeconds),
+    holdMarksSec: timer.holds.filter((holdAt) => holdAt >= timer.startAt).map(getElapsedSeconds),
   };
 }
 
-/** `inputs` must be complete. */
-export function buildHoldoverPayload({ senderName, inputs, timer }, now) {
+const mapObservedInputs = (getValue) =>
+  Object.fromEntries(OBSERVED_INPUT_NAMES.map((name) => [name, getValue(name)]));
+
+/** `share` is `{ senderName, ...conditions, timer }`, with complete inputs. */
+export function buildHoldoverPayload(share, now) {
+  const { senderName, inputs, enteredAtByInput, snowVisibility, metar, timer } = share;
   const { authority, oatC, flapsDeployed, ...exactInputs } = inputs;
   return {
     type: PAYLOAD_TYPE,
@@ -72,13 +78,31 @@ export function buildHoldoverPayload({ senderName, inputs, timer }, now) {
     crosscheck: {
       v: EXTENSION_VERSION,
       inputs: exactInputs,
-      timer: timer && { startAt: timer.startAt, ...timer.limits },
+      ageMsByInput: mapObservedInputs((name) => Math.max(0, now - (enteredAtByInput[name] ?? now))),
+      snowVisibility,
+      metar,
+      timer: timer && { startAt: timer.startAt, isAllowance: timer.isAllowance, ...timer.limits },
     },
   };
 }
 
-function isExtensionConsistent({ timer, crosscheck }, inputs) {
-  if (listMissingInputs(inputs).length > 0) return false;
+function readConditions(payload, receivedAt) {
+  const { crosscheck, timer } = payload;
+  // The companion app states no age. Its weather can date from the start of its timer.
+  const companionAgeMs = Math.round((timer.startedSecAgo ?? 0) * SECOND_MS);
+  return {
+    inputs: { ...readCompanionFields(payload), ...crosscheck?.inputs },
+    enteredAtByInput: mapObservedInputs(
+      (name) => receivedAt - (crosscheck?.ageMsByInput[name] ?? companionAgeMs),
+    ),
+    snowVisibility: crosscheck?.snowVisibility ?? null,
+    metar: crosscheck?.metar ?? null,
+  };
+}
+
+function isExtensionConsistent({ timer, crosscheck }, conditions) {
+  if (listMissingInputs(conditions.inputs).length > 0) return false;
+  if (deriveWeatherCondition(conditions) !== conditions.inputs.weatherCondition) return false;
   if (crosscheck.timer === null) return timer.state === 'idle';
   return timer.state !== 'idle' && crosscheck.timer.minMinutes <= crosscheck.timer.maxMinutes;
 }
@@ -87,7 +111,7 @@ const isFluidListed = ({ authority, fluidType, fluidId }) =>
   fluidId === null || findFluid(loadGuidelines(authority), fluidId)?.fluidType === fluidType;
 
 function readTimer({ timer, crosscheck }, receivedAt) {
-  if (timer.state === 'idle') return { startAt: null, holds: [], limits: null };
+  if (timer.state === 'idle') return null;
   const exactTimer = crosscheck?.timer ?? null;
   const relativeStartAt = receivedAt - Math.round(timer.startedSecAgo * SECOND_MS);
   // When the clocks agree, the sender's instant makes both devices show the same start time.
@@ -98,11 +122,12 @@ function readTimer({ timer, crosscheck }, receivedAt) {
     startAt,
     holds: (timer.holdMarksSec ?? []).map((seconds) => startAt + Math.round(seconds * SECOND_MS)),
     limits: exactTimer && { minMinutes: exactTimer.minMinutes, maxMinutes: exactTimer.maxMinutes },
+    isAllowance: exactTimer?.isAllowance ?? false,
   };
 }
 
 /**
- * Returns `{ share: { senderName, receivedAt, inputs, startAt, holds, limits } }` or `{ failure }`
+ * Returns `{ share: { senderName, receivedAt, ...conditions, timer } }` or `{ failure }`
  * for any JSON value.
  */
 export function readHoldoverPayload(payload, receivedAt) {
@@ -111,14 +136,17 @@ export function readHoldoverPayload(payload, receivedAt) {
   if (headerError) return { failure: { code: headerError } };
   if (!matchesSchema(payload, holdoverPayloadSchema)) return { failure: { code: 'invalidValues' } };
 
-  const inputs = { ...readCompanionFields(payload), ...payload.crosscheck?.inputs };
-  const isConsistent = !payload.crosscheck || isExtensionConsistent(payload, inputs);
-  if (!isConsistent || !isFluidListed(inputs)) return { failure: { code: 'invalidValues' } };
+  const conditions = readConditions(payload, receivedAt);
+  const isConsistent = !payload.crosscheck || isExtensionConsistent(payload, conditions);
+  if (!isConsistent || !isFluidListed(conditions.inputs))
+    return { failure: { code: 'invalidValues' } };
 
   const senderName = readDeviceName(payload.sender);
-  return { share: { senderName, receivedAt, inputs, ...readTimer(payload, receivedAt) } };
+  return {
+    share: { senderName, receivedAt, ...conditions, timer: readTimer(payload, receivedAt) },
+  };
 }
 
-/** Accepting an old offer would present its weather as newly entered. */
+/** The sender may have changed or stopped its timer since. */
 export const isHoldoverOfferExpired = ({ receivedAt }, now) =>
   now - receivedAt > OFFER_MAX_AGE_MINUTES * MINUTE_MS;

@@ -1,5 +1,6 @@
 // The payload of the companion protocol, which ignores unknown keys.
 import { array, boolean, number, object, string } from 'yup';
+import { conditionsSchema } from '../holdover/conditions.js';
 import { FLUID_TYPES, inputsSchema } from '../holdover/inputs.js';
 import { MAX_START_AGE_HOURS } from '../holdover/timer.js';
 import { WEATHER_CONDITIONS } from '../holdover/weatherConditions.js';
@@ -36,15 +37,25 @@ const timerSchema = object({
 const exactInputsSchema = inputsSchema.pick(['dilution', 'surface', 'rampTestSpeed']).shape({
   fluidType: inputsSchema.fields.fluidType.required(),
   fluidId: inputsSchema.fields.fluidId.defined(),
+  confirmedOatC: inputsSchema.fields.confirmedOatC.defined(),
   weatherCondition: createEnumSchema(WEATHER_CONDITIONS.map(({ id }) => id)),
 });
 
+const ageSchema = number().required().min(0);
+
 const extensionSchema = object({
   inputs: exactInputsSchema.required().noUnknown(),
+  ageMsByInput: object({ oatC: ageSchema, weatherCondition: ageSchema }).required(),
+  snowVisibility: conditionsSchema.fields.snowVisibility.defined().noUnknown(),
+  metar: conditionsSchema.fields.metar
+    .shape({ observedAt: sharedInstantSchema })
+    .defined()
+    .noUnknown(),
   timer: object({
     startAt: sharedInstantSchema,
     minMinutes: limitMinutesSchema,
     maxMinutes: limitMinutesSchema,
+    isAllowance: boolean().required(),
   })
     .defined()
     .nullable(),

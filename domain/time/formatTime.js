@@ -51,6 +51,14 @@ export function formatTimer(durationMs) {
   return `${minutes < 60 ? minutes : formatDuration(minutes)}:${padTwoDigits(totalSeconds % 60)}`;
 }
 
+/** "19 min", "2 h 5 min" or "3 days". Rounds down. */
+export function formatAge(ageMs) {
+  const minutes = Math.max(0, Math.floor(ageMs / MINUTE_MS));
+  const hours = Math.floor(minutes / 60);
+  if (hours >= 48) return `${Math.floor(hours / 24)} days`;
+  return hours > 0 ? `${hours} h ${minutes % 60} min` : `${minutes} min`;
+}
+
 /** "UTC", "UTC+1" or "UTC−3:30" */
 export function formatUtcOffset(offsetMinutes) {
   if (offsetMinutes === 0) return 'UTC';

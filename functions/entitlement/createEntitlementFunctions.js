@@ -14,13 +14,21 @@ function readString(data, fieldName, maxLength) {
   );
 }
 
+// A proxy or a captive portal answers 403 too, so the app trusts only this verdict.
+function rethrowWithVerdict(error) {
+  if (error.code !== 'permission-denied') throw error;
+  throw new HttpsError(error.code, error.message, { status: 'rejected' });
+}
+
 export function createEntitlementFunctions({ firestore, purchaseVerifier }) {
   const verifyAndRecord = async (signedTransaction) =>
     recordTransaction(firestore, await purchaseVerifier.verifyTransaction(signedTransaction));
 
   return {
     verifyPurchase: onCall(async ({ data }) =>
-      verifyAndRecord(readString(data, 'signedTransaction', MAX_TOKEN_LENGTH)),
+      verifyAndRecord(readString(data, 'signedTransaction', MAX_TOKEN_LENGTH)).catch(
+        rethrowWithVerdict,
+      ),
     ),
 
     // The token is a parameter because a callable's own authentication accepts only this project.

@@ -4,6 +4,7 @@ import { runWithTimeout } from '../../domain/server/runWithTimeout.js';
 import { requestsCleared, selectIsPending, selectRequest } from '../requests/requestsSlice.js';
 import { runRequest } from '../requests/runRequest.js';
 import { saveEntitlement } from './entitlementCache.js';
+import { selectEntitlements } from './entitlementSlice.js';
 
 const PRODUCT_KEY = 'entitlement/product';
 const PURCHASE_KEY = 'entitlement/purchase';
@@ -77,7 +78,7 @@ export const purchaseHoldover =
     return dispatch(runRequest(PURCHASE_KEY, payAndVerify));
   };
 
-/** Resolves to the resulting purchase status. */
+/** Resolves to the resulting purchase status, or to "owned" when a failure leaves it in effect. */
 export const restorePurchase =
   () =>
   async (dispatch, getState, { billing, logger }) => {
@@ -95,7 +96,8 @@ export const restorePurchase =
     }
 
     await dispatch(runRequest(PURCHASE_KEY, syncAndVerify));
-    return selectPurchaseStatus(getState());
+    const status = selectPurchaseStatus(getState());
+    return status !== 'active' && selectEntitlements(getState()).purchase ? 'owned' : status;
   };
 
 export const dismissPurchaseResult = () => (dispatch, getState) => {

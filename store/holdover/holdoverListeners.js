@@ -1,6 +1,8 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import {
   buildLiveActivityContent,
+  findAlertWarning,
+  isAlarmUnavailable,
   listTimerNotifications,
   NOTIFICATION_ID_PREFIX,
 } from '../../domain/holdover/timerAlerts.js';
@@ -8,33 +10,34 @@ import { isAppActivated } from '../lifecycleActions.js';
 import { noticeDismissed, selectNotice } from '../notices/noticeSlice.js';
 import { reconcileNotifications } from '../notifications/reconcileNotifications.js';
 import {
-  inputsChanged,
-  notificationsChecked,
-  selectHoldoverInputs,
+  holdoverChanged,
+  holdoverRestored,
+  selectHoldover,
   selectHoldoverTimer,
-  timerChanged,
-  timerRestored,
 } from './holdoverSlice.js';
+import { alertsChecked, pendingUndoChanged } from './holdoverStatusSlice.js';
 import { clearStaleHoldover } from './stopThunks.js';
 
-async function findNotificationProblem(notificationGateway, outcomes) {
-  const statuses = outcomes.map(({ status }) => status);
-  if (statuses.includes('denied')) return 'denied';
-  if (statuses.includes('failed')) return 'failed';
-  if (!statuses.includes('scheduled')) return null;
-  const { hasExactTiming } = await notificationGateway.getCapabilities();
-  return hasExactTiming ? null : 'inexact';
+const isUndoAction = isAnyOf(holdoverRestored, pendingUndoChanged);
+
+// Android has one permission for both kinds, and would repeat a refused prompt.
+async function requestPermissions(notificationGateway) {
+  const alertPermission = await notificationGateway.requestPermission('alert');
+  if (alertPermission === 'granted') await notificationGateway.requestPermission('alarm');
 }
 
 async function syncNotifications({ dispatch, getState, extra }) {
-  const entries = listTimerNotifications(
-    selectHoldoverTimer(getState()),
-    selectHoldoverInputs(getState()),
-  );
-  const outcomes = await reconcileNotifications(extra, NOTIFICATION_ID_PREFIX, entries);
-  dispatch(
-    notificationsChecked(await findNotificationProblem(extra.notificationGateway, outcomes)),
-  );
+  function scheduleEntries(expiryKind) {
+    const entries = listTimerNotifications(selectHoldover(getState()), expiryKind);
+    return reconcileNotifications(extra, NOTIFICATION_ID_PREFIX, entries);
+  }
+
+  const alarmOutcomes = await scheduleEntries('alarm');
+  const outcomes = isAlarmUnavailable(alarmOutcomes)
+    ? await scheduleEntries('alert')
+    : alarmOutcomes;
+  const capabilities = await extra.notificationGateway.getCapabilities();
+  dispatch(alertsChecked(findAlertWarning(outcomes, capabilities)));
 }
 
 function syncLiveActivity({ getState, extra: { liveActivity } }) {
@@ -44,7 +47,7 @@ function syncLiveActivity({ getState, extra: { liveActivity } }) {
 }
 
 const isTimerEdit = (action, state, previousState) =>
-  isAnyOf(inputsChanged, timerChanged, timerRestored)(action) &&
+  isAnyOf(holdoverChanged, holdoverRestored)(action) &&
   selectHoldoverTimer(state) !== selectHoldoverTimer(previousState);
 
 export function addHoldoverListeners(startListening) {
@@ -57,11 +60,11 @@ export function addHoldoverListeners(startListening) {
     },
   });
 
-  // The undo would overwrite the newer inputs or timer.
+  // The undo would overwrite the newer state.
   startListening({
-    matcher: isAnyOf(inputsChanged, timerChanged),
+    actionCreator: holdoverChanged,
     effect(_action, { dispatch, getState }) {
-      if (timerRestored.match(selectNotice(getState())?.undoAction)) dispatch(noticeDismissed());
+      if (isUndoAction(selectNotice(getState())?.undoAction)) dispatch(noticeDismissed());
     },
   });
 
@@ -70,7 +73,7 @@ export function addHoldoverListeners(startListening) {
     async effect(_action, listenerApi) {
       const { getState, extra } = listenerApi;
       syncLiveActivity(listenerApi);
-      if (selectHoldoverTimer(getState())) await extra.notificationGateway.requestPermission();
+      if (selectHoldoverTimer(getState())) await requestPermissions(extra.notificationGateway);
       await syncNotifications(listenerApi);
     },
   });

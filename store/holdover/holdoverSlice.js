@@ -1,96 +1,45 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { number, object } from 'yup';
-import { inputsSchema, OBSERVED_INPUT_NAMES } from '../../domain/holdover/inputs.js';
+import { conditionsSchema } from '../../domain/holdover/conditions.js';
 import { timerSchema } from '../../domain/holdover/timer.js';
 import {
-  createEnumSchema,
   createListSchema,
-  createMapSchema,
   createOptionalSchema,
-  instantSchema,
-  optionalTextSchema,
+  optionalInstantSchema,
   requiredTextSchema,
 } from '../../domain/schemaFields.js';
 
 const MAX_RECENT_FLUID_COUNT = 4;
 
-export const holdoverSchema = object({
-  inputs: inputsSchema,
-  /** Maps each entered name of OBSERVED_INPUT_NAMES to the instant of its entry. */
-  enteredAtByInput: createMapSchema(instantSchema),
-  /** Set while the weather condition comes from the visibility table. */
-  snowVisibility: createOptionalSchema(
-    object({
-      period: createEnumSchema(['day', 'night']),
-      maxVisibilityM: number().defined().nullable(),
-    }),
-  ),
+export const holdoverSchema = conditionsSchema.shape({
   recentFluidIds: createListSchema(requiredTextSchema),
-  /** Holds its own limits, so that the strip and the alerts need no tables. */
+  plannedTakeoffAt: optionalInstantSchema,
+  /** Holds its own limits and records, so that the strip, the alerts and Stop need no tables. */
   timer: createOptionalSchema(timerSchema),
-  /** Null, "denied", "failed" or "inexact". It is read from the device on each activation. */
-  notificationProblem: optionalTextSchema,
 });
 
 export const holdoverSlice = createSlice({
   name: 'holdover',
   initialState: holdoverSchema.cast({}),
   reducers: {
-    /** One action sets the `inputs` and `timer` that follow from `changes`, so they are saved together. */
-    inputsChanged(state, { payload: { changes, changedAt, inputs, snowVisibility, timer } }) {
-      Object.assign(state, { inputs, snowVisibility, timer });
-      for (const name of OBSERVED_INPUT_NAMES) {
-        if (name in changes) state.enteredAtByInput[name] = changedAt;
+    /** One action sets the conditions and the timer that follows from them. */
+    holdoverChanged(state, { payload: changedFields }) {
+      const fluidId = changedFields.inputs?.fluidId;
+      if (fluidId && fluidId !== state.recentFluidIds[0]) {
+        const fluidIds = new Set([fluidId, ...state.recentFluidIds]);
+        state.recentFluidIds = [...fluidIds].slice(0, MAX_RECENT_FLUID_COUNT);
       }
-      if (changes.fluidId) {
-        const otherFluidIds = state.recentFluidIds.filter((id) => id !== changes.fluidId);
-        state.recentFluidIds = [changes.fluidId, ...otherFluidIds].slice(0, MAX_RECENT_FLUID_COUNT);
-      }
+      Object.assign(state, changedFields);
     },
-    inputsCleared(state, { payload: names }) {
-      for (const name of names) {
-        state.inputs[name] = null;
-        delete state.enteredAtByInput[name];
-      }
-      if (names.includes('weatherCondition')) state.snowVisibility = null;
-    },
-    timerChanged(state, { payload: timer }) {
-      state.timer = timer;
-    },
-    /** Stopping can clear stale inputs, so they return with the timer. */
-    timerRestored(state, { payload: { inputs, enteredAtByInput, snowVisibility, timer } }) {
-      Object.assign(state, { inputs, enteredAtByInput, snowVisibility, timer });
-    },
-    holdMarked(state, { payload: holdAt }) {
-      state.timer.holds.push(holdAt);
-    },
-    notificationsChecked(state, { payload: notificationProblem }) {
-      state.notificationProblem = notificationProblem;
-    },
+    /** Undoes a change. The log removes the `logEntry` of the payload, if that change made one. */
+    holdoverRestored: (_state, { payload: { holdover } }) => holdover,
   },
   selectors: {
-    selectHoldoverInputs: (state) => state.inputs,
+    selectHoldover: (state) => state,
     selectHoldoverTimer: (state) => state.timer,
-    selectEnteredAtByInput: (state) => state.enteredAtByInput,
-    selectSnowVisibility: (state) => state.snowVisibility,
     selectRecentFluidIds: (state) => state.recentFluidIds,
-    selectNotificationProblem: (state) => state.notificationProblem,
   },
 });
 
-export const {
-  inputsChanged,
-  inputsCleared,
-  timerChanged,
-  timerRestored,
-  holdMarked,
-  notificationsChecked,
-} = holdoverSlice.actions;
-export const {
-  selectHoldoverInputs,
-  selectHoldoverTimer,
-  selectEnteredAtByInput,
-  selectSnowVisibility,
-  selectRecentFluidIds,
-  selectNotificationProblem,
-} = holdoverSlice.selectors;
+export const { holdoverChanged, holdoverRestored } = holdoverSlice.actions;
+export const { selectHoldover, selectHoldoverTimer, selectRecentFluidIds } =
+  holdoverSlice.selectors;

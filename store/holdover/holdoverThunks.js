@@ -1,99 +1,85 @@
-import { evaluateInputs } from '../../domain/holdover/evaluateInputs.js';
-import { DEFAULT_INPUTS } from '../../domain/holdover/inputs.js';
-import { applySnowVisibility } from '../../domain/holdover/snowIntensity.js';
+import { findMetarFailure } from '../../domain/holdover/conditionChanges.js';
+import { isDuplicateHold, isTimerExpired, setTimerStart } from '../../domain/holdover/timer.js';
 import {
-  createSharedTimer,
-  createTimer,
-  isDuplicateHold,
-  isTimerExpired,
-  setTimerStart,
-  shortenTimer,
-} from '../../domain/holdover/timer.js';
-import { noticeShown } from '../notices/noticeSlice.js';
-import {
-  holdMarked,
-  inputsChanged,
-  selectHoldoverInputs,
-  selectHoldoverTimer,
-  selectSnowVisibility,
-  timerChanged,
-  timerRestored,
-} from './holdoverSlice.js';
-import { clearStaleHoldover } from './stopThunks.js';
+  adoptTreatment,
+  changeTreatment,
+  correctTreatment,
+  isSameTreatment,
+  startTreatment,
+} from '../../domain/holdover/treatment.js';
+import { holdoverChanged, selectHoldover, selectHoldoverTimer } from './holdoverSlice.js';
+import { clearStaleHoldover, endTreatment, showUndoNotice } from './stopThunks.js';
 
-const applyChanges =
-  (changes, snowVisibility) =>
+const changeWithUndo = (noticeCode, changedFields) => (dispatch, getState) => {
+  const holdover = selectHoldover(getState());
+  dispatch(holdoverChanged(changedFields));
+  dispatch(showUndoNotice({ code: noticeCode }, { holdover }));
+};
+
+/** Applies a `change` of applyChange. A running timer can only become shorter. */
+export const changeConditions =
+  (change) =>
   (dispatch, getState, { haptics }) => {
     const now = Date.now();
-    const previousTimer = selectHoldoverTimer(getState());
-    const inputs = applySnowVisibility(
-      { ...selectHoldoverInputs(getState()), ...changes },
-      snowVisibility,
-    );
-    const timer = previousTimer && shortenTimer(previousTimer, evaluateInputs(inputs));
-    dispatch(inputsChanged({ changes, changedAt: now, inputs, snowVisibility, timer }));
+    const holdover = selectHoldover(getState());
+    if (change.metar && findMetarFailure(holdover, change.metar.report, now)) return;
+    const changedFields = changeTreatment(holdover, change, now);
 
-    if (isTimerExpired(timer, now) && !isTimerExpired(previousTimer, now)) {
-      dispatch(noticeShown({ code: 'holdoverExpiredByChange' }));
+    if (!holdover.timer) {
+      dispatch(holdoverChanged(changedFields));
+    } else if (isTimerExpired(changedFields.timer, now) && !isTimerExpired(holdover.timer, now)) {
+      dispatch(changeWithUndo('holdoverExpiredByChange', changedFields));
       haptics.playAlert();
+    } else {
+      dispatch(changeWithUndo('holdoverConditionsChanged', changedFields));
     }
   };
 
-/** Sets the input fields in `changes`. A running timer can only become shorter. */
-export const changeInputs = (changes) => (dispatch, getState) => {
-  const snowVisibility = 'weatherCondition' in changes ? null : selectSnowVisibility(getState());
-  dispatch(applyChanges(changes, snowVisibility));
-};
+export const changeInputs = (inputs) => changeConditions({ inputs });
 
-/** Replaces the weather condition with the snow intensity of `{ period, maxVisibilityM }`. */
-export const setSnowVisibility = (snowVisibility) =>
-  applyChanges({ weatherCondition: null }, snowVisibility);
-
-/** Does nothing when the inputs have no holdover time. */
+/** Does nothing when the tables give no time. Stale weather gives a timer that asks for new weather. */
 export const startTimer = (startAt) => (dispatch, getState) => {
-  const result = evaluateInputs(selectHoldoverInputs(getState()));
-  if (!result.reason) dispatch(timerChanged(createTimer({ startAt }, result)));
+  dispatch(clearStaleHoldover());
+  const changedFields = startTreatment(selectHoldover(getState()), startAt);
+  if (changedFields.timer.limits?.maxMinutes !== 0) dispatch(holdoverChanged(changedFields));
 };
 
+/** The caller asks for confirmation of a later start. */
 export const moveTimerStart = (startAt) => (dispatch, getState) => {
-  dispatch(timerChanged(setTimerStart(selectHoldoverTimer(getState()), startAt)));
+  const timer = setTimerStart(selectHoldoverTimer(getState()), startAt);
+  dispatch(changeWithUndo('holdoverStartMoved', { timer }));
 };
 
-/** Recalculates the limits from the current inputs alone. The caller asks for confirmation. */
+/** The caller asks for confirmation. */
 export const recalculateTimer = () => (dispatch, getState) => {
-  const result = evaluateInputs(selectHoldoverInputs(getState()));
-  const undoAction = timerRestored(getState().holdover);
-  dispatch(timerChanged(createTimer(selectHoldoverTimer(getState()), result)));
-  dispatch(noticeShown({ code: 'holdoverTimerRecalculated', undoAction }));
+  const changedFields = correctTreatment(selectHoldover(getState()), Date.now());
+  dispatch(changeWithUndo('holdoverTimerRecalculated', changedFields));
 };
 
 export const markHold =
   () =>
   (dispatch, getState, { haptics }) => {
     const now = Date.now();
-    if (isDuplicateHold(selectHoldoverTimer(getState()), now)) return;
-    dispatch(holdMarked(now));
+    const timer = selectHoldoverTimer(getState());
+    if (isDuplicateHold(timer, now)) return;
+    dispatch(holdoverChanged({ timer: { ...timer, holds: [...timer.holds, now] } }));
     haptics.playTick();
   };
 
-export const stopTimer = () => (dispatch, getState) => {
-  const undoAction = timerRestored(getState().holdover);
-  dispatch(timerChanged(null));
-  dispatch(clearStaleHoldover());
-  dispatch(noticeShown({ code: 'holdoverTimerStopped', undoAction }));
+export const removeHold = (holdIndex) => (dispatch, getState) => {
+  const timer = selectHoldoverTimer(getState());
+  const holds = timer.holds.toSpliced(holdIndex, 1);
+  dispatch(changeWithUndo('holdRemoved', { timer: { ...timer, holds } }));
 };
 
-/**
- * Replaces the inputs and the timer with those of another device. The caller validates the values
- * and asks for confirmation.
- *
- * `share.inputs` has the fields of DEFAULT_INPUTS. An unmatched weather condition or surface is
- * null. An unmatched fluid is a null `fluidType`, since a null `fluidId` means the generic table.
- * The other fields of `share` are those of createSharedTimer.
- */
-export const acceptSharedHoldover = (share) => (dispatch) => {
-  const now = Date.now();
-  const inputs = { ...DEFAULT_INPUTS, ...share.inputs };
-  const timer = createSharedTimer(share, evaluateInputs(inputs), now);
-  dispatch(inputsChanged({ changes: inputs, changedAt: now, inputs, snowVisibility: null, timer }));
+/** Takes over `share`, a result of readHoldoverPayload. The caller asks for confirmation. */
+export const acceptSharedHoldover = (share) => (dispatch, getState) => {
+  const holdover = selectHoldover(getState());
+  const endsTreatment = holdover.timer && !isSameTreatment(holdover.timer, share.timer);
+  const logEntry = endsTreatment ? dispatch(endTreatment('replaced')) : null;
+  dispatch(holdoverChanged(adoptTreatment(holdover, share, Date.now())));
+  dispatch(clearStaleHoldover());
+  dispatch(
+    showUndoNotice({ code: 'shareAccepted', senderName: share.senderName }, { holdover, logEntry }),
+  );
 };

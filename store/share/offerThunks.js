@@ -55,5 +55,4 @@ export const acceptHoldoverOffer = () => (dispatch, getState) => {
   if (!offer || isHoldoverOfferExpired(offer, Date.now())) return;
   dispatch(offerAnswered('holdover'));
   dispatch(acceptSharedHoldover(offer));
-  dispatch(noticeShown({ code: 'shareAccepted', senderName: offer.senderName }));
 };

@@ -9,16 +9,16 @@ import {
 } from '../crewRest/crewRestSelectors.js';
 import { selectIsHoldoverUnlocked } from '../entitlement/entitlementSlice.js';
 import { selectDuties } from '../ftl/dutiesSlice.js';
-import { selectHoldoverInputs, selectHoldoverTimer } from '../holdover/holdoverSlice.js';
+import { selectHoldover } from '../holdover/holdoverSlice.js';
 
 const selectOutgoingDuty = createSelector([selectRestDuty, selectRestPeriods], (duty, periods) =>
   duty || periods.length > 0 ? { duty, periods } : null,
 );
 
-const selectOutgoingHoldover = createSelector(
-  [selectHoldoverInputs, selectHoldoverTimer],
-  (inputs, timer) => (listMissingInputs(inputs).length === 0 ? { inputs, timer } : null),
-);
+function selectOutgoingHoldover(state) {
+  const holdover = selectHoldover(state);
+  return listMissingInputs(holdover.inputs).length === 0 ? holdover : null;
+}
 
 /** What this device would send, or null when it has nothing complete. */
 export const selectOutgoingShare = (state, kind) =>

@@ -16,7 +16,9 @@ test('acceptance 10: with Type IV in light freezing rain at −3 °C, a tap list
   await seedEntitlement(services);
   await renderAppWithoutData({ services });
   await openTab('HOT');
+  await pressText('Fluid');
   await pressText('Type IV');
+  await pressButton('Done');
   await pressText('Weather');
   await pressText('Light freezing rain');
   await pressText('Temperature');
@@ -30,9 +32,9 @@ test('acceptance 10: with Type IV in light freezing rain at −3 °C, a tap list
 
   expect(screen.getByText('Hold 1')).toBeOnTheScreen();
   expect(screen.getByText('06:01 UTC · after 1:05')).toBeOnTheScreen();
-  expect(screen.getByRole('timer')).toHaveTextContent('28:55');
+  expect(screen.getByRole('timer')).toHaveTextContent('13:55');
 
   await advanceTime(10_000);
 
-  expect(screen.getByRole('timer')).toHaveTextContent('28:45');
+  expect(screen.getByRole('timer')).toHaveTextContent('13:45');
 });

@@ -77,13 +77,13 @@ test('a first launch signs in and reaches the evacuation procedure', async () =>
 test('a purchase keeps HOT unlocked offline', async () => {
   await openTab(captain, 'HOT');
   await pressButton(captain, /^Buy for/);
-  await getText(captain, 'Type IV').waitFor();
+  await getText(captain, 'Paste METAR').waitFor();
 
   await captain.context().route(isServerUrl, (route) => route.abort());
   await setUtcHour(19);
   await restartOnTab(captain, 'HOT');
 
-  expect(await readText(captain, 'Type IV')).toBe('Type IV');
+  expect(await readText(captain, 'Paste METAR')).toBe('Paste METAR');
 });
 
 test('an augmented night duty shows the basic limit until rest is planned', async () => {
@@ -127,7 +127,9 @@ test('the trim is calculated from the CG', async () => {
 
 test('a holdover timer is visible from the checklists', async () => {
   await openTab(captain, 'HOT');
+  await pressText(captain, 'Fluid');
   await pressText(captain, 'Type IV');
+  await pressButton(captain, 'Done');
   await pressText(captain, 'Temperature');
   await pressKeys(captain, '-3');
   await pressButton(captain, 'Done');
@@ -136,7 +138,7 @@ test('a holdover timer is visible from the checklists', async () => {
   await pressButton(captain, 'Start timer');
   await restartOnTab(captain, 'CKL');
 
-  expect(await readText(captain, / left$/)).toMatch(/^2\d:\d\d left$/);
+  expect(await readText(captain, / left$/)).toMatch(/^1\d:\d\d left$/);
 });
 
 test('planned crew rest has an alarm and lengthens the limit', async () => {

@@ -1,77 +1,118 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { Banner } from '../../../components/Banner.js';
+import { shallowEqual } from 'react-redux';
+import { AppText } from '../../../components/AppText.js';
+import { Button } from '../../../components/Button.js';
 import { OptionRow } from '../../../components/OptionSheet.js';
-import { SearchField } from '../../../components/SearchField.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { SPACING } from '../../../constants/layout.js';
 import { formatDilution, formatFluidType } from '../../../domain/holdover/formatHoldover.js';
-import { groupFluids } from '../../../domain/holdover/groupFluids.js';
-import { DILUTIONS } from '../../../domain/holdover/inputs.js';
-import { selectRecentFluidIds } from '../../../store/holdover/holdoverSlice.js';
+import { DILUTIONS, FLUID_TYPES } from '../../../domain/holdover/inputs.js';
+import { describeFluid, RAMP_TEST_LABELS, SURFACE_LABELS } from '../conditionTexts.js';
+import { BrandOptions } from './BrandOptions.js';
 import { OptionSection } from './OptionSection.js';
 
+const TYPE_OPTIONS = FLUID_TYPES.map((value) => ({ value, label: formatFluidType(value) }));
 const DILUTION_OPTIONS = DILUTIONS.map((value) => ({ value, label: formatDilution(value) }));
+const RAMP_TEST_OPTIONS = Object.entries(RAMP_TEST_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
+const SURFACE_HINTS = {
+  composite: 'The shorter times',
+  aluminum: 'Critical surfaces mainly of aluminium',
+};
 
-export function FluidSheet({ guidelines, inputs, onChange, onClose }) {
-  const recentFluidIds = useSelector(selectRecentFluidIds);
-  const [searchText, setSearchText] = useState('');
-  const { recentFluids, otherFluids } = groupFluids(guidelines, {
-    fluidType: inputs.fluidType,
-    recentFluidIds,
-    searchText,
-  });
-  const { height: windowHeight } = useWindowDimensions();
-  // The sheet keeps its full height, so the search field and first match stay in position.
-  const searchStyle = searchText !== '' && { minHeight: windowHeight };
+const pickFluid = ({ fluidType, fluidId, dilution, surface, rampTestSpeed }) => ({
+  fluidType,
+  fluidId,
+  dilution,
+  surface,
+  rampTestSpeed,
+});
 
-  function handleSelect({ fluidType, id }) {
-    onChange({ fluidType, fluidId: id });
+/** Edits a draft, so that a running timer never meets a fluid that is half selected. */
+export function FluidSheet({ inputs, onSubmit, onClose }) {
+  const [draft, setDraft] = useState(pickFluid(inputs));
+  // The sheet keeps its full height, so the types and the search field stay in position.
+  const { height: minHeight } = useWindowDimensions();
+  const isComplete = (fluid) => describeFluid({ ...inputs, ...fluid }) !== null;
+
+  function handleChangeType(fluidType) {
+    setDraft({
+      ...draft,
+      fluidType,
+      fluidId: fluidType === inputs.fluidType ? inputs.fluidId : null,
+    });
+  }
+
+  function submitFluid(changedFields) {
+    const fluid = { ...draft, ...changedFields };
+    setDraft(fluid);
+    if (!isComplete(fluid)) return;
+    onSubmit(fluid);
     onClose();
   }
 
-  const renderFluid = (fluid) => (
-    <OptionRow
-      key={fluid.id ?? fluid.fluidType}
-      title={fluid.name}
-      subtitle={`${formatFluidType(fluid.fluidType)} · ${fluid.manufacturer}`}
-      isSelected={fluid.id === inputs.fluidId && fluid.fluidType === inputs.fluidType}
-      onPress={() => handleSelect(fluid)}
-    />
+  const surfaceOptions = (
+    <OptionSection label="Wing surface">
+      {Object.entries(SURFACE_LABELS).map(([surface, label]) => (
+        <OptionRow
+          key={surface}
+          title={label}
+          subtitle={SURFACE_HINTS[surface]}
+          isSelected={surface === draft.surface}
+          onPress={() => submitFluid({ surface })}
+        />
+      ))}
+    </OptionSection>
   );
-
-  return (
-    <Sheet title="Fluid and dilution" onClose={onClose}>
+  const brandOptions = (
+    <>
       <SegmentedControl
         label="Dilution, fluid to water"
         options={DILUTION_OPTIONS}
-        value={inputs.dilution}
-        onChange={(dilution) => onChange({ dilution })}
+        value={draft.dilution}
+        onChange={(dilution) => setDraft({ ...draft, dilution })}
       />
-      <SearchField placeholder="Search fluids" value={searchText} onChangeText={setSearchText} />
-      <View style={[styles.results, searchStyle]}>
-        {recentFluids.length > 0 && (
-          <OptionSection label="Recent">{recentFluids.map(renderFluid)}</OptionSection>
-        )}
-        {otherFluids.length > 0 && (
-          <OptionSection label="Fluids">{otherFluids.map(renderFluid)}</OptionSection>
-        )}
-        {recentFluids.length + otherFluids.length === 0 && (
-          <Banner
-            tone="neutral"
-            icon="search"
-            title="No listed fluid matches"
-            message="Check the name with the de-icing crew. The tables cover listed fluids only."
-            actions={[{ label: 'Show all', onPress: () => setSearchText('') }]}
+      {draft.fluidType === 3 && (
+        <>
+          <SegmentedControl
+            label="Ramp test"
+            options={RAMP_TEST_OPTIONS}
+            value={draft.rampTestSpeed}
+            onChange={(rampTestSpeed) => setDraft({ ...draft, rampTestSpeed })}
           />
-        )}
+          <AppText variant="caption" color="textSecondary">
+            Use the low speed ramp test unless the aircraft manufacturer names another.
+          </AppText>
+        </>
+      )}
+      <BrandOptions authority={inputs.authority} fluid={draft} onSelect={submitFluid} />
+    </>
+  );
+
+  return (
+    <Sheet
+      title="Fluid and mixture"
+      hasChanges={!shallowEqual(draft, pickFluid(inputs))}
+      footer={<Button label="Done" disabled={!isComplete(draft)} onPress={() => submitFluid()} />}
+      onClose={onClose}
+    >
+      <SegmentedControl
+        label="Fluid type"
+        options={TYPE_OPTIONS}
+        value={draft.fluidType}
+        onChange={handleChangeType}
+      />
+      <View style={[styles.options, { minHeight }]}>
+        {draft.fluidType === 1 ? surfaceOptions : brandOptions}
       </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  results: { gap: SPACING.md },
+  options: { gap: SPACING.md },
 });

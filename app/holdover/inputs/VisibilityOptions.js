@@ -1,76 +1,60 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText.js';
 import { RowGroup } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
+import { loadGuidelines } from '../../../domain/holdover/guidelines.js';
 import { listSnowIntensities } from '../../../domain/holdover/snowIntensity.js';
 import { findWeatherCondition } from '../../../domain/holdover/weatherConditions.js';
-import { selectSnowVisibility } from '../../../store/holdover/holdoverSlice.js';
-import { setSnowVisibility } from '../../../store/holdover/holdoverThunks.js';
+import { formatMetreBand, formatMileBand } from '../conditionTexts.js';
 import { WeatherOptionRow } from './WeatherOptionRow.js';
 
 const PERIOD_OPTIONS = [
   { value: 'day', label: 'Day' },
   { value: 'night', label: 'Night' },
 ];
-const EIGHTH_FRACTIONS = ['', '1/8', '1/4', '3/8', '1/2', '5/8', '3/4', '7/8'];
 
-/** "3/8" or "1 1/8" */
-const formatMiles = (miles) =>
-  [Math.floor(miles), EIGHTH_FRACTIONS[(miles % 1) * 8]].filter(Boolean).join(' ');
+/** Night never gives a lighter intensity than day. */
+export const DEFAULT_PERIOD = 'night';
 
-function formatBand(above, max, formatValue = String) {
-  if (above === null) return `Up to ${formatValue(max)}`;
-  if (max === null) return `Over ${formatValue(above)}`;
-  return `Over ${formatValue(above)} to ${formatValue(max)}`;
-}
+export const PeriodControl = (controlProps) => (
+  <SegmentedControl label="Day or night" options={PERIOD_OPTIONS} {...controlProps} />
+);
 
-/** The snowfall intensity table at `oatC`. A row selects its intensity as the weather condition. */
-export function VisibilityOptions({ guidelines, oatC, onClose }) {
-  const dispatch = useDispatch();
-  const snowVisibility = useSelector(selectSnowVisibility);
+/** The snowfall intensity table. A row selects its intensity as the weather condition. */
+export function VisibilityOptions({ conditions, onSelect, onChangePeriod }) {
+  const { inputs, snowVisibility } = conditions;
   const { colors } = useTheme();
-  // Night never gives a lighter intensity than day.
-  const [period, setPeriod] = useState(snowVisibility?.period ?? 'night');
-
-  function handleSelect({ maxVisibilityM }) {
-    dispatch(setSnowVisibility({ period, maxVisibilityM }));
-    onClose();
-  }
+  const [previewPeriod, setPreviewPeriod] = useState(DEFAULT_PERIOD);
+  const period = snowVisibility?.period ?? previewPeriod;
+  const rows = listSnowIntensities(loadGuidelines(inputs.authority), { period, oatC: inputs.oatC });
 
   function renderRow(row) {
-    const { title, hasNoTime } = findWeatherCondition(row.weatherCondition);
-    const isSelected =
-      snowVisibility?.period === period && snowVisibility.maxVisibilityM === row.maxVisibilityM;
+    const { maxVisibilityM, weatherCondition } = row;
+    const { title, hasNoTime } = findWeatherCondition(weatherCondition);
     return (
       <WeatherOptionRow
-        key={String(row.maxVisibilityM)}
-        title={`${formatBand(row.aboveVisibilityM, row.maxVisibilityM)} m`}
-        subtitle={`${formatBand(row.aboveVisibilitySm, row.maxVisibilitySm, formatMiles)} SM`}
+        key={String(maxVisibilityM)}
+        title={formatMetreBand(row)}
+        subtitle={formatMileBand(row)}
         resultText={title}
         hasTime={!hasNoTime}
-        isSelected={isSelected}
-        onPress={() => handleSelect(row)}
+        isSelected={snowVisibility?.maxVisibilityM === maxVisibilityM}
+        onPress={() => onSelect({ snowVisibility: { period, maxVisibilityM } })}
       />
     );
   }
 
   return (
     <View style={[styles.panel, { backgroundColor: colors.background }]}>
-      <SegmentedControl
-        label="Day or night"
-        options={PERIOD_OPTIONS}
-        value={period}
-        onChange={setPeriod}
-      />
+      <PeriodControl value={period} onChange={snowVisibility ? onChangePeriod : setPreviewPeriod} />
       <AppText variant="caption" color="textSecondary">
         Use the prevailing visibility, never RVR. For snow with freezing fog, rain or drizzle, read
         the intensity here and, unless it is heavy, select the mix below.
       </AppText>
-      <RowGroup>{listSnowIntensities(guidelines, { period, oatC }).map(renderRow)}</RowGroup>
+      <RowGroup>{rows.map(renderRow)}</RowGroup>
     </View>
   );
 }

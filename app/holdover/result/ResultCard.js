@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
-import { TEXT_VARIANTS } from '../../../constants/typography.js';
+import { LargeFigure } from '../../../components/LargeFigure.js';
 import {
   formatHoldoverHours,
   formatLimitMinutes,
 } from '../../../domain/holdover/formatHoldover.js';
+import { isIcePelletCondition } from '../../../domain/holdover/weatherConditions.js';
 import { CardHeading } from './CardHeading.js';
 import { NoTimeSummary } from './NoTimeSummary.js';
 
@@ -15,7 +16,13 @@ export function ResultCard({ inputs, result }) {
 
   return (
     <Card>
-      <CardHeading label="Holdover time">
+      <CardHeading
+        label={
+          isIcePelletCondition(inputs.weatherCondition)
+            ? 'Allowance time, not holdover'
+            : 'Holdover time'
+        }
+      >
         {exceedsOneHour && <AppText weight="medium">{formatHoldoverHours(result)}</AppText>}
       </CardHeading>
       <View aria-live="polite" style={styles.content}>
@@ -23,12 +30,12 @@ export function ResultCard({ inputs, result }) {
           <NoTimeSummary inputs={inputs} result={result} />
         ) : (
           <>
-            <AppText variant="result">
+            <LargeFigure>
               {formatLimitMinutes(result)}
               <AppText variant="title" color="textSecondary" style={styles.unit}>
                 {' min'}
               </AppText>
-            </AppText>
+            </LargeFigure>
             <AppText variant="caption" color="textSecondary">
               From the start of the final application
             </AppText>
@@ -43,5 +50,5 @@ const styles = StyleSheet.create({
   // The inputs below stay in position when the result changes.
   content: { minHeight: 96, justifyContent: 'center' },
   // Android applies the line height of a nested text to the whole line.
-  unit: { lineHeight: TEXT_VARIANTS.result.lineHeight },
+  unit: { lineHeight: undefined },
 });

@@ -1,9 +1,6 @@
 import { formatDilution, formatTemperature } from '../../../domain/holdover/formatHoldover.js';
 import { listMissingInputs } from '../../../domain/holdover/inputs.js';
-import {
-  findWeatherCondition,
-  isIcePelletCondition,
-} from '../../../domain/holdover/weatherConditions.js';
+import { findWeatherCondition } from '../../../domain/holdover/weatherConditions.js';
 
 const INPUT_NAMES = {
   fluidType: 'fluid',
@@ -31,10 +28,10 @@ export function describeReason(result, inputs) {
   switch (result.reason) {
     case 'missingInput':
       return describeMissingInputs(inputs);
+    case 'implausibleTemperature':
+      return 'Confirm the temperature to see the time.';
     case 'weatherNotCovered':
-      return isIcePelletCondition(inputs.weatherCondition)
-        ? 'None is published for ice pellets or small hail.'
-        : `None is published for ${weather}.`;
+      return `None is published for ${weather}.`;
     case 'outsideCellLimit':
       return `None is published for ${weather} ${describeCellLimit(result.cellLimit)}.`;
     case 'emptyCell':

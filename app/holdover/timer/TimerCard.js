@@ -8,12 +8,12 @@ import { formatUtcTime } from '../../../domain/time/formatTime.js';
 import { markHold } from '../../../store/holdover/holdoverThunks.js';
 import { CardHeading } from '../result/CardHeading.js';
 import { NoTimeSummary } from '../result/NoTimeSummary.js';
-import { HoldList } from './HoldList.js';
-import { TIMER_PHASES } from './timerPhases.js';
+import { LatestHold } from './LatestHold.js';
 import { TimerReadout } from './TimerReadout.js';
 import { TimerScale } from './TimerScale.js';
+import { describePhase } from './timerStatus.js';
 
-export function TimerCard({ timer, inputs, result }) {
+export function TimerCard({ holdover: { timer, inputs, plannedTakeoffAt }, result }) {
   const dispatch = useDispatch();
 
   return (
@@ -25,22 +25,22 @@ export function TimerCard({ timer, inputs, result }) {
           style={styles.content}
         >
           <TimerReadout timer={timer} />
-          <TimerScale timer={timer} />
+          <TimerScale timer={timer} plannedTakeoffAt={plannedTakeoffAt} />
         </Touchable>
       ) : (
         <View style={styles.content}>
           <CardHeading
             label={`Began ${formatUtcTime(timer.startAt)}`}
-            status={timer.limits && TIMER_PHASES.expired}
+            status={timer.limits && describePhase('expired', timer)}
           />
           <NoTimeSummary inputs={inputs} result={result} />
         </View>
       )}
-      <HoldList timer={timer} />
+      {timer.holds.length > 0 && <LatestHold timer={timer} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, padding: SPACING.lg },
+  content: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -1,38 +1,40 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
+import { LargeFigure } from '../../../components/LargeFigure.js';
 import { TONES } from '../../../constants/colors.js';
 import { SPACING } from '../../../constants/layout.js';
 import { formatHoldoverRange } from '../../../domain/holdover/formatHoldover.js';
 import { formatTimer } from '../../../domain/time/formatTime.js';
-import { HOUR_MS } from '../../../domain/time/units.js';
 import { CardHeading } from '../result/CardHeading.js';
-import { TIMER_PHASES } from './timerPhases.js';
-import { useTimerStatus } from './useTimerStatus.js';
+import { describePhase, useTimerStatus } from './timerStatus.js';
 
-function describeStatus({ phase, remainingMs, untilLowerLimitMs }) {
+function describeStatus({ phase, countdownMs, remainingMs, untilLowerLimitMs }, timer) {
   if (phase === 'expired') return `Expired ${formatTimer(-remainingMs)} ago`;
   if (phase === 'pastLowerLimit') return `Lower limit ${formatTimer(-untilLowerLimitMs)} ago`;
-  return untilLowerLimitMs < remainingMs
-    ? `Lower limit in ${formatTimer(untilLowerLimitMs)}`
-    : 'Single limit';
+  if (countdownMs < remainingMs) return `Expires in ${formatTimer(remainingMs)}`;
+  return timer.isAllowance ? 'Cannot be extended' : 'Single limit';
+}
+
+function getCountdownLabel({ phase, countdownMs, remainingMs }) {
+  if (countdownMs < remainingMs) return 'To the lower limit';
+  return phase === 'pastLowerLimit' ? 'To the upper limit' : 'To expiry';
 }
 
 export function TimerReadout({ timer }) {
   const status = useTimerStatus(timer);
-  const phase = TIMER_PHASES[status.phase];
-  const units = status.remainingMs < HOUR_MS ? 'min:s' : 'h:min:s';
+  const phaseStatus = describePhase(status.phase, timer);
 
   return (
     <View>
-      <CardHeading label={`Remaining, ${units}`} status={phase} />
+      <CardHeading label={getCountdownLabel(status)} status={phaseStatus} />
       <View style={styles.figures}>
-        <AppText role="timer" variant="result" color={TONES[phase.tone].color}>
-          {formatTimer(status.remainingMs)}
-        </AppText>
+        <LargeFigure role="timer" color={TONES[phaseStatus.tone].color}>
+          {formatTimer(status.countdownMs)}
+        </LargeFigure>
         <AppText variant="subheading">{formatHoldoverRange(timer.limits)}</AppText>
       </View>
       <AppText variant="caption" color="textSecondary">
-        {describeStatus(status)} · tap to mark a time
+        {describeStatus(status, timer)} · tap to mark a time
       </AppText>
     </View>
   );

@@ -9,7 +9,7 @@ import {
   setAppState,
 } from '../../support/renderApp.js';
 
-const isUnlocked = () => screen.queryByText('Type IV') !== null;
+const isUnlocked = () => screen.queryByText('Paste METAR') !== null;
 
 /** Launches signed in, on a device without billing. */
 async function openHoldover(licenceStatus) {

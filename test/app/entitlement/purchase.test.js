@@ -11,7 +11,7 @@ import {
   setAppState,
 } from '../../support/renderApp.js';
 
-const isUnlocked = () => screen.queryByText('Type IV') !== null;
+const isUnlocked = () => screen.queryByText('Paste METAR') !== null;
 const pressBuy = () => pressButton('Buy for €9.99');
 
 async function openHoldover({ billing, entitlementServer, secureStorage, state } = {}) {
@@ -194,8 +194,8 @@ describe('a timer without an entitlement', () => {
   test('can be stopped', async () => {
     await openRunningTimer();
 
-    await pressButton('Stop');
-    await pressButton('Stop timer');
+    await pressButton('Stop and log');
+    await pressButton('Takeoff');
 
     expect(screen.queryByText('15–30 min')).toBeNull();
   });
@@ -224,6 +224,17 @@ describe('restoring', () => {
 
     expect(screen.getByText('Confirm purchase')).toBeOnTheScreen();
     expect(screen.queryByText(/^Buy for/)).toBeNull();
+  });
+
+  test('tells an owner without a network that the purchase stands', async () => {
+    const { services } = await buyHoldover();
+    services.billing.isReachable = false;
+    services.entitlementServer.isReachable = false;
+    await openTab('SET');
+
+    await pressText('Restore purchase');
+
+    expect(screen.getByText(/^Already purchased/)).toBeOnTheScreen();
   });
 
   test('reports nothing when the sign-in prompt is cancelled', async () => {

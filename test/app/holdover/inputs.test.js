@@ -2,8 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { DEFAULT_INPUTS } from '../../../domain/holdover/inputs.js';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
 import { AEROCLEAR, LAUNCH } from '../../domain/holdover/fixtures.js';
-import { advanceTime, pressText, typeText } from '../../support/renderApp.js';
-import { enterTemperature, renderHoldover, selectWeather } from './renderHoldover.js';
+import {
+  advanceTime,
+  pressButton,
+  pressKeys,
+  pressText,
+  typeText,
+} from '../../support/renderApp.js';
+import {
+  enterTemperature,
+  renderHoldover,
+  renderRunningTimer,
+  selectWeather,
+} from './renderHoldover.js';
 
 test('the default inputs show no time and name the missing entries', async () => {
   await renderHoldover(DEFAULT_INPUTS);
@@ -50,7 +61,7 @@ test('the last selected brand is listed first', async () => {
 
   await pressText('Fluid');
 
-  expect(screen.getAllByText(/^Type IV · /)[0]).toHaveTextContent(/Kilfrost/);
+  expect(screen.getAllByText(/^Type IV · [^·]+$/)[0]).toHaveTextContent(/Kilfrost/);
 });
 
 test('the weather picker shows the time of each condition', async () => {
@@ -93,12 +104,12 @@ test('weather and temperature are cleared after an hour while HOT stays open', a
   expect(screen.getByText('Select the temperature and weather.')).toBeOnTheScreen();
 });
 
-test('ice pellets show the allowance time beside "No holdover time"', async () => {
+test('ice pellets show the allowance time with its conditions', async () => {
   await renderHoldover({ ...LAUNCH, oatC: -11 });
 
   await selectWeather('Light ice pellets');
 
-  expect(screen.getByText('No holdover time')).toBeOnTheScreen();
+  expect(screen.getByText('Allowance time, not holdover')).toBeOnTheScreen();
   expect(screen.getByText('30 min')).toBeOnTheScreen();
   expect(screen.getByText('FAA 2026-27 · Table 56')).toBeOnTheScreen();
   expect(screen.getByText('Rotation speed of 115 kt or more.')).toBeOnTheScreen();
@@ -121,4 +132,36 @@ test('the tables are reported as out of date from 1 August 2027', async () => {
   await renderHoldover();
 
   expect(screen.getByText('These tables are out of date')).toBeOnTheScreen();
+});
+
+test('an implausible temperature shows no time until it is confirmed', async () => {
+  await renderHoldover({ weatherCondition: 'freezingFog', oatC: 14 });
+
+  expect(screen.getByText('Freezing fog at +14 °C?')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Start timer')).toBeDisabled();
+});
+
+test.each([
+  ['Use −14 °C', '15–35 min'],
+  ['Keep +14 °C', '75–135 min'],
+])('the answer "%s" for freezing fog gives %s', async (answer, expectedTime) => {
+  await renderHoldover({ weatherCondition: 'freezingFog', oatC: 14 });
+
+  await pressText(answer);
+
+  expect(screen.getByText(expectedTime)).toBeOnTheScreen();
+});
+
+test.each([
+  ['0612', '3 min before the lower limit'],
+  ['0619', '4 min past the lower limit'],
+  ['0635', '5 min after expiry'],
+])('a takeoff planned for %s is %s', async (digits, expectedText) => {
+  await renderRunningTimer();
+
+  await pressText('Planned takeoff');
+  await pressKeys(digits);
+  await pressButton('Set takeoff');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -19,7 +19,7 @@ test('a stored timer restores its strip, notifications and live activity without
   await renderAppWithoutData({ services, state: { holdover: { timer } } });
   await openTab('CKL');
 
-  expect(screen.getByText('30:00 left')).toBeOnTheScreen();
+  expect(screen.getByText('15:00 left')).toBeOnTheScreen();
   expect(services.notificationGateway.entries.size).toBe(2);
   expect(services.liveActivity.activities.has('holdover')).toBe(true);
 });

@@ -14,11 +14,11 @@ test('a tick renders no text outside the readout', async () => {
   await advanceTime(SECOND_MS);
 
   expect(AppText.mock.calls.map(([{ children }]) => [children].flat().join(''))).toEqual([
-    'Remaining, min:s',
+    'To the lower limit',
     'Within holdover',
-    '29:59',
+    '14:59',
     '15–30 min',
-    'Lower limit in 14:59 · tap to mark a time',
+    'Expires in 29:59 · tap to mark a time',
   ]);
 });
 

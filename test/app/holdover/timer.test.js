@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../domain/time/units.js';
+import { LAUNCH } from '../../domain/holdover/fixtures.js';
 import {
   openTab,
   pressButton,
   pressKeys,
   pressRole,
   pressText,
-  renderAppWithoutData,
   restartApp,
 } from '../../support/renderApp.js';
 import {
@@ -42,19 +42,19 @@ test('the timer and its holds survive a restart', async () => {
   await restartApp(app, 10 * MINUTE_MS);
   await openTab('HOT');
 
-  expect(screen.getByRole('timer')).toHaveTextContent(/^19:5\d$/);
+  expect(screen.getByRole('timer')).toHaveTextContent(/^4:5\d$/);
   expect(screen.getByText('Hold 1')).toBeOnTheScreen();
 });
 
 test('Stop clears the timer only after the confirmation', async () => {
   await renderRunningTimer();
 
-  await pressButton('Stop');
+  await pressButton('Stop and log');
   await pressButton('Cancel');
   expect(screen.getByRole('timer')).toBeOnTheScreen();
 
-  await pressButton('Stop');
-  await pressButton('Stop timer');
+  await pressButton('Stop and log');
+  await pressButton('Takeoff');
   expect(screen.queryByRole('timer')).toBeNull();
 });
 
@@ -63,7 +63,7 @@ test('a confirmed "New treatment" offers a new timer after expiry', async () => 
   await resumeAppAt('06:31:00');
 
   await pressText('New treatment');
-  await pressButton('Clear timer');
+  await pressButton('Log and clear');
 
   expect(screen.getByLabelText('Start timer')).toBeEnabled();
 });
@@ -129,7 +129,7 @@ test('the strip on another tab opens HOT', async () => {
   await renderRunningTimer();
   await openTab('CKL');
 
-  await pressText(/^(30:00|29:5\d) left$/);
+  await pressText(/^(15:00|14:5\d) left$/);
 
   expect(screen.getByRole('timer')).toBeOnTheScreen();
 });
@@ -151,12 +151,70 @@ test('an expired timer stays in the strip', async () => {
   expect(screen.getByText('Holdover expired')).toBeOnTheScreen();
 });
 
-test('an expired timer has no strip while HOT is locked', async () => {
-  const timer = { startAt: Date.now(), holds: [], limits: { minMinutes: 15, maxMinutes: 30 } };
-  await renderAppWithoutData({ state: { holdover: { timer } } });
+test('an expired timer can be logged from the strip of another tab', async () => {
+  await renderRunningTimer();
   await openTab('CKL');
+  await resumeAppAt('06:40:00');
 
-  await resumeAppAt('06:30:00');
+  await pressText('Stop and log');
+  await pressButton('Takeoff');
 
   expect(screen.queryByText('Holdover expired')).toBeNull();
+});
+
+test('looking at another fluid type leaves the timer and the brand alone', async () => {
+  await renderRunningTimer(LAUNCH);
+  const expectedRange = screen.getByText(/^\d+–\d+ min$/).props.children;
+
+  await pressText('Fluid');
+  await pressText('Type III');
+  await pressText('Type IV');
+  await pressButton('Done');
+
+  expect(screen.getByText(expectedRange)).toBeOnTheScreen();
+  expect(screen.getByText('Type IV · Safewing MP IV LAUNCH · 100/0')).toBeOnTheScreen();
+});
+
+test('an undo that adds time applies after its confirmation', async () => {
+  await renderRunningTimer();
+  await selectWeather('Heavy snow');
+
+  await pressText('Undo');
+  expect(screen.getByText('Holdover expired')).toBeOnTheScreen();
+
+  await pressButton('Undo change');
+  expect(screen.getByText('Within holdover')).toBeOnTheScreen();
+});
+
+test('an expired allowance asks for a new treatment', async () => {
+  await renderRunningTimer({ ...LAUNCH, weatherCondition: '-PL', oatC: -11 });
+
+  await resumeAppAt('06:31:00');
+
+  expect(screen.getByText('Allowance expired')).toBeOnTheScreen();
+  expect(screen.getByText('A new treatment is required before takeoff.')).toBeOnTheScreen();
+});
+
+describe('with two holds', () => {
+  async function renderTwoHolds() {
+    await renderRunningTimer();
+    await pressRole('timer');
+    await resumeAppAt('06:05:00');
+    await pressRole('timer');
+  }
+
+  test('the card shows only the latest', async () => {
+    await renderTwoHolds();
+
+    expect(screen.getByText(/^Hold \d$/)).toHaveTextContent('Hold 2');
+  });
+
+  test('one can be removed', async () => {
+    await renderTwoHolds();
+
+    await pressText('Hold 2');
+    await pressButton('Remove hold 2');
+
+    expect(screen.getByText(/ · after /)).toHaveTextContent(/^06:00 UTC/);
+  });
 });

@@ -1,10 +1,11 @@
+import { screen } from '@testing-library/react-native';
 import { encodeJson } from '../../../peer/radio/framing.js';
 import { FREEZING_RAIN_INPUTS } from '../../domain/holdover/fixtures.js';
 import { createCompanionPayload, NOW } from '../../domain/share/fixtures.js';
 import { advanceTime, pressButton, pressRole, pressText } from '../../support/renderApp.js';
 import { createForeignDevice } from '../../support/shareDevices.js';
 import { readStoredState } from '../../support/storedState.js';
-import { resumeAppAt } from '../holdover/renderHoldover.js';
+import { renderHoldover, resumeAppAt } from '../holdover/renderHoldover.js';
 import { renderAppsOnTab, sendToFirstOfficer } from './shareApps.js';
 
 const SHORTENED_HOLDOVER = {
@@ -79,4 +80,12 @@ test('the receiver sees why a payload was refused', async () => {
   const receiver = await receiveCompanionPayload({ db: { FAA: '2025-26', TCA: '2025-26' } });
 
   expect(receiver.getByText(/tables are from different winters/)).toBeOnTheScreen();
+});
+
+test('the sender is told that the other device needs the add-on', async () => {
+  await renderHoldover();
+
+  await pressButton('Share holdover');
+
+  expect(screen.getByText(/needs the holdover add-on/)).toBeOnTheScreen();
 });

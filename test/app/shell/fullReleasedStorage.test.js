@@ -2,7 +2,7 @@
 // timer, a paired device, three packages and edits that wait for the server.
 import { screen } from '@testing-library/react-native';
 import { createFixtureServices } from '../../support/releasedStorage.js';
-import { openTab, renderApp, restartApp } from '../../support/renderApp.js';
+import { openTab, pressButton, pressText, renderApp, restartApp } from '../../support/renderApp.js';
 
 /** The second launch reads what the first one has saved in the current format. */
 async function launchFixtureTwice() {
@@ -15,7 +15,16 @@ async function launchFixtureTwice() {
 test.each([
   ['EMR', ['EVACUATION', 'X-SAMB · MSN 5678 · QRH 2027.1']],
   ['CKL', ['Complete 8 Jan 19:20 UTC', '1 of 2', '1 check came from the other device']],
-  ['HOT', ['65–110 min', 'ABC-S Plus · 100/0', '−4 °C', 'Moderate snow', '19:21 UTC · after 4:30']],
+  [
+    'HOT',
+    [
+      '65–110 min',
+      'Type IV · ABC-S Plus · 100/0',
+      '−4 °C',
+      'Moderate snow',
+      '19:21 UTC · after 4:30',
+    ],
+  ],
   ['ALT', ['−18 °C', '996 hPa', '12,500 m']],
   ['VER', ['Latest 5.2', 'Installed 8.0', 'Manuals', 'Weather', 'Waiting to upload']],
   ['SET', ['pilot@airline.example', 'Update coming', 'Right tablet', 'Light', 'Large', '10 min']],
@@ -26,6 +35,18 @@ test.each([
   await openTab(tabId);
 
   expect(expectedTexts.filter((text) => screen.queryAllByText(text).length === 0)).toEqual([]);
+});
+
+test('the running holdover timer is logged when it ends', async () => {
+  await launchFixtureTwice();
+  await openTab('HOT');
+
+  await pressButton('Stop and log');
+  await pressButton('Takeoff');
+  await pressButton('Deicing log');
+  await pressText('8 Jan 2027 19:16 UTC');
+
+  expect(screen.getByText(/65–110 min · FAA 2026-27 · Table \d+/)).toBeOnTheScreen();
 });
 
 test('both stored alarms are scheduled', async () => {

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { conditionsSchema } from '../../../domain/holdover/conditions.js';
 import { loadGuidelines } from '../../../domain/holdover/guidelines.js';
 import {
   DEFAULT_INPUTS,
@@ -6,6 +7,7 @@ import {
   FLUID_TYPES,
   OAT_RANGE_C,
 } from '../../../domain/holdover/inputs.js';
+import { parseMetar } from '../../../domain/holdover/metar/findMetars.js';
 import {
   HOLDOVER_CONDITIONS,
   WEATHER_CONDITIONS,
@@ -24,6 +26,17 @@ export const FREEZING_RAIN_INPUTS = {
   weatherCondition: 'lightFreezingRain',
   oatC: -3,
 };
+
+export const createConditions = (inputs) =>
+  conditionsSchema.cast({ inputs: { ...FREEZING_RAIN_INPUTS, ...inputs } });
+
+/** Moderate snow by night and by day, observed 10 minutes before the tests' clock. */
+export const SNOW_METAR = 'LOWW 120550Z 32012KT 1200 -SN BR OVC008 M04/M05 Q1009';
+
+/** The change of applyChange for a pasted `text`. */
+export const createMetarChange = (text, period = 'night') => ({
+  metar: { report: parseMetar(text), period },
+});
 
 const createIdArbitrary = (conditions) => fc.constantFrom(...conditions.map(({ id }) => id));
 

@@ -26,3 +26,17 @@ test('recentFluids follows the order of recentFluidIds and skips unknown ids', (
   });
   expect(getNames(recentFluids)).toEqual(['Safewing MP IV LAUNCH', 'AeroClear MAX']);
 });
+
+test.each(['type iv', 'Type 4', 'TYPEIV'])(
+  'searchText "%s" finds the generic table and 32 brands',
+  (searchText) => {
+    const fluidTypes = getGroups({ searchText }).otherFluids.map(({ fluidType }) => fluidType);
+    expect(fluidTypes).toEqual(Array(33).fill(4));
+  },
+);
+
+test('a searched type combines with a manufacturer', () => {
+  expect(getNames(getGroups({ searchText: 'kilfrost type iv' }).otherFluids)).toContain(
+    'ABC-S Plus',
+  );
+});

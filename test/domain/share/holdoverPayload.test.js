@@ -5,7 +5,7 @@ import {
   readHoldoverPayload,
 } from '../../../domain/share/holdoverPayload.js';
 import { MINUTE_MS } from '../../../domain/time/units.js';
-import { FREEZING_RAIN_INPUTS, inputsArbitrary } from '../holdover/fixtures.js';
+import { createConditions, FREEZING_RAIN_INPUTS, inputsArbitrary } from '../holdover/fixtures.js';
 import { COMPANION_SEASONS, copyAsJson, createCompanionPayload, NOW } from './fixtures.js';
 
 const PROPERTY_OPTIONS = { seed: 6, numRuns: 500 };
@@ -14,6 +14,7 @@ const TIMER = {
   startAt: NOW - 5 * MINUTE_MS,
   holds: [NOW - 61_234],
   limits: { minMinutes: 9, maxMinutes: 20 },
+  isAllowance: true,
 };
 
 const completeInputsArbitrary = inputsArbitrary.filter(
@@ -22,10 +23,7 @@ const completeInputsArbitrary = inputsArbitrary.filter(
 
 const createPayload = (inputs, timer = TIMER) =>
   copyAsJson(
-    buildHoldoverPayload(
-      { senderName: 'Captain', inputs: { ...FREEZING_RAIN_INPUTS, ...inputs }, timer },
-      NOW,
-    ),
+    buildHoldoverPayload({ senderName: 'Captain', ...createConditions(inputs), timer }, NOW),
   );
 
 const readCompanionShare = (overrides) =>
@@ -39,7 +37,7 @@ describe('between two Crosscheck devices', () => {
     const property = fc.property(completeInputsArbitrary, (inputs) => {
       expect(readHoldoverPayload(createPayload(inputs), NOW + 40).share).toMatchObject({
         inputs,
-        ...TIMER,
+        timer: TIMER,
       });
     });
 
@@ -51,16 +49,22 @@ describe('between two Crosscheck devices', () => {
     (offsetMinutes) => {
       const receivedAt = NOW + offsetMinutes * MINUTE_MS;
 
-      expect(readHoldoverPayload(createPayload(), receivedAt).share.startAt).toBe(
+      expect(readHoldoverPayload(createPayload(), receivedAt).share.timer.startAt).toBe(
         receivedAt - 5 * MINUTE_MS,
       );
     },
   );
 
   test('a newer extension is refused, since it may hold shorter limits', () => {
-    const payload = { ...createPayload(), crosscheck: { v: 2 } };
+    const payload = { ...createPayload(), crosscheck: { v: 3 } };
 
     expect(readHoldoverPayload(payload, NOW)).toEqual({ failure: { code: 'localOutdated' } });
+  });
+
+  test('the first extension is refused, since it lacks the visibility', () => {
+    const payload = { ...createPayload(), crosscheck: { v: 1 } };
+
+    expect(readHoldoverPayload(payload, NOW)).toEqual({ failure: { code: 'remoteOutdated' } });
   });
 
   test('an unlisted fluid is refused instead of read as the generic one', () => {
@@ -117,8 +121,7 @@ describe('from the companion app', () => {
   test('a published condition and a listed fluid are matched', () => {
     expect(readCompanionShare()).toMatchObject({
       inputs: { ...FREEZING_RAIN_INPUTS, ...LAUNCH_PLUS, oatC: -5 },
-      startAt: NOW - 300_000,
-      holds: [NOW - 209_500],
+      timer: { startAt: NOW - 300_000, holds: [NOW - 209_500] },
     });
   });
 
@@ -129,9 +132,9 @@ describe('from the companion app', () => {
   });
 
   test('a paused timer keeps counting', () => {
-    expect(readCompanionShare({ timer: { state: 'paused', startedSecAgo: 60 } }).startAt).toBe(
-      NOW - MINUTE_MS,
-    );
+    expect(
+      readCompanionShare({ timer: { state: 'paused', startedSecAgo: 60 } }).timer.startAt,
+    ).toBe(NOW - MINUTE_MS);
   });
 
   test('optional keys can be null and unknown keys are ignored', () => {
@@ -143,13 +146,13 @@ describe('from the companion app', () => {
       stand: 'B12',
     });
 
-    expect(share).toMatchObject({ senderName: 'Nearby device', startAt: null });
+    expect(share).toMatchObject({ senderName: 'Nearby device', timer: null });
   });
 
   test('an unpublished condition keeps the start and is left to the user', () => {
     expect(readCompanionShare({ weather: { condition: 'Light snow' } })).toMatchObject({
       inputs: { weatherCondition: null },
-      startAt: NOW - 300_000,
+      timer: { startAt: NOW - 300_000 },
     });
   });
 

@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '../../../domain/time/units.js';
-import { changeInputs, moveTimerStart, stopTimer } from '../../../store/holdover/holdoverThunks.js';
+import { changeInputs, moveTimerStart } from '../../../store/holdover/holdoverThunks.js';
+import { stopTimer } from '../../../store/holdover/stopThunks.js';
 import { appForegrounded } from '../../../store/lifecycleActions.js';
+import { LAUNCH } from '../../domain/holdover/fixtures.js';
 import { createStoreWithTimer, START_AT } from './holdoverStore.js';
 
 const waitForListeners = () => jest.advanceTimersByTimeAsync(0);
@@ -28,7 +30,7 @@ test.each([
   ['shorter limits', changeInputs({ flapsDeployed: true }), [11, 23]],
   ['an earlier start', moveTimerStart(START_AT - 20 * MINUTE_MS), [10]],
   ['weather with no time', changeInputs({ weatherCondition: 'hail' }), []],
-  ['a stop', stopTimer(), []],
+  ['a stop', stopTimer('takeoff'), []],
 ])('the notifications follow %s', async (_title, action, expectedMinutes) => {
   const store = createStoreWithTimer();
   await waitForListeners();
@@ -45,7 +47,7 @@ test.each([
   const { notificationGateway } = createStoreWithTimer({ inputs: { authority, fluidType: 1 } });
   await waitForListeners();
 
-  expect(notificationGateway.entries.get('holdover:expiry').body).toBe(expectedBody);
+  expect(notificationGateway.entries.get('holdover:expiry:alarm').body).toBe(expectedBody);
 });
 
 test.each([
@@ -53,11 +55,14 @@ test.each([
   ['denied', { promptResult: 'denied' }],
   ['failed', { scheduleError: new Error('schedule was rejected') }],
   ['inexact', { capabilities: { hasExactTiming: false } }],
-])('notificationProblem is %s for a gateway with %j', async (expectedProblem, gatewayFields) => {
-  const { getHoldover } = createStoreWithTimer({ gatewayFields });
+  ['muted', { capabilities: { hasExactTiming: true, isAlarmMuted: true } }],
+  ['silentMode', { capabilities: { hasExactTiming: true, ringsInSilentMode: false } }],
+  ['noAlarm', { getPermission: async (kind) => (kind === 'alarm' ? 'denied' : 'granted') }],
+])('alertWarning is %s for a gateway with %j', async (expectedWarning, gatewayFields) => {
+  const { getStatus } = createStoreWithTimer({ gatewayFields });
   await waitForListeners();
 
-  expect(getHoldover().notificationProblem).toBe(expectedProblem);
+  expect(getStatus().alertWarning).toBe(expectedWarning);
 });
 
 test('a permission granted in the system settings takes effect on return', async () => {
@@ -70,6 +75,58 @@ test('a permission granted in the system settings takes effect on return', async
   expect(await getNotificationMinutes(store)).toEqual([15, 30]);
 });
 
+describe('the kinds of the two notifications', () => {
+  const createInexactStore = () =>
+    createStoreWithTimer({ gatewayFields: { capabilities: { hasExactTiming: false } } });
+
+  async function getKinds({ notificationGateway }) {
+    await waitForListeners();
+    return [...notificationGateway.entries.values()].map(({ kind }) => kind);
+  }
+
+  test('expiry rings as an alarm', async () => {
+    expect(await getKinds(createStoreWithTimer())).toEqual(['alert', 'alarm']);
+  });
+
+  test('expiry is an alert where no alarm can be set', async () => {
+    expect(await getKinds(createInexactStore())).toEqual(['alert', 'alert']);
+  });
+
+  test('expiry becomes an alarm when exact timing is granted during the run', async () => {
+    const store = createInexactStore();
+    await waitForListeners();
+
+    store.notificationGateway.capabilities.hasExactTiming = true;
+    store.dispatch(appForegrounded());
+
+    expect(await getKinds(store)).toEqual(['alert', 'alarm']);
+  });
+});
+
+test('each activation schedules the lower limit alert again', async () => {
+  const { dispatch, notificationGateway } = createStoreWithTimer();
+  await waitForListeners();
+  notificationGateway.calls.length = 0;
+
+  dispatch(appForegrounded());
+  await waitForListeners();
+
+  expect(notificationGateway.calls).toMatchObject([
+    { method: 'schedule', id: 'holdover:lowerLimit' },
+  ]);
+});
+
+test('the expiry of an allowance is named so and asks for a new treatment', async () => {
+  const { notificationGateway } = createStoreWithTimer({
+    inputs: { ...LAUNCH, weatherCondition: '-PL' },
+  });
+  await waitForListeners();
+
+  expect(await notificationGateway.listScheduled()).toMatchObject([
+    { title: 'Allowance time expired', body: 'A new treatment is required before takeoff.' },
+  ]);
+});
+
 test('the live activity states both limits in UTC', () => {
   expect(createStoreWithTimer().liveActivity.activities.get('holdover')).toMatchObject({
     lines: ['Lower limit 06:15 UTC', 'Expires 06:30 UTC'],
@@ -78,7 +135,7 @@ test('the live activity states both limits in UTC', () => {
 });
 
 test.each([
-  ['a stop', stopTimer()],
+  ['a stop', stopTimer('takeoff')],
   ['weather with no time', changeInputs({ weatherCondition: 'hail' })],
 ])('the live activity ends after %s', (_title, action) => {
   const { dispatch, liveActivity } = createStoreWithTimer();

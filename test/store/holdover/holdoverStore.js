@@ -1,8 +1,8 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { selectLogEntries } from '../../../store/holdover/deicingLogSlice.js';
 import { addHoldoverListeners } from '../../../store/holdover/holdoverListeners.js';
-import { holdoverSlice } from '../../../store/holdover/holdoverSlice.js';
 import { changeInputs, startTimer } from '../../../store/holdover/holdoverThunks.js';
-import { noticeSlice } from '../../../store/notices/noticeSlice.js';
+import { rootReducer } from '../../../store/rootReducer.js';
 import { FREEZING_RAIN_INPUTS } from '../../domain/holdover/fixtures.js';
 import { createFakeLiveActivity } from '../../fakes/liveActivity.js';
 import { createFakeLogger } from '../../fakes/logger.js';
@@ -10,7 +10,7 @@ import { createFakeNotificationGateway } from '../../fakes/notificationGateway.j
 
 export const START_AT = Date.parse('2027-01-12T06:00:00Z');
 
-/** Returns the fake services, `dispatch`, `getHoldover` and `getNotice` of a holdover store. */
+/** Returns the fake services, `dispatch` and the state getters of a holdover store. */
 export function createHoldoverStore(gatewayFields) {
   const extra = {
     haptics: { playAlert: jest.fn(), playTick: jest.fn() },
@@ -21,7 +21,7 @@ export function createHoldoverStore(gatewayFields) {
   const { middleware, startListening } = createListenerMiddleware({ extra });
   addHoldoverListeners(startListening);
   const { dispatch, getState } = configureStore({
-    reducer: { holdover: holdoverSlice.reducer, notice: noticeSlice.reducer },
+    reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },
@@ -33,6 +33,8 @@ export function createHoldoverStore(gatewayFields) {
     ...extra,
     dispatch,
     getHoldover: () => getState().holdover,
+    getStatus: () => getState().holdoverStatus,
+    getLog: () => selectLogEntries(getState()),
     getNotice: () => getState().notice,
   };
 }

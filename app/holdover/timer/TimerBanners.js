@@ -1,0 +1,80 @@
+import { useDispatch } from 'react-redux';
+import { Banner } from '../../../components/Banner.js';
+import { Prompt } from '../../../components/Prompt.js';
+import {
+  describeExpiryAction,
+  formatHoldoverRange,
+  formatTimerLimits,
+} from '../../../domain/holdover/formatHoldover.js';
+import { createTimer, hasHoldoverTime, isTimerShortened } from '../../../domain/holdover/timer.js';
+import { useSheet } from '../../../hooks/useSheet.js';
+import { recalculateTimer } from '../../../store/holdover/holdoverThunks.js';
+import { stopTimer } from '../../../store/holdover/stopThunks.js';
+import { describeFluid } from '../conditionTexts.js';
+import { describeReason } from '../result/describeReason.js';
+import { AlertBanner } from './AlertBanner.js';
+import { useTimerStatus } from './timerStatus.js';
+
+function ShownAfterExpiry({ timer, children }) {
+  return useTimerStatus(timer).phase === 'expired' ? children : null;
+}
+
+/** What a started timer needs from the pilot. */
+export function TimerBanners({ holdover: { timer, inputs }, result }) {
+  const dispatch = useDispatch();
+  const newTreatmentPrompt = useSheet();
+  const correctionPrompt = useSheet();
+  if (!timer.limits) return null;
+
+  return (
+    <>
+      <ShownAfterExpiry timer={timer}>
+        <Banner
+          tone="warning"
+          message={
+            hasHoldoverTime(timer) || timer.isAllowance
+              ? describeExpiryAction(timer, inputs)
+              : 'No holdover time covers this treatment. Follow your operator’s procedure.'
+          }
+          actions={[{ label: 'New treatment', onPress: newTreatmentPrompt.open }]}
+        />
+      </ShownAfterExpiry>
+      {result.reason === 'missingInput' && (
+        <Banner
+          title={describeReason(result, inputs)}
+          message="Until then, the timer keeps the limits of the earlier entries."
+        />
+      )}
+      {isTimerShortened(timer, result) && (
+        <Banner
+          tone="primary"
+          message={`Table ${result.tableNumber} gives ${formatHoldoverRange(result)} for these entries. The timer keeps the stricter limits of an earlier entry.`}
+          actions={[{ label: 'Correct entry', onPress: correctionPrompt.open }]}
+        />
+      )}
+      <AlertBanner />
+      {newTreatmentPrompt.isOpen && (
+        <Prompt
+          title="New treatment?"
+          message="This one goes into the deicing log. Start the new timer when the final application begins."
+          actions={[{ label: 'Log and clear', onPress: () => dispatch(stopTimer('newTreatment')) }]}
+          onClose={newTreatmentPrompt.close}
+        />
+      )}
+      {correctionPrompt.isOpen && (
+        <Prompt
+          title="Correct the entry?"
+          message={`With ${describeFluid(inputs)}, the timer becomes ${formatTimerLimits(createTimer(timer, result))}. Continue only if the earlier entry was a mistake, not if the weather has improved.`}
+          actions={[
+            {
+              label: 'Recalculate',
+              variant: 'destructive',
+              onPress: () => dispatch(recalculateTimer()),
+            },
+          ]}
+          onClose={correctionPrompt.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { listOutcomes } from '../../../domain/holdover/deicingLog.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
+import { changeInputs, markHold } from '../../../store/holdover/holdoverThunks.js';
+import { stopTimer } from '../../../store/holdover/stopThunks.js';
+import { appForegrounded } from '../../../store/lifecycleActions.js';
+import { LAUNCH } from '../../domain/holdover/fixtures.js';
+import { createStoreWithTimer, START_AT } from './holdoverStore.js';
+
+beforeEach(() => jest.useFakeTimers({ now: START_AT }));
+
+test('Stop logs the fluid, start, weather changes, holds, table and outcome', () => {
+  const { dispatch, getLog } = createStoreWithTimer({ inputs: { ...LAUNCH, dilution: 75 } });
+  const changedAt = START_AT + 5 * MINUTE_MS;
+  jest.setSystemTime(changedAt);
+  dispatch(changeInputs({ weatherCondition: 'moderateSnow' }));
+  dispatch(markHold());
+
+  dispatch(stopTimer('takeoff'));
+
+  expect(getLog()).toMatchObject([
+    {
+      startAt: START_AT,
+      holds: [changedAt],
+      outcome: 'takeoff',
+      records: [
+        {
+          recordedAt: START_AT,
+          fluidName: 'Safewing MP IV LAUNCH',
+          season: '2026-27',
+          tableNumber: '33',
+          inputs: { dilution: 75, weatherCondition: 'lightFreezingRain' },
+        },
+        { recordedAt: changedAt, inputs: { weatherCondition: 'moderateSnow' } },
+      ],
+    },
+  ]);
+});
+
+test('the undo of Stop removes the entry', () => {
+  const { dispatch, getLog, getNotice } = createStoreWithTimer();
+  dispatch(stopTimer('takeoff'));
+
+  dispatch(getNotice().undoAction);
+
+  expect(getLog()).toEqual([]);
+});
+
+test('a timer that nobody stops is logged when it clears', () => {
+  const { dispatch, getLog } = createStoreWithTimer();
+  jest.setSystemTime(START_AT + DAY_MS);
+
+  dispatch(appForegrounded());
+
+  expect(getLog()).toMatchObject([{ outcome: 'notStopped' }]);
+});
+
+test.each([
+  [true, {}],
+  [false, { authority: 'TC', fluidType: 1 }],
+  [false, { ...LAUNCH, weatherCondition: '-PL' }],
+])('a contamination check is an outcome after expiry: %s for %j', (isExpected, inputs) => {
+  const outcomes = listOutcomes(
+    createStoreWithTimer({ inputs }).getHoldover(),
+    START_AT + 2 * HOUR_MS,
+  );
+
+  expect(outcomes.includes('takeoffAfterCheck')).toBe(isExpected);
+});
