@@ -34,6 +34,7 @@ export const checklists = {
     await toggleSection(page, 'Takeoff CG');
     await pressKeys(page, '45');
     await checkItem(page, /^Pitch trim/);
+    await getRole(page, 'checkbox', /^Pitch trim/).evaluate((row) => row.scrollIntoView(false));
     await capture('checklists-trim-out-of-range');
     await pressButton(page, 'Clear');
     await pressKeys(page, '27.5');
