@@ -53,5 +53,6 @@ export function applyChange(conditions, { metar, inputs = {}, snowVisibility, pe
 export function findMetarFailure({ metar }, report, now) {
   const observedAt = getObservedAt(report, now);
   if (now - observedAt >= METAR_MAX_AGE_MS) return { code: 'metarTooOld' };
-  return metar && observedAt < metar.observedAt ? { code: 'metarSuperseded' } : null;
+  const isSameStation = metar && parseMetar(metar.text).station === report.station;
+  return isSameStation && observedAt < metar.observedAt ? { code: 'metarSuperseded' } : null;
 }

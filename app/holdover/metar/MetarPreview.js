@@ -13,11 +13,15 @@ import { formatUtcDateTime } from '../../../domain/time/formatTime.js';
 
 const PreviewRow = (rowProps) => <ListRow valueColor="text" {...rowProps} />;
 
-/** What applying `conditions` gives. `timer` is the running one, or null. */
-export function MetarPreview({ timer, conditions }) {
+/** What applying `conditions` to `holdover` gives. */
+export function MetarPreview({ holdover, conditions }) {
+  const { timer } = holdover;
   const { inputs, metar } = conditions;
   const result = evaluateInputs(inputs);
   const nextTimer = timer ? shortenTimer(timer, result) : createTimer({ startAt: 0 }, result);
+  const replacedCondition = findWeatherCondition(holdover.inputs.weatherCondition);
+  const replacesLaterWeather =
+    replacedCondition && holdover.enteredAtByInput.weatherCondition > metar.observedAt;
 
   return (
     <SheetRows>
@@ -29,6 +33,10 @@ export function MetarPreview({ timer, conditions }) {
       />
       <PreviewRow
         title="Weather"
+        subtitle={
+          replacesLaterWeather && `Replaces a later entry: ${replacedCondition.title.toLowerCase()}`
+        }
+        valueColor={replacesLaterWeather ? 'caution' : 'text'}
         value={findWeatherCondition(inputs.weatherCondition)?.title ?? 'Not known yet'}
       />
       {nextTimer.limits && (

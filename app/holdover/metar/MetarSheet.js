@@ -94,9 +94,7 @@ export function MetarSheet({ holdover, pastedText, onClose }) {
       {needsSelection && (
         <WeatherOptions conditions={conditions} onSelect={submitMetar} onChangePeriod={setPeriod} />
       )}
-      {isUsable && !needsSelection && (
-        <MetarPreview timer={holdover.timer} conditions={conditions} />
-      )}
+      {isUsable && !needsSelection && <MetarPreview holdover={holdover} conditions={conditions} />}
     </Sheet>
   );
 }

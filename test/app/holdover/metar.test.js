@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../../domain/time/units.js';
 import { LAUNCH, SNOW_METAR } from '../../domain/holdover/fixtures.js';
 import { pressButton, pressText, restartApp, typeText } from '../../support/renderApp.js';
-import { renderHoldover, renderRunningTimer } from './renderHoldover.js';
+import { renderHoldover, renderRunningTimer, selectWeather } from './renderHoldover.js';
 
 async function pasteText({ services }, text) {
   services.clipboard.text = text;
@@ -63,6 +63,15 @@ test('an old report cannot be used and shows no time', async () => {
 
   expect(screen.getByLabelText('Use this METAR')).toBeDisabled();
   expect(screen.queryByText(/\d–\d+ min/)).toBeNull();
+});
+
+test('the confirmation names weather that was entered after the report', async () => {
+  const app = await renderHoldover();
+  await selectWeather('Heavy snow');
+
+  await pasteText(app, SNOW_METAR);
+
+  expect(screen.getByText('Replaces a later entry: heavy snow')).toBeOnTheScreen();
 });
 
 test('a TAF is refused by name', async () => {

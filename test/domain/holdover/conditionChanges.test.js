@@ -100,6 +100,12 @@ test.each([
   );
 });
 
+test('the report of another airport can replace a newer one', () => {
+  const conditions = applyChanges(createMetarChange(SNOW_METAR.replace('LOWW', 'LOWI')));
+
+  expect(findMetarFailure(conditions, createReport('120520'), NOW)).toBeNull();
+});
+
 test('a new temperature needs its own confirmation', () => {
   const { inputs } = applyChanges(
     { inputs: { oatC: 5 } },
