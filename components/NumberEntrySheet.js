@@ -33,8 +33,19 @@ function SignButtons({ magnitude, unit, range, onSubmit }) {
 /**
  * Edits an integer from `min` to `max`; `value` may be null. A negative `min` adds the sign key.
  * A temperature that was typed without a sign offers both signs in place of Done.
+ * `children` are further fields below the keypad, and `hasOtherChanges` says that they were edited.
  */
-export function NumberEntrySheet({ title, unit, value, min, max, onSubmit, onClose }) {
+export function NumberEntrySheet({
+  title,
+  unit,
+  value,
+  min,
+  max,
+  hasOtherChanges = false,
+  onSubmit,
+  onClose,
+  children,
+}) {
   const isSigned = min < 0;
   const range = { min, max, requiresSign: isSigned && unit === TEMPERATURE_UNIT };
   const shownEntry = createNumberEntry(value, range);
@@ -76,7 +87,7 @@ export function NumberEntrySheet({ title, unit, value, min, max, onSubmit, onClo
   return (
     <Sheet
       title={title}
-      hasChanges={entry.text !== shownEntry.text}
+      hasChanges={hasOtherChanges || entry.text !== shownEntry.text}
       onClose={onClose}
       footer={footer}
     >
@@ -91,6 +102,7 @@ export function NumberEntrySheet({ title, unit, value, min, max, onSubmit, onClo
         maxDigitCount={getIntegerDigitCount(range)}
         extraKey={isSigned ? 'sign' : undefined}
       />
+      {children}
     </Sheet>
   );
 }

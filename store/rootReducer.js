@@ -1,5 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { altitudeSlice } from './altitude/altitudeSlice.js';
+import { coldCorrectionSlice } from './altitude/coldCorrectionSlice.js';
+import { savedApproachesSlice } from './altitude/savedApproachesSlice.js';
 import { checklistSlice } from './checklist/checklistSlice.js';
 import { currentStepsSlice } from './checklist/currentStepsSlice.js';
 import { alarmStatusSlice } from './crewRest/alarmStatusSlice.js';
@@ -31,6 +33,7 @@ export const rootReducer = combineSlices(
   alarmStatusSlice,
   altitudeSlice,
   checklistSlice,
+  coldCorrectionSlice,
   crewRestSlice,
   currentStepsSlice,
   damagedDataSlice,
@@ -50,6 +53,7 @@ export const rootReducer = combineSlices(
   radioSlice,
   recentDocumentsSlice,
   requestsSlice,
+  savedApproachesSlice,
   serverSlice,
   settingsSlice,
   shareSlice,

@@ -2,6 +2,8 @@ import { dutySchema } from '../domain/ftl/dutySchema.js';
 import { dayTotalSchema, dutySettingsSchema } from '../domain/ftl/rosterSchemas.js';
 import { logEntrySchema } from '../domain/holdover/deicingLog.js';
 import { altitudeSchema, migrateAltitude } from './altitude/altitudeSlice.js';
+import { coldCorrectionSchema } from './altitude/coldCorrectionSlice.js';
+import { savedApproachesSchema } from './altitude/savedApproachesSlice.js';
 import { checklistSchema } from './checklist/checklistSlice.js';
 import { currentStepsSchema } from './checklist/currentStepsSlice.js';
 import { migrateChecklist } from './checklist/migrateChecklist.js';
@@ -43,6 +45,10 @@ export const STORED_SLICES = {
     schema: checklistSchema,
     feature: 'checklist',
     fromFormat1: migrateChecklist,
+  },
+  coldCorrection: {
+    schema: coldCorrectionSchema,
+    feature: 'altitude',
   },
   crewRest: {
     schema: crewRestSchema,
@@ -103,6 +109,11 @@ export const STORED_SLICES = {
   recentDocuments: {
     schema: recentDocumentsSchema,
     feature: 'settings',
+    usesPreviousSave: true,
+  },
+  savedApproaches: {
+    schema: savedApproachesSchema,
+    feature: 'altitude',
     usesPreviousSave: true,
   },
   server: {

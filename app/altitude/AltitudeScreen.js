@@ -1,58 +1,51 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SyncStatusButton } from '../../components/sync/SyncStatusButton.js';
 import { SPACING } from '../../constants/layout.js';
 import { formatAltitude } from '../../domain/altitude/altitudeUnits.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { selectAltitudeInputs } from '../../store/altitude/altitudeSlice.js';
-import { AltitudeInputs } from './AltitudeInputs.js';
-import { AltitudeInputSheet } from './AltitudeInputSheet.js';
-import { GpsCard } from './GpsCard.js';
-import { LevelTable } from './LevelTable.js';
-import { useGpsAltitude } from './useGpsAltitude.js';
+import { ColdCorrectionView } from './cold/ColdCorrectionView.js';
+import { AltitudeInputSheet } from './levels/AltitudeInputSheet.js';
+import { LevelsView } from './levels/LevelsView.js';
 
-function AltitudeBody({ onEdit }) {
-  const isTablet = useIsTablet();
-  const gps = useGpsAltitude();
-  const controls = (
-    <View style={styles.controls}>
-      <GpsCard {...gps} />
-      <AltitudeInputs onEdit={onEdit} />
-    </View>
-  );
-
-  if (!isTablet) return <LevelTable fix={gps.fix}>{controls}</LevelTable>;
-  // Each column scrolls by itself, so the readout stays beside any level.
-  return (
-    <View style={styles.columns}>
-      <View style={styles.controlColumn}>
-        <ScrollView>{controls}</ScrollView>
-      </View>
-      <LevelTable fix={gps.fix} />
-    </View>
-  );
-}
+const VIEW_OPTIONS = [
+  { value: 'levels', label: 'Levels' },
+  { value: 'cold', label: 'Cold temperature' },
+];
 
 export function AltitudeScreen() {
   const { maxAltitudeFeet } = useSelector(selectAltitudeInputs);
+  const [view, setView] = useState('levels');
   const inputSheet = useSheet();
+  const showsLevels = view === 'levels';
   const editMaximum = () => inputSheet.open('maxAltitudeFeet');
 
   return (
     <Screen
       title="Altitude"
-      subtitle={`Up to ${formatAltitude(maxAltitudeFeet)} ft`}
+      subtitle={
+        showsLevels ? `Up to ${formatAltitude(maxAltitudeFeet)} ft` : 'ICAO PANS-OPS correction'
+      }
       actions={
         <>
-          <SyncStatusButton topicName="altitude" />
-          <IconButton icon="options-outline" label="Maximum altitude" onPress={editMaximum} />
+          <SyncStatusButton topicName={showsLevels ? 'altitude' : 'coldCorrection'} />
+          {showsLevels ? (
+            <IconButton icon="options-outline" label="Maximum altitude" onPress={editMaximum} />
+          ) : (
+            <View style={styles.headerMargin} />
+          )}
         </>
       }
     >
-      <AltitudeBody onEdit={inputSheet.open} />
+      <View style={styles.viewControl}>
+        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      </View>
+      {showsLevels ? <LevelsView onEdit={inputSheet.open} /> : <ColdCorrectionView />}
       {inputSheet.isOpen && (
         <AltitudeInputSheet name={inputSheet.value} onClose={inputSheet.close} />
       )}
@@ -61,7 +54,6 @@ export function AltitudeScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.md, paddingBottom: SPACING.md },
-  columns: { flex: 1, flexDirection: 'row' },
-  controlColumn: { flex: 1, marginLeft: SPACING.lg },
+  headerMargin: { width: SPACING.md },
+  viewControl: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { FULL_WIDTH_TEXT_SCALE } from '../../constants/typography.js';
 import { TextScaleContext } from '../../context/TextScaleContext.js';
 import { evaluateInputs } from '../../domain/holdover/evaluateInputs.js';
 import { formatTableName } from '../../domain/holdover/formatHoldover.js';
@@ -27,8 +28,6 @@ import { StartControls } from './timer/StartControls.js';
 import { TimerBanners } from './timer/TimerBanners.js';
 import { TimerCard } from './timer/TimerCard.js';
 import { TimerControls } from './timer/TimerControls.js';
-
-const FULL_WIDTH_TEXT_SCALE = 1.3;
 
 export function HoldoverScreen() {
   const dispatch = useDispatch();

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { RemovedStripShield, StatusStrip } from '../../components/StatusStrip.js';
 import { TapGuard } from '../../components/TapGuard.js';
 import { noticeDismissed, selectNotice } from '../../store/notices/noticeSlice.js';
+import { ALTITUDE_NOTICES } from '../altitude/notices.js';
 import { CHECKLIST_NOTICES } from '../checklist/notices.js';
 import { CREW_REST_NOTICES } from '../crewRest/notices.js';
 import { ENTITLEMENT_NOTICES } from '../entitlement/notices.js';
@@ -18,6 +19,7 @@ const NOTICE_DURATION_MS = 8000;
 
 /** Maps each notice code to a function of the notice that returns `{ message, tone? }`. */
 const NOTICES = {
+  ...ALTITUDE_NOTICES,
   ...CHECKLIST_NOTICES,
   ...CREW_REST_NOTICES,
   ...ENTITLEMENT_NOTICES,

@@ -9,7 +9,7 @@ import { flushState } from '../../store/persistence/persistenceThunks.js';
 
 /** What to review, for each `feature` of the stored slices. */
 export const FEATURE_LABELS = {
-  altitude: 'altitude inputs',
+  altitude: 'altitude inputs and approaches',
   checklist: 'checklists',
   ftl: 'duties and rest alarms',
   holdover: 'holdover timer and log',

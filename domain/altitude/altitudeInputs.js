@@ -3,6 +3,7 @@ export const STANDARD_QNH_HPA = 1013;
 export const DEFAULT_ALTITUDE_INPUTS = {
   isaDeviationC: 0,
   qnhHpa: STANDARD_QNH_HPA,
+  qnhUnit: 'hPa',
   scale: 'icao',
   maxAltitudeFeet: 43_000,
 };
@@ -14,11 +15,15 @@ export const ALTITUDE_INPUT_RANGES = {
 };
 
 const SCALES = ['icao', 'metric'];
+const QNH_UNITS = ['hPa', 'inHg'];
 
 /** Accepts any `name` and `value`, since both can come from a paired device. */
 export function isValidAltitudeInput(name, value) {
   if (name === 'scale') return SCALES.includes(value);
+  if (name === 'qnhUnit') return QNH_UNITS.includes(value);
   if (!Object.keys(ALTITUDE_INPUT_RANGES).includes(name)) return false;
   const { min, max } = ALTITUDE_INPUT_RANGES[name];
-  return Number.isInteger(value) && value >= min && value <= max;
+  // A QNH that was entered in inHg has a fraction.
+  const isNumber = name === 'qnhHpa' ? Number.isFinite(value) : Number.isInteger(value);
+  return isNumber && value >= min && value <= max;
 }

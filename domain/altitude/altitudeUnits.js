@@ -1,4 +1,5 @@
 const METRES_PER_FOOT = 0.3048;
+export const HPA_PER_INHG = 33.8639;
 
 export const convertMetresToFeet = (metres) => metres / METRES_PER_FOOT;
 

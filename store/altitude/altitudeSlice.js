@@ -19,6 +19,9 @@ export const selectAltitudeInputs = createSelector([syncedInputs.selectValues], 
   ...editedInputs,
 }));
 
+/** Returns undefined for an input that has its default value. */
+export const selectAltitudeEntry = (state, name) => altitudeTopic.selectEntries(state)[name];
+
 export function migrateAltitude({ altitude: { inputs } }) {
   const entries = Object.entries(inputs).map(([key, input]) => [
     key,

@@ -1,4 +1,5 @@
 import { altitudeTopic } from '../altitude/altitudeSlice.js';
+import { coldCorrectionTopic } from '../altitude/coldCorrectionSlice.js';
 import { checklistTopic } from '../checklist/checklistTopic.js';
 
 /**
@@ -15,4 +16,5 @@ import { checklistTopic } from '../checklist/checklistTopic.js';
 export const SYNC_TOPICS = {
   checklist: checklistTopic,
   altitude: altitudeTopic,
+  coldCorrection: coldCorrectionTopic,
 };

@@ -1,5 +1,6 @@
+import { HPA_PER_INHG } from '../../altitude/altitudeUnits.js';
+
 const METRES_PER_STATUTE_MILE = 1609.344;
-const HPA_PER_INHG = 33.8639;
 const UNLIMITED_VISIBILITY_M = 10_000;
 
 const WEATHER_CODE_SOURCE =

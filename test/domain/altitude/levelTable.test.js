@@ -1,5 +1,5 @@
 import { DEFAULT_ALTITUDE_INPUTS } from '../../../domain/altitude/altitudeInputs.js';
-import { correctAltitude } from '../../../domain/altitude/correctAltitude.js';
+import { calculateTrueAltitude } from '../../../domain/altitude/calculateTrueAltitude.js';
 import { buildLevelTable, findNearestLevel } from '../../../domain/altitude/levelTable.js';
 
 const buildTable = (inputs) => buildLevelTable({ ...DEFAULT_ALTITUDE_INPUTS, ...inputs });
@@ -12,18 +12,26 @@ test.each([
 ])(
   'corrects $indicatedFeet ft at ISA $isaDeviationC and QNH $qnhHpa to $expectedFeet ft',
   ({ indicatedFeet, expectedFeet, ...conditions }) => {
-    expect(correctAltitude(indicatedFeet, conditions)).toBe(expectedFeet);
+    expect(calculateTrueAltitude(indicatedFeet, conditions)).toBe(expectedFeet);
   },
 );
 
 test('uses a constant 216.5 K above the tropopause', () => {
-  expect(correctAltitude(43_300, { isaDeviationC: 10, qnhHpa: 1013 })).toBe(45_300);
+  expect(calculateTrueAltitude(43_300, { isaDeviationC: 10, qnhHpa: 1013 })).toBe(45_300);
 });
 
 test('lists 12,500 m as FL411 with RVSM under the default maximum', () => {
   expect(buildTable({ scale: 'metric' })).toContainEqual(
     expect.objectContaining({ metres: 12_500, flightLevel: 411, rvsm: true }),
   );
+});
+
+test('ends the metric table with 15,500 m westbound', () => {
+  expect(buildTable({ scale: 'metric', maxAltitudeFeet: 51_000 })[0]).toMatchObject({
+    metres: 15_500,
+    feet: 50_900,
+    direction: 'west',
+  });
 });
 
 test('marks exactly FL290 to FL410 as RVSM', () => {
@@ -41,7 +49,7 @@ test.each([
   expect(buildTable({ scale, maxAltitudeFeet: 39_000 })[0].flightLevel).toBe(expectedFlightLevel);
 });
 
-test('finds the nearest level by its corrected altitude', () => {
+test('finds the nearest level by its true altitude', () => {
   const levels = buildTable({ isaDeviationC: 5, qnhHpa: 1003 });
 
   expect(findNearestLevel(levels, 36_800).flightLevel).toBe(360);

@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
 import { setAltitudeInput } from '../../../store/altitude/altitudeSlice.js';
+import { replaceAltitude } from '../../../store/altitude/approachThunks.js';
+import { setColdInput } from '../../../store/altitude/coldCorrectionSlice.js';
 import {
   enterCg,
   setSectionExpanded,
@@ -48,6 +50,10 @@ const ACTION_ARBITRARIES = {
     fc.constantFrom(acceptResets, declineResets).map(answerHeldResets),
   ),
   altitude: fc.integer({ min: 980, max: 1030 }).map((value) => setAltitudeInput('qnhHpa', value)),
+  coldCorrection: fc.oneof(
+    fc.integer({ min: -30, max: 0 }).map((value) => setColdInput('temperatureC', value)),
+    fc.nat(9000).map((feet) => replaceAltitude(null, { name: 'Fix', feet })),
+  ),
 };
 
 const createStepsArbitrary = (topicName) =>

@@ -1,11 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { NumberEntrySheet } from '../../components/NumberEntrySheet.js';
-import { ALTITUDE_INPUT_RANGES } from '../../domain/altitude/altitudeInputs.js';
-import { selectAltitudeInputs, setAltitudeInput } from '../../store/altitude/altitudeSlice.js';
+import { NumberEntrySheet } from '../../../components/NumberEntrySheet.js';
+import { ALTITUDE_INPUT_RANGES } from '../../../domain/altitude/altitudeInputs.js';
+import { selectAltitudeInputs, setAltitudeInput } from '../../../store/altitude/altitudeSlice.js';
+import { QnhSheet } from './QnhSheet.js';
 
 const INPUT_LABELS = {
   isaDeviationC: { title: 'ISA deviation', unit: '°C' },
-  qnhHpa: { title: 'QNH', unit: 'hPa' },
   maxAltitudeFeet: { title: 'Maximum altitude', unit: 'ft' },
 };
 
@@ -13,6 +13,7 @@ const INPUT_LABELS = {
 export function AltitudeInputSheet({ name, onClose }) {
   const dispatch = useDispatch();
   const inputs = useSelector(selectAltitudeInputs);
+  if (name === 'qnhHpa') return <QnhSheet onClose={onClose} />;
   return (
     <NumberEntrySheet
       {...INPUT_LABELS[name]}

@@ -1,10 +1,10 @@
 import { STANDARD_QNH_HPA } from './altitudeInputs.js';
 
-const SEA_LEVEL_TEMPERATURE_C = 15;
-const LAPSE_RATE_C_PER_FOOT = 1.98 / 1000;
+export const SEA_LEVEL_TEMPERATURE_C = 15;
+export const LAPSE_RATE_C_PER_FOOT = 1.98 / 1000;
 const TROPOPAUSE_FEET = 36_089;
 const TROPOPAUSE_TEMPERATURE_C = -56.5;
-const CELSIUS_TO_KELVIN = 273;
+export const CELSIUS_TO_KELVIN = 273;
 const FEET_PER_HPA = 27;
 
 function calculateIsaTemperatureC(feet) {
@@ -13,7 +13,7 @@ function calculateIsaTemperatureC(feet) {
 }
 
 /** Estimates true altitude in whole feet. This is not the ICAO correction for minimum altitudes. */
-export function correctAltitude(indicatedFeet, { isaDeviationC, qnhHpa }) {
+export function calculateTrueAltitude(indicatedFeet, { isaDeviationC, qnhHpa }) {
   const isaTemperatureK = CELSIUS_TO_KELVIN + calculateIsaTemperatureC(indicatedFeet);
   const temperatureCorrectionFeet = (indicatedFeet * isaDeviationC) / isaTemperatureK;
   const pressureCorrectionFeet = (qnhHpa - STANDARD_QNH_HPA) * FEET_PER_HPA;

@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText.js';
-import { CardSegment } from '../../components/CardSegment.js';
-import { Divider } from '../../components/Divider.js';
-import { RADIUS, SPACING } from '../../constants/layout.js';
-import { useTheme } from '../../context/ThemeProvider.js';
+import { AppText } from '../../../components/AppText.js';
+import { CardSegment } from '../../../components/CardSegment.js';
+import { Divider } from '../../../components/Divider.js';
+import { RADIUS, SPACING } from '../../../constants/layout.js';
+import { useTheme } from '../../../context/ThemeProvider.js';
 import {
   convertFeetToMetres,
   formatAltitude,
   formatFlightLevel,
-} from '../../domain/altitude/altitudeUnits.js';
+} from '../../../domain/altitude/altitudeUnits.js';
 
 const DIRECTION_LETTERS = { east: 'E', west: 'W' };
 
@@ -39,7 +39,7 @@ export function LevelHeaderRow() {
         <View style={styles.row}>
           <ColumnHeading title="Level" style={styles.level} />
           <ColumnHeading title="Indicated" style={styles.indicated} />
-          <ColumnHeading title="Corrected" style={styles.corrected} />
+          <ColumnHeading title="True altitude" style={styles.trueAltitude} />
         </View>
         <Divider />
       </CardSegment>
@@ -52,14 +52,14 @@ export const LevelRow = memo(function LevelRow({ level, isMetric, isNearest, isL
   const flightLevelText = formatFlightLevel(level.flightLevel);
   const metresText = `${formatAltitude(level.metres)} m`;
   const indicatedText = formatAltitude(level.feet);
-  const correctedText = formatAltitude(level.correctedFeet);
+  const trueText = formatAltitude(level.trueFeet);
   const labelParts = [
     isMetric && metresText,
     flightLevelText,
     `${level.direction}bound`,
     level.rvsm && 'RVSM',
     `indicated ${indicatedText} ft`,
-    `corrected ${correctedText} ft`,
+    `true altitude ${trueText} ft`,
     isNearest && 'nearest to GPS altitude',
   ];
 
@@ -87,13 +87,13 @@ export const LevelRow = memo(function LevelRow({ level, isMetric, isNearest, isL
         <View style={styles.indicated}>
           <CellText color="textSecondary">{indicatedText}</CellText>
         </View>
-        <View style={styles.corrected}>
+        <View style={styles.trueAltitude}>
           <CellText weight="medium" color={isNearest ? 'primary' : 'text'}>
-            {correctedText}
+            {trueText}
           </CellText>
           {isMetric && (
             <CellText variant="small" color="textSecondary">
-              {formatAltitude(convertFeetToMetres(level.correctedFeet))} m
+              {formatAltitude(convertFeetToMetres(level.trueFeet))} m
             </CellText>
           )}
         </View>
@@ -107,14 +107,14 @@ export const LevelRow = memo(function LevelRow({ level, isMetric, isNearest, isL
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   level: {
-    flex: 48,
+    flex: 42,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: 2,
   },
   indicated: { flex: 25, alignItems: 'flex-end' },
-  corrected: { flex: 29, alignItems: 'flex-end' },
+  trueAltitude: { flex: 36, alignItems: 'flex-end' },
   metres: { width: '100%' },
   direction: { minWidth: 20, textAlign: 'center' },
   rvsmMarker: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: RADIUS.sheet },

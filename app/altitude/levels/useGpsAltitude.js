@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from '../../context/ServicesProvider.js';
+import { useServices } from '../../../context/ServicesProvider.js';
 
 const FIX_TIMEOUT_MS = 5000;
 const SEARCHING = { status: 'searching' };

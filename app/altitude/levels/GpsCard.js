@@ -1,11 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
-import { StatusPill } from '../../components/StatusPill.js';
-import { SPACING } from '../../constants/layout.js';
-import { convertMetresToFeet, formatAltitude } from '../../domain/altitude/altitudeUnits.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { AppText } from '../../../components/AppText.js';
+import { Button } from '../../../components/Button.js';
+import { Card } from '../../../components/Card.js';
+import { StatusPill } from '../../../components/StatusPill.js';
+import { SPACING } from '../../../constants/layout.js';
+import { convertMetresToFeet, formatAltitude } from '../../../domain/altitude/altitudeUnits.js';
+import { useIsTablet } from '../../../hooks/useIsTablet.js';
 
 const PROBLEMS = {
   requestable: {

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText } from '../../components/AppText.js';
-import { SPACING } from '../../constants/layout.js';
-import { convertMetresToFeet } from '../../domain/altitude/altitudeUnits.js';
-import { buildLevelTable, findNearestLevel } from '../../domain/altitude/levelTable.js';
-import { selectAltitudeInputs } from '../../store/altitude/altitudeSlice.js';
+import { AppText } from '../../../components/AppText.js';
+import { SPACING } from '../../../constants/layout.js';
+import { convertMetresToFeet } from '../../../domain/altitude/altitudeUnits.js';
+import { buildLevelTable, findNearestLevel } from '../../../domain/altitude/levelTable.js';
+import { selectAltitudeInputs } from '../../../store/altitude/altitudeSlice.js';
 import { LevelHeaderRow, LevelRow } from './LevelRow.js';
 
 /** `children` scroll above the levels. The column headings and the limitation stay in view. */
@@ -35,7 +35,7 @@ export function LevelTable({ fix, children }) {
         maxFontSizeMultiplier={1.4}
         style={styles.limitation}
       >
-        Estimated true altitude in feet. Not for correcting minimum altitudes.
+        Estimates in feet. Not for correcting minimum altitudes.
       </AppText>
     </View>
   );

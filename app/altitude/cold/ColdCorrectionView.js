@@ -1,0 +1,99 @@
+import { useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText.js';
+import { Banner } from '../../../components/Banner.js';
+import { TwoColumnBody } from '../../../components/ScreenBody.js';
+import { FULL_WIDTH_TEXT_SCALE } from '../../../constants/typography.js';
+import { TextScaleContext } from '../../../context/TextScaleContext.js';
+import { TEMPERATURE_MAX_AGE_MS } from '../../../domain/altitude/approach.js';
+import { calculateColdCorrection } from '../../../domain/altitude/calculateColdCorrection.js';
+import { useIsPortraitTablet } from '../../../hooks/useIsTablet.js';
+import { useSheet } from '../../../hooks/useSheet.js';
+import {
+  selectApproach,
+  selectTemperatureEntry,
+} from '../../../store/altitude/coldCorrectionSlice.js';
+import { useInputAge } from '../useInputAge.js';
+import { AerodromeInputs } from './AerodromeInputs.js';
+import { CorrectionTable } from './CorrectionTable.js';
+import { LIMITATION_TEXTS } from './limitationTexts.js';
+import { PublishedAltitudeSheet } from './PublishedAltitudeSheet.js';
+
+/** Returns what the pilot must enter before any correction is shown, or null. */
+function describeMissingInputs({ elevationFeet }, temperatureAge) {
+  if (temperatureAge?.ageMs > TEMPERATURE_MAX_AGE_MS) {
+    return 'The temperature is too old. Enter the current one.';
+  }
+  const names = [!temperatureAge && 'temperature', elevationFeet === null && 'elevation'].filter(
+    Boolean,
+  );
+  return names.length > 0 ? `Enter the aerodrome ${names.join(' and ')} to see what to fly.` : null;
+}
+
+export function ColdCorrectionView() {
+  const isPortraitTablet = useIsPortraitTablet();
+  const approach = useSelector(selectApproach);
+  const temperatureEntry = useSelector(selectTemperatureEntry);
+  const temperatureAge = useInputAge(temperatureEntry);
+  const altitudeSheet = useSheet();
+
+  const { elevationFeet, altitudes } = approach;
+  const temperatureC = temperatureEntry?.value ?? null;
+  const missingInputsText = describeMissingInputs(approach, temperatureAge);
+  const rows = altitudes.map((altitude) => ({
+    altitude,
+    ...(!missingInputsText &&
+      calculateColdCorrection({ elevationFeet, temperatureC, altitudeFeet: altitude.feet })),
+  }));
+  const limitations = [...new Set(rows.map(({ limitation }) => limitation))].filter(Boolean);
+
+  const table = <CorrectionTable rows={rows} onEdit={altitudeSheet.open} />;
+  const banners = (
+    <>
+      {missingInputsText && rows.length > 0 && <Banner message={missingInputsText} />}
+      {limitations.map((limitation) => (
+        <Banner key={limitation} message={LIMITATION_TEXTS[limitation].message} />
+      ))}
+    </>
+  );
+  const methodNote = (
+    <AppText variant="caption" color="textSecondary">
+      The formula of ICAO Doc 8168, rounded up to 10 ft. A sea level table gives more at a high
+      aerodrome. Follow your operator’s procedure for which altitudes to correct, and tell ATC.
+    </AppText>
+  );
+  const inputs = (
+    <AerodromeInputs
+      approach={approach}
+      temperatureC={temperatureC}
+      temperatureAge={temperatureAge}
+    />
+  );
+
+  return (
+    <>
+      <TwoColumnBody
+        header={
+          <TextScaleContext value={FULL_WIDTH_TEXT_SCALE}>
+            {isPortraitTablet && table}
+          </TextScaleContext>
+        }
+        primary={
+          <>
+            {!isPortraitTablet && table}
+            {banners}
+            {isPortraitTablet && methodNote}
+          </>
+        }
+        secondary={
+          <>
+            {inputs}
+            {!isPortraitTablet && methodNote}
+          </>
+        }
+      />
+      {altitudeSheet.isOpen && (
+        <PublishedAltitudeSheet altitude={altitudeSheet.value} onClose={altitudeSheet.close} />
+      )}
+    </>
+  );
+}
