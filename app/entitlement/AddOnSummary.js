@@ -9,7 +9,8 @@ import { useIsTablet } from '../../hooks/useIsTablet.js';
 const FEATURES = [
   { icon: 'grid-outline', text: 'FAA and Transport Canada tables' },
   { icon: 'water-outline', text: 'Types I to IV, generic and by brand' },
-  { icon: 'timer-outline', text: 'Lock-screen timer with alerts' },
+  { icon: 'clipboard-outline', text: 'Weather from a pasted METAR' },
+  { icon: 'timer-outline', text: 'Lock-screen timer, alarm and log' },
   { icon: 'cloud-offline-outline', text: 'Works offline once unlocked' },
 ];
 
