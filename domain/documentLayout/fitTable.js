@@ -15,17 +15,19 @@ const listEdges = (widths) => [
   ...widths.map((_, index) => sumValues(widths.slice(0, index + 1))),
 ];
 
-/** Pins as many label columns as leave room for the widest other column. */
-function countPinnedColumns(minWidths, labelColumnCount, tableWidth) {
+/** Pins as many label columns as leave room for the widest other column, or word of a span. */
+function countPinnedColumns({ columns, labelColumnCount }, minWidths, tableWidth, fontSize) {
+  const viewportWidths = columns.map(({ minWidthEm, wordWidthEm }) =>
+    getCellWidth(Math.max(minWidthEm, wordWidthEm), fontSize),
+  );
   const getNeededWidth = (count) =>
-    sumValues(minWidths.slice(0, count)) + Math.max(...minWidths.slice(count));
+    sumValues(minWidths.slice(0, count)) + Math.max(...viewportWidths.slice(count));
   let count = labelColumnCount;
   while (count > 0 && getNeededWidth(count) > tableWidth) count -= 1;
   return count;
 }
 
-function fitScrollingColumns(minWidths, labelColumnCount, tableWidth) {
-  const pinnedCount = countPinnedColumns(minWidths, labelColumnCount, tableWidth);
+function fitScrollingColumns(minWidths, pinnedCount, tableWidth) {
   const pinnedWidths = minWidths.slice(0, pinnedCount);
   const viewportWidth = tableWidth - sumValues(pinnedWidths);
 
@@ -50,14 +52,16 @@ function fitScrollingColumns(minWidths, labelColumnCount, tableWidth) {
 }
 
 /** `snapOffsets` are the scroll offsets at which the viewport starts with a whole column. */
-export function fitTable({ columns, labelColumnCount }, tableWidth, fontSize) {
+export function fitTable(page, tableWidth, fontSize) {
+  const { columns } = page;
   const minWidths = columns.map(({ minWidthEm }) => getCellWidth(minWidthEm, fontSize));
   const spareWidth = tableWidth - sumValues(minWidths);
   if (spareWidth < 0) {
+    const pinnedCount = countPinnedColumns(page, minWidths, tableWidth, fontSize);
     return {
       tableWidth,
       fontSize,
-      ...fitScrollingColumns(minWidths, labelColumnCount, tableWidth),
+      ...fitScrollingColumns(minWidths, pinnedCount, tableWidth),
     };
   }
 

@@ -21,6 +21,7 @@ function measureCell(cell) {
   const isUnwrapped = text.length <= UNWRAPPED_TEXT_LENGTH && !text.includes('\n');
   const wrappedWidthEm = Math.min(textWidthEm / WRAPPED_LINE_COUNT, MAX_WRAPPED_WIDTH_EM);
   return {
+    wordWidthEm,
     minWidthEm: isUnwrapped ? textWidthEm : Math.max(wordWidthEm, wrappedWidthEm),
     preferredWidthEm: Math.min(textWidthEm, MAX_PREFERRED_WIDTH_EM),
   };
@@ -28,12 +29,14 @@ function measureCell(cell) {
 
 function measureColumns({ columnCount, rows }) {
   const columns = Array.from({ length: columnCount }, () => ({
+    wordWidthEm: 0,
     minWidthEm: MIN_COLUMN_WIDTH_EM,
     preferredWidthEm: MIN_COLUMN_WIDTH_EM,
   }));
   for (const cell of rows.flatMap((row) => row.cells)) {
-    const { minWidthEm, preferredWidthEm } = measureCell(cell);
+    const { wordWidthEm, minWidthEm, preferredWidthEm } = measureCell(cell);
     for (const column of columns.slice(cell.columnIndex, cell.columnIndex + cell.colspan)) {
+      column.wordWidthEm = Math.max(column.wordWidthEm, wordWidthEm);
       column.minWidthEm = Math.max(column.minWidthEm, minWidthEm / cell.colspan);
       column.preferredWidthEm = Math.max(column.preferredWidthEm, preferredWidthEm / cell.colspan);
     }

@@ -9,6 +9,8 @@ import { normalizeText } from './searchText.js';
 
 export { createSearchBody, createSearchEntry } from './searchEntries.js';
 
+const MIN_PHRASE_LENGTH = 3;
+
 export const createSearchIndex = (searchEntries) => ({
   headingIndex: indexHeadings(searchEntries),
   searchEntries,
@@ -31,11 +33,17 @@ function filterByTerm(searchEntries, { text, equivalents }) {
 }
 
 /** Returns the entries that contain every term: with the `wholePhrase`, or as `separateWords`. */
-function findBodyMatches(searchEntries, terms, phrase) {
+function findBodyMatches(searchEntries, terms, phrase, excludedIds) {
   const wholePhrase = [];
   const separateWords = [];
-  terms.reduce(filterByTerm, searchEntries).forEach(({ id, body }) => {
-    (hasWordStart(body, phrase) ? wholePhrase : separateWords).push({ id, matchType: 'body' });
+  // One or two letters start a word in nearly every text.
+  const isPhraseRanked = phrase.length >= MIN_PHRASE_LENGTH;
+  // The longest term tends to leave the fewest texts to scan for the others.
+  const sortedTerms = [...terms].sort((first, second) => second.text.length - first.text.length);
+  sortedTerms.reduce(filterByTerm, searchEntries).forEach(({ id, body }) => {
+    if (excludedIds.has(id)) return;
+    const results = isPhraseRanked && hasWordStart(body, phrase) ? wholePhrase : separateWords;
+    results.push({ id, matchType: 'body' });
   });
   return { wholePhrase, separateWords };
 }
@@ -62,8 +70,12 @@ export function searchDocuments({ headingIndex, searchEntries }, query) {
     ...spellings.map((spelling) => findCompleteMatches(headingIndex, spelling)),
   );
   const headingIds = new Set(headingResults.map(({ id }) => id));
-  const otherEntries = searchEntries.filter(({ id }) => !headingIds.has(id));
-  const { wholePhrase, separateWords } = findBodyMatches(otherEntries, terms, normalizeText(query));
+  const { wholePhrase, separateWords } = findBodyMatches(
+    searchEntries,
+    terms,
+    normalizeText(query),
+    headingIds,
+  );
   if (headingResults.length > 0) return headingResults.concat(wholePhrase, separateWords);
 
   // Inexact matches are fallbacks: otherwise "tire" would list every FIRE beside FLAT TIRE.

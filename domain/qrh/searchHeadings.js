@@ -63,10 +63,11 @@ function coversTitle({ titleWords }, terms) {
   return titleWords.every(isTyped);
 }
 
+const filterByTerm = (headings, { wordStart }) =>
+  headings.filter(({ text }) => text.includes(wordStart));
+
 function findMatches({ headings }, terms) {
   if (terms.length === 0) return [];
-  const filterByTerm = (candidates, { wordStart }) =>
-    candidates.filter(({ text }) => text.includes(wordStart));
   return terms.reduce(filterByTerm, headings).map((heading) => createMatch(heading, terms));
 }
 
@@ -108,30 +109,30 @@ function listTranspositions(text) {
   );
 }
 
-function listCorrections({ text }, vocabulary) {
-  if (!TYPO_TOLERANT_TERM_PATTERN.test(text)) return [];
+/** Returns `term` if a heading has it, and otherwise the words of headings one typo away. */
+function listCorrections(term, vocabulary) {
+  const isWordStart = (prefix) => !vocabulary.atPrefix(prefix).keys().next().done;
+  if (isWordStart(term.text)) return [term];
+  if (!TYPO_TOLERANT_TERM_PATTERN.test(term.text)) return [];
   return [
-    ...vocabulary.fuzzyGet(text, 1).keys(),
-    ...listTranspositions(text).filter((prefix) => vocabulary.atPrefix(prefix).size > 0),
+    ...vocabulary.fuzzyGet(term.text, 1).keys(),
+    ...listTranspositions(term.text).filter(isWordStart),
   ].map(createTerm);
 }
 
 /** Returns the matches when each of `terms` may have one typing error. */
 export function findTypoMatches({ headings, vocabulary }, terms) {
-  const termChoices = removeFillers(terms).map((term) => [
-    term,
-    ...listCorrections(term, vocabulary),
-  ]);
-  if (termChoices.every((choices) => choices.length === 1)) return [];
-
-  const findTerm = ({ text }, choices) => choices.find(({ wordStart }) => text.includes(wordStart));
-  const matches = headings
-    .filter((heading) => termChoices.every((choices) => findTerm(heading, choices)))
-    .map((heading) =>
-      createMatch(
-        heading,
-        termChoices.map((choices) => findTerm(heading, choices)),
-      ),
-    );
-  return sortResults(matches);
+  let candidates = [{ headings, terms: [] }];
+  for (const term of removeFillers(terms)) {
+    const corrections = listCorrections(term, vocabulary);
+    candidates = candidates
+      .flatMap((candidate) =>
+        corrections.map((correction) => ({
+          headings: filterByTerm(candidate.headings, correction),
+          terms: [...candidate.terms, correction],
+        })),
+      )
+      .filter((candidate) => candidate.headings.length > 0);
+  }
+  return sortResults(candidates.flatMap((candidate) => findMatches(candidate, candidate.terms)));
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '../../../constants/layout.js';
 import { TEXT_VARIANTS } from '../../../constants/typography.js';
+import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { fitTable } from '../../../domain/documentLayout/fitTable.js';
 import { useSheet } from '../../../hooks/useSheet.js';
@@ -19,10 +20,12 @@ export function TableBlock({ block }) {
   const cellSheet = useSheet();
   const windowWidth = useWindowDimensions().width;
   const [tableWidth, setTableWidth] = useState(windowWidth - USUAL_MARGIN);
+  // Includes the system's font scale, so that cells have exactly the size that the layout assumes.
+  const textScale = useCaptionScale();
   const layout = fitTable(
     block,
     tableWidth,
-    Math.ceil(TEXT_VARIANTS.caption.fontSize * useCaptionScale()),
+    Math.round(TEXT_VARIANTS.caption.fontSize * textScale),
   );
 
   // A hidden screen has no width.
@@ -39,7 +42,9 @@ export function TableBlock({ block }) {
       )}
       <View style={[styles.frame, { borderColor: colors.border }]}>
         <View onLayout={handleLayout}>
-          <TableGrid page={block} layout={layout} onPressCell={cellSheet.open} />
+          <TextScaleContext value={textScale}>
+            <TableGrid page={block} layout={layout} onPressCell={cellSheet.open} />
+          </TextScaleContext>
         </View>
       </View>
       {layout.snapOffsets.length > 1 && (

@@ -55,6 +55,8 @@ export function TableCell({ cell, isHeader, hasTopBorder, layout, scrollX, onPre
     <InlineContent
       content={cell.content}
       variant="caption"
+      allowFontScaling={false}
+      maxFontSizeMultiplier={1}
       weight={isHeader ? 'medium' : undefined}
       color={isHeader ? 'textSecondary' : undefined}
     />

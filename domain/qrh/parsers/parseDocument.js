@@ -38,7 +38,8 @@ const hasContent = ({ blocks }) =>
   blocks.some((block) => !HEADING_TYPES.includes(block.type) || hasContent(block));
 
 function checkContent(element, document, aircraft) {
-  const isEmptyFor = (msn) => !hasContent(filterDocumentByMsn(document, msn));
+  const isEmptyFor = (msn) =>
+    !document.blocks.some((block) => hasContent(filterDocumentByMsn({ blocks: [block] }, msn)));
   if (!hasContent(document)) {
     reportDefect(element, 'emptyDocument');
   } else if (isEmptyFor(UNLISTED_MSN)) {
