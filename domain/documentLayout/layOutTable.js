@@ -27,7 +27,7 @@ function measureCell(cell) {
   };
 }
 
-function measureColumns({ columnCount, rows }) {
+function measureColumns({ columnCount, rows }, labelColumnCount) {
   const columns = Array.from({ length: columnCount }, () => ({
     wordWidthEm: 0,
     minWidthEm: MIN_COLUMN_WIDTH_EM,
@@ -35,9 +35,12 @@ function measureColumns({ columnCount, rows }) {
   }));
   for (const cell of rows.flatMap((row) => row.cells)) {
     const { wordWidthEm, minWidthEm, preferredWidthEm } = measureCell(cell);
+    // Scrolling can leave one column of a span in view, unless it covers all columns that scroll.
+    const canShowOneColumn = cell.colspan < columnCount - labelColumnCount;
+    const columnWidthEm = Math.max(minWidthEm / cell.colspan, canShowOneColumn ? wordWidthEm : 0);
     for (const column of columns.slice(cell.columnIndex, cell.columnIndex + cell.colspan)) {
       column.wordWidthEm = Math.max(column.wordWidthEm, wordWidthEm);
-      column.minWidthEm = Math.max(column.minWidthEm, minWidthEm / cell.colspan);
+      column.minWidthEm = Math.max(column.minWidthEm, columnWidthEm);
       column.preferredWidthEm = Math.max(column.preferredWidthEm, preferredWidthEm / cell.colspan);
     }
   }
@@ -115,8 +118,8 @@ function paginateRows(rows) {
 
 function createPages(table) {
   const rows = addHeaderRows(fillRows(table));
-  const columns = measureColumns(table);
   const labelColumnCount = countLabelColumns(rows, table.columnCount);
+  const columns = measureColumns(table, labelColumnCount);
   return paginateRows(rows).map((pageRows, pageIndex) => ({
     type: 'tablePage',
     title: pageIndex === 0 ? table.title : `${table.title ?? 'Table'} (continued)`,

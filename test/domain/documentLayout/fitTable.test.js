@@ -52,6 +52,13 @@ test('shows every text at one of the snap offsets', () => {
   });
 });
 
+test('keeps a figure that spans columns in view with the last of them', async () => {
+  const spanPage = await layOutPage(`50 t | 12,570>2 ${'| 1'.repeat(9)}`);
+  const layout = fitTable(spanPage, PHONE_TABLE_WIDTH, 14);
+  const { maxOffset } = positionCell(spanPage.rows[0].cells[1], layout);
+  expect(maxOffset).toBeCloseTo(layout.snapOffsets[1]);
+});
+
 test('keeps a note across the table within the frame', () => {
   const position = positionCell(page.rows.at(-1).cells[0], fitTable(page, PHONE_TABLE_WIDTH, 14));
   expect(position).toMatchObject({ isPinned: true, textWidth: expect.closeTo(PHONE_TABLE_WIDTH) });
