@@ -26,16 +26,19 @@ export function CentredColumn({ children }) {
   return <View style={[styles.singleColumn, styles.fill]}>{children}</View>;
 }
 
-/** `primary` beside `secondary` on a tablet, and above it on a phone. `header` spans both. */
-export function TwoColumnBody({ header, primary, secondary, ...scrollViewProps }) {
-  const isTablet = useIsTablet();
+/**
+ * `primary` beside `secondary` on a tablet, and above it on a phone or with `isStacked`. `header`
+ * spans both.
+ */
+export function TwoColumnBody({ header, primary, secondary, isStacked, ...scrollViewProps }) {
+  const hasColumns = useIsTablet() && !isStacked;
   const textScale = useWindowDimensions().width >= LARGE_TEXT_MIN_WIDTH ? TABLET_TEXT_SCALE : 1;
-  const columnStyle = [styles.column, isTablet && styles.fill];
+  const columnStyle = [styles.column, hasColumns && styles.fill];
   const columns = (
-    <View style={isTablet ? styles.twoColumns : styles.column}>
+    <TapGuardView style={hasColumns ? styles.twoColumns : styles.column}>
       <TapGuardView style={columnStyle}>{primary}</TapGuardView>
       <TapGuardView style={columnStyle}>{secondary}</TapGuardView>
-    </View>
+    </TapGuardView>
   );
 
   return (

@@ -20,7 +20,7 @@ export function DutyDetails({ evaluation, onNewDuty }) {
   const reportSheet = useSheet();
   const sectorTimesSheet = useSheet();
 
-  const header = (
+  const results = (
     <>
       <HomeBaseBanner evaluation={evaluation} />
       <OtherDutyBanner duty={duty} onNewDuty={onNewDuty} />
@@ -33,22 +33,28 @@ export function DutyDetails({ evaluation, onNewDuty }) {
       {limitAt !== null && <TimelineCard evaluation={evaluation} />}
     </>
   );
-  const totalsCard = <TotalsCard totals={totals} />;
-  const sectorList = hasSectors(duty) && (
-    <SectorList evaluation={evaluation} onEditTime={sectorTimesSheet.open} />
+  const inputs = (
+    <>
+      {hasSectors(duty) && (
+        <SectorList evaluation={evaluation} onEditTime={sectorTimesSheet.open} />
+      )}
+      {evaluation.isPeriodEnd && duty.type !== 'reserve' && (
+        <AfterDutyCard evaluation={evaluation} />
+      )}
+    </>
   );
 
   return (
     <>
       <DutyLayout
-        header={header}
-        sectors={sectorList}
-        rest={
-          evaluation.isPeriodEnd &&
-          duty.type !== 'reserve' && <AfterDutyCard evaluation={evaluation} />
+        results={results}
+        inputs={inputs}
+        totals={
+          <>
+            <TotalsCard totals={totals} />
+            <DutyActions evaluation={evaluation} />
+          </>
         }
-        totals={totalsCard}
-        actions={<DutyActions evaluation={evaluation} />}
       />
       {reportSheet.isOpen && (
         <ReportSheet initialDuty={duty} onSave={editDuty} onClose={reportSheet.close} />

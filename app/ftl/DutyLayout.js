@@ -1,61 +1,29 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { TapGuardView } from '../../components/TapGuard.js';
+import { SPACING } from '../../constants/layout.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 
-/** The results span a portrait tablet, and stand beside the inputs on a landscape one. */
-export function DutyLayout({ header, sectors, rest, totals, actions }) {
-  const isTablet = useIsTablet();
+/**
+ * The results span a portrait tablet, and stand beside the other cards on a landscape one. Both
+ * orientations have the same tree, so turning the tablet keeps an open sheet.
+ */
+export function DutyLayout({ results, inputs, totals }) {
   const { width, height } = useWindowDimensions();
+  const isPortraitTablet = useIsTablet() && width < height;
+  const columnStyle = [styles.column, isPortraitTablet && styles.half];
 
-  if (!isTablet) {
-    return (
-      <TwoColumnBody
-        primary={header}
-        secondary={
-          <>
-            {sectors}
-            {rest}
-            {totals}
-            {actions}
-          </>
-        }
-      />
-    );
-  }
-  if (width < height) {
-    return (
-      <TwoColumnBody
-        header={header}
-        primary={
-          <>
-            {sectors}
-            {rest}
-          </>
-        }
-        secondary={
-          <>
-            {totals}
-            {actions}
-          </>
-        }
-      />
-    );
-  }
-  return (
-    <TwoColumnBody
-      primary={
-        <>
-          {header}
-          {totals}
-        </>
-      }
-      secondary={
-        <>
-          {sectors}
-          {rest}
-          {actions}
-        </>
-      }
-    />
+  const details = (
+    <View style={isPortraitTablet ? styles.row : styles.column}>
+      <TapGuardView style={columnStyle}>{inputs}</TapGuardView>
+      <TapGuardView style={columnStyle}>{totals}</TapGuardView>
+    </View>
   );
+  return <TwoColumnBody isStacked={isPortraitTablet} primary={results} secondary={details} />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
+  column: { gap: SPACING.md },
+  half: { flex: 1 },
+});

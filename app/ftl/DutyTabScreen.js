@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
-import { SPACING } from '../../constants/layout.js';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { dutyViewChosen, selectDutyView } from '../../store/ftl/dutyViewSlice.js';
 
@@ -34,7 +34,7 @@ export function DutyTabScreen({ actions, children, ...headerProps }) {
       actions={
         <>
           {isTablet && viewSwitch}
-          {actions}
+          <View style={[styles.actions, isTablet && styles.tabletActions]}>{actions}</View>
         </>
       }
     >
@@ -46,5 +46,8 @@ export function DutyTabScreen({ actions, children, ...headerProps }) {
 
 const styles = StyleSheet.create({
   headerSwitch: { width: 260, marginRight: SPACING.sm },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+  // The switch keeps its position in both views.
+  tabletActions: { minWidth: 3 * TOUCH_TARGET_SIZE },
   bodySwitch: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

@@ -1,11 +1,11 @@
 import { FailureError } from '../failure.js';
 import { getDayIndex } from './calendarDates.js';
 import { createDuty } from './dutySchema.js';
-import { compareDuties, getDutyStartAt } from './dutyTimes.js';
+import { compareDuties, hasDutyStart } from './dutyTimes.js';
 import { checkPeriod, createInitialPeriod } from './rules/checkPeriod.js';
 import { checkCumulativeLimits } from './rules/cumulativeLimits.js';
 import { splitIntoDays } from './rules/dutyDays.js';
-import { groupIntoPeriods } from './rules/dutyPeriods.js';
+import { groupEntriesByDuty, groupIntoPeriods } from './rules/dutyPeriods.js';
 import { addOutcomes, createResult } from './rules/dutyResults.js';
 import { createLedger, readTotals } from './rules/ledger.js';
 import { locateHomeBase } from './rules/locations.js';
@@ -40,18 +40,35 @@ function createContext(settings) {
   };
 }
 
-/** A changed duty can join or shorten the period before it, so that period is not kept either. */
-function listUnchangedPeriods(previousRoster, duties) {
+const EMPTY_ROSTER = { duties: [], periods: [], daysByDuty: [], ownResults: [], lateOutcomes: [] };
+
+/**
+ * The work of `roster` that precedes the first changed one of `duties`. That duty can join or
+ * shorten the period before it, so this period is not kept either.
+ */
+function keepUnchangedWork(roster, duties) {
   let sameCount = 0;
-  while (sameCount < duties.length && duties[sameCount] === previousRoster.duties[sameCount]) {
+  while (sameCount < duties.length && duties[sameCount] === roster.duties[sameCount]) {
     sameCount += 1;
   }
-  const { periods } = previousRoster;
-  return periods.slice(
-    0,
-    periods.findLastIndex(({ lastEntry }) => lastEntry.dutyIndex < sameCount - 1) + 1,
+  const lastIndex = roster.periods.findLastIndex(
+    ({ lastEntry }) => lastEntry.dutyIndex < sameCount - 1,
   );
+  const keptCount = lastIndex === -1 ? 0 : roster.periods[lastIndex].lastEntry.dutyIndex + 1;
+
+  return {
+    periods: roster.periods.slice(0, lastIndex + 1),
+    daysByDuty: roster.daysByDuty.slice(0, keptCount),
+    ownResults: roster.ownResults.slice(0, keptCount),
+    lateOutcomes: roster.lateOutcomes.filter(({ sourceIndex }) => sourceIndex < keptCount),
+  };
 }
+
+/** The outcomes that `period` reports on duties of earlier periods. */
+const listLateOutcomes = ({ outcomes, firstEntry: { dutyIndex: sourceIndex } }) =>
+  outcomes
+    .filter(({ dutyIndex }) => dutyIndex < sourceIndex)
+    .map((outcome) => ({ ...outcome, sourceIndex }));
 
 /**
  * Checks complete `duties` in the order of compareDuties. Returns their `results`, with the
@@ -59,30 +76,17 @@ function listUnchangedPeriods(previousRoster, duties) {
  * `previousRoster` did before the first changed duty is reused.
  */
 export function evaluateRoster(duties, settings, previousRoster = null) {
-  const reused = previousRoster?.context.settings === settings ? previousRoster : null;
-  const context = reused?.context ?? createContext(settings);
-  const periods = reused ? listUnchangedPeriods(reused, duties) : [];
-  const keptCount = periods.length > 0 ? periods.at(-1).lastEntry.dutyIndex + 1 : 0;
-  const daysByDuty = reused?.daysByDuty.slice(0, keptCount) ?? [];
-  const ownResults = reused?.ownResults.slice(0, keptCount) ?? [];
-  // The outcomes that a period reports on a duty of an earlier period.
-  const lateOutcomes =
-    reused?.lateOutcomes.filter(({ sourceIndex }) => sourceIndex < keptCount) ?? [];
+  const reused = previousRoster?.context.settings === settings ? previousRoster : EMPTY_ROSTER;
+  const context = reused.context ?? createContext(settings);
+  const { periods, daysByDuty, ownResults, lateOutcomes } = keepUnchangedWork(reused, duties);
 
   const checkedDuties = [];
-  for (const periodTimes of groupIntoPeriods(duties, keptCount)) {
-    const period = checkPeriod(
-      periods.at(-1) ?? createInitialPeriod(context),
-      periodTimes,
-      context,
-    );
+  for (const periodTimes of groupIntoPeriods(duties, ownResults.length)) {
+    const previous = periods.at(-1) ?? createInitialPeriod(context);
+    const period = checkPeriod(previous, periodTimes, context);
     periods.push(period);
-    const sourceIndex = period.firstEntry.dutyIndex;
-    for (const outcome of period.outcomes) {
-      if (outcome.dutyIndex < sourceIndex) lateOutcomes.push({ ...outcome, sourceIndex });
-    }
-    for (let index = sourceIndex; index <= period.lastEntry.dutyIndex; index += 1) {
-      const entries = period.entries.filter(({ dutyIndex }) => dutyIndex === index);
+    lateOutcomes.push(...listLateOutcomes(period));
+    for (const entries of groupEntriesByDuty(period)) {
       daysByDuty.push(splitIntoDays(entries, context));
       checkedDuties.push({ entry: entries.at(-1), period });
     }
@@ -127,7 +131,7 @@ const createUndatedResult = (duty) => ({
  */
 export function checkRoster({ duties, ...settings }) {
   const completeDuties = duties.map(createDuty);
-  const datedDuties = completeDuties.filter((duty) => Number.isFinite(getDutyStartAt(duty)));
+  const datedDuties = completeDuties.filter(hasDutyStart);
   const { results } = evaluateRoster(datedDuties.sort(compareDuties), settings);
   const resultsByDuty = new Map(results.map((result) => [result.duty, result]));
   return completeDuties.map((duty) => resultsByDuty.get(duty) ?? createUndatedResult(duty));

@@ -11,7 +11,7 @@ import {
 } from '../schemaFields.js';
 import { isTimeZone } from '../time/timeZones.js';
 import { MINUTES_PER_DAY } from '../time/units.js';
-import { getDutyStartAt } from './dutyTimes.js';
+import { hasDutyStart } from './dutyTimes.js';
 import { hasSectors, MAX_SECTOR_COUNT } from './sectors.js';
 import tables from './tables.json' with { type: 'json' };
 
@@ -142,7 +142,7 @@ export const dutySchema = object({
   .test({
     name: 'hasStart',
     skipAbsent: true,
-    test: (duty) => Number.isFinite(getDutyStartAt(duty)),
+    test: hasDutyStart,
   })
   .test({
     name: 'sectorsMatchType',
@@ -167,6 +167,7 @@ export const createSector = (fields) => applyDefaults(DEFAULT_SECTOR, fields);
 /** Completes `fields`, and those of each sector, with the defaults. */
 export function createDuty(fields) {
   const duty = applyDefaults(DEFAULT_DUTY, fields);
+  duty.restPlan = applyDefaults(DEFAULT_DUTY.restPlan, duty.restPlan);
   duty.sectors = duty.sectors.map((sector, index) =>
     createSector({ id: `sector-${index + 1}`, ...sector }),
   );

@@ -11,6 +11,9 @@ export function getWorkStartAt(duty) {
 /** The start of `duty`, standby included. Duties are ordered by it. */
 export const getDutyStartAt = (duty) => duty.standby?.startAt ?? getWorkStartAt(duty);
 
+export const hasDutyStart = (duty) =>
+  Number.isFinite(getWorkStartAt(duty)) && (!duty.standby || Number.isFinite(duty.standby.startAt));
+
 export const compareDuties = (first, second) => getDutyStartAt(first) - getDutyStartAt(second);
 
 export const isDutyEndKnown = ({ sectors, endAt }) =>

@@ -9,11 +9,12 @@ function describeFreeDay({ periods, context }, startAt) {
   const index = periods.findLastIndex((period) => period.startAt < startAt);
   const [previous, next] = [periods[index], periods[index + 1]];
   const isRecovery = previous && next?.rest.missing === null && isRecoveryRest(next.rest);
+  // An input that is missing from one of the two duties leaves no doubt about the days between.
+  const lacksNoDuty = next?.rest.missing === null || Boolean(next?.rest.missing.dutyId);
   const noonAt = startAt + DAY_MS / 2;
   const isInGap = context.gaps.some((gap) => gap.startAt <= noonAt && noonAt < gap.endAt);
   return {
-    isKnown:
-      Boolean(next) && ((startAt >= context.knownFromAt && !isInGap) || next.rest.missing === null),
+    isKnown: Boolean(next) && ((startAt >= context.knownFromAt && !isInGap) || lacksNoDuty),
     location: previous?.destination ?? context.home,
     recoveryMinutes: isRecovery && startAt - previous.endAt < DAY_MS ? next.rest.minutes : null,
   };

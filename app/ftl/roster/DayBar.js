@@ -49,7 +49,7 @@ export function DayBar({ date, zone, results }) {
     {
       startAt: getInstant(tables.wocl.startMinute),
       endAt: getInstant(tables.wocl.endMinuteExclusive),
-      color: 'border',
+      color: 'surfaceRaised',
     },
     ...results.flatMap(({ duty, startAt, endAt }) => [
       { startAt: getDutyStartAt(duty), endAt: startAt, color: 'dotLeader' },

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.xs },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
   wrapping: { flexWrap: 'wrap' },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   textColumn: { width: 170 },
   barColumn: { flex: 1 },
   pillColumn: { width: 136, flexDirection: 'row', justifyContent: 'flex-end' },

@@ -25,6 +25,7 @@ export function DelaySheet({ evaluation, timeIndex, onClose }) {
   return <Sheet {...useDelaySheetProps({ evaluation, timeIndex, onClose })} onClose={onClose} />;
 }
 
+/** The sector menu shows these props in its own Sheet, because iOS presents one modal at a time. */
 export function useDelaySheetProps({ evaluation, timeIndex, onClose }) {
   const { duty } = evaluation;
   const { delayTo } = useSectorTimeActions(evaluation);

@@ -147,6 +147,6 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.xs },
-  latest: { alignItems: 'flex-end' },
+  latest: { alignItems: 'flex-end', marginLeft: 'auto' },
   buttons: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

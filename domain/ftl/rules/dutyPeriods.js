@@ -10,7 +10,7 @@ const STANDBY_TYPES = { airport: 'airportStandby', other: 'otherStandby' };
 export const isStandby = ({ type }) => type === 'airportStandby' || type === 'otherStandby';
 
 /** Other standby and reserve interrupt rest, but are no part of a duty period. */
-export const countsAsDuty = ({ type }) => type !== 'otherStandby' && type !== 'reserve';
+const countsAsDuty = ({ type }) => type !== 'otherStandby' && type !== 'reserve';
 
 const isOnCall = (entry) => isStandby(entry) || entry.type === 'reserve';
 
@@ -88,3 +88,8 @@ export function groupIntoPeriods(duties, firstIndex) {
   }
   return groups.map(createPeriod);
 }
+
+export const groupEntriesByDuty = ({ entries }) =>
+  [...new Set(entries.map(({ duty }) => duty))].map((duty) =>
+    entries.filter((entry) => entry.duty === duty),
+  );

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
-import { buildDuty, parseTime } from '../../fixtures/ftlDuties.js';
-import { pressButton } from '../../support/renderApp.js';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { buildDuty, buildDutyState, parseTime } from '../../fixtures/ftlDuties.js';
+import { pressButton, renderAppWithoutData } from '../../support/renderApp.js';
 import { expectText, openDutyTab, openSectorTimes, tapInOrder } from './openDutyTab.js';
 
 // The limit is 21:00, so the margin is 1:00.
@@ -137,4 +138,14 @@ describe('the sector menu', () => {
 
     expectText(expectedText);
   });
+});
+
+test('a typed delay survives turning the tablet', async () => {
+  await renderAppWithoutData({ state: buildDutyState(DUTY), isTablet: true });
+  await tapInOrder([/^FTL,/, 'Delay', ...'55']);
+
+  const window = { width: 820, height: 1180, scale: 2, fontScale: 1 };
+  act(() => Dimensions.set({ window, screen: window }));
+
+  expectText(/^55 min later/);
 });

@@ -7,6 +7,7 @@ import { shiftDuty } from '../../../domain/ftl/reportTimes.js';
 import { HOUR_MS } from '../../../domain/time/units.js';
 import { parseInstants } from '../../fixtures/ftlDuties.js';
 import rosterCases from '../../fixtures/rosterCases.json' with { type: 'json' };
+import { createNightDuty, createPeriods, parseUtc } from '../crewRest/fixtures.js';
 
 const INPUTS = parseInstants(rosterCases).map(({ input }) => input);
 const listViolations = (input) => checkRoster(input).map(({ violations }) => violations);
@@ -60,6 +61,33 @@ describe.each([null, undefined, NaN])('a time that is %s', (unknownValue) => {
     expect(result.status).toBeNull();
     expect(result.notChecked.map(({ rule }) => rule)).toContain('fdp');
   });
+});
+
+test('an unknown value in any field gives no NaN, and no green without a margin', () => {
+  const duty = createNightDuty({
+    delay: { delayedReportAt: parseUtc('23:00', 12) },
+    standby: { type: 'other', startAt: parseUtc('18:00', 12) },
+    acclimatisation: { type: 'otherZone', timeZone: 'Asia/Dubai', elapsedMinutes: 0 },
+    restPlan: { periods: createPeriods(), cruiseTimer: null },
+  });
+  const listVariants = (value) => [
+    ...[null, undefined, NaN],
+    ...Object.keys(typeof value === 'object' ? (value ?? {}) : {}).flatMap((key) =>
+      listVariants(value[key])
+        .filter((variant) => variant || !Array.isArray(value))
+        .map((variant) =>
+          Array.isArray(value) ? value.with(key, variant) : { ...value, [key]: variant },
+        ),
+    ),
+  ];
+
+  const results = listVariants(duty)
+    .filter(Boolean)
+    .flatMap((variant) => checkRoster({ homeBase: 'LHR', duties: [variant] }));
+
+  const isWrong = ({ status, marginMinutes, maxFdpMinutes }) =>
+    [marginMinutes, maxFdpMinutes].includes(NaN) || (status === 'green' && marginMinutes === null);
+  expect(results.filter(isWrong)).toEqual([]);
 });
 
 // Jest cannot change its own time zone, so each zone gets a plain Node process.
