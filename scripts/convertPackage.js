@@ -5,10 +5,9 @@ import { describeFlags } from '../app/conversion/flagTexts.js';
 import { formatLocation } from '../app/conversion/sourceDefectTexts.js';
 import { nameAircraft, splitList } from '../domain/conversion/createDraft.js';
 import { getFileExtension } from '../domain/conversion/fileFormats.js';
-import { writePackage } from '../domain/conversion/package/writePackage.js';
+import { assertNoDefects, writePackage } from '../domain/conversion/package/writePackage.js';
 import { getDocumentTab, getFullText, listKeptDocuments } from '../domain/conversion/rows.js';
 import { writeWorkbook } from '../domain/conversion/workbook/writeWorkbook.js';
-import { FailureError } from '../domain/failure.js';
 import { formatCount } from '../domain/text/formatNumber.js';
 import { createMappedDraft } from './mapColumns.js';
 import { InputError, resolvePath } from './readInputFile.js';
@@ -54,8 +53,7 @@ const WRITERS = {
     return writePackage(draft);
   },
   xlsx(draft) {
-    const { defects } = draft;
-    if (defects.length > 0) throw new FailureError('invalidSource', { defects });
+    assertNoDefects(draft.defects);
     return writeWorkbook(draft, describeFlags);
   },
 };

@@ -7,6 +7,7 @@ const getDirectory = (path) => new Directory(Paths.document, path);
 export function createFileStorage() {
   return {
     readText: (path) => getFile(path).text(),
+    readBytes: (path) => getFile(path).bytes(),
     getUri: async (path) => getFile(path).uri,
 
     /** Writes a string or Uint8Array and creates missing directories. The write is not atomic. */

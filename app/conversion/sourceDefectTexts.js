@@ -3,6 +3,7 @@ import { formatCellAddress } from '../../domain/conversion/cellAddress.js';
 import { MAX_LEVEL } from '../../domain/conversion/limits.js';
 import {
   DOCUMENT_TABS,
+  listTitles,
   PROCEDURE_COLUMNS,
   RECORD_SHEETS,
   ROW_TYPES,
@@ -14,15 +15,15 @@ const COLUMNS = [
   ...Object.values(RECORD_SHEETS).map(({ columns }) => columns),
 ].flat();
 
-const listTitles = (definitions) => definitions.map(({ title }) => title).join(', ');
+const joinTitles = (definitions) => listTitles(definitions).join(', ');
 
 // These follow the column's name and the cell's value.
 const CELL_MESSAGES = {
   missingAttribute: 'is empty',
   emptyElement: 'is empty',
-  notRowType: `must be one of ${listTitles(ROW_TYPES)}`,
+  notRowType: `must be one of ${joinTitles(ROW_TYPES)}`,
   notLevel: `must be a whole number from 0 to ${MAX_LEVEL}`,
-  notTab: `must be one of ${listTitles(DOCUMENT_TABS)}, or be listed on the Tabs sheet`,
+  notTab: `must be one of ${joinTitles(DOCUMENT_TABS)}, or be listed on the Tabs sheet`,
   notTimer: 'must be a time such as 30 s or 15 min, up to 12 h',
   notTitle: 'must be the Title of a procedure',
   notChecklistTitle: 'must be the Title of a checklist on CKL',

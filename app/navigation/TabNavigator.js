@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSelector } from 'react-redux';
 import { TapGuardView } from '../../components/TapGuard.js';
 import { useTabs } from '../../hooks/useTabs.js';
+import { selectInstalledPackages } from '../../store/packages/packagesSlice.js';
 import { getTabScreen } from './screens.js';
 import { ScreenStack } from './ScreenStack.js';
 import { StatusStrips } from './StatusStrips.js';
@@ -25,10 +27,11 @@ function renderTabBar({ state, navigation }) {
 
 export function TabNavigator() {
   const { allTabs } = useTabs();
+  const hasHandbook = useSelector((state) => selectInstalledPackages(state).length > 0);
 
   return (
     <Tabs.Navigator
-      initialRouteName="EMR"
+      initialRouteName={hasHandbook ? 'EMR' : 'FTL'}
       backBehavior="history"
       screenOptions={{ headerShown: false }}
       tabBar={renderTabBar}

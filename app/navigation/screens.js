@@ -31,6 +31,9 @@ export const getTabScreen = (tabId) => TAB_SCREENS[tabId] ?? CategoriesScreen;
 export const DETAIL_SCREENS = {
   AircraftPicker: AircraftPickerScreen,
   Category: CategoryScreen,
+  Conversion: createLazyComponent(
+    () => require('../conversion/ConversionScreen.js').ConversionScreen,
+  ),
   DeicingLog: createLazyComponent(
     () => require('../holdover/log/DeicingLogScreen.js').DeicingLogScreen,
   ),

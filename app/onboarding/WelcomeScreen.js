@@ -1,15 +1,18 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { ActionCard } from '../../components/ActionCard.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { SectionLabel } from '../../components/SectionLabel.js';
 import { SPACING } from '../../constants/layout.js';
+import { selectInstalledPackages } from '../../store/packages/packagesSlice.js';
 import { settingsChanged } from '../../store/settings/settingsSlice.js';
 import { DataSources } from '../packages/DataSources.js';
 import { WelcomeHero } from './WelcomeHero.js';
 
-export function WelcomeScreen() {
+export function WelcomeScreen({ navigation }) {
+  const packages = useSelector(selectInstalledPackages);
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -25,7 +28,19 @@ export function WelcomeScreen() {
       />
       <View style={[styles.panel, isLandscape && styles.half, { paddingRight: insets.right }]}>
         <View style={styles.actions}>
-          <SectionLabel>Load your handbook</SectionLabel>
+          {packages.length > 0 && <SectionLabel>On this device</SectionLabel>}
+          {packages.map(({ id, aircraftType, qrhVersion }) => (
+            <ActionCard
+              key={id}
+              icon="airplane-outline"
+              title="Select your aircraft"
+              subtitle={`${aircraftType} · QRH ${qrhVersion}`}
+              onPress={() => navigation.navigate('AircraftPicker', { packageId: id })}
+            />
+          ))}
+          <SectionLabel>
+            {packages.length > 0 ? 'Load another handbook' : 'Load your handbook'}
+          </SectionLabel>
           <DataSources />
           <View>
             <Button

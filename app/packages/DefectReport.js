@@ -5,29 +5,40 @@ import { SectionLabel } from '../../components/SectionLabel.js';
 import { SPACING } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeProvider.js';
 import { formatCount } from '../../domain/text/formatNumber.js';
-import { describeDefect, formatDefectLocation, formatInvalidPackage } from './defectMessages.js';
+import { describeDefect, formatDefectLocation } from './defectMessages.js';
 
-function DefectRow({ defect }) {
+const describePackageDefect = (defect) => ({
+  location: formatDefectLocation(defect),
+  reason: describeDefect(defect),
+});
+
+function DefectRow({ defect: { location, reason } }) {
   const { colors } = useTheme();
   return (
     <View accessible style={[styles.row, { borderColor: colors.border }]}>
       <AppText variant="caption" weight="medium">
-        {formatDefectLocation(defect) ?? 'ZIP file'}
+        {location ?? 'The whole file'}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        {describeDefect(defect)}
+        {reason}
       </AppText>
     </View>
   );
 }
 
 /** Shows an "invalidPackage" `failure`: its first defect as a warning, then the others. */
-export function DefectReport({ failure: { defects, isTruncated } }) {
-  const [firstDefect, ...otherDefects] = defects;
+export function DefectReport({
+  failure: { defects, isTruncated },
+  describe = describePackageDefect,
+}) {
+  const [{ location, reason }, ...otherDefects] = defects.map(describe);
 
   return (
     <>
-      <Banner tone="warning" message={formatInvalidPackage({ defects: [firstDefect] })} />
+      <Banner
+        tone="warning"
+        message={['Package invalid', location, reason].filter(Boolean).join(': ')}
+      />
       {otherDefects.length > 0 && (
         <SectionLabel>{formatCount(otherDefects.length, 'more defect')}</SectionLabel>
       )}

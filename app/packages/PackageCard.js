@@ -13,9 +13,11 @@ import { formatDate, formatUtcDateTime } from '../../domain/time/formatTime.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { selectActivePackageId } from '../../store/packages/packagesSlice.js';
 import { removePackage } from '../../store/packages/packageThunks.js';
+import { SharePackageRow } from '../conversion/ShareRows.js';
 
 const SOURCE_LABELS = {
   zip: 'From a file',
+  conversion: 'Converted on this device',
   server: 'From the airline server',
   recovered: 'Recovered without its version',
 };
@@ -64,6 +66,7 @@ export function PackageCard({ qrhPackage }) {
             onPress={() => navigation.navigate('WhatChanged', { aircraftType })}
           />
         )}
+        {source === 'conversion' && <SharePackageRow qrhPackage={qrhPackage} />}
         <ListRow
           icon="trash-outline"
           title="Remove from this device"

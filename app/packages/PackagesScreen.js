@@ -1,9 +1,11 @@
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
+import { RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
 import { SectionLabel } from '../../components/SectionLabel.js';
 import { selectInstalledPackages } from '../../store/packages/packagesSlice.js';
+import { ShareTemplateRow } from '../conversion/ShareRows.js';
 import { DataSources } from './DataSources.js';
 import { PackageCard } from './PackageCard.js';
 
@@ -28,6 +30,9 @@ export function PackagesScreen() {
           <>
             <SectionLabel>Load a handbook</SectionLabel>
             <DataSources />
+            <RowGroup>
+              <ShareTemplateRow />
+            </RowGroup>
           </>
         }
       />

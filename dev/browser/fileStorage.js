@@ -16,6 +16,7 @@ export function createBrowserFileStorage(deviceName) {
 
   return {
     readText: readContent,
+    readBytes: readContent,
     getUri: async (path) => URL.createObjectURL(new Blob([await readContent(path)])),
     writeFile: (path, content) => set(path, content, store),
     async moveFile(sourcePath, destinationPath) {

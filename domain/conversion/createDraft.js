@@ -92,6 +92,9 @@ export function createDraft(source, mappings = {}) {
   };
 }
 
+export const isAircraftNamed = ({ handbook, fleet }) =>
+  Boolean(handbook.aircraftType && handbook.qrhVersion && fleet.length > 0);
+
 /** Splits typed MSNs or registrations at commas, semicolons and spaces. */
 export const splitList = (text) => text.split(/[\s,;]+/).filter(Boolean);
 

@@ -1,4 +1,5 @@
 // The corrections of a review. Each function returns new rows and keeps the unchanged ones.
+import { completeTitles } from './layout/refineRows.js';
 import { listPossibleSteps } from './layout/splitLine.js';
 import { CONTAINER_TYPES, getFullText, groupDocuments, nestRows } from './rows.js';
 
@@ -63,14 +64,15 @@ const RESOLUTIONS = {
 
 /** Clears the flag `code` with a key of RESOLUTIONS: on the row `rowId`, or else on every row. */
 export function settleFlag(rows, { code, resolution, rowId }) {
-  const settledRows = rows.map((row, index) => {
+  const settledRows = rows.map((row) => {
     if ((rowId && row.id !== rowId) || !row.flags.some((flag) => flag.code === code)) return row;
     const changes = RESOLUTIONS[resolution](row);
-    // The first lines need their title.
-    if (!changes || (index === 0 && changes.type)) return row;
+    if (!changes) return row;
     return { ...row, flags: row.flags.filter((flag) => flag.code !== code), ...changes };
   });
-  return adoptNewTitles(settledRows, rows);
+  if (settledRows[0].type === 'title') return adoptNewTitles(settledRows, rows);
+  const [titleRow] = completeTitles(settledRows);
+  return [{ ...titleRow, id: `title of ${rows[0].id}` }, ...settledRows];
 }
 
 function findEndIndex(rows, startIndex, isWithin) {

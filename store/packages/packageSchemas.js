@@ -20,9 +20,9 @@ export const qrhPackageSchema = object({
   qrhVersion: requiredTextSchema,
   operator: optionalTextSchema,
   effectiveDate: optionalTextSchema,
-  source: createEnumSchema(['zip', 'server', 'recovered']),
   // The airline from whose server it was downloaded.
   publisher: createOptionalSchema(object({ id: requiredTextSchema, name: requiredTextSchema })),
+  source: createEnumSchema(['zip', 'conversion', 'server', 'recovered']),
   importedAt: instantSchema,
   checksum: requiredTextSchema,
   customTabs: createListSchema(object({ id: requiredTextSchema, title: requiredTextSchema })),

@@ -10,6 +10,7 @@ export function createFakeFileStorage(files = new Map()) {
   return {
     files,
     readText: async (path) => getContent(path),
+    readBytes: async (path) => getContent(path),
     getUri: async (path) => `memory:///${path}`,
     async writeFile(path, content) {
       files.set(path, content);

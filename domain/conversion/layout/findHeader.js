@@ -1,15 +1,17 @@
 import { getMatchingFraction, sortUniqueNumbers } from '../lists.js';
 import {
   createKeywordLookup,
+  findRowType,
+  findTab,
   normalizeKeyword,
   PROCEDURE_COLUMNS,
   REVIEW_COLUMNS,
-  ROW_TYPES,
 } from '../workbook/columns.js';
-import { isItemNumber } from './vocabulary.js';
+import { findCalloutType, isItemNumber } from './vocabulary.js';
 
 const SEARCHED_ROW_COUNT = 30;
 const SAMPLE_ROW_COUNT = 200;
+const MAX_TAB_ID_LENGTH = 5;
 const FIRST_CHOICE_KEYS = ['title', 'text'];
 
 // A name that two columns accept goes to the earlier one.
@@ -25,19 +27,29 @@ const NAMED_COLUMNS = [
 }));
 const KNOWN_NAMES = new Set(NAMED_COLUMNS.flatMap(({ names }) => names));
 
-const findRowType = createKeywordLookup(ROW_TYPES);
 const findReviewColumn = createKeywordLookup(REVIEW_COLUMNS);
+
+// Other files use these names too: "Item" numbers the rows, and "Type" is the type of aircraft.
+const VALUE_TESTS = {
+  tab: (text) => text.length <= MAX_TAB_ID_LENGTH || findTab(text),
+  type: findRowType,
+  number: isItemNumber,
+  level: isItemNumber,
+  link: (text) => !/^(https?:|www\.)/i.test(text),
+  severity: findCalloutType,
+};
 
 const countChanges = (texts) => texts.filter((text, index) => text !== texts[index - 1]).length;
 
 /** `columns` holds `{ name, texts }`. Returns a Map from each key to its column. */
 function assignKeys(columns) {
   const columnsByKey = new Map();
-  // "Item" can number the rows, and "Type" can be the type of aircraft.
-  const fitsKey = (key, { texts }) =>
-    (key !== 'text' || getMatchingFraction(texts, isItemNumber) < 0.8) &&
-    (key !== 'number' || getMatchingFraction(texts, isItemNumber) >= 0.5) &&
-    (key !== 'type' || columnsByKey.has('tab') || getMatchingFraction(texts, findRowType) >= 0.5);
+  // In our own format, which has a Tab column, a value that does not fit is a defect instead.
+  const fitsKey = (key, { texts }) => {
+    if (key === 'text') return getMatchingFraction(texts, isItemNumber) < 0.8;
+    const isTrusted = !VALUE_TESTS[key] || (key !== 'number' && columnsByKey.has('tab'));
+    return isTrusted || texts.length === 0 || getMatchingFraction(texts, VALUE_TESTS[key]) >= 0.5;
+  };
 
   for (const { key, names } of NAMED_COLUMNS) {
     const column = names

@@ -81,6 +81,7 @@ function createRange({ name: gridName }, startIndex, rows, layout) {
     startIndex,
     rows,
     headerCells: [],
+    suggestedKeys: keys,
     isDecided: keys?.includes('text'),
     isCertain: true,
     ...layout,

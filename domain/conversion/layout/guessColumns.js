@@ -5,8 +5,6 @@ import { isResponse } from './vocabulary.js';
 const SIDE_KEYS = { number: 'number', role: 'role', filler: 'ignore' };
 const DATA_KINDS = ['mark', 'quantity'];
 
-const createTableLayout = (isCertain) => ({ keys: null, isDecided: true, isCertain });
-
 /** Returns the keys of `columns`, given those of its main columns in order. */
 function mergeKeys(columns, mainColumns, mainKeys) {
   return columns.map((column) => mainKeys[mainColumns.indexOf(column)] ?? SIDE_KEYS[column.kind]);
@@ -56,7 +54,7 @@ function isForm(columns) {
 
 /**
  * Returns `{ columnIndexes, keys, isDecided, isCertain }` for columns that no header names. `keys`
- * is null for a table, and only a suggestion unless `isDecided`.
+ * is only a suggestion unless `isDecided`. A table has `suggestedKeys` instead.
  */
 export function guessColumns(rows, { hasGap, isWordTable }) {
   // A cell that is alone in its row, such as a title, says nothing about the columns.
@@ -65,17 +63,20 @@ export function guessColumns(rows, { hasGap, isWordTable }) {
   const mainColumns = listMainColumns(columns);
   const kinds = mainColumns.map(({ kind }) => kind);
 
+  const suggestedKeys = mergeKeys(columns, mainColumns, suggestMainKeys(mainColumns));
+  const tableLayout = { columnIndexes, keys: null, suggestedKeys, isDecided: true };
+
   const dataFraction = getMatchingFraction(kinds.slice(1), (kind) => DATA_KINDS.includes(kind));
   const hasMarks = kinds.includes('mark');
   if (DATA_KINDS.includes(kinds[0]) || (dataFraction > 0.7 && (kinds.length > 2 || hasMarks))) {
-    return { columnIndexes, ...createTableLayout(!hasMarks) };
+    return { ...tableLayout, isCertain: !hasMarks };
   }
   const isReversed = kinds[1] === 'words' && holdsBareResponses(mainColumns[0]);
   const decidedKeys = kinds.length === 0 ? [] : decideMainKeys(kinds, hasGap || isReversed);
   const hasOneRow = columns.every(({ cells }) => cells.length === 1);
   if (!decidedKeys && (isWordTable || hasOneRow || isForm(columns))) {
-    return { columnIndexes, ...createTableLayout(false) };
+    return { ...tableLayout, isCertain: false };
   }
-  const keys = mergeKeys(columns, mainColumns, decidedKeys ?? suggestMainKeys(mainColumns));
+  const keys = decidedKeys ? mergeKeys(columns, mainColumns, decidedKeys) : suggestedKeys;
   return { columnIndexes, keys, isDecided: Boolean(decidedKeys), isCertain: true };
 }

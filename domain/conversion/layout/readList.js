@@ -109,13 +109,12 @@ const readLooseCells = ({ cells }, readGrid) => [
 export function readList(list, { readGrid, reportDefect }) {
   const lines = createLines(list.rows, list);
   const columnIndexes = Object.fromEntries([...list.keysByColumn].map((pair) => pair.reverse()));
-  const hasTitleColumn = 'title' in columnIndexes;
   const lineContext = {
     readGrid,
-    hasTitleColumn,
+    columnIndexes,
     isSingleCell: list.isSingleCell,
     responseIndex: columnIndexes.response,
-    emphasis: hasTitleColumn ? null : learnEmphasis(lines),
+    emphasis: 'title' in columnIndexes ? null : learnEmphasis(lines),
   };
   const readTitleCells = createTitleReader();
   const readExtraCells = createExtraReader(lines, list);

@@ -1,7 +1,7 @@
 // A line is one row of a list: a cell under each key of its range, and `cells`, which has them all.
 import { addFlag, createRow, joinCellTexts } from '../rows.js';
 import { isGrid } from '../sourceParts.js';
-import { createKeywordLookup, ROW_TYPES } from '../workbook/columns.js';
+import { findRowType } from '../workbook/columns.js';
 import { getHeadingStyle, hasConcealedText, readParagraph } from './readParagraph.js';
 import { removeLeader } from './splitLine.js';
 import { countWords, findCalloutType, isProse, isResponse, isRole } from './vocabulary.js';
@@ -9,9 +9,8 @@ import { countWords, findCalloutType, isProse, isResponse, isRole } from './voca
 const TITLE_MARKER_PATTERN = /^\W{0,3}(section|group|title|phase)\W{0,3}$/i;
 const NOTE_MARKER_PATTERN = /^\W{0,3}(info|comment)\W{0,3}$/i;
 const MARKED_HEADING_STYLE = { outlineLevel: 1 };
+const SCOPE_FLAG_CODES = { section: null, condition: 'condition', memory: 'memoryItems' };
 const HEADING_TYPES = ['heading', 'section'];
-
-const findRowType = createKeywordLookup(ROW_TYPES);
 
 const prefixNumber = ({ number }, text) => (number ? `${number.text} ${text}` : text);
 
@@ -29,11 +28,17 @@ function createLineRow(line, type) {
   });
 }
 
-function readTypedLine(line, { hasTitleColumn }) {
+function readTypedLine(line, { columnIndexes }) {
   const type = findRowType(line.type.text);
   if (!type) return addFlag(createLineRow(line, 'text'), 'unknownType', line.type.text);
-  if (hasTitleColumn || !HEADING_TYPES.includes(type)) return createLineRow(line, type);
-  return { ...createLineRow(line, 'heading'), headingStyle: MARKED_HEADING_STYLE };
+  if (HEADING_TYPES.includes(type) && !('title' in columnIndexes)) {
+    return { ...createLineRow(line, 'heading'), headingStyle: MARKED_HEADING_STYLE };
+  }
+  // Without a Level column, the file cannot say which lines are under this one.
+  const lacksExtent = type in SCOPE_FLAG_CODES && !('level' in columnIndexes);
+  if (!lacksExtent) return createLineRow(line, type);
+  const row = createLineRow({ text: line.type, ...line }, 'heading');
+  return SCOPE_FLAG_CODES[type] ? addFlag(row, SCOPE_FLAG_CODES[type]) : row;
 }
 
 function readPair(line, { emphasis }) {

@@ -1,9 +1,7 @@
 import { createRow } from '../rows.js';
-import { createKeywordLookup, DOCUMENT_TABS } from '../workbook/columns.js';
+import { findTab } from '../workbook/columns.js';
 
 const GROUP_KEYS = ['tab', 'category'];
-
-const findTab = createKeywordLookup(DOCUMENT_TABS);
 
 const getValue = (line, key) =>
   key === 'tab' && line.tab

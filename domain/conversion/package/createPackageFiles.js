@@ -2,7 +2,7 @@ import CRC32 from 'crc-32';
 import { isCustomTab } from '../../qrh/parsers/tabIds.js';
 import { groupItems } from '../lists.js';
 import { DEFAULT_CATEGORY, getDocumentTab, getFullText, listKeptDocuments } from '../rows.js';
-import { createKeywordLookup, EMERGENCY_BUTTONS } from '../workbook/columns.js';
+import { createKeywordLookup, EMERGENCY_BUTTONS, listTitles } from '../workbook/columns.js';
 import { createBlocks } from './createBlocks.js';
 import { createElement } from './writeXml.js';
 
@@ -62,7 +62,7 @@ function createDocument({ id, tab, title, msns, titleRow, rows }, draft, context
   const { category, severity, emergencyButton } = titleRow;
   const emergencyType = emergencyButton && findEmergencyType(emergencyButton);
   if (emergencyButton && !emergencyType) {
-    const choices = EMERGENCY_BUTTONS.map((button) => button.title);
+    const choices = listTitles(EMERGENCY_BUTTONS);
     context.reportDefect('unknownChoice', titleRow, 'emergencyButton', { choices });
   }
   // A mistyped EMR would otherwise move a procedure to a new tab.

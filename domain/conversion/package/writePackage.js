@@ -1,5 +1,6 @@
 import { FailureError } from '../../failure.js';
 import { streamPackage } from '../../qrh/readPackage.js';
+import { isAircraftNamed } from '../createDraft.js';
 import { writeZip } from '../office/writeZip.js';
 import { createPackageFiles } from './createPackageFiles.js';
 import { writeXml } from './writeXml.js';
@@ -50,16 +51,29 @@ function compareLocations({ location: first = {} }, { location: second = {} }) {
   );
 }
 
+function createCheckedFiles(draft) {
+  const defects = [...draft.defects];
+  const files = createPackageFiles(draft, (code, row, columnKey, values) =>
+    defects.push(locateDefect({ code, ...values }, row, columnKey)),
+  );
+  return { ...files, defects };
+}
+
+export function assertNoDefects(defects, isTruncated = false) {
+  if (defects.length === 0) return;
+  throw new FailureError('invalidSource', {
+    defects: defects.sort(compareLocations).slice(0, MAX_DEFECT_COUNT),
+    isTruncated: isTruncated || defects.length > MAX_DEFECT_COUNT,
+  });
+}
+
 /**
  * Resolves to the ZIP bytes of `draft`, which the package reader has accepted. The same draft always
  * gives the same bytes. Rejects with `{ code: 'invalidSource', defects, isTruncated }`, where each
  * defect has the `location`, `columnKey` and `value` of its cell.
  */
 export async function writePackage(draft, { onProgress, signal } = {}) {
-  const defects = [...draft.defects];
-  const { xmlFiles, imageFiles } = createPackageFiles(draft, (code, row, columnKey, values) =>
-    defects.push(locateDefect({ code, ...values }, row, columnKey)),
-  );
+  const { xmlFiles, imageFiles, defects } = createCheckedFiles(draft);
   const writtenFiles = xmlFiles.map(([path, root]) => ({ path, ...writeXml(root) }));
   // Compressing would block a phone for seconds, to save little beside the pictures.
   const zipBytes = await writeZip(
@@ -77,9 +91,12 @@ export async function writePackage(draft, { onProgress, signal } = {}) {
     ({ isTruncated } = error.failure);
   }
 
-  if (defects.length === 0) return zipBytes;
-  throw new FailureError('invalidSource', {
-    defects: defects.sort(compareLocations).slice(0, MAX_DEFECT_COUNT),
-    isTruncated: isTruncated || defects.length > MAX_DEFECT_COUNT,
-  });
+  assertNoDefects(defects, isTruncated);
+  return zipBytes;
+}
+
+/** Rejects as writePackage does, for the defects that show before the aircraft is named too. */
+export async function checkDraft(draft, options) {
+  if (isAircraftNamed(draft)) await writePackage(draft, options);
+  else assertNoDefects(createCheckedFiles(draft).defects);
 }

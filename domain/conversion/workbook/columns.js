@@ -64,7 +64,10 @@ export const DOCUMENT_TABS = [
   { key: 'OEB', title: 'OEB' },
 ];
 
-const listTitles = (definitions) => definitions.map(({ title }) => title);
+export const findRowType = createKeywordLookup(ROW_TYPES);
+export const findTab = createKeywordLookup(DOCUMENT_TABS);
+
+export const listTitles = (definitions) => definitions.map(({ title }) => title);
 
 /** `aliases` are the names that other files use, the most specific first. */
 export const PROCEDURE_COLUMNS = [

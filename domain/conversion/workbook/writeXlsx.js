@@ -1,12 +1,16 @@
 // The spreadsheet writers that run on a phone cannot write pictures or drop-down lists.
 import { formatCellAddress, formatColumnName } from '../cellAddress.js';
 import { MAX_LINE_COUNT } from '../limits.js';
-import { escapeXml, writeZip } from '../office/writeZip.js';
+import {
+  formatRelationships,
+  joinXml,
+  RELATIONSHIP_URL,
+  SCHEMA_URL,
+  writeOfficeFile,
+} from '../office/writeOfficeFile.js';
+import { escapeXml } from '../office/writeZip.js';
 
-const SCHEMA_URL = 'http://schemas.openxmlformats.org';
-const RELATIONSHIP_URL = `${SCHEMA_URL}/officeDocument/2006/relationships`;
 const NAMESPACES = `xmlns="${SCHEMA_URL}/spreadsheetml/2006/main" xmlns:r="${RELATIONSHIP_URL}"`;
-const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument';
 const DEFAULT_COLUMN_WIDTH = 10;
 const PICTURE_HEIGHT_POINTS = 90;
 const EMUS_PER_POINT = 12_700;
@@ -28,34 +32,6 @@ const STYLES_XML = `<styleSheet ${NAMESPACES}>
 <cellXfs count="4"><xf/>${formatCellStyle(0, 0)}${formatCellStyle(1, 2)}${formatCellStyle(2, 3)}</cellXfs>
 <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`;
-
-const joinXml = (items, formatItem) => items.map(formatItem).join('');
-
-/** `relationships` holds `[type, target]`. The id of each is "rId" and its index. */
-export const formatRelationships = (relationships) =>
-  `<Relationships xmlns="${SCHEMA_URL}/package/2006/relationships">${joinXml(
-    relationships,
-    ([type, target], index) =>
-      `<Relationship Id="rId${index}" Type="${RELATIONSHIP_URL}/${type}" Target="${target}"/>`,
-  )}</Relationships>`;
-
-/** Zips an Office file. `parts` holds `{ path, content, contentType }`, the main part first. */
-export function writeOfficeFile(parts) {
-  const contentTypes = `<Types xmlns="${SCHEMA_URL}/package/2006/content-types">
-<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>
-<Default Extension="png" ContentType="image/png"/><Default Extension="jpg" ContentType="image/jpeg"/>
-${joinXml(
-  parts.filter(({ contentType }) => contentType),
-  ({ path, contentType }) =>
-    `<Override PartName="/${path}" ContentType="${CONTENT_TYPE_PREFIX}.${contentType}+xml"/>`,
-)}</Types>`;
-  const files = [
-    ['[Content_Types].xml', contentTypes],
-    ['_rels/.rels', formatRelationships([['officeDocument', parts[0].path]])],
-    ...parts.map(({ path, content }) => [path, content]),
-  ];
-  return writeZip(files, 'DEFLATE');
-}
 
 function formatRow({ values, style = 'plain', image }, rowIndex) {
   const cells = joinXml(values, (value, columnIndex) => {

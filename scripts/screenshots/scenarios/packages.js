@@ -48,7 +48,7 @@ export const zipUpdate = {
     await pressButton(page, 'Cancel');
 
     await page.evaluate(() => {
-      const file = { sizeBytes: 1, readBytes: () => new Promise(() => {}) };
+      const file = { name: 'package.zip', sizeBytes: 1, readBytes: () => new Promise(() => {}) };
       window.previewServices.filePicker.pickFile = async () => file;
     });
     await pressText(page, 'Import ZIP');

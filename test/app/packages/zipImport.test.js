@@ -83,7 +83,11 @@ test('an invalid package lists each further defect with its file and line', asyn
 test('an oversized file is refused before it is read', async () => {
   const app = await renderInstalledApp();
   const readBytes = jest.fn();
-  app.services.filePicker.pickFile = async () => ({ sizeBytes: 2e9, readBytes });
+  app.services.filePicker.pickFile = async () => ({
+    name: 'package.zip',
+    sizeBytes: 2e9,
+    readBytes,
+  });
 
   await importFile(app);
 
@@ -115,7 +119,11 @@ test('cancelling an import keeps the prior data', async () => {
   const app = await renderInstalledApp();
   const zipBytes = await buildZip({ qrhVersion: '2' });
   const readBytes = () => new Promise((resolve) => setTimeout(resolve, 5000, zipBytes));
-  app.services.filePicker.pickFile = async () => ({ sizeBytes: zipBytes.length, readBytes });
+  app.services.filePicker.pickFile = async () => ({
+    name: 'package.zip',
+    sizeBytes: zipBytes.length,
+    readBytes,
+  });
   await importFile(app);
 
   await pressButton('Cancel');
