@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card.js';
 import { StatusPill } from '../../../components/StatusPill.js';
 import { SPACING } from '../../../constants/layout.js';
 import { convertMetresToFeet, formatAltitude } from '../../../domain/altitude/altitudeUnits.js';
-import { useIsTablet } from '../../../hooks/useIsTablet.js';
+import { useIsPortraitTablet, useIsTablet } from '../../../hooks/useIsTablet.js';
 
 const PROBLEMS = {
   requestable: {
@@ -62,7 +62,8 @@ function LargeValue({ text, unit, color }) {
 
 function AltitudeReadout({ fix }) {
   const isTablet = useIsTablet();
-  const isSingleLine = useWindowDimensions().width >= SINGLE_LINE_MIN_WIDTH && !isTablet;
+  const spansWindow = useIsPortraitTablet() || !isTablet;
+  const isSingleLine = useWindowDimensions().width >= SINGLE_LINE_MIN_WIDTH && spansWindow;
   const feetText = fix ? formatAltitude(convertMetresToFeet(fix.altitudeMetres)) : NO_VALUE_TEXT;
   const metresText = fix ? formatAltitude(fix.altitudeMetres) : NO_VALUE_TEXT;
   const color = fix ? 'text' : 'textSecondary';
