@@ -1,12 +1,9 @@
 import { parseArgs } from 'node:util';
-import { isConvertibleFile } from '../domain/conversion/fileFormats.js';
-import { writePackage } from '../domain/conversion/package/writePackage.js';
 import { filterDocumentByMsn, isApplicable } from '../domain/qrh/applicability.js';
 import { listLinks } from '../domain/qrh/documentContent.js';
-import { readPackage } from '../domain/qrh/readPackage.js';
-import { createMappedDraft } from './mapColumns.js';
-import { InputError, readPackageFile } from './readInputFile.js';
-import { readSourceFile, reportInputError } from './readSourceFile.js';
+import { readAnyPackage } from './readAnyPackage.js';
+import { InputError } from './readInputFile.js';
+import { reportInputError } from './readSourceFile.js';
 
 const USAGE = 'Usage: npm run package:validate -- FILE.zip|FILE.xlsx [--json]';
 
@@ -74,11 +71,6 @@ function formatJson(qrhPackage) {
     sizeBytes: bytes.length,
   }));
   return JSON.stringify({ ...qrhPackage, images }, null, 2);
-}
-
-async function readAnyPackage(typedPath) {
-  if (!isConvertibleFile(typedPath)) return (await readPackageFile(typedPath)).qrhPackage;
-  return readPackage(await writePackage(createMappedDraft(await readSourceFile(typedPath))));
 }
 
 try {

@@ -1,95 +1,92 @@
-import { useNavigation } from '@react-navigation/native';
-import { SectionList, StyleSheet } from 'react-native';
-import { Banner } from '../../components/Banner.js';
+import { useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { CardSegment } from '../../components/CardSegment.js';
 import { Divider } from '../../components/Divider.js';
-import { QueryFallback } from '../../components/document/QueryFallback.js';
 import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
-import { CentredColumn } from '../../components/ScreenBody.js';
 import { SectionLabel } from '../../components/SectionLabel.js';
 import { StatusView } from '../../components/StatusView.js';
+import { TapGuard } from '../../components/TapGuard.js';
 import { SPACING } from '../../constants/layout.js';
-import { useGetRevisionChangesQuery } from '../../store/revisions/revisionApi.js';
+import { formatCount } from '../../domain/text/formatNumber.js';
+import { useToggleList } from '../../hooks/useToggleList.js';
+import { ChangeRow } from './ChangeRow.js';
+import { listChangeRows } from './listChangeRows.js';
 
-const CHANGE_TYPES = [
-  { key: 'changed', label: 'Changed', icon: 'create-outline', tone: 'primary' },
-  { key: 'added', label: 'Added', icon: 'add', tone: 'success' },
-  { key: 'removed', label: 'Removed', icon: 'remove', tone: 'neutral' },
-];
-const TRIM_TITLE = 'Takeoff trim table changed';
-const TRIM_MESSAGE = 'The same CG can give a different trim.';
+const RENDERED_SCREEN_COUNT = 5;
 
-/** `aircraft` is null for a package that is not in use, whose documents cannot be opened. */
-export function ChangeList({ packageId, aircraft }) {
-  const navigation = useNavigation();
-  const changesQuery = useGetRevisionChangesQuery({ packageId, aircraft });
-  const changes = changesQuery.currentData;
-  if (!changes) return <QueryFallback query={changesQuery} />;
-
-  const sections = CHANGE_TYPES.map((type) => ({ ...type, data: changes[type.key] })).filter(
-    ({ data }) => data.length > 0,
-  );
-  if (sections.length === 0 && changes.hasTrimChanged) {
-    return (
-      <StatusView
-        icon="speedometer-outline"
-        tone="caution"
-        title={TRIM_TITLE}
-        message={`${TRIM_MESSAGE} No procedure changed.`}
-      />
-    );
-  }
-  if (sections.length === 0) {
+/** Lists a result of compareRevisions. Documents open only with `onOpenDocument`. */
+export function ChangeList({ comparison, scopeText, onOpenDocument }) {
+  const [expandedKeys, toggleCard] = useToggleList();
+  const rows = useMemo(() => listChangeRows(comparison, expandedKeys), [comparison, expandedKeys]);
+  if (rows.length === 0) {
     return (
       <StatusView
         icon="checkmark-circle-outline"
         tone="success"
         title="No procedure changed"
-        message={`This revision changes nothing for ${aircraft ? `MSN\u00A0${aircraft.msn}` : 'this type'}.`}
+        message={`This revision changes nothing for ${scopeText}.`}
       />
     );
   }
 
-  function renderChange({ item: summary, index, section }) {
-    const canOpen = aircraft !== null && section.key !== 'removed';
-    const openDocument = () => navigation.push('Document', { documentIds: [summary.id] });
-    return (
-      <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
+  function renderContent(row) {
+    if (row.type === 'change') return <ChangeRow change={row.change} />;
+    if (row.type === 'more') {
+      const countText = formatCount(
+        row.hiddenCount,
+        row.collapsedCount > 0 ? 'more change' : 'line',
+      );
+      return (
         <ListRow
-          leading={<IconTile icon={section.icon} tone={section.tone} size={36} />}
-          title={summary.title}
-          titleWeight="medium"
-          subtitle={`${summary.tab} · ${summary.category}`}
-          onPress={canOpen ? openDocument : undefined}
+          icon="chevron-down"
+          title={`Show ${countText}`}
+          titleColor="primary"
+          trailing={null}
+          onPress={() => toggleCard(row.cardKey)}
         />
+      );
+    }
+    const canOpen = Boolean(onOpenDocument && row.documentId);
+    return (
+      <ListRow
+        leading={<IconTile {...row.tile} size={36} />}
+        title={row.title}
+        titleWeight="medium"
+        subtitle={row.subtitle}
+        onPress={canOpen ? () => onOpenDocument(row.documentId) : undefined}
+      />
+    );
+  }
+
+  function renderRow({ item: row }) {
+    if (row.type === 'label') return <SectionLabel style={styles.label}>{row.label}</SectionLabel>;
+    return (
+      <CardSegment
+        isFirst={row.type === 'header'}
+        isLast={row.isLast}
+        style={row.isLast && styles.cardGap}
+      >
+        {renderContent(row)}
+        {!row.isLast && <Divider />}
       </CardSegment>
     );
   }
 
-  const trimBanner = <Banner title={TRIM_TITLE} message={TRIM_MESSAGE} />;
-
   return (
-    <CentredColumn>
-      <SectionList
-        sections={sections}
-        keyExtractor={({ id }) => id}
-        renderItem={renderChange}
-        renderSectionHeader={({ section }) => (
-          <SectionLabel style={styles.sectionLabel}>
-            {section.label} · {section.data.length}
-          </SectionLabel>
-        )}
-        ListHeaderComponent={changes.hasTrimChanged ? trimBanner : null}
-        ItemSeparatorComponent={Divider}
-        stickySectionHeadersEnabled={false}
+    <TapGuard changeKey={expandedKeys}>
+      <FlatList
+        data={rows}
+        renderItem={renderRow}
+        windowSize={RENDERED_SCREEN_COUNT}
         contentContainerStyle={styles.list}
       />
-    </CentredColumn>
+    </TapGuard>
   );
 }
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  sectionLabel: { marginTop: SPACING.lg, marginBottom: SPACING.sm },
+  label: { marginTop: SPACING.sm, marginBottom: SPACING.sm },
+  cardGap: { marginBottom: SPACING.sm },
 });

@@ -1,5 +1,9 @@
 import { Banner } from '../../components/Banner.js';
+import { createLazyComponent } from '../../components/createLazyComponent.js';
 import { formatDate } from '../../domain/time/formatTime.js';
+import { useSheet } from '../../hooks/useSheet.js';
+
+const ChangesModal = createLazyComponent(() => require('./ChangesModal.js').ChangesModal);
 
 const describeOperator = (operator) => (operator ? `is from ${operator}` : 'names no operator');
 
@@ -31,12 +35,36 @@ const RISK_BANNERS = {
   clearsMarkedSteps: () => ({
     message: 'Installing clears the step that you marked in a procedure.',
   }),
-  replacesRevision: ({ installedPackage }) => ({
-    tone: 'neutral',
-    message: `It replaces ${installedPackage.aircraftType} QRH ${installedPackage.qrhVersion}.`,
-  }),
 };
 
+function ReplacementBanner({ qrhPackage, installedPackage }) {
+  const changesModal = useSheet();
+  return (
+    <>
+      <Banner
+        tone="neutral"
+        icon="git-compare-outline"
+        message={`It replaces ${installedPackage.aircraftType} QRH ${installedPackage.qrhVersion}.`}
+        actions={[{ label: 'See what changed', onPress: changesModal.open }]}
+      />
+      {changesModal.isOpen && (
+        <ChangesModal
+          qrhPackage={qrhPackage}
+          installedPackage={installedPackage}
+          onClose={changesModal.close}
+        />
+      )}
+    </>
+  );
+}
+
+/** Shows the results of selectInstallRisks. */
 export function InstallRiskList({ risks }) {
-  return risks.map((risk) => <Banner key={risk.code} {...RISK_BANNERS[risk.code](risk)} />);
+  return risks.map(({ code, ...values }) =>
+    code === 'replacesRevision' ? (
+      <ReplacementBanner key={code} {...values} />
+    ) : (
+      <Banner key={code} {...RISK_BANNERS[code](values)} />
+    ),
+  );
 }

@@ -2,21 +2,34 @@ import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen.js';
 import { StatusView } from '../../components/StatusView.js';
 import {
-  selectActivePackageId,
+  selectDownloadedPackage,
   selectInstalledPackageOfType,
-  selectSelectedAircraft,
 } from '../../store/packages/packagesSlice.js';
-import { ChangeList } from './ChangeList.js';
+import { RevisionChanges } from './RevisionChanges.js';
 
 const TITLE = 'What changed';
 
-export function WhatChangedScreen({ route }) {
-  const { aircraftType } = route.params;
-  const qrhPackage = useSelector((state) => selectInstalledPackageOfType(state, aircraftType));
-  const activePackageId = useSelector(selectActivePackageId);
-  const selectedAircraft = useSelector(selectSelectedAircraft);
+/** With the `checksum` of a downloaded package, it shows what installing that would change. */
+export function WhatChangedScreen({ navigation, route }) {
+  const { aircraftType, checksum } = route.params;
+  const installedPackage = useSelector((state) =>
+    selectInstalledPackageOfType(state, aircraftType),
+  );
+  const downloadedPackage = useSelector((state) => selectDownloadedPackage(state, checksum));
+  const { previousQrhVersion, qrhVersion } = installedPackage ?? {};
 
-  if (!qrhPackage?.previousQrhVersion) {
+  if (installedPackage && downloadedPackage) {
+    const nextVersion = downloadedPackage.qrhVersion;
+    return (
+      <Screen
+        title={TITLE}
+        subtitle={`${aircraftType} · QRH ${qrhVersion} to ${nextVersion} · not installed`}
+      >
+        <RevisionChanges qrhPackage={downloadedPackage} installedPackage={installedPackage} />
+      </Screen>
+    );
+  }
+  if (!previousQrhVersion) {
     return (
       <Screen title={TITLE} subtitle={aircraftType}>
         <StatusView
@@ -27,14 +40,12 @@ export function WhatChangedScreen({ route }) {
       </Screen>
     );
   }
-
-  const { id, previousQrhVersion, qrhVersion } = qrhPackage;
-  const aircraft = id === activePackageId ? selectedAircraft : null;
-  const scopeText = aircraft ? `MSN ${aircraft.msn}` : `Every ${aircraftType}`;
-
   return (
-    <Screen title={TITLE} subtitle={`${scopeText} · QRH ${previousQrhVersion} to ${qrhVersion}`}>
-      <ChangeList packageId={id} aircraft={aircraft} />
+    <Screen title={TITLE} subtitle={`${aircraftType} · QRH ${previousQrhVersion} to ${qrhVersion}`}>
+      <RevisionChanges
+        qrhPackage={installedPackage}
+        onOpenDocument={(documentId) => navigation.push('Document', { documentIds: [documentId] })}
+      />
     </Screen>
   );
 }

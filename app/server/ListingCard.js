@@ -14,10 +14,10 @@ import {
 import { cancelDownload, selectDownload } from '../../store/server/serverRequests.js';
 import { selectListingStatus } from '../../store/server/serverSelectors.js';
 import { downloadCurrentPackage } from '../../store/server/serverThunks.js';
+import { useInstallPrompt } from '../revisions/useInstallPrompt.js';
 import { DownloadProgress } from './DownloadProgress.js';
 import { FailureBanner } from './FailureBanner.js';
 import { ListingHeader } from './ListingHeader.js';
-import { useInstallPrompt } from './useInstallPrompt.js';
 
 function DownloadControls({ listing, label, isPrimary, onDownload }) {
   const dispatch = useDispatch();

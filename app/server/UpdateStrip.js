@@ -5,8 +5,8 @@ import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { selectReadyUpdate } from '../../store/server/serverSelectors.js';
 import { selectAccount } from '../../store/server/serverSlice.js';
+import { useInstallPrompt } from '../revisions/useInstallPrompt.js';
 import { FailureStrip } from './FailureStrip.js';
-import { useInstallPrompt } from './useInstallPrompt.js';
 
 function ReadyUpdateStrip({ now }) {
   const { prompt, requestInstall } = useInstallPrompt();

@@ -32,10 +32,13 @@ export function VersionsScreen({ navigation }) {
   const isRefreshing = useSelector((state) => selectIsPending(state, REFRESH_KEY));
   const [isArchived, setIsArchived] = useState(false);
   const [query, setQuery] = useState('');
-  const sortedRecords = useMemo(() => sortRecords(records), [records]);
+  const sortedRecords = useMemo(
+    () => [...sortRecords(records), ...builtInRecords],
+    [records, builtInRecords],
+  );
   const visibleRecords = useMemo(
-    () => filterRecords([...sortedRecords, ...builtInRecords], { isArchived, query }),
-    [sortedRecords, builtInRecords, isArchived, query],
+    () => filterRecords(sortedRecords, { isArchived, query }),
+    [sortedRecords, isArchived, query],
   );
 
   const isSearching = query !== '';
@@ -79,7 +82,7 @@ export function VersionsScreen({ navigation }) {
       actions={actions}
     >
       <SidebarLayout
-        sidebar={isTablet && <ArchiveFilterSidebar records={records} {...filterProps} />}
+        sidebar={isTablet && <ArchiveFilterSidebar records={sortedRecords} {...filterProps} />}
       >
         <RecordList
           records={visibleRecords}

@@ -18,6 +18,7 @@ import { SectionFooter } from './checklist/SectionFooter.js';
 import { SectionHeader } from './checklist/SectionHeader.js';
 import { EndMarker } from './EndMarker.js';
 import { ProcedureHeader } from './ProcedureHeader.js';
+import { RevisionBar } from './RevisionBar.js';
 import { useDocumentScroll } from './useDocumentScroll.js';
 import { useMatchRowIndex } from './useMatchRowIndex.js';
 
@@ -88,6 +89,7 @@ export function DocumentList({
       default:
         return (
           <CardSegment style={styles.body}>
+            {row.block.isRevised && <RevisionBar />}
             <BlockRow row={row} onToggleSection={toggleSection} />
           </CardSegment>
         );

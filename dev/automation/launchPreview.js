@@ -1,15 +1,11 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { chromium } from 'playwright-core';
 import serveHandler from 'serve-handler';
+import { launchChromium } from '../../scripts/launchChromium.js';
 
 const EXPORT_DIRECTORY = 'dev/dist';
 const ACTION_TIMEOUT_MS = 45_000;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
-
-const findChromium = () =>
-  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 /** Opens Chromium on the exported preview, or on a running one when PREVIEW_URL is set. */
 export async function launchPreview() {
@@ -18,10 +14,7 @@ export async function launchPreview() {
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const baseURL = process.env.PREVIEW_URL ?? `http://127.0.0.1:${server.address().port}`;
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-quic'],
-  });
+  const browser = await launchChromium(['--disable-quic']);
 
   return {
     /** Opens the app with empty storage. Takes Playwright's context options. */

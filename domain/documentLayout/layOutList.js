@@ -7,9 +7,10 @@ function listLines({ ordered, items }, depth) {
       .flatMap((block) =>
         block.type === 'list' ? listLines(block, depth + 1) : { ...block, markers: [] },
       )
-      .map(({ content, markers }, lineIndex) => ({
+      .map(({ content, isRevised, markers }, lineIndex) => ({
         type: 'listLine',
         content,
+        isRevised,
         markers: [{ text, isVisible: lineIndex === 0 }, ...markers],
       }));
   });

@@ -64,7 +64,7 @@ function fillRows({ columnCount, rows }) {
       );
     }
     previousCells = cells;
-    return { header: row.header, cells };
+    return { ...row, cells };
   });
 }
 
@@ -123,6 +123,7 @@ function createPages(table) {
   return paginateRows(rows).map((pageRows, pageIndex) => ({
     type: 'tablePage',
     title: pageIndex === 0 ? table.title : `${table.title ?? 'Table'} (continued)`,
+    isRevised: table.isRevised,
     columns,
     labelColumnCount,
     rows: pageRows,

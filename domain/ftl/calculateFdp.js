@@ -87,7 +87,7 @@ export function calculateFdp(partialInput) {
   };
   const refuseLimit = (code) => ({ ...NO_LIMIT, fdpStartAt, codes: [...codes, code] });
   if (!Number.isFinite(fdpStartAt) || !canReadTables(context))
-    return refuseLimit('input_incomplete');
+    {return refuseLimit('input_incomplete');}
 
   const { lookupAt, minutes: basicFdpMinutes } = findBasicCell(context);
   if (basicFdpMinutes === null) return refuseLimit('sector_count_not_allowed');

@@ -12,8 +12,8 @@ export function getRevisionOrder(revision, other) {
   return versionOrder === 1 ? 'later' : 'earlier';
 }
 
-function getStatus(qrhPackage, currentListing) {
-  const isFromServer = qrhPackage.source === 'server';
+function getStatus(qrhPackage, currentListing, publisherId) {
+  const isFromServer = qrhPackage.publisher?.id === publisherId;
   if (!currentListing) return isFromServer ? 'withdrawn' : 'unknown';
   if (currentListing.checksum === qrhPackage.checksum) return 'current';
   if (currentListing.qrhVersion === qrhPackage.qrhVersion) return 'notPublished';
@@ -24,13 +24,12 @@ function getStatus(qrhPackage, currentListing) {
 }
 
 /**
- * Compares an installed package with the last known `listings`, which are null before the first
- * check. Returns `{ status, currentListing }`, where `status` is "current", "superseded",
- * "withdrawn", "notPublished", "notYetEffective" or "unknown".
+ * Compares an installed package with the last known `listings`, which are those of `publisherId`.
+ * Returns `{ status, currentListing }`, where `status` is "current", "superseded", "withdrawn",
+ * "notPublished", "notYetEffective" or "unknown".
  */
-export function assessRevision(qrhPackage, listings, now) {
-  const currentListing = getSchedule(listings ?? [], qrhPackage.aircraftType, now).current;
+export function assessRevision(qrhPackage, { listings, publisherId }, now) {
+  const currentListing = getSchedule(listings, qrhPackage.aircraftType, now).current;
   if (!isEffective(qrhPackage, now)) return { status: 'notYetEffective', currentListing };
-  const status = listings ? getStatus(qrhPackage, currentListing) : 'unknown';
-  return { status, currentListing };
+  return { status: getStatus(qrhPackage, currentListing, publisherId), currentListing };
 }

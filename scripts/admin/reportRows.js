@@ -40,11 +40,23 @@ function describeDevice(report, revisions, now) {
   };
 }
 
-/** Returns one row for each device of each of the Auth users `members`, and one if it has none. */
+/**
+ * Returns one row for each device of each of the Auth users `members`, and one if it has none.
+ * A device that members share has the state of its latest report.
+ */
 export function buildReportRows({ members, reports, revisions }, now) {
+  const emailsByUserId = new Map(members.map(({ uid, email }) => [uid, email]));
   const devicesByUserId = new Map(members.map(({ uid }) => [uid, []]));
-  for (const report of reports) {
-    devicesByUserId.get(report.ownerId)?.push(describeDevice(report, revisions, now));
+  const memberReports = reports
+    .filter(({ ownerId }) => devicesByUserId.has(ownerId))
+    .sort((report, other) => report.reportedAt - other.reportedAt);
+  const latestByDeviceId = new Map(memberReports.map((report) => [report.deviceId, report]));
+  for (const { ownerId, deviceId } of memberReports) {
+    const report = latestByDeviceId.get(deviceId);
+    const device = describeDevice(report, revisions, now);
+    if (report.ownerId !== ownerId)
+      {device.lastReport += ` by ${emailsByUserId.get(report.ownerId)}`;}
+    devicesByUserId.get(ownerId).push(device);
   }
 
   return members

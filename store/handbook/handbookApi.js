@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { createApi, skipToken } from '@reduxjs/toolkit/query/react';
 import { getFailure } from '../../domain/failure.js';
-import { filterDocumentByMsn, isApplicable } from '../../domain/qrh/applicability.js';
+import { isApplicable } from '../../domain/qrh/applicability.js';
 import {
   getImagePath,
   readCatalog,
@@ -10,6 +10,7 @@ import {
   readEmergencyIndex,
 } from '../packages/packageFiles.js';
 import { selectActivePackageId, selectSelectedAircraft } from '../packages/packagesSlice.js';
+import { prepareDocuments } from '../packages/prepareDocuments.js';
 
 const filterByMsn = (entries, msn) =>
   entries.filter((entry) => isApplicable(entry.applicableMsns, msn));
@@ -59,8 +60,10 @@ export const handbookApi = createApi({
       providesTags: provideHandbookTag,
       query:
         ({ packageId, msn, fileName }) =>
-        async ({ fileStorage }) =>
-          filterDocumentByMsn(await readDocument(fileStorage, packageId, fileName), msn),
+        async (services) => {
+          const document = await readDocument(services.fileStorage, packageId, fileName);
+          return (await prepareDocuments(services, { packageId, msn }, [document]))[0];
+        },
     }),
     getTabDocuments: build.query({
       providesTags: (_result, _error, handbookKey) => [getHandbookTag(handbookKey), 'TabDocuments'],
@@ -75,7 +78,7 @@ export const handbookApi = createApi({
               )
               .map((summary) => readDocumentOrPlaceholder(services, packageId, summary)),
           );
-          return documents.map((document) => filterDocumentByMsn(document, msn));
+          return prepareDocuments(services, { packageId, msn }, documents);
         },
     }),
     getImageUri: build.query({

@@ -1,19 +1,22 @@
 import { compareRevisions } from '../../domain/revisions/compareRevisions.js';
 import { handbookApi } from '../handbook/handbookApi.js';
-import { readCatalog } from '../packages/packageFiles.js';
-import { readPreviousRevision } from '../packages/previousRevision.js';
+import { openPreviousRevision, openRevision } from '../packages/previousRevision.js';
+
+/** Compares a staged `qrhPackage` with `installedPackage`, or an installed one with what it replaced. */
+export async function readRevisionChanges(services, { qrhPackage, installedPackage, msn }) {
+  const previous = installedPackage
+    ? await openRevision(services, installedPackage)
+    : await openPreviousRevision(services, qrhPackage.id);
+  return compareRevisions(previous, await openRevision(services, qrhPackage), msn);
+}
 
 export const { useGetRevisionChangesQuery } = handbookApi.injectEndpoints({
   // Fast Refresh evaluates this module again.
   overrideExisting: true,
   endpoints: (build) => ({
     getRevisionChanges: build.query({
-      query:
-        ({ packageId, aircraft }) =>
-        async ({ fileStorage }) => {
-          const { catalog } = await readPreviousRevision(fileStorage, packageId);
-          return compareRevisions(catalog, await readCatalog(fileStorage, packageId), aircraft);
-        },
+      keepUnusedDataFor: 0,
+      query: (comparedPackages) => (services) => readRevisionChanges(services, comparedPackages),
     }),
   }),
 });

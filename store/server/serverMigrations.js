@@ -1,10 +1,9 @@
 // Each function takes the whole state of format 1.
 import { selectHasListings, selectPublisher } from './serverSlice.js';
 
-/** Format 1 stored unknown listings as an empty list, which now means that all are withdrawn. */
 export const migrateServerState = (state) => ({
   ...state.server,
-  listings: selectHasListings(state) ? state.server.listings : null,
+  listingsPublisherId: selectHasListings(state) ? selectPublisher(state).id : null,
 });
 
 /** Format 1 stored no `publisher`. A downloaded package is taken to be the signed-in airline's. */

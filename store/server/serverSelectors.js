@@ -14,10 +14,16 @@ import {
   selectInstalledPackages,
 } from '../packages/packagesSlice.js';
 import { selectCheckFailure, selectDownload, selectIsChecking } from './serverRequests.js';
-import { selectInvalidListings, selectLastKnownListings, selectListings } from './serverSlice.js';
+import {
+  selectInvalidListings,
+  selectLastKnownListings,
+  selectListings,
+  selectListingsPublisherId,
+} from './serverSlice.js';
 
 const selectRevisions = (state) => ({
-  listings: selectLastKnownListings(state) ?? [],
+  listings: selectLastKnownListings(state),
+  publisherId: selectListingsPublisherId(state),
   installed: selectInstalledPackages(state),
   downloaded: selectDownloadedPackages(state),
 });
@@ -55,7 +61,7 @@ export const selectIsCheckComplete = (state, aircraftType) =>
   );
 
 export const selectRevisionAssessment = (state, qrhPackage, now) =>
-  assessRevision(qrhPackage, selectLastKnownListings(state), now);
+  assessRevision(qrhPackage, selectRevisions(state), now);
 
 export const selectListingStatus = (state, listing, now) =>
   getListingStatus(listing, {
@@ -65,13 +71,16 @@ export const selectListingStatus = (state, listing, now) =>
     now,
   });
 
-/** Returns the most urgent status of a listing, or "withdrawn" for a package with no successor. */
+/** Returns the installed packages that are withdrawn and that no revision replaces. */
+export const selectWithdrawnPackages = (state, now) =>
+  selectInstalledPackages(state).filter((qrhPackage) => {
+    const { status, currentListing } = selectRevisionAssessment(state, qrhPackage, now);
+    return status === 'withdrawn' && !currentListing;
+  });
+
 export function selectOverallStatus(state, now) {
-  const hasWithdrawnPackage = selectInstalledPackages(state)
-    .map((qrhPackage) => selectRevisionAssessment(state, qrhPackage, now))
-    .some(({ status, currentListing }) => status === 'withdrawn' && !currentListing);
-  const statuses = selectAvailableListings(state, now).map((listing) =>
-    selectListingStatus(state, listing, now),
+  if (selectWithdrawnPackages(state, now).length > 0) return 'withdrawn';
+  return getMostUrgentStatus(
+    selectAvailableListings(state, now).map((listing) => selectListingStatus(state, listing, now)),
   );
-  return hasWithdrawnPackage ? 'withdrawn' : getMostUrgentStatus(statuses);
 }

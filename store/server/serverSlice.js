@@ -30,8 +30,9 @@ export const serverSchema = object({
   // Kept after a sign-out, to fill in the next sign-in.
   serverUrl: optionalTextSchema,
   firebaseConfig: createOptionalSchema(firebaseConfigSchema),
-  // Null before the first reply. They outlast the login, so that a superseded handbook stays marked.
-  listings: createOptionalSchema(createListSchema(listingSchema)),
+  // These outlast the login, so that a superseded handbook stays marked.
+  listings: createListSchema(listingSchema),
+  listingsPublisherId: optionalTextSchema,
   invalidListings: createListSchema(invalidListingSchema),
   // The last check that the server answered for this login.
   lastCheckAt: optionalInstantSchema,
@@ -43,18 +44,32 @@ const initialState = serverSchema.cast({});
 
 const hasListings = ({ account, lastCheckAt }) => Boolean(account?.airlineId && lastCheckAt);
 
+const getPublisher = ({ account }) => ({
+  id: `${account.projectId}/${account.airlineId}`,
+  name: account.airlineName,
+});
+
 export const serverSlice = createSlice({
   name: 'server',
   initialState,
   reducers: {
-    signedIn: ({ listings }, { payload: { account, serverUrl, firebaseConfig } }) => ({
+    signedIn: (
+      { listings, listingsPublisherId },
+      { payload: { account, serverUrl, firebaseConfig } },
+    ) => ({
       ...initialState,
       listings,
+      listingsPublisherId,
       account,
       serverUrl,
       firebaseConfig,
     }),
-    signedOut: ({ listings, serverUrl }) => ({ ...initialState, listings, serverUrl }),
+    signedOut: ({ listings, listingsPublisherId, serverUrl }) => ({
+      ...initialState,
+      listings,
+      listingsPublisherId,
+      serverUrl,
+    }),
     /** The `airlineId` of the payload is null for an account without an airline. */
     checkAnswered(state, { payload: { airlineId, listings, invalidListings, checkedAt } }) {
       state.account.airlineId = airlineId;
@@ -63,7 +78,8 @@ export const serverSlice = createSlice({
       if (!airlineId) return;
       // A listing that has become malformed is not withdrawn.
       const isInvalid = ({ id }) => invalidListings.some((listing) => listing.id === id);
-      state.listings = [...listings, ...(state.listings ?? []).filter(isInvalid)];
+      state.listings = [...listings, ...state.listings.filter(isInvalid)];
+      state.listingsPublisherId = getPublisher(state).id;
     },
     deviceReported(state, { payload: reportedAt }) {
       state.reportedAt = reportedAt;
@@ -80,16 +96,14 @@ export const serverSlice = createSlice({
     selectFirebaseConfig: (state) => state.firebaseConfig,
     /** Whether the server has sent listings to the present login. */
     selectHasListings: hasListings,
-    selectListings: (state) => (hasListings(state) && state.listings) || NO_LISTINGS,
+    selectListings: (state) => (hasListings(state) ? state.listings : NO_LISTINGS),
     selectLastKnownListings: (state) => state.listings,
+    selectListingsPublisherId: (state) => state.listingsPublisherId,
     selectInvalidListings: (state) => state.invalidListings,
     selectLastCheckAt: (state) => state.lastCheckAt,
     selectReportedAt: (state) => state.reportedAt,
     /** The `publisher` of the packages that the signed-in account downloads. */
-    selectPublisher: ({ account }) => ({
-      id: `${account.projectId}/${account.airlineId}`,
-      name: account.airlineName,
-    }),
+    selectPublisher: getPublisher,
   },
 });
 
@@ -101,6 +115,7 @@ export const {
   selectHasListings,
   selectListings,
   selectLastKnownListings,
+  selectListingsPublisherId,
   selectInvalidListings,
   selectLastCheckAt,
   selectReportedAt,

@@ -9,7 +9,11 @@ import { assessRecord } from '../../domain/versions/assessRecord.js';
 import { needsUpdate } from '../../domain/versions/recordList.js';
 import { selectInstalledPackages } from '../packages/packagesSlice.js';
 import { selectIsCheckComplete } from '../server/serverSelectors.js';
-import { selectAccount, selectLastKnownListings } from '../server/serverSlice.js';
+import {
+  selectAccount,
+  selectLastKnownListings,
+  selectListingsPublisherId,
+} from '../server/serverSlice.js';
 
 const RECORD_STATUSES_BY_REVISION_STATUS = {
   current: 'current',
@@ -50,12 +54,13 @@ export const selectHandbookRecords = createSelector(
   [
     selectInstalledPackages,
     selectLastKnownListings,
+    selectListingsPublisherId,
     (state) => selectIsCheckComplete(state),
     (_state, now) => now,
   ],
-  (installedPackages, listings, isCheckComplete, now) =>
+  (installedPackages, listings, publisherId, isCheckComplete, now) =>
     installedPackages.map((qrhPackage) => {
-      const { status, currentListing } = assessRevision(qrhPackage, listings, now);
+      const { status, currentListing } = assessRevision(qrhPackage, { listings, publisherId }, now);
       const isUnconfirmed = status === 'current' && !isCheckComplete;
       return {
         id: qrhPackage.id,

@@ -13,8 +13,11 @@ const createRevision = (qrhVersion, fields) => ({
 });
 const REVISIONS = [createRevision('3'), createRevision('4', { effectiveDate: '2027-02-01' })];
 
-function buildRows(...reportFields) {
-  const reports = reportFields.map((fields) => ({
+const buildRows = (...reportFields) => buildRowsOfMembers([MEMBER], reportFields);
+
+function buildRowsOfMembers(members, reportFields) {
+  const reports = reportFields.map((fields, index) => ({
+    deviceId: index,
     ownerId: 'pilot',
     deviceName: 'Left tablet',
     appVersion: '1.0.0',
@@ -22,7 +25,7 @@ function buildRows(...reportFields) {
     reportedAt: NOW,
     ...fields,
   }));
-  return buildReportRows({ members: [MEMBER], reports, revisions: REVISIONS }, NOW);
+  return buildReportRows({ members, reports, revisions: REVISIONS }, NOW);
 }
 
 const getDeviceCell = (deviceName) => Papa.parse(formatCsv(buildRows({ deviceName }))).data[1][2];
@@ -64,6 +67,16 @@ test('a member without a report is never seen, whatever former members reported'
   expect(buildRows({ ownerId: 'former' })).toEqual([
     { status: 'never seen', member: MEMBER.email },
   ]);
+});
+
+test('a shared device has the state of its latest report', () => {
+  const purser = { uid: 'purser', email: 'purser@airline.example' };
+  const laterReport = { ownerId: 'purser', deviceId: 0, packages: [], reportedAt: NOW + 1 };
+  expect(buildRowsOfMembers([MEMBER, purser], [{}, laterReport])[0]).toMatchObject({
+    member: MEMBER.email,
+    status: 'outdated',
+    lastReport: '2027-01-12 06:00 UTC by purser@airline.example',
+  });
 });
 
 test('lists the outdated devices first', () => {

@@ -48,6 +48,14 @@ describe('admin:publish-package', () => {
     expect(await listVersions()).toEqual(['3']);
   });
 
+  test('prints the changed lines and publishes nothing with --dry-run', async () => {
+    await publishRevision('2');
+    expect(await publishRevision('3', {}, { 'dry-run': true })).toMatch(
+      /- Revision 2\s+\+ Revision 3/,
+    );
+    expect(await listVersions()).toEqual(['2']);
+  });
+
   test('supersedes a listing that version 1.0.0 wrote', async () => {
     await writeServerDocument(`packages/${airlineId}_CX-200`, {
       airlineId,

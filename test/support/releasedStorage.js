@@ -15,7 +15,7 @@ export function createFixtureServices(fixtureName) {
     (path) => path.includes('/') && statSync(`${directory}/${path}`).isFile(),
   );
   for (const path of paths)
-    services.fileStorage.files.set(path, readFixtureFile(fixtureName, path));
+    {services.fileStorage.files.set(path, readFixtureFile(fixtureName, path));}
 
   const secureItems = JSON.parse(readFixtureFile(fixtureName, SECURE_STORAGE_FILE_NAME));
   for (const [key, value] of Object.entries(secureItems)) {

@@ -3,6 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { findBestMatch } from '../../../domain/qrh/searchExcerpt.js';
 import { HighlightContext } from '../HighlightContext.js';
+import { RevisionBar } from '../RevisionBar.js';
 import { TableCell } from './TableCell.js';
 import { useColumnScroll } from './useColumnScroll.js';
 
@@ -34,6 +35,7 @@ export function TableGrid({ page, layout, onPressCell }) {
             key={rowIndex}
             style={[styles.row, row.header && { backgroundColor: colors.surfaceRaised }]}
           >
+            {row.isRevised && <RevisionBar scrollX={scrollX} />}
             {row.cells.map((cell) => (
               <TableCell
                 key={cell.columnIndex}

@@ -83,10 +83,10 @@ export function measureRest(previous, period, context) {
       startAt < period.startAt && endAt > previous.endAt && !(isOpenEnded && isDirect),
   );
   if (gap)
-    return measureKnownFrom(
+    {return measureKnownFrom(
       period.missingStart ? period.startAt : Math.max(gap.endAt, context.knownFromAt),
       gap.missing,
-    );
+    );}
   if (!isDirect && context.knownFromAt > previous.endAt) {
     const knownStartAt = period.missingStart ? period.startAt : context.knownFromAt;
     return measureKnownFrom(knownStartAt, EARLIER_DUTIES);

@@ -40,6 +40,11 @@ export const zipUpdate = {
     await capture('packages-nothing-changed');
     await pressButton(page, 'Back');
     await importZip(page, await buildEditedZip({ qrhVersion: '2027.2', thsDeg: '2.9' }));
+    await pressText(page, 'See what changed');
+    await getText(page, 'Takeoff trim table changed').waitFor();
+    await capture('packages-changes-before-install');
+    await pressButton(page, 'Close the comparison');
+    await pressButton(page, 'Install');
     await getText(page, 'Takeoff trim table changed').waitFor();
     await capture('packages-trim-changed');
     await pressButton(page, 'Back');

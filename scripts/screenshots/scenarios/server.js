@@ -4,19 +4,35 @@ import {
   loadSampleHandbook,
   openTab,
   pressButton,
+  pressLocator,
   pressText,
 } from '../../../dev/automation/previewActions.js';
+import { setServerState, stubAirlineServer } from '../../../dev/automation/stubAirlineServer.js';
 import { buildSampleRevision } from '../../../dev/emulators/buildSampleRevision.js';
+import { buildSampleZip } from '../../../dev/samplePackage/buildSampleZip.js';
 
-const revisionBytes = await buildSampleRevision();
-const REVISION_LISTING = {
-  id: 'sample-air_CX-200',
-  aircraftType: 'CX-200',
-  qrhVersion: '2027.2',
-  effectiveDate: '2027-01-04',
-  checksum: createHash('sha256').update(revisionBytes).digest('hex'),
-  sizeBytes: revisionBytes.length,
+const ZIPS_BY_ID = {
+  2027.2: [...(await buildSampleRevision())],
+  2027.3: [
+    ...(await buildSampleZip({
+      editFile: (_path, xml) =>
+        xml
+          .replace('"2027.1" effectiveDate="2027-01-04"', '"2027.3" effectiveDate="2099-02-01"')
+          .replace('msn="5678"', 'msn="5679"'),
+    })),
+  ],
 };
+
+const createListing = (qrhVersion, effectiveDate) => ({
+  id: qrhVersion,
+  aircraftType: 'CX-200',
+  qrhVersion,
+  effectiveDate,
+  checksum: createHash('sha256').update(Uint8Array.from(ZIPS_BY_ID[qrhVersion])).digest('hex'),
+  sizeBytes: ZIPS_BY_ID[qrhVersion].length,
+});
+const REVISION_LISTING = createListing('2027.2', '2027-01-04');
+const FUTURE_LISTING = createListing('2027.3', '2099-02-01');
 const SECOND_TYPE_LISTING = {
   id: 'sample-air_CX-400',
   aircraftType: 'CX-400',
@@ -26,47 +42,12 @@ const SECOND_TYPE_LISTING = {
   sizeBytes: 8_400_000,
 };
 
-/** Runs in the page. While `window.serverErrorCode` is set, every stubbed call fails with it. */
-async function stubAirlineServer({ listings, zipBytes }) {
-  const { airlineServer } = window.previewServices;
-  // A call without a login gives access to the bundled FailureError class.
-  const { constructor: FailureError } = await airlineServer.listPackages().catch((error) => error);
-  const createStub =
-    (getReply) =>
-    async (...stubArguments) => {
-      if (window.serverErrorCode) throw new FailureError(window.serverErrorCode);
-      return getReply(...stubArguments);
-    };
-
-  window.serverAirlineId = 'sample-air';
-  Object.assign(airlineServer, {
-    signIn: createStub(({ email }) => ({
-      account: {
-        userId: 'captain',
-        email,
-        airlineId: window.serverAirlineId,
-        airlineName: 'Sample Air',
-      },
-    })),
-    sendPasswordReset: createStub(() => {}),
-    refreshAirlineId: createStub(() => window.serverAirlineId),
-    listPackages: createStub(() => window.serverListings ?? listings),
-    // The download of the second listing never completes.
-    downloadPackage: createStub(({ id }, { onProgress }) =>
-      id === listings[0].id ? new Uint8Array(zipBytes) : new Promise(() => onProgress(0.42)),
-    ),
-  });
-}
-
-const setServerState = (page, fields) =>
-  page.evaluate((values) => {
-    Object.assign(window, values);
-  }, fields);
-
 async function openServerScreen(page) {
   await pressText(page, 'Connect airline server');
-  const listings = [REVISION_LISTING, SECOND_TYPE_LISTING];
-  await page.evaluate(stubAirlineServer, { listings, zipBytes: [...revisionBytes] });
+  await stubAirlineServer(page, {
+    listings: [REVISION_LISTING, SECOND_TYPE_LISTING],
+    zipsById: ZIPS_BY_ID,
+  });
 }
 
 async function submitSignIn(page) {
@@ -82,14 +63,14 @@ export const serverSignIn = {
     await capture('server-sign-in');
     await pressButton(page, 'Sign in');
     await capture('server-sign-in-invalid');
-    await setServerState(page, { serverErrorCode: 'invalidCredentials' });
+    await setServerState(page, { errorCode: 'invalidCredentials' });
     await submitSignIn(page);
     await capture('server-sign-in-refused');
-    await setServerState(page, { serverErrorCode: 'unreachable' });
+    await setServerState(page, { errorCode: 'unreachable' });
     await pressButton(page, 'Sign in');
     await capture('server-sign-in-unreachable');
 
-    await setServerState(page, { serverErrorCode: null, serverAirlineId: null });
+    await setServerState(page, { errorCode: null, airlineId: null });
     await pressButton(page, 'Forgot password?');
     await capture('server-password-reset');
     await pressButton(page, 'Send link');
@@ -98,14 +79,14 @@ export const serverSignIn = {
 
     await pressButton(page, 'Sign in');
     await capture('server-no-airline');
-    await setServerState(page, { serverAirlineId: 'sample-air', serverListings: [] });
+    await setServerState(page, { airlineId: 'sample-air', listings: [] });
     await pressText(page, 'Check for updates');
     await capture('server-nothing-published');
-    await setServerState(page, { serverListings: null });
+    await setServerState(page, { listings: [REVISION_LISTING, SECOND_TYPE_LISTING] });
     await pressText(page, 'Check for updates');
     await pressButton(page, 'Download CX-400');
     await capture('server-downloading');
-    await setServerState(page, { serverErrorCode: 'downloadInterrupted' });
+    await setServerState(page, { errorCode: 'downloadInterrupted' });
     await pressButton(page, 'Download CX-200');
     await capture('server-download-failed');
   },
@@ -115,7 +96,7 @@ export const serverUpdate = {
   async run({ page, capture }) {
     await loadSampleHandbook(page);
     await openTab(page, 'CKL');
-    await page.getByRole('checkbox').first().click();
+    await pressLocator(page.getByRole('checkbox').first());
     await openTab(page, 'SET');
     await openServerScreen(page);
     await submitSignIn(page);
@@ -132,13 +113,13 @@ export const serverUpdate = {
     await capture('server-update-sign-out');
     await pressButton(page, 'Cancel');
 
-    await setServerState(page, { serverErrorCode: 'unreachable' });
+    await setServerState(page, { errorCode: 'unreachable' });
     await pressText(page, 'Check for updates');
     await capture('server-update-unreachable');
     await pressButton(page, 'Back');
     await getText(page, 'Server unreachable').scrollIntoViewIfNeeded();
     await capture('server-update-settings');
-    await setServerState(page, { serverErrorCode: 'signInRequired' });
+    await setServerState(page, { errorCode: 'signInRequired' });
     await pressText(page, 'Check for updates');
     await pressText(page, 'Handbook updates are paused.');
     await capture('server-update-login-expired');
@@ -151,18 +132,51 @@ export const serverPendingUpdate = {
     await openTab(page, 'SET');
     await openServerScreen(page);
     const damagedListing = { ...REVISION_LISTING, checksum: '1'.repeat(64) };
-    await setServerState(page, { serverListings: [damagedListing] });
+    await setServerState(page, { listings: [damagedListing] });
     await submitSignIn(page);
     await getText(page, 'Download damaged').waitFor();
     await capture('server-update-damaged');
     await openTab(page, 'ABN');
     await capture('server-update-not-downloaded');
+  },
+};
 
-    await page.clock.setFixedTime(Date.parse('2026-01-01T06:00Z'));
-    await setServerState(page, { serverListings: null });
-    await pressText(page, 'Details');
-    await pressButton(page, 'Try again');
-    await getText(page, 'Update coming').waitFor();
-    await capture('server-update-not-effective');
+export const serverFutureRevision = {
+  async run({ page, capture }) {
+    await loadSampleHandbook(page);
+    await openTab(page, 'SET');
+    await openServerScreen(page);
+    await setServerState(page, { listings: [REVISION_LISTING, FUTURE_LISTING] });
+    await submitSignIn(page);
+    await getText(page, 'Install early').waitFor();
+    await capture('server-future-revision');
+    await pressButton(page, 'Install early');
+    await capture('server-future-confirm');
+    await pressButton(page, 'Later');
+    await openTab(page, 'EMR');
+    await capture('server-superseded');
+    await openTab(page, 'VER');
+    await capture('server-superseded-versions');
+
+    await pressText(page, 'CX-200 handbook');
+    await pressLocator(page.getByRole('button', { name: 'What changed' }).first());
+    await getText(page, 'ENGINE FIRE').waitFor();
+    await capture('server-changes-before-install');
+    await pressText(page, 'Update ready: CX-200 QRH 2027.2');
+    await pressText(page, 'OK');
+    await pressText(page, 'ENGINE FIRE');
+    await capture('server-revision-bars');
+    await pressButton(page, 'Back');
+    await getText(page, 'Taxi').scrollIntoViewIfNeeded();
+    await capture('server-changes-table-cell');
+    await pressText(page, 'Speed and wind limits');
+    await capture('server-revision-bars-table');
+
+    await setServerState(page, { listings: [{ ...SECOND_TYPE_LISTING, checksum: '' }] });
+    await openTab(page, 'SET');
+    await pressText(page, 'Check for updates');
+    await capture('server-invalid-listing');
+    await openTab(page, 'ABN');
+    await capture('server-withdrawn');
   },
 };

@@ -5,6 +5,7 @@ import {
   pressButton,
   pressText,
 } from '../../../dev/automation/previewActions.js';
+import { setServerState, stubAirlineServer } from '../../../dev/automation/stubAirlineServer.js';
 import { EMPTY_REGISTER, getAccountKey } from '../../../domain/versions/accountRegister.js';
 import { FAKE_ACCOUNT } from '../../../test/fakes/airlineServer.js';
 import {
@@ -32,20 +33,12 @@ const SERVER_RECORDS = [
   }),
 ];
 
-/** Makes every version record call succeed, or reject with `errorCode`. */
-const configureServer = (page, errorCode) =>
-  page.evaluate(
-    ({ records, code }) => {
-      const sendReply = () => (code ? Promise.reject({ code }) : Promise.resolve(records));
-      const { airlineServer, storeLookup } = window.previewServices;
-      Object.assign(airlineServer, {
-        listVersionRecords: sendReply,
-        changeVersionRecord: sendReply,
-      });
-      storeLookup.isReachable = code !== 'unreachable';
-    },
-    { records: SERVER_RECORDS, code: errorCode },
-  );
+async function failRequests(page, errorCode) {
+  await setServerState(page, { errorCode });
+  await page.evaluate((isReachable) => {
+    window.previewServices.storeLookup.isReachable = isReachable;
+  }, errorCode !== 'unreachable');
+}
 
 const fillField = (page, label, text) => getRole(page, 'textbox', label).fill(text);
 
@@ -74,7 +67,7 @@ export const syncedRecords = {
   },
   async run({ page, capture }) {
     await openTab(page, 'VER');
-    await configureServer(page);
+    await stubAirlineServer(page, { records: SERVER_RECORDS });
     await pressButton(page, 'Check for updates');
     await getText(page, 'Performance').waitFor();
     await capture('versions-list');
@@ -87,14 +80,19 @@ export const syncedRecords = {
     await capture('versions-form-delete');
     await pressButton(page, 'Delete record');
 
-    await configureServer(page, 'unreachable');
+    await failRequests(page, 'unreachable');
     await pressText(page, 'Performance');
+    await pressText(page, 'Sync with your airline');
+    await pressButton(page, 'Save');
+    await capture('versions-form-stop-sync');
+    await pressButton(page, 'Cancel');
+    await pressText(page, 'Sync with your airline');
     await fillField(page, 'Installed version', '9.4.1.3');
     await pressButton(page, 'Save');
     await pressButton(page, 'Check for updates');
     await getText(page, 'App Store and server unreachable').scrollIntoViewIfNeeded();
     await capture('versions-offline');
-    await configureServer(page, 'refused');
+    await failRequests(page, 'refused');
     await pressButton(page, 'Check for updates');
     await capture('versions-refused');
   },

@@ -6,7 +6,7 @@ import {
   openDownloadedPackage,
 } from '../../store/server/downloadThunks.js';
 import { useFinishInstall } from '../packages/useFinishInstall.js';
-import { InstallRiskList } from '../revisions/InstallRiskList.js';
+import { InstallRiskList } from './InstallRiskList.js';
 
 /**
  * `requestInstall(qrhPackage)` installs a downloaded package, or asks first when that has risks.
