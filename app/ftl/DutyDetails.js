@@ -15,7 +15,7 @@ import { TotalsCard } from './totals/TotalsCard.js';
 import { useEditDuty } from './useEditDuty.js';
 
 export function DutyDetails({ evaluation, onNewDuty }) {
-  const { duty, limitAt, totals } = evaluation;
+  const { duty, limitAt } = evaluation;
   const editDuty = useEditDuty(duty);
   const reportSheet = useSheet();
   const sectorTimesSheet = useSheet();
@@ -51,7 +51,7 @@ export function DutyDetails({ evaluation, onNewDuty }) {
         inputs={inputs}
         totals={
           <>
-            <TotalsCard totals={totals} />
+            <TotalsCard evaluation={evaluation} />
             <DutyActions evaluation={evaluation} />
           </>
         }

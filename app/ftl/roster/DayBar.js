@@ -9,7 +9,7 @@ import { getZonedInstant } from '../../../domain/time/timeZones.js';
 import { MINUTES_PER_DAY } from '../../../domain/time/units.js';
 import { useIsTablet } from '../../../hooks/useIsTablet.js';
 
-const MIN_LABEL_WIDTH = 24;
+const MIN_LABEL_WIDTH = 20;
 
 /** The 24 hours of `date` in `zone`, with the window of circadian low and the duties of `results`. */
 export function DayBar({ date, zone, results }) {

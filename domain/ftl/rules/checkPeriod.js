@@ -18,6 +18,7 @@ import {
   checkMinimumRest,
   checkOverlap,
   checkReducedRest,
+  checkRestBeforeRecordedDuty,
   describeDueRest,
 } from './restBetweenDuties.js';
 import { measureRest } from './restPeriods.js';
@@ -35,6 +36,7 @@ const RULE_CHECKS = [
   checkFdpAssumptions,
   checkStandbyDuration,
   checkMinimumRest,
+  checkRestBeforeRecordedDuty,
   checkReducedRest,
   checkTimeZoneRest,
   checkEastWestTransition,

@@ -121,6 +121,19 @@ export function checkMinimumRest(previous, period, context) {
   return reportNotChecked(firstEntry, 'minimumRest', dependsOnZone ? dueRest.missingZone : missing);
 }
 
+/** A day total has no result, so too little rest before its recorded times is reported here. */
+export function checkRestBeforeRecordedDuty(_previous, period, { recordedDuties }) {
+  const { lastEntry, dueRest, endAt } = period;
+  const next = recordedDuties[period.recordedCount];
+  if (!next?.last.rest || lastEntry.type === 'reserve') return null;
+  const requiredMinutes = calculateMinimumRest(dueRest.input).minRestMinutes;
+  const restMinutes = getMinutesBetween(endAt, next.startAt);
+  return (
+    restMinutes < requiredMinutes &&
+    reportFinding(lastEntry, 'minimumRest', { requiredMinutes, restMinutes })
+  );
+}
+
 /** CS FTL.1.235(c). */
 export function checkReducedRest(_previous, { flightEntry, recovery }, { hasFrm }) {
   if (!flightEntry || flightEntry.duty.restReductionMinutes === 0) return null;

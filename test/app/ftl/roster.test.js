@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildDayTotal, buildFlight } from '../../fixtures/ftlDuties.js';
+import { buildDayTotal, buildDuty, buildFlight } from '../../fixtures/ftlDuties.js';
 import { pressButton, pressText } from '../../support/renderApp.js';
 import { expectText, openDutyTab, openRoster, tapInOrder } from './openDutyTab.js';
 
@@ -32,6 +32,12 @@ test('a finding shows on its row, and opens its reading and its duty', async () 
   await pressButton('Open that duty');
 
   expectText(/^Tomorrow 05:50/);
+});
+
+test('an old duty without times does not shift today’s totals', async () => {
+  await openRoster(buildDuty({ day: -20 }), { dayTotals: [buildDayTotal(-1)] });
+
+  expectText('52:00');
 });
 
 test('a past duty opens from the earlier days', async () => {

@@ -53,6 +53,13 @@ test.each([
   ).toEqual([expected]);
 });
 
+test('a duty that ends 2 hours before a recorded one is a finding', () => {
+  const rest = { startAt: parseTime('23:30'), earliestReportAt: parseTime('11:30+1') };
+  const dayTotals = [buildDayTotal(0, { dutyMinutes: 240, rest })];
+
+  expect(listViolations([DAY_DUTY], { dayTotals })).toEqual([['minimumRest']]);
+});
+
 test('standby before the report ends the rest', () => {
   const standby = { type: 'other', startAt: parseTime('04:00+1') };
 
