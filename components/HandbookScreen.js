@@ -37,8 +37,19 @@ function MissingHandbook() {
   );
 }
 
-/** A Screen that names the aircraft and QRH version. `children` render only with an aircraft. */
-export function HandbookScreen({ title, status, actions, hasSearch = true, children }) {
+/**
+ * A Screen that names the aircraft and QRH version, unless it has a `subtitle`. `children` render
+ * only with an aircraft.
+ */
+export function HandbookScreen({
+  title,
+  titleColor,
+  subtitle,
+  status,
+  actions,
+  hasSearch = true,
+  children,
+}) {
   const navigation = useNavigation();
   const qrhPackage = useSelector(selectActivePackage);
   const aircraft = useSelector(selectSelectedAircraft);
@@ -53,9 +64,13 @@ export function HandbookScreen({ title, status, actions, hasSearch = true, child
   return (
     <Screen
       title={title}
-      subtitle={`${aircraft.registration ?? qrhPackage.aircraftType} · MSN ${aircraft.msn} · QRH ${qrhPackage.qrhVersion}`}
+      titleColor={titleColor}
+      subtitle={
+        subtitle ??
+        `${aircraft.registration ?? qrhPackage.aircraftType} · MSN ${aircraft.msn} · QRH ${qrhPackage.qrhVersion}`
+      }
       subtitleHint="Changes the aircraft"
-      onSubtitlePress={() => navigation.navigate('AircraftPicker')}
+      onSubtitlePress={subtitle ? undefined : () => navigation.navigate('AircraftPicker')}
       actions={
         <>
           {status}

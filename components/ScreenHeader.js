@@ -11,7 +11,14 @@ const SINGLE_LINE_TITLE_LENGTH = 12;
 const FULL_SIZE_TITLE_LENGTH = 22;
 
 /** The subtitle has its own line so that actions never shorten it. */
-export function ScreenHeader({ title, subtitle, subtitleHint, onSubtitlePress, actions }) {
+export function ScreenHeader({
+  title,
+  titleColor,
+  subtitle,
+  subtitleHint,
+  onSubtitlePress,
+  actions,
+}) {
   const navigation = useNavigation();
   const route = useRoute();
   const hasBackButton = useNavigationState((state) => state.routes[0].key !== route.key);
@@ -40,6 +47,7 @@ export function ScreenHeader({ title, subtitle, subtitleHint, onSubtitlePress, a
           >
             <AppText
               role="heading"
+              color={titleColor}
               variant={title?.length > FULL_SIZE_TITLE_LENGTH ? 'heading' : 'title'}
             >
               {title}

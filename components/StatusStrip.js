@@ -8,6 +8,9 @@ import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
+// Several bars can show during a procedure, and must leave room for it.
+const MAX_FONT_SCALE = 1.4;
+
 /** A slim bar above the tab bar. It takes its own space, so it never covers a procedure. */
 export function StatusStrip({
   tone = 'primary',
@@ -32,10 +35,15 @@ export function StatusStrip({
       style={[styles.strip, { backgroundColor: colors[surface], borderColor: colors.border }]}
     >
       <Icon name={icon} color={color} />
-      <AppText aria-live="polite" variant="caption" style={styles.message}>
+      <AppText
+        aria-live="polite"
+        variant="caption"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
-      <AppText weight="medium" color={color}>
+      <AppText weight="medium" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {actionLabel}
       </AppText>
     </Touchable>

@@ -16,6 +16,9 @@ export const BUILT_IN_TABS = [
 export const CUSTOM_TAB_ICON = 'bookmarks';
 export const DEFAULT_PHONE_TAB_IDS = ['EMR', 'ABN', 'CKL', 'FTL', 'HOT'];
 
+/** Tabs that show no documents of the handbook. */
+export const TOOL_TAB_IDS = ['ALT', 'FTL', 'HOT', 'VER', 'SET'];
+
 /** Tabs that cannot be hidden or overflow. */
 export const PINNED_TAB_IDS = ['EMR', 'SET'];
 

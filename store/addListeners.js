@@ -1,4 +1,3 @@
-import { addHandbookListeners } from './checklist/handbookListeners.js';
 import { addCrewRestListeners } from './crewRest/crewRestListeners.js';
 import { addEntitlementListeners } from './entitlement/entitlementListeners.js';
 import { addDutyListeners } from './ftl/dutyListeners.js';
@@ -6,12 +5,15 @@ import { addHandbookCacheListeners } from './handbook/handbookCacheListeners.js'
 import { addHoldoverListeners } from './holdover/holdoverListeners.js';
 import { addPairingListeners } from './pairing/pairingListeners.js';
 import { addPersistenceListeners } from './persistence/persistenceListeners.js';
+import { addProcedureListeners } from './procedures/procedureListeners.js';
+import { addTimerListeners } from './procedures/timerListeners.js';
 import { addServerListeners } from './server/serverListeners.js';
 import { addSyncListeners } from './sync/syncListeners.js';
 import { addVersionListeners } from './versions/versionListeners.js';
 
 export function addListeners(startListening) {
-  addHandbookListeners(startListening);
+  addProcedureListeners(startListening);
+  addTimerListeners(startListening);
   addPersistenceListeners(startListening);
   addCrewRestListeners(startListening);
   addDutyListeners(startListening);

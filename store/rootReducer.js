@@ -3,7 +3,7 @@ import { altitudeSlice } from './altitude/altitudeSlice.js';
 import { coldCorrectionSlice } from './altitude/coldCorrectionSlice.js';
 import { savedApproachesSlice } from './altitude/savedApproachesSlice.js';
 import { checklistSlice } from './checklist/checklistSlice.js';
-import { currentStepsSlice } from './checklist/currentStepsSlice.js';
+import { startedDocumentsSlice } from './checklist/startedDocumentsSlice.js';
 import { alarmStatusSlice } from './crewRest/alarmStatusSlice.js';
 import { crewRestSlice } from './crewRest/crewRestSlice.js';
 import { entitlementSlice } from './entitlement/entitlementSlice.js';
@@ -21,6 +21,9 @@ import { pairingSlice } from './pairing/pairingSlice.js';
 import { radioSlice } from './pairing/radioSlice.js';
 import { damagedDataSlice } from './persistence/damagedDataSlice.js';
 import { persistenceSlice } from './persistence/persistenceSlice.js';
+import { openProcedureSlice } from './procedures/openProcedureSlice.js';
+import { sectorLogSlice } from './procedures/sectorLogSlice.js';
+import { timerAlertsSlice } from './procedures/timerAlertsSlice.js';
 import { requestsSlice } from './requests/requestsSlice.js';
 import { recentDocumentsSlice } from './search/recentDocumentsSlice.js';
 import { serverSlice } from './server/serverSlice.js';
@@ -35,7 +38,6 @@ export const rootReducer = combineSlices(
   checklistSlice,
   coldCorrectionSlice,
   crewRestSlice,
-  currentStepsSlice,
   damagedDataSlice,
   dayTotalsSlice,
   dutiesSlice,
@@ -47,6 +49,7 @@ export const rootReducer = combineSlices(
   holdoverSlice,
   holdoverStatusSlice,
   noticeSlice,
+  openProcedureSlice,
   packagesSlice,
   pairingSlice,
   persistenceSlice,
@@ -54,9 +57,12 @@ export const rootReducer = combineSlices(
   recentDocumentsSlice,
   requestsSlice,
   savedApproachesSlice,
+  sectorLogSlice,
   serverSlice,
   settingsSlice,
   shareSlice,
+  startedDocumentsSlice,
   syncSlice,
+  timerAlertsSlice,
   versionsSlice,
 );

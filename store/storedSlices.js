@@ -5,7 +5,6 @@ import { altitudeSchema, migrateAltitude } from './altitude/altitudeSlice.js';
 import { coldCorrectionSchema } from './altitude/coldCorrectionSlice.js';
 import { savedApproachesSchema } from './altitude/savedApproachesSlice.js';
 import { checklistSchema } from './checklist/checklistSlice.js';
-import { currentStepsSchema } from './checklist/currentStepsSlice.js';
 import { migrateChecklist } from './checklist/migrateChecklist.js';
 import { crewRestSchema } from './crewRest/crewRestSlice.js';
 import {
@@ -18,6 +17,7 @@ import { holdoverSchema } from './holdover/holdoverSlice.js';
 import { packagesSchema } from './packages/packagesSlice.js';
 import { pairingSchema } from './pairing/pairingSlice.js';
 import { damagedDataSchema } from './persistence/damagedDataSlice.js';
+import { sectorLogSchema } from './procedures/sectorLogSlice.js';
 import { recentDocumentsSchema } from './search/recentDocumentsSlice.js';
 import { migratePackagesState, migrateServerState } from './server/serverMigrations.js';
 import { serverSchema } from './server/serverSlice.js';
@@ -55,11 +55,6 @@ export const STORED_SLICES = {
     feature: 'ftl',
     usesPreviousSave: true,
     fromFormat1: migrateCrewRest,
-  },
-  currentSteps: {
-    schema: currentStepsSchema,
-    feature: 'checklist',
-    fromFormat1: (state) => state.currentSteps,
   },
   damagedData: {
     schema: damagedDataSchema,
@@ -115,6 +110,10 @@ export const STORED_SLICES = {
     schema: savedApproachesSchema,
     feature: 'altitude',
     usesPreviousSave: true,
+  },
+  sectorLog: {
+    schema: sectorLogSchema,
+    feature: 'checklist',
   },
   server: {
     schema: serverSchema,

@@ -1,31 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { SectionStatus } from '../../components/document/checklist/SectionStatus.js';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button.js';
+import { ProgressStatus } from '../../components/document/checklist/ProgressStatus.js';
 import { DocumentList } from '../../components/document/DocumentList.js';
 import { NoDocumentsView } from '../../components/document/NoDocumentsView.js';
 import { QueryFallback } from '../../components/document/QueryFallback.js';
 import { SidebarCard, SidebarLayout, SidebarRow } from '../../components/Sidebar.js';
-import { TapGuardView } from '../../components/TapGuard.js';
 import { useTabDocuments } from '../../hooks/useHandbook.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
-import { selectExpandedIds } from '../../store/checklist/checklistSelectors.js';
-import { setSectionExpanded } from '../../store/checklist/checklistThunks.js';
+import {
+  requestSectionExpanded,
+  setSectionExpanded,
+} from '../../store/checklist/checklistThunks.js';
+import { selectExpandedIds } from '../../store/checklist/progressSelectors.js';
+import { ChecklistBanners } from './SectorBanners.js';
 
-export function ChecklistSections({ banners }) {
+function SectionList({ sections }) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const isTablet = useIsTablet();
-  const query = useTabDocuments('CKL');
+  const expandedIds = useSelector((state) => selectExpandedIds(state, sections));
   const [scrollRequest, setScrollRequest] = useState(null);
-
-  const sections = query.currentData;
-  const expandedIds = useSelector(
-    (state) => selectExpandedIds(state, sections ?? []),
-    shallowEqual,
-  );
-
-  if (!sections) return <QueryFallback query={query} />;
-  if (sections.length === 0) return <NoDocumentsView title="No checklists" />;
 
   function openSection(section) {
     dispatch(setSectionExpanded(section.id, true));
@@ -43,7 +39,7 @@ export function ChecklistSections({ banners }) {
         <SidebarRow
           key={section.id}
           title={section.title}
-          trailing={<SectionStatus section={section} />}
+          trailing={<ProgressStatus document={section} />}
           isSelected={expandedIds.includes(section.id)}
           onPress={() => openSection(section)}
         />
@@ -56,18 +52,28 @@ export function ChecklistSections({ banners }) {
       <DocumentList
         documents={sections}
         expandedIds={expandedIds}
-        onToggleDocument={(id) => dispatch(setSectionExpanded(id, !expandedIds.includes(id)))}
+        onToggleDocument={(id) => dispatch(requestSectionExpanded(id, !expandedIds.includes(id)))}
         onContinue={continueToSection}
         scrollRequest={scrollRequest}
+        followsChecklist
+        footer={
+          <Button
+            label="Sector log"
+            icon="time-outline"
+            variant="plain"
+            onPress={() => navigation.navigate('SectorLog')}
+          />
+        }
       />
-      {/* Below the list, a banner that appears or closes moves no row. */}
-      <ScrollView style={styles.banners}>
-        <TapGuardView>{banners}</TapGuardView>
-      </ScrollView>
+      <ChecklistBanners />
     </SidebarLayout>
   );
 }
 
-const styles = StyleSheet.create({
-  banners: { flexGrow: 0, maxHeight: '45%' },
-});
+export function ChecklistSections() {
+  const query = useTabDocuments('CKL');
+  const sections = query.currentData;
+  if (!sections) return <QueryFallback query={query} />;
+  if (sections.length === 0) return <NoDocumentsView title="No checklists" />;
+  return <SectionList sections={sections} />;
+}

@@ -2,6 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Prompt } from '../../components/Prompt.js';
 import { startNextSector } from '../../store/checklist/resetThunks.js';
 import { selectPeerName } from '../../store/pairing/pairingSlice.js';
+import { UnfinishedWarning } from '../procedures/UnfinishedWarning.js';
 
 export function NextSectorPrompt({ onClose }) {
   const dispatch = useDispatch();
@@ -11,7 +12,7 @@ export function NextSectorPrompt({ onClose }) {
   return (
     <Prompt
       title="Next sector"
-      message={`Every checklist is unchecked and the CG is cleared${resetScope}.`}
+      message={`Every checklist and procedure is unchecked and the CG is cleared${resetScope}. The sector log, below the checklists, keeps what you did.`}
       actions={[
         {
           label: 'Reset for next sector',
@@ -20,6 +21,8 @@ export function NextSectorPrompt({ onClose }) {
         },
       ]}
       onClose={onClose}
-    />
+    >
+      <UnfinishedWarning />
+    </Prompt>
   );
 }

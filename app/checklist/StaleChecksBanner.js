@@ -1,55 +1,56 @@
-import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
-import { SPACING } from '../../constants/layout.js';
-import { MAX_ENTRY_AGE_MS } from '../../domain/checklist/entryAge.js';
+import { isAnswer } from '../../domain/checklist/checklistEntries.js';
+import { isEntryStale } from '../../domain/checklist/entryAge.js';
+import { parseKey } from '../../domain/checklist/entryKeys.js';
 import { formatUtcDateTime } from '../../domain/time/formatTime.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useSheet } from '../../hooks/useSheet.js';
-import {
-  selectCgEnteredAt,
-  selectOldestCheckAt,
-} from '../../store/checklist/checklistSelectors.js';
+import { selectCrewWork, selectEntry } from '../../store/checklist/checklistSelectors.js';
+import { confirmSameFlight } from '../../store/checklist/checklistThunks.js';
+import { resetDocument } from '../../store/checklist/resetThunks.js';
 import { NextSectorPrompt } from './NextSectorPrompt.js';
 
-function describeStaleEntries({ oldestCheckAt, cgEnteredAt, now }) {
-  if (now - oldestCheckAt > MAX_ENTRY_AGE_MS) {
-    return {
-      title: 'Checks from an earlier flight?',
-      message: `The first item was checked on ${formatUtcDateTime(oldestCheckAt)}, more than 12 hours ago.`,
-    };
-  }
-  if (now - cgEnteredAt > MAX_ENTRY_AGE_MS) {
-    return {
-      title: 'CG from an earlier flight?',
-      message: `The CG was entered on ${formatUtcDateTime(cgEnteredAt)}, more than 12 hours ago.`,
-    };
-  }
-  return null;
+function selectStaleEntry(state, procedureId, now) {
+  const sameFlightAt = selectEntry(state, 'sameFlight')?.enteredAt;
+  const staleEntries = selectCrewWork(state)
+    .filter(({ enteredAt }) => isEntryStale(enteredAt, { sameFlightAt, now }))
+    .filter(({ key }) => !procedureId || parseKey(key).documentId === procedureId)
+    .sort((first, second) => first.enteredAt - second.enteredAt);
+  return staleEntries.find(isAnswer) ?? staleEntries[0];
 }
 
-export function StaleChecksBanner() {
-  const oldestCheckAt = useSelector(selectOldestCheckAt);
-  const cgEnteredAt = useSelector(selectCgEnteredAt);
+/** Asks about the old checks of `procedureId`, or else about all of them and the CG. */
+export function StaleChecksBanner({ procedureId, style }) {
+  const dispatch = useDispatch();
   const now = useCurrentTime(MINUTE_MS);
+  const staleEntry = useSelector((state) => selectStaleEntry(state, procedureId, now));
   const resetPrompt = useSheet();
-  const texts = describeStaleEntries({ oldestCheckAt, cgEnteredAt, now });
+  if (!staleEntry) return null;
+
+  const timeText = formatUtcDateTime(staleEntry.enteredAt);
+  const texts = isAnswer(staleEntry)
+    ? {
+        title: 'Checks from an earlier flight?',
+        message: `The first is from ${timeText}.`,
+      }
+    : { title: 'CG from an earlier flight?', message: `It was entered on ${timeText}.` };
+  const resetAction = procedureId
+    ? { label: 'Reset procedure', onPress: () => dispatch(resetDocument(procedureId)) }
+    : { label: 'Reset checklists', onPress: resetPrompt.open };
 
   return (
     <>
-      {texts && (
-        <Banner
-          {...texts}
-          actions={[{ label: 'Reset checklists', onPress: resetPrompt.open }]}
-          style={styles.banner}
-        />
-      )}
+      <Banner
+        {...texts}
+        actions={[
+          resetAction,
+          { label: 'Same flight', onPress: () => dispatch(confirmSameFlight()) },
+        ]}
+        style={style}
+      />
       {resetPrompt.isOpen && <NextSectorPrompt onClose={resetPrompt.close} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
-});

@@ -1,7 +1,13 @@
 import { formatCrewWork } from '../../components/sync/syncTexts.js';
 
 export const CHECKLIST_NOTICES = {
-  cgNeeded: () => ({ tone: 'caution', message: 'Enter a CG within the table first.' }),
+  cgNeeded: ({ cgProblem }) => ({
+    tone: 'caution',
+    message:
+      cgProblem === 'differs' ? 'Both CGs must agree first.' : 'Enter a CG within the table first.',
+  }),
+  deferredItemsRemoved: ({ conditionText }) => ({ message: `Does not apply: ${conditionText}` }),
+  stepTimerStopped: () => ({ message: 'Timer stopped' }),
   checksReset: (work) => ({ message: `Cleared ${formatCrewWork(work)}` }),
   checksResetByPeer: ({ peerName, ...work }) => ({
     message: `A reset on ${peerName} cleared ${formatCrewWork(work)}`,

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { NoDocumentsView } from '../../components/document/NoDocumentsView.js';
 import { QueryFallback } from '../../components/document/QueryFallback.js';
@@ -12,8 +13,9 @@ import {
   useGetEmergencyIndexQuery,
   usePrefetch,
 } from '../../store/handbook/handbookApi.js';
+import { ProcedureBanners } from '../checklist/SectorBanners.js';
+import { ProcedureSyncStatus } from '../procedures/ProcedureSyncStatus.js';
 import { EmergencySelector } from './EmergencySelector.js';
-import { ResumeStrip } from './ResumeStrip.js';
 import { useEvacuationShortcut } from './useEvacuationShortcut.js';
 
 const MISSING_PROCEDURE_TITLES = {
@@ -21,14 +23,25 @@ const MISSING_PROCEDURE_TITLES = {
   emergencyLanding: 'No emergency landing procedure',
 };
 
-function EmergencyProcedures({ interruptedDocumentId }) {
-  const isTablet = useIsTablet();
+/** Selects EVAC, or the first emergency procedure of a handbook that has none. */
+function getDefaultSelection(summaries = []) {
+  const hasEvacuation = summaries.some(({ emergencyType }) => emergencyType === 'evacuation');
+  if (hasEvacuation || summaries.length === 0) return { emergencyType: 'evacuation' };
+  const [{ id, emergencyType }] = summaries;
+  return emergencyType ? { emergencyType } : { documentId: id };
+}
+
+function EmergencyProcedures() {
+  const { width, height } = useWindowDimensions();
+  // Above the procedure, the selector would leave a phone in landscape only two steps.
+  const hasSidebar = useIsTablet() || width > height;
   const handbookKey = useSelector(selectHandbookKey);
   const indexQuery = useGetEmergencyIndexQuery(handbookKey);
   const prefetchDocument = usePrefetch('getDocument');
-  const [selection, setSelection] = useState({ emergencyType: 'evacuation' });
+  const [chosenSelection, setSelection] = useState(null);
 
   const summaries = indexQuery.currentData;
+  const selection = chosenSelection ?? getDefaultSelection(summaries);
   const openSummary = summaries?.find(
     ({ id, emergencyType }) =>
       id === selection.documentId || emergencyType === selection.emergencyType,
@@ -44,27 +57,30 @@ function EmergencyProcedures({ interruptedDocumentId }) {
 
   if (!summaries) return <QueryFallback query={indexQuery} />;
   const selector = (
-    <EmergencySelector summaries={summaries} selection={selection} onSelect={setSelection} />
+    <EmergencySelector
+      isSidebar={hasSidebar}
+      summaries={summaries}
+      selection={selection}
+      onSelect={setSelection}
+    />
   );
   return (
-    <SidebarLayout sidebar={isTablet && selector}>
-      {!isTablet && selector}
+    <SidebarLayout sidebar={hasSidebar && selector}>
+      {!hasSidebar && selector}
       {openSummary ? (
         <SingleDocument summary={openSummary} />
       ) : (
         <NoDocumentsView title={MISSING_PROCEDURE_TITLES[selection.emergencyType]} />
       )}
-      {interruptedDocumentId && interruptedDocumentId !== openSummary?.id && (
-        <ResumeStrip documentId={interruptedDocumentId} />
-      )}
+      <ProcedureBanners />
     </SidebarLayout>
   );
 }
 
-export function EmergencyScreen({ route }) {
+export function EmergencyScreen() {
   return (
-    <HandbookScreen title="Emergency">
-      <EmergencyProcedures interruptedDocumentId={route.params?.interruptedDocumentId} />
+    <HandbookScreen title="Emergency" status={<ProcedureSyncStatus tabId="EMR" />}>
+      <EmergencyProcedures />
     </HandbookScreen>
   );
 }

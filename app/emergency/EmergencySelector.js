@@ -6,7 +6,6 @@ import { SidebarCard, SidebarRow } from '../../components/Sidebar.js';
 import { Touchable } from '../../components/Touchable.js';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeProvider.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
 
 const TOGGLE_OPTIONS = [
   { value: 'evacuation', label: 'EVAC' },
@@ -44,11 +43,10 @@ function ProcedureButton({ title, isSelected, onPress }) {
 }
 
 /** The toggle and the other EMR documents. `selection` is `{ emergencyType }` or `{ documentId }`. */
-export function EmergencySelector({ summaries, selection, onSelect }) {
-  const isTablet = useIsTablet();
+export function EmergencySelector({ summaries, selection, isSidebar, onSelect }) {
   const otherSummaries = summaries.filter((summary) => !summary.emergencyType);
   const hasOtherDocuments = otherSummaries.length > 0;
-  const DocumentButton = isTablet ? SidebarRow : ProcedureButton;
+  const DocumentButton = isSidebar ? SidebarRow : ProcedureButton;
 
   const toggle = (
     <SegmentedControl
@@ -68,7 +66,7 @@ export function EmergencySelector({ summaries, selection, onSelect }) {
     />
   ));
 
-  if (isTablet) {
+  if (isSidebar) {
     return (
       <>
         {toggle}

@@ -1,6 +1,7 @@
 import { ErrorBoundary } from '../../components/ErrorBoundary.js';
 import { HoldoverStrip } from '../holdover/HoldoverStrip.js';
 import { HoldoverUndoPrompt } from '../holdover/HoldoverUndoPrompt.js';
+import { ProcedureStrips } from '../procedures/strips/ProcedureStrips.js';
 import { UpdateStrip } from '../server/UpdateStrip.js';
 import { OfferStrips } from '../share/OfferStrips.js';
 import { StorageStrips } from '../shell/StorageStrips.js';
@@ -16,6 +17,7 @@ export function StatusStrips({ activeTabId }) {
       <OfferStrips activeTabId={activeTabId} />
       <HoldoverStrip activeTabId={activeTabId} />
       <HoldoverUndoPrompt />
+      <ProcedureStrips activeTabId={activeTabId} />
     </ErrorBoundary>
   );
 }

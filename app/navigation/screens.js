@@ -47,6 +47,9 @@ export const DETAIL_SCREENS = {
     () => require('../ftl/totals/DutyTotalsScreen.js').DutyTotalsScreen,
   ),
   Pairing: PairingScreen,
+  SectorLog: createLazyComponent(
+    () => require('../procedures/sectorLog/SectorLogScreen.js').SectorLogScreen,
+  ),
   Server: createLazyComponent(() => require('../server/ServerScreen.js').ServerScreen),
   VersionRecord: createLazyComponent(
     () => require('../versions/VersionRecordScreen.js').VersionRecordScreen,

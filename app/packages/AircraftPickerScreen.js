@@ -16,6 +16,7 @@ import {
   selectInstalledPackages,
   selectSelectedAircraft,
 } from '../../store/packages/packagesSlice.js';
+import { UnfinishedWarning } from '../procedures/UnfinishedWarning.js';
 import { FleetList } from './FleetList.js';
 
 const TITLE = 'Select aircraft';
@@ -69,7 +70,7 @@ export function AircraftPickerScreen({ navigation, route }) {
       {changePrompt.isOpen && (
         <Prompt
           title={`Change to MSN ${changePrompt.value.msn}?`}
-          message="Changing aircraft clears your checked items and the entered CG."
+          message="Changing aircraft clears your checklists, procedures and the entered CG."
           actions={[
             {
               label: 'Change aircraft',
@@ -78,7 +79,9 @@ export function AircraftPickerScreen({ navigation, route }) {
             },
           ]}
           onClose={changePrompt.close}
-        />
+        >
+          <UnfinishedWarning />
+        </Prompt>
       )}
     </Screen>
   );

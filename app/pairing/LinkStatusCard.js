@@ -24,7 +24,7 @@ export function LinkStatusCard() {
         <PairingMessage
           icon="bluetooth"
           title="One checklist on two devices"
-          message="Pair once. Checks, resets and the altitude table then follow on the other pilot's device."
+          message="Pair once. Checklists, procedures and the altitude table then follow on the other pilot's device."
         />
       </Card>
     );
@@ -42,7 +42,7 @@ export function LinkStatusCard() {
             : 'Reconnects when it is nearby with Crosscheck open. If it does not, pair again.'
         }
       />
-      <TopicRow title="Checklists" topicName="checklist" />
+      <TopicRow title="Checklists and procedures" topicName="checklist" />
       <TopicRow title="Altitude table" topicName="altitude" />
     </RowGroup>
   );

@@ -5,6 +5,7 @@ import { ActionCard } from '../../components/ActionCard.js';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
 import { BluetoothBanner } from '../../components/sync/BluetoothBanner.js';
+import { HeldResetBanner } from '../../components/sync/HeldResetBanner.js';
 import { SyncPausedBanner } from '../../components/sync/SyncPausedBanner.js';
 import {
   hostPairing,
@@ -43,6 +44,7 @@ export function PairingScreen() {
             <BluetoothBanner verb="sync" />
             <LinkStatusCard />
             <SyncPausedBanner />
+            <HeldResetBanner />
           </>
         }
         secondary={

@@ -5,22 +5,27 @@ import { QueryFallback } from '../../components/document/QueryFallback.js';
 import { useTabDocuments } from '../../hooks/useHandbook.js';
 import { useRecordView } from '../../hooks/useRecordView.js';
 import { useToggleList } from '../../hooks/useToggleList.js';
-import { selectCurrentStepId } from '../../store/checklist/currentStepsSlice.js';
+import { selectUnfinishedProcedures } from '../../store/checklist/progressSelectors.js';
+import { ProcedureBanners } from '../checklist/SectorBanners.js';
 
 function CollapsibleDocuments({ documents }) {
   const store = useStore();
   const isInitiallyExpanded = ({ id }) =>
-    documents.length === 1 || selectCurrentStepId(store.getState(), id);
+    documents.length === 1 ||
+    selectUnfinishedProcedures(store.getState()).some((procedure) => procedure.id === id);
   const [expandedIds, toggleDocument] = useToggleList(() =>
     documents.filter(isInitiallyExpanded).map(({ id }) => id),
   );
   useRecordView(expandedIds.at(-1));
   return (
-    <DocumentList
-      documents={documents}
-      expandedIds={expandedIds}
-      onToggleDocument={toggleDocument}
-    />
+    <>
+      <DocumentList
+        documents={documents}
+        expandedIds={expandedIds}
+        onToggleDocument={toggleDocument}
+      />
+      <ProcedureBanners />
+    </>
   );
 }
 

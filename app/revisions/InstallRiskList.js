@@ -31,9 +31,15 @@ const RISK_BANNERS = {
   notYetEffective: ({ effectiveDate }) => ({
     message: `This revision is not effective until ${formatDate(Date.parse(effectiveDate))}.`,
   }),
-  clearsChecks: () => ({ message: 'Installing clears your checked items and the entered CG.' }),
-  clearsMarkedSteps: () => ({
-    message: 'Installing clears the step that you marked in a procedure.',
+  clearsChecks: () => ({
+    message: 'Installing clears your checked items, the entered CG and the sector log.',
+  }),
+  clearsProcedures: ({ titles }) => ({
+    message: `Not complete: ${titles.join(', ')}.`,
+  }),
+  clearsSectorLog: () => ({
+    message:
+      'Installing clears the log of the previous sector, which holds a procedure. Share it first.',
   }),
 };
 

@@ -1,12 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { RADIUS, SPACING } from '../../constants/layout.js';
-import { useTheme } from '../../context/ThemeProvider.js';
+import { useTheme, DimmedTheme } from '../../context/ThemeProvider.js';
+import { selectProgress } from '../../store/checklist/progressSelectors.js';
 import { ErrorBoundary } from '../ErrorBoundary.js';
 import { ActionBlockHeading } from './blocks/ActionBlockHeading.js';
 import { ActionRow } from './blocks/ActionRow.js';
 import { CalloutBlock } from './blocks/CalloutBlock.js';
 import { ConditionHeading } from './blocks/ConditionHeading.js';
+import { DeferredGroupHeading, DeferredHeading } from './blocks/DeferredHeadings.js';
 import { EcamBlock } from './blocks/EcamBlock.js';
 import { ImageBlock } from './blocks/ImageBlock.js';
 import { ListLine } from './blocks/ListLine.js';
@@ -25,6 +28,8 @@ const BLOCK_COMPONENTS = {
   section: SectionHeading,
   actionBlock: ActionBlockHeading,
   condition: ConditionHeading,
+  deferred: DeferredHeading,
+  deferredGroup: DeferredGroupHeading,
   action: ActionRow,
   listLine: ListLine,
   tablePage: TableBlock,
@@ -33,42 +38,56 @@ const BLOCK_COMPONENTS = {
   unreadable: UnreadableBlock,
 };
 
-// Draws this row's part of each enclosing condition rail and memory item box.
-function Frames({ frames: [frame, ...innerFrames], children }) {
+const EXCLUDING_STATUSES = ['no', 'notApplicable'];
+
+// Draws this row's part of each enclosing condition rail, and box of memory or deferred items.
+function Frames({ frames: [frame, ...innerFrames], isExcluded, children }) {
   const { colors } = useTheme();
   if (!frame) return children;
 
+  const isActiveDeferral =
+    frame.type === 'deferred' &&
+    (!isExcluded || innerFrames.some(({ type }) => type === 'condition'));
   const frameStyle =
     frame.type === 'condition'
       ? [styles.condition, { borderColor: colors.dotLeader }]
       : [
-          styles.memory,
-          frame.isFirst && styles.memoryTop,
-          frame.isLast && styles.memoryBottom,
-          { borderColor: colors.textSecondary },
+          styles.box,
+          frame.isFirst && styles.boxTop,
+          frame.isLast && styles.boxBottom,
+          { borderColor: isActiveDeferral ? colors.caution : colors.textSecondary },
         ];
   return (
     <View style={frameStyle}>
-      <Frames frames={innerFrames}>{children}</Frames>
+      <Frames frames={innerFrames} isExcluded={isExcluded}>
+        {children}
+      </Frames>
     </View>
   );
 }
 
 /** Renders one row of flattenDocument. */
 export const BlockRow = memo(function BlockRowContent({ row, onToggleSection }) {
-  const { key, document, block, frames, isExpanded } = row;
+  const { key, document, block, frames, conditionId, isExpanded } = row;
+  const isExcluded = useSelector(
+    (state) =>
+      Boolean(conditionId) &&
+      EXCLUDING_STATUSES.includes(selectProgress(state, document).statusByItemId.get(conditionId)),
+  );
   const Block = BLOCK_COMPONENTS[block.type];
 
   return (
-    <Frames frames={frames}>
+    <Frames frames={frames} isExcluded={isExcluded}>
       {/* The key keeps a recycled cell from inheriting another block's scroll offset or state. */}
       <ErrorBoundary key={key} fallback={<UnreadableBlock />}>
-        <Block
-          document={document}
-          block={block}
-          isExpanded={isExpanded}
-          onToggle={() => onToggleSection(key)}
-        />
+        <DimmedTheme isDimmed={isExcluded}>
+          <Block
+            document={document}
+            block={block}
+            isExpanded={isExpanded}
+            onToggle={() => onToggleSection(key)}
+          />
+        </DimmedTheme>
       </ErrorBoundary>
     </Frames>
   );
@@ -76,19 +95,19 @@ export const BlockRow = memo(function BlockRowContent({ row, onToggleSection }) 
 
 const styles = StyleSheet.create({
   condition: { marginLeft: SPACING.xs, paddingLeft: SPACING.md + 2, borderLeftWidth: 2 },
-  memory: {
+  box: {
     marginHorizontal: -SPACING.md,
     paddingHorizontal: SPACING.md - 1,
     borderLeftWidth: 1,
     borderRightWidth: 1,
   },
-  memoryTop: {
+  boxTop: {
     marginTop: 6,
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.control,
     borderTopRightRadius: RADIUS.control,
   },
-  memoryBottom: {
+  boxBottom: {
     marginBottom: 6,
     paddingBottom: SPACING.xs,
     borderBottomWidth: 1,

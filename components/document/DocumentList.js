@@ -1,130 +1,133 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { SPACING } from '../../constants/layout.js';
 import { PROCEDURE_TEXT_SCALES, TABLET_TEXT_SCALE } from '../../constants/typography.js';
 import { TextScaleContext } from '../../context/TextScaleContext.js';
-import { buildListRows } from '../../domain/documentLayout/buildListRows.js';
+import { addDeferralItems } from '../../domain/checklist/deferredItems.js';
+import { isChecklist } from '../../domain/checklist/documentItems.js';
+import { buildListRows, findLeadInIndex } from '../../domain/documentLayout/buildListRows.js';
+import { useBulletinsById } from '../../hooks/useHandbook.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { useToggleList } from '../../hooks/useToggleList.js';
+import {
+  selectChecklistPosition,
+  selectDeferredGroupsById,
+} from '../../store/checklist/progressSelectors.js';
 import { selectSettings } from '../../store/settings/settingsSlice.js';
-import { CardSegment } from '../CardSegment.js';
-import { SectionLabel } from '../SectionLabel.js';
 import { TapGuard } from '../TapGuard.js';
-import { BlockRow } from './BlockRow.js';
-import { PinnedSectionHeader } from './checklist/PinnedSectionHeader.js';
-import { SectionFooter } from './checklist/SectionFooter.js';
-import { SectionHeader } from './checklist/SectionHeader.js';
-import { EndMarker } from './EndMarker.js';
-import { ProcedureHeader } from './ProcedureHeader.js';
-import { RevisionBar } from './RevisionBar.js';
+import { ChecklistFollower } from './checklist/ChecklistFollower.js';
+import { DocumentRow } from './DocumentRow.js';
+import { PinnedHeader } from './PinnedHeader.js';
 import { useDocumentScroll } from './useDocumentScroll.js';
 import { useMatchRowIndex } from './useMatchRowIndex.js';
+import { useOpenProcedure } from './useOpenProcedure.js';
 
-const END_LABELS = { OPS: 'End of data', OEB: 'End of bulletin' };
 const DRAW_DISTANCE = 400;
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.block?.type ?? row.type;
 
-// The row above an action often holds its condition or caution.
-const findContextRowIndex = (rows, itemId) =>
-  Math.max(0, rows.findIndex((row) => row.block?.itemId === itemId) - 1);
+function useListRows(documents, expandedIds, collapsedSectionKeys) {
+  const bulletinsById = useBulletinsById(documents);
+  const deferredGroupsById = useSelector((state) =>
+    isChecklist(documents[0]) ? selectDeferredGroupsById(state) : null,
+  );
+  const runnableDocuments = useMemo(() => documents.map(addDeferralItems), [documents]);
+  return useMemo(
+    () =>
+      buildListRows(runnableDocuments, {
+        expandedIds,
+        collapsedSectionKeys,
+        bulletinsById,
+        deferredGroupsById,
+      }),
+    [runnableDocuments, expandedIds, collapsedSectionKeys, bulletinsById, deferredGroupsById],
+  );
+}
 
 /**
- * The document renderer: one card per document, virtualised by block. Cards collapse when
- * `onToggleDocument` is given. Each new `scrollRequest`, `{ documentId }`, scrolls to that card.
- * With `initialItemId` the list opens at that action.
+ * The document renderer: one card per document, virtualised by block.
+ *
+ * - Cards collapse when `onToggleDocument` is given, and omit their title without `hasTitles`.
+ * - Each new `scrollRequest`, `{ documentId }`, scrolls to that card.
+ * - The list opens at `initialItemId`. With `followsChecklist` it opens at the checklist in
+ *   progress, and keeps that in view.
  */
 export function DocumentList({
   documents,
   expandedIds,
+  hasTitles = true,
+  followsChecklist = false,
+  footer,
   onToggleDocument,
   onContinue,
   scrollRequest,
   initialItemId,
 }) {
+  const store = useStore();
   const textSize = useSelector((state) => selectSettings(state).procedureTextSize);
   const textScale = PROCEDURE_TEXT_SCALES[textSize] * (useIsTablet() ? TABLET_TEXT_SCALE : 1);
   const [collapsedSectionKeys, toggleSection] = useToggleList();
-  const rows = useMemo(
-    () => buildListRows(documents, expandedIds, collapsedSectionKeys),
-    [documents, expandedIds, collapsedSectionKeys],
-  );
-  const { scrolledDocument, jumpCount, listProps } = useDocumentScroll(rows, scrollRequest);
+  const rows = useListRows(documents, expandedIds, collapsedSectionKeys);
+  const scroll = useDocumentScroll(rows, scrollRequest);
+  useOpenProcedure(scroll.openDocument);
+
   const matchRowIndex = useMatchRowIndex(rows);
+  const [initialPosition] = useState(() =>
+    followsChecklist
+      ? selectChecklistPosition(store.getState(), documents)
+      : initialItemId && { documentId: documents[0].id, itemId: initialItemId },
+  );
 
-  function renderRow(row) {
-    const { document } = row;
-    const isChecklist = document.tab === 'CKL';
-    const Header = isChecklist ? SectionHeader : ProcedureHeader;
-
-    switch (row.type) {
-      case 'category':
-        return <SectionLabel style={styles.category}>{document.category}</SectionLabel>;
-      case 'header':
-        return (
-          <Header
-            key={row.key}
-            document={document}
-            isExpanded={row.isExpanded}
-            onToggle={onToggleDocument && (() => onToggleDocument(document.id))}
-          />
-        );
-      case 'footer':
-        return (
-          <CardSegment key={row.key} isLast style={[styles.body, styles.footer]}>
-            {isChecklist ? (
-              <SectionFooter
-                document={document}
-                nextDocument={row.nextDocument}
-                onContinue={onContinue}
-              />
-            ) : (
-              <EndMarker label={END_LABELS[document.tab] ?? 'End of procedure'} />
-            )}
-          </CardSegment>
-        );
-      default:
-        return (
-          <CardSegment style={styles.body}>
-            {row.block.isRevised && <RevisionBar />}
-            <BlockRow row={row} onToggleSection={toggleSection} />
-          </CardSegment>
-        );
-    }
+  function toggleDocument(documentId) {
+    scroll.recordToggle(documentId);
+    onToggleDocument(documentId);
   }
+
+  const renderItem = ({ item: row, index }) => (
+    <View onStartShouldSetResponderCapture={() => scroll.recordTouch(row.document.id)}>
+      <TapGuard changeKey={index}>
+        <DocumentRow
+          row={row}
+          hasTitle={hasTitles}
+          onToggleDocument={onToggleDocument && toggleDocument}
+          onToggleSection={toggleSection}
+          onContinue={onContinue}
+        />
+      </TapGuard>
+    </View>
+  );
 
   return (
     <View style={styles.container}>
       <TextScaleContext value={textScale}>
-        <TapGuard changeKey={jumpCount}>
+        <TapGuard changeKey={scroll.jumpKey}>
           <FlashList
-            {...listProps}
+            {...scroll.listProps}
             data={rows}
-            renderItem={({ item, index }) => (
-              <TapGuard changeKey={index}>{renderRow(item)}</TapGuard>
-            )}
+            renderItem={renderItem}
             keyExtractor={getRowKey}
             getItemType={getRowType}
             initialScrollIndex={
-              initialItemId ? findContextRowIndex(rows, initialItemId) : matchRowIndex
+              initialPosition ? findLeadInIndex(rows, initialPosition) : matchRowIndex
             }
             drawDistance={DRAW_DISTANCE}
-            contentContainerStyle={styles.list}
+            ListFooterComponent={footer}
+            contentContainerStyle={{
+              paddingHorizontal: SPACING.lg,
+              paddingBottom: scroll.paddingBottom,
+            }}
           />
         </TapGuard>
       </TextScaleContext>
-      {scrolledDocument?.tab === 'CKL' && <PinnedSectionHeader section={scrolledDocument} />}
+      {hasTitles && scroll.pinnedDocument && <PinnedHeader document={scroll.pinnedDocument} />}
+      {followsChecklist && <ChecklistFollower checklists={documents} rows={rows} scroll={scroll} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  list: { paddingHorizontal: SPACING.lg },
-  category: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  body: { paddingHorizontal: SPACING.lg },
-  footer: { marginBottom: SPACING.md },
 });

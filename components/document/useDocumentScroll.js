@@ -1,47 +1,138 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { findHeaderIndex } from '../../domain/documentLayout/buildListRows.js';
 
-/** Counts the changes that can move every row: a scroll request, and a list that becomes shorter. */
-function useJumpCount(rowCount, scrollRequest) {
-  const [previous, setPrevious] = useState({ rowCount, scrollRequest, jumpCount: 0 });
-  const hasJumped = rowCount < previous.rowCount || scrollRequest !== previous.scrollRequest;
-  const jumpCount = previous.jumpCount + (hasJumped ? 1 : 0);
-  if (hasJumped || rowCount !== previous.rowCount) {
-    setPrevious({ rowCount, scrollRequest, jumpCount });
-  }
-  return jumpCount;
+// A card that opens below this fraction of the viewport is scrolled to the top.
+const MAX_OPENED_HEADER_FRACTION = 0.4;
+const HEADER_PADDING = 12;
+
+/** Describes what `list` shows of `rows`. `getRowY(index)` is relative to the viewport. */
+function measureViewport(list, rows) {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  const offset = list.getAbsoluteLastScrollOffset();
+  return {
+    rows,
+    startIndex,
+    visibleRows: rows.slice(startIndex, endIndex + 1),
+    height: list.getWindowSize().height,
+    contentHeight: list.getChildContainerDimensions().height,
+    getRowY: (index) => (list.getLayout(index)?.y ?? Infinity) - offset,
+  };
 }
 
 /**
- * Controls the scroll position of a FlashList of `rows`. Returns props for that list, `jumpCount`,
- * and the `scrolledDocument`, whose blocks are at the top of the viewport, or null.
+ * Controls the scroll position of a FlashList of `rows`. `pinnedDocument` is the open card whose
+ * header has scrolled away, and `openDocument` the one being read. `jumpKey` changes whenever rows
+ * have moved by themselves.
  */
 export function useDocumentScroll(rows, scrollRequest) {
   const listRef = useRef(null);
-  const topRowRef = useRef(null);
-  const [scrolledDocument, setScrolledDocument] = useState(null);
-  const jumpCount = useJumpCount(rows.length, scrollRequest);
+  const viewportRef = useRef(null);
+  const touchRef = useRef({ documentId: null, touchedAt: -Infinity });
+  const openingIdRef = useRef(null);
+  const [pinnedDocument, setPinnedDocument] = useState(null);
+  const [openDocument, setOpenDocument] = useState(null);
+  const [jumpCount, setJumpCount] = useState(0);
+  const [correction, setCorrection] = useState(null);
 
-  function updateTopRow() {
-    const topRow = rows[listRef.current?.getFirstVisibleIndex()];
-    topRowRef.current = topRow;
-    setScrolledDocument(topRow?.type === 'block' ? topRow.document : null);
+  function updateViewport() {
+    if (!listRef.current) return;
+    const viewport = measureViewport(listRef.current, listRef.current.props.data);
+    const { visibleRows, getRowY } = viewport;
+    const getHeaderY = ({ document }) => getRowY(findHeaderIndex(viewport.rows, document.id));
+    const isTouched = ({ document }) => document.id === touchRef.current.documentId;
+    const blockRows = visibleRows.filter(({ type }) => type === 'block');
+    const anchorRow = visibleRows.find(isTouched) ?? blockRows[0];
+
+    const anchor = anchorRow && { documentId: anchorRow.document.id, y: getHeaderY(anchorRow) };
+    viewportRef.current = { ...viewport, anchor };
+    setOpenDocument((blockRows.find(isTouched) ?? blockRows[0])?.document ?? null);
+    const isPinned = blockRows[0] && getHeaderY(blockRows[0]) < -HEADER_PADDING;
+    setPinnedDocument(isPinned ? blockRows[0].document : null);
   }
 
+  function scrollToIndex(index) {
+    viewportRef.current = null;
+    listRef.current.scrollToIndex({ index, animated: false }).then(updateViewport);
+  }
+
+  function jumpToRow(index) {
+    setJumpCount((count) => count + 1);
+    scrollToIndex(index);
+  }
+
+  // FlashList holds only the top row still, so a card that opens below it would move the next ones.
+  function holdAnchor({ rows: previousRows, startIndex, anchor, height, contentHeight }) {
+    const topRow = previousRows[startIndex];
+    if (!topRow || !anchor) return;
+    const topIndex = rows.findIndex(({ key }) => key === topRow.key);
+    const anchorIndex = findHeaderIndex(rows, anchor.documentId);
+    const previousDistance = findHeaderIndex(previousRows, anchor.documentId) - startIndex;
+
+    if (previousDistance <= 0) {
+      // The card being read has collapsed, which would leave the offset in an unrelated one.
+      if (topIndex === -1) jumpToRow(anchorIndex);
+    } else if (topIndex === -1 || anchorIndex - topIndex !== previousDistance) {
+      const offset = Math.max(0, listRef.current.getLayout(anchorIndex).y - anchor.y);
+      setCorrection({ offset, paddingBottom: Math.max(0, height - contentHeight) });
+    }
+  }
+
+  function handleLayout() {
+    const previousViewport = viewportRef.current;
+    updateViewport();
+    if (!previousViewport || previousViewport.rows === rows) return;
+    if (rows.length < previousViewport.rows.length) setJumpCount((count) => count + 1);
+
+    const { getRowY, height } = viewportRef.current;
+    const openedIndex = findHeaderIndex(rows, openingIdRef.current);
+    openingIdRef.current = null;
+    if (
+      rows[openedIndex]?.isExpanded &&
+      getRowY(openedIndex) > height * MAX_OPENED_HEADER_FRACTION
+    ) {
+      jumpToRow(openedIndex);
+    } else {
+      holdAnchor(previousViewport);
+    }
+  }
+
+  useLayoutEffect(() => {
+    if (correction) listRef.current.scrollToOffset({ offset: correction.offset, animated: false });
+  }, [correction]);
+
   const scrollToDocument = useEffectEvent((documentId) => {
-    const index = rows.findIndex((row) => row.document.id === documentId);
-    topRowRef.current = rows[index];
-    listRef.current.scrollToIndex({ index, animated: false }).then(updateTopRow);
+    touchRef.current = { documentId, touchedAt: Date.now() };
+    scrollToIndex(findHeaderIndex(rows, documentId));
   });
 
   useEffect(() => {
     if (scrollRequest) scrollToDocument(scrollRequest.documentId);
   }, [scrollRequest]);
 
-  // The paired device can collapse the card being read, leaving the offset in an unrelated one.
-  useEffect(() => {
-    const topRow = topRowRef.current;
-    if (topRow && !rows.some(({ key }) => key === topRow.key)) scrollToDocument(topRow.document.id);
-  }, [rows]);
+  return {
+    pinnedDocument,
+    openDocument,
+    jumpKey: useMemo(() => [jumpCount, scrollRequest], [jumpCount, scrollRequest]),
+    paddingBottom: correction?.paddingBottom ?? 0,
+    listProps: { ref: listRef, onScroll: updateViewport, onCommitLayoutEffect: handleLayout },
+    jumpToRow,
+    getTouchedAt: () => touchRef.current.touchedAt,
 
-  return { scrolledDocument, jumpCount, listProps: { ref: listRef, onScroll: updateTopRow } };
+    isRowVisible(index) {
+      if (!viewportRef.current) return false;
+      const { getRowY, height } = measureViewport(listRef.current, rows);
+      return (
+        getRowY(index) >= 0 && getRowY(index) + listRef.current.getLayout(index).height <= height
+      );
+    },
+
+    recordTouch(documentId) {
+      touchRef.current = { documentId, touchedAt: Date.now() };
+      updateViewport();
+    },
+
+    recordToggle(documentId) {
+      openingIdRef.current = documentId;
+    },
+  };
 }

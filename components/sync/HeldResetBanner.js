@@ -16,7 +16,7 @@ function ResetQuestion({ resets, peerName, style }) {
   return (
     <Banner
       title={`Clear ${workText}?`}
-      message={`${peerName} made a reset without a link on ${formatUtcDateTime(resets.at(-1).enteredAt)}. Both devices follow your answer.`}
+      message={`${peerName} reset without a link on ${formatUtcDateTime(resets.at(-1).enteredAt)}.`}
       actions={[
         { label: 'Keep mine', onPress: () => dispatch(declineResets(resets)) },
         { label: 'Reset here too', onPress: () => dispatch(acceptResets(resets)) },

@@ -14,6 +14,8 @@ export async function waitForTapGuard(locator) {
 }
 
 export async function pressLocator(locator, clickOptions) {
+  // Chromium can limit a tab behind another to one frame a second.
+  await locator.page().bringToFront();
   await waitForTapGuard(locator);
   await locator.click(clickOptions);
 }
@@ -21,6 +23,17 @@ export async function pressLocator(locator, clickOptions) {
 export const pressText = (page, text) => pressLocator(getText(page, text));
 
 export const pressButton = (page, name) => pressLocator(getRole(page, 'button', name));
+
+/** Each of `challenges` is the start of an item's text. */
+export async function checkItems(page, ...challenges) {
+  for (const challenge of challenges) {
+    await pressLocator(getRole(page, 'checkbox', new RegExp(`^(Skipped )?${challenge}`)));
+  }
+}
+
+/** `answerText` is the answer and the start of the condition, such as "No: If in flight". */
+export const answerCondition = (page, answerText) =>
+  pressLocator(getRole(page, 'radio', new RegExp(`^${answerText}`)));
 
 const KEY_LABELS = { '.': 'Decimal point', '-': 'Plus or minus' };
 

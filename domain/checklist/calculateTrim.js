@@ -24,11 +24,28 @@ export function calculateTrim({ rows }, cgPercent) {
   return roundToTenth(lowerRow.thsDeg + fraction * (upperRow.thsDeg - lowerRow.thsDeg));
 }
 
-/** Returns "noTable", "missing", "outOfRange" or "valid". `trimTable` may be undefined. */
-export function getCgStatus(trimTable, cgText) {
+/**
+ * Returns "noTable", "outOfRange", "differs", "missing" or "valid". `trimTable` may be undefined,
+ * and `otherCgTexts` are the CGs that other pilots have entered.
+ */
+export function getCgStatus(trimTable, cgText, otherCgTexts = []) {
   if (!trimTable) return 'noTable';
-  if (cgText === '') return 'missing';
-  return calculateTrim(trimTable, Number(cgText)) === null ? 'outOfRange' : 'valid';
+  if (cgText !== '' && calculateTrim(trimTable, Number(cgText)) === null) return 'outOfRange';
+  if (new Set([cgText, ...otherCgTexts].filter(Boolean).map(Number)).size > 1) return 'differs';
+  return cgText === '' ? 'missing' : 'valid';
+}
+
+/**
+ * A check confirms the CGs that had been entered by `checkedAt`, and lapses when one of them is
+ * edited. A pilot's first CG after the check only agrees or differs.
+ */
+export function isTrimCheckCurrent(checkedAt, cgEntries) {
+  const confirmedEntries = cgEntries.filter(
+    ({ value, enteredAt }) => (value.firstEnteredAt ?? enteredAt) < checkedAt,
+  );
+  return (
+    confirmedEntries.length > 0 && confirmedEntries.every(({ enteredAt }) => enteredAt < checkedAt)
+  );
 }
 
 /** Returns "UP", "DN", or an empty string for neutral trim. */
@@ -36,7 +53,3 @@ export function getTrimDirection(thsDeg) {
   if (thsDeg === 0) return '';
   return thsDeg > 0 ? 'UP' : 'DN';
 }
-
-/** Whether a document or block embeds the trim calculator. */
-export const hasTrimCalculator = ({ type, blocks = [] }) =>
-  type === 'trimCalculator' || blocks.some(hasTrimCalculator);

@@ -1,6 +1,6 @@
 // The key of a checklist entry is "TYPE/ID". An item's id is "DOCUMENT_ID:NAME".
 import { boolean, mixed, object, string } from 'yup';
-import { instantSchema } from '../schemaFields.js';
+import { instantSchema, optionalInstantSchema } from '../schemaFields.js';
 
 const eventSchema = mixed().oneOf([true]);
 
@@ -11,6 +11,11 @@ const ENTRY_TYPES = {
     idType: 'item',
     valueSchema: mixed().nullable().oneOf(['checked', 'yes', 'no', 'marked']),
   },
+  // Null for a stopped timer.
+  timer: {
+    idType: 'item',
+    valueSchema: object({ startedAt: instantSchema, acknowledgedAt: instantSchema }).nullable(),
+  },
   expansion: { idType: 'document', valueSchema: boolean() },
   // Removes the document's older item entries.
   reset: { idType: 'document', valueSchema: eventSchema },
@@ -18,9 +23,11 @@ const ENTRY_TYPES = {
     idType: 'device',
     valueSchema: object({
       text: string().defined().max(8),
-      firstEnteredAt: instantSchema,
+      // Null until the first text is edited.
+      firstEnteredAt: optionalInstantSchema,
     }).nullable(),
   },
+  sameFlight: { idType: 'none', valueSchema: eventSchema },
   // Removes every older entry.
   nextSector: { idType: 'none', valueSchema: eventSchema },
 };

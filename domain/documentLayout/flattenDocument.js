@@ -4,10 +4,11 @@ import { layOutTable } from './layOutTable.js';
 // Deeper frames would leave no width for the text on a phone.
 const MAX_FRAME_DEPTH = 6;
 
-function addFrame(rows, type) {
+function addFrame(rows, type, conditionId) {
   return rows.map((row, index) => {
     const frame = { type, isFirst: index === 0, isLast: index === rows.length - 1 };
-    return { ...row, frames: [frame, ...row.frames].slice(0, MAX_FRAME_DEPTH) };
+    const frames = [frame, ...row.frames].slice(0, MAX_FRAME_DEPTH);
+    return { ...row, frames, conditionId: row.conditionId ?? conditionId };
   });
 }
 
@@ -21,12 +22,13 @@ function createBlockRows(block, key, collapsedSectionKeys) {
       if (collapsedSectionKeys.includes(key)) return [{ ...row, isExpanded: false }];
       return [{ ...row, isExpanded: true }, ...flattenChildren()];
     case 'condition':
-      return [row, ...addFrame(flattenChildren(), 'condition')];
+      return [row, ...addFrame(flattenChildren(), 'condition', block.itemId)];
     case 'actionBlock':
       if (block.memory) return addFrame([row, ...flattenChildren()], 'memory');
       return block.title ? [row, ...flattenChildren()] : flattenChildren();
     case 'deferred':
-      return flattenChildren();
+    case 'deferredGroup':
+      return addFrame([row, ...flattenChildren()], 'deferred');
     case 'list':
       return layOutList(block).map(createPartRow);
     case 'table':
@@ -44,8 +46,14 @@ function listBlockRows(blocks, parentKey, collapsedSectionKeys) {
 
 /**
  * Flattens a document into rows `{ key, block, frames }` for a virtualised list. The row of a
- * container block is its heading; `frames` lists the containers around a row, outermost first.
+ * container block is its heading; `frames` lists the containers around a row, outermost first,
+ * and `conditionId` names the innermost condition. `deferredGroups` come first.
  */
-export function flattenDocument(document, collapsedSectionKeys) {
-  return listBlockRows(document.blocks, `${document.id}:blocks`, collapsedSectionKeys);
+export function flattenDocument(document, collapsedSectionKeys, deferredGroups = []) {
+  return [
+    ...deferredGroups.flatMap((group) =>
+      createBlockRows(group, `${document.id}:deferred/${group.procedureId}`, collapsedSectionKeys),
+    ),
+    ...listBlockRows(document.blocks, `${document.id}:blocks`, collapsedSectionKeys),
+  ];
 }

@@ -1,77 +1,85 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { calculateSectionProgress } from '../../domain/checklist/calculateSectionProgress.js';
+import { shallowEqual } from 'react-redux';
 import { findTrimTable, getCgStatus } from '../../domain/checklist/calculateTrim.js';
-import { isAnswer } from '../../domain/checklist/checklistEntries.js';
+import { isAnswer, isCrewWork } from '../../domain/checklist/checklistEntries.js';
 import { createKey, parseKey } from '../../domain/checklist/entryKeys.js';
 import { selectCatalog } from '../handbook/handbookApi.js';
 import { selectSelectedAircraft } from '../packages/packagesSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
 
+/** Selector options that keep the previous array or object while its members are the same. */
+export const SHALLOW_RESULT = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
+
 export const selectChecklistEntries = (state) => state.checklist.entries;
 
-export const selectAnswers = createSelector([selectChecklistEntries], (entries) =>
-  Object.values(entries).filter(isAnswer),
+export const selectEntry = (state, type, id) => selectChecklistEntries(state)[createKey(type, id)];
+
+export const selectCrewWork = createSelector(
+  [selectChecklistEntries],
+  (entries) => Object.values(entries).filter(isCrewWork),
+  SHALLOW_RESULT,
+);
+
+export const selectHasChecklistEntries = (state) => selectCrewWork(state).length > 0;
+
+/** The entries of checks, Yes and No, each with its `itemId` and `documentId`, oldest first. */
+export const selectAnswers = createSelector([selectCrewWork], (entries) =>
+  entries
+    .filter(isAnswer)
+    .map((entry) => {
+      const { id, documentId } = parseKey(entry.key);
+      return { ...entry, itemId: id, documentId };
+    })
+    .sort((first, second) => first.enteredAt - second.enteredAt),
+);
+
+export const selectAnswersByItemId = createSelector([selectAnswers], (answers) =>
+  Object.fromEntries(answers.map((answer) => [answer.itemId, answer])),
+);
+
+/** The documents that have an answer, in the order in which they were started. */
+export const selectStartedIds = createSelector(
+  [selectAnswers],
+  (answers) => [...new Set(answers.map(({ documentId }) => documentId))],
+  SHALLOW_RESULT,
 );
 
 export const selectReceivedKeys = (state) => state.checklist.receivedKeys;
 
-export const selectReceivedCheckCount = (state) =>
-  selectAnswers(state).filter(({ key }) => selectReceivedKeys(state).includes(key)).length;
-
-const selectItems = createSelector([selectAnswers], (answers) =>
-  Object.fromEntries(
-    answers.map(({ key, enteredAt }) => {
-      const { id, documentId } = parseKey(key);
-      return [id, { itemId: id, sectionId: documentId, checked: true, updatedAt: enteredAt }];
-    }),
-  ),
+export const selectReceivedCheckCount = createSelector(
+  [selectAnswers, selectReceivedKeys],
+  (answers, receivedKeys) => answers.filter(({ key }) => receivedKeys.includes(key)).length,
 );
 
-const selectOwnCg = (state) =>
-  selectChecklistEntries(state)[createKey('cg', selectDeviceId(state))];
+export const selectSectorStartedAt = (state) => selectEntry(state, 'nextSector')?.updatedAt;
 
-export const selectCgText = (state) => selectOwnCg(state)?.value?.text ?? '';
+export const selectOwnCgEntry = (state) => selectEntry(state, 'cg', selectDeviceId(state));
 
-/** The time at which the CG was entered, or Infinity without a CG. */
-export const selectCgEnteredAt = (state) =>
-  selectCgText(state) === '' ? Infinity : selectOwnCg(state).enteredAt;
+export const selectCgText = (state) => selectOwnCgEntry(state)?.value?.text ?? '';
+
+/** The CG entry of each pilot, including one whose text has been cleared. */
+export const selectCgEntries = createSelector(
+  [selectChecklistEntries],
+  (entries) =>
+    Object.values(entries).filter(({ key, value }) => value && key.startsWith(createKey('cg'))),
+  SHALLOW_RESULT,
+);
+
+/** `{ deviceId, text }` for the CG of each other pilot. */
+export const selectOtherCgs = createSelector([selectCgEntries, selectDeviceId], (entries, ownId) =>
+  entries
+    .map(({ key, value }) => ({ deviceId: parseKey(key).id, text: value.text }))
+    .filter(({ deviceId, text }) => deviceId !== ownId && text !== ''),
+);
 
 /** The selected aircraft's trim table; undefined without one, or until the catalog has loaded. */
 export const selectTrimTable = (state) =>
   findTrimTable(selectCatalog(state)?.trimTables ?? [], selectSelectedAircraft(state)?.variant);
 
-const selectCgStatus = createSelector([selectTrimTable, selectCgText], getCgStatus);
-
-export const selectIsItemChecked = (state, itemId) => Boolean(selectItems(state)[itemId]?.checked);
-
-export const selectCheckedItems = createSelector([selectItems], (items) =>
-  Object.values(items).filter((item) => item.checked),
-);
-
-export const selectHasChecklistEntries = (state) =>
-  selectCheckedItems(state).length > 0 || selectCgText(state) !== '';
-
-export const selectSectionHasChecks = (state, sectionId) =>
-  selectCheckedItems(state).some((item) => item.sectionId === sectionId);
-
-/** The time of the oldest check, or Infinity when nothing is checked. */
-export const selectOldestCheckAt = (state) =>
-  Math.min(...selectCheckedItems(state).map((item) => item.updatedAt));
-
-export const selectSectorStartedAt = (state) =>
-  selectChecklistEntries(state)[createKey('nextSector')]?.updatedAt;
-
-/** The first of `sections` is open until the crew closes it. */
-export const selectExpandedIds = (state, sections) =>
-  sections
-    .map(({ id }) => id)
-    .filter(
-      (id, index) =>
-        selectChecklistEntries(state)[createKey('expansion', id)]?.value ?? index === 0,
-    );
-
-/** Called as `(state, section)`, where `section` is a CKL document. */
-export const selectSectionProgress = createSelector(
-  [(_state, section) => section, selectItems, selectCgStatus],
-  calculateSectionProgress,
+export const selectTrim = createSelector(
+  [selectTrimTable, selectCgText, selectOtherCgs, selectCgEntries],
+  (trimTable, cgText, otherCgs, cgEntries) => {
+    const otherTexts = otherCgs.map(({ text }) => text);
+    return { cgStatus: getCgStatus(trimTable, cgText, otherTexts), cgEntries };
+  },
 );

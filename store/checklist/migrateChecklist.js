@@ -10,12 +10,19 @@ const createEntry = (key, value, { updatedAt, updatedBy }) => ({
 });
 
 /** Returns the checklist slice for the whole state of format 1. */
-export function migrateChecklist({ checklist, peers, settings }) {
+export function migrateChecklist({ checklist, currentSteps, peers, settings }) {
   const { changes, cgText, cgEnteredAt } = checklist;
   const deviceId = settings?.deviceId ?? 'unknown';
   const entries = [
     ...Object.values(changes.items).map((item) =>
       createEntry(createKey('answer', item.itemId), item.checked ? 'checked' : null, item),
+    ),
+    // A mark says where the pilot was, and not that the steps above it are done.
+    ...Object.values(currentSteps ?? {}).map(({ itemId, markedAt }) =>
+      createEntry(createKey('answer', itemId), 'marked', {
+        updatedAt: markedAt,
+        updatedBy: deviceId,
+      }),
     ),
     ...Object.values(changes.expansions).map((expansion) =>
       createEntry(createKey('expansion', expansion.sectionId), expansion.expanded, expansion),

@@ -4,14 +4,21 @@ import {
   isCrewWork,
   listClearedEntries,
 } from '../../domain/checklist/checklistEntries.js';
+import { listDeferredItemIds } from '../../domain/checklist/deferredItems.js';
+import { listItems } from '../../domain/checklist/documentItems.js';
 import { createKey } from '../../domain/checklist/entryKeys.js';
 import { mergeEntries } from '../../domain/sync/lastWriteWins.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { selectSelectedAircraft } from '../packages/packagesSlice.js';
 import { createLocalEntries } from '../syncedState/createLocalEntries.js';
-import { selectChecklistEntries, selectReceivedKeys } from './checklistSelectors.js';
+import {
+  selectAnswersByItemId,
+  selectChecklistEntries,
+  selectReceivedKeys,
+} from './checklistSelectors.js';
 import { checklistEntriesMerged } from './checklistSlice.js';
 import { writeEntries } from './checklistThunks.js';
+import { selectDeferredGroupsById, selectStartedDocuments } from './progressSelectors.js';
 
 const restoreEntries = (clearedEntries, aircraft) => (dispatch, getState) => {
   if (selectSelectedAircraft(getState()) !== aircraft) return;
@@ -33,8 +40,15 @@ const writeWithUndo = (writes) => (dispatch, getState) => {
   }
 };
 
-export const resetDocument = (documentId) =>
-  writeWithUndo([{ key: createKey('reset', documentId), value: true }]);
+/** Also unchecks the deferred items of a checklist, which belong to their procedures. */
+export const resetDocument = (documentId) => (dispatch, getState) => {
+  const state = getState();
+  const deferredIds = selectStartedDocuments(state).flatMap(listDeferredItemIds);
+  const unchecks = listItems(selectDeferredGroupsById(state)?.[documentId] ?? [])
+    .filter(({ itemId }) => deferredIds.includes(itemId) && selectAnswersByItemId(state)[itemId])
+    .map(({ itemId }) => ({ key: createKey('answer', itemId), value: null }));
+  dispatch(writeWithUndo([{ key: createKey('reset', documentId), value: true }, ...unchecks]));
+};
 
 export const startNextSector = () => writeWithUndo([{ key: createKey('nextSector'), value: true }]);
 

@@ -107,3 +107,5 @@ export const selectClockLeadMs = (state) =>
 
 /** The time on the faster clock, which orders entries even when they are made out of range. */
 export const getSharedTime = (state) => Date.now() + selectClockLeadMs(state);
+
+export const selectIsPaired = (state) => Boolean(selectActivePeer(state));

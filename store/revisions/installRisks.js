@@ -1,15 +1,13 @@
 import { listReplacementRisks } from '../../domain/revisions/replacementRisks.js';
 import { isEffective } from '../../domain/revisions/revisionSchedule.js';
 import { selectHasChecklistEntries } from '../checklist/checklistSelectors.js';
-import { currentStepsSlice } from '../checklist/currentStepsSlice.js';
+import { selectUnfinishedProcedures } from '../checklist/progressSelectors.js';
 import {
   selectChangesHandbook,
   selectInstalledPackageOfType,
   selectSelectedAircraft,
 } from '../packages/packagesSlice.js';
-
-const selectHasMarkedSteps = (state) =>
-  Object.keys(currentStepsSlice.selectSlice(state)).length > 0;
+import { selectHasLoggedProcedure } from '../procedures/sectorLogSlice.js';
 
 /** Returns `{ code, ...values }` for each reason to ask before installing `stagedPackage`. */
 export function selectInstallRisks(state, stagedPackage, now) {
@@ -19,12 +17,14 @@ export function selectInstallRisks(state, stagedPackage, now) {
   const isReplacement = Boolean(installedPackage) && installedPackage.checksum !== checksum;
   const changesHandbook = selectChangesHandbook(state, qrhPackage);
   const aircraft = changesHandbook ? selectSelectedAircraft(state) : null;
+  const titles = selectUnfinishedProcedures(state).map(({ title }) => title);
 
   const risks = [
     ...(isReplacement ? listReplacementRisks(stagedPackage, installedPackage, aircraft) : []),
     !isEffective(qrhPackage, now) && { code: 'notYetEffective', effectiveDate },
     changesHandbook && selectHasChecklistEntries(state) && { code: 'clearsChecks' },
-    changesHandbook && selectHasMarkedSteps(state) && { code: 'clearsMarkedSteps' },
+    changesHandbook && titles.length > 0 && { code: 'clearsProcedures', titles },
+    changesHandbook && selectHasLoggedProcedure(state) && { code: 'clearsSectorLog' },
   ].filter(Boolean);
 
   // The question is the only chance to compare a file, which is not kept as a download is.

@@ -23,6 +23,8 @@ export const syncSlice = createSlice({
   },
   selectors: {
     selectIsConnected: (state) => state.statusByTopic !== null,
+    /** Whether entries of the handbook reach the paired device. */
+    selectIsExchanging: (state) => state.statusByTopic !== null && !state.pause,
     selectSyncPause: (state) => state.pause,
     selectHeldEntries: (state) => state.heldEntries,
     selectIsPeerReviewing: (state) => state.isPeerReviewing,
@@ -30,8 +32,13 @@ export const syncSlice = createSlice({
 });
 
 export const { syncChanged, syncEnded } = syncSlice.actions;
-export const { selectIsConnected, selectSyncPause, selectHeldEntries, selectIsPeerReviewing } =
-  syncSlice.selectors;
+export const {
+  selectIsConnected,
+  selectIsExchanging,
+  selectSyncPause,
+  selectHeldEntries,
+  selectIsPeerReviewing,
+} = syncSlice.selectors;
 
 /** Returns "unpaired", "bluetoothOff", "disconnected" or the status of a key of SYNC_TOPICS. */
 export function selectSyncStatus(state, topicName) {

@@ -1,6 +1,7 @@
 import { altitudeTopic } from '../altitude/altitudeSlice.js';
 import { coldCorrectionTopic } from '../altitude/coldCorrectionSlice.js';
 import { checklistTopic } from '../checklist/checklistTopic.js';
+import { openProcedureTopic } from '../procedures/openProcedureSlice.js';
 
 /**
  * Every state that paired devices share, by name. createSyncedSlice returns a complete row. Adding
@@ -15,6 +16,7 @@ import { checklistTopic } from '../checklist/checklistTopic.js';
  */
 export const SYNC_TOPICS = {
   checklist: checklistTopic,
+  openProcedure: openProcedureTopic,
   altitude: altitudeTopic,
   coldCorrection: coldCorrectionTopic,
 };

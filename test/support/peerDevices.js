@@ -1,9 +1,8 @@
 // Devices without screens, for the sync tests and the sync benchmark.
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { parseKey } from '../../domain/checklist/entryKeys.js';
 import { createPeerServices } from '../../peer/createPeerServices.js';
-import { selectAnswers } from '../../store/checklist/checklistSelectors.js';
-import { toggleItem } from '../../store/checklist/checklistThunks.js';
+import { selectAnswers, selectAnswersByItemId } from '../../store/checklist/checklistSelectors.js';
+import { setAnswer } from '../../store/checklist/checklistThunks.js';
 import { handbookApi } from '../../store/handbook/handbookApi.js';
 import { appLaunched } from '../../store/lifecycleActions.js';
 import { aircraftSelected, packageInstalled } from '../../store/packages/packagesSlice.js';
@@ -49,6 +48,10 @@ function buildHandbookZip({
   return buildPackageZip({ documents: documents.concat(otherXml ?? []), ...manifestFields });
 }
 
+/** Needs no loaded document, so `itemId` need not exist in it. */
+export const toggleItem = (itemId) => (dispatch, getState) =>
+  dispatch(setAnswer(itemId, selectAnswersByItemId(getState())[itemId] ? null : 'checked'));
+
 export function createPeerDevice(
   network,
   name,
@@ -88,7 +91,7 @@ export function createPeerDevice(
     getSyncStatus: (topicName = 'checklist') => selectSyncStatus(getState(), topicName),
     getCheckedIds: () =>
       selectAnswers(getState())
-        .map(({ key }) => parseKey(key).id)
+        .map(({ itemId }) => itemId)
         .sort(),
     toggleItem: (itemId) => dispatch(toggleItem(itemId)),
     selectAircraft(msn) {

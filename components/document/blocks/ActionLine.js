@@ -7,6 +7,7 @@ import { InlineContent } from '../InlineContent.js';
 import { useCaptionScale } from '../useCaptionScale.js';
 
 const BASELINE_OFFSET = 15;
+const MAX_CREW_ROLE_WIDTH = 140;
 const MIN_LEADER_WIDTH = SPACING.lg;
 
 // On a phone, a child with flexGrow makes its parent as wide as the line, which would wrap every
@@ -44,22 +45,23 @@ export function ActionLine({ action, challengeColor = 'text', responseColor = 'p
     <View style={styles.line}>
       <InlineContent content={action.challenge} color={challengeColor} style={styles.challenge} />
       <View style={styles.responseGroup}>
-        {action.response && (
-          <>
-            <DotLeader />
+        {action.response && <DotLeader />}
+        {/* A response that fills the line pushes the leader out of view. */}
+        <View style={styles.responseTexts}>
+          {action.response && (
             <InlineContent
               content={action.response}
               weight="medium"
               color={responseColor}
               style={styles.response}
             />
-          </>
-        )}
-        {action.crewRole && (
-          <AppText variant="caption" color="textSecondary" style={styles.crewRole}>
-            {action.crewRole}
-          </AppText>
-        )}
+          )}
+          {action.crewRole && (
+            <AppText variant="caption" color="textSecondary" style={styles.crewRole}>
+              {action.crewRole}
+            </AppText>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
     gap: 6,
     overflow: 'hidden',
   },
+  responseTexts: { maxWidth: '100%', flexDirection: 'row', gap: 6 },
   response: { flexShrink: 1, textAlign: 'right' },
-  crewRole: { maxWidth: '50%', paddingTop: 2 },
+  crewRole: { maxWidth: MAX_CREW_ROLE_WIDTH, paddingTop: 2 },
 });

@@ -1,49 +1,50 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { RADIUS, ROW_MIN_HEIGHT, SPACING } from '../../../constants/layout.js';
-import { useTheme } from '../../../context/ThemeProvider.js';
-import { selectSectionProgress } from '../../../store/checklist/checklistSelectors.js';
-import { pressItem } from '../../../store/checklist/checklistThunks.js';
+import { useDispatch } from 'react-redux';
+import { SPACING } from '../../../constants/layout.js';
+import { TEXT_VARIANTS } from '../../../constants/typography.js';
+import { isChecklist } from '../../../domain/checklist/documentItems.js';
+import { toggleAction } from '../../../store/checklist/checklistThunks.js';
 import { Icon } from '../../Icon.js';
 import { Touchable } from '../../Touchable.js';
 import { ActionLine } from '../blocks/ActionLine.js';
+import { useCaptionScale } from '../useCaptionScale.js';
 import { SkippedMark } from './SkippedMark.js';
+import { useItemProgress } from './useItemProgress.js';
 
 const ICON_SIZE = 28;
-const TEXT_OFFSET = SPACING.sm + ICON_SIZE + SPACING.md;
+const TEXT_OFFSET = SPACING.sm + ICON_SIZE + SPACING.sm;
 
 const STATUS_APPEARANCES = {
   open: { icon: 'ellipse-outline' },
   checked: { icon: 'checkmark-circle', color: 'success' },
-  notApplicable: { icon: 'remove-circle-outline', color: 'textSecondary' },
+  notApplicable: { icon: 'remove-circle-outline', hint: 'Does not apply' },
+  deferred: { icon: 'time-outline', hint: 'Checked later, in its checklist' },
 };
 
-export function ChecklistItemRow({ section, action }) {
-  const { colors } = useTheme();
+export function ChecklistItemRow({ document, action }) {
   const dispatch = useDispatch();
-  const { itemId } = action;
-  const status = useSelector((state) =>
-    selectSectionProgress(state, section).statusByItemId.get(itemId),
-  );
-  const isNext = useSelector(
-    (state) => selectSectionProgress(state, section).nextItemId === itemId,
-  );
-  const { icon, color } = STATUS_APPEARANCES[status];
-  const nextStyle = { borderColor: colors.primary, backgroundColor: colors.primarySurface };
+  const { status, isNext, isDisabled, rowStyle } = useItemProgress(document, action.itemId);
+  const { icon, color, hint } = STATUS_APPEARANCES[status];
+  const paddingVertical = isChecklist(document) ? SPACING.lg : SPACING.md;
+  // The icon is centred on the first line of text.
+  const lineHeight = TEXT_VARIANTS.body.lineHeight * useCaptionScale();
+  const iconStyle = { marginTop: paddingVertical + (lineHeight - ICON_SIZE) / 2 };
 
   return (
     <Touchable
       role="checkbox"
       aria-checked={status === 'checked'}
-      accessibilityHint={isNext ? 'Next item' : undefined}
-      disabled={status === 'notApplicable'}
+      accessibilityHint={isNext ? 'Next item' : hint}
+      disabled={isDisabled}
       isDimmed={false}
-      onPress={() => dispatch(pressItem(section, itemId))}
-      style={[styles.row, isNext && nextStyle]}
+      onPress={() => dispatch(toggleAction(document, action))}
+      style={[styles.row, rowStyle]}
     >
-      <SkippedMark section={section} itemId={itemId} labelOffset={TEXT_OFFSET} />
-      <Icon name={icon} size={ICON_SIZE} color={isNext ? 'primary' : color} />
-      <View style={styles.content}>
+      <SkippedMark document={document} itemId={action.itemId} labelOffset={TEXT_OFFSET} />
+      <View style={[styles.icon, iconStyle]}>
+        <Icon name={icon} size={ICON_SIZE} color={isNext ? 'primary' : color} />
+      </View>
+      <View style={[styles.content, { paddingVertical }]}>
         <ActionLine action={action} challengeColor={color} responseColor={color} />
       </View>
     </Touchable>
@@ -51,16 +52,7 @@ export function ChecklistItemRow({ section, action }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: ROW_MIN_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    marginHorizontal: -10,
-    paddingHorizontal: SPACING.sm,
-    borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: RADIUS.control,
-  },
-  content: { flex: 1, paddingVertical: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  icon: { top: -1 },
+  content: { flex: 1 },
 });

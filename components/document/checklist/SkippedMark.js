@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { RADIUS, SPACING } from '../../../constants/layout.js';
 import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
-import { selectSectionProgress } from '../../../store/checklist/checklistSelectors.js';
+import { selectProgress } from '../../../store/checklist/progressSelectors.js';
 import { AppText } from '../../AppText.js';
 import { Icon } from '../../Icon.js';
 
@@ -12,10 +12,10 @@ import { Icon } from '../../Icon.js';
  * its height. One check can skip many items: the mark has its own subscription and the rows do
  * not render again.
  */
-export function SkippedMark({ section, itemId, labelOffset }) {
+export function SkippedMark({ document, itemId, labelOffset }) {
   const { colors } = useTheme();
   const isSkipped = useSelector((state) =>
-    selectSectionProgress(state, section).skippedItemIds.includes(itemId),
+    selectProgress(state, document).skippedItemIds.has(itemId),
   );
   if (!isSkipped) return null;
 
@@ -37,5 +37,5 @@ export function SkippedMark({ section, itemId, labelOffset }) {
 
 const styles = StyleSheet.create({
   mark: { justifyContent: 'flex-end', borderRadius: RADIUS.control - 2 },
-  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginBottom: -1 },
 });

@@ -2,25 +2,26 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SPACING } from '../../../constants/layout.js';
 import { TextScaleContext } from '../../../context/TextScaleContext.js';
-import { hasTrimCalculator } from '../../../domain/checklist/calculateTrim.js';
-import { useTabDocuments } from '../../../hooks/useHandbook.js';
+import { useCatalog } from '../../../hooks/useHandbook.js';
 import { selectTrimTable } from '../../../store/checklist/checklistSelectors.js';
 import { enterCg } from '../../../store/checklist/checklistThunks.js';
 import { selectSelectedAircraft } from '../../../store/packages/packagesSlice.js';
 import { Banner } from '../../Banner.js';
 import { Keypad } from '../../Keypad.js';
 import { QueryFallback } from '../QueryFallback.js';
+import { CgCrossCheck } from './CgCrossCheck.js';
 import { TrimResult } from './TrimResult.js';
 import { useCgEntry } from './useCgEntry.js';
 
 const CG_DIGIT_COUNT = 4;
 
-function CgEditor({ sectionId, trimTable, onChangeText }) {
-  const { entry, isUnfinished, onKeyPress } = useCgEntry(sectionId, trimTable);
+function CgEditor({ document, trimTable }) {
+  const dispatch = useDispatch();
+  const { entry, isUnfinished, onKeyPress } = useCgEntry(document, trimTable);
 
   function handleChange({ text }) {
     onKeyPress();
-    onChangeText(text);
+    dispatch(enterCg(text));
   }
 
   return (
@@ -28,6 +29,7 @@ function CgEditor({ sectionId, trimTable, onChangeText }) {
       <View style={styles.calculator}>
         <View style={styles.column}>
           <TrimResult trimTable={trimTable} cgEntry={entry} isUnfinished={isUnfinished} />
+          <CgCrossCheck />
         </View>
         <View style={styles.column}>
           <Keypad
@@ -43,12 +45,11 @@ function CgEditor({ sectionId, trimTable, onChangeText }) {
 }
 
 export function TrimCalculator({ document }) {
-  const dispatch = useDispatch();
   const aircraft = useSelector(selectSelectedAircraft);
   const trimTable = useSelector(selectTrimTable);
-  // This query also loads the catalog, which holds the trim tables.
-  const sectionsQuery = useTabDocuments('CKL');
-  if (!sectionsQuery.currentData) return <QueryFallback query={sectionsQuery} />;
+  // The catalog holds the trim tables.
+  const catalogQuery = useCatalog();
+  if (!catalogQuery.currentData) return <QueryFallback query={catalogQuery} />;
 
   if (!trimTable) {
     return (
@@ -60,9 +61,7 @@ export function TrimCalculator({ document }) {
     );
   }
 
-  const trimSectionIds = sectionsQuery.currentData.filter(hasTrimCalculator).map(({ id }) => id);
-  const changeCg = (text) => dispatch(enterCg(text, trimSectionIds));
-  return <CgEditor sectionId={document.id} trimTable={trimTable} onChangeText={changeCg} />;
+  return <CgEditor document={document} trimTable={trimTable} />;
 }
 
 const styles = StyleSheet.create({
@@ -74,5 +73,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 280, gap: SPACING.sm },
 });

@@ -1,4 +1,6 @@
 import {
+  answerCondition,
+  checkItems,
   getRole,
   getText,
   importZip,
@@ -6,7 +8,6 @@ import {
   openTab,
   pressButton,
   pressKeys,
-  pressLocator,
   pressText,
 } from '../../../dev/automation/previewActions.js';
 import { HOUR_MS } from '../../../domain/time/units.js';
@@ -14,7 +15,6 @@ import { buildPackageZip } from '../../../test/support/buildPackageZip.js';
 import { createActionXml, createChecklistXml } from '../../../test/support/documentXml.js';
 
 const toggleSection = (page, title) => pressButton(page, new RegExp(`^${title}`));
-const checkItem = (page, name) => pressLocator(getRole(page, 'checkbox', name));
 
 export const checklists = {
   async run({ page, capture }) {
@@ -23,17 +23,17 @@ export const checklists = {
     for (const index of [0, 1, 2, 3]) await page.getByRole('checkbox').nth(index).click();
     await capture('checklists-complete');
     await pressButton(page, 'Next: Before start');
-    await checkItem(page, /^Parking brake/);
-    await checkItem(page, /^Windows/);
+    await checkItems(page, 'Parking brake');
+    await checkItems(page, 'Windows');
     await capture('checklists-skipped');
     await toggleSection(page, 'Before start');
     await toggleSection(page, 'After start');
-    await checkItem(page, /^Does not apply/);
+    await answerCondition(page, 'No: ');
     await capture('checklists-condition');
     await toggleSection(page, 'After start');
     await toggleSection(page, 'Takeoff CG');
     await pressKeys(page, '45');
-    await checkItem(page, /^Pitch trim/);
+    await checkItems(page, 'Pitch trim');
     await getRole(page, 'checkbox', /^Pitch trim/).evaluate((row) => row.scrollIntoView(false));
     await capture('checklists-trim-out-of-range');
     await pressButton(page, 'Clear');
@@ -56,7 +56,7 @@ export const longChecklist = {
     await pressText(page, 'X-SAMB');
     await openTab(page, 'CKL');
     for (let number = 1; number <= 19; number += 1) {
-      await checkItem(page, `Access panel ${number} CLOSED`);
+      await checkItems(page, `Access panel ${number} CLOSED`);
     }
     await capture('checklists-pinned-header');
     await page.clock.setSystemTime(Date.now() + 13 * HOUR_MS);

@@ -1,6 +1,7 @@
 import {
   getText,
   importZip,
+  checkItems,
   loadSampleHandbook,
   openTab,
   pressButton,
@@ -32,13 +33,6 @@ export const procedures = {
   async run({ page, capture }) {
     await loadSampleHandbook(page);
     await capture('emergency-evacuation');
-    await pressText(page, 'SMOKE / FUMES');
-    await page.getByRole('button', { name: /masks/i }).first().click();
-    await capture('emergency-marked-step');
-    await openTab(page, 'EMR');
-    await capture('emergency-resume-offer');
-    await pressText(page, 'Resume');
-    await capture('emergency-resumed');
     await openTab(page, 'ABN');
     await capture('abnormal-categories');
     await pressText(page, 'Engines');
@@ -107,7 +101,7 @@ export const faults = {
     await openTab(page, 'ABN');
     await capture('fault-document-read');
     await openTab(page, 'EMR');
-    await pressButton(page, /^Parking brake/);
+    await checkItems(page, 'Parking brake');
     await getText(page, 'Retry').waitFor();
     await capture('fault-save');
     await page.reload();

@@ -60,13 +60,13 @@ test('a check gives a haptic tick', async () => {
 test('shows the progress of a section', async () => {
   await toggleItems('Doors');
 
-  expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 4')).toBeOnTheScreen();
 });
 
 test('highlights the item after the last check', async () => {
   await toggleItems('Beacon');
 
-  expect(screen.getByHintText('Next item')).toHaveTextContent(/Anti-ice/);
+  expect(screen.getByHintText('Next item')).toHaveTextContent(/If icing/);
 });
 
 test('marks an item that was passed over', async () => {
@@ -87,8 +87,9 @@ test('an open condition keeps the section incomplete', async () => {
   expect(screen.queryByText('Complete')).toBeNull();
 });
 
-test('"Does not apply" completes the section, which shows its time', async () => {
-  await toggleItems('Doors', 'Beacon', 'Does not apply');
+test('a No completes the section, which shows its time', async () => {
+  await toggleItems('Doors', 'Beacon');
+  await pressRole('radio', 'No: If icing:');
 
   expect(screen.getByText('Complete 12 Jan 06:00 UTC')).toBeOnTheScreen();
 });
@@ -120,7 +121,7 @@ describe('with checks in two sections', () => {
 test.each([
   [11, 0],
   [13, 1],
-])('checks that are %i hours old show %i reset offers', async (ageHours, expectedCount) => {
+])('checks that are %i hours old raise %i questions', async (ageHours, expectedCount) => {
   await toggleItems('Doors');
 
   await restartOnChecklists(ageHours * HOUR_MS);
@@ -128,7 +129,17 @@ test.each([
   expect(screen.queryAllByText('Checks from an earlier flight?')).toHaveLength(expectedCount);
 });
 
-test('a checklist opened from search also offers to reset old checks', async () => {
+test('"Same flight" keeps old checks and ends the question', async () => {
+  await toggleItems('Doors');
+  await restartOnChecklists(13 * HOUR_MS);
+
+  await pressButton('Same flight');
+
+  expect(getItem('Doors')).toBeChecked();
+  expect(screen.queryByText('Checks from an earlier flight?')).toBeNull();
+});
+
+test('a checklist opened from search also asks about old checks', async () => {
   await toggleItems('Doors');
   await restartApp(app, 13 * HOUR_MS);
 

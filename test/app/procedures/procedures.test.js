@@ -1,4 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../fakes/createFakeServices.js';
+import { buildPackageZip } from '../../support/buildPackageZip.js';
+import { createActionXml } from '../../support/documentXml.js';
 import {
   openTab,
   pressButton,
@@ -6,6 +9,7 @@ import {
   pressText,
   renderAppWithHandbook,
 } from '../../support/renderApp.js';
+import { seedHandbook } from '../../support/seedHandbook.js';
 
 async function openEngineStall(options) {
   await renderAppWithHandbook(options);
@@ -39,15 +43,15 @@ test('a tablet keeps the categories beside the procedure', async () => {
   expect(screen.getByText('Hydraulics')).toBeOnTheScreen();
 });
 
-test('Back from a link returns to the marked step', async () => {
+test('Back from a link returns to the checked step', async () => {
   await openEngineStall();
-  await pressButton(/Engine parameters/);
+  await pressText('Engine parameters');
   await pressRole('link', 'ONE ENGINE INOPERATIVE');
   expect(await screen.findByRole('heading', { name: /ONE ENGINE INOPERATIVE/ })).toBeOnTheScreen();
 
   await pressButton('Back');
 
-  expect(screen.getByRole('button', { name: /Engine parameters/ })).toBeSelected();
+  expect(screen.getByRole('checkbox', { name: /Engine parameters/ })).toBeChecked();
 });
 
 test('a bulletin opens with its sections expanded', async () => {
@@ -57,4 +61,20 @@ test('a bulletin opens with its sections expanded', async () => {
   await pressButton(/radio altimeter/i);
 
   expect(screen.getByRole('button', { name: 'Reason for issue' })).toBeExpanded();
+});
+
+test("a change of aircraft type replaces an open category with the new type's categories", async () => {
+  const services = createFakeServices();
+  const documents = ['Propeller', 'Carburettor'].map(
+    (name) =>
+      `<document id="${name}" tab="ABN" category="${name}" title="${name} fault">${createActionXml('Land')}</document>`,
+  );
+  await seedHandbook(services, { zip: buildPackageZip({ aircraftType: 'C172', documents }) });
+  await openEngineStall({ services });
+
+  await pressText(/MSN 5678 · QRH/);
+  await pressText('C172');
+  await pressText('X-SAMA');
+
+  expect(await screen.findByText('Propeller')).toBeOnTheScreen();
 });

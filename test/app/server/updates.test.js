@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createEntries, mergeEntries } from '../../../domain/sync/lastWriteWins.js';
 import { DAY_MS } from '../../../domain/time/units.js';
 import { FAKE_ACCOUNT, FAKE_PASSWORD } from '../../fakes/airlineServer.js';
 import { createFakeServices } from '../../fakes/createFakeServices.js';
@@ -121,12 +122,14 @@ test('EMR says that the revision in use is not effective yet', async () => {
   expect(screen.getByText('QRH 2 is not effective until 1 Feb 2027')).toBeOnTheScreen();
 });
 
-test('asks before clearing the marked step of a procedure', async () => {
+test('asks before clearing a procedure in progress', async () => {
   await publishRevision(services, '2');
-  await renderSignedInApp({ currentSteps: { evacuation: { itemId: '1', markedAt: Date.now() } } });
+  const check = { key: 'answer/evacuation:0', value: 'checked' };
+  const entries = createEntries([check], { entries: {}, deviceId: 'captain', now: Date.now() });
+  await renderSignedInApp({ checklist: { entries: mergeEntries({}, entries) } });
   await openTab('ABN');
   await pressText(UPDATE_READY_TEXT);
-  expect(screen.getByText(/clears the step that you marked/)).toBeOnTheScreen();
+  expect(screen.getByText('Not complete: EVACUATION.')).toBeOnTheScreen();
 });
 
 describe('an update whose download failed', () => {

@@ -49,6 +49,12 @@ test('the running holdover timer is logged when it ends', async () => {
   expect(screen.getByText(/65–110 min · FAA 2026-27 · Table \d+/)).toBeOnTheScreen();
 });
 
+test('the procedure with the marked step can be resumed', async () => {
+  await launchFixtureTwice();
+
+  expect(await screen.findByText(/^PACK FAULT is not complete/)).toBeOnTheScreen();
+});
+
 test('both stored alarms are scheduled', async () => {
   const { services } = await launchFixtureTwice();
 

@@ -30,10 +30,11 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('the stored step is marked', async () => {
+test('the marked step is the next item, and no step is checked', async () => {
   await launchFixture();
 
-  expect(screen.getByRole('button', { name: /Parking brake/ })).toBeSelected();
+  expect(screen.getByHintText('Next item')).toHaveTextContent(/Parking brake/);
+  expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
 });
 
 test('the stored alarm is scheduled', async () => {

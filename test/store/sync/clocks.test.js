@@ -1,11 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
 import { selectAltitudeInputs, setAltitudeInput } from '../../../store/altitude/altitudeSlice.js';
-import { selectCgText, selectOldestCheckAt } from '../../../store/checklist/checklistSelectors.js';
+import { selectCgText, selectAnswers } from '../../../store/checklist/checklistSelectors.js';
 import { enterCg } from '../../../store/checklist/checklistThunks.js';
-import {
-  selectCurrentStepId,
-  toggleCurrentStep,
-} from '../../../store/checklist/currentStepsSlice.js';
 import { acceptResets, startNextSector } from '../../../store/checklist/resetThunks.js';
 import { appForegrounded } from '../../../store/lifecycleActions.js';
 import { selectHeldEntries } from '../../../store/sync/syncSlice.js';
@@ -79,7 +75,7 @@ describe.each([1, -1])('with a clock that is %i year ahead', (offsetYears) => {
 
     for (const device of [captain, firstOfficer]) {
       device.toggleItem('taxi:0');
-      expect(selectOldestCheckAt(device.getState())).toBe(jest.now());
+      expect(selectAnswers(device.getState())[0].enteredAt).toBe(jest.now());
     }
   });
 
@@ -128,7 +124,6 @@ describe('after a clock that was a year ahead is corrected', () => {
     firstOfficer.toggleItem('taxi:0');
     firstOfficer.dispatch(enterCg('27.5'));
     firstOfficer.dispatch(setAltitudeInput('qnhHpa', 990));
-    firstOfficer.dispatch(toggleCurrentStep('fire', 'fire:3'));
     firstOfficer.clock.offsetMs = 0;
     firstOfficer.dispatch(appForegrounded());
   });
@@ -138,14 +133,13 @@ describe('after a clock that was a year ahead is corrected', () => {
 
     expect(firstOfficer.getCheckedIds()).toEqual([]);
     expect(selectCgText(state)).toBe('');
-    expect(selectCurrentStepId(state, 'fire')).toBeUndefined();
     expect(state.notice).toEqual({ code: 'clockSetBack' });
   });
 
   test('a new check has the true time', () => {
     firstOfficer.toggleItem('taxi:1');
 
-    expect(selectOldestCheckAt(firstOfficer.getState())).toBe(jest.now());
+    expect(selectAnswers(firstOfficer.getState())[0].enteredAt).toBe(jest.now());
   });
 
   test("its earlier reset does not clear the peer's checks", async () => {

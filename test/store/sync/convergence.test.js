@@ -3,11 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
 import { setAltitudeInput } from '../../../store/altitude/altitudeSlice.js';
 import { replaceAltitude } from '../../../store/altitude/approachThunks.js';
 import { setColdInput } from '../../../store/altitude/coldCorrectionSlice.js';
-import {
-  enterCg,
-  setSectionExpanded,
-  toggleItem,
-} from '../../../store/checklist/checklistThunks.js';
+import { enterCg, setSectionExpanded } from '../../../store/checklist/checklistThunks.js';
 import {
   acceptResets,
   declineResets,
@@ -16,10 +12,11 @@ import {
   startNextSector,
 } from '../../../store/checklist/resetThunks.js';
 import { selectNotice } from '../../../store/notices/noticeSlice.js';
+import { setOpenProcedure } from '../../../store/procedures/openProcedureSlice.js';
 import { selectHeldEntries } from '../../../store/sync/syncSlice.js';
 import { SYNC_TOPICS } from '../../../store/sync/syncTopics.js';
 import { pairDevicesWithClocks } from '../../support/deviceClocks.js';
-import { moveIntoRange } from '../../support/peerDevices.js';
+import { moveIntoRange, toggleItem } from '../../support/peerDevices.js';
 
 const CLOCK_SKEW_MS = 10 * MINUTE_MS;
 
@@ -49,6 +46,7 @@ const ACTION_ARBITRARIES = {
     fc.constant(pressUndo),
     fc.constantFrom(acceptResets, declineResets).map(answerHeldResets),
   ),
+  openProcedure: fc.constantFrom('fire', 'smoke', null).map(setOpenProcedure),
   altitude: fc.integer({ min: 980, max: 1030 }).map((value) => setAltitudeInput('qnhHpa', value)),
   coldCorrection: fc.oneof(
     fc.integer({ min: -30, max: 0 }).map((value) => setColdInput('temperatureC', value)),

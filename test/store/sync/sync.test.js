@@ -1,10 +1,10 @@
 import { selectAltitudeInputs, setAltitudeInput } from '../../../store/altitude/altitudeSlice.js';
 import {
   selectCgText,
-  selectExpandedIds,
   selectReceivedCheckCount,
 } from '../../../store/checklist/checklistSelectors.js';
 import { enterCg, setSectionExpanded } from '../../../store/checklist/checklistThunks.js';
+import { selectExpandedIds } from '../../../store/checklist/progressSelectors.js';
 import { resetDocument, startNextSector } from '../../../store/checklist/resetThunks.js';
 import { appClosed } from '../../../store/lifecycleActions.js';
 import { packageRemoved } from '../../../store/packages/packagesSlice.js';

@@ -1,0 +1,23 @@
+import { formatCount } from '../../../domain/text/formatNumber.js';
+import { useProgress } from '../../../hooks/useProgress.js';
+import { AppText } from '../../AppText.js';
+import { StatusPill } from '../../StatusPill.js';
+
+export function ProgressStatus({ document }) {
+  const { doneCount, requiredCount, deferredCount, skippedCount, completedAt, cgProblem } =
+    useProgress(document);
+
+  if (completedAt) return <StatusPill label="Complete" icon="checkmark" tone="success" />;
+  if (cgProblem === 'differs') {
+    return <StatusPill label="CGs differ" icon="warning" tone="warning" />;
+  }
+  if (deferredCount > 0 || skippedCount > 0) {
+    const label = deferredCount > 0 ? `${deferredCount} deferred` : `${skippedCount} skipped`;
+    return <StatusPill label={label} icon="alert-circle" tone="caution" />;
+  }
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {doneCount > 0 ? `${doneCount} of ${requiredCount}` : formatCount(requiredCount, 'item')}
+    </AppText>
+  );
+}

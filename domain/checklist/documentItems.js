@@ -1,0 +1,48 @@
+// An item is an action or a condition. `answers` maps item ids to `{ value, enteredAt }`.
+import { flattenBlocks } from '../qrh/documentContent.js';
+
+export const isProcedure = ({ tab }) => tab === 'EMR' || tab === 'ABN';
+export const isChecklist = ({ tab }) => tab === 'CKL';
+export const isRunnable = (document) => isProcedure(document) || isChecklist(document);
+
+export const listItems = (blocks) => flattenBlocks(blocks).filter(({ itemId }) => itemId);
+
+/** Returns "open", "yes", "no", or "checked" for a condition that format 1 recorded as read. */
+export function getConditionStatus({ itemId, blocks }, answers) {
+  const value = answers[itemId]?.value;
+  if (value === 'yes' || value === 'no') return value;
+  const innerItems = listItems(blocks);
+  // In format 1, a checked condition with items meant "Does not apply".
+  if (value === 'checked') return innerItems.length > 0 ? 'no' : 'checked';
+  // Doing an item of a branch says that the branch applies.
+  const isDone = (item) => ['checked', 'yes', 'no'].includes(answers[item.itemId]?.value);
+  return innerItems.some(isDone) ? 'yes' : 'open';
+}
+
+/**
+ * Lists `{ block, status, isUndecided }` for each item in reading order. Besides its answer, the
+ * status is "notApplicable" below a No and "deferred" in a deferred block. An item below an open
+ * condition `isUndecided`.
+ */
+export function listItemStates(blocks, answers, { inheritedStatus, isUndecided = false } = {}) {
+  return blocks.flatMap((block) => {
+    const listInnerStates = (changes) =>
+      listItemStates(block.blocks ?? [], answers, { inheritedStatus, isUndecided, ...changes });
+
+    if (block.type === 'action') {
+      const status = answers[block.itemId]?.value === 'checked' ? 'checked' : 'open';
+      return { block, status: inheritedStatus ?? status, isUndecided };
+    }
+    if (block.type === 'deferred') {
+      return listInnerStates({ inheritedStatus: inheritedStatus ?? 'deferred' });
+    }
+    if (block.type !== 'condition') return listInnerStates();
+
+    const status = inheritedStatus ?? getConditionStatus(block, answers);
+    const innerStates = listInnerStates({
+      inheritedStatus: status === 'no' ? 'notApplicable' : inheritedStatus,
+      isUndecided: status === 'open',
+    });
+    return [{ block, status, isUndecided }, ...innerStates];
+  });
+}

@@ -1,0 +1,100 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import {
+  selectChecklistEntries,
+  selectCrewWork,
+  selectSectorStartedAt,
+  selectStartedIds,
+} from '../checklist/checklistSelectors.js';
+import {
+  lookupsEnabled,
+  selectAreLookupsEnabled,
+  selectDocumentsById,
+  startedDocumentLoaded,
+  startedDocumentsDropped,
+} from '../checklist/startedDocumentsSlice.js';
+import { handbookApi, selectHandbookKey } from '../handbook/handbookApi.js';
+import { appForegrounded, appLaunched } from '../lifecycleActions.js';
+import {
+  isHandbookChanged,
+  selectActivePackageId,
+  selectSelectedAircraft,
+} from '../packages/packagesSlice.js';
+import { setOpenProcedure } from './openProcedureSlice.js';
+import { loadDocumentById } from './procedureApi.js';
+import { entriesReset, sectorClosed } from './sectorLogSlice.js';
+
+const FIRST_DOCUMENT_TIMEOUT_MS = 500;
+const FIRST_RENDER_DELAY_MS = 100;
+
+const isRetry = isAnyOf(
+  lookupsEnabled,
+  startedDocumentsDropped,
+  appForegrounded,
+  handbookApi.util.invalidateTags,
+);
+
+async function loadStartedDocuments(_action, { dispatch, getState }) {
+  if (!selectAreLookupsEnabled(getState()) || !selectSelectedAircraft(getState())) return;
+  const handbookKey = selectHandbookKey(getState());
+
+  async function loadDocument(documentId) {
+    const loadedDocument = selectDocumentsById(getState())[documentId];
+    if (loadedDocument && !loadedDocument.isUnreadable) return;
+    const document = await dispatch(loadDocumentById(handbookKey, documentId));
+    if (selectHandbookKey(getState()) !== handbookKey) return;
+    dispatch(startedDocumentLoaded({ documentId, document }));
+  }
+
+  await Promise.all(selectStartedIds(getState()).map(loadDocument));
+}
+
+function logRemovedEntries(action, { dispatch, getState, getOriginalState }) {
+  const [state, previousState] = [getState(), getOriginalState()];
+  const aircraft = selectSelectedAircraft(previousState);
+  if (!aircraft) return;
+  const entries = selectCrewWork(previousState).filter(
+    ({ key }) => !selectChecklistEntries(state)[key],
+  );
+  const isNewSector = selectSectorStartedAt(state) !== selectSectorStartedAt(previousState);
+  if (isNewSector || isHandbookChanged(action)) {
+    dispatch(sectorClosed({ packageId: selectActivePackageId(previousState), aircraft, entries }));
+  } else if (entries.length > 0) {
+    dispatch(entriesReset(entries));
+  }
+}
+
+export function addProcedureListeners(startListening) {
+  startListening({
+    actionCreator: appLaunched,
+    async effect(_action, { condition, delay, dispatch, getState }) {
+      // The paired device still holds what this one showed before it was closed.
+      dispatch(setOpenProcedure(null));
+      if (selectSelectedAircraft(getState())) {
+        await condition(
+          handbookApi.endpoints.getDocument.matchFulfilled,
+          FIRST_DOCUMENT_TIMEOUT_MS,
+        );
+        await delay(FIRST_RENDER_DELAY_MS);
+      }
+      dispatch(lookupsEnabled());
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectHandbookKey(state) !== selectHandbookKey(previousState),
+    effect: (_action, { dispatch }) => dispatch(startedDocumentsDropped()),
+  });
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      isRetry(action) || selectChecklistEntries(state) !== selectChecklistEntries(previousState),
+    effect: loadStartedDocuments,
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectChecklistEntries(state) !== selectChecklistEntries(previousState),
+    effect: logRemovedEntries,
+  });
+}

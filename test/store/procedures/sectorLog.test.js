@@ -1,0 +1,76 @@
+import { resetDocument, startNextSector } from '../../../store/checklist/resetThunks.js';
+import { selectNotice } from '../../../store/notices/noticeSlice.js';
+import {
+  aircraftSelected,
+  selectActivePackage,
+  selectActivePackageId,
+} from '../../../store/packages/packagesSlice.js';
+import {
+  selectCurrentSector,
+  selectPreviousSector,
+} from '../../../store/procedures/sectorLogSlice.js';
+import { selectInstallRisks } from '../../../store/revisions/installRisks.js';
+import { launchSampleStore } from './sampleStore.js';
+
+const CHECK = { key: 'answer/engine-fire:0' };
+
+let app;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  app = await launchSampleStore();
+  await app.toggleActions('engine-fire', 'Thrust lever');
+});
+afterEach(() => jest.clearAllTimers());
+
+test('a procedure that is run twice is logged twice', async () => {
+  app.dispatch(resetDocument('engine-fire'));
+  await app.toggleActions('engine-fire', 'Thrust lever');
+
+  expect(selectCurrentSector(app.getState()).entries).toMatchObject([
+    { ...CHECK, isReset: true },
+    CHECK,
+  ]);
+});
+
+test('the previous sector outlasts a second "Next sector" and a restart', async () => {
+  app.dispatch(startNextSector());
+  app.dispatch(startNextSector());
+  await app.restartStore();
+
+  expect(selectPreviousSector(app.getState()).entries).toMatchObject([CHECK]);
+});
+
+test('a change of aircraft closes the sector under the aircraft that flew it', () => {
+  app.dispatch(
+    aircraftSelected({
+      packageId: selectActivePackageId(app.getState()),
+      aircraft: { msn: '1234' },
+    }),
+  );
+
+  expect(selectPreviousSector(app.getState())).toMatchObject({
+    aircraft: { msn: '5678' },
+    entries: [CHECK],
+  });
+});
+
+test.each([
+  ['a reset', resetDocument('engine-fire')],
+  ['"Next sector"', startNextSector()],
+])('the undo of %s leaves the check logged once', (_description, resetAction) => {
+  app.dispatch(resetAction);
+  app.dispatch(selectNotice(app.getState()).undoAction);
+
+  expect(selectCurrentSector(app.getState()).entries).toMatchObject([CHECK]);
+  expect(selectPreviousSector(app.getState())).toBeNull();
+});
+
+test('an update asks before it clears the logged procedure of the previous sector', () => {
+  app.dispatch(startNextSector());
+  const qrhPackage = { ...selectActivePackage(app.getState()), checksum: 'other' };
+
+  const risks = selectInstallRisks(app.getState(), { qrhPackage, aircraft: [] }, Date.now());
+
+  expect(risks).toContainEqual({ code: 'clearsSectorLog' });
+});
