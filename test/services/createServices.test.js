@@ -23,3 +23,16 @@ test('loads the crypto library at its first use', () => {
 
   expect(createServices().crypto.createUuid()).toBe('uuid-1');
 });
+
+test('loads Firebase for a signed-in device only after the first screen', async () => {
+  const { airlineServer } = createServices();
+  airlineServer.restoreSession({ firebaseConfig: {}, userId: 'pilot' });
+  const request = Promise.allSettled([airlineServer.getIdToken()]);
+
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(mockLoadLibrary).not.toHaveBeenCalled();
+
+  await jest.advanceTimersByTimeAsync(1000);
+  await request;
+  expect(mockLoadLibrary).toHaveBeenCalledWith('firebase/app');
+});
