@@ -6,7 +6,7 @@ import { InputError } from './readInputFile.js';
 
 const COLUMNS = [
   ...PROCEDURE_COLUMNS,
-  ...['number', 'note', 'extra', 'ignore'].map((key) => ({ key, title: key })),
+  ...['aircraft', 'number', 'note', 'extra', 'ignore'].map((key) => ({ key, title: key })),
 ];
 const NAME_LIST = COLUMNS.map(({ title }) => title.toLowerCase().replace(' ', '-')).join(', ');
 

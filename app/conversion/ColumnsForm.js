@@ -17,6 +17,7 @@ const USUAL_OPTIONS = [
   { value: 'response', label: 'Response' },
   { value: 'title', label: 'Checklist title' },
   { value: 'category', label: 'Category' },
+  { value: 'aircraft', label: 'Aircraft type' },
   { value: 'role', label: 'Role' },
   { value: 'number', label: 'Step number' },
   { value: 'note', label: 'Note' },

@@ -1,6 +1,6 @@
 // The words and answers for the flags of a converted line. The scripts import this file in plain Node.
 const MAKE_STEP = { resolution: 'step', label: 'Make a step', bulkLabel: 'Make all steps' };
-const MAKE_TITLE = { resolution: 'title', label: 'Split off', bulkLabel: 'Split all off' };
+const MAKE_TITLE = { resolution: 'title', label: 'Make a title', bulkLabel: 'Make all titles' };
 const MAKE_HEADING = { resolution: 'heading', label: 'Not a title', bulkLabel: 'None is a title' };
 const LEAVE_OUT = { resolution: 'omit', label: 'Leave out', bulkLabel: 'Leave all out' };
 const KEEP = { resolution: 'keep', label: 'Keep', bulkLabel: 'Keep all' };
@@ -24,7 +24,7 @@ export const FLAGS = {
     KEEP_TEXT,
   ),
   possibleStep: defineFlag('May be a step: kept as text', MAKE_STEP, KEEP_TEXT),
-  missingResponse: defineFlag('No response: kept as text', MAKE_STEP, KEEP_TEXT),
+  missingResponse: defineFlag('No response: kept as text', MAKE_STEP, MAKE_TITLE, KEEP_TEXT),
   missingChallenge: defineFlag('A response alone: kept as text', MAKE_STEP, KEEP_TEXT),
   severalLines: defineFlag('Several lines in both cells: kept as text', MAKE_STEP, KEEP_TEXT),
   unknownType: defineFlag('Unknown type of line: kept as text', MAKE_STEP, KEEP_TEXT),

@@ -20,13 +20,8 @@ const DEFAULT_SHEET_NAME_PATTERN = /^(sheet|tabelle|feuil|hoja|foglio|blad|ли�
 
 const isSpacing = (row) => row.type === 'text' && !row.flags[0] && !row.link && !getFullText(row);
 
-/** Infers only what the file does not state in a Type or Title column. */
-function inferStructure(rows) {
-  const hasColumn = (key) => rows.some(({ columnIndexes }) => columnIndexes?.[key] !== undefined);
-  const lines = hasColumn('type') ? rows : joinCalloutLabels(keepContentsAsText(rows));
-  const titledLines = hasColumn('title') ? lines : applyOutline(lines);
-  return hasColumn('type') && hasColumn('tab') ? titledLines : titledLines.map(flagScopeHeading);
-}
+const inferStructure = (rows) =>
+  applyOutline(joinCalloutLabels(keepContentsAsText(rows))).map(flagScopeHeading);
 
 const finishRows = (rows, fallbackTitle) =>
   completeTitles(

@@ -2,7 +2,7 @@
 // A row's `headingStyle` is { outlineLevel }, { isBanner }, { box } for a filled or merged cell,
 // { fontSize } for bold text, or { isPlain }.
 import { getMatchingFraction, groupItems, sortUniqueNumbers } from '../lists.js';
-import { addFlag, findNamedTab, getFullText } from '../rows.js';
+import { addFlag, findNamedTab, getFullText, isStated, joinCategories } from '../rows.js';
 import { canBeTitle, countWords } from './vocabulary.js';
 
 // A lower rank is further out.
@@ -10,14 +10,14 @@ const RANKS = { outline: 0, banner: 10, openingBox: 20, bold: 1000, innerBox: 10
 const MAX_PLAIN_TITLE_WORD_COUNT = 6;
 const MIN_UNIQUE_TITLE_FRACTION = 0.7;
 const MAX_CHECKLIST_STEP_COUNT = 100;
-const CATEGORY_SEPARATOR = ' · ';
 
 const isStep = (row) => row?.type === 'step';
 
-const isPlainTitle = ({ type, text, role, followsGap }, nextRow) =>
+const isPlainTitle = ({ type, text, role, followsGap, isExtraCell }, nextRow) =>
   type === 'text' &&
   isStep(nextRow) &&
   !role &&
+  !isExtraCell &&
   (followsGap || text === text.toUpperCase()) &&
   !text.endsWith('.') &&
   countWords(text) <= MAX_PLAIN_TITLE_WORD_COUNT;
@@ -47,7 +47,11 @@ function listHeadings(rows) {
   const headings = [];
   rows.forEach((row, index) => {
     const { headingStyle, text } = row;
-    if ((headingStyle || isPlainTitle(row, rows[index + 1])) && canBeTitle(text)) {
+    if (
+      (headingStyle || isPlainTitle(row, rows[index + 1])) &&
+      canBeTitle(text) &&
+      !isStated(row, 'title')
+    ) {
       const rank = headingStyle ? getRank(headingStyle, openingBoxes) : RANKS.plain;
       headings.push({ row, rank, stepCount: 0 });
     } else if (isStep(row) && headings.length > 0) {
@@ -140,6 +144,6 @@ export function applyOutline(rows) {
       if (ranksByRow.get(rows[index + 1]) > rank && row.flags.length === 0) return [];
     }
     const isCertain = rank <= RANKS.openingBox || (rank < RANKS.plain && !hasStyledHeadings);
-    return createTitleRow(row, categories.map(getFullText).join(CATEGORY_SEPARATOR), isCertain);
+    return createTitleRow(row, joinCategories(categories.map(getFullText)), isCertain);
   });
 }

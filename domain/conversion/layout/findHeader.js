@@ -1,4 +1,4 @@
-import { getMatchingFraction, sortUniqueNumbers } from '../lists.js';
+import { getMatchingFraction, groupItems, sortUniqueNumbers } from '../lists.js';
 import {
   createKeywordLookup,
   findRowType,
@@ -7,10 +7,10 @@ import {
   PROCEDURE_COLUMNS,
   REVIEW_COLUMNS,
 } from '../workbook/columns.js';
-import { findCalloutType, isItemNumber } from './vocabulary.js';
+import { findCalloutType, isItemNumber, isResponse } from './vocabulary.js';
 
 const SEARCHED_ROW_COUNT = 30;
-const SAMPLE_ROW_COUNT = 200;
+const SAMPLE_CELL_COUNT = 200;
 const MAX_TAB_ID_LENGTH = 5;
 const FIRST_CHOICE_KEYS = ['title', 'text'];
 
@@ -20,6 +20,7 @@ const NAMED_COLUMNS = [
   { key: 'text', title: 'Description', aliases: ['Action'] },
   ...PROCEDURE_COLUMNS.filter(({ key }) => !FIRST_CHOICE_KEYS.includes(key)),
   { key: 'note', title: 'Note', aliases: ['Notes', 'Remark', 'Remarks', 'Comment', 'Comments'] },
+  { key: 'aircraft', title: 'Aircraft', aliases: ['Aircraft type', 'Model', 'Type'] },
   { key: 'number', title: 'No', aliases: ['Nr', 'Number', 'Step', 'Item', '#'] },
 ].map(({ key, title, aliases = [] }) => ({
   key,
@@ -41,14 +42,26 @@ const VALUE_TESTS = {
 
 const countChanges = (texts) => texts.filter((text, index) => text !== texts[index - 1]).length;
 
-/** `columns` holds `{ name, texts }`. Returns a Map from each key to its column. */
+/** Whether `texts` name one aircraft type for each line, and the types follow one another. */
+const dividesList = (texts, textColumn) =>
+  texts.length >= textColumn?.texts.length &&
+  countChanges(texts) > 1 &&
+  countChanges(texts) === new Set(texts).size;
+
+/** `columns` holds `{ name, texts, sampleTexts }`. Returns a Map from each key to its column. */
 function assignKeys(columns) {
   const columnsByKey = new Map();
   // In our own format, which has a Tab column, a value that does not fit is a defect instead.
-  const fitsKey = (key, { texts }) => {
-    if (key === 'text') return getMatchingFraction(texts, isItemNumber) < 0.8;
+  const fitsKey = (key, { texts, sampleTexts }) => {
+    if (key === 'text') return getMatchingFraction(sampleTexts, isItemNumber) < 0.8;
+    if (key === 'aircraft')
+      return !columnsByKey.has('tab') && dividesList(texts, columnsByKey.get('text'));
     const isTrusted = !VALUE_TESTS[key] || (key !== 'number' && columnsByKey.has('tab'));
-    return isTrusted || texts.length === 0 || getMatchingFraction(texts, VALUE_TESTS[key]) >= 0.5;
+    return (
+      isTrusted ||
+      sampleTexts.length === 0 ||
+      getMatchingFraction(sampleTexts, VALUE_TESTS[key]) >= 0.5
+    );
   };
 
   for (const { key, names } of NAMED_COLUMNS) {
@@ -70,40 +83,61 @@ function assignKeys(columns) {
   return columnsByKey;
 }
 
+/** Whether each of `texts` names a column. "Crew, Check" is a step all the same. */
+export const areColumnNames = (texts) => listKnownNames(texts).length === texts.length;
+
+const listKnownNames = (texts) =>
+  texts
+    .map(normalizeKeyword)
+    .filter(
+      (name, index) => KNOWN_NAMES.has(name) && (index < texts.length - 1 || !isResponse(name)),
+    );
+
 function readHeader(rows, headerIndex) {
   const cells = rows[headerIndex];
-  const names = cells.map(({ text }) => normalizeKeyword(text));
-  const knownNames = names.filter((name) => KNOWN_NAMES.has(name));
+  const knownNames = listKnownNames(cells.map(({ text }) => text));
   // Repeated names head side-by-side checklists, which are split first.
   if (knownNames.length < 2 || new Set(knownNames).size < knownNames.length) return null;
 
-  const sampleRows = rows.slice(headerIndex + 1, headerIndex + SAMPLE_ROW_COUNT);
-  const sampleCells = sampleRows.filter((row) => row.length > 1).flat();
-  const columns = cells.map(({ columnIndex }, index) => ({
-    columnIndex,
-    name: names[index],
-    texts: sampleCells.filter((cell) => cell.columnIndex === columnIndex).map(({ text }) => text),
-  }));
+  const bodyRows = rows.slice(headerIndex + 1);
+  const cellsByColumn = groupItems(bodyRows.flat(), ({ columnIndex }) => columnIndex);
+  const loneCells = new Set(bodyRows.filter((row) => row.length === 1).flat());
+  const columns = cells.map(({ text, columnIndex }) => {
+    const columnCells = cellsByColumn.get(columnIndex) ?? [];
+    const sampleCells = columnCells
+      .slice(0, SAMPLE_CELL_COUNT)
+      .filter((cell) => !loneCells.has(cell));
+    const [texts, sampleTexts] = [columnCells, sampleCells].map((list) =>
+      list.map((cell) => cell.text),
+    );
+    return { columnIndex, name: normalizeKeyword(text), texts, sampleTexts };
+  });
   const keysByColumnIndex = new Map(
     [...assignKeys(columns)].map(([key, column]) => [column?.columnIndex, key]),
   );
   for (const { text, columnIndex } of cells) {
-    if (findReviewColumn(text)) keysByColumnIndex.set(columnIndex, 'ignore');
+    if (findReviewColumn(text) && knownNames.includes('tab'))
+      keysByColumnIndex.set(columnIndex, 'ignore');
   }
 
-  const columnIndexes = sortUniqueNumbers(
-    rows.slice(headerIndex).flatMap((row) => row.map((cell) => cell.columnIndex)),
-  );
+  const columnIndexes = sortUniqueNumbers([
+    ...cells.map((cell) => cell.columnIndex),
+    ...cellsByColumn.keys(),
+  ]);
   const keys = columnIndexes.map((columnIndex) => keysByColumnIndex.get(columnIndex) ?? 'extra');
-  const isHeader = keys.includes('text') || knownNames.length > 2;
-  return isHeader ? { headerCells: cells, columnIndexes, keys } : null;
+  return { headerCells: cells, columnIndexes, keys };
 }
 
-/** Returns `{ headerCells, columnIndexes, keys }` when a row names the columns, or else null. */
+/**
+ * Returns `{ headerCells, columnIndexes, keys }` when a row names the columns of a checklist, or else
+ * null. A record of revisions, with Section and Description, has no such row.
+ */
 export function findHeader(rows) {
   for (let index = 0; index < Math.min(rows.length, SEARCHED_ROW_COUNT); index += 1) {
     const header = readHeader(rows, index);
-    if (header) return header;
+    const isWordTable = Boolean(rows[index][0].parts);
+    const requiredKeys = isWordTable ? ['response'] : ['text', 'response'];
+    if (header?.keys.some((key) => requiredKeys.includes(key))) return header;
   }
   return null;
 }

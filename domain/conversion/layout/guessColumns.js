@@ -33,7 +33,7 @@ function decideMainKeys(kinds, isPairDoubtful) {
 function suggestMainKeys(columns) {
   const lineCount = Math.max(...columns.map(({ cells }) => cells.length));
   const changesOften = ({ cells }) =>
-    cells.filter(({ text }, index) => text !== cells[index - 1]?.text).length > lineCount / 2;
+    cells.filter(({ text }, index) => text !== cells[index - 1]?.text).length > lineCount * 0.8;
   const textIndex = Math.max(columns.findIndex(changesOften), 0);
   const filledColumns = columns
     .slice(textIndex + 1)

@@ -1,6 +1,7 @@
 import { MAX_LEVEL } from '../limits.js';
 import { createRow, joinCellTexts } from '../rows.js';
 import { learnEmphasis } from './cellEmphasis.js';
+import { areColumnNames } from './findHeader.js';
 import { readAttachedParts, readListLine } from './readListLine.js';
 import { createTitleReader } from './readTitleCells.js';
 
@@ -23,12 +24,15 @@ function fillMergedCells(rows) {
 
 function createLines(rows, { keysByColumn, headerCells }) {
   const headerRowIndex = headerCells[0]?.rowIndex ?? -1;
+  const [firstColumnIndex] = keysByColumn.keys();
   const isHeader = (cells) =>
     cells.length === headerCells.length &&
     cells.every(({ text }, index) => text === headerCells[index].text);
 
   return fillMergedCells(rows).flatMap((cells, index) => {
-    if (isHeader(cells)) return [];
+    const namesColumns =
+      index === 0 && cells.length > 1 && areColumnNames(cells.map(({ text }) => text));
+    if (isHeader(cells) || namesColumns) return [];
     const [{ rowIndex, columnIndex, columnSpan }] = cells;
     const followsGap = rows[index - 1]?.[0].rowIndex !== rowIndex - 1;
     const line = { cells, rowIndex, followsGap, extraCells: [] };
@@ -39,6 +43,8 @@ function createLines(rows, { keysByColumn, headerCells }) {
       (isAboveHeader ||
         (LONE_TEXT_KEYS.includes(firstKey) && (firstKey !== 'ignore' || columnSpan > 1)));
 
+    // A line to the left of every column stands apart as an empty row would make it.
+    if (isLoneText && columnIndex < firstColumnIndex) line.followsGap = true;
     if (isLoneText) return { ...line, text: cells[0], isAboveHeader };
     if (isAboveHeader) return { ...line, isAboveHeader };
     for (const cell of cells) {
@@ -72,7 +78,13 @@ function createExtraReader(lines, { keysByColumn, headerCells }) {
       : [{ code: 'extraColumn', detail: name }];
     settledColumns.add(columnIndex);
     const fullText = name ? `${name}: ${text}` : text;
-    return createRow({ text: fullText, source: text, location, flags: [...flags, ...columnFlags] });
+    return createRow({
+      text: fullText,
+      source: text,
+      isExtraCell: true,
+      location,
+      flags: [...flags, ...columnFlags],
+    });
   }
 
   return ({ cells, extraCells }) => ({

@@ -1,7 +1,8 @@
 import { createRow } from '../rows.js';
 import { splitLine } from './splitLine.js';
-import { isProse, isResponse } from './vocabulary.js';
+import { isProse, isWholeResponse } from './vocabulary.js';
 
+const MAX_BOXED_TITLE_LENGTH = 160;
 const CONCEALMENT_CODES = ['hiddenText', 'struckText', 'cellError'];
 
 /** A line with such a flag may not be what the crew is meant to do, so it is never a step. */
@@ -30,20 +31,20 @@ function readLine(line, paragraph, headingStyle) {
       ...rowFields,
     });
 
-  if (headingStyle?.outlineLevel !== undefined && !/\.{3}|\. \.|…|\t/.test(line)) {
+  // "ENGINE FIRE - IN FLIGHT" is a title, whereas a bold "Thrust - IDLE" is a step.
+  const { response } = fields;
+  const isDashed = response && /[-–—]$/.test(line.slice(0, -response.length).trimEnd());
+  const isClearStep = response && (!isDashed || isWholeResponse(response));
+  if (headingStyle?.outlineLevel !== undefined && !isClearStep) {
     return createLineRow({ type: 'heading', headingStyle });
   }
-  // "ENGINE FIRE - IN FLIGHT" is a title, whereas a bold "Thrust - IDLE" is a step.
-  const isDashedHeading =
-    headingStyle &&
-    fields.response &&
-    !isResponse(fields.response) &&
-    /\s[-–—]\s+$/.test(line.slice(0, -fields.response.length));
-  if (isDashedHeading) return createLineRow({ type: 'heading', headingStyle }, 'titleOrStep');
+  if (headingStyle && response && !isClearStep) {
+    return createLineRow({ type: 'heading', headingStyle }, 'titleOrStep');
+  }
   if (fields.type || flagCode) return createLineRow(fields, flagCode);
 
   const isBullet = listLevel !== undefined;
-  if (headingStyle && !isProse(line)) {
+  if (headingStyle && !isProse(line, headingStyle.box && MAX_BOXED_TITLE_LENGTH)) {
     return createLineRow({ type: 'heading', headingStyle: isBullet ? null : headingStyle });
   }
   return createLineRow(isBullet ? { type: 'listItem', level: listLevel } : {});

@@ -1,7 +1,7 @@
-import { createRow } from '../rows.js';
+import { createRow, joinCategories } from '../rows.js';
 import { findTab } from '../workbook/columns.js';
 
-const GROUP_KEYS = ['tab', 'category'];
+const GROUP_KEYS = ['tab', 'aircraft', 'category'];
 
 const getValue = (line, key) =>
   key === 'tab' && line.tab
@@ -13,7 +13,7 @@ const getValue = (line, key) =>
  * title row when the line's Tab, Category or Title starts a document, and otherwise null.
  */
 export function createTitleReader() {
-  const values = { tab: '', category: '', title: '' };
+  const values = { tab: '', aircraft: '', category: '', title: '' };
   // An empty cell repeats the one above, except in a column that spells out its repeats.
   const spelledOutKeys = new Set();
 
@@ -29,8 +29,9 @@ export function createTitleReader() {
       values[key] = getValue(line, key) ?? (spelledOutKeys.has(key) ? '' : values[key]);
     }
     values.title = line.title?.text ?? values.title;
-    const { tab, category, title: text } = values;
-    const { location, flags } = line.title ?? line.category ?? line.tab;
+    const { tab, title: text } = values;
+    const category = joinCategories([values.aircraft, values.category]);
+    const { location, flags } = line.title ?? line.category ?? line.aircraft ?? line.tab;
     const msns = isTitleOnly ? line.msns?.text : undefined;
     return createRow({ type: 'title', text, tab, category, msns, location, flags });
   };

@@ -1,7 +1,7 @@
 // Rules that need a row's neighbours.
 import { MAX_LEVEL } from '../limits.js';
 import { getMatchingFraction } from '../lists.js';
-import { addFlag, createRow, getDocumentTab, groupDocuments } from '../rows.js';
+import { addFlag, createRow, getDocumentTab, groupDocuments, isStated } from '../rows.js';
 import { canBeTitle, findCalloutType, isCondition, isMemoryHeading } from './vocabulary.js';
 
 const PAGE_NUMBER_PATTERN = /^\d{1,4}([.-]\d{1,3})*$/;
@@ -12,7 +12,8 @@ const UNTITLED_TEXT = 'Introduction';
 function listPageNumberRuns(rows) {
   const runs = [];
   rows.forEach((row, index) => {
-    if (row.type !== 'step' || !PAGE_NUMBER_PATTERN.test(row.response)) return;
+    if (row.type !== 'step' || isStated(row, 'type') || !PAGE_NUMBER_PATTERN.test(row.response))
+      return;
     if (runs.at(-1)?.entries.at(-1) === rows[index - 1] && index > 0) runs.at(-1).entries.push(row);
     else runs.push({ precedingText: rows[index - 1]?.text ?? '', entries: [row] });
   });
@@ -40,7 +41,8 @@ export function keepContentsAsText(rows) {
 
 /** Joins a line that only says "CAUTION" with the paragraph below it. */
 export function joinCalloutLabels(rows) {
-  const isParagraph = (row) => ['text', 'heading'].includes(row?.type) && !row.isOmitted;
+  const isParagraph = (row) =>
+    ['text', 'heading'].includes(row?.type) && !row.isOmitted && !isStated(row, 'type');
   const joinedRows = [];
   for (const row of rows) {
     const labelRow = joinedRows.at(-1);
@@ -61,7 +63,8 @@ export function joinCalloutLabels(rows) {
 /** No file says where a condition or the memory items end, so only the user makes them. */
 export function flagScopeHeading(row) {
   const { type, text } = row;
-  if (!['heading', 'text', 'listItem'].includes(type)) return row;
+  const isOwnFormat = isStated(row, 'tab') && isStated(row, 'type');
+  if (isOwnFormat || !['heading', 'text', 'listItem'].includes(type)) return row;
   const isOpenCondition =
     isCondition(text) && (type === 'heading' || !/[.!)]$|, [^,:]+$/.test(text));
   if (!isOpenCondition && !isMemoryHeading(text)) return row;
@@ -89,27 +92,28 @@ export const separateProcedures = (allRows) =>
   });
 
 /** A package has no empty document. Bold text can end the checklist above; a true title cannot. */
-function keepEmptyTitle(row, followsTitle) {
+function keepEmptyTitle(row, previousTitleRow) {
   const headingRow = {
     ...row,
     type: 'heading',
     text: row.text || row.category || UNTITLED_CHECKLIST,
   };
-  if (!followsTitle) return headingRow;
+  const startsCategory = (row.category || '') !== (previousTitleRow?.category || '');
+  if (!previousTitleRow && !startsCategory) return headingRow;
   const flaggedRow = addFlag(headingRow, 'emptyTitle');
   const isBoldText = row.headingStyle?.fontSize !== undefined;
-  return isBoldText ? flaggedRow : [{ ...headingRow, type: 'title', flags: [] }, flaggedRow];
+  return isBoldText && !startsCategory ? flaggedRow : [{ ...headingRow, type: 'title', flags: [] }, flaggedRow];
 }
 
 /** Makes every line part of a document, and gives every document a title and a line. */
 export function completeTitles(allRows, fallbackTitle) {
-  let hasTitle = false;
+  let previousTitleRow = null;
   const rows = allRows.flatMap((row, index) => {
     if (row.type !== 'title') return row;
     const isEmpty = (allRows[index + 1]?.type ?? 'title') === 'title';
     // In our own template, an empty procedure is a defect instead.
-    if (isEmpty && row.columnIndexes?.tab === undefined) return keepEmptyTitle(row, hasTitle);
-    hasTitle = true;
+    if (isEmpty && !isStated(row, 'tab')) return keepEmptyTitle(row, previousTitleRow);
+    previousTitleRow = row;
     return row.text ? row : addFlag({ ...row, text: UNTITLED_CHECKLIST }, 'missingTitle');
   });
   if (rows.length === 0 || rows[0].type === 'title') return rows;

@@ -13,6 +13,7 @@ const WEAK_SEPARATOR_PATTERN = /\t|\s{2,}|:\s|\. ?\.|_{3,}(?=\p{L})/gu;
 const CALLOUT_PATTERN = /^(warning|caution|note) *(?:[:!\t\n]| [-–—] )\s*([^]+)/i;
 const LABEL_TAB_PATTERN = /^(\(?\w{1,2}[.)]|\d{1,3}|\W)\t/;
 const CHECKBOX_PATTERN = /^[☐□❑]/;
+const MAX_SPLIT_COUNT = 10;
 const MAX_CHALLENGE_WORD_COUNT = 8;
 
 function listSplitsAt(line, pattern) {
@@ -25,6 +26,7 @@ function listSplitsAt(line, pattern) {
     const text = line.slice(0, startIndex).trim();
     const response = line.slice(isDecimalPoint ? endIndex - 1 : endIndex).trim();
     if (text && response) splits.push({ text, response, separator: separator.trim() });
+    if (splits.length === MAX_SPLIT_COUNT) break;
   }
   return splits;
 }

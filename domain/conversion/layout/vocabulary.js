@@ -20,16 +20,16 @@ export const isMemoryHeading = (text) =>
 
 export const countWords = (text) => text.split(/\s+/).length;
 
-export const isProse = (text) =>
-  text.length > MAX_SHORT_LENGTH || (/[^.][.!]$/.test(text) && countWords(text) > 6);
+export const isProse = (text, maxLength = MAX_SHORT_LENGTH) =>
+  text.length > maxLength || (/[^.][.!]$/.test(text) && countWords(text) > 6);
+
+/** True for "FULL OPEN" and "65 KT", but not for "ON GROUND". */
+export const isWholeResponse = (text) =>
+  /^(\d|as )/i.test(text) ? isResponse(text) : text.split(' ').every(isResponse);
 
 /** Whether `text` could name a checklist, whatever its look. */
 export const canBeTitle = (text) =>
-  /\p{L}/u.test(text) &&
-  !text.startsWith('(') &&
-  !isProse(text) &&
-  !isCondition(text) &&
-  !isMemoryHeading(text);
+  /\p{L}/u.test(text) && !/^\(.*\)$/.test(text) && !isCondition(text) && !isMemoryHeading(text);
 
 /** Returns "warning", "caution" or "note" for a label of that word, or undefined. */
 export const findCalloutType = (label) =>

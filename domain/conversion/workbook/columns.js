@@ -99,7 +99,7 @@ export const PROCEDURE_COLUMNS = [
     width: 26,
   }),
   defineKeyword('role', 'Role', 'Who does the step, such as PF.', {
-    aliases: ['Crew role', 'Crew', 'Who', 'Responsible'],
+    aliases: ['Crew role', 'Crew', 'Pilot', 'Who', 'By', 'Responsible'],
   }),
   defineKeyword('timer', 'Timer', 'A countdown that starts with the step: 30 s or 15 min.', {
     aliases: ['Timer seconds', 'Timer (s)'],

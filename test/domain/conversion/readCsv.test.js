@@ -123,3 +123,20 @@ test('flags a Condition when no Level column gives its extent', async () => {
 
   expect((await summarizeLines(lines))[1]).toBe('heading: On ground [condition]');
 });
+
+test('does not take a step for the header row', async () => {
+  expect(await summarizeLines(['Beacon,ON', 'Crew,Check', 'Trim,SET'])).toContain('Crew = Check');
+});
+
+test('separates the checklists of several aircraft types', async () => {
+  const draft = await readCsvDraft([
+    'Aircraft,Phase,Item,Action',
+    'CX-100,Taxi,Packs,ON',
+    'CX-300,Taxi,Packs,AUTO',
+  ]);
+
+  expect((await convertDraft(draft)).documents.map(({ category }) => category)).toEqual([
+    'CX-100',
+    'CX-300',
+  ]);
+});

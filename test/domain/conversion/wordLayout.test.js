@@ -124,3 +124,21 @@ test('does not pair the lines of two multi-line cells', async () => {
     'text: Pump\nValve\nLight ON\nOFF [severalLines]',
   ]);
 });
+
+test('keeps a record of revisions as a table', async () => {
+  const table = formatTable([
+    ['Section', 'Description', 'Date'],
+    ['Taxi', 'New step', 'May'],
+  ]);
+
+  expect((await summarizeWordLines([table])).at(-1)).toBe('tableRow: Taxi | New step | May');
+});
+
+test.each(['2.\tTAKEOFF', 'FIRE - ON GROUND', '(MEM) Stall', 'Very '.repeat(20) + 'long'])(
+  'starts a checklist at the heading "%s"',
+  async (text) => {
+    expect((await summarizeWordLines(['Brakes...SET', formatHeading(text), 'Fuel...OFF']))[1]).toBe(
+      `title: ${text}`,
+    );
+  },
+);
