@@ -3,7 +3,7 @@
 // { fontSize } for bold text, or { isPlain }.
 import { getMatchingFraction, groupItems, sortUniqueNumbers } from '../lists.js';
 import { addFlag, findNamedTab, getFullText, isStated, joinCategories } from '../rows.js';
-import { canBeTitle, countWords } from './vocabulary.js';
+import { canBeTitle, continuesTitle, countWords } from './vocabulary.js';
 
 // A lower rank is further out.
 const RANKS = { outline: 0, banner: 10, openingBox: 20, bold: 1000, innerBox: 1001, plain: 1002 };
@@ -134,6 +134,7 @@ export function applyOutline(rows) {
   const ranksByRow = new Map(outline.map(({ row, rank }) => [row, rank]));
   const hasStyledHeadings = getOutermostRank(headings) < RANKS.banner;
   let categories = [];
+  let titleRow = null;
 
   return rows.flatMap((row, index) => {
     const rank = ranksByRow.get(row);
@@ -143,7 +144,13 @@ export function applyOutline(rows) {
       // A category with lines of its own is their title as well.
       if (ranksByRow.get(rows[index + 1]) > rank && row.flags.length === 0) return [];
     }
+    const category = joinCategories(categories.map(getFullText));
+    // A new page repeats the banner or the title of the procedure that continues on it.
+    const isRepeat = rank < titleRank || (titleRow && continuesTitle(row.text, titleRow.text));
+    if (isRepeat && category === titleRow?.category) return row;
+
     const isCertain = rank <= RANKS.openingBox || (rank < RANKS.plain && !hasStyledHeadings);
-    return createTitleRow(row, joinCategories(categories.map(getFullText)), isCertain);
+    titleRow = createTitleRow(row, category, isCertain);
+    return titleRow;
   });
 }

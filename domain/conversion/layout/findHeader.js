@@ -54,8 +54,9 @@ function assignKeys(columns) {
   // In our own format, which has a Tab column, a value that does not fit is a defect instead.
   const fitsKey = (key, { texts, sampleTexts }) => {
     if (key === 'text') return getMatchingFraction(sampleTexts, isItemNumber) < 0.8;
-    if (key === 'aircraft')
+    if (key === 'aircraft') {
       return !columnsByKey.has('tab') && dividesList(texts, columnsByKey.get('text'));
+    }
     const isTrusted = !VALUE_TESTS[key] || (key !== 'number' && columnsByKey.has('tab'));
     return (
       isTrusted ||
@@ -116,8 +117,9 @@ function readHeader(rows, headerIndex) {
     [...assignKeys(columns)].map(([key, column]) => [column?.columnIndex, key]),
   );
   for (const { text, columnIndex } of cells) {
-    if (findReviewColumn(text) && knownNames.includes('tab'))
+    if (findReviewColumn(text) && knownNames.includes('tab')) {
       keysByColumnIndex.set(columnIndex, 'ignore');
+    }
   }
 
   const columnIndexes = sortUniqueNumbers([

@@ -6,14 +6,17 @@ import { canBeTitle, findCalloutType, isCondition, isMemoryHeading } from './voc
 
 const PAGE_NUMBER_PATTERN = /^\d{1,4}([.-]\d{1,3})*$/;
 const CONTENTS_PATTERN = /^(table of )?(contents?|index)\W*$/i;
+// A whole sentence, or "if installed" under a step, governs no later line.
+const CLOSED_CONDITION_PATTERN = /[.!)]$|, [^,:]+$|^[a-z][^:]*$/;
 const UNTITLED_CHECKLIST = 'Checklist';
 const UNTITLED_TEXT = 'Introduction';
 
 function listPageNumberRuns(rows) {
   const runs = [];
   rows.forEach((row, index) => {
-    if (row.type !== 'step' || isStated(row, 'type') || !PAGE_NUMBER_PATTERN.test(row.response))
+    if (row.type !== 'step' || isStated(row, 'type') || !PAGE_NUMBER_PATTERN.test(row.response)) {
       return;
+    }
     if (runs.at(-1)?.entries.at(-1) === rows[index - 1] && index > 0) runs.at(-1).entries.push(row);
     else runs.push({ precedingText: rows[index - 1]?.text ?? '', entries: [row] });
   });
@@ -66,7 +69,7 @@ export function flagScopeHeading(row) {
   const isOwnFormat = isStated(row, 'tab') && isStated(row, 'type');
   if (isOwnFormat || !['heading', 'text', 'listItem'].includes(type)) return row;
   const isOpenCondition =
-    isCondition(text) && (type === 'heading' || !/[.!)]$|, [^,:]+$/.test(text));
+    isCondition(text) && (type === 'heading' || !CLOSED_CONDITION_PATTERN.test(text));
   if (!isOpenCondition && !isMemoryHeading(text)) return row;
   const flags = row.flags.filter(({ code }) => code !== 'missingResponse');
   return addFlag({ ...row, flags }, isOpenCondition ? 'condition' : 'memoryItems');
@@ -102,7 +105,9 @@ function keepEmptyTitle(row, previousTitleRow) {
   if (!previousTitleRow && !startsCategory) return headingRow;
   const flaggedRow = addFlag(headingRow, 'emptyTitle');
   const isBoldText = row.headingStyle?.fontSize !== undefined;
-  return isBoldText && !startsCategory ? flaggedRow : [{ ...headingRow, type: 'title', flags: [] }, flaggedRow];
+  return isBoldText && !startsCategory
+    ? flaggedRow
+    : [{ ...headingRow, type: 'title', flags: [] }, flaggedRow];
 }
 
 /** Makes every line part of a document, and gives every document a title and a line. */

@@ -1,4 +1,6 @@
 // Words that checklists share. They are evidence of a layout, and never change a line's text.
+import { normalizeKeyword } from '../workbook/columns.js';
+
 const ROLE =
   '(?:PF|PM|PNF|CAPT|CPT|CA|CDR|CMD|PIC|SIC|F/?O|F/?E|CM ?[1-3]|P[12]|[LR](?:HS|SP)|BOTH|ALL|CAPTAIN|COPILOT|PILOT)';
 const ROLES = `${ROLE}(?: ?[-/,&+] ?${ROLE}){0,2}`;
@@ -7,6 +9,7 @@ const ROLE_PATTERN = new RegExp(`^[([]?(?:${ROLES}|[BCFLR])[)\\]]?$`, 'i');
 const ROLE_PREFIX_PATTERN = new RegExp(`^(?:(${ROLES})\\s*[|:\\t]|[([](${ROLES})[)\\]])\\s*`, 'i');
 const RESPONSE_PATTERN =
   /^(_{2}|[+-]?\d(?!\d*[.)]\s)|(on|off|set|check(ed)?|verif(y|ied)|confirm(ed)?|completed?|closed?|open|auto|norm(al)?|(dis)?arm(ed)?|up|down|idle|full|push|pull|press|(un)?lock(ed)?|secured?|test(ed)?|removed?|retract(ed)?|as (req|rq|des|nee)\w*)\b)/i;
+const CONTINUATION_PATTERN = /\bcont(inued|['’]?d)?\b|…|\.{3}|\(\d+ ?(\/|of) ?\d+\)/i;
 const MAX_SHORT_LENGTH = 80;
 
 export const isRole = (text) => ROLE_PATTERN.test(text);
@@ -29,7 +32,17 @@ export const isWholeResponse = (text) =>
 
 /** Whether `text` could name a checklist, whatever its look. */
 export const canBeTitle = (text) =>
-  /\p{L}/u.test(text) && !/^\(.*\)$/.test(text) && !isCondition(text) && !isMemoryHeading(text);
+  /\p{L}/u.test(text) &&
+  !/^\(.*\)$/.test(text) &&
+  !/^\W{0,4}(continued|end of (procedure|checklist))/i.test(text) &&
+  !isCondition(text) &&
+  !isMemoryHeading(text);
+
+/** Whether `text` is `title` with a mark such as "(continued)". */
+export function continuesTitle(text, title) {
+  const getName = (anyText) => normalizeKeyword(anyText.replace(CONTINUATION_PATTERN, ''));
+  return CONTINUATION_PATTERN.test(text) && getName(text) === getName(title);
+}
 
 /** Returns "warning", "caution" or "note" for a label of that word, or undefined. */
 export const findCalloutType = (label) =>

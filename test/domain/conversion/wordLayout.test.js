@@ -142,3 +142,12 @@ test.each(['2.\tTAKEOFF', 'FIRE - ON GROUND', '(MEM) Stall', 'Very '.repeat(20) 
     );
   },
 );
+
+test.each(['TAXI (continued)', "Taxi (Cont'd)", 'Taxi…'])(
+  'continues a checklist at "%s"',
+  async (text) => {
+    const lines = await summarizeWordLines(['Brakes...SET', formatHeading(text), 'Lights...ON']);
+
+    expect(lines).toEqual(['Brakes = SET', `heading: ${text}`, 'Lights = ON']);
+  },
+);
