@@ -135,6 +135,7 @@ export const PROCEDURES_SHEET = { name: 'Procedures', columns: PROCEDURE_COLUMNS
 export const RECORD_SHEETS = {
   handbook: {
     name: 'Handbook',
+    maxRecordCount: 1,
     columns: [
       defineKeyword('aircraftType', 'Aircraft type', 'A device holds one handbook of each type.'),
       defineKeyword('qrhVersion', 'QRH version', 'The revision, as you write it.'),
@@ -144,6 +145,7 @@ export const RECORD_SHEETS = {
   },
   fleet: {
     name: 'Fleet',
+    requiredKeys: ['msn'],
     columns: [
       defineKeyword('msn', 'MSN', 'One row for each aircraft.'),
       defineKeyword('registration', 'Registration', 'Optional.'),
@@ -152,6 +154,7 @@ export const RECORD_SHEETS = {
   },
   trim: {
     name: 'Trim',
+    requiredKeys: ['cgPercent', 'thsDeg'],
     columns: [
       defineKeyword('variant', 'Variant', 'Empty serves every aircraft without its own table.'),
       defineKeyword('cgPercent', 'CG %', 'Optional sheet. Two or more rows for each variant.'),
@@ -160,6 +163,7 @@ export const RECORD_SHEETS = {
   },
   tabs: {
     name: 'Tabs',
+    requiredKeys: ['id', 'title'],
     columns: [
       defineKeyword(
         'id',
@@ -173,6 +177,7 @@ export const RECORD_SHEETS = {
 
 export const GUIDE_SHEET = {
   name: 'Guide',
+  requiredKeys: ['subject', 'title', 'help'],
   columns: [
     { key: 'subject', title: 'Where', width: 18 },
     { key: 'title', title: 'Name', width: 18 },

@@ -21,11 +21,14 @@ export const createEmptyRecord = ({ name, columns }) => ({
  * Returns a record for each row of `grid`, with a field for each column of the sheet's definition,
  * or null when `grid` lacks that sheet's name or header.
  */
-export function readRecordSheet(grid, { name, columns }) {
+export function readRecordSheet(grid, { name, columns, requiredKeys, maxRecordCount }) {
   if (normalizeKeyword(grid.name) !== normalizeKeyword(name)) return null;
   const findKey = createKeywordLookup(columns);
-  const headerIndex = grid.rows.findIndex((cells) => cells.some(({ text }) => findKey(text)));
-  if (headerIndex === -1) return null;
+  const headerIndex = grid.rows.findIndex((cells) => {
+    const keys = cells.map(({ text }) => findKey(text));
+    return requiredKeys ? requiredKeys.every((key) => keys.includes(key)) : keys.every(Boolean);
+  });
+  if (headerIndex === -1 || grid.rows.length - headerIndex - 1 > maxRecordCount) return null;
 
   const columnIndexes = Object.fromEntries(
     grid.rows[headerIndex]

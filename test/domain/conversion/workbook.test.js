@@ -136,3 +136,11 @@ test('lists the defects of every sheet together', async () => {
     'Trim, cell B3: THS "2 DN" is not a number such as 2 or -1.5',
   ]);
 });
+
+test.each(['Guide', 'Handbook', 'Trim'])('reads a checklist on a sheet named %s', async (name) => {
+  const rows = ['Name', 'Operator', 'CG'].map((challenge) => [challenge, 'CHECKED']);
+
+  const { documents } = await convertDraft(await readExcelDraft({ name, rows }));
+
+  expect(documents[0].blocks).toHaveLength(3);
+});
