@@ -4,7 +4,7 @@ import {
   findTypoMatches,
   indexHeadings,
 } from './searchHeadings.js';
-import { parseQuery } from './searchQuery.js';
+import { listTextTerms, parseQuery } from './searchQuery.js';
 import { normalizeText } from './searchText.js';
 
 export { createSearchBody, createSearchEntry } from './searchEntries.js';
@@ -62,8 +62,7 @@ function mergeResults(...resultLists) {
  */
 export function searchDocuments({ headingIndex, searchEntries }, query) {
   const spellings = parseQuery(query);
-  // The separate terms "take" and "off" are also substrings of "takeoff".
-  const terms = spellings.at(-1);
+  const terms = listTextTerms(query);
   if (terms.length === 0) return [];
 
   const headingResults = mergeResults(

@@ -1,5 +1,5 @@
 import { listOwnLines } from './documentContent.js';
-import { parseQuery } from './searchQuery.js';
+import { listTextTerms } from './searchQuery.js';
 import { normalizeText } from './searchText.js';
 
 const MAX_EXCERPT_LENGTH = 160;
@@ -7,13 +7,6 @@ const EXCERPT_LEAD_LENGTH = 40;
 // Punctuation that can stand inside a word or a figure.
 const JOINERS = "-/.,'’‐";
 const DIGIT_SEPARATOR_PATTERN = /(?<=\d)[.,](?=\d)/g;
-
-/** Returns the terms to look for in a text. Filler words count only when there is nothing else. */
-function listKeyTerms(query) {
-  const terms = parseQuery(query).at(-1);
-  const keyTerms = terms.filter(({ isFiller }) => !isFiller);
-  return keyTerms.length > 0 ? keyTerms : terms;
-}
 
 /** Scores each contained term by its length, with a bonus at a word start and for the phrase. */
 function scoreLine(line, terms, phrase) {
@@ -31,7 +24,7 @@ function scoreLine(line, terms, phrase) {
 
 /** Returns `{ line, blockIndex }` of the first line in the flat `blocks` that best matches, or null. */
 export function findBestMatch(blocks, query) {
-  const terms = listKeyTerms(query);
+  const terms = listTextTerms(query);
   if (terms.length === 0) return null;
   const phrase = normalizeText(query);
   let bestMatch = null;
@@ -86,7 +79,7 @@ export function splitByMatches(text, query) {
   const characters = text.match(/[^][\u0300-\u036f]*/g) ?? [];
   const { foldedText, characterIndexes } = foldCharacters(characters);
   const isMatchByIndex = Array(characters.length).fill(false);
-  for (const term of listKeyTerms(query.replace(DIGIT_SEPARATOR_PATTERN, ''))) {
+  for (const term of listTextTerms(query.replace(DIGIT_SEPARATOR_PATTERN, ''))) {
     for (const { 0: occurrence, index } of findOccurrences(foldedText, term)) {
       const lastIndex = characterIndexes[index + occurrence.length - 1];
       isMatchByIndex.fill(true, characterIndexes[index], lastIndex + 1);

@@ -2,7 +2,7 @@
 // Each search returns results of the form that searchDocuments does, in which an id can repeat.
 import SearchableMap from 'minisearch/SearchableMap';
 import { expandWords } from './abbreviations.js';
-import { createTerm, listSpellings } from './searchQuery.js';
+import { createTerm, listKeyTerms, listSpellings } from './searchQuery.js';
 import { splitTerms } from './searchText.js';
 
 const MATCH_TYPE_RANKS = { title: 0, ecam: 1, category: 2 };
@@ -71,11 +71,9 @@ function findMatches({ headings }, terms) {
   return terms.reduce(filterByTerm, headings).map((heading) => createMatch(heading, terms));
 }
 
-const removeFillers = (terms) => terms.filter(({ isFiller }) => !isFiller);
-
 /** Returns the headings that have every term, then those that lack only filler words. */
 export function findCompleteMatches(headingIndex, terms) {
-  const keyTerms = removeFillers(terms);
+  const keyTerms = listKeyTerms(terms);
   const termLists = keyTerms.length < terms.length ? [terms, keyTerms] : [terms];
   return termLists.flatMap((termList) => sortResults(findMatches(headingIndex, termList)));
 }
@@ -85,7 +83,7 @@ export function findCompleteMatches(headingIndex, terms) {
  * `wholeTitle` ("left engine fire"), or `severalWords` of the heading, or a `singleWord`.
  */
 export function findPartialMatches(headingIndex, terms) {
-  const keyTerms = removeFillers(terms);
+  const keyTerms = listKeyTerms(terms);
   // A number is never spare: ENG 3 FIRE is not ENG 1 FIRE.
   const spareTerms = keyTerms.filter(({ text }) => !NUMBER_PATTERN.test(text));
   const matches = spareTerms.flatMap((spareTerm) =>
@@ -122,17 +120,18 @@ function listCorrections(term, vocabulary) {
 
 /** Returns the matches when each of `terms` may have one typing error. */
 export function findTypoMatches({ headings, vocabulary }, terms) {
-  let candidates = [{ headings, terms: [] }];
-  for (const term of removeFillers(terms)) {
-    const corrections = listCorrections(term, vocabulary);
-    candidates = candidates
-      .flatMap((candidate) =>
-        corrections.map((correction) => ({
-          headings: filterByTerm(candidate.headings, correction),
-          terms: [...candidate.terms, correction],
-        })),
-      )
-      .filter((candidate) => candidate.headings.length > 0);
-  }
-  return sortResults(candidates.flatMap((candidate) => findMatches(candidate, candidate.terms)));
+  const termChoices = listKeyTerms(terms).map((term) => listCorrections(term, vocabulary));
+  if (termChoices.some((choices) => choices.length === 0)) return [];
+  const findTerm = ({ text }, choices) => choices.find(({ wordStart }) => text.includes(wordStart));
+  const filterByChoices = (candidates, choices) => [
+    ...new Set(choices.flatMap((choice) => filterByTerm(candidates, choice))),
+  ];
+  return sortResults(
+    termChoices.reduce(filterByChoices, headings).map((heading) =>
+      createMatch(
+        heading,
+        termChoices.map((choices) => findTerm(heading, choices)),
+      ),
+    ),
+  );
 }

@@ -37,8 +37,16 @@ export const createTerm = (text) => ({
   equivalents: THOUSANDS_PATTERN.test(text)
     ? [text.replace(THOUSANDS_PATTERN, '$1 $2')]
     : listEquivalents(text),
-  isFiller: FILLER_WORDS.has(text),
 });
 
 /** Returns the spellings of `query`, each a list of terms. */
 export const parseQuery = (query) => listSpellings(query).map((texts) => texts.map(createTerm));
+
+/** Returns `terms` without filler words, unless there is nothing else. */
+export function listKeyTerms(terms) {
+  const keyTerms = terms.filter(({ text }) => !FILLER_WORDS.has(text));
+  return keyTerms.length > 0 ? keyTerms : terms;
+}
+
+/** Returns the terms to find in a text. "take" and "off" are also substrings of "takeoff". */
+export const listTextTerms = (query) => listKeyTerms(parseQuery(query).at(-1));

@@ -74,6 +74,10 @@ test('names the spare word that a heading lacks', () => {
   ]);
 });
 
+test('ignores a filler word beside a word of the text', () => {
+  expect(listTitles('extinguisher checklist')).toEqual(['Cabin fire in flight']);
+});
+
 test('corrects a typo beside a filler word', () => {
   expect(listTitles('engne fire checklist')).toEqual(['ENGINE FIRE']);
 });
