@@ -51,11 +51,12 @@ async function readDocuments(archive, manifest, { onDocument, onImage }) {
     return { fileName, width, height };
   }
 
-  for (const documentEntry of manifest.documentEntries) {
+  // A function of its own, so that one document is released before the next is parsed.
+  async function readDocument(documentEntry) {
     const { bytes, root } = await readXmlFile(archive, documentEntry, 'document');
     if (!root) {
       if (bytes) unreadableIds.add(findDocumentId(bytes));
-      continue;
+      return;
     }
     const { document, links, deferrals, imageReferences } = parseDocument(root, context);
     for (const { block, entry } of imageReferences) {
@@ -67,18 +68,16 @@ async function readDocuments(archive, manifest, { onDocument, onImage }) {
     if (isValid()) await onDocument(document);
 
     const { id, tab, emergencyType, applicableMsns } = document;
-    const path = documentEntry.name;
+    const outline = { id, tab, emergencyType, applicableMsns, links, deferrals };
+    // Copied, because a substring can keep the text of its whole file in memory.
     outlines.push({
-      path,
+      path: documentEntry.name,
       line: root.line,
-      id,
-      tab,
-      emergencyType,
-      applicableMsns,
-      links,
-      deferrals,
+      ...JSON.parse(JSON.stringify(outline)),
     });
   }
+
+  for (const entry of manifest.documentEntries) await readDocument(entry);
   checkReferences({ outlines, unreadableIds, aircraft: manifest.aircraft }, archive.defects);
   return outlines;
 }

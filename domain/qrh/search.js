@@ -9,7 +9,8 @@ import { normalizeText } from './searchText.js';
 
 export { createSearchBody, createSearchEntry } from './searchEntries.js';
 
-const MIN_PHRASE_LENGTH = 3;
+// One or two letters start a word in nearly every text, and the next keystroke replaces the results.
+const UNFINISHED_PHRASE_PATTERN = /^[a-z]{1,2}$| [a-z]$/;
 
 export const createSearchIndex = (searchEntries) => ({
   headingIndex: indexHeadings(searchEntries),
@@ -36,8 +37,7 @@ function filterByTerm(searchEntries, { text, equivalents }) {
 function findBodyMatches(searchEntries, terms, phrase, excludedIds) {
   const wholePhrase = [];
   const separateWords = [];
-  // One or two letters start a word in nearly every text.
-  const isPhraseRanked = phrase.length >= MIN_PHRASE_LENGTH;
+  const isPhraseRanked = !UNFINISHED_PHRASE_PATTERN.test(phrase);
   // The longest term tends to leave the fewest texts to scan for the others.
   const sortedTerms = [...terms].sort((first, second) => second.text.length - first.text.length);
   sortedTerms.reduce(filterByTerm, searchEntries).forEach(({ id, body }) => {

@@ -74,8 +74,10 @@ function findMatches({ headings }, terms) {
 /** Returns the headings that have every term, then those that lack only filler words. */
 export function findCompleteMatches(headingIndex, terms) {
   const keyTerms = listKeyTerms(terms);
-  const termLists = keyTerms.length < terms.length ? [terms, keyTerms] : [terms];
-  return termLists.flatMap((termList) => sortResults(findMatches(headingIndex, termList)));
+  const matches = findMatches(headingIndex, keyTerms);
+  if (keyTerms.length === terms.length) return sortResults(matches);
+  const headings = matches.map(({ heading }) => heading);
+  return [...sortResults(findMatches({ headings }, terms)), ...sortResults(matches)];
 }
 
 /**

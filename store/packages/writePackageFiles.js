@@ -37,7 +37,8 @@ export async function writePackageFiles({ fileStorage, crypto }, packageId, zipB
     const fileName = `${summaries.length}.json`;
     const contentHash = computeContentHash(crypto, document, imageHashes);
     const summary = { ...metadata, fileName, contentHash };
-    summaries.push(summary);
+    // Copied, because a substring can keep the text of its whole file in memory.
+    summaries.push(JSON.parse(JSON.stringify(summary)));
     await fileStorage.writeFile(getDocumentPath(packageId, fileName), JSON.stringify(document));
     await searchWriter.addEntry(createSearchEntry(document));
     if (isEmergency(summary)) await emergencyWriter.addEntry(summary);

@@ -67,7 +67,8 @@ export function parseInline(element, context) {
   const fragments = [];
   appendChildren(fragments, element, null, context);
   removeTrailingSpace(fragments);
-  return fragments.length > 1 ? mergeEqualStyles(fragments) : fragments;
+  // The copy drops the spare capacity of a grown array, which adds up over the cells of a table.
+  return fragments.length > 1 ? mergeEqualStyles(fragments) : fragments.slice();
 }
 
 export function parseRequiredInline(element, context) {

@@ -33,6 +33,23 @@ export function createLineCounter(xml) {
   };
 }
 
+const keepLineBreaks = (text) => text.replace(/[^\n]+/g, ' ');
+
+/**
+ * Returns a function that gives the line of each start tag of the well-formed `xml` in turn. The
+ * parser's own `captureMetaData` adds an object to every node, and is slower.
+ */
+export function createElementLocator(xml) {
+  const tagsAndText = xml.replace(OPAQUE_MARKUP_PATTERN, keepLineBreaks);
+  const getLine = createLineCounter(tagsAndText);
+  let index = -1;
+  return function getNextElementLine() {
+    do index = tagsAndText.indexOf('<', index + 1);
+    while (tagsAndText[index + 1] === '/');
+    return getLine(index);
+  };
+}
+
 /**
  * Reports a DOCTYPE, and what the validator accepts but the parser drops or leaves undecoded:
  * unknown references, and tags of the form `</name/>`. Returns whether `xml` can still be parsed.
@@ -59,5 +76,5 @@ export function checkMarkup(xml, reportFileDefect) {
  */
 export const removeProcessingInstructions = (xml) =>
   xml.replace(OPAQUE_MARKUP_PATTERN, (markup) =>
-    markup.startsWith('<?') ? `<!--${markup.replace(/[^\n]+/g, ' ')}-->` : markup,
+    markup.startsWith('<?') ? `<!--${keepLineBreaks(markup)}-->` : markup,
   );

@@ -1,7 +1,12 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { FailureError } from '../../failure.js';
 import { MAX_NESTING_DEPTH } from '../limits.js';
-import { checkMarkup, createLineCounter, removeProcessingInstructions } from './markup.js';
+import {
+  checkMarkup,
+  createElementLocator,
+  createLineCounter,
+  removeProcessingInstructions,
+} from './markup.js';
 
 // The defaults regroup siblings, convert "1.10" to 1.1, drop spaces around inline elements and
 // leave character references undecoded.
@@ -17,10 +22,9 @@ export const XML_PARSER_OPTIONS = {
 
 const TEXT_KEY = '#text';
 const ATTRIBUTES_KEY = ':@';
-const POSITION_KEY = XMLParser.getMetaDataSymbol();
 const NO_ATTRIBUTES = {};
 
-const parser = new XMLParser({ ...XML_PARSER_OPTIONS, captureMetaData: true });
+const parser = new XMLParser(XML_PARSER_OPTIONS);
 
 function decodeUtf8(bytes) {
   try {
@@ -60,15 +64,17 @@ function parseNodes(xml) {
 }
 
 function parseRoot(xml, reportFileDefect) {
-  const getLine = createLineCounter(xml);
+  const getNextElementLine = createElementLocator(xml);
 
   function convertNode(node, depth) {
-    const line = getLine(node[POSITION_KEY].startIndex);
+    const line = getNextElementLine();
     if (depth > MAX_NESTING_DEPTH) {
       throw new FailureError('nestedTooDeep', { limit: MAX_NESTING_DEPTH, line });
     }
     const [name] = Object.keys(node);
     const children = node[name].map((child) => child[TEXT_KEY] ?? convertNode(child, depth + 1));
+    // The parser's nodes take more memory than anything else in an import.
+    node[name] = null;
     const attributes = node[ATTRIBUTES_KEY] ?? NO_ATTRIBUTES;
     return { name, attributes, children, line, reportFileDefect };
   }
