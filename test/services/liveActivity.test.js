@@ -1,16 +1,13 @@
 import { requireNativeModule, requireOptionalNativeModule } from 'expo';
-import * as Widgets from 'expo-widgets';
 import { Platform } from 'react-native';
+import { HOUR_MS } from '../../domain/time/units.js';
 import { createLiveActivity } from '../../services/liveActivity/createLiveActivity.js';
 import { createFakeLogger } from '../fakes/logger.js';
+import { createNativeWidgets } from '../support/nativeWidgets.js';
 
 jest.mock('expo', () => ({
   requireNativeModule: jest.fn(),
   requireOptionalNativeModule: jest.fn(),
-}));
-jest.mock('expo-widgets', () => ({
-  after: (date) => ({ after: date }),
-  createLiveActivity: jest.fn(),
 }));
 jest.mock('@expo/ui/swift-ui', () => ({}));
 jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
@@ -23,81 +20,115 @@ const CONTENT = {
   endAt: END_AT,
   staleText: 'Passed',
 };
+const FIRST_CONTENT = { ...CONTENT, endAt: END_AT - 3 * HOUR_MS, dismissAt: END_AT };
 const FINAL_CONTENT = { ...CONTENT, dismissAt: END_AT };
 
 describe('iOS', () => {
-  let instances;
+  // expo-widgets keeps the native module that it has loaded first.
+  const widgets = createNativeWidgets();
   let liveActivity;
 
-  const createFactory = (name) => ({
-    getInstances: () =>
-      instances.filter((instance) => instance.name === name && !instance.dismissal),
-    start(props, _url, staleDate) {
-      const instance = { name, props, staleDate, dismissal: null };
-      instance.update = async (nextProps) => Object.assign(instance, { props: nextProps });
-      instance.end = async (dismissal) => Object.assign(instance, { dismissal });
-      instances.push(instance);
-      return instance;
-    },
-  });
+  function launchApp() {
+    liveActivity = createLiveActivity(createFakeLogger());
+  }
+
+  function showRest(content, hoursBeforeEnd) {
+    jest.setSystemTime(END_AT - hoursBeforeEnd * HOUR_MS);
+    return liveActivity.show('crewRest', content);
+  }
 
   beforeEach(() => {
-    instances = [];
+    Object.assign(widgets, { activities: [], canStart: true });
     jest.replaceProperty(Platform, 'OS', 'ios');
-    Widgets.createLiveActivity.mockImplementation(createFactory);
-    liveActivity = createLiveActivity(createFakeLogger());
+    requireNativeModule.mockReturnValue(widgets);
+    launchApp();
   });
 
   test('starts an activity that becomes stale at endAt and has no timed dismissal', async () => {
     await liveActivity.show('holdover', CONTENT);
-    expect(instances).toMatchObject([
-      { props: { text: 'One\nTwo', endAt: END_AT }, staleDate: new Date(END_AT), dismissal: null },
+    expect(widgets.activities).toMatchObject([
+      { props: { text: 'One\nTwo', endAt: END_AT }, staleAt: END_AT, dismissAt: null },
     ]);
   });
 
-  test('updates the activity of an earlier launch', async () => {
-    await liveActivity.show('crewRest', CONTENT);
-    await createLiveActivity(createFakeLogger()).show('crewRest', { ...CONTENT, title: 'Other' });
-    expect(instances).toMatchObject([{ props: { title: 'Other' } }]);
+  test('updates an activity that lasts until its dismissal', async () => {
+    await showRest(FIRST_CONTENT, 7);
+    await showRest({ ...FIRST_CONTENT, title: 'Other' }, 5);
+    expect(widgets.activities).toMatchObject([
+      { startedAt: END_AT - 7 * HOUR_MS, props: { title: 'Other' } },
+    ]);
   });
 
-  test('ends only the given kind', async () => {
-    liveActivity.show('crewRest', CONTENT);
-    liveActivity.show('holdover', CONTENT);
-    await liveActivity.end('crewRest');
-    expect(instances).toMatchObject([{ dismissal: 'immediate' }, { dismissal: null }]);
+  test('renews an activity whose 8 hours would end before its dismissal', async () => {
+    await showRest(FIRST_CONTENT, 11);
+    await showRest(FIRST_CONTENT, 5);
+    expect(widgets.activities).toMatchObject([{ startedAt: END_AT - 5 * HOUR_MS }]);
   });
 
-  test('sets one timed dismissal for the last countdown, also across launches', async () => {
-    await liveActivity.show('crewRest', CONTENT);
-    await liveActivity.show('crewRest', FINAL_CONTENT);
-    await liveActivity.show('crewRest', FINAL_CONTENT);
-    await createLiveActivity(createFakeLogger()).show('crewRest', FINAL_CONTENT);
-    expect(instances).toMatchObject([{ dismissal: { after: new Date(END_AT) } }]);
+  test('keeps the activity up to date when its renewal is refused', async () => {
+    await showRest(FIRST_CONTENT, 11);
+    widgets.canStart = false;
+    await showRest({ ...FIRST_CONTENT, title: 'Other' }, 5);
+    expect(widgets.activities).toMatchObject([{ props: { title: 'Other' } }]);
+  });
+
+  test('renews the activity of an earlier launch, whose age is unknown', async () => {
+    await showRest(FIRST_CONTENT, 7);
+    launchApp();
+    await showRest(FIRST_CONTENT, 5);
+    expect(widgets.activities).toMatchObject([{ startedAt: END_AT - 5 * HOUR_MS }]);
+  });
+
+  test('replaces an activity that iOS has ended with the last countdown', async () => {
+    await showRest(FIRST_CONTENT, 11);
+    await showRest(FINAL_CONTENT, 2);
+    expect(widgets.activities).toMatchObject([{ props: { endAt: END_AT }, dismissAt: END_AT }]);
+  });
+
+  test.each([
+    ['an earlier', FIRST_CONTENT],
+    ['the last', FINAL_CONTENT],
+  ])('shows the last countdown after the user has dismissed %s one', async (_name, content) => {
+    await showRest(content, 4);
+    widgets.activities = [];
+    await showRest(FINAL_CONTENT, 2);
+    expect(widgets.activities).toMatchObject([{ dismissAt: END_AT }]);
+  });
+
+  test('shows the last countdown as the first call of a launch', async () => {
+    await showRest(FINAL_CONTENT, 2);
+    expect(widgets.activities).toMatchObject([{ dismissAt: END_AT }]);
+  });
+
+  test('keeps an unchanged last countdown', async () => {
+    await showRest(FINAL_CONTENT, 2);
+    await showRest(FINAL_CONTENT, 1);
+    expect(widgets.activities).toMatchObject([{ startedAt: END_AT - 2 * HOUR_MS }]);
   });
 
   test('replaces the last countdown when its content changes', async () => {
-    await liveActivity.show('crewRest', CONTENT);
-    await liveActivity.show('crewRest', FINAL_CONTENT);
-    await liveActivity.show('crewRest', { ...FINAL_CONTENT, title: 'Other' });
-    expect(instances).toMatchObject([{ dismissal: 'immediate' }, { props: { title: 'Other' } }]);
+    await showRest(FINAL_CONTENT, 2);
+    await showRest({ ...FINAL_CONTENT, title: 'Other' }, 1);
+    expect(widgets.activities).toMatchObject([{ props: { title: 'Other' } }]);
+  });
+
+  test('ends only the given kind', async () => {
+    showRest(FINAL_CONTENT, 2);
+    liveActivity.show('holdover', CONTENT);
+    await liveActivity.end('crewRest');
+    expect(widgets.activities).toMatchObject([{ name: 'Holdover' }]);
   });
 
   test('resolves to false when a native module is missing', async () => {
     requireNativeModule.mockImplementationOnce((name) => {
       throw new Error(`Cannot find native module '${name}'`);
     });
-    expect(await liveActivity.show('crewRest', CONTENT)).toBe(false);
+    expect(await showRest(CONTENT, 1)).toBe(false);
   });
 
-  test('resolves to false when live activities are disabled', async () => {
-    Widgets.createLiveActivity.mockReturnValue({
-      getInstances: () => [],
-      start() {
-        throw new Error('Live Activities are not supported');
-      },
-    });
-    expect(await createLiveActivity(createFakeLogger()).show('crewRest', CONTENT)).toBe(false);
+  test('resolves to false when the last countdown cannot be started', async () => {
+    widgets.canStart = false;
+    expect(await showRest(FINAL_CONTENT, 1)).toBe(false);
   });
 });
 
