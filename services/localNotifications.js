@@ -1,11 +1,13 @@
+import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 const ALERT_CHANNEL_ID = 'alerts';
 const ALARM_SOUND = 'rest_alarm.wav';
-// A notification sounds once, so an alarm is a series. iOS keeps 64 pending notifications, which
-// holds three rest alarms, the test alarm and the alerts.
+// A notification sounds once, so an alarm is a series.
 const ALARM_REPEAT_COUNT = 12;
+// iOS silently discards notifications above 64. Alarms leave 4 of them to the alerts.
+const MAX_PENDING_COUNT = 60;
 const ALARM_REPEAT_INTERVAL_MS = 15_000;
 
 async function getForegroundBehavior({ request }) {
@@ -47,6 +49,14 @@ async function cancelNotifications(id) {
   );
 }
 
+async function assertAlarmFits(id) {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  const pendingCount = requests.filter(({ content }) => content.data.id !== id).length;
+  if (pendingCount + ALARM_REPEAT_COUNT > MAX_PENDING_COUNT) {
+    throw new RangeError(`Alarm ${id} does not fit beside ${pendingCount} pending notifications`);
+  }
+}
+
 async function scheduleNotifications(
   id,
   firesAt,
@@ -58,6 +68,7 @@ async function scheduleNotifications(
   const data = { id, at: firesAt, isHiddenInForeground };
   const content = { title, body, data, ...(await getSoundOptions(kind)) };
   const notificationCount = kind === 'alarm' ? ALARM_REPEAT_COUNT : 1;
+  if (kind === 'alarm') await assertAlarmFits(id);
 
   for (let index = 0; index < notificationCount; index += 1) {
     const trigger = {
@@ -102,6 +113,7 @@ async function getCapabilities() {
 
 /** Alerts on every device, and alarms on iOS before 26. */
 export function createLocalNotifications() {
+  const mutex = new Mutex();
   Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
   // Opening one notification of an alarm stops the rest of its series.
   Notifications.addNotificationResponseReceivedListener(async ({ notification }) => {
@@ -113,7 +125,8 @@ export function createLocalNotifications() {
   });
 
   return {
-    schedule: scheduleNotifications,
+    schedule: (id, firesAt, content) =>
+      mutex.runExclusive(() => scheduleNotifications(id, firesAt, content)),
     cancel: cancelNotifications,
     listScheduled,
     requestPermission,

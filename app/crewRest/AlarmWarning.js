@@ -16,7 +16,9 @@ const WARNINGS = {
   failed: {
     tone: 'warning',
     title: 'Alarm not set',
-    message: 'This device did not accept the alarm. Try again, or use its clock app.',
+    message:
+      'This device did not accept the alarm. Turn off alarms on later days and try again, or use its clock app.',
+    canRetry: true,
   },
   muted: {
     tone: 'warning',
@@ -32,18 +34,25 @@ const WARNINGS = {
     message: 'Turn silent mode off and the ringer up before you rest.',
   },
   laterDay: {
-    tone: 'warning',
+    tone: 'caution',
+    icon: 'calendar',
     title: 'Rings in more than 24 hours',
-    message: 'If you rest sooner, correct the day of your report and split the cruise again.',
+    message: 'If you rest sooner, correct the day of your report. The alarm follows it.',
   },
   past: { tone: 'neutral', message: 'The alarm time has passed.' },
 };
 
-/** `warning` is from getAlarmState or findAlarmWarning. */
-export function AlarmWarning({ warning }) {
+/** `warning` is from getAlarmState or findAlarmWarning. `onChange` repeats or cancels a refused request. */
+export function AlarmWarning({ warning, onChange }) {
   const { notificationGateway } = useServices();
-  const { settingsPage, ...bannerProps } = WARNINGS[warning];
-  const openSettings = () => notificationGateway.openSettings(settingsPage);
-  const actions = settingsPage && [{ label: 'Open settings', onPress: openSettings }];
-  return <Banner actions={actions} {...bannerProps} />;
+  const { settingsPage, canRetry, ...bannerProps } = WARNINGS[warning];
+  const actions = [
+    settingsPage && {
+      label: 'Open settings',
+      onPress: () => notificationGateway.openSettings(settingsPage),
+    },
+    onChange && canRetry && { label: 'Try again', onPress: () => onChange(true) },
+    onChange && { label: 'Cancel alarm', onPress: () => onChange(false) },
+  ];
+  return <Banner actions={actions.filter(Boolean)} {...bannerProps} />;
 }

@@ -1,70 +1,57 @@
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
-import { Prompt } from '../../components/Prompt.js';
 import { Screen } from '../../components/Screen.js';
-import { TwoColumnBody } from '../../components/ScreenBody.js';
 import { StatusView } from '../../components/StatusView.js';
-import { findCrewId, REST_CREWS } from '../../domain/crewRest/restCrews.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { SPACING } from '../../constants/layout.js';
+import { findCrewId } from '../../domain/crewRest/restCrews.js';
+import { getPlannedCruise } from '../../domain/crewRest/restPattern.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { selectRestPlan } from '../../store/crewRest/crewRestSelectors.js';
-import { replaceRestPeriods } from '../../store/crewRest/crewRestThunks.js';
+import { saveSplit } from '../../store/crewRest/crewRestThunks.js';
+import { formatRoute, formatSectorName, joinTexts } from '../ftl/dutyText.js';
 import { ShareButton } from '../share/ShareButton.js';
-import { CruiseTimerCard } from './CruiseTimerCard.js';
-import { NextRotationCard } from './NextRotationCard.js';
-import { RestPeriodList } from './RestPeriodList.js';
-import { RestPlanBanner } from './RestPlanBanner.js';
+import { OtherRestBanner } from './OtherRestBanner.js';
+import { PatternSheet } from './PatternSheet.js';
+import { RestPeriodSheet } from './RestPeriodSheet.js';
+import { RestPlanBody } from './RestPlanBody.js';
+import { CREW_LABELS } from './restTexts.js';
 import { SplitCruiseSheet } from './SplitCruiseSheet.js';
 
-function formatSubtitle({ periods, duty, sector }) {
-  const parts = [
-    sector && `Sector ${duty.sectors.indexOf(sector) + 1}`,
-    REST_CREWS[findCrewId(periods)]?.label,
+const formatSubtitle = ({ periods, duty, sector }) =>
+  joinTexts([
+    sector ? formatSectorName(sector, duty) : duty && formatRoute(duty.sectors),
+    CREW_LABELS[findCrewId(periods)],
     'All times UTC',
-  ];
-  return parts.filter(Boolean).join(' · ');
-}
+  ]);
 
 export function CrewRestScreen() {
   const dispatch = useDispatch();
-  const isTablet = useIsTablet();
   const plan = useSelector(selectRestPlan);
   const splitSheet = useSheet();
-  const clearPrompt = useSheet();
-  const { periods } = plan;
-  const hasPeriods = periods.length > 0;
+  const periodSheet = useSheet();
+  const patternSheet = useSheet();
+  const hasPeriods = plan.periods.length > 0;
 
-  const planActions = hasPeriods && (
-    <>
-      <IconButton icon="create-outline" label="Split again" onPress={splitSheet.open} />
-      <IconButton icon="trash-outline" label="Clear crew rest" onPress={clearPrompt.open} />
-    </>
-  );
   const actions = (
     <>
-      {planActions}
+      {hasPeriods && (
+        <IconButton icon="create-outline" label="Split again" onPress={splitSheet.open} />
+      )}
       <ShareButton kind="duty" />
     </>
   );
 
   return (
     <Screen title="Crew rest" subtitle={formatSubtitle(plan)} actions={actions}>
+      <OtherRestBanner plan={plan} style={styles.banner} />
       {hasPeriods ? (
-        <TwoColumnBody
-          primary={
-            <>
-              <NextRotationCard periods={periods} />
-              <RestPlanBanner plan={plan} onSplitAgain={splitSheet.open} />
-              {isTablet && <CruiseTimerCard />}
-            </>
-          }
-          secondary={
-            <>
-              <RestPeriodList plan={plan} />
-              {!isTablet && <CruiseTimerCard />}
-            </>
-          }
+        <RestPlanBody
+          plan={plan}
+          onSplitAgain={splitSheet.open}
+          onEditPeriod={periodSheet.open}
+          onEditPattern={patternSheet.open}
         />
       ) : (
         <StatusView
@@ -76,20 +63,27 @@ export function CrewRestScreen() {
         </StatusView>
       )}
       {splitSheet.isOpen && <SplitCruiseSheet plan={plan} onClose={splitSheet.close} />}
-      {clearPrompt.isOpen && (
-        <Prompt
-          title="Clear crew rest?"
-          message="This removes every period, cancels the alarms and stops the cruise timer."
-          actions={[
-            {
-              label: 'Clear',
-              variant: 'destructive',
-              onPress: () => dispatch(replaceRestPeriods([])),
-            },
-          ]}
-          onClose={clearPrompt.close}
+      {periodSheet.isOpen && (
+        <RestPeriodSheet
+          plan={plan}
+          savedPeriod={plan.periods.find(({ id }) => id === periodSheet.value)}
+          onClose={periodSheet.close}
+        />
+      )}
+      {patternSheet.isOpen && (
+        <PatternSheet
+          crewId={findCrewId(plan.periods)}
+          cruise={getPlannedCruise(plan)}
+          previousPeriods={plan.periods}
+          initialPattern={plan.pattern}
+          onSubmit={(split) => dispatch(saveSplit({ ...plan, ...split }))}
+          onClose={patternSheet.close}
         />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+});

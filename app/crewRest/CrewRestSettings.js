@@ -8,8 +8,7 @@ import {
 } from '../../domain/crewRest/restNotifications.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { cancelTestAlarm, scheduleTestAlarm } from '../../store/crewRest/alarmThunks.js';
-import { selectRestAlertMinutes } from '../../store/crewRest/crewRestSelectors.js';
-import { restAlertChanged } from '../../store/crewRest/crewRestSlice.js';
+import { restAlertChanged, selectRestAlertMinutes } from '../../store/crewRest/crewRestSlice.js';
 import { TestAlarmSheet } from './TestAlarmSheet.js';
 
 export function CrewRestSettings() {

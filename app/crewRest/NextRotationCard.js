@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
+import { LargeFigure } from '../../components/LargeFigure.js';
 import { StatusPill } from '../../components/StatusPill.js';
 import { SPACING } from '../../constants/layout.js';
 import {
@@ -9,48 +10,67 @@ import {
   listRotationTimes,
 } from '../../domain/crewRest/rotations.js';
 import { formatClockTime, formatWeekday } from '../../domain/time/formatTime.js';
-import { MINUTE_MS } from '../../domain/time/units.js';
+import { MINUTE_MS, MINUTES_PER_DAY } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useLastPassedInstant } from '../../hooks/useLastPassedInstant.js';
-import { RestTimeline } from './RestTimeline.js';
+import { formatDay } from '../ftl/dutyText.js';
+import { describeRotation } from './restTexts.js';
 
-function CountdownPill({ at }) {
-  const minutes = Math.ceil((at - useCurrentTime(MINUTE_MS)) / MINUTE_MS);
+function formatCountdown(rotationAt, now) {
+  const minutes = Math.max(0, Math.ceil((rotationAt - now) / MINUTE_MS));
+  if (minutes >= MINUTES_PER_DAY) return `on ${formatDay(rotationAt)}`;
   // "in 1:42" beside a clock time would read as another clock time.
   const hoursText = minutes >= 60 ? `${Math.floor(minutes / 60)} h ` : '';
-  return <StatusPill tone="primary" label={`in ${hoursText}${Math.max(0, minutes) % 60} min`} />;
+  return `in ${hoursText}${minutes % 60} min`;
 }
 
-export function NextRotationCard({ periods }) {
+function CountdownPill({ rotationAt }) {
+  const now = useCurrentTime(MINUTE_MS);
+  return <StatusPill tone="primary" icon="time" label={formatCountdown(rotationAt, now)} />;
+}
+
+/** `aside` stands beside the rotation, and `children` below it. */
+export function NextRotationCard({ periods, aside, children }) {
   const now = useLastPassedInstant(listRotationTimes(periods));
   const rotation = findNextRotation(periods, now);
-  const shownAt = rotation?.at ?? getRestWindow(periods).endAt;
+  const shownAt = rotation?.rotationAt ?? getRestWindow(periods).endAt;
+  const sentences = rotation ? describeRotation(rotation) : ['All rest periods are over.'];
 
   return (
-    <Card>
-      <View>
+    <Card style={aside && styles.wideCard}>
+      <View style={aside && styles.rotation}>
         <View style={styles.header}>
           <AppText variant="label">{rotation ? 'Next rotation' : 'Rest ended'}</AppText>
           {rotation ? (
-            <CountdownPill at={rotation.at} />
+            <CountdownPill rotationAt={rotation.rotationAt} />
           ) : (
             <StatusPill tone="success" icon="checkmark-circle" label="Complete" />
           )}
         </View>
         <View style={styles.time}>
-          <AppText variant="result">{formatClockTime(shownAt)}</AppText>
+          <LargeFigure>{formatClockTime(shownAt)}</LargeFigure>
           <AppText variant="caption" color="textSecondary">
             {`${formatWeekday(shownAt)}, UTC`}
           </AppText>
         </View>
-        <AppText>{rotation?.description ?? 'All rest periods are over'}</AppText>
+        <View style={styles.sentences}>
+          {sentences.map((sentence) => (
+            <AppText key={sentence} style={styles.sentence}>
+              {sentence}
+            </AppText>
+          ))}
+        </View>
       </View>
-      <RestTimeline periods={periods} now={now} />
+      {aside && <View style={styles.aside}>{aside}</View>}
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  wideCard: { flexDirection: 'row', gap: SPACING.xl },
+  rotation: { flex: 8 },
+  aside: { flex: 5, justifyContent: 'space-between', gap: SPACING.sm },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -58,5 +78,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.xs,
   },
+  sentences: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  sentence: { maxWidth: '100%' },
   time: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
 });

@@ -1,19 +1,20 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { getAlarmState } from '../../domain/crewRest/alarmState.js';
-import { findPeriodViolation } from '../../domain/crewRest/plannedRest.js';
+import { findPeriodFailure } from '../../domain/crewRest/plannedRest.js';
 import { getAlarmAt } from '../../domain/crewRest/restNotifications.js';
+import { MAX_PERIOD_COUNT } from '../../domain/crewRest/restPlanSchema.js';
 import { listRotationTimes } from '../../domain/crewRest/rotations.js';
 import { DAY_MS } from '../../domain/time/units.js';
 import { useLastPassedInstant } from '../../hooks/useLastPassedInstant.js';
-import { useSheet } from '../../hooks/useSheet.js';
 import { selectAlarmStatus } from '../../store/crewRest/alarmStatusSlice.js';
 import { toggleRestAlarm } from '../../store/crewRest/alarmThunks.js';
-import { selectRestAlertMinutes } from '../../store/crewRest/crewRestSelectors.js';
+import { selectRestAlertMinutes } from '../../store/crewRest/crewRestSlice.js';
 import { RestPeriodRow } from './RestPeriodRow.js';
-import { RestPeriodSheet } from './RestPeriodSheet.js';
 
-export function RestPeriodList({ plan }) {
+/** `onEditPeriod` receives the id of a period, or null for a new one. */
+export function RestPeriodList({ plan, onEditPeriod }) {
   const { periods } = plan;
   const dispatch = useDispatch();
   const restAlertMinutes = useSelector(selectRestAlertMinutes);
@@ -22,28 +23,31 @@ export function RestPeriodList({ plan }) {
     (period) => getAlarmAt(period, restAlertMinutes) - DAY_MS,
   );
   const now = useLastPassedInstant([...listRotationTimes(periods), ...laterDayWarningEndTimes]);
-  const periodSheet = useSheet();
-  const editedPeriod = periods.find(({ id }) => id === periodSheet.value);
   const alertText = restAlertMinutes === 0 ? 'at' : `${restAlertMinutes} min before`;
 
   return (
-    <>
-      <RowGroup label={`Rest periods · alarm ${alertText} the end`}>
-        {periods.map((period) => (
-          <RestPeriodRow
-            key={period.id}
-            period={period}
-            now={now}
-            violation={findPeriodViolation(period, plan)}
-            alarm={getAlarmState(period, { restAlertMinutes, alarmStatus, now })}
-            onPress={() => periodSheet.open(period.id)}
-            onToggleAlarm={(alarmOn) => dispatch(toggleRestAlarm(period.id, alarmOn))}
-          />
-        ))}
-      </RowGroup>
-      {editedPeriod && (
-        <RestPeriodSheet period={editedPeriod} periods={periods} onClose={periodSheet.close} />
+    <RowGroup label={`Rest periods · alarm ${alertText} the end`}>
+      {periods.map((period) => (
+        <RestPeriodRow
+          key={period.id}
+          period={period}
+          now={now}
+          failure={findPeriodFailure(period, plan)}
+          alarm={getAlarmState(period, { restAlertMinutes, alarmStatus, now })}
+          onPress={() => onEditPeriod(period.id)}
+          onToggleAlarm={(alarmOn) => dispatch(toggleRestAlarm(period.id, alarmOn))}
+        />
+      ))}
+      {periods.length < MAX_PERIOD_COUNT && (
+        <ListRow
+          icon="add"
+          title="Add period"
+          titleWeight="medium"
+          titleColor="primary"
+          trailing={null}
+          onPress={() => onEditPeriod(null)}
+        />
       )}
-    </>
+    </RowGroup>
   );
 }

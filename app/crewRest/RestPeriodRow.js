@@ -6,26 +6,20 @@ import { Toggle } from '../../components/Toggle.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeProvider.js';
-import { getDurationMinutes } from '../../domain/crewRest/plannedRest.js';
-import { REST_ROLES } from '../../domain/crewRest/restCrews.js';
-import { formatTimeRange, isPeriodRunning } from '../../domain/crewRest/rotations.js';
+import {
+  formatTimeRange,
+  getDurationMinutes,
+  isPeriodRunning,
+} from '../../domain/crewRest/rotations.js';
 import { formatClockTime, formatDuration } from '../../domain/time/formatTime.js';
+import { useIsPortraitTablet } from '../../hooks/useIsTablet.js';
 import { AlarmWarning } from './AlarmWarning.js';
+import { formatRestFailure } from './restTexts.js';
 
-function describeViolation(violation, role) {
-  const descriptions = {
-    noSector: 'On no operated sector: does not count',
-    beforeReport: 'Before report: does not count',
-    outsideSector: 'Outside the sector: does not count',
-    overlap: 'Overlaps another rest: does not count',
-    tooShort: `Below the ${formatDuration(REST_ROLES[role].minMinutes)} minimum`,
-  };
-  return descriptions[violation];
-}
-
-export function RestPeriodRow({ period, now, violation, alarm, onPress, onToggleAlarm }) {
+export function RestPeriodRow({ period, now, failure, alarm, onPress, onToggleAlarm }) {
   const { colors } = useTheme();
   const isRunning = isPeriodRunning(period, now);
+  const hasRestingPill = useIsPortraitTablet() && isRunning;
   const hasEnded = period.endAt <= now;
   // The toggle of an ended period remains only to stop an alarm that is still ringing.
   const hasAlarmToggle = !hasEnded || alarm.isScheduled;
@@ -41,7 +35,7 @@ export function RestPeriodRow({ period, now, violation, alarm, onPress, onToggle
           style={styles.summary}
         >
           <AppText weight="medium" color={textColor}>
-            {isRunning ? `${period.crewLabel} · resting` : period.crewLabel}
+            {isRunning && !hasRestingPill ? `${period.crewLabel} · resting` : period.crewLabel}
           </AppText>
           <View style={styles.times}>
             <AppText variant="subheading" color={textColor} style={styles.timeRange}>
@@ -54,6 +48,7 @@ export function RestPeriodRow({ period, now, violation, alarm, onPress, onToggle
         </Touchable>
         {hasAlarmToggle && (
           <View style={styles.alarm}>
+            {hasRestingPill && <StatusPill tone="success" icon="bed" label="Resting" />}
             <View style={styles.alarmTime}>
               <Icon
                 name={alarm.isScheduled ? 'alarm' : 'alarm-outline'}
@@ -67,20 +62,26 @@ export function RestPeriodRow({ period, now, violation, alarm, onPress, onToggle
             <Toggle
               label={`Alarm for ${period.crewLabel}`}
               isOn={alarm.isScheduled}
-              onChange={onToggleAlarm}
+              // A refused alarm shows as off, and a press withdraws its request.
+              onChange={() => onToggleAlarm(!period.alarmOn)}
             />
           </View>
         )}
       </View>
-      {violation && (
+      {failure && (
         <StatusPill
           tone="caution"
           icon="alert-circle"
-          label={describeViolation(violation, period.role)}
-          style={styles.violation}
+          label={formatRestFailure(failure)}
+          style={styles.failure}
         />
       )}
-      {alarm.warning && <AlarmWarning warning={alarm.warning} />}
+      {alarm.warning && (
+        <AlarmWarning
+          warning={alarm.warning}
+          onChange={alarm.isScheduled ? undefined : onToggleAlarm}
+        />
+      )}
     </View>
   );
 }
@@ -98,5 +99,5 @@ const styles = StyleSheet.create({
   timeRange: { maxWidth: '100%' },
   alarm: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginLeft: 'auto' },
   alarmTime: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  violation: { alignSelf: 'flex-start' },
+  failure: { alignSelf: 'flex-start' },
 });

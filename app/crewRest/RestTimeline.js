@@ -1,99 +1,124 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { SPACING } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeProvider.js';
+import { getPlannedCruise, listServices } from '../../domain/crewRest/restPattern.js';
 import {
-  getRestWindow,
-  isPeriodRunning,
+  listRestingRoles,
+  listRolePeriods,
   listRotationTimes,
 } from '../../domain/crewRest/rotations.js';
 import { formatClockTime } from '../../domain/time/formatTime.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { LABEL_MAX_SCALE, RestLane } from './RestLane.js';
 
-const LABEL_WIDTH = 80;
-const LABEL_MAX_SCALE = 1.2;
-// Labels that are this fraction of the bar apart do not overlap on a 360 dp screen.
-const MIN_LABEL_DISTANCE = 0.21;
+const COMPACT_LANE_HEIGHT = 18;
+const TIME_LABEL_WIDTH = 50;
 
-const getFraction = (at, { startAt, endAt }) => (at - startAt) / (endAt - startAt);
-const formatPercent = (fraction) => `${fraction * 100}%`;
-
-function listInnerLabelTimes(periods, restWindow) {
-  const minDistanceMs = MIN_LABEL_DISTANCE * (restWindow.endAt - restWindow.startAt);
-  const labelTimes = [];
-  for (const at of listRotationTimes(periods)) {
-    const previousAt = labelTimes.at(-1) ?? restWindow.startAt;
-    if (Math.min(at - previousAt, restWindow.endAt - at) >= minDistanceMs) labelTimes.push(at);
-  }
-  return labelTimes;
-}
-
-function TimeLabel({ at, style }) {
-  return (
-    <AppText
-      variant="small"
-      color="textSecondary"
-      maxFontSizeMultiplier={LABEL_MAX_SCALE}
-      style={style}
-    >
-      {formatClockTime(at)}
-    </AppText>
-  );
-}
-
-function NowCursor({ restWindow }) {
-  const { colors } = useTheme();
-  const fraction = getFraction(useCurrentTime(MINUTE_MS), restWindow);
-  if (fraction < 0 || fraction >= 1) return null;
-  return (
-    <View
-      style={[styles.cursor, { left: formatPercent(fraction), backgroundColor: colors.text }]}
-    />
-  );
-}
-
-/** The periods on a time axis. The period list gives the same facts to a screen reader. */
-export function RestTimeline({ periods, now }) {
-  const { colors } = useTheme();
-  const restWindow = getRestWindow(periods);
-  const getLeft = (at) => formatPercent(getFraction(at, restWindow));
-
-  const getSegmentStyle = (period) => ({
-    left: getLeft(period.startAt),
-    right: formatPercent(1 - getFraction(period.endAt, restWindow)),
-    backgroundColor: isPeriodRunning(period, now) ? colors.primary : colors.border,
+function listLanes(plan) {
+  const services = listServices(plan);
+  const crewLanes = listRestingRoles(plan.periods).map((role) => {
+    const intervals = listRolePeriods(plan.periods, role);
+    return { key: role, name: intervals[0].crewLabel, intervals };
   });
+  const serviceLane = { key: 'service', name: 'Service', intervals: services, isService: true };
+  return services.length > 0 ? [...crewLanes, serviceLane] : crewLanes;
+}
+
+/** `{ instant, left, alignItems }` for both ends, and for each rotation whose label has room. */
+function listTimeLabels(periods, { startAt, endAt, getX }) {
+  const labels = [{ instant: startAt, left: 0, alignItems: 'flex-start' }];
+  const lastLabel = {
+    instant: endAt,
+    left: getX(endAt) - TIME_LABEL_WIDTH,
+    alignItems: 'flex-end',
+  };
+  for (const instant of listRotationTimes(periods)) {
+    const left = getX(instant) - TIME_LABEL_WIDTH / 2;
+    const distance = Math.min(left - labels.at(-1).left, lastLabel.left - left);
+    if (distance >= TIME_LABEL_WIDTH) labels.push({ instant, left, alignItems: 'center' });
+  }
+  return [...labels, lastLabel];
+}
+
+function NowCursor({ axis: { startAt, endAt, getX } }) {
+  const { colors } = useTheme();
+  const now = useCurrentTime(MINUTE_MS);
+  if (now < startAt || now >= endAt) return null;
+  return <View style={[styles.cursor, { left: getX(now), backgroundColor: colors.text }]} />;
+}
+
+/**
+ * One named lane per crew member or group, which share `lanesHeight` or are compact without it.
+ * The period list gives the same facts to a screen reader.
+ */
+export function RestTimeline({ plan, lanesHeight }) {
+  const [width, setWidth] = useState(0);
+  const lanes = listLanes(plan);
+  const laneHeight = lanesHeight ? lanesHeight / lanes.length - SPACING.xs : COMPACT_LANE_HEIGHT;
+  const { startAt, endAt } = getPlannedCruise(plan);
+  const axis = {
+    startAt,
+    endAt,
+    getX: (instant) => (width * (instant - startAt)) / (endAt - startAt),
+  };
 
   return (
     <View aria-hidden style={styles.timeline}>
-      <View style={styles.track}>
-        {periods.map((period) => (
-          <View key={period.id} style={[styles.segment, getSegmentStyle(period)]} />
+      <View style={styles.names}>
+        {lanes.map(({ key, name }) => (
+          <View key={key} style={[styles.name, { height: laneHeight }]}>
+            <AppText
+              variant={lanesHeight ? 'body' : 'small'}
+              color={lanesHeight ? 'text' : 'textSecondary'}
+              numberOfLines={lanesHeight ? 2 : 1}
+              maxFontSizeMultiplier={LABEL_MAX_SCALE}
+            >
+              {name}
+            </AppText>
+          </View>
         ))}
-        <NowCursor restWindow={restWindow} />
       </View>
-      <View style={styles.labels}>
-        <TimeLabel at={restWindow.startAt} />
-        {listInnerLabelTimes(periods, restWindow).map((at) => (
-          <TimeLabel key={at} at={at} style={[styles.innerLabel, { left: getLeft(at) }]} />
-        ))}
-        <TimeLabel at={restWindow.endAt} />
+      <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <View style={styles.lanes}>
+          {lanes.map((lane) => (
+            <RestLane
+              key={lane.key}
+              lane={lane}
+              height={laneHeight}
+              getX={axis.getX}
+              isCompact={!lanesHeight}
+              cursor={<NowCursor axis={axis} />}
+            />
+          ))}
+        </View>
+        <View style={styles.timeLabels}>
+          {listTimeLabels(plan.periods, axis).map(({ instant, ...position }) => (
+            <View key={instant} style={[styles.timeLabel, position]}>
+              <AppText
+                variant="small"
+                color="textSecondary"
+                maxFontSizeMultiplier={LABEL_MAX_SCALE}
+              >
+                {formatClockTime(instant)}
+              </AppText>
+            </View>
+          ))}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  timeline: { gap: SPACING.xs },
-  track: { height: 26 },
-  segment: { position: 'absolute', top: 6, bottom: 6, marginHorizontal: 1.5, borderRadius: 4 },
-  cursor: { position: 'absolute', top: 0, bottom: 0, width: 2, marginLeft: -1, borderRadius: 1 },
-  labels: { flexDirection: 'row', justifyContent: 'space-between' },
-  innerLabel: {
-    position: 'absolute',
-    width: LABEL_WIDTH,
-    marginLeft: -LABEL_WIDTH / 2,
-    textAlign: 'center',
-  },
+  timeline: { flexDirection: 'row', gap: SPACING.md, paddingTop: SPACING.xs },
+  names: { maxWidth: '30%', gap: SPACING.xs },
+  name: { justifyContent: 'center' },
+  plot: { flex: 1, gap: SPACING.sm },
+  lanes: { gap: SPACING.xs },
+  cursor: { position: 'absolute', top: -4, bottom: -4, width: 2, marginLeft: -1, borderRadius: 1 },
+  timeLabels: { height: 16 },
+  timeLabel: { position: 'absolute', width: TIME_LABEL_WIDTH },
 });

@@ -1,117 +1,171 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { AppText } from '../../components/AppText.js';
+import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { SheetRows } from '../../components/RowGroup.js';
 import { SelectRow } from '../../components/SelectRow.js';
 import { Sheet } from '../../components/Sheet.js';
 import {
+  buildPlan,
   getCruiseDefaults,
-  resolveTimeRange,
   suggestRestSector,
+  widenCruise,
 } from '../../domain/crewRest/cruiseTimes.js';
-import { getDurationMinutes, isPlannedForDuty } from '../../domain/crewRest/plannedRest.js';
-import { findCrewId, listCrewIds, REST_CREWS } from '../../domain/crewRest/restCrews.js';
-import { getRestWindow } from '../../domain/crewRest/rotations.js';
-import { getMinCruiseMinutes, splitCruise } from '../../domain/crewRest/splitCruise.js';
+import { findCrewId, listCrewIds } from '../../domain/crewRest/restCrews.js';
+import { getCrewPattern } from '../../domain/crewRest/restPattern.js';
+import { splitCruise } from '../../domain/crewRest/splitCruise.js';
+import { resolveTimeRange } from '../../domain/crewRest/timeRange.js';
 import { assignCrewRest } from '../../domain/ftl/editSectors.js';
 import { listOperatedSectors } from '../../domain/ftl/sectors.js';
-import { formatDuration, formatUtcTime } from '../../domain/time/formatTime.js';
-import { replaceRestPeriods } from '../../store/crewRest/crewRestThunks.js';
-import { saveDuty } from '../../store/ftl/dutyThunks.js';
-import { CONTROLLED_REST_MESSAGE } from './RestPlanBanner.js';
+import { formatUtcTime } from '../../domain/time/formatTime.js';
+import {
+  selectLastCrew,
+  selectLastCrewId,
+  selectLastPattern,
+} from '../../store/crewRest/crewRestSlice.js';
+import { saveSplit } from '../../store/crewRest/crewRestThunks.js';
+import { formatCrew, formatRoute, joinTexts } from '../ftl/dutyText.js';
+import { SheetRow } from '../ftl/entry/SheetRow.js';
+import { CrewSheet } from '../ftl/report/CrewSheet.js';
+import { PatternSheet } from './PatternSheet.js';
+import {
+  CONTROLLED_REST_MESSAGE,
+  CREW_LABELS,
+  formatFacility,
+  formatPattern,
+  formatRestFailure,
+} from './restTexts.js';
+import { SplitSummary } from './SplitSummary.js';
 import { EMPTY_RANGE_DIGITS, TimeRangeEntry } from './TimeRangeEntry.js';
-
-const listCrewOptions = (duty) =>
-  listCrewIds(duty).map((crewId) => ({ value: crewId, label: REST_CREWS[crewId].label }));
 
 const listSectorOptions = (duty) =>
   listOperatedSectors(duty?.sectors ?? []).map((sector) => ({
     value: sector.id,
     label: `Sector ${duty.sectors.indexOf(sector) + 1}`,
-    description: sector.offBlocksAt && `Off blocks ${formatUtcTime(sector.offBlocksAt)}`,
+    description: joinTexts([
+      formatRoute([sector]),
+      sector.offBlocksAt && `Off-blocks ${formatUtcTime(sector.offBlocksAt)}`,
+    ]),
   }));
 
-// Always one line: a footer that changed height would move the keypad under the thumb.
-function SplitPreview({ crewId, periods }) {
-  const minMinutes = getMinCruiseMinutes(crewId);
-  const isTooShort = periods && getDurationMinutes(getRestWindow(periods)) < minMinutes;
-  const durations = periods?.map((period) => formatDuration(getDurationMinutes(period)));
-  const summary = `${REST_CREWS[crewId].label}: ${durations?.join(' + ') ?? 'enter start and end'}`;
-
-  return (
-    <AppText
-      variant="caption"
-      color={isTooShort ? 'caution' : 'textSecondary'}
-      style={styles.preview}
-    >
-      {isTooShort ? `Too short to extend the FDP: ${formatDuration(minMinutes)} needed` : summary}
-    </AppText>
-  );
+/** An imported duty names no crew, so its first split starts from the last one. */
+function suggestDutyChanges({ duty, periods }, lastCrew) {
+  if (!duty) return {};
+  const lacksCrew = duty.augmentation === 'none' && periods.length === 0 && !duty.senderReport;
+  const sectors = assignCrewRest(duty.sectors, suggestRestSector(duty)?.id);
+  return { ...(lacksCrew && lastCrew), sectors };
 }
 
-export function SplitCruiseSheet({ plan: { periods, duty }, onClose }) {
+export function SplitCruiseSheet({ plan: savedPlan, onClose }) {
   const dispatch = useDispatch();
-  const crewOptions = listCrewOptions(duty);
-  const sectorOptions = listSectorOptions(duty);
+  const lastCrew = useSelector(selectLastCrew);
+  const lastCrewId = useSelector(selectLastCrewId);
+  const lastPattern = useSelector(selectLastPattern);
   const [openedAt] = useState(Date.now);
-  const [crewId, setCrewId] = useState(
-    isPlannedForDuty(periods, duty) ? findCrewId(periods) : crewOptions[0].value,
-  );
-  const [sectorId, setSectorId] = useState(suggestRestSector(duty)?.id);
+  const [dutyChanges, setDutyChanges] = useState(null);
+  const [chosenCrewId, setChosenCrewId] = useState(findCrewId(savedPlan.periods));
+  const [chosenPattern, setChosenPattern] = useState(null);
   const [digits, setDigits] = useState(EMPTY_RANGE_DIGITS);
-  const [errorMessage, setErrorMessage] = useState(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const sector = duty?.sectors.find(({ id }) => id === sectorId);
-  const range = resolveTimeRange({
+  const duty = savedPlan.duty && {
+    ...savedPlan.duty,
+    ...suggestDutyChanges(savedPlan, lastCrew),
+    ...dutyChanges,
+  };
+  const plan = buildPlan(savedPlan, duty);
+  const { periods: previousPeriods, sector } = plan;
+  const crewIds = listCrewIds(duty);
+  const crewId = [chosenCrewId, lastCrewId].find((id) => crewIds.includes(id)) ?? crewIds[0];
+  const isSameCrew = crewId === findCrewId(previousPeriods);
+  const pattern = getCrewPattern(
+    crewId,
+    chosenPattern ?? (isSameCrew ? plan.pattern : lastPattern),
+  );
+  const { range, failure } = resolveTimeRange({
     digits,
-    ...getCruiseDefaults({ periods, duty, sector }, { crewId, now: openedAt }),
+    ...getCruiseDefaults(plan, { crewId, now: openedAt }),
   });
-  const splitPeriods = range.errorMessage ? null : splitCruise(crewId, range, periods);
+  const cruise = failure ? null : range;
+  const periods = cruise && splitCruise(crewId, cruise, { pattern, previousPeriods });
+  const sectorOptions = listSectorOptions(duty);
+  const changeDuty = (changes) => setDutyChanges({ ...dutyChanges, ...changes });
 
   function handleChangeDigits(nextDigits) {
     setDigits(nextDigits);
-    setErrorMessage(null);
+    setIsSubmitted(false);
   }
 
   function handleSubmit() {
-    if (!splitPeriods) {
-      setErrorMessage(range.errorMessage ?? 'The cruise is too short to split');
-      return;
-    }
-    if (sector) dispatch(saveDuty({ ...duty, sectors: assignCrewRest(duty.sectors, sector.id) }));
-    dispatch(replaceRestPeriods(splitPeriods));
+    setIsSubmitted(true);
+    if (!periods) return;
+    dispatch(saveSplit({ duty, periods, pattern, cruiseMargins: widenCruise({ sector }, cruise) }));
     onClose();
   }
 
   const footer = (
     <>
-      {errorMessage && <Banner tone="warning" message={errorMessage} />}
-      <SplitPreview crewId={crewId} periods={splitPeriods} />
-      <Button label="Split the cruise" onPress={handleSubmit} />
+      {isSubmitted && failure && <Banner tone="warning" message={formatRestFailure(failure)} />}
+      <SplitSummary crewId={crewId} pattern={pattern} cruise={cruise} periods={periods} />
+      <Button
+        label="Split the cruise"
+        disabled={Boolean(cruise) && !periods}
+        onPress={handleSubmit}
+      />
     </>
   );
 
   return (
     <Sheet
       title="Cruise time for rest"
-      hasChanges={digits !== EMPTY_RANGE_DIGITS}
+      hasChanges={digits !== EMPTY_RANGE_DIGITS || chosenPattern !== null || dutyChanges !== null}
       onClose={onClose}
       footer={footer}
     >
       <TimeRangeEntry range={range} digits={digits} onChangeDigits={handleChangeDigits} />
       <SheetRows>
-        {crewOptions.length > 1 && (
-          <SelectRow title="Crew" options={crewOptions} value={crewId} onChange={setCrewId} />
+        <SheetRow
+          title="Pattern"
+          value={formatPattern(pattern)}
+          renderSheet={(closeSheet) => (
+            <PatternSheet
+              crewId={crewId}
+              cruise={cruise}
+              previousPeriods={previousPeriods}
+              initialPattern={pattern}
+              onSubmit={(split) => setChosenPattern(split.pattern)}
+              onClose={closeSheet}
+            />
+          )}
+        />
+        {duty && (
+          <SheetRow
+            title="Crew"
+            value={joinTexts([formatCrew(duty), formatFacility(duty)])}
+            renderSheet={(closeSheet) => (
+              <CrewSheet
+                duty={duty}
+                editsReport={false}
+                onChange={changeDuty}
+                onClose={closeSheet}
+              />
+            )}
+          />
+        )}
+        {crewIds.length > 1 && (
+          <SelectRow
+            title="Split between"
+            options={crewIds.map((value) => ({ value, label: CREW_LABELS[value] }))}
+            value={crewId}
+            onChange={setChosenCrewId}
+          />
         )}
         {sectorOptions.length > 1 && (
           <SelectRow
             title="Rest on"
             options={sectorOptions}
-            value={sectorId}
-            onChange={setSectorId}
+            value={sector.id}
+            onChange={(sectorId) => changeDuty({ sectors: assignCrewRest(duty.sectors, sectorId) })}
           />
         )}
       </SheetRows>
@@ -119,7 +173,3 @@ export function SplitCruiseSheet({ plan: { periods, duty }, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { textAlign: 'center' },
-});

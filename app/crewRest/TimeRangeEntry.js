@@ -7,14 +7,19 @@ import { formatDay } from '../ftl/dutyText.js';
 
 export const EMPTY_RANGE_DIGITS = { startAt: null, endAt: null };
 
-const formatTime = (at) => (at === null ? formatClockDigits('') : formatClockTime(at));
+const formatTime = (instant) =>
+  instant === null ? formatClockDigits('') : formatClockTime(instant);
 
-/** One keypad for a start and an end in UTC. `range` is resolveTimeRange's result for `digits`. */
+/** Whether `digits` are a time that no further digit can continue, as "0130" and "930" are. */
+const isTimeComplete = (digits) =>
+  parseClockDigits(digits) !== null && parseClockDigits(`${digits}0`) === null && digits.length > 2;
+
+/** One keypad for a start and an end in UTC. `range` is from resolveTimeRange for `digits`. */
 export function TimeRangeEntry({ range, digits, onChangeDigits }) {
   const [field, setField] = useState('startAt');
   // The first key after selecting a field replaces its time.
   const [isTyping, setIsTyping] = useState(false);
-  const at = range[field];
+  const shownAt = range[field];
 
   function selectField(nextField) {
     setField(nextField);
@@ -24,8 +29,7 @@ export function TimeRangeEntry({ range, digits, onChangeDigits }) {
   function handleChangeDigits(fieldDigits) {
     setIsTyping(true);
     onChangeDigits({ ...digits, [field]: fieldDigits });
-    const isComplete = fieldDigits?.length === 4 && parseClockDigits(fieldDigits) !== null;
-    if (isComplete && field === 'startAt' && range.endAt === null) selectField('endAt');
+    if (field === 'startAt' && isTimeComplete(fieldDigits)) selectField('endAt');
   }
 
   return (
@@ -42,8 +46,8 @@ export function TimeRangeEntry({ range, digits, onChangeDigits }) {
       <ClockTimeEntry
         digits={isTyping ? digits[field] : null}
         onChangeDigits={handleChangeDigits}
-        currentText={formatTime(at)}
-        hint={at === null ? 'UTC' : `${formatDay(at)}, UTC`}
+        currentText={formatTime(shownAt)}
+        hint={shownAt === null ? 'UTC' : `${formatDay(shownAt)}, UTC`}
       />
     </>
   );

@@ -12,5 +12,11 @@ export const CREW_REST_NOTICES = {
     message: `No time is left to divide before ${formatUtcTime(endAt)}`,
   }),
   restRedivided: ({ endAt }) => ({ message: `Rest redivided up to ${formatUtcTime(endAt)}` }),
+  restReplanned: () => ({ message: 'Cruise split again' }),
+  restMoved: () => ({ message: 'Rest and alarms moved' }),
+  restCleared: () => ({ message: 'Crew rest cleared' }),
+  cruiseTimerStopped: () => ({ message: 'Cruise timer stopped' }),
+  restPeriodAdded: () => ({ message: 'Rest period added' }),
+  restPeriodsSwapped: () => ({ message: 'Rest periods swapped' }),
   restPeriodDeleted: () => ({ message: 'Rest period deleted' }),
 };

@@ -59,6 +59,12 @@ export const formatLocation = ({ code, timeZone }) => code ?? `${formatZoneCity(
 
 export const formatRoute = (sectors) => listRouteCodes(sectors).join(' ');
 
+/** "FRA – SIN", or "Sector 2" without both airports. */
+export const formatSectorName = (sector, { sectors }) =>
+  sector.from && sector.to
+    ? `${sector.from} – ${sector.to}`
+    : `Sector ${sectors.indexOf(sector) + 1}`;
+
 /** "VIE CDG VIE", "4 sectors", "Simulator" or "Home standby" */
 export function formatDutyName({ type, label, sectors }) {
   if (type !== 'flight') return label ?? (formatRoute(sectors) || DUTY_TYPE_LABELS[type]);

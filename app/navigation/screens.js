@@ -1,6 +1,5 @@
 import { createLazyComponent } from '../../components/createLazyComponent.js';
 import { ChecklistsScreen } from '../checklist/ChecklistsScreen.js';
-import { CrewRestScreen } from '../crewRest/CrewRestScreen.js';
 import { EmergencyScreen } from '../emergency/EmergencyScreen.js';
 import { AircraftPickerScreen } from '../packages/AircraftPickerScreen.js';
 import { PackagesScreen } from '../packages/PackagesScreen.js';
@@ -42,7 +41,7 @@ export const DETAIL_SCREENS = {
   Packages: PackagesScreen,
   Search: createLazyComponent(() => require('../search/SearchScreen.js').SearchScreen),
   TabOrder: TabOrderScreen,
-  CrewRest: CrewRestScreen,
+  CrewRest: createLazyComponent(() => require('../crewRest/CrewRestScreen.js').CrewRestScreen),
   DutyTotals: createLazyComponent(
     () => require('../ftl/totals/DutyTotalsScreen.js').DutyTotalsScreen,
   ),

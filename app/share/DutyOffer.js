@@ -1,94 +1,101 @@
-import { useSelector } from 'react-redux';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
-import { formatTimeRange } from '../../domain/crewRest/rotations.js';
-import { getActualReportAt } from '../../domain/ftl/delayedReporting.js';
+import { SectionLabel } from '../../components/SectionLabel.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { getWorkStartAt } from '../../domain/ftl/dutyTimes.js';
-import { isSectorEmpty } from '../../domain/ftl/sectors.js';
-import { listAlarmChanges } from '../../domain/share/alarmChanges.js';
-import { formatUtcTime } from '../../domain/time/formatTime.js';
-import { MINUTE_MS } from '../../domain/time/units.js';
-import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { selectReplacedCrewRest, selectReplacedDuty } from '../../store/share/shareSelectors.js';
-import { PILOT_COUNT_LABELS } from '../ftl/dutyText.js';
+import { selectDutySettings } from '../../store/ftl/dutySettingsSlice.js';
+import { chooseCrewType } from '../../store/ftl/dutyThunks.js';
+import { selectDutyOfferOutcome } from '../../store/share/dutyOfferSelectors.js';
+import { selectNeedsRoleForOffer } from '../../store/share/shareSelectors.js';
+import { CREW_TYPE_OPTIONS } from '../ftl/dutyText.js';
+import { RULE_TEXTS } from '../ftl/findings/findingTexts.js';
 import { useDutyClocks } from '../ftl/useDutyClocks.js';
+import { listDutyRows } from './dutyRows.js';
+import { RestOffer } from './RestOffer.js';
 import { SummaryList } from './SummaryList.js';
 
-function ReplacedDutyBanner({ duty }) {
-  const { report } = useDutyClocks({ duty });
+function RoleQuestion() {
+  const dispatch = useDispatch();
+  const { crewType } = useSelector(selectDutySettings);
   return (
-    <Banner
-      title="Replaces your duty"
-      message={`Report ${report.formatDayAndTime(getWorkStartAt(duty))}.`}
-    />
+    <>
+      <View>
+        <SectionLabel>What is your role?</SectionLabel>
+        <AppText variant="caption" color="textSecondary">
+          Pilots and cabin crew can have different limits.
+        </AppText>
+      </View>
+      <SegmentedControl
+        label="Your role"
+        options={CREW_TYPE_OPTIONS}
+        value={crewType}
+        onChange={(value) => dispatch(chooseCrewType(value))}
+      />
+    </>
   );
 }
 
-function describeAlarmChange({ crewLabel, alarmAt, nextAlarmAt }) {
-  const alarmText = `Your ${formatUtcTime(alarmAt)} alarm for ${crewLabel}`;
-  if (nextAlarmAt === null) return `${alarmText} will be removed.`;
-  if (nextAlarmAt === alarmAt) return `${alarmText} stays set.`;
-  return `${alarmText} moves to ${formatUtcTime(nextAlarmAt)}.`;
+function describeEffect({ ownDuty, isLimitLonger, needsConfirmation }) {
+  const scopeText = ownDuty ? 'Your personal details stay.' : 'Your other duties stay.';
+  if (isLimitLonger) return `${scopeText} Your limit would be later, so you confirm them again.`;
+  return needsConfirmation
+    ? `${scopeText} Your limit shows once you confirm your details.`
+    : scopeText;
 }
 
-function ReplacedRestBanner({ receivedPeriods }) {
-  const now = useCurrentTime(MINUTE_MS);
-  const crewRest = useSelector(selectReplacedCrewRest);
-  if (crewRest.periods.length === 0) return null;
-
-  const sentences = listAlarmChanges(crewRest, receivedPeriods, now).map(describeAlarmChange);
-  if (sentences.length === 0) sentences.push('You have no alarm set.');
-  if (crewRest.cruiseTimer) sentences.push('Your cruise timer stops.');
-  return (
-    <Banner
-      title={receivedPeriods.length > 0 ? 'Replaces your crew rest' : 'Removes your crew rest'}
-      message={sentences.join(' ')}
-    />
-  );
+function FindingsBanner({ title, tone, findings, duty, clock }) {
+  const sentences = findings.map(({ result, finding }) => {
+    const owner =
+      result.duty.id === duty.id ? 'Your' : `On ${clock.formatDay(result.startAt)}, your`;
+    return `${RULE_TEXTS[finding.rule].getTitle(finding, owner)}.`;
+  });
+  return sentences.length > 0 && <Banner tone={tone} title={title} message={sentences.join(' ')} />;
 }
 
-function DutySummary({ duty }) {
-  const { report: clock } = useDutyClocks({ duty });
-  const formatTime = (instant) => (instant ? clock.formatClock(instant) : 'not set');
-  const sectorRows = duty.sectors.map((sector, index) => ({
-    label: sector.isPositioning ? `Sector ${index + 1}, positioning` : `Sector ${index + 1}`,
-    value: isSectorEmpty(sector)
-      ? 'No times'
-      : `${formatTime(sector.offBlocksAt)} – ${formatTime(sector.onBlocksAt)}`,
-  }));
-
-  return (
-    <SummaryList
-      title={`${clock.formatDay(getWorkStartAt(duty))} · ${clock.fullLabel}`}
-      rows={[
-        { label: 'Report', value: formatTime(duty.reportAt) },
-        duty.delay && { label: 'Delayed to', value: formatTime(getActualReportAt(duty)) },
-        { label: 'Crew', value: PILOT_COUNT_LABELS[duty.augmentation] },
-        ...sectorRows,
-      ]}
-    />
-  );
-}
-
-/** A received duty and crew rest, below what accepting them replaces. */
-export function DutyOffer({ offer: { duty, periods } }) {
-  const ownDuty = useSelector(selectReplacedDuty);
-  const periodRows = periods.map((period) => ({
-    label: period.crewLabel,
-    value: formatTimeRange(period),
-  }));
+function DutySummary({ outcome, sharedDuty }) {
+  const { duty, ownDuty, clearedFindings, newFindings } = outcome;
+  const clock = useDutyClocks({ duty }).report;
+  const findingProps = { duty, clock };
 
   return (
     <>
-      {duty && ownDuty && <ReplacedDutyBanner duty={ownDuty} />}
-      <ReplacedRestBanner receivedPeriods={periods} />
-      {duty && <DutySummary duty={duty} />}
-      {periods.length > 0 && <SummaryList title="Crew rest · UTC" rows={periodRows} />}
-      {(duty ?? ownDuty) && (
-        <AppText variant="caption" color="textSecondary">
-          You keep your crew type and history. Your limit shows once you confirm your own details.
-        </AppText>
-      )}
+      <Banner
+        tone="primary"
+        title={ownDuty ? 'Updates your duty' : 'Adds a duty'}
+        message={describeEffect(outcome)}
+      />
+      <FindingsBanner
+        title="Accept only if this is no longer true"
+        findings={clearedFindings}
+        {...findingProps}
+      />
+      <FindingsBanner
+        tone="warning"
+        title="With this share"
+        findings={newFindings}
+        {...findingProps}
+      />
+      <SummaryList
+        title={`${clock.formatDay(getWorkStartAt(duty))} · ${clock.fullLabel}`}
+        rows={listDutyRows(outcome, sharedDuty ?? duty, clock)}
+      />
+    </>
+  );
+}
+
+/** The user's duty and crew rest as accepting `offer` would leave them. */
+export function DutyOffer({ offer }) {
+  const outcome = useSelector(selectDutyOfferOutcome);
+  const [asksRole] = useState(useSelector(selectNeedsRoleForOffer));
+
+  return (
+    <>
+      {asksRole && <RoleQuestion />}
+      {outcome.duty && <DutySummary outcome={outcome} sharedDuty={offer.duty} />}
+      <RestOffer outcome={outcome} sharedPlan={offer.restPlan} />
     </>
   );
 }

@@ -15,6 +15,7 @@ import {
   selectRefusal,
 } from '../../store/share/shareSelectors.js';
 import { sendShare } from '../../store/share/shareThunks.js';
+import { OutgoingDutyRow } from './OutgoingDutyRow.js';
 import { RecipientRow } from './RecipientRow.js';
 import { REFUSAL_TEXTS, SHARE_TEXTS } from './shareTexts.js';
 
@@ -50,7 +51,7 @@ export function NearbyDevices({ kind }) {
   const isBluetoothBlocked = useSelector(selectIsBluetoothBlocked);
   const deviceName = useSelector(selectDeviceName);
   const refusal = useSelector(selectRefusal);
-  const canSend = useSelector((state) => selectOutgoingShare(state, kind) !== null);
+  const share = useSelector((state) => selectOutgoingShare(state, kind));
   if (isBluetoothBlocked) return <BluetoothBanner verb="share" />;
 
   return (
@@ -63,7 +64,8 @@ export function NearbyDevices({ kind }) {
         title={`Visible as ${deviceName}`}
         message="Keep this open to receive. Nothing changes until you accept."
       />
-      {canSend ? (
+      {share && kind === 'duty' && <OutgoingDutyRow share={share} />}
+      {share ? (
         <RecipientList kind={kind} />
       ) : (
         <AppText color="textSecondary">{SHARE_TEXTS[kind].emptyMessage}</AppText>

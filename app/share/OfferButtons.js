@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { SPACING } from '../../constants/layout.js';
 import { isHoldoverOfferExpired } from '../../domain/share/holdoverPayload.js';
 import { SECOND_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { acceptDutyOffer, acceptHoldoverOffer } from '../../store/share/offerThunks.js';
+import { selectNeedsRoleForOffer } from '../../store/share/shareSelectors.js';
 import { offerAnswered } from '../../store/share/shareSlice.js';
 
 const ACCEPT_THUNKS = { duty: acceptDutyOffer, holdover: acceptHoldoverOffer };
@@ -13,6 +14,7 @@ const ACCEPT_THUNKS = { duty: acceptDutyOffer, holdover: acceptHoldoverOffer };
 export function OfferButtons({ kind, offer, onAccepted }) {
   const dispatch = useDispatch();
   const now = useCurrentTime(SECOND_MS);
+  const needsRole = useSelector(selectNeedsRoleForOffer) && kind === 'duty';
   const isExpired = kind === 'holdover' && isHoldoverOfferExpired(offer, now);
 
   function handleAccept() {
@@ -28,7 +30,9 @@ export function OfferButtons({ kind, offer, onAccepted }) {
         onPress={() => dispatch(offerAnswered(kind))}
         style={styles.button}
       />
-      {!isExpired && <Button label="Accept" onPress={handleAccept} style={styles.button} />}
+      {!isExpired && (
+        <Button label="Accept" disabled={needsRole} onPress={handleAccept} style={styles.button} />
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 export const SHARE_TEXTS = {
   duty: {
     title: 'Share duty',
-    emptyMessage: 'You have no duty to send, but you can receive one.',
+    emptyMessage: 'To send, first open a flight duty or plan crew rest.',
     searchHint: 'Tap Share in FTL on the other device.',
   },
   holdover: {

@@ -18,8 +18,8 @@ export function findAlarmWarning(status, capabilities) {
 /**
  * Returns `{ firesAt, isScheduled, warning }` for the toggle of `period`. `isScheduled` needs the
  * device's confirmation of this exact time; `period.alarmOn` is only the user's request.
- * `warning` is a result of findAlarmWarning, or "laterDay" while the clock time of `at` will pass
- * once more before the alarm rings.
+ * `warning` is a result of findAlarmWarning, or "laterDay" while the clock time of `firesAt` will
+ * pass once more before the alarm rings.
  */
 export function getAlarmState(period, { restAlertMinutes, alarmStatus, now }) {
   const firesAt = getAlarmAt(period, restAlertMinutes);
@@ -37,20 +37,31 @@ export function getAlarmState(period, { restAlertMinutes, alarmStatus, now }) {
   };
 }
 
-/** Returns the period whose pending alarm a change has removed with it or moved into the past. */
-export function findPeriodWithDroppedAlarm(previousCrewRests, crewRests, now) {
-  const listPeriodsWithAlarm = (rests) =>
-    rests.flatMap(({ periods, restAlertMinutes }) =>
-      periods.filter((period) => period.alarmOn && getAlarmAt(period, restAlertMinutes) > now),
-    );
-  const pendingIds = listPeriodsWithAlarm(crewRests).map(({ id }) => id);
-  const isSwitchedOff = ({ id, endAt }) =>
-    crewRests.some(({ periods }) =>
-      periods.some((period) => period.id === id && period.endAt === endAt && !period.alarmOn),
-    );
-  return listPeriodsWithAlarm(previousCrewRests).find(
-    (period) => !pendingIds.includes(period.id) && !isSwitchedOff(period),
+/** Every period of `plans`, with its `dutyId` and whether its alarm `isPending` at `now`. */
+export const listAlarmPeriods = (plans, restAlertMinutes, now) =>
+  plans.flatMap(({ periods, dutyId }) =>
+    periods.map((period) => ({
+      ...period,
+      dutyId,
+      isPending: period.alarmOn && getAlarmAt(period, restAlertMinutes) > now,
+    })),
   );
+
+/**
+ * Takes two results of listAlarmPeriods. Returns the period whose pending alarm the change between
+ * them has moved into the past, or has removed without another for that crew member.
+ */
+export function findPeriodWithDroppedAlarm(previousPeriods, periods) {
+  function isDropped({ id, role, endAt, dutyId }) {
+    // An equal end identifies a period that has moved into a duty.
+    const rolePeriods = periods.filter(
+      (period) => period.role === role && (period.dutyId === dutyId || period.endAt === endAt),
+    );
+    const samePeriod = rolePeriods.find((period) => period.id === id);
+    if (samePeriod) return samePeriod.alarmOn && !samePeriod.isPending;
+    return !rolePeriods.some(({ isPending }) => isPending);
+  }
+  return previousPeriods.find((period) => period.isPending && isDropped(period));
 }
 
 export const isNudgeBlocked = ({ results }) =>

@@ -7,5 +7,5 @@ export function getTimerStartAt({ periods, cruiseTimer }) {
 }
 
 /** Returns the instant 1 minute before an armed timer starts, or null when it is not armed. */
-export const getNudgeAt = (crewRest) =>
-  crewRest.cruiseTimer?.isArmed ? getTimerStartAt(crewRest) - MINUTE_MS : null;
+export const getNudgeAt = (restPlan) =>
+  restPlan.cruiseTimer?.isArmed ? getTimerStartAt(restPlan) - MINUTE_MS : null;

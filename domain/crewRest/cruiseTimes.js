@@ -1,18 +1,22 @@
+// A `plan` is a stored rest plan with its `duty` and `sector`, which may both be absent.
+import { getLatestEndAt } from '../ftl/dutyPhase.js';
+import { getDutyEndAt, getDutyStartAt, isDutyEndKnown } from '../ftl/dutyTimes.js';
+import { assignCrewRest } from '../ftl/editSectors.js';
 import { getBlockMinutes, listOperatedSectors } from '../ftl/sectors.js';
 import { getSectorBounds } from '../ftl/sectorTimes.js';
-import { parseClockDigits } from '../time/clockTime.js';
-import { getMinuteOfDay, getNextClockInstant } from '../time/intervals.js';
-import { HOUR_MS, MINUTE_MS } from '../time/units.js';
-import { isInsideSector } from './plannedRest.js';
-import { findNextRotation, getRestWindow } from './rotations.js';
+import { addMinutes, getMinutesBetween } from '../time/intervals.js';
+import { getPlannedCruise, getStepMs } from './restPattern.js';
+import { DEFAULT_CRUISE_MARGINS } from './restPlanSchema.js';
+import { isRestPending } from './rotations.js';
 
-// Editable presets for taxi and climb, and for briefing, descent and taxi. They are not limits.
-const CRUISE_START_OFFSET_MS = 45 * MINUTE_MS;
-const CRUISE_END_OFFSET_MS = 60 * MINUTE_MS;
-// The longest FDP of CS FTL.1.205(c).
-export const MAX_CRUISE_MS = 18 * HOUR_MS;
-// A start typed shortly before the reference must not roll a day on, and its alarms with it.
-const START_LOOKBACK_MS = 6 * HOUR_MS;
+// The suggested cruise ends this long before the descent.
+const BRIEFING_MINUTES = 30;
+
+export const buildPlan = (restPlan, duty) => ({
+  ...restPlan,
+  duty,
+  sector: duty?.sectors.find((sector) => sector.carriesCrewRest),
+});
 
 /** Returns the sector that carries the rest, or else the longest one; undefined without sectors. */
 export function suggestRestSector(duty) {
@@ -24,55 +28,78 @@ export function suggestRestSector(duty) {
   );
 }
 
-/** Returns `{ startAt, endAt }`, both null when the crew has to type the times. */
-export function suggestCruise(sector, crewId) {
-  // Controlled rest is short, so two pilots are not offered the whole cruise.
-  const isLongEnough =
-    sector && getBlockMinutes(sector) * MINUTE_MS > CRUISE_START_OFFSET_MS + CRUISE_END_OFFSET_MS;
-  if (crewId === 'twoPilots' || !isLongEnough) return { startAt: null, endAt: null };
+/** Whether `restPlan` starts during the flight duty `duty`. */
+export function canCarryRest(duty, { periods: [{ startAt }] }) {
+  const endAt = isDutyEndKnown(duty) ? getDutyEndAt(duty) : getLatestEndAt(duty);
+  return duty.type === 'flight' && startAt >= getDutyStartAt(duty) && startAt < endAt;
+}
+
+/** `duty` with a `restPlan` that was made without it, on the last sector to leave before the rest. */
+export function assignRestPlan(duty, restPlan) {
+  const { startAt } = restPlan.periods[0];
+  const sector =
+    listOperatedSectors(duty.sectors).findLast(
+      ({ offBlocksAt }) => offBlocksAt !== null && offBlocksAt <= startAt,
+    ) ?? suggestRestSector(duty);
+  return { ...duty, restPlan, sectors: assignCrewRest(duty.sectors, sector?.id) };
+}
+
+/** The part of the plan's sector in which rest counts: GM1 CS FTL.1.205(c)(1)(ii). */
+export function getCruiseBounds({ duty, sector, cruiseMargins }) {
+  const { climbMinutes, descentMinutes } = cruiseMargins ?? DEFAULT_CRUISE_MARGINS;
+  const { startAt, endAt } = getSectorBounds(duty, sector);
+  return { startAt: addMinutes(startAt, climbMinutes), endAt: addMinutes(endAt, -descentMinutes) };
+}
+
+/** Returns true without a duty, and false for a duty without a sector that carries the rest. */
+export function isInsideCruise({ startAt, endAt }, plan) {
+  if (!plan.sector) return !plan.duty;
+  const bounds = getCruiseBounds(plan);
+  return startAt >= bounds.startAt && endAt <= bounds.endAt;
+}
+
+/** The `cruiseMargins` once the crew has said that `startAt` and `endAt`, both optional, are in cruise. */
+export function widenCruise({ sector, cruiseMargins = null }, { startAt, endAt }) {
+  if (!sector) return cruiseMargins;
+  const { climbMinutes, descentMinutes } = cruiseMargins ?? DEFAULT_CRUISE_MARGINS;
+  const shortenMargin = (minutes, fromAt, toAt) =>
+    fromAt && toAt > fromAt ? Math.min(minutes, getMinutesBetween(fromAt, toAt)) : minutes;
   return {
-    startAt: sector.offBlocksAt + CRUISE_START_OFFSET_MS,
-    endAt: sector.onBlocksAt - CRUISE_END_OFFSET_MS,
+    climbMinutes: shortenMargin(climbMinutes, sector.offBlocksAt, startAt),
+    descentMinutes: shortenMargin(descentMinutes, endAt, sector.onBlocksAt),
   };
 }
 
+function suggestCruise({ duty, sector }, crewId) {
+  // Controlled rest is short, so two pilots type their times.
+  if (crewId === 'twoPilots' || !sector || getBlockMinutes(sector) === 0) return null;
+  const bounds = getCruiseBounds({ duty, sector });
+  const endAt = addMinutes(bounds.endAt, -BRIEFING_MINUTES);
+  return endAt > bounds.startAt ? { ...bounds, endAt } : null;
+}
+
 /**
- * Returns the `preset` and `referenceAt` of resolveTimeRange for a split of `plan`, which is
- * `{ periods, duty, sector }`. Unfinished periods that still fit the sector keep their window.
+ * Returns the `preset` and `referenceAt` of resolveTimeRange for a split of `plan`. Unfinished
+ * periods that still fit the flight keep their cruise.
  */
 export function getCruiseDefaults(plan, { crewId, now }) {
   const { periods, duty, sector } = plan;
-  const keepsWindow =
-    findNextRotation(periods, now) !== null && isInsideSector(getRestWindow(periods), plan);
+  const keepsCruise = isRestPending(periods, now) && isInsideCruise(getPlannedCruise(plan), plan);
+  const cruise = keepsCruise ? getPlannedCruise(plan) : suggestCruise(plan, crewId);
   return {
-    preset: keepsWindow ? getRestWindow(periods) : suggestCruise(sector, crewId),
+    preset: cruise ?? { startAt: null, endAt: null },
     referenceAt: sector ? getSectorBounds(duty, sector).startAt : now,
   };
 }
 
-/** Returns the first instant from `earliestAt` with the typed UTC time, or else that of `presetAt`. */
-function resolveClockTime(digits, presetAt, earliestAt) {
-  const usesPreset = digits === null && presetAt !== null;
-  const minuteOfDay = usesPreset ? getMinuteOfDay(presetAt, 0) : parseClockDigits(digits);
-  return minuteOfDay === null ? null : getNextClockInstant(earliestAt, minuteOfDay, 0);
-}
-
-/**
- * Dates the keypad `digits` of a start and an end in UTC; both `digits` and `preset` have the keys
- * `startAt` and `endAt`. The start is dated from `referenceAt`, and the end from the start.
- * Returns `{ startAt, endAt, errorMessage? }`, with null for a missing or invalid time.
- */
-export function resolveTimeRange({ digits, preset, referenceAt }) {
-  const earliestAt = referenceAt - START_LOOKBACK_MS;
-  const startAt =
-    digits.startAt === null ? preset.startAt : resolveClockTime(digits.startAt, null, earliestAt);
-  const endAt = resolveClockTime(digits.endAt, preset.endAt, startAt ?? earliestAt);
-  const range = { startAt, endAt };
-
-  if (startAt === null) return { ...range, errorMessage: 'Enter a start from 00:00 to 23:59' };
-  if (endAt === null) return { ...range, errorMessage: 'Enter an end from 00:00 to 23:59' };
-  if (endAt === startAt || endAt - startAt > MAX_CRUISE_MS) {
-    return { ...range, errorMessage: 'The end must be after the start, by 18:00 at most' };
-  }
-  return range;
+/** The shift that starts the whole plan with the cruise, or null when that does not make it fit. */
+export function findPlanShiftMs(plan, now) {
+  if (!plan.sector?.offBlocksAt) return null;
+  const [bounds, planned] = [getCruiseBounds(plan), getPlannedCruise(plan)];
+  const stepMs = getStepMs(plan.pattern);
+  const shiftMs = Math.ceil((bounds.startAt - planned.startAt) / stepMs) * stepMs;
+  // A move must not rewrite rest that is over.
+  const [firstPeriod] = plan.periods;
+  const movesIntoPast = (shiftMs < 0 ? firstPeriod.startAt : firstPeriod.endAt) + shiftMs <= now;
+  return planned.endAt + shiftMs > bounds.endAt || movesIntoPast ? null : shiftMs;
 }

@@ -25,20 +25,19 @@ export const REST_ROLES = {
   cabinGroup3Of3: { ...CABIN, label: 'Group 3' },
 };
 
-/** Each role belongs to one crew, and only one role of a crew may rest at a time. */
+/** The roles of each crew. Only one of them may rest at a time. */
 export const REST_CREWS = {
-  twoPilots: { label: '2 pilots', roles: ['firstOfficerInSeat', 'captainInSeat'] },
-  threePilots: { label: '3 pilots', roles: ['reliefPilot', 'firstOfficer', 'captain'] },
-  fourPilots: { label: '4 pilots', roles: ['reliefCrew', 'landingCrew'] },
-  twoCabinGroups: { label: '2 cabin groups', roles: ['cabinGroup1Of2', 'cabinGroup2Of2'] },
-  threeCabinGroups: {
-    label: '3 cabin groups',
-    roles: ['cabinGroup1Of3', 'cabinGroup2Of3', 'cabinGroup3Of3'],
-  },
+  twoPilots: ['firstOfficerInSeat', 'captainInSeat'],
+  threePilots: ['reliefPilot', 'firstOfficer', 'captain'],
+  fourPilots: ['reliefCrew', 'landingCrew'],
+  twoCabinGroups: ['cabinGroup1Of2', 'cabinGroup2Of2'],
+  threeCabinGroups: ['cabinGroup1Of3', 'cabinGroup2Of3', 'cabinGroup3Of3'],
 };
 
 const CREW_ID_BY_AUGMENTATION = { none: 'twoPilots', '3FC': 'threePilots', '4FC': 'fourPilots' };
 const CABIN_CREW_IDS = ['twoCabinGroups', 'threeCabinGroups'];
+
+export const isCabinCrew = (crewId) => CABIN_CREW_IDS.includes(crewId);
 
 /** Returns the keys of REST_CREWS that fit `duty`; all of them when it is null. */
 export function listCrewIds(duty) {
@@ -48,4 +47,4 @@ export function listCrewIds(duty) {
 
 /** Returns the key of REST_CREWS that `periods` were planned for, or undefined without periods. */
 export const findCrewId = (periods) =>
-  Object.keys(REST_CREWS).find((crewId) => REST_CREWS[crewId].roles.includes(periods[0]?.role));
+  Object.keys(REST_CREWS).find((crewId) => REST_CREWS[crewId].includes(periods[0]?.role));

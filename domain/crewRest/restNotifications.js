@@ -14,26 +14,26 @@ export const getAlarmId = (period) => `${REST_ID_PREFIX}alarm/${period.id}/${per
 
 export const getAlarmAt = (period, restAlertMinutes) => period.endAt - restAlertMinutes * MINUTE_MS;
 
-/** Returns the alarms and the nudge that the crew rest state calls for, including past ones. */
-export function listRestNotifications(crewRest) {
-  const alarms = crewRest.periods
+/** Returns the alarms and the nudge that `restPlan` calls for, including past ones. */
+export function listRestNotifications(restPlan, restAlertMinutes) {
+  const alarms = restPlan.periods
     .filter((period) => period.alarmOn)
     .map((period) => ({
       id: getAlarmId(period),
-      firesAt: getAlarmAt(period, crewRest.restAlertMinutes),
+      firesAt: getAlarmAt(period, restAlertMinutes),
       kind: 'alarm',
       title: `Rest ends ${formatUtcTime(period.endAt)}`,
       body: period.crewLabel,
     }));
 
-  const nudgeAt = getNudgeAt(crewRest);
+  const nudgeAt = getNudgeAt(restPlan);
   if (nudgeAt === null) return alarms;
   const nudge = {
     id: `${NUDGE_ID}/${nudgeAt}`,
     firesAt: nudgeAt,
     kind: 'alert',
     title: NUDGE_TITLE,
-    body: `The cruise timer starts at ${formatUtcTime(getTimerStartAt(crewRest))}.`,
+    body: `The cruise timer starts at ${formatUtcTime(getTimerStartAt(restPlan))}.`,
     isHiddenInForeground: true,
   };
   return [...alarms, nudge];

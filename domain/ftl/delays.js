@@ -12,6 +12,17 @@ const shiftSector = (sector, shiftMs) => ({
   onBlocksAt: shiftTime(sector.onBlocksAt, shiftMs),
 });
 
+/** Moves each sector that would start before the last time of the previous ones. */
+export function separateSectors(sectors) {
+  let previousAt = -Infinity;
+  return sectors.map((sector) => {
+    const shiftMs = previousAt - (sector.offBlocksAt ?? sector.onBlocksAt ?? Infinity);
+    const separated = shiftMs > 0 ? shiftSector(sector, shiftMs) : sector;
+    previousAt = separated.onBlocksAt ?? separated.offBlocksAt ?? previousAt;
+    return separated;
+  });
+}
+
 const getScheduledTimes = (sector) => ({
   offBlocksAt: sector.scheduledOffBlocksAt ?? sector.offBlocksAt,
   onBlocksAt: sector.scheduledOnBlocksAt ?? sector.onBlocksAt,

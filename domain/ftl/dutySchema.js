@@ -85,6 +85,14 @@ export const dutySchema = object({
   savedAt: optionalInstantSchema,
   /** A received duty has no limit until the user has confirmed their personal inputs. */
   needsConfirmation: flagSchema,
+  /** The report in the share from which this duty took its own. */
+  senderReport: createOptionalSchema(
+    object({
+      crewType: crewTypeSchema,
+      reportAt: optionalTimeSchema.required(),
+      actualReportAt: optionalTimeSchema.required(),
+    }),
+  ),
 
   crewType: crewTypeSchema.default('FC'),
   augmentation: createEnumSchema(['none', '3FC', '4FC']).default('none'),

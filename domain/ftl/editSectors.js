@@ -1,11 +1,12 @@
+import { EMPTY_REST_PLAN } from '../crewRest/restPlanSchema.js';
 import { createSector } from './dutySchema.js';
 
-/** A sector with an id that none of `sectors` has. */
-function createNewSector(sectors, fields) {
+/** An id that none of `sectors` has. */
+export function createSectorId(sectors) {
   const ids = sectors.map(({ id }) => id);
   let number = sectors.length + 1;
   while (ids.includes(`sector-${number}`)) number += 1;
-  return createSector({ id: `sector-${number}`, ...fields });
+  return `sector-${number}`;
 }
 
 /** Inserts an empty sector at `index`. It leaves from where the sector before it arrives. */
@@ -13,7 +14,8 @@ export function insertSector(sectors, index) {
   const from = sectors[index - 1]?.to;
   const to = index === 0 ? sectors[0]?.from : null;
   const isPositioning = sectors.length > 0 && sectors.every((sector) => sector.isPositioning);
-  return sectors.toSpliced(index, 0, createNewSector(sectors, { from, to, isPositioning }));
+  const id = createSectorId(sectors);
+  return sectors.toSpliced(index, 0, createSector({ id, from, to, isPositioning }));
 }
 
 /** The airports of `sectors` in order. One that a sector leaves from after arriving appears once. */
@@ -50,7 +52,7 @@ export function replaceSectors(duty, sectors) {
   return {
     sectors,
     type,
-    restPlan: losesRest ? { ...duty.restPlan, periods: [], cruiseTimer: null } : duty.restPlan,
+    restPlan: losesRest ? EMPTY_REST_PLAN : duty.restPlan,
   };
 }
 

@@ -11,6 +11,7 @@ import { restoreSchedule } from './delays.js';
 import { createDuty } from './dutySchema.js';
 import { getWorkStartAt } from './dutyTimes.js';
 import { findFirstTime } from './sectorTimes.js';
+import { keepPilotsReport } from './senderReport.js';
 
 // A first sector this long after a changed report no longer belongs to it.
 const MAX_LEAD_MS = 6 * HOUR_MS;
@@ -63,6 +64,7 @@ export function moveReport(duty, reportAt, zone) {
 
   const movedDuty = {
     ...duty,
+    ...keepPilotsReport(duty, reportAt),
     reportAt,
     endAt: dateAfter(duty.endAt, reportAt + MINUTE_MS),
     contactAt: dateBefore(duty.contactAt),

@@ -1,13 +1,22 @@
 import { object } from 'yup';
 import { findCrewId, REST_CREWS } from '../crewRest/restCrews.js';
+import { restPlanSchema } from '../crewRest/restPlanSchema.js';
 import { listRotationTimes } from '../crewRest/rotations.js';
 import { getActualReportAt } from '../ftl/delayedReporting.js';
+import { restoreSchedule } from '../ftl/delays.js';
+import { dutySchema } from '../ftl/dutySchema.js';
 import { findReportFailure } from '../ftl/reportTimes.js';
 import { listSectorTimes } from '../ftl/sectorTimes.js';
 import { createEnumSchema } from '../schemaFields.js';
 import { DAY_MS, MINUTE_MS } from '../time/units.js';
-import { dutyPayloadSchema } from './dutySchema.js';
-import { findVersionError, matchesSchema, readDeviceName, versionSchema } from './payloadFields.js';
+import { dutyPayloadSchema, SHARED_DUTY_FIELDS } from './dutySchema.js';
+import {
+  findVersionError,
+  matchesSchema,
+  readDeviceName,
+  sharedInstantSchema,
+  versionSchema,
+} from './payloadFields.js';
 
 const PAYLOAD_TYPE = 'crosscheck.duty';
 const PAYLOAD_VERSION = 2;
@@ -18,23 +27,17 @@ const headerSchema = object({ type: createEnumSchema([PAYLOAD_TYPE]), v: version
 
 const hasUniqueIds = (records) => new Set(records.map(({ id }) => id)).size === records.length;
 
-const isValidSequence = (instants) =>
-  instants
-    .slice(1)
-    .every((instant, index) => instant >= instants[index] && instant - instants[0] <= MAX_SPAN_MS);
+const isAscending = (instants) =>
+  instants.slice(1).every((instant, index) => instant >= instants[index]);
 
 function isDutyConsistent(duty) {
-  const { standby, sectors } = duty;
-  const instants = [
-    standby?.startAt,
-    getActualReportAt(duty),
-    ...listSectorTimes(sectors),
-    duty.endAt,
-  ];
+  const { sectors } = duty;
+  const instants = [getActualReportAt(duty), ...listSectorTimes(sectors)].filter(Number.isFinite);
   return (
+    instants.length > 0 &&
+    isAscending(instants) &&
     !findReportFailure(duty) &&
-    isValidSequence(instants.filter(Number.isFinite)) &&
-    instants.every((instant) => !instant || instant % MINUTE_MS === 0) &&
+    sectors.length > 0 &&
     hasUniqueIds(sectors) &&
     sectors.filter((sector) => sector.carriesCrewRest).length <= 1
   );
@@ -42,13 +45,40 @@ function isDutyConsistent(duty) {
 
 const arePeriodsConsistent = (periods) =>
   hasUniqueIds(periods) &&
-  isValidSequence(listRotationTimes(periods)) &&
+  isAscending(periods.map(({ startAt }) => startAt)) &&
   periods.every(({ startAt, endAt }) => startAt < endAt) &&
-  periods.every(({ role }) => REST_CREWS[findCrewId(periods)].roles.includes(role));
+  periods.every(({ role }) => REST_CREWS[findCrewId(periods)].includes(role));
 
-const omitPersonalFields = ({ crewType, needsConfirmation, restPlan, ...sharedFields }) =>
-  sharedFields;
-const omitAlarm = ({ alarmOn, ...sharedFields }) => sharedFields;
+function areInstantsPlausible({ duty, restPlan }) {
+  const instants = [
+    duty?.reportAt,
+    ...listSectorTimes(duty?.sectors ?? []),
+    ...listSectorTimes(restoreSchedule(duty?.sectors ?? [])),
+    ...listRotationTimes(restPlan.periods),
+  ].filter(Number.isFinite);
+  return (
+    instants.length > 0 &&
+    instants.every(
+      (instant) => instant % MINUTE_MS === 0 && matchesSchema(instant, sharedInstantSchema),
+    ) &&
+    Math.max(...instants) - Math.min(...instants) <= MAX_SPAN_MS
+  );
+}
+
+const isPayloadValid = (payload) =>
+  matchesSchema(payload, dutyPayloadSchema) &&
+  areInstantsPlausible(payload) &&
+  (!payload.duty || isDutyConsistent(payload.duty)) &&
+  arePeriodsConsistent(payload.restPlan.periods);
+
+const pickSharedDuty = (duty) =>
+  Object.fromEntries(SHARED_DUTY_FIELDS.map((name) => [name, duty[name]]));
+
+const pickSharedPlan = ({ periods, pattern, cruiseMargins }) => ({
+  periods: periods.map(({ alarmOn, ...sharedFields }) => sharedFields),
+  pattern,
+  cruiseMargins,
+});
 
 export const buildDutyInfo = ({ id, name }) => ({ v: PAYLOAD_VERSION, id, name });
 
@@ -56,25 +86,21 @@ export const buildDutyInfo = ({ id, name }) => ({ v: PAYLOAD_VERSION, id, name }
 export const findDutyIncompatibility = (info) => findVersionError(info.v, PAYLOAD_VERSION);
 
 /** `duty` is null for crew rest that was planned without a duty. */
-export const buildDutyPayload = ({ senderName, duty, periods }) => ({
+export const buildDutyPayload = ({ senderName, duty, restPlan }) => ({
   type: PAYLOAD_TYPE,
   v: PAYLOAD_VERSION,
   sender: senderName,
-  duty: duty && omitPersonalFields(duty),
-  periods: periods.map(omitAlarm),
+  duty: duty && pickSharedDuty(dutySchema.cast(duty)),
+  restPlan: pickSharedPlan(restPlanSchema.cast(restPlan)),
 });
 
-/** Returns `{ share: { senderName, duty, periods } }` or `{ failure }` for any JSON value. */
-export function readDutyPayload(payload) {
+/** Returns `{ share: { senderName, receivedAt, duty, restPlan } }` or `{ failure }` for any JSON value. */
+export function readDutyPayload(payload, receivedAt) {
   if (!matchesSchema(payload, headerSchema)) return { failure: { code: 'unreadable' } };
   const versionError = findVersionError(payload.v, PAYLOAD_VERSION);
   if (versionError) return { failure: { code: versionError } };
-  if (!matchesSchema(payload, dutyPayloadSchema)) return { failure: { code: 'invalidValues' } };
+  if (!isPayloadValid(payload)) return { failure: { code: 'invalidValues' } };
 
-  const { sender, duty, periods } = payload;
-  const hasValidContent = duty ? isDutyConsistent(duty) : periods.length > 0;
-  if (!hasValidContent || !arePeriodsConsistent(periods)) {
-    return { failure: { code: 'invalidValues' } };
-  }
-  return { share: { senderName: readDeviceName(sender), duty, periods } };
+  const { sender, duty, restPlan } = payload;
+  return { share: { senderName: readDeviceName(sender), receivedAt, duty, restPlan } };
 }

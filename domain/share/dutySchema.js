@@ -1,21 +1,46 @@
 import { array, object } from 'yup';
-import { restPeriodSchema } from '../crewRest/restPlanSchema.js';
+import { restPeriodSchema, restPlanSchema } from '../crewRest/restPlanSchema.js';
 import { dutySchema, sectorSchema } from '../ftl/dutySchema.js';
 import { MAX_SECTOR_COUNT } from '../ftl/sectors.js';
 
-// An unknown or absent key may affect the sender's limit, so it is refused instead of defaulted.
-const requireExactKeys = (schema) =>
-  schema.noUnknown().test({
-    name: 'hasEveryKey',
-    skipAbsent: true,
-    test: (value) => Object.keys(schema.fields).every((key) => value[key] !== undefined),
-  });
+/** What the crew of a flight have in common. Every other field of a duty is personal. */
+export const SHARED_DUTY_FIELDS = [
+  'crewType',
+  'reportAt',
+  'delay',
+  'flightCrewReportDifferenceMinutes',
+  'timeZone',
+  'sectors',
+  'augmentation',
+  'facilityClass',
+  'cabinFacilityClass',
+  'plannedExtension',
+  'breakAccommodation',
+  'breakExcludedMinutes',
+];
 
-const sharedDutySchema = dutySchema
-  .omit(['crewType', 'needsConfirmation', 'restPlan'])
-  .shape({ sectors: array(requireExactKeys(sectorSchema).required()).max(MAX_SECTOR_COUNT) });
+// An unknown or absent key may affect the sender's limit, so it is refused instead of defaulted.
+function createExactSchema(fields) {
+  const definedFields = Object.entries(fields).map(([name, schema]) => [
+    name,
+    (schema.type === 'object' ? createExactSchema(schema.fields).nullable() : schema).defined(),
+  ]);
+  return object(Object.fromEntries(definedFields)).noUnknown().required();
+}
+
+const sharedDutySchema = createExactSchema({
+  ...dutySchema.pick(SHARED_DUTY_FIELDS).fields,
+  sectors: array(createExactSchema(sectorSchema.fields)).max(MAX_SECTOR_COUNT),
+});
+
+const sharedRestPlanSchema = createExactSchema({
+  ...restPlanSchema.pick(['pattern', 'cruiseMargins']).fields,
+  periods: restPlanSchema.fields.periods.of(
+    createExactSchema(restPeriodSchema.omit(['alarmOn']).fields),
+  ),
+});
 
 export const dutyPayloadSchema = object({
-  duty: requireExactKeys(sharedDutySchema).defined().nullable(),
-  periods: array(requireExactKeys(restPeriodSchema.omit(['alarmOn'])).required()).required(),
+  duty: sharedDutySchema.nullable(),
+  restPlan: sharedRestPlanSchema,
 });

@@ -10,14 +10,7 @@ export const sharedInstantSchema = createIntegerSchema(MIN_INSTANT, MAX_INSTANT)
 export const versionSchema = number().required().integer();
 
 /** Validates without casting, so the text "5" is not a number. */
-export function matchesSchema(value, schema) {
-  try {
-    return schema.isValidSync(value, { strict: true });
-  } catch {
-    // Yup overflows the stack when it formats the message for a deeply nested value.
-    return false;
-  }
-}
+export const matchesSchema = (value, schema) => schema.isValidSync(value, { strict: true });
 
 /** Returns "remoteOutdated", "localOutdated", or null for equal versions. */
 export function findVersionError(remoteVersion, localVersion) {

@@ -1,10 +1,10 @@
-import { ATT_RESULT, CROSSCHECK_SERVICE } from '../radio/gatt.js';
+import { ATT_RESULT, CROSSCHECK_SERVICE, PAIRED_CHANNEL } from '../radio/gatt.js';
 import { decodeReply, deriveSessionKeys, encodeHello } from './handshake.js';
 import { createSession } from './session.js';
 
 const HANDSHAKE_TIMEOUT_MS = 5000;
 
-const { info, hello, uplink, downlink } = CROSSCHECK_SERVICE.characteristics;
+const { info } = CROSSCHECK_SERVICE.characteristics;
 
 /**
  * Connects to `address` and runs one session. `onEnded` is called once, after a failed attempt
@@ -12,8 +12,9 @@ const { info, hello, uplink, downlink } = CROSSCHECK_SERVICE.characteristics;
  */
 export function startCentralAttempt(
   address,
-  { radio, crypto, logger, secret, expectedPublicKey, onOpened, onEnded },
+  { radio, crypto, logger, channel = PAIRED_CHANNEL, secret, expectedPublicKey, onOpened, onEnded },
 ) {
+  const { hello, uplink, downlink } = channel;
   const keyPair = crypto.createKeyPair();
   let connection = null;
   let session = null;

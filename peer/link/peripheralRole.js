@@ -1,14 +1,21 @@
-import { ATT_RESULT, CROSSCHECK_SERVICE } from '../radio/gatt.js';
+import { ATT_RESULT, CROSSCHECK_SERVICE, PAIRED_CHANNEL } from '../radio/gatt.js';
 import { decodeHello, deriveSessionKeys, encodeReply } from './handshake.js';
 import { createSession } from './session.js';
-
-const { hello, uplink, downlink } = CROSSCHECK_SERVICE.characteristics;
 
 /**
  * Advertises and accepts sessions from a central that knows `secret`. With `pairingKeyPair`, the
  * key pair of a QR code, it accepts a single session. Returns a stop function.
  */
-export function startPeripheralRole({ radio, crypto, logger, secret, pairingKeyPair, onOpened }) {
+export function startPeripheralRole({
+  radio,
+  crypto,
+  logger,
+  channel = PAIRED_CHANNEL,
+  secret,
+  pairingKeyPair,
+  onOpened,
+}) {
+  const { hello, uplink, downlink } = channel;
   const sessions = new Map();
   const usedPublicKeys = new Set();
   let isAccepting = true;

@@ -68,7 +68,7 @@ export function createSession({ crypto, logger, keys, sendPayload, onOpened, onC
     sendWatchdog.cancel();
     clearInterval(heartbeatIntervalId);
     onClosed();
-    listener?.onClosed();
+    listener?.onClosed?.();
   }
 
   function closeIfEnded() {

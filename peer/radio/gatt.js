@@ -7,14 +7,22 @@ function defineService(serviceUuid, definitions) {
   return { uuid: serviceUuid, characteristics: Object.fromEntries(characteristics) };
 }
 
-/** `info` and `inbox` serve unpaired shares; the others serve the paired link. */
 export const CROSSCHECK_SERVICE = defineService('7c5e0000-5a42-46db-9e49-2cc449f84310', {
   info: { uuid: '7c5e0001-5a42-46db-9e49-2cc449f84310', property: 'read' },
-  inbox: { uuid: '7c5e0002-5a42-46db-9e49-2cc449f84310', property: 'write' },
   hello: { uuid: '7c5e0003-5a42-46db-9e49-2cc449f84310', property: 'write' },
   uplink: { uuid: '7c5e0004-5a42-46db-9e49-2cc449f84310', property: 'write' },
   downlink: { uuid: '7c5e0005-5a42-46db-9e49-2cc449f84310', property: 'notify' },
+  shareHello: { uuid: '7c5e0006-5a42-46db-9e49-2cc449f84310', property: 'write' },
+  shareUplink: { uuid: '7c5e0007-5a42-46db-9e49-2cc449f84310', property: 'write' },
+  shareDownlink: { uuid: '7c5e0008-5a42-46db-9e49-2cc449f84310', property: 'notify' },
 });
+
+const { hello, uplink, downlink, shareHello, shareUplink, shareDownlink } =
+  CROSSCHECK_SERVICE.characteristics;
+
+// The characteristics of one session. A paired device can run both sessions on one connection.
+export const PAIRED_CHANNEL = { hello, uplink, downlink };
+export const SHARE_CHANNEL = { hello: shareHello, uplink: shareUplink, downlink: shareDownlink };
 
 export const COMPANION_SERVICE = defineService('627ca4e3-b51f-4efd-96eb-ad3359484171', {
   info: { uuid: '5f1226bd-388e-474e-9782-d490d874d8a1', property: 'read' },

@@ -1,46 +1,47 @@
 import { Buffer } from 'buffer';
-import { mixed } from 'yup';
-import { decodeJson, encodeJson } from '../radio/framing.js';
-import { ATT_RESULT } from '../radio/gatt.js';
+import { encodeJson } from '../radio/framing.js';
 import { readInfo, startDiscovery } from './discovery.js';
-
-const FAILURE_BY_ATT_RESULT = {
-  [ATT_RESULT.unexpectedFrame]: 'notReceiving',
-  [ATT_RESULT.refused]: 'refused',
-  [ATT_RESULT.incompatible]: 'differentSeasons',
-  [ATT_RESULT.busy]: 'busy',
-};
 
 /**
  * Sends and receives shares between devices that need not be paired. Each `protocol` is a value of
  * SHARE_PROTOCOLS, which the caller imports because it holds the holdover tables.
  */
-export function createNearbyShare({ radio, crypto, logger }) {
+export function createNearbyShare(services) {
+  const { radio, crypto, logger } = services;
   let launchId;
+
+  function readShare({ readPayload }, payload, receivedAt) {
+    try {
+      return readPayload(payload, receivedAt);
+    } catch (error) {
+      // Yup overflows the stack when it formats the message for a deeply nested value.
+      logger.logError('share/read', error);
+      return { failure: { code: 'unreadable' } };
+    }
+  }
 
   /**
    * Makes this device visible for shares of `protocol` and looks for others. `onShare(share)` returns
    * whether it has taken the share. Returns a stop function.
    */
   function startReceiving(protocol, { deviceName, onDevicesChanged, onShare, onRefused }) {
-    const { service, buildInfo, readPayload } = protocol;
-    const { info, inbox } = service.characteristics;
+    const { service, transport, buildInfo } = protocol;
+    const { info } = service.characteristics;
 
-    // The sender measures its timer before the first frame. Counting from the last frame would
-    // add the transfer time to the holdover time.
-    function handlePayload(payload, _centralId, firstFrameAt) {
-      const { share, failure } = readPayload(decodeJson(payload, mixed(), logger), firstFrameAt);
-      if (share) return onShare(share) ? ATT_RESULT.accepted : ATT_RESULT.busy;
+    /** Returns the status that the sender sees. */
+    function handlePayload(payload, receivedAt) {
+      const { share, failure } = readShare(protocol, payload, receivedAt);
+      if (share) return onShare(share) ? 'delivered' : 'busy';
       onRefused(failure.code);
-      return failure.code === 'differentSeasons' ? ATT_RESULT.incompatible : ATT_RESULT.refused;
+      return failure.code === 'differentSeasons' ? failure.code : 'refused';
     }
 
     launchId ??= crypto.createUuid();
     radio.setReadValue(info, encodeJson(buildInfo({ id: launchId, name: deviceName })));
     const stopFunctions = [
-      radio.receive(inbox, { onPayload: handlePayload }),
+      transport.receivePayloads(services, handlePayload),
       radio.advertise(service),
-      startDiscovery({ radio, logger }, service, onDevicesChanged),
+      startDiscovery(services, service, onDevicesChanged),
     ];
 
     return () => {
@@ -51,7 +52,7 @@ export function createNearbyShare({ radio, crypto, logger }) {
 
   /** Resolves to "delivered", "deliveredPartly" or the code of the failure. */
   async function sendShare(protocol, address, share) {
-    const { service, findIncompatibility, buildPayload, isPayloadPartial } = protocol;
+    const { service, transport, findIncompatibility, buildPayload, isPayloadPartial } = protocol;
     let connection;
     try {
       connection = await radio.connect(address);
@@ -60,12 +61,8 @@ export function createNearbyShare({ radio, crypto, logger }) {
       if (failureCode) return failureCode;
 
       const payload = buildPayload(share, Date.now());
-      const result = await connection.writePayload(
-        service.characteristics.inbox,
-        encodeJson(payload),
-      );
-      if (result !== ATT_RESULT.accepted) return FAILURE_BY_ATT_RESULT[result] ?? 'connectionLost';
-      return isPayloadPartial(info, payload) ? 'deliveredPartly' : 'delivered';
+      const status = await transport.sendPayload(services, { address, connection }, payload);
+      return status === 'delivered' && isPayloadPartial(info, payload) ? 'deliveredPartly' : status;
     } catch (error) {
       logger.logError('share/send', error);
       return 'connectionLost';

@@ -12,11 +12,14 @@ import {
   readHoldoverPayload,
 } from '../../domain/share/holdoverPayload.js';
 import { COMPANION_SERVICE, CROSSCHECK_SERVICE } from '../radio/gatt.js';
+import { companionTransport } from './companionTransport.js';
+import { sessionTransport } from './sessionTransport.js';
 
-/** The GATT service and the payload format of each `kind` of share. */
+/** The GATT service, the transport and the payload format of each `kind` of share. */
 export const SHARE_PROTOCOLS = {
   duty: {
     service: CROSSCHECK_SERVICE,
+    transport: sessionTransport,
     buildInfo: buildDutyInfo,
     findIncompatibility: findDutyIncompatibility,
     buildPayload: buildDutyPayload,
@@ -25,6 +28,7 @@ export const SHARE_PROTOCOLS = {
   },
   holdover: {
     service: COMPANION_SERVICE,
+    transport: companionTransport,
     buildInfo: buildHoldoverInfo,
     findIncompatibility: findHoldoverIncompatibility,
     buildPayload: buildHoldoverPayload,

@@ -8,16 +8,17 @@ import {
 import { DAY_MS } from '../../domain/time/units.js';
 import { reconcileNotifications } from '../notifications/reconcileNotifications.js';
 import { restAlarmsReconciled } from './alarmStatusSlice.js';
-import { selectPendingCrewRests, selectRestPeriods } from './crewRestSelectors.js';
-import { changeCrewRest } from './crewRestThunks.js';
+import { selectPendingRestPlans, selectRestPlan } from './crewRestSelectors.js';
+import { selectRestAlertMinutes } from './crewRestSlice.js';
+import { changeRestPlan } from './crewRestThunks.js';
 
 export const reconcileRestAlarms =
   () =>
   async (dispatch, getState, { notificationGateway, logger }) => {
     const capabilities = await notificationGateway.getCapabilities();
     // Read after the await, so the last run in the queue always has the latest state.
-    const entries = selectPendingCrewRests(getState(), Date.now() - DAY_MS).flatMap(
-      listRestNotifications,
+    const entries = selectPendingRestPlans(getState(), Date.now() - DAY_MS).flatMap((plan) =>
+      listRestNotifications(plan, selectRestAlertMinutes(getState())),
     );
     const results = await reconcileNotifications(
       { notificationGateway, logger },
@@ -32,16 +33,16 @@ export const toggleRestAlarm =
   (id, alarmOn) =>
   async (dispatch, getState, { notificationGateway }) => {
     if (alarmOn) await notificationGateway.requestPermission('alarm');
-    const periods = selectRestPeriods(getState()).map((period) =>
+    const periods = selectRestPlan(getState()).periods.map((period) =>
       period.id === id ? { ...period, alarmOn } : period,
     );
-    dispatch(changeCrewRest({ periods }));
+    dispatch(changeRestPlan({ periods }));
   };
 
 export const armCruiseTimer =
   () =>
   async (dispatch, _getState, { notificationGateway }) => {
-    dispatch(changeCrewRest({ cruiseTimer: { isArmed: true } }));
+    dispatch(changeRestPlan({ cruiseTimer: { isArmed: true } }));
     await notificationGateway.requestPermission('alert');
     await dispatch(reconcileRestAlarms());
   };

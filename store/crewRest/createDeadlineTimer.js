@@ -9,11 +9,11 @@ export function createDeadlineTimer() {
 
   const clearDeadline = () => clearTimeout(timeoutId);
 
-  function setDeadline(at, callback) {
+  function setDeadline(deadlineAt, callback) {
     clearDeadline();
     timeoutId = setTimeout(
-      () => (Date.now() >= at ? callback() : setDeadline(at, callback)),
-      Math.min(at - Date.now(), MINUTE_MS),
+      () => (Date.now() >= deadlineAt ? callback() : setDeadline(deadlineAt, callback)),
+      Math.min(deadlineAt - Date.now(), MINUTE_MS),
     );
   }
 

@@ -1,19 +1,25 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { findPeriodWithDroppedAlarm } from '../../domain/crewRest/alarmState.js';
+import { findPeriodWithDroppedAlarm, listAlarmPeriods } from '../../domain/crewRest/alarmState.js';
 import { getNudgeAt, getTimerStartAt } from '../../domain/crewRest/cruiseTimer.js';
-import { buildRestActivity } from '../../domain/crewRest/restActivity.js';
+import { buildRestActivity, getActivityStartAt } from '../../domain/crewRest/restActivity.js';
 import { dutiesChanged } from '../ftl/dutiesSlice.js';
 import { appBackgrounded, appClosed, isAppActivated } from '../lifecycleActions.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { reconcileRestAlarms } from './alarmThunks.js';
 import { createDeadlineTimer } from './createDeadlineTimer.js';
-import { selectAllCrewRests, selectPendingCrewRests } from './crewRestSelectors.js';
-import { crewRestSlice } from './crewRestSlice.js';
+import { selectPendingRestPlans } from './crewRestSelectors.js';
+import {
+  restAlertChanged,
+  selectRestAlertMinutes,
+  unassignedPlanChanged,
+} from './crewRestSlice.js';
 
-// Matching actions instead of state changes lets a second press on a toggle retry a failed alarm.
-const isCrewRestAction = isAnyOf(dutiesChanged, ...Object.values(crewRestSlice.actions));
+const isCrewRestAction = isAnyOf(dutiesChanged, unassignedPlanChanged, restAlertChanged);
 const needsDeviceUpdate = isAnyOf(isCrewRestAction, isAppActivated);
 const isAppDeactivated = isAnyOf(appBackgrounded, appClosed);
+
+const selectAlarmPeriods = (state, now) =>
+  listAlarmPeriods(selectPendingRestPlans(state, now), selectRestAlertMinutes(state), now);
 
 function addAlarmListeners(startListening) {
   startListening({
@@ -24,10 +30,10 @@ function addAlarmListeners(startListening) {
   startListening({
     matcher: isCrewRestAction,
     effect(_action, { dispatch, getOriginalState, getState }) {
+      const now = Date.now();
       const period = findPeriodWithDroppedAlarm(
-        selectPendingCrewRests(getOriginalState(), Date.now()),
-        selectPendingCrewRests(getState(), Date.now()),
-        Date.now(),
+        selectAlarmPeriods(getOriginalState(), now),
+        selectAlarmPeriods(getState(), now),
       );
       if (period) dispatch(noticeShown({ code: 'restAlarmDropped', crewLabel: period.crewLabel }));
     },
@@ -38,40 +44,47 @@ function addAlarmListeners(startListening) {
 function addNudgeListeners(startListening) {
   const { setDeadline, clearDeadline } = createDeadlineTimer();
 
-  startListening({
-    matcher: needsDeviceUpdate,
-    effect(_action, { dispatch, getState, extra: { haptics } }) {
-      clearDeadline();
-      const crewRest = selectAllCrewRests(getState()).find((rest) => getNudgeAt(rest) > Date.now());
-      if (!crewRest) return;
-      setDeadline(getNudgeAt(crewRest), () => {
-        if (Date.now() >= getTimerStartAt(crewRest)) return;
-        haptics.playAlert();
-        dispatch(noticeShown({ code: 'restStartsSoon' }));
-      });
-    },
-  });
-  startListening({ matcher: isAppDeactivated, effect: clearDeadline });
-}
-
-function addLiveActivityListeners(startListening) {
-  const { setDeadline, clearDeadline } = createDeadlineTimer();
-
-  function updateLiveActivity(liveActivity, periods) {
+  function scheduleNextNudge(listenerApi) {
+    const { dispatch, getState, extra } = listenerApi;
+    const now = Date.now();
+    const plan = selectPendingRestPlans(getState(), now).find((other) => getNudgeAt(other) > now);
     clearDeadline();
-    const content = buildRestActivity(periods, Date.now());
-    if (!content) return liveActivity.end('crewRest');
-    setDeadline(content.endAt, () => updateLiveActivity(liveActivity, periods));
-    return liveActivity.show('crewRest', content);
+    if (!plan) return;
+    setDeadline(getNudgeAt(plan), () => {
+      scheduleNextNudge(listenerApi);
+      if (Date.now() >= getTimerStartAt(plan)) return;
+      extra.haptics.playAlert();
+      dispatch(noticeShown({ code: 'restStartsSoon' }));
+    });
   }
 
   startListening({
     matcher: needsDeviceUpdate,
-    effect: (_action, { getState, extra: { liveActivity } }) =>
-      updateLiveActivity(
-        liveActivity,
-        selectPendingCrewRests(getState(), Date.now())[0]?.periods ?? [],
-      ),
+    effect: (_action, listenerApi) => scheduleNextNudge(listenerApi),
+  });
+  startListening({ matcher: isAppDeactivated, effect: clearDeadline });
+}
+
+/** The lock screen follows the first pending plan, whichever duty is shown. */
+function addLiveActivityListeners(startListening) {
+  const { setDeadline, clearDeadline } = createDeadlineTimer();
+
+  function updateLiveActivity(listenerApi) {
+    const { liveActivity } = listenerApi.extra;
+    const now = Date.now();
+    const [plan] = selectPendingRestPlans(listenerApi.getState(), now);
+    clearDeadline();
+    if (!plan) return liveActivity.end('crewRest');
+
+    const startAt = getActivityStartAt(plan.periods);
+    const content = now >= startAt ? buildRestActivity(plan.periods, now) : null;
+    setDeadline(content?.endAt ?? startAt, () => updateLiveActivity(listenerApi));
+    return content ? liveActivity.show('crewRest', content) : liveActivity.end('crewRest');
+  }
+
+  startListening({
+    matcher: needsDeviceUpdate,
+    effect: (_action, listenerApi) => updateLiveActivity(listenerApi),
   });
   startListening({ matcher: isAppDeactivated, effect: clearDeadline });
 }

@@ -1,46 +1,41 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { buildPlan, canCarryRest } from '../../domain/crewRest/cruiseTimes.js';
+import { isRestPending } from '../../domain/crewRest/rotations.js';
 import { selectDuties } from '../ftl/dutiesSlice.js';
-import { selectDuty, selectDutySelectedAt } from '../ftl/dutyViewSlice.js';
+import { selectDuty, selectDutySelectedAt, selectSelectedDutyId } from '../ftl/dutyViewSlice.js';
+import { selectUnassignedPlan } from './crewRestSlice.js';
 
-export const selectUnassignedRest = (state) => state.crewRest;
-export const selectRestAlertMinutes = (state) => state.crewRest.restAlertMinutes;
-
-/** The duty whose rest is shown, or null for rest without a duty, which shows until it is over. */
+/** The duty whose rest is shown, or null. Pending rest without a duty shows until the user opens one. */
 export function selectRestDuty(state) {
   const duty = selectDuty(state);
-  const { periods } = selectUnassignedRest(state);
-  const hasUnassignedRest = periods.some(({ endAt }) => endAt > selectDutySelectedAt(state));
-  return duty?.type === 'flight' && !hasUnassignedRest ? duty : null;
+  if (duty?.type !== 'flight') return null;
+  const showsUnassignedPlan =
+    duty.id !== selectSelectedDutyId(state) &&
+    isRestPending(selectUnassignedPlan(state).periods, selectDutySelectedAt(state));
+  return showsUnassignedPlan ? null : duty;
 }
 
-/** The shown `{ periods, cruiseTimer, restAlertMinutes }`. */
-export const selectCrewRest = createSelector(
-  [selectUnassignedRest, (state) => selectRestDuty(state)?.restPlan],
-  (unassignedRest, restPlan) => ({ ...unassignedRest, ...restPlan }),
-);
+export const selectStoredRestPlan = (state) =>
+  selectRestDuty(state)?.restPlan ?? selectUnassignedPlan(state);
 
-export const selectRestPeriods = (state) => selectCrewRest(state).periods;
+/** The shown plan, with the duty and the sector that it is checked against. */
+export const selectRestPlan = createSelector([selectStoredRestPlan, selectRestDuty], buildPlan);
 
-/** Every crew rest that has periods, in the shape of selectCrewRest and in time order. */
-export const selectAllCrewRests = createSelector(
-  [selectUnassignedRest, selectDuties],
-  (unassignedRest, duties) =>
-    [unassignedRest, ...duties.map(({ restPlan }) => restPlan)]
-      .filter(({ periods }) => periods.length > 0)
-      .map((restPlan) => ({ ...unassignedRest, ...restPlan }))
+const selectAllRestPlans = createSelector(
+  [selectUnassignedPlan, selectDuties],
+  (unassignedPlan, duties) =>
+    [{ id: null, restPlan: unassignedPlan }, ...duties]
+      .filter(({ restPlan }) => restPlan.periods.length > 0)
+      .map(({ id, restPlan }) => ({ ...restPlan, dutyId: id }))
       .sort((first, second) => first.periods[0].startAt - second.periods[0].startAt),
 );
 
-/** The crew rests that are not over at `now`. */
-export const selectPendingCrewRests = (state, now) =>
-  selectAllCrewRests(state).filter(({ periods }) => periods.some(({ endAt }) => endAt > now));
+/** The plans that are not over at `now`, in time order, each with its `dutyId` or null. */
+export const selectPendingRestPlans = (state, now) =>
+  selectAllRestPlans(state).filter(({ periods }) => isRestPending(periods, now));
 
-/** The shown periods with the duty and the sector that they are checked against. */
-export const selectRestPlan = createSelector(
-  [selectRestPeriods, selectRestDuty],
-  (periods, duty) => ({
-    periods,
-    duty,
-    sector: duty?.sectors.find((sector) => sector.carriesCrewRest),
-  }),
-);
+/** The plan without a duty, if it is pending and starts during `duty`; otherwise null. */
+export function selectAssignablePlan(state, duty, now) {
+  const plan = selectUnassignedPlan(state);
+  return duty && isRestPending(plan.periods, now) && canCarryRest(duty, plan) ? plan : null;
+}

@@ -1,87 +1,115 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { suggestRestSector } from '../../domain/crewRest/cruiseTimes.js';
-import { findNextRotation, getRestWindow } from '../../domain/crewRest/rotations.js';
+import { assignRestPlan, widenCruise } from '../../domain/crewRest/cruiseTimes.js';
+import { shiftPeriods } from '../../domain/crewRest/editPeriods.js';
+import { findCrewId } from '../../domain/crewRest/restCrews.js';
+import { EMPTY_REST_PLAN } from '../../domain/crewRest/restPlanSchema.js';
+import { getRestWindow, isRestPending } from '../../domain/crewRest/rotations.js';
 import { redividePeriods } from '../../domain/crewRest/splitCruise.js';
-import { mayBeRunning } from '../../domain/ftl/dutyPhase.js';
-import { assignCrewRest } from '../../domain/ftl/editSectors.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { dutiesChanged } from '../ftl/dutiesSlice.js';
 import { saveDuty } from '../ftl/dutyThunks.js';
+import { selectDuty } from '../ftl/dutyViewSlice.js';
 import { noticeDismissed, noticeShown, selectNotice } from '../notices/noticeSlice.js';
 import {
-  selectCrewRest,
+  selectAssignablePlan,
   selectRestDuty,
-  selectRestPeriods,
-  selectUnassignedRest,
+  selectRestPlan,
+  selectStoredRestPlan,
 } from './crewRestSelectors.js';
-import { unassignedRestChanged } from './crewRestSlice.js';
+import { patternChosen, unassignedPlanChanged } from './crewRestSlice.js';
 
-/** The action that applies `changes`, of `periods` or `cruiseTimer`, to the shown crew rest. */
-function createRestAction(state, changes) {
-  const duty = selectRestDuty(state);
-  if (!duty) return unassignedRestChanged(changes);
-  return dutiesChanged({ saved: [{ ...duty, restPlan: { ...duty.restPlan, ...changes } }] });
-}
+const isRestAction = isAnyOf(dutiesChanged, unassignedPlanChanged);
 
-function createUndoAction(state) {
-  const { periods, cruiseTimer } = selectCrewRest(state);
-  return createRestAction(state, { periods, cruiseTimer });
-}
+const createRestAction = (restPlan, duty) =>
+  duty ? dutiesChanged({ saved: [{ ...duty, restPlan }] }) : unassignedPlanChanged(restPlan);
 
-export const changeCrewRest = (changes) => (dispatch, getState) => {
+/** Dispatches `action`. Its `undoAction` is offered with `notice`, or with the loss of an alarm. */
+export const applyRestAction = (action, undoAction, notice) => (dispatch, getState) => {
+  const previousNotice = selectNotice(getState());
   // The undo of an earlier change would overwrite this one.
-  const isRestAction = isAnyOf(dutiesChanged, unassignedRestChanged);
-  if (isRestAction(selectNotice(getState())?.undoAction)) dispatch(noticeDismissed());
-  dispatch(createRestAction(getState(), changes));
+  if (isRestAction(previousNotice?.undoAction)) dispatch(noticeDismissed());
+  dispatch(action);
+
+  const currentNotice = selectNotice(getState());
+  const hasDroppedAlarm =
+    currentNotice !== previousNotice && currentNotice?.code === 'restAlarmDropped';
+  const shownNotice = hasDroppedAlarm ? currentNotice : notice;
+  if (shownNotice) dispatch(noticeShown({ ...shownNotice, undoAction }));
 };
 
-/** Alarms belong to this device: a period keeps its stored `alarmOn`, whatever `newPeriods` say. */
-export const replaceRestPeriods = (newPeriods) => (dispatch, getState) => {
-  const { periods: storedPeriods, cruiseTimer } = selectCrewRest(getState());
-  const hasAlarm = ({ id }) => storedPeriods.some((period) => period.id === id && period.alarmOn);
-  const periods = newPeriods
-    .map((period) => ({ ...period, alarmOn: hasAlarm(period) }))
-    .sort((first, second) => first.startAt - second.startAt);
-  dispatch(changeCrewRest({ periods, cruiseTimer: periods.length > 0 ? cruiseTimer : null }));
+/** Applies `changes` to the shown plan, and saves it in `editedDuty` if that is given. */
+export const changeRestPlan = (changes, notice, editedDuty) => (dispatch, getState) => {
+  const restPlan = selectStoredRestPlan(getState());
+  const duty = selectRestDuty(getState());
+  const action = createRestAction({ ...restPlan, ...changes }, editedDuty ?? duty);
+  dispatch(applyRestAction(action, createRestAction(restPlan, duty), notice));
 };
 
-/** Saves a new duty. Unfinished rest that was planned without one, and starts in it, becomes its own. */
-export const addDuty = (duty) => (dispatch, getState) => {
-  const { periods, cruiseTimer } = selectUnassignedRest(getState());
-  const takesRest =
-    duty.type === 'flight' &&
-    findNextRotation(periods, Date.now()) &&
-    mayBeRunning(duty, periods[0].startAt);
-  if (!takesRest) {
-    dispatch(saveDuty(duty));
-    return;
-  }
-  const sectors = assignCrewRest(duty.sectors, suggestRestSector(duty).id);
-  dispatch(saveDuty({ ...duty, sectors, restPlan: { periods, cruiseTimer } }));
-  dispatch(unassignedRestChanged({ periods: [], cruiseTimer: null }));
+export const clearRestPlan = () => changeRestPlan(EMPTY_REST_PLAN, { code: 'restCleared' });
+
+/** Saves the user's edit. `typedRange` holds the times that they typed, which are in cruise. */
+export const editRestPeriods =
+  (periods, notice, typedRange = {}) =>
+  (dispatch, getState) => {
+    const cruiseMargins = widenCruise(selectRestPlan(getState()), typedRange);
+    const changes = { periods, cruiseMargins, isReceived: false };
+    dispatch(changeRestPlan(periods.length > 0 ? changes : EMPTY_REST_PLAN, notice));
+  };
+
+export const moveRestPlan = (duty, shiftMs) => (dispatch) => {
+  const { restPlan } = duty;
+  const movedPlan = { ...restPlan, periods: shiftPeriods(restPlan.periods, shiftMs) };
+  const [action, undoAction] = [movedPlan, restPlan].map((plan) => createRestAction(plan, duty));
+  dispatch(applyRestAction(action, undoAction, { code: 'restMoved' }));
 };
 
-export const stopCruiseTimer = () => changeCrewRest({ cruiseTimer: null });
+/** Saves a split: the `periods`, `pattern` and `cruiseMargins` of a plan, and the crew and sector of its `duty`. */
+export const saveSplit =
+  ({ periods, pattern, cruiseMargins, duty }) =>
+  (dispatch, getState) => {
+    const previousPlan = selectStoredRestPlan(getState());
+    const cruiseTimer = isRestPending(previousPlan.periods, Date.now())
+      ? previousPlan.cruiseTimer
+      : null;
+    const changes = { periods, pattern, cruiseMargins, cruiseTimer, isReceived: false };
+    const notice = previousPlan.periods.length > 0 ? { code: 'restReplanned' } : null;
+    dispatch(patternChosen({ crewId: findCrewId(periods), pattern }));
+    dispatch(changeRestPlan(changes, notice, duty));
+  };
+
+/** Moves the plan without a duty into the shown duty, if it belongs there. */
+export const assignPlanToDuty = () => (dispatch, getState) => {
+  const duty = selectDuty(getState());
+  const restPlan = selectAssignablePlan(getState(), duty, Date.now());
+  if (!restPlan) return;
+  dispatch(
+    dutiesChanged({ saved: [assignRestPlan(duty, restPlan)], unassignedPlan: EMPTY_REST_PLAN }),
+  );
+};
+
+export const addDuty = (duty) => (dispatch) => {
+  dispatch(saveDuty(duty));
+  dispatch(assignPlanToDuty());
+};
+
+export const disarmCruiseTimer = () => changeRestPlan({ cruiseTimer: null });
+
+export const stopCruiseTimer = () =>
+  changeRestPlan({ cruiseTimer: null }, { code: 'cruiseTimerStopped' });
 
 export const startCruiseTimer = () => (dispatch, getState) => {
-  const crewRest = selectCrewRest(getState());
-  const undoAction = createUndoAction(getState());
+  const plan = selectRestPlan(getState());
   const startedAt = Date.now();
-  const periods = redividePeriods(crewRest.periods, startedAt - (startedAt % MINUTE_MS));
-  const { endAt } = getRestWindow(crewRest.periods);
+  const startAt = startedAt - (startedAt % MINUTE_MS);
+  const periods = redividePeriods(plan, startAt);
+  const { endAt } = getRestWindow(plan.periods);
   if (!periods) {
     dispatch(noticeShown({ code: 'noRestTimeLeft', endAt }));
     return;
   }
 
-  dispatch(changeCrewRest({ periods, cruiseTimer: { startedAt } }));
-  if (periods !== crewRest.periods) {
-    dispatch(noticeShown({ code: 'restRedivided', endAt, undoAction }));
-  }
-};
-
-export const deleteRestPeriod = (periodId) => (dispatch, getState) => {
-  const undoAction = createUndoAction(getState());
-  dispatch(replaceRestPeriods(selectRestPeriods(getState()).filter(({ id }) => id !== periodId)));
-  dispatch(noticeShown({ code: 'restPeriodDeleted', undoAction }));
+  const cruiseMargins = widenCruise(plan, { startAt });
+  const changes = { periods, cruiseMargins, cruiseTimer: { startedAt }, isReceived: false };
+  const notice = periods === plan.periods ? null : { code: 'restRedivided', endAt };
+  dispatch(changeRestPlan(changes, notice));
 };

@@ -18,7 +18,7 @@ export const dutiesSlice = createSlice({
   name: 'duties',
   initialState: {},
   reducers: {
-    /** The payload is `{ saved?: duties[], deletedIds?: ids[] }`. */
+    /** The payload is `{ saved?: duties[], deletedIds?: ids[] }`; crewRestSlice reads its `unassignedPlan`. */
     dutiesChanged: reduceChanges,
   },
 });

@@ -1,4 +1,5 @@
 import { getDutyStartAt } from '../../domain/ftl/dutyTimes.js';
+import { followSenderReport } from '../../domain/ftl/senderReport.js';
 import { noticeDismissed, noticeShown, selectNotice } from '../notices/noticeSlice.js';
 import { dutiesChanged, selectDuties } from './dutiesSlice.js';
 import { dutySettingsChanged, selectDutySettings } from './dutySettingsSlice.js';
@@ -40,7 +41,7 @@ export const deleteDuty = (duty) => (dispatch) => {
 export const chooseCrewType = (crewType) => (dispatch, getState) => {
   const saved = selectDuties(getState())
     .filter((duty) => duty.needsConfirmation || getDutyStartAt(duty) > Date.now())
-    .map((duty) => ({ ...duty, crewType }));
+    .map((duty) => ({ ...duty, ...followSenderReport(duty, { crewType }) }));
   dispatch(dutySettingsChanged({ crewType }));
   dispatch(dutiesChanged({ saved }));
 };

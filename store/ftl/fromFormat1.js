@@ -1,5 +1,8 @@
 // Storage format 1 held one duty with fixed UTC offsets, and the day totals of closed duties.
 import { BASE_TIME_ZONES } from '../../constants/timeZones.js';
+import { buildPlan, widenCruise } from '../../domain/crewRest/cruiseTimes.js';
+import { EMPTY_REST_PLAN } from '../../domain/crewRest/restPlanSchema.js';
+import { getRestWindow } from '../../domain/crewRest/rotations.js';
 import { createDuty } from '../../domain/ftl/dutySchema.js';
 import { getZoneOffsetMinutes, isTimeZone } from '../../domain/time/timeZones.js';
 import { partitionDayTotals } from './dayTotalsSlice.js';
@@ -22,6 +25,13 @@ function findTimeZone(offsetMinutes, instant, homeBaseTimeZone) {
     .reduce((nearest, timeZone) => (getError(timeZone) < getError(nearest) ? timeZone : nearest));
 }
 
+/** Format 1 counted rest anywhere within its sector, so the cruise is taken to include it. */
+function migrateRestPlan({ periods = [], cruiseTimer = null }, duty) {
+  const restPlan = { ...EMPTY_REST_PLAN, periods, cruiseTimer };
+  const cruiseMargins = widenCruise(buildPlan(restPlan, duty), getRestWindow(periods));
+  return { ...restPlan, cruiseMargins };
+}
+
 export function migrateDuties({ duty: { current, homeBaseTimeZone }, crewRest }) {
   if (!current) return {};
   const { localOffsetMinutes, restOffsetMinutes, acclimatisation, standby, ...fields } = current;
@@ -40,7 +50,7 @@ export function migrateDuties({ duty: { current, homeBaseTimeZone }, crewRest })
     },
     standby: standby && { type: standby.type, startAt: standby.startAt },
     contactAt: standby?.contactAt,
-    restPlan: { periods: crewRest?.periods, cruiseTimer: crewRest?.cruiseTimer },
+    restPlan: migrateRestPlan(crewRest ?? {}, current),
   });
   return partitionDuties([duty]);
 }
@@ -65,5 +75,7 @@ export const migrateDutySettings = ({ duty }) => ({
 });
 
 /** The rest of a duty moves into that duty. */
-export const migrateCrewRest = ({ duty, crewRest }) =>
-  duty?.current ? { restAlertMinutes: crewRest.restAlertMinutes } : crewRest;
+export const migrateCrewRest = ({ duty, crewRest: { restAlertMinutes, ...restPlan } }) => ({
+  restAlertMinutes,
+  unassignedPlan: duty?.current ? EMPTY_REST_PLAN : restPlan,
+});

@@ -1,53 +1,37 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { createDuty } from '../../domain/ftl/dutySchema.js';
-import { listAlarmChanges } from '../../domain/share/alarmChanges.js';
+import { EMPTY_REST_PLAN } from '../../domain/crewRest/restPlanSchema.js';
 import { isHoldoverOfferExpired } from '../../domain/share/holdoverPayload.js';
-import { unassignedRestChanged } from '../crewRest/crewRestSlice.js';
-import { selectDutySettings } from '../ftl/dutySettingsSlice.js';
-import { saveDuty } from '../ftl/dutyThunks.js';
+import { selectUnassignedPlan } from '../crewRest/crewRestSlice.js';
+import { applyRestAction } from '../crewRest/crewRestThunks.js';
+import { dutiesChanged } from '../ftl/dutiesSlice.js';
+import { showDuty } from '../ftl/dutyThunks.js';
 import { acceptSharedHoldover } from '../holdover/holdoverThunks.js';
-import { noticeShown } from '../notices/noticeSlice.js';
-import {
-  selectPendingOffer,
-  selectReplacedCrewRest,
-  selectReplacedDuty,
-} from './shareSelectors.js';
+import { selectDutyOfferOutcome } from './dutyOfferSelectors.js';
+import { selectNeedsRoleForOffer, selectPendingOffer } from './shareSelectors.js';
 import { offerAnswered } from './shareSlice.js';
+
+function createAcceptAction({ duty, restPlan, needsConfirmation, usesUnassignedPlan }) {
+  if (!duty) return dutiesChanged({ unassignedPlan: restPlan });
+  return dutiesChanged({
+    saved: [{ ...duty, needsConfirmation, savedAt: Date.now() }],
+    unassignedPlan: usesUnassignedPlan ? EMPTY_REST_PLAN : null,
+  });
+}
 
 export const acceptDutyOffer = () => (dispatch, getState) => {
   const offer = selectPendingOffer(getState(), 'duty');
-  if (!offer) return;
-  const ownDuty = selectReplacedDuty(getState());
-  const alarmChanges = listAlarmChanges(
-    selectReplacedCrewRest(getState()),
-    offer.periods,
-    Date.now(),
-  );
-  const keepsAlarm = (period) =>
-    alarmChanges.some(({ id, nextAlarmAt }) => id === period.id && nextAlarmAt !== null);
-  const periods = offer.periods
-    .map((period) => ({ ...period, alarmOn: keepsAlarm(period) }))
-    .sort((first, second) => first.startAt - second.startAt);
-  const restPlan = { periods, cruiseTimer: null };
+  if (!offer || selectNeedsRoleForOffer(getState())) return;
+  const outcome = selectDutyOfferOutcome(getState());
+  const { duty, ownDuty } = outcome;
+  const undoAction = dutiesChanged({
+    saved: ownDuty ? [ownDuty] : [],
+    deletedIds: duty && !ownDuty ? [duty.id] : [],
+    unassignedPlan: selectUnassignedPlan(getState()),
+  });
+  const notice = { code: 'shareAccepted', senderName: offer.senderName };
 
   dispatch(offerAnswered('duty'));
-  // Crew rest that arrives without a duty can change the limit of the user's own duty.
-  const fields = offer.duty ?? ownDuty;
-  if (fields) {
-    const { crewType } = ownDuty ?? selectDutySettings(getState());
-    const id = ownDuty?.id ?? nanoid();
-    dispatch(saveDuty(createDuty({ ...fields, id, crewType, restPlan, needsConfirmation: true })));
-  }
-  if (!ownDuty) {
-    dispatch(unassignedRestChanged(fields ? { periods: [], cruiseTimer: null } : restPlan));
-  }
-
-  // This notice supersedes the one for a dropped alarm.
-  const removedAlarm = alarmChanges.find(({ nextAlarmAt }) => nextAlarmAt === null);
-  const notice = removedAlarm
-    ? { code: 'restAlarmDropped', crewLabel: removedAlarm.crewLabel }
-    : { code: 'shareAccepted', senderName: offer.senderName };
-  dispatch(noticeShown(notice));
+  dispatch(applyRestAction(createAcceptAction(outcome), undoAction, notice));
+  dispatch(showDuty(duty?.id ?? null));
 };
 
 export const acceptHoldoverOffer = () => (dispatch, getState) => {

@@ -1,18 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { mayBeRunning } from '../../domain/ftl/dutyPhase.js';
-import { getDutyStartAt } from '../../domain/ftl/dutyTimes.js';
 import { listMissingInputs } from '../../domain/holdover/inputs.js';
-import {
-  selectRestDuty,
-  selectRestPeriods,
-  selectUnassignedRest,
-} from '../crewRest/crewRestSelectors.js';
+import { selectRestDuty, selectStoredRestPlan } from '../crewRest/crewRestSelectors.js';
 import { selectIsHoldoverUnlocked } from '../entitlement/entitlementSlice.js';
-import { selectDuties } from '../ftl/dutiesSlice.js';
+import { selectDutySettings } from '../ftl/dutySettingsSlice.js';
 import { selectHoldover } from '../holdover/holdoverSlice.js';
 
-const selectOutgoingDuty = createSelector([selectRestDuty, selectRestPeriods], (duty, periods) =>
-  duty || periods.length > 0 ? { duty, periods } : null,
+const selectOutgoingDuty = createSelector(
+  [selectRestDuty, selectStoredRestPlan],
+  (duty, restPlan) => (duty || restPlan.periods.length > 0 ? { duty, restPlan } : null),
 );
 
 function selectOutgoingHoldover(state) {
@@ -28,6 +23,10 @@ export const selectOutgoingShare = (state, kind) =>
 export const selectPendingOffer = (state, kind) =>
   kind === 'holdover' && !selectIsHoldoverUnlocked(state) ? null : state.share.offers[kind];
 
+/** The report and the limit of a received duty depend on the user's role. */
+export const selectNeedsRoleForOffer = (state) =>
+  Boolean(selectPendingOffer(state, 'duty')?.duty) && selectDutySettings(state).crewType === null;
+
 export const selectActiveShareKind = (state) => state.share.activeKind;
 
 export const selectRefusal = (state) => state.share.refusal;
@@ -42,23 +41,4 @@ export const selectRecipients = createSelector(
     })),
     ...deliveries.filter(({ device }) => devices.every(({ id }) => id !== device.id)),
   ],
-);
-
-/** The user's flight duty that the pending offer overlaps, and that accepting it replaces; or null. */
-export const selectReplacedDuty = createSelector(
-  [selectDuties, (state) => selectPendingOffer(state, 'duty')],
-  (duties, offer) => {
-    if (!offer) return null;
-    const overlapsOffer = (duty) =>
-      offer.duty
-        ? mayBeRunning(duty, getDutyStartAt(offer.duty)) ||
-          mayBeRunning(offer.duty, getDutyStartAt(duty))
-        : mayBeRunning(duty, offer.periods[0].startAt);
-    return duties.findLast((duty) => duty.type === 'flight' && overlapsOffer(duty)) ?? null;
-  },
-);
-
-export const selectReplacedCrewRest = createSelector(
-  [selectUnassignedRest, selectReplacedDuty],
-  (unassignedRest, duty) => ({ ...unassignedRest, ...duty?.restPlan }),
 );

@@ -8,7 +8,7 @@ export const shareSlice = createSlice({
     activeKind: null,
     // { id, name, address }
     devices: [],
-    // { device, status }; `status` is "sending" or the result of nearbyShare.send.
+    // { device, status }; `status` is "sending" or the result of nearbyShare.sendShare.
     deliveries: [],
     // Why the last incoming payload was refused, or null.
     refusal: null,
@@ -42,6 +42,9 @@ export const shareSlice = createSlice({
       state.offers[kind] = offer;
       state.refusal = null;
     },
+    restPlanChosen(state, { payload: usesSharedPlan }) {
+      state.offers.duty.usesSharedPlan = usesSharedPlan;
+    },
     offerAnswered(state, { payload: kind }) {
       state.offers[kind] = null;
     },
@@ -56,5 +59,6 @@ export const {
   deliveryRemoved,
   payloadRefused,
   offerReceived,
+  restPlanChosen,
   offerAnswered,
 } = shareSlice.actions;

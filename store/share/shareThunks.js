@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { SHARE_PROTOCOLS } from '../../peer/share/protocols.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { selectDeviceName } from '../pairing/pairingSlice.js';
@@ -22,9 +23,9 @@ export const startSharing =
   (kind) =>
   (dispatch, getState, { nearbyShare, haptics }) => {
     // A second share must not replace the offer that the user is reading.
-    function handleShare(offer) {
+    function handleShare(share) {
       if (selectPendingOffer(getState(), kind)) return false;
-      dispatch(offerReceived({ kind, offer }));
+      dispatch(offerReceived({ kind, offer: { ...share, id: nanoid() } }));
       haptics.playTick();
       return true;
     }

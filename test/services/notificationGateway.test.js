@@ -104,6 +104,13 @@ describe('iOS before 26', () => {
     });
   });
 
+  test('refuses a sixth alarm, which would displace pending notifications', async () => {
+    const results = await Promise.allSettled(
+      [...'abcdef'].map((id) => gateway.schedule(id, FIRES_AT, ALARM)),
+    );
+    expect(results.findIndex(({ status }) => status === 'rejected')).toBe(5);
+  });
+
   test('lists a series as one entry', async () => {
     await gateway.schedule('a', FIRES_AT, ALARM);
     expect(await gateway.listScheduled()).toEqual([{ id: 'a', firesAt: FIRES_AT, ...TEXT }]);

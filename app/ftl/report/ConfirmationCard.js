@@ -5,6 +5,7 @@ import { OptionRow } from '../../../components/OptionSheet.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { getActualReportAt } from '../../../domain/ftl/delayedReporting.js';
 import { calculateDutyRestMinutes } from '../../../domain/ftl/rules/buildFdpInput.js';
+import { formatCount } from '../../../domain/text/formatNumber.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { useToggleList } from '../../../hooks/useToggleList.js';
 import { formatAcclimatisation, formatCrew, joinTexts } from '../dutyText.js';
@@ -32,6 +33,16 @@ function formatRest(duty, plannedRest) {
   ]);
 }
 
+/** The sender's choices that lengthen the limit, or an empty text without any. */
+function formatOptions({ sectors, plannedExtension, breakAccommodation }) {
+  const positioningCount = sectors.filter(({ isPositioning }) => isPositioning).length;
+  return joinTexts([
+    positioningCount > 0 && `Positioning on ${formatCount(positioningCount, 'sector')}`,
+    plannedExtension && 'Planned extension',
+    breakAccommodation !== 'none' && 'Split duty',
+  ]);
+}
+
 /** Replaces the limit of a received duty until the user has confirmed their personal inputs. */
 export function ConfirmationCard({ evaluation, onEdit }) {
   const { duty, acclimatisation } = evaluation;
@@ -44,19 +55,22 @@ export function ConfirmationCard({ evaluation, onEdit }) {
     'Report time': joinTexts([
       clock.formatWeekdayTime(duty.reportAt),
       duty.delay && `Delayed to ${clock.formatTime(getActualReportAt(duty))}`,
-      formatCrew(duty),
+      duty.crewType === 'FC' ? `Flight crew, ${formatCrew(duty)}` : formatCrew(duty),
       duty.crewType === 'CC' && `Pilots report ${duty.flightCrewReportDifferenceMinutes} min later`,
     ]),
     Acclimatisation: formatAcclimatisation(acclimatisation),
     Standby: formatStandby(duty.standby, clock),
     Rest: formatRest(duty, plannedRest),
+    Flights: formatOptions(duty),
   };
   // The key includes the value, so a changed value needs a new check.
-  const items = Object.entries(valueTexts).map(([title, text]) => ({
-    title,
-    text,
-    key: `${title} ${text}`,
-  }));
+  const items = Object.entries(valueTexts)
+    .filter(([, text]) => text !== '')
+    .map(([title, text]) => ({
+      title,
+      text,
+      key: `${title} ${text}`,
+    }));
 
   return (
     <Card>

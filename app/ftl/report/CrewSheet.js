@@ -1,9 +1,12 @@
+import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { SelectRow } from '../../../components/SelectRow.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/dutySchema.js';
+import { followSenderReport } from '../../../domain/ftl/senderReport.js';
+import { crewChosen, selectLastCrew } from '../../../store/crewRest/crewRestSlice.js';
 import { CREW_TYPE_OPTIONS, PILOT_COUNT_LABELS } from '../dutyText.js';
 import { MinutesRow } from '../entry/MinutesRow.js';
 
@@ -18,23 +21,37 @@ const FACILITY_OPTIONS = [
   { value: 3, label: 'Class 3', description: 'Curtained seat, reclining 40°, leg support' },
 ];
 
-export function CrewSheet({ duty, onChange, onClose }) {
+/** Without `editsReport`, it omits the role and the report difference, which can move the report. */
+export function CrewSheet({ duty, editsReport = true, onChange, onClose }) {
+  const dispatch = useDispatch();
+  const lastCrew = useSelector(selectLastCrew);
   const isAugmented = duty.augmentation !== 'none';
   const isCabinCrew = duty.crewType === 'CC';
+  const isFromOtherCrew =
+    Boolean(duty.senderReport) && duty.senderReport.crewType !== duty.crewType;
+
+  function changeCrew(changes) {
+    dispatch(crewChosen(changes));
+    onChange(isAugmented ? changes : { ...lastCrew, ...changes });
+  }
+
+  const changeReport = (changes) => onChange(followSenderReport(duty, changes));
 
   return (
     <Sheet title="Crew" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
-      <SegmentedControl
-        label="Your role"
-        options={CREW_TYPE_OPTIONS}
-        value={duty.crewType}
-        onChange={(crewType) => onChange({ crewType })}
-      />
+      {editsReport && (
+        <SegmentedControl
+          label="Your role"
+          options={CREW_TYPE_OPTIONS}
+          value={duty.crewType}
+          onChange={(crewType) => changeReport({ crewType })}
+        />
+      )}
       <SegmentedControl
         label="Pilots on board"
         options={PILOT_COUNT_OPTIONS}
         value={duty.augmentation}
-        onChange={(augmentation) => onChange({ augmentation })}
+        onChange={(augmentation) => changeCrew({ augmentation })}
       />
       <SheetRows>
         {isAugmented && (
@@ -42,7 +59,7 @@ export function CrewSheet({ duty, onChange, onClose }) {
             title="Pilots’ rest facility"
             options={FACILITY_OPTIONS}
             value={duty.facilityClass}
-            onChange={(facilityClass) => onChange({ facilityClass })}
+            onChange={(facilityClass) => changeCrew({ facilityClass })}
           />
         )}
         {isAugmented && isCabinCrew && (
@@ -50,15 +67,16 @@ export function CrewSheet({ duty, onChange, onClose }) {
             title="Cabin rest facility"
             options={FACILITY_OPTIONS}
             value={duty.cabinFacilityClass}
-            onChange={(cabinFacilityClass) => onChange({ cabinFacilityClass })}
+            onChange={(cabinFacilityClass) => changeCrew({ cabinFacilityClass })}
           />
         )}
-        {isCabinCrew && (
+        {editsReport && (isCabinCrew || isFromOtherCrew) && (
           <MinutesRow
             title="Pilots report later by"
+            subtitle={isFromOtherCrew && 'Moves your report'}
             minutes={duty.flightCrewReportDifferenceMinutes}
             maxMinutes={MAX_ENTRY_MINUTES.flightCrewReportDifferenceMinutes}
-            onChange={(minutes) => onChange({ flightCrewReportDifferenceMinutes: minutes })}
+            onChange={(minutes) => changeReport({ flightCrewReportDifferenceMinutes: minutes })}
           />
         )}
       </SheetRows>

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Sheet } from '../../../components/Sheet.js';
 import { createDuty } from '../../../domain/ftl/dutySchema.js';
 import { hasSectors } from '../../../domain/ftl/sectors.js';
+import { selectLastCrew } from '../../../store/crewRest/crewRestSlice.js';
 import { addDuty } from '../../../store/crewRest/crewRestThunks.js';
 import { selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
 import { selectDutyEvaluation } from '../../../store/ftl/rosterSelectors.js';
@@ -14,9 +15,10 @@ import { useReportSheetProps } from './ReportSheet.js';
 export function NewDutySheet({ date, asksSectorTimes, onClose }) {
   const dispatch = useDispatch();
   const { crewType, postFlightMinutes } = useSelector(selectDutySettings);
+  const lastCrew = useSelector(selectLastCrew);
   const evaluation = useSelector(selectDutyEvaluation);
   const [initialDuty] = useState(() =>
-    createDuty({ id: nanoid(), crewType, postFlightMinutes, sectors: [{}, {}] }),
+    createDuty({ ...lastCrew, id: nanoid(), crewType, postFlightMinutes, sectors: [{}, {}] }),
   );
   const isSaved = evaluation?.duty.id === initialDuty.id && hasSectors(evaluation.duty);
 

@@ -1,3 +1,4 @@
+import { buildPlan } from '../../crewRest/cruiseTimes.js';
 import { calculatePlannedRestMinutes } from '../../crewRest/plannedRest.js';
 import {
   findLongestGroundTime,
@@ -31,10 +32,8 @@ function isPilotRestAssumed({ crewType, augmentation, sectors }) {
   return crewType === 'CC' && !isFlightTimeTooShort;
 }
 
-export function calculateDutyRestMinutes(duty) {
-  const sector = duty.sectors.find(({ carriesCrewRest }) => carriesCrewRest);
-  return calculatePlannedRestMinutes({ periods: duty.restPlan.periods, duty, sector });
-}
+export const calculateDutyRestMinutes = (duty) =>
+  calculatePlannedRestMinutes(buildPlan(duty.restPlan, duty));
 
 function buildInFlightRest(duty) {
   const plannedRest = calculateDutyRestMinutes(duty);

@@ -13,10 +13,9 @@ import { findGapMissing } from './rosterGaps.js';
 // ORO.FTL.205(d)(1).
 const EXTENSION_PERIOD_DAYS = 7;
 
-function findMissingInput({ entries, flightEntry, acclimatisation }) {
+function findMissingInput({ entries, acclimatisation }) {
   const entryWithoutReport = entries.find(({ duty }) => duty.reportAt === null);
   if (entryWithoutReport) return describeMissing('reportTime', entryWithoutReport);
-  if (flightEntry.duty.needsConfirmation) return { code: 'confirmation' };
   return acclimatisation.state === null ? acclimatisation.missing : null;
 }
 
@@ -35,12 +34,24 @@ export function calculateFlight(previous, period, { home, hasFrm }) {
   if (fdp.appliedOption === 'plannedExtension') {
     extensionDays.push(getDayIndex(period.endAt, home.timeZone));
   }
+  if (period.flightEntry.duty.needsConfirmation) {
+    // The limit is withheld, but a finding against it is not.
+    const unconfirmed = { input, fdp };
+    return {
+      input: null,
+      fdp: null,
+      missing: { code: 'confirmation' },
+      extensionDays,
+      unconfirmed,
+    };
+  }
   return { input, fdp, missing, extensionDays, firstExtensionDay: firstDay };
 }
 
-export function checkMaximumFdp(_previous, { flightEntry, flight: { input, fdp, missing } }) {
+export function checkMaximumFdp(_previous, { flightEntry, flight }) {
   if (!flightEntry) return null;
-  if (missing) return reportNotChecked(flightEntry, 'fdp', missing);
+  const { input, fdp } = flight.unconfirmed ?? flight;
+  if (!fdp) return reportNotChecked(flightEntry, 'fdp', flight.missing);
   if (fdp.codes.includes('sector_count_not_allowed')) {
     return reportFinding(flightEntry, 'sectorCount', { sectorCount: input.sectorCount });
   }
@@ -59,7 +70,7 @@ export function checkMaximumFdp(_previous, { flightEntry, flight: { input, fdp, 
     });
   }
   const missingTimes = fdp.marginMinutes === null && describeMissing('sectorTimes', flightEntry);
-  return reportNotChecked(flightEntry, 'fdp', missingTimes);
+  return reportNotChecked(flightEntry, 'fdp', flight.missing ?? missingTimes);
 }
 
 /** A limit is shown on these assumptions, so the result names them. */

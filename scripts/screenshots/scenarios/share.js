@@ -26,10 +26,11 @@ const createState = (deviceName, slices) => ({
   ...slices,
 });
 
-const createDutySlices = (firstOfficerPeriod) =>
-  buildRestState(createNightDuty(), {
-    periods: createPeriods({ firstOfficer: firstOfficerPeriod }),
-  });
+function createDutySlices(firstOfficerPeriod, onBlocksAt = parseUtc('09:00')) {
+  const sectors = [{ ...createNightDuty().sectors[0], from: 'LHR', to: 'BOM', onBlocksAt }];
+  const periods = createPeriods({ firstOfficer: firstOfficerPeriod });
+  return buildRestState(createNightDuty({ sectors }), { periods });
+}
 
 const createHoldoverSlices = () => ({
   holdover: {
@@ -79,7 +80,7 @@ export const duty = {
 
     const captainPage = await openCaptainDevice(
       page,
-      createDutySlices({ endAt: parseUtc('05:15') }),
+      createDutySlices({ endAt: parseUtc('05:15') }, parseUtc('09:25')),
     );
     await openTab(captainPage, 'FTL');
     await pressButton(captainPage, 'Share duty');
@@ -96,10 +97,45 @@ export const duty = {
     await pressText(captainPage, 'Send');
     await waitForOffer(page);
     await capture('share-duty-offer');
+    await pressText(page, 'Use shared rest');
+    await capture('share-duty-offer-rest');
     await pressButton(page, 'Close');
     await capture('share-strip');
     await pressButton(page, 'Crew rest');
     await capture('share-crew-rest');
+  },
+};
+
+async function receiveDuty(page, captainSlices) {
+  const captainPage = await openCaptainDevice(page, captainSlices);
+  for (const device of [page, captainPage]) {
+    await openTab(device, 'FTL');
+    await pressButton(device, 'Share duty');
+  }
+  await pressText(captainPage, 'Send');
+  await getRole(page, 'button', 'Decline').waitFor();
+}
+
+export const newDevice = {
+  state: createState('Purser'),
+  async run({ page, capture }) {
+    await receiveDuty(page, createDutySlices());
+    await capture('share-role');
+    await pressText(page, 'Cabin crew');
+    await pressButton(page, 'Accept');
+    await pressButton(page, 'On Paris time');
+    await capture('share-confirmation');
+    await pressButton(page, 'Change my details');
+    await pressText(page, 'Crew');
+    await capture('share-report-difference');
+  },
+};
+
+export const clearedFinding = {
+  state: createState('First officer', createDutySlices({}, parseUtc('14:00'))),
+  async run({ page, capture }) {
+    await receiveDuty(page, createDutySlices());
+    await capture('share-cleared-finding');
   },
 };
 

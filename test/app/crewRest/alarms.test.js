@@ -77,6 +77,32 @@ test.each([
   },
 );
 
+test.each([
+  ['its toggle', () => pressAlarmToggle('Captain')],
+  ['its warning', () => pressText('Cancel alarm')],
+])('a refused alarm that is switched off with %s stays off', async (_name, switchOff) => {
+  const { services } = await renderCrewRest();
+  services.notificationGateway.promptResult = 'denied';
+  await pressAlarmToggle('Captain');
+
+  await switchOff();
+  services.notificationGateway.permission = 'granted';
+  await setAppState('active');
+
+  expect(listScheduledTimes(services)).toEqual([]);
+});
+
+test('sets an alarm that the device did not accept on a second try', async () => {
+  const { services } = await renderCrewRest();
+  services.notificationGateway.scheduleError = new Error('Limit reached');
+  await pressAlarmToggle('Captain');
+
+  services.notificationGateway.scheduleError = null;
+  await pressText('Try again');
+
+  expect(getAlarmToggle('Captain')).toBeChecked();
+});
+
 test('schedules an alarm that the device has lost at the next launch', async () => {
   const app = await renderCrewRest();
   await pressAlarmToggle('Captain');
@@ -104,21 +130,21 @@ test('cancels the alarm of a deleted period, and restores it on undo', async () 
   await pressAlarmToggle('Captain');
 
   await pressText('Captain');
-  await pressButton('Delete period');
+  await pressButton('Delete');
   expect(listScheduledTimes(services)).toEqual([]);
 
   await pressText('Undo');
   expect(listScheduledTimes(services)).toEqual(['07:55']);
 });
 
-test('cancels the alarms when the crew rest is cleared', async () => {
+test('cancels the alarms when the crew rest is cleared, and restores them on undo', async () => {
   const { services } = await renderCrewRest({ cruiseTimer: { isArmed: true } });
   await pressAlarmToggle('Captain');
-  await pressButton('Clear crew rest');
-  await pressButton('Clear');
-
-  expect(screen.getByText('No rest planned')).toBeOnTheScreen();
+  await pressText('Clear crew rest');
   expect(listScheduledTimes(services)).toEqual([]);
+
+  await pressText('Undo');
+  expect(listScheduledTimes(services)).toEqual(['00:29', '07:55']);
 });
 
 test('moves the alarm when the rest alert changes', async () => {

@@ -33,7 +33,7 @@ test('an armed timer starts by itself at the planned start', async () => {
   await pressButton('Arm for 00:30');
   await advanceTime(15 * SECOND_MS);
 
-  expect(screen.getByText('Started 00:30 UTC')).toBeOnTheScreen();
+  expect(screen.getByText('Started 00:30')).toBeOnTheScreen();
   expect(screen.getByRole('timer')).toHaveTextContent(/^0:0[5-7]$/);
 });
 
@@ -85,6 +85,21 @@ test('only a long press stops the timer', async () => {
 
   await fireAndSettle(screen.getByText('Press and hold to stop'), 'longPress');
   expect(screen.queryByRole('timer')).toBeNull();
+});
+
+test('undo resumes a stopped timer', async () => {
+  await renderRunningTimer();
+  await fireAndSettle(screen.getByText('Press and hold to stop'), 'longPress');
+  await pressText('Undo');
+
+  expect(screen.getByText('Started 00:30')).toBeOnTheScreen();
+});
+
+test('the timer stops with the last period', async () => {
+  await renderRunningTimer('07:59:55');
+  await advanceTime(10 * SECOND_MS);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('7:30:00');
 });
 
 test('the timer includes the time for which the app was closed', async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createSector } from '../../../domain/ftl/dutySchema.js';
 import { createNightDuty, createPeriods, parseUtc } from '../../domain/crewRest/fixtures.js';
 import { pressButton, pressKeys, pressRole, pressText, typeText } from '../../support/renderApp.js';
@@ -11,14 +12,23 @@ test('shows the next rotation with who rests and who returns', async () => {
   await renderCrewRest({ time: '02:18' });
 
   expect(screen.getByText('in 42 min')).toBeOnTheScreen();
-  expect(screen.getByText('First officer rests, Relief pilot returns')).toBeOnTheScreen();
+  expect(screen.getByText('Relief pilot returns.')).toBeOnTheScreen();
+  expect(screen.getByText('First officer rests.')).toBeOnTheScreen();
+});
+
+test('a second typed time replaces the preset end', async () => {
+  await renderCrewRest({ periods: [] });
+  await pressButton('Plan crew rest');
+  await pressKeys('01000700');
+
+  expect(screen.getByRole('radio', { name: 'End 07:00' })).toBeOnTheScreen();
 });
 
 test('splits typed times between three cabin groups', async () => {
   await renderCrewRest({ duty: createUntimedDuty({ crewType: 'CC' }), periods: [] });
   await pressButton('Plan crew rest');
   await pressKeys('01000700');
-  await pressText('Crew');
+  await pressText('Split between');
   await pressText('3 cabin groups');
   await pressButton('Split the cruise');
 
@@ -84,6 +94,17 @@ test('renames a period', async () => {
   expect(screen.getByRole('switch', { name: 'Alarm for Left seat' })).toBeOnTheScreen();
 });
 
+test('keeps a typed name when the layout changes', async () => {
+  await renderCrewRest();
+  await pressText('Captain');
+  await typeText('Name', 'Left seat');
+
+  const window = { width: 820, height: 1180, scale: 2, fontScale: 1 };
+  act(() => Dimensions.set({ window, screen: window }));
+
+  expect(screen.getByDisplayValue('Left seat')).toBeOnTheScreen();
+});
+
 test('refuses an edit that leaves another pilot no rest', async () => {
   await renderCrewRest();
   await pressText('Relief pilot');
@@ -97,11 +118,11 @@ test('refuses an edit that leaves another pilot no rest', async () => {
 test.each([
   ['Below the 2:00 minimum', { periods: createPeriods({ captain: { endAt: parseUtc('07:29') } }) }],
   [
-    'Outside the sector: does not count',
+    'Only 3:00 is in the cruise',
     { periods: createPeriods({ captain: { endAt: parseUtc('09:30') } }) },
   ],
   [
-    'This rest does not fit the flight',
+    'The rest plan no longer fits the flight',
     { periods: createPeriods({ reliefPilot: { startAt: parseUtc('23:30', 12) } }) },
   ],
   ['No rest for Captain', { periods: createPeriods().slice(0, 2) }],

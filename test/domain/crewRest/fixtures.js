@@ -1,10 +1,14 @@
+import { formatTimeRange } from '../../../domain/crewRest/rotations.js';
 import { splitCruise } from '../../../domain/crewRest/splitCruise.js';
 import { createDuty, createSector } from '../../../domain/ftl/dutySchema.js';
 import { buildDutyState } from '../../fixtures/ftlDuties.js';
 
 export const parseUtc = (clockTime, day = 13) => Date.parse(`2027-01-${day}T${clockTime}Z`);
 
-export const createRange = (start, end) => ({ startAt: parseUtc(start), endAt: parseUtc(end) });
+export const createRange = (startTime, endTime) => ({
+  startAt: parseUtc(startTime),
+  endAt: parseUtc(endTime),
+});
 
 /** Three pilots who report at 22:30 on the 12th and fly one sector, from 23:45 to 09:00. */
 export const createNightDuty = (overrides) =>
@@ -35,4 +39,7 @@ export const createPeriods = (overridesByRole = {}) =>
 export const buildRestState = (duty, restPlan) =>
   duty
     ? buildDutyState({ ...duty, restPlan: { ...duty.restPlan, ...restPlan } })
-    : { ...buildDutyState(null), crewRest: restPlan };
+    : { ...buildDutyState(null), crewRest: { unassignedPlan: restPlan } };
+
+export const describePeriods = (periods) =>
+  periods.map((period) => `${period.crewLabel} ${formatTimeRange(period)}`);

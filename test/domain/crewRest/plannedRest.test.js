@@ -1,6 +1,11 @@
-import { calculatePlannedRestMinutes } from '../../../domain/crewRest/plannedRest.js';
+import { buildPlan } from '../../../domain/crewRest/cruiseTimes.js';
+import {
+  calculatePlannedRestMinutes,
+  findPeriodFailure,
+} from '../../../domain/crewRest/plannedRest.js';
 import { splitCruise } from '../../../domain/crewRest/splitCruise.js';
 import { createSector } from '../../../domain/ftl/dutySchema.js';
+import { evaluateInRoster } from '../../fixtures/ftlDuties.js';
 import { createNightDuty, createPeriods, createRange, parseUtc } from './fixtures.js';
 
 const NOT_PLANNED = {
@@ -9,11 +14,8 @@ const NOT_PLANNED = {
   cabinRestMinutes: null,
 };
 
-function calculateRest(periods, dutyOverrides) {
-  const duty = createNightDuty(dutyOverrides);
-  const sector = duty.sectors.find(({ carriesCrewRest }) => carriesCrewRest);
-  return calculatePlannedRestMinutes({ periods, duty, sector });
-}
+const calculateRest = (periods, dutyOverrides) =>
+  calculatePlannedRestMinutes(buildPlan({ periods }, createNightDuty(dutyOverrides)));
 
 const createUntimedSectors = (overrides) => ({
   sectors: [createSector({ id: 'sector', carriesCrewRest: true, ...overrides })],
@@ -49,9 +51,31 @@ test('returns 0 when a landing pilot has no period', () => {
   expect(calculateRest(createPeriods().slice(0, 2)).landingPilotRestMinutes).toBe(0);
 });
 
-test('does not count a period that ends after on-blocks', () => {
-  const periods = createPeriods({ captain: { endAt: parseUtc('09:01') } });
-  expect(calculateRest(periods).landingPilotRestMinutes).toBe(0);
+test('counts a period that ends after on-blocks up to the descent', () => {
+  const periods = createPeriods({ captain: createRange('07:00', '09:01') });
+  expect(calculateRest(periods).landingPilotRestMinutes).toBe(90);
+});
+
+describe('with off-blocks 50 minutes into a first period of 3:20', () => {
+  const periods = splitCruise('threePilots', createRange('00:30', '10:30'));
+  const sectors = [
+    { offBlocksAt: parseUtc('01:20'), onBlocksAt: parseUtc('13:05'), carriesCrewRest: true },
+  ];
+
+  test('the part after the climb counts', () => {
+    expect(calculateRest(periods, { sectors }).reliefPilotRestMinutes).toBe(105);
+  });
+
+  test('the duty needs no discretion', () => {
+    const duty = createNightDuty({ sectors, restPlan: { periods } });
+    expect(evaluateInRoster([duty])).toMatchObject({ marginMinutes: 25, violations: [] });
+  });
+});
+
+test('a short break beside a sufficient one is no failure', () => {
+  const pattern = { breaks: 'shortLong', shortBreakMinutes: 30 };
+  const periods = splitCruise('threePilots', createRange('00:30', '08:00'), { pattern });
+  expect(findPeriodFailure(periods[0], buildPlan({ periods }, createNightDuty()))).toBeNull();
 });
 
 test('does not count periods that leave one pilot on the flight deck', () => {

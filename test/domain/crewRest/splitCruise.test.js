@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
-import { getDurationMinutes } from '../../../domain/crewRest/plannedRest.js';
 import { REST_CREWS, REST_ROLES } from '../../../domain/crewRest/restCrews.js';
-import { formatTimeRange } from '../../../domain/crewRest/rotations.js';
+import { formatTimeRange, getDurationMinutes } from '../../../domain/crewRest/rotations.js';
 import {
   getMinCruiseMinutes,
   redividePeriods,
@@ -33,22 +32,18 @@ describe('splitCruise', () => {
 
   test('keeps the label and alarm of each role from previousPeriods', () => {
     const captain = { crewLabel: 'Left seat', alarmOn: true };
-    const periods = splitCruise(
-      'threePilots',
-      createRange('01:00', '07:00'),
-      createPeriods({ captain }),
-    );
+    const periods = splitCruise('threePilots', createRange('01:00', '07:00'), {
+      previousPeriods: createPeriods({ captain }),
+    });
     expect(periods[2]).toMatchObject({ ...captain, ...createRange('05:00', '07:00') });
   });
 });
 
 describe('redividePeriods', () => {
   test('divides a late start up to the same end', () => {
-    expect(redividePeriods(createPeriods(), parseUtc('01:00')).map(formatTimeRange)).toEqual([
-      '01:00 – 03:20',
-      '03:20 – 05:40',
-      '05:40 – 08:00',
-    ]);
+    expect(
+      redividePeriods({ periods: createPeriods() }, parseUtc('01:00')).map(formatTimeRange),
+    ).toEqual(['01:00 – 03:20', '03:20 – 05:40', '05:40 – 08:00']);
   });
 
   test('keeps edited proportions and handover gaps', () => {
@@ -57,7 +52,7 @@ describe('redividePeriods', () => {
       firstOfficer: createRange('05:10', '07:10'),
       captain: createRange('07:10', '08:10'),
     });
-    expect(redividePeriods(periods, parseUtc('00:00')).map(formatTimeRange)).toEqual([
+    expect(redividePeriods({ periods }, parseUtc('00:00')).map(formatTimeRange)).toEqual([
       '00:00 – 02:00',
       '02:10 – 06:10',
       '06:10 – 08:10',
@@ -65,7 +60,7 @@ describe('redividePeriods', () => {
   });
 
   test('returns null when the start is after the latest end', () => {
-    expect(redividePeriods(createPeriods(), parseUtc('08:10'))).toBeNull();
+    expect(redividePeriods({ periods: createPeriods() }, parseUtc('08:10'))).toBeNull();
   });
 
   test('fills any sufficient cruise without gaps and gives every role its minimum', () => {
@@ -77,7 +72,7 @@ describe('redividePeriods', () => {
       fc.property(crewIds, spareMinutes, spareMinutes, (crewId, plannedSpare, actualSpare) => {
         const getStartAt = (spare) => endAt - (getMinCruiseMinutes(crewId) + spare + 2) * MINUTE_MS;
         const plannedPeriods = splitCruise(crewId, { startAt: getStartAt(plannedSpare), endAt });
-        const periods = redividePeriods(plannedPeriods, getStartAt(actualSpare));
+        const periods = redividePeriods({ periods: plannedPeriods }, getStartAt(actualSpare));
 
         expect([...periods.map((period) => period.startAt), endAt]).toEqual([
           getStartAt(actualSpare),

@@ -15,7 +15,7 @@ jest.mock('react-native-ble-plx', () => {
   return jest.requireActual('react-native-ble-plx');
 });
 
-const { info, inbox } = CROSSCHECK_SERVICE.characteristics;
+const { info, uplink } = CROSSCHECK_SERVICE.characteristics;
 
 function installNativeModules(options) {
   const native = createFakeNativeBluetooth(options);
@@ -90,7 +90,7 @@ test.each([0x00, 0x0d, 0x81])(
   async (result) => {
     const { connection } = await connectAdapters({ onWrite: () => result });
 
-    expect(await runWithTimers(connection.write(inbox, Buffer.from([1])))).toBe(result);
+    expect(await runWithTimers(connection.write(uplink, Buffer.from([1])))).toBe(result);
   },
 );
 
@@ -103,7 +103,7 @@ test.each([
     .spyOn(NativeModules.BlePlx, 'writeCharacteristicForDevice')
     .mockRejectedValue(new Error(JSON.stringify(nativeError)));
 
-  await expect(connection.write(inbox, Buffer.from([1]))).rejects.toMatchObject(nativeError);
+  await expect(connection.write(uplink, Buffer.from([1]))).rejects.toMatchObject(nativeError);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { getZoneOffsetMinutes } from '../../../domain/time/timeZones.js';
 import { MINUTE_MS } from '../../../domain/time/units.js';
-import { selectCrewRest } from '../../../store/crewRest/crewRestSelectors.js';
+import { selectRestPlan } from '../../../store/crewRest/crewRestSelectors.js';
 import { selectDuty } from '../../../store/ftl/dutyViewSlice.js';
 import { migrateDuties } from '../../../store/ftl/fromFormat1.js';
 import { listEntities } from '../../../store/ftl/monthPartitions.js';
@@ -59,7 +59,7 @@ test('an acclimatisation answer gives the same reference time', async () => {
 test('rest planned without a duty stays planned', async () => {
   const state = await migrateState({}, { current: null });
 
-  expect(selectCrewRest(state)).toEqual(RELEASED_STATE.crewRest);
+  expect(selectRestPlan(state).periods).toEqual(RELEASED_STATE.crewRest.periods);
 });
 
 test('the rest recorded after the last closed duty is still checked', async () => {

@@ -3,13 +3,17 @@ import { ATT_RESULT } from '../../../peer/radio/gatt.js';
 import { entitlementChanged } from '../../../store/entitlement/entitlementSlice.js';
 import { acceptHoldoverOffer } from '../../../store/share/offerThunks.js';
 import { selectPendingOffer, selectRecipients } from '../../../store/share/shareSelectors.js';
-import { sendShare } from '../../../store/share/shareThunks.js';
 import { FREEZING_RAIN_INPUTS } from '../../domain/holdover/fixtures.js';
 import { COMPANION_SEASONS, createCompanionPayload, NOW } from '../../domain/share/fixtures.js';
 import { createFakeBluetoothNetwork } from '../../fakes/bluetoothNetwork.js';
 import { buildDuty, buildDutyState } from '../../fixtures/ftlDuties.js';
 import { runWithTimers } from '../../support/runWithTimers.js';
-import { createForeignDevice, createSharingDevice } from '../../support/shareDevices.js';
+import {
+  createForeignDevice,
+  createSharingDevice,
+  deliverShare,
+  startSending,
+} from '../../support/shareDevices.js';
 
 const COMPANION_INFO = { v: 1, id: 'launch', name: 'Deicing truck', db: COMPANION_SEASONS };
 const INPUTS = { ...FREEZING_RAIN_INPUTS, oatC: -5 };
@@ -33,17 +37,6 @@ const createSender = (kind, limits = TABLE_LIMITS) =>
 const createReceiver = (kind) => createSharingDevice(network, 'Receiver', kind);
 
 const listRecipients = (sender) => selectRecipients(sender.getState());
-
-function startSending(sender) {
-  const { activeKind, devices } = sender.getState().share;
-  return sender.dispatch(sendShare(activeKind, devices[0]));
-}
-
-/** Resolves to the status of the delivery to the only nearby device. */
-async function deliverShare(sender) {
-  await runWithTimers(startSending(sender));
-  return listRecipients(sender)[0].status;
-}
 
 test('a device that receives the other kind of share is not listed', async () => {
   await createReceiver('holdover');
@@ -93,7 +86,7 @@ test('a link loss during the transfer is reported and gives no offer', async () 
   const sender = await createSender('duty');
 
   const delivery = startSending(sender);
-  await jest.advanceTimersByTimeAsync(500);
+  await jest.advanceTimersByTimeAsync(1000);
   network.isInRange = false;
   await runWithTimers(delivery);
 
@@ -184,6 +177,15 @@ describe('with the companion app', () => {
     const delivery = companion.sendBytes('Receiver', encodeJson(createCompanionPayload(overrides)));
 
     expect(await runWithTimers(delivery)).toBe(expectedResult);
+  });
+
+  test('a deeply nested value is refused', async () => {
+    const companion = createForeignDevice(network, 'holdover');
+    await createReceiver('holdover');
+    const bytes = Buffer.from(`{"v":${'['.repeat(8000)}${']'.repeat(8000)}}`);
+    network.chunkDelayMs = 0;
+
+    expect(await runWithTimers(companion.sendBytes('Receiver', bytes))).toBe(ATT_RESULT.refused);
   });
 
   test('the transfer time is not added to the holdover time', async () => {

@@ -170,7 +170,7 @@ test('nearby devices that do not answer do not delay the reconnection', async ()
   expect(getStatuses()).toEqual(['synced', 'synced']);
 });
 
-test.each(['inbox', 'hello', 'uplink'])(
+test.each(['shareHello', 'shareUplink', 'hello', 'uplink'])(
   'a write from an unpaired device to %s changes no state',
   async (characteristicName) => {
     const state = captain.getState();

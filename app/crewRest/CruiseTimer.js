@@ -2,27 +2,25 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
 import { StatusPill } from '../../components/StatusPill.js';
 import { SPACING } from '../../constants/layout.js';
 import { useServices } from '../../context/ServicesProvider.js';
 import { isNudgeBlocked } from '../../domain/crewRest/alarmState.js';
 import { getTimerStartAt } from '../../domain/crewRest/cruiseTimer.js';
-import { MAX_CRUISE_MS } from '../../domain/crewRest/cruiseTimes.js';
 import { getRestWindow } from '../../domain/crewRest/rotations.js';
-import {
-  formatClockTime,
-  formatTimer,
-  formatUtcDateTime,
-  formatUtcTime,
-} from '../../domain/time/formatTime.js';
+import { MAX_CRUISE_MS } from '../../domain/crewRest/timeRange.js';
+import { formatClockTime, formatTimer, formatUtcDateTime } from '../../domain/time/formatTime.js';
 import { SECOND_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useLastPassedInstant } from '../../hooks/useLastPassedInstant.js';
 import { selectAlarmStatus } from '../../store/crewRest/alarmStatusSlice.js';
 import { armCruiseTimer } from '../../store/crewRest/alarmThunks.js';
-import { selectCrewRest } from '../../store/crewRest/crewRestSelectors.js';
-import { startCruiseTimer, stopCruiseTimer } from '../../store/crewRest/crewRestThunks.js';
+import {
+  disarmCruiseTimer,
+  startCruiseTimer,
+  stopCruiseTimer,
+} from '../../store/crewRest/crewRestThunks.js';
+import { ButtonRow } from '../ftl/entry/ButtonRow.js';
 
 const STOP_PRESS_DURATION_MS = 800;
 const STOP_ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Stop the timer' }];
@@ -37,22 +35,30 @@ function TimerReadout({ startAt }) {
   );
 }
 
-function ActiveTimerCard({ startAt, statusLabel, tone, children }) {
+function TimerLayout({ status, readout, children }) {
   return (
-    <Card>
-      <View style={styles.header}>
-        <View>
+    <>
+      <View>
+        <View style={styles.header}>
           <AppText variant="label">Cruise timer</AppText>
-          <TimerReadout startAt={startAt} />
+          <StatusPill {...status} />
         </View>
-        <StatusPill tone={tone} label={`${statusLabel} ${formatUtcTime(startAt)}`} />
+        {readout}
       </View>
       {children}
-    </Card>
+    </>
   );
 }
 
-function RunningTimerCard({ startAt }) {
+function TimerHint({ children }) {
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {children}
+    </AppText>
+  );
+}
+
+function RunningTimer({ startAt }) {
   const dispatch = useDispatch();
   const { haptics } = useServices();
 
@@ -62,7 +68,10 @@ function RunningTimerCard({ startAt }) {
   }
 
   return (
-    <ActiveTimerCard startAt={startAt} statusLabel="Started" tone="success">
+    <TimerLayout
+      status={{ tone: 'success', label: `Started ${formatClockTime(startAt)}` }}
+      readout={<TimerReadout startAt={startAt} />}
+    >
       <Button
         label="Press and hold to stop"
         icon="stop"
@@ -72,63 +81,69 @@ function RunningTimerCard({ startAt }) {
         accessibilityActions={STOP_ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleStop}
       />
-    </ActiveTimerCard>
+    </TimerLayout>
   );
 }
 
-function ArmedTimerCard({ startAt }) {
+function ArmedTimer({ startAt }) {
   const dispatch = useDispatch();
   const alarmStatus = useSelector(selectAlarmStatus);
 
   return (
-    <ActiveTimerCard startAt={startAt} statusLabel="Armed" tone="primary">
-      <AppText variant="caption" color="textSecondary">
+    <TimerLayout
+      status={{ tone: 'primary', label: `Armed ${formatClockTime(startAt)}` }}
+      readout={<TimerReadout startAt={startAt} />}
+    >
+      <TimerHint>
         {isNudgeBlocked(alarmStatus)
           ? 'Notifications are off: keep Crosscheck open for the nudge 1 minute before the start.'
-          : 'You get a nudge 1 minute before the start.'}
-      </AppText>
-      <Button label="Disarm" variant="secondary" onPress={() => dispatch(stopCruiseTimer())} />
-    </ActiveTimerCard>
+          : 'You get a nudge 1 minute before.'}
+      </TimerHint>
+      <Button label="Disarm" variant="secondary" onPress={() => dispatch(disarmCruiseTimer())} />
+    </TimerLayout>
   );
 }
 
-function IdleTimerCard({ restWindow, canStart, canArm }) {
+function IdleTimer({ restWindow, canStart, canArm }) {
   const dispatch = useDispatch();
+  const buttons = [
+    canStart && { label: 'Start now', icon: 'play', onPress: () => dispatch(startCruiseTimer()) },
+    canArm && {
+      label: `Arm for ${formatClockTime(restWindow.startAt)}`,
+      variant: 'secondary',
+      onPress: () => dispatch(armCruiseTimer()),
+    },
+  ];
 
   return (
-    <Card>
-      <AppText variant="label">Cruise timer</AppText>
-      <AppText variant="caption" color="textSecondary">
+    <TimerLayout status={{ label: 'Off' }}>
+      <TimerHint>
         {canStart
-          ? `Starting now redivides the rest up to ${formatUtcTime(restWindow.endAt)} and moves the alarms.`
+          ? `Starting now redivides the rest up to ${formatClockTime(restWindow.endAt)} and moves the alarms.`
           : `The rest is planned from ${formatUtcDateTime(restWindow.startAt)}.`}
-      </AppText>
-      <View style={styles.buttons}>
-        {canStart && (
-          <Button
-            label="Start now"
-            icon="play"
-            onPress={() => dispatch(startCruiseTimer())}
-            style={styles.button}
-          />
-        )}
-        {canArm && (
-          <Button
-            label={`Arm for ${formatClockTime(restWindow.startAt)}`}
-            variant="secondary"
-            onPress={() => dispatch(armCruiseTimer())}
-            style={styles.button}
-          />
-        )}
-      </View>
-    </Card>
+      </TimerHint>
+      <ButtonRow buttons={buttons.filter(Boolean)} />
+    </TimerLayout>
   );
 }
 
-export function CruiseTimerCard() {
-  const crewRest = useSelector(selectCrewRest);
-  const restWindow = getRestWindow(crewRest.periods);
-  const startAt = getTimerStartAt(crewRest);
+function EndedTimer({ startAt, endAt }) {
+  if (startAt === null) return <TimerLayout status={{ label: 'Off' }} />;
+  return (
+    <TimerLayout
+      status={{ label: `Ended ${formatClockTime(endAt)}` }}
+      readout={
+        <AppText role="timer" variant="readout" color="textSecondary">
+          {formatTimer(Math.max(0, endAt - startAt))}
+        </AppText>
+      }
+    />
+  );
+}
+
+export function CruiseTimer({ plan }) {
+  const restWindow = getRestWindow(plan.periods);
+  const startAt = getTimerStartAt(plan);
   const earliestStartAt = restWindow.endAt - MAX_CRUISE_MS;
   const now = useLastPassedInstant([
     earliestStartAt,
@@ -136,16 +151,12 @@ export function CruiseTimerCard() {
     restWindow.endAt,
   ]);
 
+  if (now >= restWindow.endAt) return <EndedTimer startAt={startAt} endAt={restWindow.endAt} />;
   if (startAt !== null) {
-    return now < startAt ? (
-      <ArmedTimerCard startAt={startAt} />
-    ) : (
-      <RunningTimerCard startAt={startAt} />
-    );
+    return now < startAt ? <ArmedTimer startAt={startAt} /> : <RunningTimer startAt={startAt} />;
   }
-  if (now >= restWindow.endAt) return null;
   return (
-    <IdleTimerCard
+    <IdleTimer
       restWindow={restWindow}
       canStart={now >= earliestStartAt}
       canArm={now < restWindow.startAt}
@@ -161,6 +172,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.xs,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
 });
