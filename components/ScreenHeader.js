@@ -1,6 +1,7 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, TOUCH_TARGET_SIZE } from '../constants/layout.js';
+import { TEXT_VARIANTS } from '../constants/typography.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
@@ -9,6 +10,13 @@ import { Touchable } from './Touchable.js';
 // Without enough width, a short title moves below the actions and a longer one wraps beside them.
 const SINGLE_LINE_TITLE_LENGTH = 12;
 const FULL_SIZE_TITLE_LENGTH = 22;
+const CAPITAL_WIDTH_EM = 0.68;
+
+/** A title that wraps beside the actions needs the width of its longest word. */
+function estimateLongestWordWidth(title, { fontSize, maxScale }, fontScale) {
+  const letterCount = Math.max(...title.split(' ').map((word) => word.length));
+  return letterCount * CAPITAL_WIDTH_EM * fontSize * Math.min(fontScale, maxScale);
+}
 
 /** The subtitle has its own line so that actions never shorten it. */
 export function ScreenHeader({
@@ -23,6 +31,12 @@ export function ScreenHeader({
   const route = useRoute();
   const hasBackButton = useNavigationState((state) => state.routes[0].key !== route.key);
   const SubtitleContainer = onSubtitlePress ? Touchable : View;
+  const { fontScale } = useWindowDimensions();
+  const variant = title?.length > FULL_SIZE_TITLE_LENGTH ? 'heading' : 'title';
+  const longTitleStyle = title?.length > SINGLE_LINE_TITLE_LENGTH && {
+    flexGrow: 1,
+    flexBasis: estimateLongestWordWidth(title, TEXT_VARIANTS[variant], fontScale),
+  };
 
   return (
     <View style={styles.header}>
@@ -43,13 +57,9 @@ export function ScreenHeader({
             accessible={false}
             focusable={false}
             onPress={onSubtitlePress}
-            style={[styles.title, title?.length > SINGLE_LINE_TITLE_LENGTH && styles.longTitle]}
+            style={[styles.title, longTitleStyle]}
           >
-            <AppText
-              role="heading"
-              color={titleColor}
-              variant={title?.length > FULL_SIZE_TITLE_LENGTH ? 'heading' : 'title'}
-            >
+            <AppText role="heading" color={titleColor} variant={variant}>
               {title}
             </AppText>
           </Touchable>
@@ -88,7 +98,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: SPACING.sm,
   },
-  longTitle: { flex: 1 },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',
