@@ -1,3 +1,4 @@
+import { SECOND_MS } from '../domain/time/units.js';
 import { useClockValue } from './useClockValue.js';
 
 /**
@@ -5,5 +6,8 @@ import { useClockValue } from './useClockValue.js';
  * as the current time does, but renders the component only when one of them passes.
  */
 export function useLastPassedInstant(instants) {
-  return useClockValue((now) => Math.max(0, ...instants.filter((instant) => instant <= now)));
+  return useClockValue(
+    (now) => Math.max(0, ...instants.filter((instant) => instant <= now)),
+    SECOND_MS,
+  );
 }

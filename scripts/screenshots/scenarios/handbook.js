@@ -18,6 +18,7 @@ export const firstLaunch = {
     await capture('onboarding-import-failed');
     await pressButton(page, 'Close');
     await pressButton(page, 'Continue without data');
+    await openTab(page, 'EMR');
     await capture('onboarding-no-data');
     await pressButton(page, 'Load handbook');
     await capture('packages-empty');

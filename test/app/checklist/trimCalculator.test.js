@@ -102,7 +102,7 @@ test('the trim check needs no CG when the aircraft has no trim table', async () 
   expect(screen.getByText('Complete')).toBeOnTheScreen();
 });
 
-test('a CG that is 13 hours old offers the reset', async () => {
+test('a CG that is 13 hours old raises a question', async () => {
   await restartApp(await enterCg('27'), 13 * HOUR_MS);
 
   await openTab('CKL');

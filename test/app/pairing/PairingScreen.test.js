@@ -136,3 +136,14 @@ describe('with a paired device', () => {
     expect(captain.getByText('One checklist on two devices')).toBeOnTheScreen();
   });
 });
+
+test('a scan that needs Location says so', async () => {
+  const { captain, firstOfficer } = await renderTwoApps();
+  await pairApps({ captain, firstOfficer });
+  firstOfficer.services.bluetooth.scanFailureCode = 'locationOff';
+
+  await firstOfficer.restart();
+  await openTab('CKL', firstOfficer);
+
+  expect(firstOfficer.getByText('Turn on Location to find devices')).toBeOnTheScreen();
+});

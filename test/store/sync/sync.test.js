@@ -2,8 +2,13 @@ import { selectAltitudeInputs, setAltitudeInput } from '../../../store/altitude/
 import {
   selectCgText,
   selectReceivedCheckCount,
+  selectTrim,
 } from '../../../store/checklist/checklistSelectors.js';
-import { enterCg, setSectionExpanded } from '../../../store/checklist/checklistThunks.js';
+import {
+  discardCg,
+  enterCg,
+  setSectionExpanded,
+} from '../../../store/checklist/checklistThunks.js';
 import { selectExpandedIds } from '../../../store/checklist/progressSelectors.js';
 import { resetDocument, startNextSector } from '../../../store/checklist/resetThunks.js';
 import { appClosed } from '../../../store/lifecycleActions.js';
@@ -73,6 +78,20 @@ test("a full reset clears the peer's CG", async () => {
   await waitForDelivery();
 
   expect(selectCgText(captain.getState())).toBe('');
+});
+
+test('a different CG from a device without a link can be discarded', async () => {
+  for (const device of [captain, firstOfficer])
+    await device.installHandbook({ files: { 'trim.xml': TRIM_XML } });
+  firstOfficer.dispatch(enterCg('37.5'));
+  await waitForDelivery();
+  await moveOutOfRange(network);
+  captain.dispatch(enterCg('27.5'));
+  expect(selectTrim(captain.getState()).cgStatus).toBe('differs');
+
+  captain.dispatch(discardCg(firstOfficer.getState().settings.deviceId));
+
+  expect(selectTrim(captain.getState()).cgStatus).toBe('valid');
 });
 
 describe('after a reconnection', () => {
