@@ -1,0 +1,61 @@
+import { evaluateRoster } from '../ftl/checkRoster.js';
+import { compareDuties } from '../ftl/dutyTimes.js';
+
+export const isChange = ({ change }) => ['new', 'changed', 'removed'].includes(change);
+
+/** The payload of dutiesChanged for the `entries` of a plan. */
+export const listDutyChanges = (entries) => ({
+  saved: entries
+    .filter(({ change }) => change === 'new' || change === 'changed')
+    .map(({ duty }) => duty),
+  deletedIds: entries.filter(({ change }) => change === 'removed').map(({ duty }) => duty.id),
+});
+
+const listFindings = ({ results }) =>
+  results.flatMap((result) =>
+    result.findings.map((finding) => ({
+      key: `${result.duty.id} ${finding.rule}`,
+      finding,
+      result,
+    })),
+  );
+
+/**
+ * Checks the roster `before` and `after` an import, each `{ duties, settings }` for evaluateRoster.
+ * Returns the `ledger` after it, the `newFindings`, the `resolvedCount`, and each of `entries` with
+ * the `result` of its duty and the `savedResult` that it has now.
+ */
+export function assessImport(entries, before, after) {
+  const evaluate = ({ duties, settings }) =>
+    evaluateRoster([...duties].sort(compareDuties), settings);
+  const indexResults = ({ results }) => new Map(results.map((result) => [result.duty.id, result]));
+  const [savedRoster, roster] = [before, after].map(evaluate);
+  const leftOutDuties = entries
+    .filter(({ change }) => change === 'leftOut')
+    .map(({ duty }) => duty);
+  const leftOutRoster = evaluate({
+    duties: leftOutDuties,
+    settings: { ...after.settings, dayTotals: [] },
+  });
+  const [savedResults, results, leftOutResults] = [savedRoster, roster, leftOutRoster].map(
+    indexResults,
+  );
+  const savedKeys = new Set(listFindings(savedRoster).map(({ key }) => key));
+  const findings = listFindings(roster);
+  const newFindings = findings.filter(({ key }) => !savedKeys.has(key));
+
+  return {
+    ledger: roster.ledger,
+    newFindings,
+    resolvedCount: savedKeys.size - (findings.length - newFindings.length),
+    entries: entries.map((entry) => {
+      const { id } = entry.duty;
+      const savedResult = savedResults.get(id);
+      return {
+        ...entry,
+        savedResult,
+        result: results.get(id) ?? savedResult ?? leftOutResults.get(id),
+      };
+    }),
+  };
+}

@@ -1,0 +1,114 @@
+import ICAL from 'ical.js';
+import { FailureError } from '../../failure.js';
+import { isTimeZone } from '../../time/timeZones.js';
+import { SECOND_MS } from '../../time/units.js';
+import { assertEventCount, assertFileSize } from '../limits.js';
+import { listOccurrences } from './recurrence.js';
+
+export const isCalendarText = (text) => /^\s*BEGIN:VCALENDAR/i.test(text);
+
+const parseWallTime = (value) =>
+  Date.parse(/T\d/.test(value) ? `${value.slice(0, 16)}Z` : value.slice(0, 10));
+
+// ical.js would iterate a more frequent rule from its first year on, without a limit.
+const isYearlyChange = ({ freq, parts }) =>
+  freq === 'YEARLY' && !parts.BYHOUR && !parts.BYMINUTE && !parts.BYSECOND;
+
+/** Returns a function from a wall time to its zone. An IANA name needs no VTIMEZONE. */
+function createZoneReader(zoneId, calendar) {
+  if (isTimeZone(zoneId)) return () => zoneId;
+  const zone = calendar.getTimeZoneByID(zoneId);
+  const changes = zone?.component.getAllSubcomponents() ?? [];
+  const rules = changes.flatMap((change) => change.getFirstPropertyValue('rrule') ?? []);
+  if (changes.length === 0 || !rules.every(isYearlyChange)) return () => null;
+  return (wallTime) => zone.utcOffset(ICAL.Time.fromJSDate(new Date(wallTime), true)) / 60;
+}
+
+/** Returns a function from a jCal property to its times. ical.js would use the device's zone. */
+function createTimeReader(calendar) {
+  const zoneReaders = new Map();
+  return ([, { tzid }, , ...values]) =>
+    values.map((value) => {
+      const wallTime = parseWallTime(value);
+      if (Number.isNaN(wallTime)) throw new FailureError('calendarDamaged');
+      if (/Z$/i.test(value)) return { wallTime, zone: 0 };
+      if (!tzid || !/T\d/.test(value)) return { wallTime, zone: null };
+      if (!zoneReaders.has(tzid)) zoneReaders.set(tzid, createZoneReader(tzid, calendar));
+      return { wallTime, zone: zoneReaders.get(tzid)(wallTime) };
+    });
+}
+
+/** Returns an event of eventTimes.js, with its `uid` and the occurrence that it `replaces`. */
+function parseEvent([, properties], readTimes) {
+  const getValue = (name) => properties.find((property) => property[0] === name)?.[3];
+  const listTimes = (name) =>
+    properties.filter((property) => property[0] === name).flatMap(readTimes);
+  const isCancelled = /^CANCELL?ED/i.test(getValue('status'));
+  const [start] = listTimes('dtstart');
+  if (!start && isCancelled) return [];
+  if (!start) throw new FailureError('calendarDamaged');
+
+  const isAllDay = !/T\d/.test(getValue('dtstart'));
+  const duration = getValue('duration') ?? (isAllDay ? 'P1D' : 'PT0S');
+  const getDurationMs = () => ICAL.Duration.fromString(duration).toSeconds() * SECOND_MS;
+  const [rule, addedTimes] = [getValue('rrule'), listTimes('rdate')];
+  const isRecurring = Boolean(rule) || addedTimes.length > 0;
+
+  return {
+    title: getValue('summary') ?? '',
+    notes: getValue('description') ?? '',
+    location: getValue('location') ?? '',
+    start,
+    end: listTimes('dtend')[0] ?? { ...start, wallTime: start.wallTime + getDurationMs() },
+    isAllDay,
+    isCancelled,
+    recurrence: isRecurring ? { rule, addedTimes, excludedTimes: listTimes('exdate') } : null,
+    uid: getValue('uid'),
+    replaces: listTimes('recurrence-id')[0],
+  };
+}
+
+/** ical.js takes "VEVENT " for another component. A space before a fold belongs to the text. */
+function removePadding(fileText) {
+  const text = fileText.trim().replace(/\r\n?/g, '\n');
+  const [, padding] = /^\S+([ \t]*)/.exec(text);
+  return text.replaceAll(`${padding}\n`, '\n').replace(/^(BEGIN:\w+)[ \t]+$/gim, '$1');
+}
+
+function parseEvents(text) {
+  const parsed = ICAL.parse(removePadding(text));
+  const calendars = (parsed[0] === 'vcalendar' ? [parsed] : parsed).map(
+    (jCal) => new ICAL.Component(jCal),
+  );
+  return calendars.flatMap((calendar) => {
+    const readTimes = createTimeReader(calendar);
+    return calendar
+      .getAllSubcomponents('vevent')
+      .flatMap((event) => parseEvent(event.toJSON(), readTimes));
+  });
+}
+
+/** The events of an iCalendar file. A repeating one appears once, with `listOccurrences()`. */
+export function parseCalendarFile(text) {
+  assertFileSize(text.length);
+  if (!isCalendarText(text)) throw new FailureError('rosterFileUnknown');
+  assertEventCount(text.match(/BEGIN:VEVENT/gi)?.length ?? 0);
+
+  let events;
+  try {
+    events = parseEvents(text);
+  } catch (cause) {
+    throw new FailureError('calendarDamaged', { cause });
+  }
+  const recurrences = new Map(
+    events.filter(({ recurrence }) => recurrence).map(({ uid, recurrence }) => [uid, recurrence]),
+  );
+  for (const { uid, replaces } of events) {
+    if (replaces) recurrences.get(uid)?.excludedTimes.push(replaces);
+  }
+  return events.map((event) =>
+    event.recurrence
+      ? { ...event, listOccurrences: () => listOccurrences(event, event.recurrence) }
+      : event,
+  );
+}

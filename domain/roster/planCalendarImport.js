@@ -1,0 +1,188 @@
+import { addDays, LAST_DATE } from '../ftl/calendarDates.js';
+import { getWorkStartAt } from '../ftl/dutyTimes.js';
+import { replaceSectors } from '../ftl/editSectors.js';
+import { addMinutes } from '../time/intervals.js';
+import { getZonedDate } from '../time/timeZones.js';
+import {
+  describeKnownPeriods,
+  listBoundedGaps,
+  listKnownPeriods,
+  mergePeriods,
+  periodsOverlap,
+  subtractPeriods,
+} from './datePeriods.js';
+import { matchDuties } from './merge/matchDuties.js';
+import { mergeDuty } from './merge/mergeDuty.js';
+import {
+  createImportedDuty,
+  createRosteredDuty,
+  formatIdTime,
+  hasSameContent,
+  isDeepEqual,
+  keepSectorIds,
+} from './merge/rosteredDuties.js';
+
+const ROSTER_MARGIN_DAY_COUNT = 28;
+const MAX_GAP_COUNT = 50;
+
+const indexById = (entities) => new Map(entities.map((entity) => [entity.id, entity]));
+
+/** The same at each planning, so that the user's answers about a new duty find it again. */
+function createDutyId(rostered, usedIds) {
+  const firstId = `roster-${formatIdTime(getWorkStartAt(rostered))}`;
+  let id = firstId;
+  for (let number = 2; usedIds.has(id); number += 1) id = `${firstId}.${number}`;
+  usedIds.add(id);
+  return id;
+}
+
+/** Gives each duty of the reading the id of the stored duty, or else the deleted one, that it is. */
+function identifyDuties(readDuties, { dutiesById, rosteredById, isFromDevice, now }) {
+  const incoming = readDuties.map(createRosteredDuty);
+  const stored = [...dutiesById].map(([id, duty]) => rosteredById.get(id) ?? duty);
+  const deleted = [...rosteredById.values()].filter(({ id }) => !dutiesById.has(id));
+  const storedMatches = matchDuties(incoming, stored, now);
+  const deletedMatches = matchDuties(
+    incoming.filter((duty) => !storedMatches.has(duty)),
+    deleted,
+    now,
+  );
+  const usedIds = new Set([...dutiesById.keys(), ...rosteredById.keys()]);
+
+  return incoming.map((duty) => {
+    const id =
+      (storedMatches.get(duty) ?? deletedMatches.get(duty))?.id ?? createDutyId(duty, usedIds);
+    return {
+      ...duty,
+      id,
+      isFromDevice,
+      sectors: keepSectorIds(duty.sectors, rosteredById.get(id)?.sectors),
+    };
+  });
+}
+
+function fillReport(duty, reportLeadMinutes) {
+  if (duty.reportAt !== null || reportLeadMinutes === null) return duty;
+  const offBlocksAt = Math.min(
+    duty.sectors[0].scheduledOffBlocksAt ?? Infinity,
+    getWorkStartAt(duty),
+  );
+  return { ...duty, reportAt: addMinutes(offBlocksAt, -reportLeadMinutes) };
+}
+
+function markPositioning(duty, positioningBySectorId) {
+  if (!positioningBySectorId || duty.sectors.length === 0) return duty;
+  const sectors = duty.sectors.map((sector) => ({
+    ...sector,
+    isPositioning: positioningBySectorId[sector.id] ?? sector.isPositioning,
+  }));
+  return { ...duty, ...replaceSectors(duty, sectors) };
+}
+
+function planDuty(rostered, context) {
+  const { dutiesById, rosteredById, dutyAnswers, reportLeadMinutes, settings } = context;
+  const [savedDuty, previous] = [dutiesById.get(rostered.id), rosteredById.get(rostered.id)];
+  const { isIncluded, positioningBySectorId } = dutyAnswers[rostered.id] ?? {};
+  const mergedDuty = savedDuty
+    ? mergeDuty(savedDuty, previous, rostered, context)
+    : createImportedDuty(rostered, settings);
+  const duty = markPositioning(fillReport(mergedDuty, reportLeadMinutes), positioningBySectorId);
+  const entry = { duty, savedDuty, rostered, lacksReport: mergedDuty.reportAt === null };
+
+  if (savedDuty) {
+    return { ...entry, change: isDeepEqual(duty, savedDuty) ? 'unchanged' : 'changed' };
+  }
+  const wasDeleted = Boolean(previous) && hasSameContent(previous, rostered);
+  return { ...entry, change: (isIncluded ?? !wasDeleted) ? 'new' : 'leftOut' };
+}
+
+/** The days of the unread events in and around the roster. */
+function listUnreadPeriods({ unreadEvents, coveredPeriods }) {
+  const periods = subtractPeriods(unreadEvents, [
+    {
+      firstDate: '0001-01-01',
+      lastDate: addDays(coveredPeriods[0].firstDate, -ROSTER_MARGIN_DAY_COUNT),
+    },
+    {
+      firstDate: addDays(coveredPeriods.at(-1).lastDate, ROSTER_MARGIN_DAY_COUNT),
+      lastDate: LAST_DATE,
+    },
+  ]);
+  // Every rule looks at every gap, so very many become one.
+  return periods.length > MAX_GAP_COUNT ? mergePeriods(periods, Infinity) : periods;
+}
+
+/**
+ * Compares a `reading` of readCalendarEvents with the `stored` duties, rostered duties and duty
+ * settings. `dutyAnswers` holds `{ isIncluded, positioningBySectorId }` by duty id. Returns the
+ * `changes` to store, and `entries` of `{ change, duty, savedDuty, rostered, lacksReport }`, where
+ * `change` is "new", "changed", "unchanged", "removed", "kept" or "leftOut".
+ */
+export function planCalendarImport(reading, stored, options) {
+  const { coveredPeriods } = reading;
+  const {
+    dutyAnswers = {},
+    reportLeadMinutes = null,
+    isFromDevice = false,
+    homeZone,
+    now,
+  } = options;
+  const [dutiesById, rosteredById] = [stored.duties, stored.rosteredDuties].map(indexById);
+  const context = {
+    dutiesById,
+    rosteredById,
+    dutyAnswers,
+    reportLeadMinutes,
+    isFromDevice,
+    now,
+    settings: stored.dutySettings,
+  };
+
+  const rosteredDuties = identifyDuties(reading.duties, context);
+  const readIds = new Set(rosteredDuties.map(({ id }) => id));
+  const getPeriod = (duty) => {
+    const date = getZonedDate(getWorkStartAt(duty), homeZone);
+    return { firstDate: date, lastDate: date };
+  };
+  const isCovered = (duty) =>
+    coveredPeriods.some((period) => periodsOverlap(period, getPeriod(duty)));
+  // A device calendar is read whole, while a file says nothing beyond its own dates.
+  const cancelledDuties = stored.rosteredDuties.filter(
+    (previous) =>
+      !readIds.has(previous.id) &&
+      getWorkStartAt(dutiesById.get(previous.id) ?? previous) > now &&
+      ((isFromDevice && previous.isFromDevice) || isCovered(previous)),
+  );
+
+  const entries = [
+    ...rosteredDuties.map((rostered) => planDuty(rostered, context)),
+    ...cancelledDuties
+      .flatMap(({ id }) => dutiesById.get(id) ?? [])
+      .map((duty) => ({
+        change: dutyAnswers[duty.id]?.isIncluded ? 'kept' : 'removed',
+        duty,
+        savedDuty: duty,
+      })),
+  ];
+  const unreadPeriods = listUnreadPeriods(reading);
+  const knownPeriods = subtractPeriods(
+    [...listKnownPeriods(stored.dutySettings), ...coveredPeriods],
+    [...unreadPeriods, ...cancelledDuties.filter((duty) => !isCovered(duty)).map(getPeriod)],
+  );
+
+  return {
+    entries,
+    changes: {
+      rosteredDuties: {
+        saved: rosteredDuties.filter(
+          (rostered) => !isDeepEqual(rostered, rosteredById.get(rostered.id)),
+        ),
+        deletedIds: cancelledDuties.map(({ id }) => id),
+      },
+      dutySettings: describeKnownPeriods(knownPeriods, [
+        ...listBoundedGaps(stored.dutySettings),
+        ...unreadPeriods,
+      ]),
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import { addDays } from '../ftl/calendarDates.js';
+import { getDutyEndAt } from '../ftl/dutyTimes.js';
+import { getZonedDate } from '../time/timeZones.js';
+import {
+  describeKnownPeriods,
+  listBoundedGaps,
+  listKnownPeriods,
+  mergePeriods,
+  subtractPeriods,
+} from './datePeriods.js';
+import { matchDuties } from './merge/matchDuties.js';
+import { isDeepEqual } from './merge/rosteredDuties.js';
+
+/** `items`, where a later one replaces an earlier one with the same `key`. */
+export const replaceByKey = (items, key) => [
+  ...new Map(items.map((item) => [item[key], item])).values(),
+];
+
+function listEntries(exportedDuties, storedDuties, now) {
+  const storedById = new Map(storedDuties.map((duty) => [duty.id, duty]));
+  const exportedIds = new Set(exportedDuties.map(({ id }) => id));
+  const matches = matchDuties(
+    exportedDuties.filter(({ id }) => !storedById.has(id)),
+    storedDuties.filter(({ id }) => !exportedIds.has(id)),
+    now,
+  );
+
+  return exportedDuties.map((exportedDuty) => {
+    const savedDuty = storedById.get(exportedDuty.id) ?? matches.get(exportedDuty);
+    if (!savedDuty) return { change: 'new', duty: exportedDuty };
+    const duty = { ...exportedDuty, id: savedDuty.id };
+    // Only the user's own edits set savedAt.
+    const keepsSaved = savedDuty.savedAt > duty.savedAt || isDeepEqual(duty, savedDuty);
+    return keepsSaved
+      ? { change: 'unchanged', duty: savedDuty, savedDuty }
+      : { change: 'changed', duty, savedDuty };
+  });
+}
+
+/** The days that have passed since both the export and its last duty. */
+function listDaysAfterExport({ exportedAt, duties }, now) {
+  const lastAt = duties.reduce(
+    (latestAt, duty) => Math.max(latestAt, getDutyEndAt(duty)),
+    exportedAt,
+  );
+  const period = {
+    firstDate: addDays(getZonedDate(lastAt, 0), 1),
+    lastDate: addDays(getZonedDate(now, 0), -1),
+  };
+  return period.firstDate <= period.lastDate ? [period] : [];
+}
+
+/** Adds the `exported` data of readDutyExport to the `stored` data. It removes nothing. */
+export function planRestore(exported, stored, { now }) {
+  const [own, restored] = [stored.dutySettings, exported.dutySettings];
+  const totalIds = new Set(stored.dayTotals.map(({ id }) => id));
+  const knownPeriods = subtractPeriods(
+    listKnownPeriods(restored),
+    listDaysAfterExport(exported, now),
+  );
+  const { codeMeanings, reportLeadMinutes } = exported.importSettings;
+  const entries = listEntries(exported.duties, stored.duties, now);
+  const replacedIds = entries
+    .filter(({ change }) => change === 'changed')
+    .map(({ duty }) => duty.id);
+
+  return {
+    entries,
+    changes: {
+      // The export's older times would otherwise pass for the user's edits at the next import.
+      rosteredDuties: { saved: [], deletedIds: replacedIds },
+      dayTotals: { saved: exported.dayTotals.filter(({ id }) => !totalIds.has(id)) },
+      dutySettings: {
+        ...restored,
+        ...describeKnownPeriods(
+          [...listKnownPeriods(own), ...knownPeriods],
+          [own, restored].flatMap(listBoundedGaps),
+        ),
+        logbookPeriods: mergePeriods([...own.logbookPeriods, ...restored.logbookPeriods]),
+        openingBalances: replaceByKey(
+          [...restored.openingBalances, ...own.openingBalances],
+          'month',
+        ),
+        airportTimeZones: { ...restored.airportTimeZones, ...own.airportTimeZones },
+      },
+      importSettings: {
+        codeMeanings: replaceByKey(
+          [...codeMeanings, ...stored.importSettings.codeMeanings],
+          'code',
+        ),
+        reportLeadMinutes: stored.importSettings.reportLeadMinutes ?? reportLeadMinutes,
+      },
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { readCalendarFile } from '../../../domain/roster/readCalendarFile.js';
+import { readLogbookFile } from '../../../domain/roster/readLogbookFile.js';
+import { parseInstants } from '../../fixtures/ftlDuties.js';
+import { readExpected, readSample, SAMPLE_DIRECTORY } from '../../fixtures/rosterFiles.js';
+
+const listSamples = (extension) =>
+  readdirSync(SAMPLE_DIRECTORY).filter((name) => name.endsWith(extension));
+
+test.each(listSamples('.ics'))('%s gives its expected duties', (fileName) => {
+  const { homeBase, duties } = parseInstants(readExpected(fileName));
+
+  expect(readCalendarFile(readSample(fileName), { homeBase }).duties).toMatchObject(duties);
+});
+
+test.each(listSamples('.csv'))('%s gives its expected flights', (fileName) => {
+  const { flights } = readLogbookFile(readSample(fileName));
+  const flightMinutes = flights.reduce((sum, flight) => sum + flight.flightMinutes, 0);
+
+  expect({ flightMinutes, flightCount: flights.length }).toEqual(readExpected(fileName));
+});
+
+test.each([
+  ['a byte order mark', (text) => `\uFEFF${text}`],
+  ['LF line ends', (text) => text.replaceAll('\r\n', '\n')],
+  ['CR line ends', (text) => text.replaceAll('\r\n', '\r')],
+  ['spaces after each line', (text) => text.replaceAll('\r\n', '  \r\n')],
+  ['a second export appended', (text) => text.repeat(2)],
+])('a calendar with %s gives the same duties', (_name, saveAgain) => {
+  const text = readSample('aims-local-station.ics');
+  const readDuties = (fileText) => readCalendarFile(fileText, { homeBase: 'ATH' }).duties;
+
+  expect(readDuties(saveAgain(text))).toEqual(readDuties(text));
+});
+
+test.each(['Pacific/Kiritimati', 'America/Los_Angeles'])(
+  'both readers give the same result in plain Node in %s',
+  (timeZone) => {
+    const [calendar, logbook] = ['ita.ics', 'pilotlog.csv'].map(readSample);
+    const script = `
+    import { readCalendarFile } from './domain/roster/readCalendarFile.js';
+    import { readLogbookFile } from './domain/roster/readLogbookFile.js';
+    const [calendar, logbook] = process.argv.slice(1);
+    console.log(JSON.stringify([readCalendarFile(calendar, { homeBase: 'FCO' }), readLogbookFile(logbook)]));`;
+
+    const output = execFileSync(
+      process.execPath,
+      ['--no-warnings', '--input-type=module', '-e', script, calendar, logbook],
+      { env: { TZ: timeZone } },
+    );
+
+    expect(JSON.parse(output)).toEqual([
+      readCalendarFile(calendar, { homeBase: 'FCO' }),
+      readLogbookFile(logbook),
+    ]);
+  },
+);
