@@ -2,9 +2,9 @@ import { FormikProvider } from 'formik';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
+import { ScreenFooter } from '../../components/ScreenFooter.js';
 import { TextField } from '../../components/TextField.js';
 import { formatCount } from '../../domain/text/formatNumber.js';
-import { StepFooter } from './StepFooter.js';
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false };
 
@@ -46,9 +46,9 @@ export function AircraftForm({ form, fleet }) {
           </Card>
         }
       />
-      <StepFooter>
+      <ScreenFooter>
         <Button label="Continue" onPress={form.submitForm} />
-      </StepFooter>
+      </ScreenFooter>
     </FormikProvider>
   );
 }

@@ -5,12 +5,12 @@ import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { ScreenBody } from '../../components/ScreenBody.js';
+import { ScreenFooter } from '../../components/ScreenFooter.js';
 import { SelectRow } from '../../components/SelectRow.js';
 import { SPACING } from '../../constants/layout.js';
 import { formatColumnName } from '../../domain/conversion/cellAddress.js';
 import { listColumnSamples } from '../../domain/conversion/layout/findRanges.js';
 import { PROCEDURE_COLUMNS } from '../../domain/conversion/workbook/columns.js';
-import { StepFooter } from './StepFooter.js';
 
 const USUAL_OPTIONS = [
   { value: 'text', label: 'Challenge' },
@@ -66,10 +66,10 @@ export function ColumnsForm({ range, onSubmit }) {
         </RowGroup>
         <Button label="Keep as a table" variant="secondary" onPress={() => onSubmit(null)} />
       </ScreenBody>
-      <StepFooter>
+      <ScreenFooter>
         {!hasChallenge && <Banner message="One column must be the challenge." />}
         <Button label="Use these columns" disabled={!hasChallenge} onPress={() => onSubmit(keys)} />
-      </StepFooter>
+      </ScreenFooter>
     </>
   );
 }

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText.js';
-import { Card } from '../../components/Card.js';
+import { CountCard } from '../../components/CountCard.js';
 import { SectionLabel } from '../../components/SectionLabel.js';
-import { StatusPill } from '../../components/StatusPill.js';
 import { SPACING } from '../../constants/layout.js';
 import { listKeptDocuments } from '../../domain/conversion/rows.js';
 import { formatCount } from '../../domain/text/formatNumber.js';
@@ -20,21 +18,16 @@ export function ReviewSummary({ rows, flaggedCount }) {
 
   return (
     <>
-      <Card style={styles.card}>
-        <View accessible style={styles.counts}>
-          <AppText variant="readout" weight="semibold">
-            {keptCount}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" style={styles.caption}>
-            {`of ${formatCount(lineCount, 'line')} kept\nin ${formatCount(documents.length, 'checklist')}`}
-          </AppText>
-        </View>
-        {flaggedCount > 0 ? (
-          <StatusPill tone="caution" icon="alert-circle" label={`${flaggedCount} to check`} />
-        ) : (
-          <StatusPill tone="success" icon="checkmark-circle" label="No flags" />
-        )}
-      </Card>
+      <CountCard
+        count={keptCount}
+        caption={`of ${formatCount(lineCount, 'line')} kept\nin ${formatCount(documents.length, 'checklist')}`}
+        pill={
+          flaggedCount > 0
+            ? { tone: 'caution', label: `${flaggedCount} to check` }
+            : { tone: 'success', label: 'No flags' }
+        }
+        style={styles.card}
+      />
       {isTablet && (
         <View style={styles.columnLabels}>
           <SectionLabel style={styles.columnLabel}>In the file</SectionLabel>
@@ -46,15 +39,7 @@ export function ReviewSummary({ rows, flaggedCount }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginBottom: SPACING.md,
-  },
-  counts: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  card: { marginBottom: SPACING.md },
   columnLabels: { flexDirection: 'row', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   columnLabel: { flex: 1 },
-  caption: { flexShrink: 1 },
 });

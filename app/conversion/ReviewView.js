@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { CardSegment } from '../../components/CardSegment.js';
 import { Prompt } from '../../components/Prompt.js';
+import { ScreenFooter } from '../../components/ScreenFooter.js';
 import { SectionLabel } from '../../components/SectionLabel.js';
 import { TapGuard } from '../../components/TapGuard.js';
 import { SPACING } from '../../constants/layout.js';
@@ -17,7 +18,6 @@ import { LineSheet } from './LineSheet.js';
 import { ReviewLine } from './ReviewLine.js';
 import { ReviewSummary } from './ReviewSummary.js';
 import { SplitSheet } from './SplitSheet.js';
-import { StepFooter } from './StepFooter.js';
 import { useReviewItems } from './useReviewItems.js';
 
 export function ReviewView({
@@ -111,13 +111,13 @@ export function ReviewView({
           contentContainerStyle={styles.list}
         />
       </TapGuard>
-      <StepFooter>
+      <ScreenFooter>
         {flaggedCount > 0 ? (
           <Button label="Next line to check" onPress={showNextFlag} />
         ) : (
           <Button label="Install handbook" onPress={onInstall} />
         )}
-      </StepFooter>
+      </ScreenFooter>
       {documentSheet.isOpen && (
         <DocumentSheet
           titleId={documentSheet.value}

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { COLUMN_MAX_WIDTH, SPACING } from '../../constants/layout.js';
+import { COLUMN_MAX_WIDTH, SPACING } from '../constants/layout.js';
 
-/** The buttons that stay below a step's scrolling content. */
-export function StepFooter({ children }) {
+/** The buttons that stay below a screen's scrolling content. */
+export function ScreenFooter({ children }) {
   return <View style={styles.footer}>{children}</View>;
 }
 
