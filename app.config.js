@@ -28,6 +28,7 @@ export default {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CALENDAR',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#1A365D' },
@@ -38,6 +39,14 @@ export default {
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: DARK_BACKGROUND },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Crosscheck reads your roster from the calendar that you choose. It never changes a calendar.',
+        remindersPermission: false,
+      },
     ],
     [
       'expo-camera',

@@ -2,6 +2,8 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { SAMPLE_FILES } from './sampleFiles.js';
 import { buildSampleZip } from './samplePackage/buildSampleZip.js';
+import { buildSampleCalendarFile } from './sampleRoster/sampleCalendar.js';
+import { buildSampleLogbook } from './sampleRoster/sampleLogbook.js';
 import { buildSampleWordFile } from './sampleSources/buildSampleWordFile.js';
 import { buildSampleWorkbook } from './sampleSources/buildSampleWorkbook.js';
 
@@ -10,6 +12,8 @@ const BUILDERS = {
   'sample-package.zip': buildSampleZip,
   'sample-checklists.docx': buildSampleWordFile,
   'sample-handbook.xlsx': buildSampleWorkbook,
+  'sample-roster.ics': buildSampleCalendarFile,
+  'sample-logbook.csv': buildSampleLogbook,
 };
 
 for (const { name } of SAMPLE_FILES) {

@@ -2,6 +2,7 @@ import { createAirlineServer } from './airlineServer/createAirlineServer.js';
 import { fetchServerConfig } from './airlineServer/fetchServerConfig.js';
 import { createBilling } from './billing.js';
 import { createBluetooth } from './bluetooth/createBluetooth.js';
+import { createCalendar } from './calendar.js';
 import { createClipboard } from './clipboard.js';
 import { createCrypto } from './crypto.js';
 import { createDeviceTimeZone } from './deviceTimeZone.js';
@@ -24,6 +25,7 @@ import { waitForLaunch } from './waitForLaunch.js';
 const loadQuickCrypto = () => require('react-native-quick-crypto');
 
 export function createServices() {
+  const deviceTimeZone = createDeviceTimeZone();
   const fileStorage = createFileStorage();
   const logger = createLogger(fileStorage);
   const secureStorage = createSecureStorage();
@@ -40,11 +42,12 @@ export function createServices() {
     entitlementServer: createEntitlementServer({
       projectId: process.env.EXPO_PUBLIC_PUBLISHER_PROJECT_ID,
     }),
+    calendar: createCalendar(deviceTimeZone),
     clipboard: createClipboard(),
     crypto: createCrypto(loadQuickCrypto),
     filePicker: createFilePicker(),
     fileStorage,
-    deviceTimeZone: createDeviceTimeZone(),
+    deviceTimeZone,
     haptics: createHaptics(),
     keepAwake: createKeepAwake(logger),
     billing: createBilling(),

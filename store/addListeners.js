@@ -7,6 +7,7 @@ import { addPairingListeners } from './pairing/pairingListeners.js';
 import { addPersistenceListeners } from './persistence/persistenceListeners.js';
 import { addProcedureListeners } from './procedures/procedureListeners.js';
 import { addTimerListeners } from './procedures/timerListeners.js';
+import { addRosterListeners } from './roster/rosterListeners.js';
 import { addServerListeners } from './server/serverListeners.js';
 import { addSyncListeners } from './sync/syncListeners.js';
 import { addVersionListeners } from './versions/versionListeners.js';
@@ -22,6 +23,7 @@ export function addListeners(startListening) {
   addHoldoverListeners(startListening);
   addPairingListeners(startListening);
   addSyncListeners(startListening);
+  addRosterListeners(startListening);
   addServerListeners(startListening);
   addVersionListeners(startListening);
 }

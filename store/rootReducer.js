@@ -25,6 +25,8 @@ import { openProcedureSlice } from './procedures/openProcedureSlice.js';
 import { sectorLogSlice } from './procedures/sectorLogSlice.js';
 import { timerAlertsSlice } from './procedures/timerAlertsSlice.js';
 import { requestsSlice } from './requests/requestsSlice.js';
+import { importSettingsSlice } from './roster/importSettingsSlice.js';
+import { rosteredDutiesSlice } from './roster/rosteredDutiesSlice.js';
 import { recentDocumentsSlice } from './search/recentDocumentsSlice.js';
 import { serverSlice } from './server/serverSlice.js';
 import { settingsSlice } from './settings/settingsSlice.js';
@@ -48,6 +50,7 @@ export const rootReducer = combineSlices(
   deicingLogSlice,
   holdoverSlice,
   holdoverStatusSlice,
+  importSettingsSlice,
   noticeSlice,
   openProcedureSlice,
   packagesSlice,
@@ -56,6 +59,7 @@ export const rootReducer = combineSlices(
   radioSlice,
   recentDocumentsSlice,
   requestsSlice,
+  rosteredDutiesSlice,
   savedApproachesSlice,
   sectorLogSlice,
   serverSlice,

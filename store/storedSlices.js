@@ -1,6 +1,7 @@
 import { dutySchema } from '../domain/ftl/dutySchema.js';
 import { dayTotalSchema, dutySettingsSchema } from '../domain/ftl/rosterSchemas.js';
 import { logEntrySchema } from '../domain/holdover/deicingLog.js';
+import { importSettingsSchema, rosteredDutySchema } from '../domain/roster/importSchemas.js';
 import { altitudeSchema, migrateAltitude } from './altitude/altitudeSlice.js';
 import { coldCorrectionSchema } from './altitude/coldCorrectionSlice.js';
 import { savedApproachesSchema } from './altitude/savedApproachesSlice.js';
@@ -89,6 +90,11 @@ export const STORED_SLICES = {
     feature: 'holdover',
     fromFormat1: ({ holdover: { notificationProblem, ...holdover } }) => holdover,
   },
+  importSettings: {
+    schema: importSettingsSchema,
+    feature: 'settings',
+    usesPreviousSave: true,
+  },
   packages: {
     schema: packagesSchema,
     feature: 'packages',
@@ -105,6 +111,10 @@ export const STORED_SLICES = {
     schema: recentDocumentsSchema,
     feature: 'settings',
     usesPreviousSave: true,
+  },
+  rosteredDuties: {
+    entitySchema: rosteredDutySchema,
+    feature: 'ftl',
   },
   savedApproaches: {
     schema: savedApproachesSchema,

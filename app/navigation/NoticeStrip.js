@@ -11,6 +11,7 @@ import { FTL_NOTICES } from '../ftl/notices.js';
 import { HOLDOVER_NOTICES } from '../holdover/notices.js';
 import { PACKAGES_NOTICES } from '../packages/notices.js';
 import { PAIRING_NOTICES } from '../pairing/notices.js';
+import { ROSTER_NOTICES } from '../roster/notices.js';
 import { SERVER_NOTICES } from '../server/notices.js';
 import { SHARE_NOTICES } from '../share/notices.js';
 import { VERSIONS_NOTICES } from '../versions/notices.js';
@@ -27,6 +28,7 @@ const NOTICES = {
   ...HOLDOVER_NOTICES,
   ...PACKAGES_NOTICES,
   ...PAIRING_NOTICES,
+  ...ROSTER_NOTICES,
   ...SERVER_NOTICES,
   ...SHARE_NOTICES,
   ...VERSIONS_NOTICES,

@@ -2,6 +2,7 @@ import { ErrorBoundary } from '../../components/ErrorBoundary.js';
 import { HoldoverStrip } from '../holdover/HoldoverStrip.js';
 import { HoldoverUndoPrompt } from '../holdover/HoldoverUndoPrompt.js';
 import { ProcedureStrips } from '../procedures/strips/ProcedureStrips.js';
+import { RosterStrip } from '../roster/RosterStrip.js';
 import { UpdateStrip } from '../server/UpdateStrip.js';
 import { OfferStrips } from '../share/OfferStrips.js';
 import { StorageStrips } from '../shell/StorageStrips.js';
@@ -14,6 +15,7 @@ export function StatusStrips({ activeTabId }) {
       <NoticeStrip />
       <StorageStrips />
       <UpdateStrip activeTabId={activeTabId} />
+      <RosterStrip activeTabId={activeTabId} />
       <OfferStrips activeTabId={activeTabId} />
       <HoldoverStrip activeTabId={activeTabId} />
       <HoldoverUndoPrompt />

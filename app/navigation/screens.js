@@ -46,6 +46,9 @@ export const DETAIL_SCREENS = {
     () => require('../ftl/totals/DutyTotalsScreen.js').DutyTotalsScreen,
   ),
   Pairing: PairingScreen,
+  RosterImport: createLazyComponent(
+    () => require('../roster/RosterImportScreen.js').RosterImportScreen,
+  ),
   SectorLog: createLazyComponent(
     () => require('../procedures/sectorLog/SectorLogScreen.js').SectorLogScreen,
   ),

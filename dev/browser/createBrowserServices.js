@@ -10,6 +10,7 @@ import { createDevBilling } from '../standIns/billing.js';
 import { createDevEntitlementServer } from '../standIns/entitlementServer.js';
 import { createBrowserBluetooth } from './bluetooth.js';
 import { BrowserQrScannerView } from './BrowserQrScannerView.js';
+import { createBrowserCalendar } from './calendar.js';
 import { createBrowserClipboard } from './clipboard.js';
 import { browserCryptoModule } from './cryptoModule.js';
 import { createBrowserFilePicker } from './filePicker.js';
@@ -29,6 +30,7 @@ export function createBrowserServices() {
     airlineServer: createDevAirlineServer(secureStorage),
     billing: createDevBilling(secureStorage),
     bluetooth: createBrowserBluetooth(deviceName),
+    calendar: createBrowserCalendar(),
     clipboard: createBrowserClipboard(),
     entitlementServer: createDevEntitlementServer(),
     crypto: createCrypto(() => browserCryptoModule),

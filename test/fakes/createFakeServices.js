@@ -1,6 +1,7 @@
 import { createFakeAirlineServer } from './airlineServer.js';
 import { createFakeBilling } from './billing.js';
 import { createFakeBluetooth } from './bluetooth.js';
+import { createFakeCalendar } from './calendar.js';
 import { createFakeClipboard } from './clipboard.js';
 import { createNodeCrypto } from './crypto.js';
 import { createFakeDeviceTimeZone } from './deviceTimeZone.js';
@@ -20,6 +21,7 @@ import { createFakeSystemShare } from './systemShare.js';
 
 export function createFakeServices(overrides) {
   return {
+    calendar: createFakeCalendar(),
     clipboard: createFakeClipboard(),
     crypto: createNodeCrypto(),
     filePicker: createFakeFilePicker(),

@@ -44,6 +44,9 @@ test('iOS has a usage text for exactly the capabilities in use', () => {
   expect(usageKeys).toEqual([
     'NSAlarmKitUsageDescription',
     'NSBluetoothAlwaysUsageDescription',
+    // iOS has no permission for reading alone.
+    'NSCalendarsFullAccessUsageDescription',
+    'NSCalendarsUsageDescription',
     'NSCameraUsageDescription',
     // Added by expo-dev-client, whose build phase removes it from release builds.
     'NSLocalNetworkUsageDescription',
@@ -75,6 +78,7 @@ test('the Android app declares exactly the permissions in use', () => {
     'BLUETOOTH_SCAN',
     'CAMERA',
     'INTERNET',
+    'READ_CALENDAR',
     'VIBRATE',
   ]);
 });

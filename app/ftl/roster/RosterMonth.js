@@ -12,6 +12,7 @@ import { listCumulativeTotals } from '../../../domain/ftl/rules/cumulativeLimits
 import { checkMonthlyRest } from '../../../domain/ftl/rules/monthlyRest.js';
 import { useIsTablet } from '../../../hooks/useIsTablet.js';
 import { showDuty } from '../../../store/ftl/dutyThunks.js';
+import { RosterGapBanner } from '../../roster/RosterGapBanner.js';
 import { formatDay } from '../dutyText.js';
 import { FindingBanner } from '../findings/FindingBanner.js';
 import { NotCheckedRow } from '../findings/NotCheckedRow.js';
@@ -66,6 +67,7 @@ export function RosterMonth({ roster, month, today, clock, onChangeMonth, onNewD
           />
         )}
         {monthlyRest.finding && <FindingBanner finding={monthlyRest.finding} />}
+        <RosterGapBanner month={month} />
         <Card isPadded={false}>
           <Touchable
             accessibilityHint="Opens totals and opening balances"

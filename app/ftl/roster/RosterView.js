@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button.js';
 import { IconButton } from '../../../components/IconButton.js';
+import { ScreenFooter } from '../../../components/ScreenFooter.js';
 import { StatusView } from '../../../components/StatusView.js';
 import { addDays, getMonthOfDate } from '../../../domain/ftl/calendarDates.js';
 import { getWorkStartAt } from '../../../domain/ftl/dutyTimes.js';
@@ -52,16 +53,28 @@ export function RosterView({ onNewDuty }) {
     );
   }
 
+  const openImport = () => navigation.navigate('RosterImport');
+
   function renderContent() {
-    if (!roster) return <DutySetup />;
+    if (!roster) {
+      return (
+        <>
+          <DutySetup />
+          <ScreenFooter>
+            <Button label="Import or restore" variant="plain" onPress={openImport} />
+          </ScreenFooter>
+        </>
+      );
+    }
     if (isEmpty) {
       return (
         <StatusView
           icon="calendar-outline"
           title="Your roster is empty"
-          message="Add your duties, and each is checked for its FDP, rest and cumulative limits."
+          message="Import or add your duties, and each is checked for its FDP, rest and cumulative limits."
         >
-          <Button label="Add a duty" onPress={addDutyOnFreeDay} />
+          <Button label="Import roster or logbook" onPress={openImport} />
+          <Button label="Add a duty" variant="secondary" onPress={addDutyOnFreeDay} />
           <Button
             label="Enter opening balances"
             variant="secondary"
@@ -86,7 +99,12 @@ export function RosterView({ onNewDuty }) {
     <DutyTabScreen
       title="Roster"
       subtitle={joinTexts([formatMonth(month), homeBase && clock.fullLabel])}
-      actions={<IconButton icon="add-circle-outline" label="New duty" onPress={addDutyOnFreeDay} />}
+      actions={
+        <>
+          <IconButton icon="download-outline" label="Import and export" onPress={openImport} />
+          <IconButton icon="add-circle-outline" label="New duty" onPress={addDutyOnFreeDay} />
+        </>
+      }
     >
       {renderContent()}
     </DutyTabScreen>

@@ -1,0 +1,85 @@
+import { AppText } from '../../../components/AppText.js';
+import { Banner } from '../../../components/Banner.js';
+import { Card } from '../../../components/Card.js';
+import { CountCard } from '../../../components/CountCard.js';
+import { ListRow } from '../../../components/ListRow.js';
+import { getDayIndex } from '../../../domain/ftl/calendarDates.js';
+import { listCumulativeTotals } from '../../../domain/ftl/rules/cumulativeLimits.js';
+import { formatCount } from '../../../domain/text/formatNumber.js';
+import { formatDate, formatDuration } from '../../../domain/time/formatTime.js';
+import { formatMonth, joinTexts } from '../../ftl/dutyText.js';
+import { TotalBars } from '../../ftl/totals/TotalBars.js';
+import { groupItems } from './groupItems.js';
+import { LegalityChanges } from './LegalityChanges.js';
+import { ReviewList } from './ReviewList.js';
+
+const MAX_LISTED_ROW_COUNT = 8;
+
+function renderMonth({ month, dayCount, flightMinutes, newCount, changedCount }) {
+  const changeText = joinTexts([
+    newCount > 0 && `${newCount} new`,
+    changedCount > 0 && `${changedCount} changed`,
+  ]);
+  return (
+    <ListRow
+      title={formatMonth(month)}
+      subtitle={joinTexts([formatCount(dayCount, 'day'), changeText || 'unchanged'])}
+      value={formatDuration(flightMinutes)}
+      valueColor="text"
+    />
+  );
+}
+
+export function LogbookReview({ source, review }) {
+  const { flightCount, dayTotals, skippedRows, readAt } = source;
+  const { months, ledger, homeBase, changes } = review;
+  const flightMinutes = months.reduce((sum, month) => sum + month.flightMinutes, 0);
+  const changeCount = changes.dayTotals.saved.length;
+  const [firstDate, lastDate] = [0, -1].map((index) =>
+    formatDate(Date.parse(dayTotals.at(index).date)),
+  );
+  const totals = listCumulativeTotals(ledger, getDayIndex(readAt, homeBase.timeZone));
+  const untimedRowNumbers = skippedRows
+    .filter(({ reason }) => reason === 'noTime')
+    .map(({ rowNumber }) => rowNumber);
+  const excludedCount = skippedRows.length - untimedRowNumbers.length;
+
+  const header = (
+    <>
+      <CountCard
+        count={flightCount}
+        caption={`${flightCount === 1 ? 'flight' : 'flights'}\n${formatDuration(flightMinutes)} hours`}
+        pill={
+          changeCount > 0
+            ? { tone: 'primary', icon: 'add-circle', label: formatCount(changeCount, 'day') }
+            : { tone: 'neutral', label: 'Nothing new' }
+        }
+      />
+      <LegalityChanges review={review} />
+      {untimedRowNumbers.length > 0 && (
+        <Banner
+          title={`${formatCount(untimedRowNumbers.length, 'row')} without a flight time`}
+          message={`Not counted: row ${untimedRowNumbers.slice(0, MAX_LISTED_ROW_COUNT).join(', ')}${untimedRowNumbers.length > MAX_LISTED_ROW_COUNT ? ' and more' : ''}.`}
+        />
+      )}
+      <Card isPadded={false}>
+        <TotalBars totals={totals.filter(({ field }) => field === 'flightMinutes')} />
+      </Card>
+      <AppText variant="caption" color="textSecondary">
+        {`${firstDate} to ${lastDate}. `}
+        {excludedCount > 0 &&
+          `Left out as simulator or earlier experience: ${formatCount(excludedCount, 'row')}. `}
+        A flight that is also in your roster counts once. The duty limits need the roster itself.
+      </AppText>
+    </>
+  );
+
+  return (
+    <ReviewList
+      header={header}
+      sections={groupItems(months.toReversed(), ({ month }) => month.slice(0, 4))}
+      keyExtractor={({ month }) => month}
+      renderRow={renderMonth}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.js';
+import { Card } from '../../../components/Card.js';
+import { Icon } from '../../../components/Icon.js';
+import { SPACING } from '../../../constants/layout.js';
+import { useTheme } from '../../../context/ThemeProvider.js';
+import { ButtonRow } from '../../ftl/entry/ButtonRow.js';
+
+const renderAnswers = (answers) =>
+  answers && <ButtonRow buttons={answers.map((answer) => ({ ...answer, variant: 'secondary' }))} />;
+
+/** What a review needs from the user. `answers` and `moreAnswers` are rows of `{ label, onPress }`. */
+export function QuestionCard({ title, message, answers, moreAnswers, children }) {
+  const { colors } = useTheme();
+  return (
+    <Card style={{ backgroundColor: colors.cautionSurface }}>
+      <View style={styles.heading}>
+        <Icon name="alert-circle" size={22} color="caution" />
+        <View style={styles.texts}>
+          <AppText role="heading" weight="medium">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {message}
+          </AppText>
+        </View>
+      </View>
+      {renderAnswers(answers)}
+      {renderAnswers(moreAnswers)}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', gap: SPACING.sm },
+  texts: { flex: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,75 @@
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { FailureError } from '../domain/failure.js';
+import { getWallTime } from '../domain/time/timeZones.js';
+
+const ANDROID_ACCESS = { granted: 'granted', denied: 'requestable', never_ask_again: 'denied' };
+
+// Most launches read no calendar.
+const loadLibrary = () => require('expo-calendar');
+
+async function listCalendars() {
+  const { getCalendars, EntityTypes } = loadLibrary();
+  // Without a type, iOS also requires the permission for reminders.
+  const calendars = await getCalendars(EntityTypes.EVENT);
+  // Android returns no events of a hidden calendar, which would read as a cancelled roster.
+  return calendars
+    .filter(({ isVisible }) => isVisible !== false)
+    .map(({ id, title, source, color }) => ({ id, title, accountName: source?.name, color }));
+}
+
+/** Reads the device's calendars. On Android, expo-calendar's own request includes WRITE_CALENDAR. */
+export function createCalendar(deviceTimeZone) {
+  const isAndroid = Platform.OS === 'android';
+
+  return {
+    async hasAccess() {
+      if (isAndroid) return PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.READ_CALENDAR);
+      return (await loadLibrary().getCalendarPermissions()).granted;
+    },
+
+    /** Resolves to "granted", "requestable" or "denied". */
+    async requestAccess() {
+      if (isAndroid) {
+        const { READ_CALENDAR } = PermissionsAndroid.PERMISSIONS;
+        return ANDROID_ACCESS[await PermissionsAndroid.request(READ_CALENDAR)];
+      }
+      return (await loadLibrary().requestCalendarPermissions()).granted ? 'granted' : 'denied';
+    },
+
+    openSettings: () => Linking.openSettings(),
+
+    /** Resolves to `[{ id, title, accountName, color }]`. */
+    listCalendars,
+
+    /** Resolves to each occurrence between two instants, as an event of eventTimes.js. */
+    async listEvents(calendarId, { startAt, endAt }) {
+      // For an unknown id, iOS searches without a calendar filter.
+      const calendars = await listCalendars();
+      if (!calendars.some(({ id }) => id === calendarId)) throw new FailureError('calendarMissing');
+
+      const events = await loadLibrary().listEvents(
+        [calendarId],
+        new Date(startAt),
+        new Date(endAt),
+      );
+      // An all-day event starts at midnight in UTC on Android, and in the device's zone on iOS.
+      const allDayZone = isAndroid ? 0 : deviceTimeZone.getTimeZone();
+
+      return events.map(({ title, notes, location, startDate, endDate, allDay, status }) => {
+        const readTime = (date) => ({
+          wallTime: getWallTime(Date.parse(date), allDay ? allDayZone : 0),
+          zone: allDay ? null : 0,
+        });
+        return {
+          title: title ?? '',
+          notes: notes ?? '',
+          location: location ?? '',
+          start: readTime(startDate),
+          end: readTime(endDate),
+          isAllDay: allDay,
+          isCancelled: status === 'canceled',
+        };
+      });
+    },
+  };
+}
