@@ -6,6 +6,7 @@ import { useServices } from '../../context/ServicesProvider.js';
 import { selectLogEntries } from '../../store/holdover/deicingLogSlice.js';
 import { selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
 import { LogButton } from '../holdover/log/LogButton.js';
+import { ShareButton } from '../share/ShareButton.js';
 import { AddOnSummary } from './AddOnSummary.js';
 import { LicenceCard } from './LicenceCard.js';
 import { LockedTimer } from './LockedTimer.js';
@@ -42,9 +43,16 @@ export function PurchaseScreen() {
   const timer = useSelector(selectHoldoverTimer);
   // The log is the user's own record, and outlives the entitlement.
   const hasLog = useSelector(selectLogEntries).length > 0;
+  // Share makes this device visible, so that a sender learns why it cannot receive.
+  const actions = (
+    <>
+      {hasLog && <LogButton />}
+      <ShareButton kind="holdover" />
+    </>
+  );
 
   return (
-    <Screen title="Holdover" subtitle="Winter operations add-on" actions={hasLog && <LogButton />}>
+    <Screen title="Holdover" subtitle="Winter operations add-on" actions={actions}>
       <ScreenBody>
         {timer ? <LockedTimer /> : <AddOnSummary />}
         <UnlockOptions />

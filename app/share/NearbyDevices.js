@@ -10,6 +10,7 @@ import { useTheme } from '../../context/ThemeProvider.js';
 import { selectDeviceName } from '../../store/pairing/pairingSlice.js';
 import { selectIsBluetoothBlocked } from '../../store/pairing/radioSlice.js';
 import {
+  selectIsShareLocked,
   selectOutgoingShare,
   selectRecipients,
   selectRefusal,
@@ -52,6 +53,16 @@ export function NearbyDevices({ kind }) {
   const deviceName = useSelector(selectDeviceName);
   const refusal = useSelector(selectRefusal);
   const share = useSelector((state) => selectOutgoingShare(state, kind));
+  const isLocked = useSelector((state) => selectIsShareLocked(state, kind));
+  if (isLocked) {
+    return (
+      <Banner
+        icon="lock-closed"
+        title="This device needs the holdover add-on"
+        message="It cannot send or receive a timer until HOT is unlocked. Read the times from the other device."
+      />
+    );
+  }
   if (isBluetoothBlocked) return <BluetoothBanner verb="share" />;
 
   return (

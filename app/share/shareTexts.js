@@ -8,7 +8,7 @@ export const SHARE_TEXTS = {
     title: 'Share holdover',
     emptyMessage: 'To send, first select the fluid, temperature and weather.',
     searchHint:
-      'On the other device, tap Share in HOT, which needs the holdover add-on, or open No-ICE.',
+      'On the other device, tap Share in HOT or open No-ICE. HOT needs the holdover add-on there too.',
   },
 };
 
@@ -24,6 +24,7 @@ export const DELIVERY_TEXTS = {
   busy: 'The other device has not answered the last share yet.',
   connectionLost: 'The connection was lost. Move closer and try again.',
   deliveredPartly: 'Select the fluid and weather on the other device.',
+  locked: 'The other device needs the holdover add-on.',
   notReceiving: 'Share is no longer open on the other device.',
   refused: 'The other device could not use these entries. Check them and try again.',
   shortenedTimer: 'Earlier weather shortened this timer. That app would show a longer time.',

@@ -41,4 +41,6 @@ export const ATT_RESULT = {
   incompatible: 0x81,
   // Not part of the companion protocol: the user has not answered the previous share.
   busy: 0x82,
+  // Not part of it either: the receiver has no holdover entitlement.
+  locked: 0x83,
 };

@@ -11,6 +11,7 @@ const ATT_RESULT_BY_STATUS = {
   refused: ATT_RESULT.refused,
   differentSeasons: ATT_RESULT.incompatible,
   busy: ATT_RESULT.busy,
+  locked: ATT_RESULT.locked,
 };
 
 const receivePayloads = ({ radio, logger }, onPayload) =>

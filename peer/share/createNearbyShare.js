@@ -22,7 +22,7 @@ export function createNearbyShare(services) {
 
   /**
    * Makes this device visible for shares of `protocol` and looks for others. `onShare(share)` returns
-   * whether it has taken the share. Returns a stop function.
+   * "delivered", "busy" or "locked". Returns a stop function.
    */
   function startReceiving(protocol, { deviceName, onDevicesChanged, onShare, onRefused }) {
     const { service, transport, buildInfo } = protocol;
@@ -31,7 +31,7 @@ export function createNearbyShare(services) {
     /** Returns the status that the sender sees. */
     function handlePayload(payload, receivedAt) {
       const { share, failure } = readShare(protocol, payload, receivedAt);
-      if (share) return onShare(share) ? 'delivered' : 'busy';
+      if (share) return onShare(share);
       onRefused(failure.code);
       return failure.code === 'differentSeasons' ? failure.code : 'refused';
     }

@@ -19,9 +19,12 @@ function selectOutgoingHoldover(state) {
 export const selectOutgoingShare = (state, kind) =>
   kind === 'duty' ? selectOutgoingDuty(state) : selectOutgoingHoldover(state);
 
-/** A holdover offer is hidden while HOT is locked. */
+/** Whether shares of `kind` need an entitlement that this device lacks. */
+export const selectIsShareLocked = (state, kind) =>
+  kind === 'holdover' && !selectIsHoldoverUnlocked(state);
+
 export const selectPendingOffer = (state, kind) =>
-  kind === 'holdover' && !selectIsHoldoverUnlocked(state) ? null : state.share.offers[kind];
+  selectIsShareLocked(state, kind) ? null : state.share.offers[kind];
 
 /** The report and the limit of a received duty depend on the user's role. */
 export const selectNeedsRoleForOffer = (state) =>

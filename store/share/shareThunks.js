@@ -5,6 +5,7 @@ import { selectDeviceName } from '../pairing/pairingSlice.js';
 import { requestBluetoothAccess } from '../pairing/pairingThunks.js';
 import {
   selectActiveShareKind,
+  selectIsShareLocked,
   selectOutgoingShare,
   selectPendingOffer,
 } from './shareSelectors.js';
@@ -22,12 +23,13 @@ import {
 export const startSharing =
   (kind) =>
   (dispatch, getState, { nearbyShare, haptics }) => {
-    // A second share must not replace the offer that the user is reading.
     function handleShare(share) {
-      if (selectPendingOffer(getState(), kind)) return false;
+      if (selectIsShareLocked(getState(), kind)) return 'locked';
+      // A second share must not replace the offer that the user is reading.
+      if (selectPendingOffer(getState(), kind)) return 'busy';
       dispatch(offerReceived({ kind, offer: { ...share, id: nanoid() } }));
       haptics.playTick();
-      return true;
+      return 'delivered';
     }
 
     dispatch(sharingStarted(kind));

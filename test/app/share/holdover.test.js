@@ -1,11 +1,18 @@
-import { screen } from '@testing-library/react-native';
 import { encodeJson } from '../../../peer/radio/framing.js';
 import { FREEZING_RAIN_INPUTS } from '../../domain/holdover/fixtures.js';
 import { createCompanionPayload, NOW } from '../../domain/share/fixtures.js';
-import { advanceTime, pressButton, pressRole, pressText } from '../../support/renderApp.js';
+import { renderTwoApps } from '../../support/pairApps.js';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  pressRole,
+  pressText,
+} from '../../support/renderApp.js';
+import { seedEntitlement } from '../../support/seedEntitlement.js';
 import { createForeignDevice } from '../../support/shareDevices.js';
 import { readStoredState } from '../../support/storedState.js';
-import { renderHoldover, resumeAppAt } from '../holdover/renderHoldover.js';
+import { resumeAppAt } from '../holdover/renderHoldover.js';
 import { renderAppsOnTab, sendToFirstOfficer } from './shareApps.js';
 
 const SHORTENED_HOLDOVER = {
@@ -82,10 +89,26 @@ test('the receiver sees why a payload was refused', async () => {
   expect(receiver.getByText(/tables are from different winters/)).toBeOnTheScreen();
 });
 
-test('the sender is told that the other device needs the add-on', async () => {
-  await renderHoldover();
+describe('a share to a device without the add-on', () => {
+  async function sendToLockedDevice() {
+    const apps = await renderTwoApps({ state: { holdover: SHORTENED_HOLDOVER } });
+    await seedEntitlement(apps.captain.services);
+    await apps.captain.restart();
+    for (const app of [apps.captain, apps.firstOfficer]) await openTab('HOT', app);
+    await sendToFirstOfficer(apps);
+    return apps;
+  }
 
-  await pressButton('Share holdover');
+  test('tells the sender why it was not delivered', async () => {
+    const { captain } = await sendToLockedDevice();
 
-  expect(screen.getByText(/needs the holdover add-on/)).toBeOnTheScreen();
+    expect(captain.getByText('The other device needs the holdover add-on.')).toBeOnTheScreen();
+  });
+
+  test('shows the receiver the reason and no offer', async () => {
+    const { firstOfficer } = await sendToLockedDevice();
+
+    expect(firstOfficer.getByText('This device needs the holdover add-on')).toBeOnTheScreen();
+    expect(firstOfficer.queryByText('Accept')).toBeNull();
+  });
 });
