@@ -82,7 +82,7 @@ test("a full reset clears the peer's CG", async () => {
 
 test('a different CG from a device without a link can be discarded', async () => {
   for (const device of [captain, firstOfficer])
-    await device.installHandbook({ files: { 'trim.xml': TRIM_XML } });
+    {await device.installHandbook({ files: { 'trim.xml': TRIM_XML } });}
   firstOfficer.dispatch(enterCg('37.5'));
   await waitForDelivery();
   await moveOutOfRange(network);
