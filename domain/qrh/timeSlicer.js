@@ -1,5 +1,5 @@
 // A timer can take a whole frame on a device, so shorter slices would spend much of the time idle.
-const SLICE_DURATION_MS = 50;
+const SLICE_DURATION_MS = 80;
 
 /**
  * Divides long work into slices, between which the app renders and handles a cancellation.

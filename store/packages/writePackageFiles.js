@@ -6,15 +6,17 @@ import { getCatalogPath, getDocumentPath, getImagePath, isEmergency } from './pa
 // Matches only the property of an image block: inside a JSON string the quotes would be escaped.
 const IMAGE_FILE_NAME_PATTERN = /"fileName":"([^"]+)"/g;
 
-/**
- * Hashes what the reader of a document sees, so `applicableMsns` is left out. Image file names
- * depend on the rest of the package, so each is hashed as its image's digest.
- */
-function computeContentHash(crypto, { applicableMsns, ...content }, imageHashes) {
-  const json = JSON.stringify(content);
-  return crypto.computeSha256(
-    json.replace(IMAGE_FILE_NAME_PATTERN, (_, fileName) => imageHashes.get(fileName)),
+// Image file names depend on the rest of the package, so each is hashed as its image's digest.
+const computeContentHash = (crypto, contentJson, imageHashes) =>
+  crypto.computeSha256(
+    contentJson.replace(IMAGE_FILE_NAME_PATTERN, (_, fileName) => imageHashes.get(fileName)),
   );
+
+/** `contentJson` is what the reader of `document` sees, so it leaves out `applicableMsns`. */
+function serializeDocument({ applicableMsns, ...content }) {
+  const contentJson = JSON.stringify(content);
+  const documentJson = `{"applicableMsns":${JSON.stringify(applicableMsns)},${contentJson.slice(1)}`;
+  return { contentJson, documentJson };
 }
 
 /**
@@ -35,11 +37,12 @@ export async function writePackageFiles({ fileStorage, crypto }, packageId, zipB
   async function onDocument(document) {
     const { blocks, ...metadata } = document;
     const fileName = `${summaries.length}.json`;
-    const contentHash = computeContentHash(crypto, document, imageHashes);
+    const { contentJson, documentJson } = serializeDocument(document);
+    const contentHash = computeContentHash(crypto, contentJson, imageHashes);
     const summary = { ...metadata, fileName, contentHash };
     // Copied, because a substring can keep the text of its whole file in memory.
     summaries.push(JSON.parse(JSON.stringify(summary)));
-    await fileStorage.writeFile(getDocumentPath(packageId, fileName), JSON.stringify(document));
+    await fileStorage.writeFile(getDocumentPath(packageId, fileName), documentJson);
     await searchWriter.addEntry(createSearchEntry(document));
     if (isEmergency(summary)) await emergencyWriter.addEntry(summary);
   }

@@ -1,6 +1,8 @@
 import { checkAttributeNames, readRequiredText } from '../xml/attributes.js';
 import { checkNoChildren, collapseWhitespace, isText, reportDefect } from '../xml/elements.js';
 
+const EXTRA_SPACE_PATTERN = /^$|^ | $| {2}|[\t\r\n]/;
+
 function removeTrailingSpace(fragments) {
   const lastFragment = fragments.at(-1);
   if (lastFragment?.text === ' ') fragments.pop();
@@ -64,11 +66,15 @@ function mergeEqualStyles(fragments) {
 
 /** Returns the children of `element` as flat spans: `{ text, bold?, documentIds? }`. */
 export function parseInline(element, context) {
+  const { children } = element;
+  // The usual case, and that of nearly every cell in a large table.
+  if (children.length === 1 && isText(children[0]) && !EXTRA_SPACE_PATTERN.test(children[0])) {
+    return [{ text: children[0] }];
+  }
   const fragments = [];
   appendChildren(fragments, element, null, context);
   removeTrailingSpace(fragments);
-  // The copy drops the spare capacity of a grown array, which adds up over the cells of a table.
-  return fragments.length > 1 ? mergeEqualStyles(fragments) : fragments.slice();
+  return mergeEqualStyles(fragments);
 }
 
 export function parseRequiredInline(element, context) {

@@ -71,7 +71,7 @@ function parseRoot(xml, reportFileDefect) {
     if (depth > MAX_NESTING_DEPTH) {
       throw new FailureError('nestedTooDeep', { limit: MAX_NESTING_DEPTH, line });
     }
-    const [name] = Object.keys(node);
+    const name = Object.keys(node)[0];
     const children = node[name].map((child) => child[TEXT_KEY] ?? convertNode(child, depth + 1));
     // The parser's nodes take more memory than anything else in an import.
     node[name] = null;
