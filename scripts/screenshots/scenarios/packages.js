@@ -1,4 +1,5 @@
 import {
+  checkItems,
   getRole,
   getText,
   importZip,
@@ -21,7 +22,7 @@ const buildEditedZip = (attributes) =>
 async function openPackages(page) {
   await loadSampleHandbook(page);
   await openTab(page, 'CKL');
-  await page.getByRole('checkbox').first().click();
+  await checkItems(page, 'Gear pins and covers');
   await openTab(page, 'SET');
   await pressText(page, 'Installed packages');
 }
