@@ -1,3 +1,4 @@
+import { acceptFirstDuty } from '../../dev/automation/acceptFirstDuty.js';
 import { launchPreview } from '../../dev/automation/launchPreview.js';
 import { openOtherDevice, pairPages } from '../../dev/automation/pairingActions.js';
 import {
@@ -55,12 +56,7 @@ test('a duty shared from one tab gives the same limit on the other', async () =>
 
   await pressText(captain, 'Send');
   await getText(captain, 'Delivered').waitFor();
-  await pressButton(firstOfficer, 'Accept');
-  await answerDutySetup(firstOfficer);
-  for (const title of ['Report time', 'Acclimatisation', 'Standby', 'Rest']) {
-    await pressText(firstOfficer, title);
-  }
-  await pressButton(firstOfficer, 'Show my limit');
+  await acceptFirstDuty(firstOfficer);
 
   await getText(firstOfficer, 'Latest on-blocks').waitFor();
   expect(await getText(firstOfficer, '21:00').isVisible()).toBe(true);

@@ -1,5 +1,6 @@
 // One crew's day, in order: each test continues from the state that the previous one left.
 // Every step ends with a restart, and every step between sign-in and the revision runs offline.
+import { acceptFirstDuty } from '../../dev/automation/acceptFirstDuty.js';
 import { launchPreview } from '../../dev/automation/launchPreview.js';
 import { openOtherDevice, pairPages } from '../../dev/automation/pairingActions.js';
 import {
@@ -167,12 +168,7 @@ test('a shared duty gives the receiver the same limit', async () => {
   for (const page of [captain, colleague]) await restartOnTab(page, 'FTL');
   for (const page of [captain, colleague]) await pressButton(page, 'Share duty');
   await pressText(captain, 'Send');
-  await pressButton(colleague, 'Accept');
-  await answerDutySetup(colleague);
-  for (const title of ['Report time', 'Acclimatisation', 'Standby', 'Rest']) {
-    await pressText(colleague, title);
-  }
-  await pressButton(colleague, 'Show my limit');
+  await acceptFirstDuty(colleague);
   await restartOnTab(colleague, 'FTL');
 
   expect(await readText(colleague, /^Max FDP/)).toBe('Max FDP 15:00');
