@@ -12,8 +12,8 @@ import { CellSheet } from '../table/CellSheet.js';
 import { TableGrid } from '../table/TableGrid.js';
 import { useCaptionScale } from '../useCaptionScale.js';
 
-// The padding of the list and the card, and the frame. Only an estimate until the first layout.
-const USUAL_MARGIN = 4 * SPACING.lg + 2;
+// The padding of the list and the card, and two borders. Only an estimate until the first layout.
+const USUAL_MARGIN = 4 * SPACING.lg + 4;
 
 export function TableBlock({ block }) {
   const { colors } = useTheme();
