@@ -7,8 +7,10 @@ import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SyncStatusButton } from '../../components/sync/SyncStatusButton.js';
 import { SPACING } from '../../constants/layout.js';
 import { formatAltitude } from '../../domain/altitude/altitudeUnits.js';
+import { TEMPERATURE_MAX_AGE_MS } from '../../domain/altitude/approach.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { selectAltitudeInputs } from '../../store/altitude/altitudeSlice.js';
+import { selectTemperatureEntry } from '../../store/altitude/coldCorrectionSlice.js';
 import { ColdCorrectionView } from './cold/ColdCorrectionView.js';
 import { AltitudeInputSheet } from './levels/AltitudeInputSheet.js';
 import { LevelsView } from './levels/LevelsView.js';
@@ -18,9 +20,16 @@ const VIEW_OPTIONS = [
   { value: 'cold', label: 'Cold temperature' },
 ];
 
+/** A restart during an approach returns to its altitudes. */
+const getInitialView = (temperatureEntry) =>
+  temperatureEntry && Date.now() - temperatureEntry.enteredAt <= TEMPERATURE_MAX_AGE_MS
+    ? 'cold'
+    : 'levels';
+
 export function AltitudeScreen() {
   const { maxAltitudeFeet } = useSelector(selectAltitudeInputs);
-  const [view, setView] = useState('levels');
+  const temperatureEntry = useSelector(selectTemperatureEntry);
+  const [view, setView] = useState(() => getInitialView(temperatureEntry));
   const inputSheet = useSheet();
   const showsLevels = view === 'levels';
   const editMaximum = () => inputSheet.open('maxAltitudeFeet');

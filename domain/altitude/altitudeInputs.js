@@ -1,3 +1,5 @@
+import { FailureError } from '../failure.js';
+
 export const STANDARD_QNH_HPA = 1013;
 
 export const DEFAULT_ALTITUDE_INPUTS = {
@@ -26,4 +28,10 @@ export function isValidAltitudeInput(name, value) {
   // A QNH that was entered in inHg has a fraction.
   const isNumber = name === 'qnhHpa' ? Number.isFinite(value) : Number.isInteger(value);
   return isNumber && value >= min && value <= max;
+}
+
+/** Throws "invalidNumber" with the `inputName`. Arithmetic would read null as 0. */
+export function assertFiniteInputs(inputs) {
+  const inputName = Object.keys(inputs).find((name) => !Number.isFinite(inputs[name]));
+  if (inputName) throw new FailureError('invalidNumber', { inputName });
 }

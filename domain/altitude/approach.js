@@ -34,10 +34,15 @@ const currentApproachSchema = approachSchema.shape({
 
 export const EMPTY_APPROACH = currentApproachSchema.cast({});
 
+/** `elevationFeet` identifies the aerodrome, so that no edit or sync applies it to another. */
+const temperatureSchema = approachSchema
+  .pick(['elevationFeet'])
+  .shape({ temperatureC: createRangeSchema(TEMPERATURE_RANGE_C) });
+
 // The approach is one value, so that a sync never joins the altitudes of one with another's elevation.
 const COLD_INPUT_SCHEMAS = new Map([
   ['approach', currentApproachSchema.required()],
-  ['temperatureC', createRangeSchema(TEMPERATURE_RANGE_C).nullable()],
+  ['temperature', temperatureSchema.required()],
 ]);
 
 /** Accepts any `name` and `value`, since both can come from a paired device. */

@@ -1,4 +1,4 @@
-import { STANDARD_QNH_HPA } from './altitudeInputs.js';
+import { assertFiniteInputs, STANDARD_QNH_HPA } from './altitudeInputs.js';
 
 export const SEA_LEVEL_TEMPERATURE_C = 15;
 export const LAPSE_RATE_C_PER_FOOT = 1.98 / 1000;
@@ -14,6 +14,7 @@ function calculateIsaTemperatureC(feet) {
 
 /** Estimates true altitude in whole feet. This is not the ICAO correction for minimum altitudes. */
 export function calculateTrueAltitude(indicatedFeet, { isaDeviationC, qnhHpa }) {
+  assertFiniteInputs({ indicatedFeet, isaDeviationC, qnhHpa });
   const isaTemperatureK = CELSIUS_TO_KELVIN + calculateIsaTemperatureC(indicatedFeet);
   const temperatureCorrectionFeet = (indicatedFeet * isaDeviationC) / isaTemperatureK;
   const pressureCorrectionFeet = (qnhHpa - STANDARD_QNH_HPA) * FEET_PER_HPA;

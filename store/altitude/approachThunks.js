@@ -1,13 +1,32 @@
 import { shallowEqual } from 'react-redux';
 import { MAX_ALTITUDE_COUNT } from '../../domain/altitude/approach.js';
+import { MINUTE_MS } from '../../domain/time/units.js';
 import { noticeShown } from '../notices/noticeSlice.js';
-import { selectApproach, setColdInput } from './coldCorrectionSlice.js';
+import { selectApproach, selectTemperatureEntry, setColdInput } from './coldCorrectionSlice.js';
 import { approachDeleted, approachSaved, selectSavedApproach } from './savedApproachesSlice.js';
 
-export const editApproach = (changedFields) => (dispatch, getState) => {
+const RECENT_ENTRY_MAX_AGE_MS = 10 * MINUTE_MS;
+
+export const setAerodromeTemperature = (temperatureC) => (dispatch, getState) => {
+  const { elevationFeet } = selectApproach(getState());
+  dispatch(setColdInput('temperature', { temperatureC, elevationFeet }));
+};
+
+const editApproach = (changedFields) => (dispatch, getState) => {
   dispatch(
     setColdInput('approach', { ...selectApproach(getState()), ...changedFields, isEdited: true }),
   );
+};
+
+/** A temperature that was entered just before the first elevation belongs to that aerodrome. */
+export const setAerodromeElevation = (elevationFeet) => (dispatch, getState) => {
+  const previousFeet = selectApproach(getState()).elevationFeet;
+  if (elevationFeet === previousFeet) return;
+  const entry = previousFeet === null ? selectTemperatureEntry(getState()) : null;
+  dispatch(editApproach({ elevationFeet }));
+  if (entry && Math.abs(Date.now() - entry.enteredAt) <= RECENT_ENTRY_MAX_AGE_MS) {
+    dispatch(setAerodromeTemperature(entry.value.temperatureC));
+  }
 };
 
 /**
@@ -29,13 +48,8 @@ export const removeAltitude = (altitude) => (dispatch) => {
   dispatch(noticeShown({ code: 'altitudeRemoved', undoAction: replaceAltitude(null, altitude) }));
 };
 
-const replaceApproach = (approach) => (dispatch, getState) => {
-  const isSameAerodrome = approach.elevationFeet === selectApproach(getState()).elevationFeet;
-  if (!isSameAerodrome) dispatch(setColdInput('temperatureC', null));
-  dispatch(setColdInput('approach', { isEdited: false, ...approach }));
-};
+const replaceApproach = (approach) => setColdInput('approach', { isEdited: false, ...approach });
 
-/** The temperature stays only for another approach at the same elevation. */
 export const openApproach = (approach) => (dispatch, getState) => {
   const previousApproach = selectApproach(getState());
   dispatch(replaceApproach(approach));

@@ -12,8 +12,8 @@ const { selectEntries } = coldCorrectionTopic;
 
 export const selectApproach = (state) => selectEntries(state).approach?.value ?? EMPTY_APPROACH;
 
-/** Returns `{ value, enteredAt }`, or null without a temperature. */
+/** Returns `{ value: { temperatureC }, enteredAt }`, or null without one for this aerodrome. */
 export function selectTemperatureEntry(state) {
-  const entry = selectEntries(state).temperatureC;
-  return entry && entry.value !== null ? entry : null;
+  const entry = selectEntries(state).temperature;
+  return entry?.value.elevationFeet === selectApproach(state).elevationFeet ? entry : null;
 }

@@ -6,8 +6,10 @@ import { formatAltitude } from '../../../domain/altitude/altitudeUnits.js';
 import { ELEVATION_RANGE_FEET, TEMPERATURE_RANGE_C } from '../../../domain/altitude/approach.js';
 import { formatSignedNumber } from '../../../domain/text/formatNumber.js';
 import { useSheet } from '../../../hooks/useSheet.js';
-import { editApproach } from '../../../store/altitude/approachThunks.js';
-import { setColdInput } from '../../../store/altitude/coldCorrectionSlice.js';
+import {
+  setAerodromeElevation,
+  setAerodromeTemperature,
+} from '../../../store/altitude/approachThunks.js';
 import { SavedApproachesSheet } from './SavedApproachesSheet.js';
 
 export function AerodromeInputs({ approach, temperatureC, temperatureAge }) {
@@ -45,7 +47,7 @@ export function AerodromeInputs({ approach, temperatureC, temperatureAge }) {
           unit="°C"
           value={temperatureC}
           {...TEMPERATURE_RANGE_C}
-          onSubmit={(value) => dispatch(setColdInput('temperatureC', value))}
+          onSubmit={(value) => dispatch(setAerodromeTemperature(value))}
           onClose={temperatureSheet.close}
         />
       )}
@@ -55,7 +57,7 @@ export function AerodromeInputs({ approach, temperatureC, temperatureAge }) {
           unit="ft"
           value={elevationFeet}
           {...ELEVATION_RANGE_FEET}
-          onSubmit={(value) => dispatch(editApproach({ elevationFeet: value }))}
+          onSubmit={(value) => dispatch(setAerodromeElevation(value))}
           onClose={elevationSheet.close}
         />
       )}

@@ -1,4 +1,4 @@
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText.js';
 import { Banner } from '../../../components/Banner.js';
 import { TwoColumnBody } from '../../../components/ScreenBody.js';
@@ -6,8 +6,10 @@ import { FULL_WIDTH_TEXT_SCALE } from '../../../constants/typography.js';
 import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import { TEMPERATURE_MAX_AGE_MS } from '../../../domain/altitude/approach.js';
 import { calculateColdCorrection } from '../../../domain/altitude/calculateColdCorrection.js';
+import { formatSignedNumber } from '../../../domain/text/formatNumber.js';
 import { useIsPortraitTablet } from '../../../hooks/useIsTablet.js';
 import { useSheet } from '../../../hooks/useSheet.js';
+import { setAerodromeTemperature } from '../../../store/altitude/approachThunks.js';
 import {
   selectApproach,
   selectTemperatureEntry,
@@ -29,6 +31,18 @@ function describeMissingInputs({ elevationFeet }, temperatureAge) {
   return names.length > 0 ? `Enter the aerodrome ${names.join(' and ')} to see what to fly.` : null;
 }
 
+function WarmAirBanner({ temperatureC }) {
+  const dispatch = useDispatch();
+  const reverseSign = () => dispatch(setAerodromeTemperature(-temperatureC));
+  return (
+    <Banner
+      title={`Nothing to add at ${formatSignedNumber(temperatureC)} °C`}
+      message="Only air colder than ISA needs a correction. Is the minus sign missing?"
+      actions={[{ label: `Use ${formatSignedNumber(-temperatureC)} °C`, onPress: reverseSign }]}
+    />
+  );
+}
+
 export function ColdCorrectionView() {
   const isPortraitTablet = useIsPortraitTablet();
   const approach = useSelector(selectApproach);
@@ -37,7 +51,7 @@ export function ColdCorrectionView() {
   const altitudeSheet = useSheet();
 
   const { elevationFeet, altitudes } = approach;
-  const temperatureC = temperatureEntry?.value ?? null;
+  const temperatureC = temperatureEntry?.value.temperatureC ?? null;
   const missingInputsText = describeMissingInputs(approach, temperatureAge);
   const rows = altitudes.map((altitude) => ({
     altitude,
@@ -45,11 +59,17 @@ export function ColdCorrectionView() {
       calculateColdCorrection({ elevationFeet, temperatureC, altitudeFeet: altitude.feet })),
   }));
   const limitations = [...new Set(rows.map(({ limitation }) => limitation))].filter(Boolean);
+  const isWarm =
+    temperatureC > 0 &&
+    rows.some(
+      ({ altitude, correctionFeet }) => altitude.feet > elevationFeet && correctionFeet === 0,
+    );
 
   const table = <CorrectionTable rows={rows} onEdit={altitudeSheet.open} />;
   const banners = (
     <>
       {missingInputsText && rows.length > 0 && <Banner message={missingInputsText} />}
+      {isWarm && <WarmAirBanner temperatureC={temperatureC} />}
       {limitations.map((limitation) => (
         <Banner key={limitation} message={LIMITATION_TEXTS[limitation].message} />
       ))}

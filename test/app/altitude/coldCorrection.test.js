@@ -67,6 +67,8 @@ test('a saved approach opens after a restart and asks for the temperature', asyn
   await pressButton('Save approach');
   await pressText('Saved approaches');
   await pressText('New approach');
+  await enterNumber('Aerodrome elevation', '600');
+  await enterNumber('Aerodrome temperature', '-2');
   await restartApp(app);
   await openColdView();
 
@@ -75,4 +77,21 @@ test('a saved approach opens after a restart and asks for the temperature', asyn
 
   expect(screen.getByText('5,000')).toBeOnTheScreen();
   expect(screen.getByText('Enter the aerodrome temperature to see what to fly.')).toBeOnTheScreen();
+});
+
+test('a temperature that adds nothing offers the other sign', async () => {
+  await renderApproach();
+  await enterNumber('Aerodrome temperature', '-');
+
+  await pressText('Use −12 °C');
+
+  expect(screen.getByText('5,280')).toBeOnTheScreen();
+});
+
+test('after a restart during the approach, ALT opens on the altitudes to fly', async () => {
+  await restartApp(await renderApproach());
+
+  await openTab('ALT');
+
+  expect(screen.getByText('5,280')).toBeOnTheScreen();
 });

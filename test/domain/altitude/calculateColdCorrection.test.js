@@ -50,3 +50,19 @@ test.each([
     expect(limitation).toBe(expectedLimitation);
   },
 );
+
+const VALID_INPUTS = { elevationFeet: 1907, temperatureC: -12, altitudeFeet: 5000 };
+
+describe.each(Object.keys(VALID_INPUTS))('%s', (inputName) => {
+  test.each([null, undefined, NaN, Infinity, '', '12'])('of %p is refused by name', (value) => {
+    expect(() => calculateColdCorrection({ ...VALID_INPUTS, [inputName]: value })).toThrow(
+      inputName,
+    );
+  });
+});
+
+test('a temperature below absolute zero is refused', () => {
+  expect(() => calculateColdCorrection({ ...VALID_INPUTS, temperatureC: -300 })).toThrow(
+    '"invalidNumber"',
+  );
+});

@@ -58,3 +58,9 @@ test('finds the nearest level by its true altitude', () => {
 test('finds no nearest level above the table', () => {
   expect(findNearestLevel(buildTable({ maxAltitudeFeet: 25_000 }), 36_000)).toBeUndefined();
 });
+
+test('a missing ISA deviation gives no true altitude', () => {
+  expect(() => calculateTrueAltitude(5000, { isaDeviationC: null, qnhHpa: 1013 })).toThrow(
+    'isaDeviationC',
+  );
+});

@@ -1,7 +1,8 @@
 import { EMPTY_APPROACH, isValidColdInput } from '../../../domain/altitude/approach.js';
 import {
   deleteApproach,
-  editApproach,
+  setAerodromeElevation,
+  setAerodromeTemperature,
   openApproach,
   removeAltitude,
   replaceAltitude,
@@ -10,7 +11,6 @@ import {
 import {
   selectApproach,
   selectTemperatureEntry,
-  setColdInput,
 } from '../../../store/altitude/coldCorrectionSlice.js';
 import { selectSavedApproaches } from '../../../store/altitude/savedApproachesSlice.js';
 import { createPairedDevices, waitForDelivery } from '../../support/peerDevices.js';
@@ -31,7 +31,7 @@ beforeEach(async () => {
     firstOfficer,
   } = await createPairedDevices());
   dispatch(openApproach(APPROACH));
-  dispatch(setColdInput('temperatureC', -12));
+  dispatch(setAerodromeTemperature(-12));
   dispatch(saveApproach(APPROACH.name));
 });
 afterEach(() => jest.clearAllTimers());
@@ -40,7 +40,7 @@ test('the approach and the temperature reach the paired device', async () => {
   await waitForDelivery();
 
   expect(selectApproach(firstOfficer.getState())).toMatchObject(APPROACH);
-  expect(selectTemperatureEntry(firstOfficer.getState()).value).toBe(-12);
+  expect(selectTemperatureEntry(firstOfficer.getState()).value.temperatureC).toBe(-12);
 });
 
 test('an approach is saved without its temperature', () => {
@@ -53,7 +53,34 @@ test.each([
 ])('opening an approach at %d ft leaves the temperature %s', (elevationFeet, expectedC) => {
   dispatch(openApproach({ ...APPROACH, elevationFeet }));
 
-  expect(selectTemperatureEntry(getState())?.value).toBe(expectedC);
+  expect(selectTemperatureEntry(getState())?.value.temperatureC).toBe(expectedC);
+});
+
+test('another elevation has no temperature', () => {
+  dispatch(setAerodromeElevation(600));
+
+  expect(selectTemperatureEntry(getState())).toBeNull();
+});
+
+test('a temperature that is entered before the first elevation stays', () => {
+  dispatch(openApproach(EMPTY_APPROACH));
+  dispatch(setAerodromeTemperature(-20));
+
+  dispatch(setAerodromeElevation(600));
+
+  expect(selectTemperatureEntry(getState()).value.temperatureC).toBe(-20);
+});
+
+test('a sync never gives an approach the temperature of another aerodrome', async () => {
+  await waitForDelivery();
+  firstOfficer.dispatch(openApproach({ ...APPROACH, elevationFeet: 600 }));
+  jest.setSystemTime(Date.now() + 10);
+  dispatch(setAerodromeTemperature(-2));
+
+  await waitForDelivery();
+
+  expect(selectApproach(getState()).elevationFeet).toBe(600);
+  expect(selectTemperatureEntry(getState())).toBeNull();
 });
 
 test('altitudes are ordered from the highest', () => {
@@ -66,7 +93,7 @@ test.each([
   ['a removed altitude', removeAltitude(MINIMUMS)],
   ['a new approach', openApproach(EMPTY_APPROACH)],
 ])('the undo of %s restores the altitudes', (_name, action) => {
-  dispatch(editApproach({ elevationFeet: 1900 }));
+  dispatch(setAerodromeElevation(1900));
   dispatch(action);
 
   pressUndo();
@@ -78,7 +105,7 @@ test.each([
   ['deleted', deleteApproach(APPROACH)],
   ['overwritten', saveApproach('SAMPLE 26')],
 ])('the undo restores a saved approach that was %s', (_name, action) => {
-  dispatch(editApproach({ elevationFeet: 600 }));
+  dispatch(setAerodromeElevation(600));
   dispatch(action);
 
   pressUndo();
@@ -87,8 +114,10 @@ test.each([
 });
 
 test.each([
-  ['temperatureC', '-12'],
-  ['temperatureC', -71],
+  ['temperature', { temperatureC: '-12', elevationFeet: 0 }],
+  ['temperature', { temperatureC: -71, elevationFeet: 0 }],
+  ['temperature', { temperatureC: null, elevationFeet: 0 }],
+  ['temperature', { temperatureC: -12 }],
   ['approach', null],
   ['approach', {}],
   ['approach', { ...EMPTY_APPROACH, elevationFeet: undefined }],

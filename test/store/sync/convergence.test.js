@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
 import { setAltitudeInput } from '../../../store/altitude/altitudeSlice.js';
-import { replaceAltitude } from '../../../store/altitude/approachThunks.js';
-import { setColdInput } from '../../../store/altitude/coldCorrectionSlice.js';
+import {
+  replaceAltitude,
+  setAerodromeTemperature,
+} from '../../../store/altitude/approachThunks.js';
 import { enterCg, setSectionExpanded } from '../../../store/checklist/checklistThunks.js';
 import {
   acceptResets,
@@ -49,7 +51,7 @@ const ACTION_ARBITRARIES = {
   openProcedure: fc.constantFrom('fire', 'smoke', null).map(setOpenProcedure),
   altitude: fc.integer({ min: 980, max: 1030 }).map((value) => setAltitudeInput('qnhHpa', value)),
   coldCorrection: fc.oneof(
-    fc.integer({ min: -30, max: 0 }).map((value) => setColdInput('temperatureC', value)),
+    fc.integer({ min: -30, max: 0 }).map(setAerodromeTemperature),
     fc.nat(9000).map((feet) => replaceAltitude(null, { name: 'Fix', feet })),
   ),
 };
