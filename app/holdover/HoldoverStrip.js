@@ -1,25 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { StatusStrip } from '../../components/StatusStrip.js';
+import { isExpiryDismissed } from '../../domain/holdover/timer.js';
 import { formatTimer } from '../../domain/time/formatTime.js';
-import { useSheet } from '../../hooks/useSheet.js';
 import { selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
-import { StopPrompt } from './timer/StopPrompt.js';
+import { dismissExpiry } from '../../store/holdover/stopThunks.js';
 import { describePhase, useTimerStatus } from './timer/timerStatus.js';
 
-const TAB_IDS_WITHOUT_STRIP = ['EMR', 'HOT'];
+const TAB_IDS_WITHOUT_COUNTDOWN = ['EMR', 'HOT'];
 
-function CountdownStrip({ timer, onOpen, onStop }) {
+function TimerStrip({ timer, showsCountdown, onOpen }) {
+  const dispatch = useDispatch();
   const { phase, countdownMs } = useTimerStatus(timer);
   const { tone, label } = describePhase(phase, timer);
-  const isExpired = phase === 'expired';
 
+  // The alarm can ring after takeoff, so every tab can silence it.
+  if (phase === 'expired') {
+    return (
+      <StatusStrip
+        // A tap that was aimed at the countdown must not dismiss the alarm.
+        key="expired"
+        tone={tone}
+        message={label}
+        actionLabel="Dismiss"
+        onPress={() => dispatch(dismissExpiry())}
+      />
+    );
+  }
+  if (!showsCountdown) return null;
   return (
     <StatusStrip
       tone={tone}
       message={phase === 'pastLowerLimit' ? 'Holdover past lower limit' : label}
-      actionLabel={isExpired ? 'Stop and log' : `${formatTimer(countdownMs)} left`}
-      onPress={isExpired ? onStop : onOpen}
+      actionLabel={`${formatTimer(countdownMs)} left`}
+      onPress={onOpen}
     />
   );
 }
@@ -27,24 +41,22 @@ function CountdownStrip({ timer, onOpen, onStop }) {
 export function HoldoverStrip({ activeTabId }) {
   const navigation = useNavigation();
   const timer = useSelector(selectHoldoverTimer);
-  const stopPrompt = useSheet();
+  const showsCountdown = !TAB_IDS_WITHOUT_COUNTDOWN.includes(activeTabId);
   const openHoldoverTab = () => navigation.navigate('HOT');
 
-  if (!timer || TAB_IDS_WITHOUT_STRIP.includes(activeTabId)) return null;
+  if (!timer) return null;
   if (!timer.limits) {
     return (
-      <StatusStrip
-        tone="caution"
-        message="The holdover timer is missing an entry"
-        actionLabel="Open"
-        onPress={openHoldoverTab}
-      />
+      showsCountdown && (
+        <StatusStrip
+          tone="caution"
+          message="The holdover timer is missing an entry"
+          actionLabel="Open"
+          onPress={openHoldoverTab}
+        />
+      )
     );
   }
-  return (
-    <>
-      <CountdownStrip timer={timer} onOpen={openHoldoverTab} onStop={stopPrompt.open} />
-      {stopPrompt.isOpen && <StopPrompt onClose={stopPrompt.close} />}
-    </>
-  );
+  if (isExpiryDismissed(timer)) return null;
+  return <TimerStrip timer={timer} showsCountdown={showsCountdown} onOpen={openHoldoverTab} />;
 }

@@ -9,6 +9,7 @@ import { listSnowIntensities } from '../../domain/holdover/snowIntensity.js';
 
 export const SURFACE_LABELS = { composite: 'Composite', aluminum: 'Aluminium' };
 export const RAMP_TEST_LABELS = { low: 'Low speed', middle: 'Middle speed', high: 'High speed' };
+export const CONFIRMED_REPORT_TEXT = 'Old report, checked as still the same';
 
 const FLUID_INPUT_NAMES = ['fluidType', 'fluidId', 'dilution', 'surface'];
 const SIXTEENTH_FRACTIONS =

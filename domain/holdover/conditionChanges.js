@@ -21,21 +21,21 @@ function setInputs(conditions, changedInputs, enteredAt) {
   return { ...sources, inputs: { ...inputs, ...changedInputs }, enteredAtByInput };
 }
 
-function setMetar(conditions, { report, period }, now) {
+function setMetar(conditions, { report, period, isConfirmedCurrent = false }, now) {
   const observedAt = getObservedAt(report, now);
   const { oatC, text } = report;
   const reportedInputs = { weatherCondition: null, ...(oatC !== null && { oatC }) };
   const { authority } = conditions.inputs;
   return {
-    ...setInputs(conditions, reportedInputs, observedAt),
+    ...setInputs(conditions, reportedInputs, isConfirmedCurrent ? now : observedAt),
     snowVisibility: getReportedSnowVisibility(report, { period, authority }),
-    metar: { text, observedAt, inputNames: Object.keys(reportedInputs) },
+    metar: { text, observedAt, isConfirmedCurrent, inputNames: Object.keys(reportedInputs) },
   };
 }
 
 /**
  * Returns the conditions after `change`, whose optional fields apply in this order:
- * - `metar`, `{ report, period }`, replaces the weather and the temperature;
+ * - `metar`, `{ report, period, isConfirmedCurrent? }`, replaces the weather and the temperature;
  * - `inputs` holds input fields;
  * - `snowVisibility` replaces the weather with snow of that visibility;
  * - `period` changes day or night of the current visibility.
@@ -49,10 +49,13 @@ export function applyChange(conditions, { metar, inputs = {}, snowVisibility, pe
   return { ...next, inputs: { ...next.inputs, weatherCondition: deriveWeatherCondition(next) } };
 }
 
-/** Returns why `report` must not replace the weather of `conditions`, or null. */
-export function findMetarFailure({ metar }, report, now) {
+/** Returns why the `metar` of a change must not replace the weather of `conditions`, or null. */
+export function findMetarFailure({ metar }, { report, isConfirmedCurrent }, now) {
   const observedAt = getObservedAt(report, now);
-  if (now - observedAt >= METAR_MAX_AGE_MS) return { code: 'metarTooOld' };
   const isSameStation = metar && parseMetar(metar.text).station === report.station;
-  return isSameStation && observedAt < metar.observedAt ? { code: 'metarSuperseded' } : null;
+  if (isSameStation && !metar.isConfirmedCurrent && observedAt < metar.observedAt) {
+    return { code: 'metarSuperseded' };
+  }
+  const isTooOld = now - observedAt >= METAR_MAX_AGE_MS;
+  return isTooOld && !isConfirmedCurrent ? { code: 'metarTooOld' } : null;
 }

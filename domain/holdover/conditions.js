@@ -5,11 +5,12 @@ import {
   createListSchema,
   createMapSchema,
   createOptionalSchema,
+  flagSchema,
   instantSchema,
   requiredTextSchema,
 } from '../schemaFields.js';
 import { MINUTE_MS } from '../time/units.js';
-import { inputsSchema } from './inputs.js';
+import { inputsSchema, PERIODS } from './inputs.js';
 import { MAX_REPORT_LENGTH, parseMetar } from './metar/findMetars.js';
 
 /** The inputs that become stale. */
@@ -27,7 +28,7 @@ export const conditionsSchema = object({
   /** The row of the snowfall intensity table, while the weather condition depends on it. */
   snowVisibility: createOptionalSchema(
     object({
-      period: createEnumSchema(['day', 'night']),
+      period: createEnumSchema(PERIODS),
       maxVisibilityM: number().defined().nullable(),
     }),
   ),
@@ -38,6 +39,8 @@ export const conditionsSchema = object({
         .max(MAX_REPORT_LENGTH)
         .test('metar', 'metar.text is not a METAR', isMetar),
       observedAt: instantSchema,
+      /** The report was too old, and the pilot has confirmed that its values still apply. */
+      isConfirmedCurrent: flagSchema,
       inputNames: createListSchema(createEnumSchema(OBSERVED_INPUT_NAMES)).required(),
     }),
   ),
@@ -50,13 +53,17 @@ export const pickConditions = ({ inputs, enteredAtByInput, snowVisibility, metar
   metar,
 });
 
+export const hasEqualConditions = (first, second) =>
+  JSON.stringify(pickConditions(first)) === JSON.stringify(pickConditions(second));
+
 export const isFromMetar = ({ metar }, inputName) => Boolean(metar?.inputNames.includes(inputName));
 
 /** Returns the names of the inputs that are too old for a new timer. */
 export const listStaleInputs = (conditions, now) =>
   Object.entries(conditions.enteredAtByInput)
     .filter(([name, enteredAt]) => {
-      const maxAgeMs = isFromMetar(conditions, name) ? METAR_MAX_AGE_MS : ENTRY_MAX_AGE_MS;
+      const agesFromReport = isFromMetar(conditions, name) && !conditions.metar.isConfirmedCurrent;
+      const maxAgeMs = agesFromReport ? METAR_MAX_AGE_MS : ENTRY_MAX_AGE_MS;
       return now - enteredAt > maxAgeMs;
     })
     .map(([name]) => name);

@@ -1,22 +1,47 @@
 import { createEnumSchema, instantSchema } from '../schemaFields.js';
 import { pickConditions } from './conditions.js';
-import { isTimerExpired, permitsContaminationCheck, timerSchema } from './timer.js';
+import {
+  hasHoldoverTime,
+  isTimerExpired,
+  permitsContaminationCheck,
+  timerSchema,
+} from './timer.js';
 
 const FORMAT_1_SEASON = '2026-27';
-const PILOT_OUTCOMES = ['takeoff', 'takeoffAfterCheck', 'newTreatment', 'noTakeoff'];
+const OUTCOMES = [
+  'takeoff',
+  'takeoffBeforeExpiry',
+  'takeoffAfterCheck',
+  'takeoffAfterPrecipitation',
+  'newTreatment',
+  'noTakeoff',
+  'replaced',
+  'notStopped',
+];
 
 /** An ended timer. A share has "replaced" it, or it was cleared as "notStopped". */
 export const logEntrySchema = timerSchema.shape({
   records: timerSchema.fields.records.min(1),
-  outcome: createEnumSchema([...PILOT_OUTCOMES, 'replaced', 'notStopped']),
+  outcome: createEnumSchema(OUTCOMES),
   endedAt: instantSchema,
 });
 
-/** Returns the outcomes that the pilot can state at `now`. */
-export function listOutcomes({ timer, inputs }, now) {
-  const isCheckPossible = isTimerExpired(timer, now) && permitsContaminationCheck(timer, inputs);
-  return PILOT_OUTCOMES.filter((outcome) => outcome !== 'takeoffAfterCheck' || isCheckPossible);
+// After expiry, a bare "takeoff" would read as a takeoff without protection.
+function listTakeoffOutcomes({ timer, inputs }, now) {
+  if (!isTimerExpired(timer, now)) return ['takeoff'];
+  return [
+    'takeoffBeforeExpiry',
+    permitsContaminationCheck(timer, inputs) && 'takeoffAfterCheck',
+    timer.isAllowance && hasHoldoverTime(timer) && 'takeoffAfterPrecipitation',
+  ].filter(Boolean);
 }
+
+/** Returns the outcomes that the pilot can state at `now`. */
+export const listOutcomes = (holdover, now) => [
+  ...listTakeoffOutcomes(holdover, now),
+  'newTreatment',
+  'noTakeoff',
+];
 
 /** A timer from storage format 1 has no records, so its current conditions become the first. */
 export function listRecords(holdover) {

@@ -7,8 +7,8 @@ const GENERIC_FLUIDS = [2, 4].map((fluidType) => ({
   manufacturer: 'Any listed brand',
 }));
 
-// "Type IV", "type 4" or "typeiv". A brand name need not contain its type.
-const TYPE_PATTERN = /\btype?\s*(iv|i{1,3}|[1-4])\b/i;
+// "Type IV", "type-4", "typeiv" or "IV". A brand name need not contain its type.
+const TYPE_PATTERN = /\b(?:type?[\s-]*|(?=iv|ii))(iv|i{1,3}|[1-4])\b/i;
 const TYPE_BY_NUMERAL = { i: 1, ii: 2, iii: 3, iv: 4 };
 
 const compactText = (text) => splitTerms(text).join('');

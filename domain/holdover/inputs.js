@@ -6,6 +6,8 @@ import {
   optionalTextSchema,
 } from '../schemaFields.js';
 
+export const AUTHORITIES = ['FAA', 'TC'];
+export const PERIODS = ['day', 'night'];
 export const FLUID_TYPES = [1, 2, 3, 4];
 export const DILUTIONS = [100, 75, 50];
 export const OAT_RANGE_C = { min: -50, max: 30 };
@@ -15,7 +17,7 @@ export const OAT_RANGE_C = { min: -50, max: 30 };
  * `surface` and `rampTestSpeed` default to the values with the shorter times.
  */
 export const inputsSchema = object({
-  authority: createEnumSchema(['FAA', 'TC']).default('FAA'),
+  authority: createEnumSchema(AUTHORITIES).default('FAA'),
   fluidType: createOptionalSchema(createEnumSchema(FLUID_TYPES)),
   fluidId: optionalTextSchema,
   dilution: createEnumSchema(DILUTIONS).nullable().default(100),
@@ -44,7 +46,7 @@ export function listMissingInputs({
     fluidType === 3 && fluidId === null && 'fluidId',
     fluidType !== 1 && dilution === null && 'dilution',
     fluidType === 1 && surface === null && 'surface',
-    oatC === null && 'oatC',
+    !Number.isFinite(oatC) && 'oatC',
     weatherCondition === null && 'weatherCondition',
   ].filter(Boolean);
 }

@@ -21,7 +21,7 @@ export function listSnowIntensities(guidelines, { period, oatC }) {
  * visibility can mean heavier snow at another temperature or under another authority.
  */
 export function findSnowCondition(snowVisibility, { authority, oatC }) {
-  if (!snowVisibility || oatC === null) return null;
+  if (!snowVisibility || !Number.isFinite(oatC)) return null;
   const { period, maxVisibilityM } = snowVisibility;
   const rows = listSnowIntensities(loadGuidelines(authority), { period, oatC });
   return rows.find((row) => row.maxVisibilityM === maxVisibilityM)?.weatherCondition ?? null;

@@ -5,6 +5,7 @@ import {
   createOptionalSchema,
   flagSchema,
   instantSchema,
+  optionalInstantSchema,
   optionalTextSchema,
   requiredTextSchema,
 } from '../schemaFields.js';
@@ -34,6 +35,8 @@ export const timerSchema = object({
   /** Set once ice pellets have fallen on the treatment, whatever weather follows. */
   isAllowance: flagSchema,
   records: createListSchema(recordSchema),
+  /** When the pilot last dismissed the expiry alarm and its strip. */
+  dismissedAt: optionalInstantSchema,
 });
 
 /** The longest published holdover time (FAA Table 1). */
@@ -57,7 +60,7 @@ export const setTimerStart = (timer, startAt) => ({ ...timer, startAt: floorToSe
 export function createTimer({ startAt, holds = [], records = [] }, result) {
   const limits = isIncomplete(result) ? null : getLimits(result);
   return setTimerStart(
-    { holds, records, limits, isAllowance: Boolean(result.isAllowance) },
+    { holds, records, limits, isAllowance: Boolean(result.isAllowance), dismissedAt: null },
     startAt,
   );
 }
@@ -83,7 +86,10 @@ export function shortenTimer(timer, result) {
  */
 export const createSharedTimer = (sharedTimer, result, now) =>
   shortenTimer(
-    setTimerStart({ ...sharedTimer, records: [] }, Math.min(sharedTimer.startAt, now)),
+    setTimerStart(
+      { ...sharedTimer, records: [], dismissedAt: null },
+      Math.min(sharedTimer.startAt, now),
+    ),
     result,
   );
 
@@ -140,6 +146,10 @@ export function getTimerStatus(timer, now) {
 
 export const isTimerExpired = (timer, now) =>
   Boolean(timer?.limits) && getTimerStatus(timer, now).phase === 'expired';
+
+/** False again when a later start moves the expiry past the dismissal. `timer.limits` must be set. */
+export const isExpiryDismissed = (timer) =>
+  timer.dismissedAt !== null && timer.dismissedAt >= getLimitInstants(timer).expiresAt;
 
 /** Whether `timer`, which may be null, was left over from an earlier departure. */
 export function isTimerStale(timer, now) {

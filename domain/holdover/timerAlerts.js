@@ -1,6 +1,6 @@
 import { formatUtcTime } from '../time/formatTime.js';
 import { describeExpiryAction, formatHoldoverRange, getTimeName } from './formatHoldover.js';
-import { getLimitInstants, isTimerExpired } from './timer.js';
+import { getLimitInstants, isExpiryDismissed, isTimerExpired } from './timer.js';
 
 export const NOTIFICATION_ID_PREFIX = 'holdover:';
 
@@ -9,7 +9,7 @@ const getExpiryId = (kind) => `${NOTIFICATION_ID_PREFIX}expiry:${kind}`;
 
 /** Returns the entries of reconcileNotifications. `expiryKind` is "alarm" or "alert". */
 export function listTimerNotifications({ timer, inputs }, expiryKind) {
-  if (!timer?.limits) return [];
+  if (!timer?.limits || isExpiryDismissed(timer)) return [];
   const { lowerLimitAt, expiresAt } = getLimitInstants(timer);
   const timeName = getTimeName(timer);
   const lowerLimitNotification = {

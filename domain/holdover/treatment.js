@@ -1,12 +1,19 @@
 // Each function takes the holdover state, `{ ...conditions, timer }`, and returns its changed fields.
-import { SECOND_MS } from '../time/units.js';
+import { HOUR_MS, SECOND_MS } from '../time/units.js';
 import { applyChange } from './conditionChanges.js';
 import { pickConditions } from './conditions.js';
 import { listRecords } from './deicingLog.js';
 import { evaluateInputs } from './evaluateInputs.js';
 import { findFluid } from './fluids.js';
 import { loadGuidelines } from './guidelines.js';
-import { createSharedTimer, createTimer, isIncomplete, shortenTimer } from './timer.js';
+import {
+  createSharedTimer,
+  createTimer,
+  isDuplicateHold,
+  isTimerExpired,
+  isIncomplete,
+  shortenTimer,
+} from './timer.js';
 
 // Two pilots who time one treatment do not press Start at the same instant.
 const SAME_START_TOLERANCE_MS = 60 * SECOND_MS;
@@ -37,6 +44,15 @@ export function startTreatment(holdover, startAt) {
   return { timer: recordConditions(timer, holdover, { kind: 'entry', recordedAt: startAt }) };
 }
 
+/** Whether the timer expired, and was last changed, so long ago that a change is for the next departure. */
+export function isTreatmentAbandoned(holdover, now) {
+  const thresholdAt = now - HOUR_MS;
+  return (
+    isTimerExpired(holdover.timer, thresholdAt) &&
+    listRecords(holdover).at(-1).recordedAt <= thresholdAt
+  );
+}
+
 /** Applies a `change` of applyChange. A running timer can only become shorter. */
 export function changeTreatment(holdover, change, now) {
   const conditions = applyChange(holdover, change, now);
@@ -59,14 +75,21 @@ export const isSameTreatment = (timer, otherTimer) =>
   Boolean(timer && otherTimer) &&
   Math.abs(timer.startAt - otherTimer.startAt) <= SAME_START_TOLERANCE_MS;
 
+/** Returns `sharedTimer` with the records and holds that `holdover` has for the same treatment. */
+function addOwnHistory(sharedTimer, holdover) {
+  const ownHolds = holdover.timer.holds.filter((holdAt) => !isDuplicateHold(sharedTimer, holdAt));
+  const holds = [...sharedTimer.holds, ...ownHolds].sort((first, second) => first - second);
+  return { ...sharedTimer, holds, records: listRecords(holdover) };
+}
+
 /** Replaces the conditions and the timer with those of `share`, a result of readHoldoverPayload. */
 export function adoptTreatment(holdover, share, now) {
   const conditions = pickConditions(share);
   if (!share.timer) return { ...conditions, timer: null };
-  const timer = {
-    ...createSharedTimer(share.timer, evaluateInputs(share.inputs), now),
-    records: isSameTreatment(holdover.timer, share.timer) ? listRecords(holdover) : [],
-  };
+  const sharedTimer = createSharedTimer(share.timer, evaluateInputs(share.inputs), now);
+  const timer = isSameTreatment(holdover.timer, share.timer)
+    ? addOwnHistory(sharedTimer, holdover)
+    : sharedTimer;
   return {
     ...conditions,
     timer: recordConditions(timer, conditions, { kind: 'share', recordedAt: now }),

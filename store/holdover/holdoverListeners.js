@@ -71,9 +71,10 @@ export function addHoldoverListeners(startListening) {
   startListening({
     predicate: isTimerEdit,
     async effect(_action, listenerApi) {
-      const { getState, extra } = listenerApi;
+      const { getOriginalState, extra } = listenerApi;
+      const isNewTimer = selectHoldoverTimer(getOriginalState()) === null;
       syncLiveActivity(listenerApi);
-      if (selectHoldoverTimer(getState())) await requestPermissions(extra.notificationGateway);
+      if (isNewTimer) await requestPermissions(extra.notificationGateway);
       await syncNotifications(listenerApi);
     },
   });

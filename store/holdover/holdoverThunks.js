@@ -1,10 +1,12 @@
 import { findMetarFailure } from '../../domain/holdover/conditionChanges.js';
+import { hasEqualConditions } from '../../domain/holdover/conditions.js';
 import { isDuplicateHold, isTimerExpired, setTimerStart } from '../../domain/holdover/timer.js';
 import {
   adoptTreatment,
   changeTreatment,
   correctTreatment,
   isSameTreatment,
+  isTreatmentAbandoned,
   startTreatment,
 } from '../../domain/holdover/treatment.js';
 import { holdoverChanged, selectHoldover, selectHoldoverTimer } from './holdoverSlice.js';
@@ -22,11 +24,18 @@ export const changeConditions =
   (dispatch, getState, { haptics }) => {
     const now = Date.now();
     const holdover = selectHoldover(getState());
-    if (change.metar && findMetarFailure(holdover, change.metar.report, now)) return;
+    if (change.metar && findMetarFailure(holdover, change.metar, now)) return;
     const changedFields = changeTreatment(holdover, change, now);
+    // A repeated selection must not replace the undo of the real change, nor add to the log.
+    if (hasEqualConditions(holdover, changedFields)) return;
 
     if (!holdover.timer) {
       dispatch(holdoverChanged(changedFields));
+    } else if (isTreatmentAbandoned(holdover, now)) {
+      const logEntry = dispatch(endTreatment('notStopped'));
+      dispatch(holdoverChanged({ ...changedFields, timer: null }));
+      dispatch(clearStaleHoldover());
+      dispatch(showUndoNotice({ code: 'treatmentLogged' }, { holdover, logEntry }));
     } else if (isTimerExpired(changedFields.timer, now) && !isTimerExpired(holdover.timer, now)) {
       dispatch(changeWithUndo('holdoverExpiredByChange', changedFields));
       haptics.playAlert();

@@ -41,6 +41,12 @@ export const clearStaleHoldover = () => (dispatch, getState) => {
   }
 };
 
+/** Silences the expiry alarm. The timer stays expired on HOT until it is logged. */
+export const dismissExpiry = () => (dispatch, getState) => {
+  const timer = { ...selectHoldoverTimer(getState()), dismissedAt: Date.now() };
+  dispatch(holdoverChanged({ timer }));
+};
+
 export const stopTimer = (outcome) => (dispatch, getState) => {
   const holdover = selectHoldover(getState());
   const logEntry = dispatch(endTreatment(outcome));

@@ -16,6 +16,7 @@ export function HoldoverInputs({ holdover, result }) {
   const temperatureSheet = useSheet();
   const weatherSheet = useSheet();
   const { inputs } = holdover;
+  const isImplausible = result.reason === 'implausibleTemperature';
 
   return (
     <>
@@ -27,6 +28,8 @@ export function HoldoverInputs({ holdover, result }) {
         />
         <ListRow
           title="Temperature"
+          subtitle={isImplausible && 'Is the minus sign missing?'}
+          valueColor={isImplausible ? 'caution' : 'primary'}
           value={inputs.oatC === null ? 'Select' : formatTemperature(inputs.oatC)}
           onPress={temperatureSheet.open}
         />
@@ -46,7 +49,11 @@ export function HoldoverInputs({ holdover, result }) {
         />
       )}
       {temperatureSheet.isOpen && (
-        <TemperatureSheet oatC={inputs.oatC} onClose={temperatureSheet.close} />
+        <TemperatureSheet
+          oatC={inputs.oatC}
+          onSubmit={(oatC) => dispatch(changeInputs({ oatC }))}
+          onClose={temperatureSheet.close}
+        />
       )}
       {weatherSheet.isOpen && <WeatherSheet conditions={holdover} onClose={weatherSheet.close} />}
     </>

@@ -7,15 +7,17 @@ import { useSheet } from '../../../hooks/useSheet.js';
 import { changeConditions, changeInputs } from '../../../store/holdover/holdoverThunks.js';
 import { WeatherOptions } from './WeatherOptions.js';
 
-export function TemperatureSheet({ oatC, onClose }) {
-  const dispatch = useDispatch();
+export const formatWeatherTitle = (oatC) =>
+  oatC === null ? 'Weather' : `Weather at ${formatTemperature(oatC)}`;
+
+export function TemperatureSheet({ oatC, onSubmit, onClose }) {
   return (
     <NumberEntrySheet
       title="Outside air temperature"
       unit="°C"
       value={oatC}
       {...OAT_RANGE_C}
-      onSubmit={(value) => dispatch(changeInputs({ oatC: value }))}
+      onSubmit={onSubmit}
       onClose={onClose}
     />
   );
@@ -32,17 +34,20 @@ export function WeatherSheet({ conditions, onClose }) {
   }
 
   return (
-    <Sheet
-      title={oatC === null ? 'Weather' : `Weather at ${formatTemperature(oatC)}`}
-      onClose={onClose}
-    >
+    <Sheet title={formatWeatherTitle(oatC)} onClose={onClose}>
       <WeatherOptions
         conditions={conditions}
         onSelect={handleSelect}
         onChangePeriod={(period) => dispatch(changeConditions({ period }))}
         onEnterTemperature={temperatureSheet.open}
       />
-      {temperatureSheet.isOpen && <TemperatureSheet oatC={oatC} onClose={temperatureSheet.close} />}
+      {temperatureSheet.isOpen && (
+        <TemperatureSheet
+          oatC={oatC}
+          onSubmit={(value) => dispatch(changeInputs({ oatC: value }))}
+          onClose={temperatureSheet.close}
+        />
+      )}
     </Sheet>
   );
 }

@@ -10,7 +10,7 @@ import { loadGuidelines } from '../../../domain/holdover/guidelines.js';
 import { getLimitInstants, hasHoldoverTime } from '../../../domain/holdover/timer.js';
 import { findWeatherCondition } from '../../../domain/holdover/weatherConditions.js';
 import { formatDate, formatUtcTime } from '../../../domain/time/formatTime.js';
-import { describeFluid, describeSnowVisibility } from '../conditionTexts.js';
+import { CONFIRMED_REPORT_TEXT, describeFluid, describeSnowVisibility } from '../conditionTexts.js';
 import { OUTCOME_LABELS } from '../timer/StopPrompt.js';
 
 const RECORD_KIND_SUFFIXES = { entry: '', correction: ', corrected', share: ', received' };
@@ -48,6 +48,7 @@ function describeRecord(record, entry) {
       inputs.flapsDeployed && 'Flaps/slats deployed',
       `${formatLimits(record.limits)} · ${describeTable(record)}`,
       metar?.text,
+      metar?.isConfirmedCurrent && CONFIRMED_REPORT_TEXT,
     ].filter(Boolean),
   };
 }

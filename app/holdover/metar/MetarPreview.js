@@ -8,20 +8,23 @@ import {
   getTimeName,
 } from '../../../domain/holdover/formatHoldover.js';
 import { createTimer, shortenTimer } from '../../../domain/holdover/timer.js';
+import { isTreatmentAbandoned } from '../../../domain/holdover/treatment.js';
 import { findWeatherCondition } from '../../../domain/holdover/weatherConditions.js';
 import { formatUtcDateTime } from '../../../domain/time/formatTime.js';
 
 const PreviewRow = (rowProps) => <ListRow valueColor="text" {...rowProps} />;
 
 /** What applying `conditions` to `holdover` gives. */
-export function MetarPreview({ holdover, conditions }) {
-  const { timer } = holdover;
+export function MetarPreview({ holdover, conditions, now }) {
+  const timer = isTreatmentAbandoned(holdover, now) ? null : holdover.timer;
   const { inputs, metar } = conditions;
   const result = evaluateInputs(inputs);
   const nextTimer = timer ? shortenTimer(timer, result) : createTimer({ startAt: 0 }, result);
   const replacedCondition = findWeatherCondition(holdover.inputs.weatherCondition);
   const replacesLaterWeather =
-    replacedCondition && holdover.enteredAtByInput.weatherCondition > metar.observedAt;
+    replacedCondition &&
+    replacedCondition.id !== inputs.weatherCondition &&
+    holdover.enteredAtByInput.weatherCondition > metar.observedAt;
 
   return (
     <SheetRows>

@@ -10,6 +10,7 @@ import { parseMetar } from '../../../domain/holdover/metar/findMetars.js';
 import { formatAge } from '../../../domain/time/formatTime.js';
 import { MINUTE_MS } from '../../../domain/time/units.js';
 import { useCurrentTime } from '../../../hooks/useCurrentTime.js';
+import { CONFIRMED_REPORT_TEXT } from '../conditionTexts.js';
 import { explainMetar } from './explainMetar.js';
 
 function getGroupColor({ text, kind }, conditions) {
@@ -26,7 +27,7 @@ function AgeLabel({ observedAt }) {
   return (
     <AppText
       variant="label"
-      color={ageMs > METAR_MAX_AGE_MS ? 'caution' : undefined}
+      color={ageMs >= METAR_MAX_AGE_MS ? 'caution' : undefined}
       style={styles.fill}
     >
       METAR · {formatAge(ageMs)} old
@@ -43,11 +44,13 @@ export function MetarReport({ conditions, actionLabel, onPressAction }) {
     <View style={styles.report}>
       <View style={styles.row}>
         <AgeLabel observedAt={conditions.metar.observedAt} />
-        <Touchable onPress={onPressAction} style={styles.action}>
-          <AppText variant="caption" weight="medium" color="primary">
-            {actionLabel}
-          </AppText>
-        </Touchable>
+        {actionLabel && (
+          <Touchable onPress={onPressAction} style={styles.action}>
+            <AppText variant="caption" weight="medium" color="primary">
+              {actionLabel}
+            </AppText>
+          </Touchable>
+        )}
       </View>
       <AppText color="textSecondary">
         {report.groups.map((group, index) => {
@@ -62,6 +65,11 @@ export function MetarReport({ conditions, actionLabel, onPressAction }) {
           );
         })}
       </AppText>
+      {conditions.metar.isConfirmedCurrent && (
+        <AppText variant="caption" color="caution">
+          {CONFIRMED_REPORT_TEXT}
+        </AppText>
+      )}
       <View style={styles.row}>
         <Icon name={TONES[tone].icon} color={tone} />
         <AppText variant="caption" style={styles.fill}>

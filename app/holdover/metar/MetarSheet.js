@@ -10,20 +10,28 @@ import { applyChange, findMetarFailure } from '../../../domain/holdover/conditio
 import { findMetars, MAX_TEXT_LENGTH } from '../../../domain/holdover/metar/findMetars.js';
 import { MINUTE_MS } from '../../../domain/time/units.js';
 import { useCurrentTime } from '../../../hooks/useCurrentTime.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { changeConditions } from '../../../store/holdover/holdoverThunks.js';
 import { OptionSection } from '../inputs/OptionSection.js';
 import { DEFAULT_PERIOD, PeriodControl } from '../inputs/VisibilityOptions.js';
 import { WeatherOptions } from '../inputs/WeatherOptions.js';
+import { formatWeatherTitle, TemperatureSheet } from '../inputs/WeatherSheet.js';
 import { METAR_FAILURE_TEXTS } from './metarFailureTexts.js';
 import { MetarPreview } from './MetarPreview.js';
 import { MetarReport } from './MetarReport.js';
 
-/** Confirms a pasted or typed METAR, with the pilot's weather where the guidance is silent. */
+/**
+ * Confirms a pasted or typed METAR. The pilot selects the weather where the guidance is silent, and
+ * also enters the temperature when no report can be used.
+ */
 export function MetarSheet({ holdover, pastedText, onClose }) {
   const dispatch = useDispatch();
   const now = useCurrentTime(MINUTE_MS);
+  const temperatureSheet = useSheet();
   const [typedText, setTypedText] = useState(null);
   const [selectedText, setSelectedText] = useState(null);
+  const [confirmedReport, setConfirmedReport] = useState(null);
+  const [manualOatC, setManualOatC] = useState(null);
   const [period, setPeriod] = useState(holdover.snowVisibility?.period ?? DEFAULT_PERIOD);
 
   const text = typedText ?? pastedText;
@@ -33,26 +41,49 @@ export function MetarSheet({ holdover, pastedText, onClose }) {
       ? reports[0]
       : reports.find((candidate) => candidate.text === selectedText);
   const needsStation = reports.length > 1 && !report;
-  const failure = report ? findMetarFailure(holdover, report, now) : textFailure;
-  const metar = { report, period };
+  const metar = { report, period, isConfirmedCurrent: report === confirmedReport };
+  const failure = report ? findMetarFailure(holdover, metar, now) : textFailure;
   const conditions = report && applyChange(holdover, { metar }, now);
   const isUsable = Boolean(report) && !failure;
   const needsSelection =
     isUsable && conditions.inputs.weatherCondition === null && conditions.inputs.oatC !== null;
 
-  function submitMetar(weatherChange) {
-    dispatch(changeConditions({ metar, ...weatherChange }));
+  function submitChange(change) {
+    dispatch(changeConditions(change));
     onClose();
   }
 
-  const applyButton = (
-    <Button label="Use this METAR" disabled={!isUsable} onPress={() => submitMetar()} />
+  const submitMetar = (weatherChange) => submitChange({ metar, ...weatherChange });
+
+  if (manualOatC !== null) {
+    const inputs = { oatC: manualOatC, weatherCondition: null };
+    return (
+      <Sheet title={formatWeatherTitle(manualOatC)} hasChanges onClose={onClose}>
+        <WeatherOptions
+          conditions={applyChange(holdover, { inputs }, now)}
+          onSelect={(change) =>
+            submitChange({ ...change, inputs: { ...inputs, ...change.inputs } })
+          }
+        />
+      </Sheet>
+    );
+  }
+
+  const footer = (
+    <>
+      {failure && <Button label="Enter the weather" onPress={temperatureSheet.open} />}
+      {isUsable && <Button label="Use this METAR" onPress={() => submitMetar()} />}
+    </>
   );
+  const confirmAction = {
+    label: 'Checked, still the same',
+    onPress: () => setConfirmedReport(report),
+  };
   return (
     <Sheet
       title="Weather from a METAR"
       hasChanges={Boolean(typedText)}
-      footer={!needsSelection && !needsStation && applyButton}
+      footer={!needsSelection && !needsStation && footer}
       onClose={onClose}
     >
       {(typedText !== null || textFailure) && (
@@ -67,7 +98,12 @@ export function MetarSheet({ holdover, pastedText, onClose }) {
           onChangeText={setTypedText}
         />
       )}
-      {failure && <Banner {...describeFailure(failure, METAR_FAILURE_TEXTS)} />}
+      {failure && (
+        <Banner
+          {...describeFailure(failure, METAR_FAILURE_TEXTS)}
+          actions={failure.code === 'metarTooOld' ? [confirmAction] : []}
+        />
+      )}
       {needsStation && (
         <OptionSection label="Select your airport">
           {reports.map((candidate) => (
@@ -84,7 +120,7 @@ export function MetarSheet({ holdover, pastedText, onClose }) {
       {report && (
         <MetarReport
           conditions={conditions}
-          actionLabel="Edit"
+          actionLabel={typedText === null && 'Edit'}
           onPressAction={() => setTypedText(text)}
         />
       )}
@@ -94,7 +130,12 @@ export function MetarSheet({ holdover, pastedText, onClose }) {
       {needsSelection && (
         <WeatherOptions conditions={conditions} onSelect={submitMetar} onChangePeriod={setPeriod} />
       )}
-      {isUsable && !needsSelection && <MetarPreview holdover={holdover} conditions={conditions} />}
+      {isUsable && !needsSelection && (
+        <MetarPreview holdover={holdover} conditions={conditions} now={now} />
+      )}
+      {temperatureSheet.isOpen && (
+        <TemperatureSheet oatC={null} onSubmit={setManualOatC} onClose={temperatureSheet.close} />
+      )}
     </Sheet>
   );
 }

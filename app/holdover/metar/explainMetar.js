@@ -14,6 +14,9 @@ const getConditionName = (weatherCondition) =>
 const formatWeatherGroups = ({ weatherGroups }) =>
   weatherGroups.filter((group) => listPhenomena([group]).length > 0).join(' ');
 
+const formatVisibilityClause = (report, { period }) =>
+  `At ${formatReportedVisibility(report)} by ${period}`;
+
 function explainMissingCondition(report, { inputs, snowVisibility }) {
   const request = { tone: 'caution', emphasis: 'Select the weather.' };
   if (report.unknownGroups.includes('//')) {
@@ -38,9 +41,14 @@ function explainMissingCondition(report, { inputs, snowVisibility }) {
       emphasis: 'Enter the temperature.',
     };
   }
+  // Without this, the pilot would select the snow by the sign in the report.
+  const snowCondition = findSnowCondition(snowVisibility, inputs);
+  const snowText = snowCondition
+    ? `${formatVisibilityClause(report, snowVisibility)} the snowfall counts as ${getConditionName(snowCondition)}. `
+    : '';
   return {
     ...request,
-    prefix: `The guidance names no condition for ${formatWeatherGroups(report)}. `,
+    prefix: `The guidance names no condition for ${formatWeatherGroups(report)}. ${snowText}`,
   };
 }
 
@@ -65,7 +73,7 @@ export function explainMetar(report, conditions) {
   }
 
   const tone = hasNoTime ? 'warning' : 'caution';
-  const prefix = `Reported as ${getReportedSnowIntensity(report)}. At ${formatReportedVisibility(report)} by ${snowVisibility.period} it counts as `;
+  const prefix = `Reported as ${getReportedSnowIntensity(report)}. ${formatVisibilityClause(report, snowVisibility)} it counts as `;
   const tableText = ` (Table ${loadGuidelines(inputs.authority).snowfallIntensity.tableNumber})`;
   if (weatherCondition === snowCondition) {
     return { tone, prefix, emphasis, suffix: `${tableText}.` };

@@ -1,10 +1,8 @@
-const CURRENT_REPORT_MESSAGE = 'Paste the current report, or enter the weather that you see.';
-
 export const METAR_FAILURE_TEXTS = {
   notMetar: {
     title: 'No METAR found',
     message:
-      'Copy a report or type it here. It starts with the airport and the time, as in LOWW 090550Z.',
+      'Copy a report, or type at least its airport, time, visibility, weather and temperature: LOWW 090550Z 1200 -SN M04/M05',
   },
   tafNotMetar: {
     title: 'This is a TAF, not a METAR',
@@ -18,6 +16,13 @@ export const METAR_FAILURE_TEXTS = {
     title: 'The copied text is too long',
     message: 'Copy only the METAR, or type it here.',
   },
-  metarTooOld: { title: 'This report is too old to use', message: CURRENT_REPORT_MESSAGE },
-  metarSuperseded: { title: 'A newer report is already in use', message: CURRENT_REPORT_MESSAGE },
+  metarTooOld: {
+    title: 'This report is out of date',
+    message:
+      'Enter the current weather, or check that its temperature, visibility and weather still apply.',
+  },
+  metarSuperseded: {
+    title: 'A newer report is already in use',
+    message: 'Close this to keep it, or enter the weather that you see.',
+  },
 };

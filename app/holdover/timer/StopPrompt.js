@@ -7,8 +7,10 @@ import { stopTimer } from '../../../store/holdover/stopThunks.js';
 
 export const OUTCOME_LABELS = {
   takeoff: 'Takeoff',
+  takeoffBeforeExpiry: 'Takeoff before expiry',
   takeoffAfterCheck: 'Takeoff after a contamination check',
-  newTreatment: 'Another treatment',
+  takeoffAfterPrecipitation: 'Takeoff after precipitation stopped',
+  newTreatment: 'New treatment',
   noTakeoff: 'No takeoff',
   replaced: 'Replaced by a share',
   notStopped: 'Not recorded',
@@ -21,7 +23,7 @@ export function StopPrompt({ onClose }) {
 
   return (
     <Prompt
-      title="How does this treatment end?"
+      title="What is the outcome?"
       message="The timer and its alerts stop, and the treatment goes into the deicing log."
       actions={listOutcomes(holdover, openedAt).map((outcome) => ({
         label: OUTCOME_LABELS[outcome],

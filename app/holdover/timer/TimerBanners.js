@@ -9,10 +9,10 @@ import {
 import { createTimer, hasHoldoverTime, isTimerShortened } from '../../../domain/holdover/timer.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { recalculateTimer } from '../../../store/holdover/holdoverThunks.js';
-import { stopTimer } from '../../../store/holdover/stopThunks.js';
 import { describeFluid } from '../conditionTexts.js';
 import { describeReason } from '../result/describeReason.js';
 import { AlertBanner } from './AlertBanner.js';
+import { StopPrompt } from './StopPrompt.js';
 import { useTimerStatus } from './timerStatus.js';
 
 function ShownAfterExpiry({ timer, children }) {
@@ -22,7 +22,7 @@ function ShownAfterExpiry({ timer, children }) {
 /** What a started timer needs from the pilot. */
 export function TimerBanners({ holdover: { timer, inputs }, result }) {
   const dispatch = useDispatch();
-  const newTreatmentPrompt = useSheet();
+  const stopPrompt = useSheet();
   const correctionPrompt = useSheet();
   if (!timer.limits) return null;
 
@@ -36,7 +36,7 @@ export function TimerBanners({ holdover: { timer, inputs }, result }) {
               ? describeExpiryAction(timer, inputs)
               : 'No holdover time covers this treatment. Follow your operator’s procedure.'
           }
-          actions={[{ label: 'New treatment', onPress: newTreatmentPrompt.open }]}
+          actions={[{ label: 'Log takeoff or new treatment', onPress: stopPrompt.open }]}
         />
       </ShownAfterExpiry>
       {result.reason === 'missingInput' && (
@@ -53,14 +53,7 @@ export function TimerBanners({ holdover: { timer, inputs }, result }) {
         />
       )}
       <AlertBanner />
-      {newTreatmentPrompt.isOpen && (
-        <Prompt
-          title="New treatment?"
-          message="This one goes into the deicing log. Start the new timer when the final application begins."
-          actions={[{ label: 'Log and clear', onPress: () => dispatch(stopTimer('newTreatment')) }]}
-          onClose={newTreatmentPrompt.close}
-        />
-      )}
+      {stopPrompt.isOpen && <StopPrompt onClose={stopPrompt.close} />}
       {correctionPrompt.isOpen && (
         <Prompt
           title="Correct the entry?"

@@ -118,7 +118,8 @@ export const timer = {
     await openTab(page, 'HOT');
     await setClock(page, '07:14:10');
     await capture('holdover-timer-expired');
-    await pressButton(page, 'Stop and log');
+    await pressText(page, 'Dismiss');
+    await pressText(page, 'Log takeoff or new treatment');
     await capture('holdover-stop');
   },
 };
@@ -200,6 +201,9 @@ export const metarProblems = {
       await capture(`holdover-metar-${name}`);
       await pressButton(page, 'Close');
     }
+    await pasteMetar(page, textsByName.old);
+    await pressText(page, 'Checked, still the same');
+    await capture('holdover-metar-old-checked');
   },
 };
 

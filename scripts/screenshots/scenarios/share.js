@@ -177,3 +177,18 @@ export const holdover = {
     await capture('share-bluetooth-off');
   },
 };
+
+export const lockedReceiver = {
+  state: createState('First officer', createHoldoverSlices()),
+  async run({ page, capture }) {
+    await unlockHoldover(page);
+    const captainPage = await openCaptainDevice(page);
+    for (const device of [captainPage, page]) {
+      await openTab(device, 'HOT');
+      await pressButton(device, 'Share holdover');
+    }
+    await pressText(page, 'Send');
+    await getText(page, 'Not delivered').waitFor();
+    await capture('share-receiver-locked');
+  },
+};

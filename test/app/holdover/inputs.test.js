@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { DEFAULT_INPUTS } from '../../../domain/holdover/inputs.js';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
 import { AEROCLEAR, LAUNCH } from '../../domain/holdover/fixtures.js';
@@ -164,4 +164,13 @@ test.each([
   await pressButton('Set takeoff');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a double tap on the flaps switch turns it on', async () => {
+  await renderHoldover();
+
+  await pressText('Flaps/slats deployed');
+  await userEvent.press(screen.getByRole('switch'));
+
+  expect(screen.getByText('11–23 min')).toBeOnTheScreen();
 });

@@ -58,11 +58,40 @@ test('without guidance, the selected weather and the temperature apply as one ch
   expect(screen.getByText('25–60 min')).toBeOnTheScreen();
 });
 
-test('an old report cannot be used and shows no time', async () => {
-  await pasteText(await renderHoldover({ oatC: null }), SNOW_METAR.replace('0550Z', '0350Z'));
+describe('an old report', () => {
+  beforeEach(async () => {
+    await pasteText(await renderHoldover({ oatC: null }), SNOW_METAR.replace('0550Z', '0350Z'));
+  });
 
-  expect(screen.getByLabelText('Use this METAR')).toBeDisabled();
-  expect(screen.queryByText(/\d–\d+ min/)).toBeNull();
+  test('cannot be used and shows no time', () => {
+    expect(screen.queryByText('Use this METAR')).toBeNull();
+    expect(screen.queryByText(/\d–\d+ min/)).toBeNull();
+  });
+
+  test('leads to entering the temperature and the weather', async () => {
+    await pressButton('Enter the weather');
+    await pressButton('3');
+    await pressButton('−3 °C');
+    await pressText('Moderate snow');
+
+    expect(screen.getByText('25–55 min')).toBeOnTheScreen();
+  });
+
+  test('applies with a caution after the pilot has checked its values', async () => {
+    await pressText('Checked, still the same');
+    await pressButton('Use this METAR');
+
+    expect(screen.getByText('25–45 min')).toBeOnTheScreen();
+    expect(screen.getByText('Old report, checked as still the same')).toBeOnTheScreen();
+  });
+});
+
+test('snow in a mixture without guidance still shows its intensity', async () => {
+  await pasteText(await renderHoldover(), SNOW_METAR.replace('BR', 'BCFG'));
+
+  expect(
+    screen.getByText(/At 1,200 m by night the snowfall counts as moderate snow/),
+  ).toBeOnTheScreen();
 });
 
 test('the confirmation names weather that was entered after the report', async () => {

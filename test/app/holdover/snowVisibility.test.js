@@ -36,7 +36,7 @@ test('a temperature that makes the snow heavy expires a running timer', async ()
 
   await enterTemperature('0');
 
-  expect(screen.getByText('Holdover expired')).toBeOnTheScreen();
+  expect(screen.getByText('No holdover time')).toBeOnTheScreen();
 });
 
 test('the intensity follows the table of the selected authority', async () => {

@@ -26,7 +26,7 @@ async function enterStart(buttonName, digits) {
 test.each([
   ['06:14:59', 'Within holdover'],
   ['06:15:00', 'Past lower limit'],
-  ['06:30:00', 'Holdover expired'],
+  ['06:30:00', 'Expired 0:00 ago · tap to mark a time'],
 ])('at %s the timer reads "%s"', async (clockTime, expectedLabel) => {
   await renderRunningTimer();
 
@@ -62,8 +62,8 @@ test('a confirmed "New treatment" offers a new timer after expiry', async () => 
   await renderRunningTimer();
   await resumeAppAt('06:31:00');
 
-  await pressText('New treatment');
-  await pressButton('Log and clear');
+  await pressText('Log takeoff or new treatment');
+  await pressButton('New treatment');
 
   expect(screen.getByLabelText('Start timer')).toBeEnabled();
 });
@@ -84,7 +84,7 @@ test('a change to heavy snow expires the timer and gives the reason', async () =
 
   await selectWeather('Heavy snow');
 
-  expect(screen.getByText('Holdover expired')).toBeOnTheScreen();
+  expect(screen.getByText('No holdover time')).toBeOnTheScreen();
   expect(screen.getByText('None is published for heavy snow.')).toBeOnTheScreen();
 });
 
@@ -134,7 +134,7 @@ test('the strip on another tab opens HOT', async () => {
   expect(screen.getByRole('timer')).toBeOnTheScreen();
 });
 
-test('EMR has no strip', async () => {
+test('EMR shows no countdown', async () => {
   await renderRunningTimer();
 
   await openTab('EMR');
@@ -151,15 +151,26 @@ test('an expired timer stays in the strip', async () => {
   expect(screen.getByText('Holdover expired')).toBeOnTheScreen();
 });
 
-test('an expired timer can be logged from the strip of another tab', async () => {
-  await renderRunningTimer();
-  await openTab('CKL');
-  await resumeAppAt('06:40:00');
+test.each(['EMR', 'CKL', 'HOT'])('one tap on %s silences the expiry alarm', async (tabId) => {
+  const { services } = await renderRunningTimer();
+  await openTab(tabId);
+  await resumeAppAt('06:31:00');
 
-  await pressText('Stop and log');
-  await pressButton('Takeoff');
+  await pressText('Dismiss');
 
-  expect(screen.queryByText('Holdover expired')).toBeNull();
+  expect(await services.notificationGateway.listScheduled()).toEqual([]);
+});
+
+test('a dismissed expiry shows only on the timer, also after a restart', async () => {
+  const app = await renderRunningTimer();
+  await resumeAppAt('06:31:00');
+  await pressText('Dismiss');
+
+  await restartApp(app);
+  await openTab('HOT');
+
+  expect(screen.queryByText('Dismiss')).toBeNull();
+  expect(screen.getByText('Holdover expired')).toBeOnTheScreen();
 });
 
 test('looking at another fluid type leaves the timer and the brand alone', async () => {
@@ -180,7 +191,7 @@ test('an undo that adds time applies after its confirmation', async () => {
   await selectWeather('Heavy snow');
 
   await pressText('Undo');
-  expect(screen.getByText('Holdover expired')).toBeOnTheScreen();
+  expect(screen.getByText('No holdover time')).toBeOnTheScreen();
 
   await pressButton('Undo change');
   expect(screen.getByText('Within holdover')).toBeOnTheScreen();
@@ -190,6 +201,7 @@ test('an expired allowance asks for a new treatment', async () => {
   await renderRunningTimer({ ...LAUNCH, weatherCondition: '-PL', oatC: -11 });
 
   await resumeAppAt('06:31:00');
+  await pressText('Dismiss');
 
   expect(screen.getByText('Allowance expired')).toBeOnTheScreen();
   expect(screen.getByText('A new treatment is required before takeoff.')).toBeOnTheScreen();

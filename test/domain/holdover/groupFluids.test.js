@@ -27,7 +27,7 @@ test('recentFluids follows the order of recentFluidIds and skips unknown ids', (
   expect(getNames(recentFluids)).toEqual(['Safewing MP IV LAUNCH', 'AeroClear MAX']);
 });
 
-test.each(['type iv', 'Type 4', 'TYPEIV'])(
+test.each(['type iv', 'Type 4', 'TYPEIV', 'type-iv', 'iv'])(
   'searchText "%s" finds the generic table and 32 brands',
   (searchText) => {
     const fluidTypes = getGroups({ searchText }).otherFluids.map(({ fluidType }) => fluidType);

@@ -145,3 +145,10 @@ test('readMetar and the tables load in plain Node', () => {
 
   expect(JSON.parse(execFileSync('node', ['--no-warnings', '-e', script]))).toEqual(SNOW_READING);
 });
+
+test.each([{ period: 'dusk' }, { period: null }, { authority: 'TCA' }])(
+  'refuses the options %j',
+  (options) => {
+    expect(() => readMetar(SNOW_METAR, options)).toThrow('"invalidOptions"');
+  },
+);

@@ -55,14 +55,38 @@ test('a timer that nobody stops is logged when it clears', () => {
 });
 
 test.each([
-  [true, {}],
-  [false, { authority: 'TC', fluidType: 1 }],
-  [false, { ...LAUNCH, weatherCondition: '-PL' }],
-])('a contamination check is an outcome after expiry: %s for %j', (isExpected, inputs) => {
-  const outcomes = listOutcomes(
-    createStoreWithTimer({ inputs }).getHoldover(),
-    START_AT + 2 * HOUR_MS,
-  );
+  [{}, ['takeoffBeforeExpiry', 'takeoffAfterCheck']],
+  [{ authority: 'TC', fluidType: 1 }, ['takeoffBeforeExpiry']],
+  [{ ...LAUNCH, weatherCondition: '-PL' }, ['takeoffBeforeExpiry', 'takeoffAfterPrecipitation']],
+])('after expiry, %j has the takeoff outcomes %j', (inputs, expectedOutcomes) => {
+  const holdover = createStoreWithTimer({ inputs }).getHoldover();
 
-  expect(outcomes.includes('takeoffAfterCheck')).toBe(isExpected);
+  expect(listOutcomes(holdover, START_AT + 2 * HOUR_MS)).toEqual([
+    ...expectedOutcomes,
+    'newTreatment',
+    'noTakeoff',
+  ]);
+});
+
+test('the weather of the next departure does not alter a treatment that nobody stopped', () => {
+  const { dispatch, getLog } = createStoreWithTimer();
+  jest.setSystemTime(START_AT + 2 * HOUR_MS);
+
+  dispatch(changeInputs({ weatherCondition: 'heavySnow' }));
+
+  expect(getLog()).toMatchObject([
+    { limits: { minMinutes: 15, maxMinutes: 30 }, records: [{ recordedAt: START_AT }] },
+  ]);
+});
+
+test('a mistaken entry that expires a long timer can still be changed back', () => {
+  const { dispatch, getLog } = createStoreWithTimer({
+    inputs: { weatherCondition: 'activeFrost' },
+  });
+  jest.setSystemTime(START_AT + 2 * HOUR_MS);
+  dispatch(changeInputs({ weatherCondition: 'hail' }));
+
+  dispatch(changeInputs({ weatherCondition: 'activeFrost' }));
+
+  expect(getLog()).toEqual([]);
 });

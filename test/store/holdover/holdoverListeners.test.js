@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../../domain/time/units.js';
-import { changeInputs, moveTimerStart } from '../../../store/holdover/holdoverThunks.js';
-import { stopTimer } from '../../../store/holdover/stopThunks.js';
+import { changeInputs, markHold, moveTimerStart } from '../../../store/holdover/holdoverThunks.js';
+import { dismissExpiry, stopTimer } from '../../../store/holdover/stopThunks.js';
 import { appForegrounded } from '../../../store/lifecycleActions.js';
 import { LAUNCH } from '../../domain/holdover/fixtures.js';
 import { createStoreWithTimer, START_AT } from './holdoverStore.js';
@@ -143,4 +143,27 @@ test.each([
   dispatch(action);
 
   expect(liveActivity.activities.size).toBe(0);
+});
+
+test('a later start sets a dismissed expiry alarm again', async () => {
+  const store = createStoreWithTimer();
+  jest.setSystemTime(START_AT + 31 * MINUTE_MS);
+  store.dispatch(dismissExpiry());
+
+  store.dispatch(moveTimerStart(START_AT + 10 * MINUTE_MS));
+
+  expect(await getNotificationMinutes(store)).toEqual([40]);
+});
+
+test('a hold does not ask for a refused permission again', async () => {
+  const { dispatch, notificationGateway } = createStoreWithTimer({
+    gatewayFields: { promptResult: 'denied' },
+  });
+  await waitForListeners();
+  notificationGateway.calls.length = 0;
+
+  dispatch(markHold());
+  await waitForListeners();
+
+  expect(notificationGateway.calls).toEqual([]);
 });

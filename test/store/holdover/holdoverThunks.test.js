@@ -83,7 +83,6 @@ test('a new temperature does not renew the weather of an earlier departure', () 
   jest.setSystemTime(START_AT + 3 * HOUR_MS);
 
   dispatch(changeInputs({ oatC: -6 }));
-  dispatch(stopTimer('takeoff'));
 
   expect(getHoldover().inputs).toMatchObject({ weatherCondition: null, oatC: -6 });
 });

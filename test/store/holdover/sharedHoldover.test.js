@@ -7,6 +7,7 @@ import {
   acceptSharedHoldover,
   changeConditions,
   changeInputs,
+  markHold,
   moveTimerStart,
 } from '../../../store/holdover/holdoverThunks.js';
 import { stopTimer } from '../../../store/holdover/stopThunks.js';
@@ -70,6 +71,19 @@ test('a share of the same treatment continues its records', () => {
     { kind: 'share' },
   ]);
   expect(receiver.getLog()).toEqual([]);
+});
+
+test('repeated shares of the same treatment keep the holds of both pilots once', () => {
+  const sender = createStoreWithTimer();
+  const receiver = createStoreWithTimer();
+  receiver.dispatch(markHold());
+  jest.setSystemTime(START_AT + MINUTE_MS);
+  sender.dispatch(markHold());
+
+  shareHoldover(sender, receiver);
+  shareHoldover(sender, receiver);
+
+  expect(receiver.getHoldover().timer.holds).toEqual([START_AT, START_AT + MINUTE_MS]);
 });
 
 test('a share without a timer stops the own one', () => {

@@ -70,3 +70,13 @@ test.each([
 
   expect(store.getNotice()).toBeNull();
 });
+
+test('a repeated selection keeps the undo of the first', () => {
+  const store = createStoreWithTimer();
+  store.dispatch(changeInputs({ fluidType: 2 }));
+  const expectedNotice = store.getNotice();
+
+  store.dispatch(changeInputs({ fluidType: 2 }));
+
+  expect(store.getNotice()).toBe(expectedNotice);
+});
