@@ -14,9 +14,8 @@ const DEVICE_CALENDAR_CODES = [
 ];
 
 /** `request` is from useImportRequest. */
-export function ImportFailure({ request }) {
+export function ImportFailure({ failure, request }) {
   const { calendar } = useServices();
-  const { failure } = request;
   const texts = describeFailure(failure, IMPORT_FAILURE_TEXTS);
 
   if (failure.code === 'dateOrderAmbiguous') {
@@ -37,7 +36,7 @@ export function ImportFailure({ request }) {
       </StatusView>
     );
   }
-  if (DEVICE_CALENDAR_CODES.includes(failure.code)) {
+  if (DEVICE_CALENDAR_CODES.includes(failure.code) || request.result?.source.calendar) {
     const needsSettings = failure.access === 'denied';
     return (
       <StatusView icon="calendar-outline" tone="caution" {...texts}>

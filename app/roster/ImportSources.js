@@ -29,7 +29,7 @@ function BackupRows({ onRestore }) {
             title="Export all duties"
             subtitle="One CSV file, for a spreadsheet or a new device"
             disabled={exportRequest.status === 'pending'}
-            onPress={() => exportRequest.runTask(() => dispatch(shareDutyExport()))}
+            onPress={() => exportRequest.runTask(({ signal }) => dispatch(shareDutyExport(signal)))}
           />
         )}
         <ListRow

@@ -17,12 +17,7 @@ export function RosterImportScreen({ route }) {
 
   // An export brings its own role and home base.
   if (source && (!needsSetup || source.kind === 'export')) {
-    return (
-      <ImportReview
-        source={source}
-        onChooseAnother={source.calendar ? request.listCalendars : request.pickFile}
-      />
-    );
+    return <ImportReview source={source} request={request} />;
   }
 
   function renderContent() {
@@ -30,7 +25,7 @@ export function RosterImportScreen({ route }) {
     if (calendars) return <CalendarList calendars={calendars} onSelect={request.openCalendar} />;
     if (request.progress) return <LoadingView message={`Reading ${request.progress}`} />;
     return request.failure ? (
-      <ImportFailure request={request} />
+      <ImportFailure failure={request.failure} request={request} />
     ) : (
       <ImportSources request={request} />
     );

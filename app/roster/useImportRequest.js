@@ -13,9 +13,9 @@ import {
 
 /** The `progress` of the request is the name of what is being read. */
 const openSource = (name, readSource) =>
-  runRequest(IMPORT_REQUEST, async ({ reportProgress }) => {
+  runRequest(IMPORT_REQUEST, async ({ reportProgress, signal }) => {
     reportProgress(name);
-    return { source: await readSource() };
+    return { source: await readSource(signal) };
   });
 
 const openCalendar = (calendar) => (dispatch) =>
@@ -34,9 +34,8 @@ export function useImportRequest(initialCalendar) {
   }, [dispatch, initialCalendar]);
 
   function openFile(logbookOptions) {
-    dispatch(
-      openSource(fileRef.current.name, () => readFileSource(fileRef.current, logbookOptions)),
-    );
+    const file = fileRef.current;
+    dispatch(openSource(file.name, (signal) => readFileSource(file, logbookOptions, signal)));
   }
 
   // The system rejects a second picker or permission request while one is open.

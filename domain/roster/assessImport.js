@@ -1,6 +1,8 @@
 import { evaluateRoster } from '../ftl/checkRoster.js';
 import { compareDuties } from '../ftl/dutyTimes.js';
 
+const DUTIES_PER_STEP = 100;
+
 export const isChange = ({ change }) => ['new', 'changed', 'removed'].includes(change);
 
 /** The payload of dutiesChanged for the `entries` of a plan. */
@@ -20,20 +22,31 @@ const listFindings = ({ results }) =>
     })),
   );
 
+/** Each step continues the roster that the previous one has checked. */
+function* evaluateInSteps({ duties, settings }) {
+  const orderedDuties = [...duties].sort(compareDuties);
+  let roster = evaluateRoster([], settings);
+  while (roster.duties.length < duties.length) {
+    yield;
+    const dutyCount = roster.duties.length + DUTIES_PER_STEP;
+    roster = evaluateRoster(orderedDuties.slice(0, dutyCount), settings, roster);
+  }
+  return roster;
+}
+
 /**
  * Checks the roster `before` and `after` an import, each `{ duties, settings }` for evaluateRoster.
  * Returns the `ledger` after it, the `newFindings`, the `resolvedCount`, and each of `entries` with
  * the `result` of its duty and the `savedResult` that it has now.
  */
-export function assessImport(entries, before, after) {
-  const evaluate = ({ duties, settings }) =>
-    evaluateRoster([...duties].sort(compareDuties), settings);
+export function* assessImport(entries, before, after) {
   const indexResults = ({ results }) => new Map(results.map((result) => [result.duty.id, result]));
-  const [savedRoster, roster] = [before, after].map(evaluate);
+  const savedRoster = yield* evaluateInSteps(before);
+  const roster = yield* evaluateInSteps(after);
   const leftOutDuties = entries
     .filter(({ change }) => change === 'leftOut')
     .map(({ duty }) => duty);
-  const leftOutRoster = evaluate({
+  const leftOutRoster = yield* evaluateInSteps({
     duties: leftOutDuties,
     settings: { ...after.settings, dayTotals: [] },
   });

@@ -21,6 +21,7 @@ import {
   isDeepEqual,
   keepSectorIds,
 } from './merge/rosteredDuties.js';
+import { mapInSteps } from './steps.js';
 
 const ROSTER_MARGIN_DAY_COUNT = 28;
 const MAX_GAP_COUNT = 50;
@@ -37,19 +38,19 @@ function createDutyId(rostered, usedIds) {
 }
 
 /** Gives each duty of the reading the id of the stored duty, or else the deleted one, that it is. */
-function identifyDuties(readDuties, { dutiesById, rosteredById, isFromDevice, now }) {
-  const incoming = readDuties.map(createRosteredDuty);
+function* identifyDuties(readDuties, { dutiesById, rosteredById, isFromDevice, now }) {
+  const incoming = yield* mapInSteps(readDuties, createRosteredDuty);
   const stored = [...dutiesById].map(([id, duty]) => rosteredById.get(id) ?? duty);
   const deleted = [...rosteredById.values()].filter(({ id }) => !dutiesById.has(id));
-  const storedMatches = matchDuties(incoming, stored, now);
-  const deletedMatches = matchDuties(
+  const storedMatches = yield* matchDuties(incoming, stored, now);
+  const deletedMatches = yield* matchDuties(
     incoming.filter((duty) => !storedMatches.has(duty)),
     deleted,
     now,
   );
   const usedIds = new Set([...dutiesById.keys(), ...rosteredById.keys()]);
 
-  return incoming.map((duty) => {
+  return yield* mapInSteps(incoming, (duty) => {
     const id =
       (storedMatches.get(duty) ?? deletedMatches.get(duty))?.id ?? createDutyId(duty, usedIds);
     return {
@@ -118,7 +119,7 @@ function listUnreadPeriods({ unreadEvents, coveredPeriods }) {
  * `changes` to store, and `entries` of `{ change, duty, savedDuty, rostered, lacksReport }`, where
  * `change` is "new", "changed", "unchanged", "removed", "kept" or "leftOut".
  */
-export function planCalendarImport(reading, stored, options) {
+export function* planCalendarImport(reading, stored, options) {
   const { coveredPeriods } = reading;
   const {
     dutyAnswers = {},
@@ -138,7 +139,7 @@ export function planCalendarImport(reading, stored, options) {
     settings: stored.dutySettings,
   };
 
-  const rosteredDuties = identifyDuties(reading.duties, context);
+  const rosteredDuties = yield* identifyDuties(reading.duties, context);
   const readIds = new Set(rosteredDuties.map(({ id }) => id));
   const getPeriod = (duty) => {
     const date = getZonedDate(getWorkStartAt(duty), homeZone);
@@ -155,7 +156,7 @@ export function planCalendarImport(reading, stored, options) {
   );
 
   const entries = [
-    ...rosteredDuties.map((rostered) => planDuty(rostered, context)),
+    ...(yield* mapInSteps(rosteredDuties, (rostered) => planDuty(rostered, context))),
     ...cancelledDuties
       .flatMap(({ id }) => dutiesById.get(id) ?? [])
       .map((duty) => ({
@@ -164,6 +165,9 @@ export function planCalendarImport(reading, stored, options) {
         savedDuty: duty,
       })),
   ];
+  const changedRosteredDuties = yield* mapInSteps(rosteredDuties, (rostered) =>
+    isDeepEqual(rostered, rosteredById.get(rostered.id)) ? [] : rostered,
+  );
   const unreadPeriods = listUnreadPeriods(reading);
   const knownPeriods = subtractPeriods(
     [...listKnownPeriods(stored.dutySettings), ...coveredPeriods],
@@ -174,9 +178,7 @@ export function planCalendarImport(reading, stored, options) {
     entries,
     changes: {
       rosteredDuties: {
-        saved: rosteredDuties.filter(
-          (rostered) => !isDeepEqual(rostered, rosteredById.get(rostered.id)),
-        ),
+        saved: changedRosteredDuties.flat(),
         deletedIds: cancelledDuties.map(({ id }) => id),
       },
       dutySettings: describeKnownPeriods(knownPeriods, [

@@ -26,7 +26,7 @@ export function sumFlightsByDate(flights) {
  * Compares the ordered `dayTotals` of a logbook with the `stored` ones. Returns the `changes` to
  * store, and `months` of `{ month, dayCount, flightMinutes, newCount, changedCount }`.
  */
-export function planLogbookImport(dayTotals, stored, { today }) {
+export function* planLogbookImport(dayTotals, stored, { today }) {
   const savedMinutesById = new Map(
     stored.dayTotals.map(({ id, flightMinutes }) => [id, flightMinutes]),
   );
@@ -51,6 +51,7 @@ export function planLogbookImport(dayTotals, stored, { today }) {
     summary.flightMinutes += total.flightMinutes;
     if (!isSaved(total)) summary[savedMinutesById.has(total.id) ? 'changedCount' : 'newCount'] += 1;
     summariesByMonth.set(month, summary);
+    yield;
   }
 
   // A planned flight in a logbook does not show that the days before it are complete.

@@ -10,22 +10,23 @@ import {
 } from './datePeriods.js';
 import { matchDuties } from './merge/matchDuties.js';
 import { isDeepEqual } from './merge/rosteredDuties.js';
+import { mapInSteps } from './steps.js';
 
 /** `items`, where a later one replaces an earlier one with the same `key`. */
 export const replaceByKey = (items, key) => [
   ...new Map(items.map((item) => [item[key], item])).values(),
 ];
 
-function listEntries(exportedDuties, storedDuties, now) {
+function* listEntries(exportedDuties, storedDuties, now) {
   const storedById = new Map(storedDuties.map((duty) => [duty.id, duty]));
   const exportedIds = new Set(exportedDuties.map(({ id }) => id));
-  const matches = matchDuties(
+  const matches = yield* matchDuties(
     exportedDuties.filter(({ id }) => !storedById.has(id)),
     storedDuties.filter(({ id }) => !exportedIds.has(id)),
     now,
   );
 
-  return exportedDuties.map((exportedDuty) => {
+  return yield* mapInSteps(exportedDuties, (exportedDuty) => {
     const savedDuty = storedById.get(exportedDuty.id) ?? matches.get(exportedDuty);
     if (!savedDuty) return { change: 'new', duty: exportedDuty };
     const duty = { ...exportedDuty, id: savedDuty.id };
@@ -51,7 +52,7 @@ function listDaysAfterExport({ exportedAt, duties }, now) {
 }
 
 /** Adds the `exported` data of readDutyExport to the `stored` data. It removes nothing. */
-export function planRestore(exported, stored, { now }) {
+export function* planRestore(exported, stored, { now }) {
   const [own, restored] = [stored.dutySettings, exported.dutySettings];
   const totalIds = new Set(stored.dayTotals.map(({ id }) => id));
   const knownPeriods = subtractPeriods(
@@ -59,7 +60,7 @@ export function planRestore(exported, stored, { now }) {
     listDaysAfterExport(exported, now),
   );
   const { codeMeanings, reportLeadMinutes } = exported.importSettings;
-  const entries = listEntries(exported.duties, stored.duties, now);
+  const entries = yield* listEntries(exported.duties, stored.duties, now);
   const replacedIds = entries
     .filter(({ change }) => change === 'changed')
     .map(({ duty }) => duty.id);

@@ -2,16 +2,34 @@ import { FailureError } from '../failure.js';
 import { isCalendarText, parseCalendarFile } from './calendar/parseCalendarFile.js';
 import { EXPORT_LAYOUT } from './export/exportFormat.js';
 import { readDutyExport } from './export/readDutyExport.js';
+import { LOGBOOK_LAYOUTS } from './logbookLayouts.js';
 import { sumFlightsByDate } from './planLogbookImport.js';
-import { readLogbookFile } from './readLogbookFile.js';
-import { hasTable } from './table/readTable.js';
+import { readLogbookTable } from './readLogbookFile.js';
+import { readTable } from './table/readTable.js';
+
+const BYTES_PER_CHUNK = 64_000;
+
+/** The app's TextDecoder is written in JavaScript, and takes too long for a whole file. */
+function* decodeText(bytes) {
+  const decoder = new TextDecoder();
+  const texts = [];
+  for (let offset = 0; offset < bytes.length; offset += BYTES_PER_CHUNK) {
+    texts.push(decoder.decode(bytes.subarray(offset, offset + BYTES_PER_CHUNK), { stream: true }));
+    yield;
+  }
+  return texts.join('');
+}
 
 /** Reads a calendar, an export of duties or a logbook, whatever its file name, for reviewImport. */
-export function readImportFile(text, logbookOptions) {
-  if (isCalendarText(text)) return { kind: 'calendar', events: parseCalendarFile(text) };
-  if (hasTable(text, EXPORT_LAYOUT)) return { kind: 'export', exported: readDutyExport(text) };
+export function* readImportFile(bytes, logbookOptions) {
+  const text = yield* decodeText(bytes);
+  if (isCalendarText(text)) return { kind: 'calendar', events: yield* parseCalendarFile(text) };
+  const table = yield* readTable(text, [EXPORT_LAYOUT, ...LOGBOOK_LAYOUTS]);
+  if (table.layout === EXPORT_LAYOUT) {
+    return { kind: 'export', exported: yield* readDutyExport(table) };
+  }
 
-  const { flights, skippedRows } = readLogbookFile(text, logbookOptions);
+  const { flights, skippedRows } = yield* readLogbookTable(table, logbookOptions);
   if (flights.length === 0) throw new FailureError('logbookEmpty');
   return {
     kind: 'logbook',

@@ -1,6 +1,7 @@
 import { FailureError } from '../failure.js';
 import { MINUTES_PER_DAY } from '../time/units.js';
 import { LOGBOOK_LAYOUTS } from './logbookLayouts.js';
+import { runSteps } from './steps.js';
 import { createDateParser } from './table/dateCells.js';
 import { readTable } from './table/readTable.js';
 import { parseClockCell, parseDurationCell } from './table/timeCells.js';
@@ -51,22 +52,19 @@ function listEntryRows(rows) {
 }
 
 /**
- * Reads the text of a logbook export. Returns `flights` in date order, each
+ * Reads a logbook `table` of readTable. Returns `flights` in date order, each
  * `{ date: 'YYYY-MM-DD', flightMinutes }`, and the `skippedRows` as `{ rowNumber, reason }`.
  * Throws "dateOrderAmbiguous" when it needs `dateOrder`: "dayFirst" or "monthFirst".
  */
-export function readLogbookFile(text, { dateOrder } = {}) {
-  const { layout, rows: allRows } = readTable(text, LOGBOOK_LAYOUTS);
-  const rows = listEntryRows(allRows);
-  const hasOwnSpelling = rows.every(({ date }) => layout.dayFirstPattern?.test(date));
-  const parseDate = createDateParser(
-    allRows.map(({ date }) => date),
-    dateOrder ?? (hasOwnSpelling ? 'dayFirst' : null),
+export function* readLogbookTable({ layout, rows }, { dateOrder } = {}) {
+  const parseDate = yield* createDateParser(
+    rows.map(({ date }) => date),
+    dateOrder,
   );
 
   const flights = [];
   const skippedRows = [];
-  for (const row of rows) {
+  for (const row of listEntryRows(rows)) {
     const { rowNumber } = row;
     const flightMinutes = isExcluded(row) ? null : readFlightMinutes(row, layout);
     const date = parseDate(row.date);
@@ -76,7 +74,20 @@ export function readLogbookFile(text, { dateOrder } = {}) {
     } else if (flightMinutes === 0) skippedRows.push({ rowNumber, reason: 'noTime' });
     else if (date) flights.push({ date, flightMinutes });
     else throw new FailureError('dateUnreadable', { rowNumber, value: row.date });
+    yield;
   }
-  flights.sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
+  flights.sort((first, second) => (first.date > second.date) - (first.date < second.date));
   return { flights, skippedRows };
+}
+
+/**
+ * Reads the text of a logbook export as its app wrote it, so dates in that app's own spelling need
+ * no `dateOrder`. The result is that of readLogbookTable. A picked file can have passed through a
+ * spreadsheet, which is why readImportFile asks instead.
+ */
+export function readLogbookFile(text, options) {
+  const table = runSteps(readTable(text, LOGBOOK_LAYOUTS));
+  const hasOwnSpelling = ({ date }) => table.layout.dayFirstPattern?.test(date);
+  const dateOrder = listEntryRows(table.rows).every(hasOwnSpelling) ? 'dayFirst' : null;
+  return runSteps(readLogbookTable(table, { dateOrder, ...options }));
 }

@@ -1,4 +1,5 @@
 import { createAction, createSelector } from '@reduxjs/toolkit';
+import { runStepsInSlices } from '../../domain/roster/steps.js';
 import { getZonedDate } from '../../domain/time/timeZones.js';
 import { dayTotalsChanged, selectDayTotals } from '../ftl/dayTotalsSlice.js';
 import { dutiesChanged, selectDuties } from '../ftl/dutiesSlice.js';
@@ -47,7 +48,7 @@ function invertChange(stored, change) {
   return { deletedIds: savedIds, saved: stored.filter(({ id }) => touchedIds.has(id)) };
 }
 
-/** Stores a `review` of selectImportReview, with Undo, and shows the roster at its next duty. */
+/** Stores a `review` of reviewImport, with Undo, and shows the roster at its next duty. */
 export const saveImport =
   ({ changes, entries, readAt }) =>
   (dispatch, getState) => {
@@ -71,13 +72,13 @@ export const saveImport =
   };
 
 export const shareDutyExport =
-  () =>
+  (signal) =>
   async (_dispatch, getState, { systemShare }) => {
     const { writeDutyExport } = await import('../../domain/roster/export/writeDutyExport.js');
     const now = Date.now();
     await systemShare.shareFile({
       fileName: `Crosscheck duties ${getZonedDate(now, 0)}.csv`,
       mimeType: 'text/csv',
-      content: writeDutyExport(selectRosterData(getState()), now),
+      content: await runStepsInSlices(writeDutyExport(selectRosterData(getState()), now), signal),
     });
   };

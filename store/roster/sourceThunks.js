@@ -2,6 +2,7 @@
 // the result of a request, which is never stored.
 import { FailureError, rethrowAs } from '../../domain/failure.js';
 import { assertEventCount, assertFileSize } from '../../domain/roster/limits.js';
+import { runStepsInSlices } from '../../domain/roster/steps.js';
 import { DAY_MS } from '../../domain/time/units.js';
 import { runRequest } from '../requests/runRequest.js';
 import { selectRosterCalendar } from './importSettingsSlice.js';
@@ -18,14 +19,12 @@ const REREAD_SPAN_MS = 14 * DAY_MS;
 const createSource = (content) => Object.freeze({ ...content, readAt: Date.now() });
 
 /** Resolves to the source for a `file` of the file picker. */
-export async function readFileSource(file, logbookOptions) {
+export async function readFileSource(file, logbookOptions, signal) {
   assertFileSize(file.sizeBytes);
   const bytes = await file.readBytes().catch(rethrowAs('fileUnreadable'));
   const { readImportFile } = await import('../../domain/roster/readImportFile.js');
-  return createSource({
-    name: file.name,
-    ...readImportFile(new TextDecoder().decode(bytes), logbookOptions),
-  });
+  const content = await runStepsInSlices(readImportFile(bytes, logbookOptions), signal);
+  return createSource({ name: file.name, ...content });
 }
 
 /** Asks for the permission, and resolves to the device's calendars. */

@@ -1,6 +1,7 @@
 // The adapter and expo-calendar's JavaScript, over a mock of its native module.
 import { PermissionsAndroid, Platform } from 'react-native';
 import { readCalendarEvents } from '../../domain/roster/calendar/readCalendarEvents.js';
+import { runSteps } from '../../domain/roster/steps.js';
 import { createCalendar } from '../../services/calendar.js';
 import { summariseDuty } from '../domain/roster/readEvents.js';
 
@@ -51,9 +52,8 @@ async function readNativeEvent(platform, fields) {
       ...fields,
     },
   ]);
-  return readCalendarEvents(await createCalendarOn(platform).listEvents('1', PERIOD), {
-    homeBase: 'FRA',
-  });
+  const events = await createCalendarOn(platform).listEvents('1', PERIOD);
+  return runSteps(readCalendarEvents(events, { homeBase: 'FRA' }));
 }
 
 beforeEach(() => jest.clearAllMocks());

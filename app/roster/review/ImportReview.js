@@ -13,6 +13,7 @@ import { selectIsUtcEntry } from '../../../store/ftl/dutySettingsSlice.js';
 import { saveImport } from '../../../store/roster/importThunks.js';
 import { createClock } from '../../ftl/createClock.js';
 import { joinTexts } from '../../ftl/dutyText.js';
+import { ImportFailure } from '../ImportFailure.js';
 import { DutyReview } from './DutyReview.js';
 import { LogbookReview } from './LogbookReview.js';
 import { useReview } from './useReview.js';
@@ -22,7 +23,7 @@ const SAVE_LABELS = { calendar: 'Save roster', logbook: 'Save flight hours', exp
 
 function SaveButton({
   source,
-  review: { changes, needsZone, unreadEvents },
+  review: { changes, needsZone, unreadEvents, isOutdated },
   onSave,
   onChooseAnother,
 }) {
@@ -41,6 +42,7 @@ function SaveButton({
     <>
       <Button
         label={SAVE_LABELS[source.kind]}
+        isBusy={isOutdated}
         onPress={unreadEvents.length > 0 ? prompt.open : onSave}
       />
       {prompt.isOpen && (
@@ -55,9 +57,22 @@ function SaveButton({
   );
 }
 
-function ReviewScreen({ source, onChooseAnother, onSave }) {
+function ReviewScreen({ source, request, onSave }) {
   const review = useReview(source);
-  const clock = createClock({ timeZone: review.homeBase.timeZone }, useSelector(selectIsUtcEntry));
+  const isUtc = useSelector(selectIsUtcEntry);
+  if (!review.isReady) {
+    return (
+      <Screen title={TITLE} subtitle={source.name}>
+        {review.failure ? (
+          <ImportFailure failure={review.failure} request={request} />
+        ) : (
+          <LoadingView message="Checking against the limits" />
+        )}
+      </Screen>
+    );
+  }
+
+  const clock = createClock({ timeZone: review.homeBase.timeZone }, isUtc);
   const isLogbook = source.kind === 'logbook';
   const Content = isLogbook ? LogbookReview : DutyReview;
 
@@ -69,7 +84,7 @@ function ReviewScreen({ source, onChooseAnother, onSave }) {
           source={source}
           review={review}
           onSave={() => onSave(review)}
-          onChooseAnother={onChooseAnother}
+          onChooseAnother={source.calendar ? request.listCalendars : request.pickFile}
         />
       </ScreenFooter>
       <UnsavedChangesPrompt hasChanges={review.hasAnswers} />

@@ -1,20 +1,26 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { NO_ANSWERS, selectImportReview } from '../../../store/roster/reviewSelectors.js';
+import { NO_ANSWERS, reviewImport } from '../../../store/roster/reviewImport.js';
+import { useSourceCheck } from '../useSourceCheck.js';
 
 // Without these answers a duty could be saved with only some of its sectors.
 const ZONE_FAILURE_CODES = ['timeZoneMissing', 'airportUnknown'];
 
-/** The result of selectImportReview for `source`, with the functions that answer its questions. */
+/**
+ * The result of reviewImport for `source`, once it `isReady`, with the functions that answer its
+ * questions. `failure` and `isOutdated` are those of useSourceCheck.
+ */
 export function useReview(source) {
   const [answers, setAnswers] = useState(NO_ANSWERS);
-  const review = useSelector((state) => selectImportReview(state, source, answers));
+  const { result: review, failure, isOutdated } = useSourceCheck(reviewImport, source, answers);
   const changeAnswers = (changes) => setAnswers({ ...answers, ...changes });
   const { codeMeanings, dismissedChecksums, dutyAnswers } = answers;
-  const { unreadEvents = [], dismissedEvents = [], daysOff = [] } = review;
+  const { unreadEvents = [], dismissedEvents = [], daysOff = [] } = review ?? {};
 
   return {
     ...review,
+    isReady: Boolean(review),
+    failure,
+    isOutdated,
     unreadEvents,
     dismissedEvents,
     daysOff,

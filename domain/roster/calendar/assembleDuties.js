@@ -93,7 +93,7 @@ function listActivityDuties(items, flightDuties) {
 }
 
 /** Returns the `duties` in order, and the `unusedEvents` that form none, such as a lone report. */
-export function assembleDuties(items) {
+export function* assembleDuties(items) {
   const orderedItems = [...items].sort(compareItems);
   const flightDuties = [];
   const unusedEvents = new Set();
@@ -101,6 +101,7 @@ export function assembleDuties(items) {
     const duty = createFlightDuty(group);
     if (duty) flightDuties.push(duty);
     else for (const { event } of group.items) unusedEvents.add(event);
+    yield;
   }
 
   const activityItems = orderedItems.filter(({ kind }) => kind === 'activity');

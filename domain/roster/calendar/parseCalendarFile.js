@@ -3,7 +3,10 @@ import { FailureError } from '../../failure.js';
 import { isTimeZone } from '../../time/timeZones.js';
 import { SECOND_MS } from '../../time/units.js';
 import { assertEventCount, assertFileSize } from '../limits.js';
+import { mapInSteps } from '../steps.js';
 import { listOccurrences } from './recurrence.js';
+
+const EVENTS_PER_CHUNK = 50;
 
 export const isCalendarText = (text) => /^\s*BEGIN:VCALENDAR/i.test(text);
 
@@ -68,35 +71,56 @@ function parseEvent([, properties], readTimes) {
   };
 }
 
-/** ical.js takes "VEVENT " for another component. A space before a fold belongs to the text. */
-function removePadding(fileText) {
-  const text = fileText.trim().replace(/\r\n?/g, '\n');
-  const [, padding] = /^\S+([ \t]*)/.exec(text);
-  return text.replaceAll(`${padding}\n`, '\n').replace(/^(BEGIN:\w+)[ \t]+$/gim, '$1');
-}
-
-function parseEvents(text) {
-  const parsed = ICAL.parse(removePadding(text));
-  const calendars = (parsed[0] === 'vcalendar' ? [parsed] : parsed).map(
-    (jCal) => new ICAL.Component(jCal),
-  );
-  return calendars.flatMap((calendar) => {
-    const readTimes = createTimeReader(calendar);
-    return calendar
-      .getAllSubcomponents('vevent')
-      .flatMap((event) => parseEvent(event.toJSON(), readTimes));
+/** ical.js parses a text in one call, so `text` is cut into calendars of a few events each. */
+function* splitIntoChunks(text) {
+  const eventOffsets = yield* mapInSteps(text.matchAll(/^BEGIN:VEVENT/gim), (match, eventIndex) => {
+    assertEventCount(eventIndex + 1);
+    return match.index;
+  });
+  const cutOffsets = eventOffsets.filter((_, index) => index % EVENTS_PER_CHUNK === 0);
+  return [0, ...cutOffsets].map((offset, index) => {
+    const opening = index > 0 ? 'BEGIN:VCALENDAR\n' : '';
+    const closing = index < cutOffsets.length ? 'END:VCALENDAR' : '';
+    return opening + text.slice(offset, cutOffsets[index]) + closing;
   });
 }
 
+/** ical.js takes "VEVENT " for another component. A space before a fold belongs to the text. */
+const removePadding = (chunk, padding) =>
+  chunk
+    .replace(/\r\n?/g, '\n')
+    .replaceAll(`${padding}\n`, '\n')
+    .replace(/^(BEGIN:\w+)[ \t]+$/gim, '$1');
+
+/** The jCal events and time zones of every calendar in `chunk`. */
+function parseComponents(chunk) {
+  const parsed = ICAL.parse(chunk);
+  return (parsed[0] === 'vcalendar' ? [parsed] : parsed).flatMap(([, , components]) => components);
+}
+
+function* parseEvents(chunks) {
+  const [, padding] = /^\S+([ \t]*)/.exec(chunks[0]);
+  const components = yield* mapInSteps(chunks, (chunk) =>
+    parseComponents(removePadding(chunk, padding)),
+  );
+  const listComponents = (name) => components.flat().filter((component) => component[0] === name);
+  const calendar = new ICAL.Component(['vcalendar', [], listComponents('vtimezone')]);
+  const readTimes = createTimeReader(calendar);
+  const events = yield* mapInSteps(listComponents('vevent'), (event) =>
+    parseEvent(event, readTimes),
+  );
+  return events.flat();
+}
+
 /** The events of an iCalendar file. A repeating one appears once, with `listOccurrences()`. */
-export function parseCalendarFile(text) {
+export function* parseCalendarFile(text) {
   assertFileSize(text.length);
   if (!isCalendarText(text)) throw new FailureError('rosterFileUnknown');
-  assertEventCount(text.match(/BEGIN:VEVENT/gi)?.length ?? 0);
+  const chunks = yield* splitIntoChunks(text.trim());
 
   let events;
   try {
-    events = parseEvents(text);
+    events = yield* parseEvents(chunks);
   } catch (cause) {
     throw new FailureError('calendarDamaged', { cause });
   }

@@ -4,6 +4,7 @@ import { LAST_DATE } from '../../ftl/calendarDates.js';
 import { locateHomeBase } from '../../ftl/rules/locations.js';
 import { isPlausibleDate, mergePeriods, periodsOverlap } from '../datePeriods.js';
 import { assertDutyCount, assertEventCount } from '../limits.js';
+import { mapInSteps } from '../steps.js';
 import {
   findCodeMeaning,
   getFirstWord,
@@ -42,18 +43,19 @@ function createContext(
 }
 
 /** Only duties are repeated, so a birthday that repeats forever is no fault. */
-function expandRecurrences(events, context) {
-  let eventCount = 0;
-  return events.flatMap((event) => {
-    const { listOccurrences, ...singleEvent } = event;
-    const repeats = listOccurrences && !event.isCancelled && namesDuty(event.title, context);
-    const occurrences = repeats
-      ? listOccurrences().map((times) => ({ ...singleEvent, ...times }))
-      : [event];
-    eventCount += occurrences.length;
-    assertEventCount(eventCount);
-    return occurrences;
-  });
+function* expandRecurrences(events, context) {
+  const expandedEvents = [];
+  for (const event of events) {
+    if (event.listOccurrences && !event.isCancelled && namesDuty(event.title, context)) {
+      const { listOccurrences, ...singleEvent } = event;
+      for (const times of yield* listOccurrences())
+        expandedEvents.push({ ...singleEvent, ...times });
+    } else {
+      expandedEvents.push(event);
+    }
+    assertEventCount(expandedEvents.length);
+  }
+  return expandedEvents;
 }
 
 /** Returns `{ items }` or `{ failure }`. */
@@ -93,8 +95,8 @@ const describeUnreadEvent = (event, failure, context) => ({
  * - `daysOff`: `{ title, firstDate, lastDate }`, where `title` is only the code;
  * - `coveredPeriods`: the dates that the roster's own events span.
  */
-export function readCalendarEvents(calendarEvents, options) {
-  const events = calendarEvents.map((event) => ({
+export function* readCalendarEvents(calendarEvents, options) {
+  const events = yield* mapInSteps(calendarEvents, (event) => ({
     ...event,
     title: normaliseLine(event.title.slice(0, MAX_TITLE_LENGTH)),
   }));
@@ -104,7 +106,7 @@ export function readCalendarEvents(calendarEvents, options) {
   const daysOff = [];
   const rosterPeriods = [];
 
-  for (const event of expandRecurrences(events, context)) {
+  for (const event of yield* expandRecurrences(events, context)) {
     const dates = getEventDates(event, context);
     const { items, failure } = event.isCancelled ? {} : tryReadEvent(event, dates, context);
     if (items) allItems.push(...items.map((item) => ({ ...item, event })));
@@ -113,16 +115,16 @@ export function readCalendarEvents(calendarEvents, options) {
     const meaning = items?.length === 0 && findCodeMeaning(event.title, context.meaningsByCode);
     if (meaning) daysOff.push({ title: meaning.code, ...dates });
     const isRosterEvent = items || namesDuty(event.title, context);
-    if (isRosterEvent && isPlausiblePeriod(dates)) {
-      rosterPeriods.push(dates);
-    }
+    if (isRosterEvent && isPlausiblePeriod(dates)) rosterPeriods.push(dates);
+    yield;
   }
 
-  const { duties, unusedEvents } = assembleDuties(allItems);
+  const { duties, unusedEvents } = yield* assembleDuties(allItems);
   assertDutyCount(duties);
   for (const event of unusedEvents) {
     unreadEvents.push(describeUnreadEvent(event, { code: 'eventUnreadable' }, context));
   }
+  yield;
   const coveredPeriods = mergePeriods(rosterPeriods, MAX_EMPTY_DAY_COUNT);
   const concernsRoster = (event) =>
     event.failure.code !== 'eventUnknown' ||

@@ -40,7 +40,7 @@ function getLastWallTime({ until }, zone) {
   return convertTime({ wallTime, zone: until.endsWith('Z') ? 0 : null }, zone);
 }
 
-function listRuleWallTimes({ title, start }, rule) {
+function* listRuleWallTimes({ title, start }, rule) {
   if (!rule.count && !rule.until) throw new FailureError('recurrenceEndless', { title });
   const lastWallTime = getLastWallTime(rule, start.zone);
   if (!isSupported(rule) || Number.isNaN(lastWallTime)) {
@@ -57,14 +57,16 @@ function listRuleWallTimes({ title, start }, rule) {
     time = iterator.next()
   ) {
     wallTimes.push(time.toJSDate().getTime());
+    yield;
   }
   return wallTimes;
 }
 
 /** The `start` and `end` of each occurrence of `event`, at the same clock time in its zone. */
-export function listOccurrences(event, { rule, addedTimes, excludedTimes }) {
+export function* listOccurrences(event, { rule, addedTimes, excludedTimes }) {
   const { start, end } = event;
-  const wallTimes = new Set([start.wallTime].concat(rule ? listRuleWallTimes(event, rule) : []));
+  const ruleWallTimes = rule ? yield* listRuleWallTimes(event, rule) : [];
+  const wallTimes = new Set([start.wallTime, ...ruleWallTimes]);
   for (const time of addedTimes) wallTimes.add(convertTime(time, start.zone));
   for (const time of excludedTimes) wallTimes.delete(convertTime(time, start.zone));
 

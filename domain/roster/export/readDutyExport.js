@@ -6,10 +6,10 @@ import { getBlockMinutes, hasSectors, MAX_SECTOR_COUNT } from '../../ftl/sectors
 import { unescapeCellText } from '../../text/csv.js';
 import { addMinutes } from '../../time/intervals.js';
 import { DAY_MS } from '../../time/units.js';
+import { mapInSteps } from '../steps.js';
 import { createDateParser } from '../table/dateCells.js';
-import { hasTable, readTable } from '../table/readTable.js';
 import { parseClockCell, parseDurationCell } from '../table/timeCells.js';
-import { EXPORT_LAYOUT, EXPORT_VERSION, RECORD_TYPES } from './exportFormat.js';
+import { EXPORT_VERSION, RECORD_TYPES } from './exportFormat.js';
 
 // It bounds the rules that iterate over a duty's days.
 const MAX_DUTY_MS = 366 * DAY_MS;
@@ -52,7 +52,7 @@ const isConsistent = (duty) =>
   (duty.endAt === null || duty.endAt >= duty.reportAt);
 
 /** Sectors find their duty by its number, so the rows can have been sorted. */
-function readDuties(dutyRows, sectorRows, readRow) {
+function* readDuties(dutyRows, sectorRows, readRow) {
   dutyRows.sort((first, second) => first.dutyNumber - second.dutyNumber);
   sectorRows.sort((first, second) => first.sectorNumber - second.sectorNumber);
   const sectorsByDuty = new Map(dutyRows.map(({ dutyNumber }) => [Number(dutyNumber), []]));
@@ -60,10 +60,11 @@ function readDuties(dutyRows, sectorRows, readRow) {
     const sectors = sectorsByDuty.get(Number(row.dutyNumber));
     if (!sectors) throw new FailureError('exportRowInvalid', { rowNumber: row.rowNumber });
     sectors.push(readRow(row));
+    yield;
   }
 
   const ids = new Set();
-  const duties = dutyRows.map((row) => {
+  const duties = yield* mapInSteps(dutyRows, (row) => {
     const duty = { ...readRow(row), sectors: sectorsByDuty.get(Number(row.dutyNumber)) };
     if (!isConsistent(duty) || ids.has(duty.id)) {
       throw new FailureError('exportRowInvalid', { rowNumber: row.rowNumber });
@@ -74,12 +75,11 @@ function readDuties(dutyRows, sectorRows, readRow) {
   return duties.sort(compareDuties);
 }
 
-/** The inverse of writeDutyExport, with its `exportedAt`. */
-export function readDutyExport(text) {
-  const requiredColumns = Object.values(EXPORT_LAYOUT.columns);
-  if (!hasTable(text, { requiredColumns })) throw new FailureError('exportIncomplete');
+/** The inverse of writeDutyExport, with its `exportedAt`, for a `table` of readTable. */
+export function* readDutyExport(table) {
+  if (!table.hasAllColumns) throw new FailureError('exportIncomplete');
   // A row with neither is a remark or a sum that the user has added.
-  const rows = readTable(text, [EXPORT_LAYOUT]).rows.filter(
+  const rows = table.rows.filter(
     ({ record, details }) => Object.hasOwn(RECORD_TYPES, record.toLowerCase()) || details !== '',
   );
   const listRows = (...records) =>
@@ -92,7 +92,7 @@ export function readDutyExport(text) {
   if (!summaryRow || !settingsRow || !importSettingsRow) throw new FailureError('exportIncomplete');
 
   const cellParsers = createCellParsers(
-    createDateParser(rows.flatMap(({ start, end }) => [start, end])),
+    yield* createDateParser(rows.flatMap(({ start, end }) => [start, end])),
   );
   const readRow = (row) => readRecord(row, cellParsers);
   const { version, exportedAt, rowCount } = readRow(summaryRow);
@@ -106,8 +106,8 @@ export function readDutyExport(text) {
 
   return {
     exportedAt,
-    duties: readDuties(listRows('duty', 'activity'), listRows('sector'), readRow),
-    dayTotals: listRows('day total').map(readRow),
+    duties: yield* readDuties(listRows('duty', 'activity'), listRows('sector'), readRow),
+    dayTotals: yield* mapInSteps(listRows('day total'), readRow),
     dutySettings: {
       ...settings,
       openingBalances: listRows('opening balance').map(readRow),

@@ -5,6 +5,7 @@ import { formatDuration } from '../../time/formatTime.js';
 import { getMinutesBetween } from '../../time/intervals.js';
 import { MINUTE_MS } from '../../time/units.js';
 import { isDeepEqual } from '../merge/rosteredDuties.js';
+import { mapInSteps } from '../steps.js';
 import { EXPORT_LAYOUT, EXPORT_VERSION, RECORD_TYPES, REFERENCE_DATE } from './exportFormat.js';
 
 const formatInstant = (instant) => new Date(instant).toISOString().slice(0, 16).replace('T', ' ');
@@ -57,10 +58,12 @@ function listDutyRows(duty, dutyIndex) {
 }
 
 /** The CSV text of all duties, and of everything else that their totals and findings depend on. */
-export function writeDutyExport({ duties, dayTotals, dutySettings, importSettings }, exportedAt) {
+export function* writeDutyExport({ duties, dayTotals, dutySettings, importSettings }, exportedAt) {
+  const dutyRows = yield* mapInSteps(duties, listDutyRows);
+  const totalRows = yield* mapInSteps(dayTotals, (total) => createRow('day total', total));
   const rows = [
-    ...duties.flatMap(listDutyRows),
-    ...dayTotals.map((total) => createRow('day total', total)),
+    ...dutyRows.flat(),
+    ...totalRows,
     ...dutySettings.openingBalances.map((balance) =>
       createRow('opening balance', balance, { start: `${balance.month}-01` }),
     ),
@@ -73,7 +76,8 @@ export function writeDutyExport({ duties, dayTotals, dutySettings, importSetting
   );
 
   const { columns } = EXPORT_LAYOUT;
-  return formatCsvRows(
-    [columns, ...rows].map((row) => Object.keys(columns).map((column) => row[column] ?? '')),
+  const cellRows = yield* mapInSteps([columns, ...rows], (row) =>
+    Object.keys(columns).map((column) => row[column] ?? ''),
   );
+  return formatCsvRows(cellRows);
 }

@@ -3,6 +3,7 @@ import { isDutyEndKnown } from '../../ftl/dutyTimes.js';
 import { hasSectors } from '../../ftl/sectors.js';
 import { findFirstTime, findPreviousTime } from '../../ftl/sectorTimes.js';
 import { DAY_MS, HOUR_MS } from '../../time/units.js';
+import { mapInSteps } from '../steps.js';
 
 // A duty that was typed without its end is taken to last at least this long.
 const OPEN_DUTY_MS = 4 * HOUR_MS;
@@ -57,7 +58,7 @@ export function matchNearestPairs(pairs) {
  * Returns a Map from each of `incomingDuties` to the one of `knownDuties` that is the same duty, if
  * any. UIDs change between exports, so times and routes decide.
  */
-export function matchDuties(incomingDuties, knownDuties, now) {
+export function* matchDuties(incomingDuties, knownDuties, now) {
   const earliestAt =
     incomingDuties.reduce((instant, duty) => Math.min(instant, getStartAt(duty)), Infinity) -
     2 * DAY_MS;
@@ -66,8 +67,9 @@ export function matchDuties(incomingDuties, knownDuties, now) {
     .filter((duty) => getStartAt(duty) > earliestAt)
     .map(describeDuty)) {
     knownByDay.set(known.day, [...(knownByDay.get(known.day) ?? []), known]);
+    yield;
   }
-  const pairs = incomingDuties.map(describeDuty).flatMap((incoming) =>
+  const pairs = yield* mapInSteps(incomingDuties.map(describeDuty), (incoming) =>
     [-1, 0, 1]
       .flatMap((dayOffset) => knownByDay.get(incoming.day + dayOffset) ?? [])
       .filter((known) => isSameDuty(incoming, known, now))
@@ -78,5 +80,5 @@ export function matchDuties(incomingDuties, knownDuties, now) {
           Math.abs(incoming.startAt - known.startAt) + Math.abs(incoming.endAt - known.endAt),
       })),
   );
-  return matchNearestPairs(pairs);
+  return matchNearestPairs(pairs.flat());
 }

@@ -3,6 +3,7 @@ import { FailureError } from '../../failure.js';
 import { formatDayIndex } from '../../ftl/calendarDates.js';
 import { DAY_MS } from '../../time/units.js';
 import { isPlausibleDate } from '../datePeriods.js';
+import { mapInSteps } from '../steps.js';
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* /;
@@ -44,8 +45,10 @@ function listReadings(cell) {
  * Returns a function from each of `cells` to its date, or to null. One date such as 13/01 settles
  * the order of day and month for all. Otherwise `dateOrder` does: "dayFirst" or "monthFirst".
  */
-export function createDateParser(cells, dateOrder) {
-  const readingsByCell = new Map([...new Set(cells)].map((cell) => [cell, listReadings(cell)]));
+export function* createDateParser(cells, dateOrder) {
+  const readingsByCell = new Map(
+    yield* mapInSteps(new Set(cells), (cell) => [cell, listReadings(cell)]),
+  );
   const pairs = [...readingsByCell].filter(([, readings]) => readings.length === 2);
   const [, settledReadings] =
     pairs.find(([, [first, second]]) => Boolean(first) !== Boolean(second)) ?? [];

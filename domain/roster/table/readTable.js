@@ -1,15 +1,17 @@
 import Papa from 'papaparse';
 import { FailureError } from '../../failure.js';
 import { assertFileSize, MAX_ROW_COUNT } from '../limits.js';
+import { mapInSteps } from '../steps.js';
 
 // Room for title rows, and for ForeFlight's table of aircraft.
 const MAX_HEADER_OFFSET = 300_000;
+const ROWS_PER_CHUNK = 200;
 const DELIMITER_PATTERN = /[\t;,|]/;
 
 const normaliseColumnName = (name) => name.toLowerCase().replace(/[^a-z\d]/g, '');
 
 /** The header row gives the delimiter, which title rows and decimal commas would obscure. */
-function findHeader(text, layouts) {
+function* findHeader(text, layouts) {
   const requiredNames = layouts.map(({ requiredColumns }) =>
     requiredColumns.map(normaliseColumnName),
   );
@@ -24,6 +26,7 @@ function findHeader(text, layouts) {
     );
     if (layout) return { layout, lineIndex, offset, delimiter: DELIMITER_PATTERN.exec(line)[0] };
     offset += line.length + 1;
+    yield;
   }
   return null;
 }
@@ -35,32 +38,54 @@ function findContentEnd(text) {
   return endIndex;
 }
 
-export const hasTable = (text, layout) => findHeader(text, [layout]) !== null;
+/** Returns the `cellRows` of `text`, or the `unclosedRowIndex` of a quote that swallows rows. */
+function* parseRows(text, options) {
+  const cellRows = [];
+  let offset = 0;
+  while (offset < text.length) {
+    const { data, errors, meta } = Papa.parse(text.slice(offset), {
+      ...options,
+      newline: '\n',
+      preview: ROWS_PER_CHUNK,
+      // The fast mode splits the whole text for each chunk.
+      fastMode: false,
+    });
+    const quoteError = errors.find(
+      ({ code, row }) => code === 'MissingQuotes' || data[row].some((cell) => cell.includes('\n')),
+    );
+    if (quoteError) return { unclosedRowIndex: cellRows.length + quoteError.row };
+    cellRows.push(...data);
+    if (cellRows.length > MAX_ROW_COUNT + 1) throw new FailureError('tooManyRows');
+    offset = meta.truncated ? offset + meta.cursor : text.length;
+    yield;
+  }
+  return { cellRows };
+}
+
+function* readCellRows(text, { lineIndex, delimiter }) {
+  const { cellRows, unclosedRowIndex } = yield* parseRows(text, { delimiter });
+  if (cellRows) return cellRows;
+  // A tab-separated export need not quote its cells, so a remark can start with a quotation mark.
+  if (delimiter === '\t')
+    return (yield* parseRows(text.replaceAll('"', ''), { delimiter })).cellRows;
+  throw new FailureError('quoteUnclosed', { rowNumber: lineIndex + unclosedRowIndex + 1 });
+}
 
 /**
  * Reads the table whose header has the `requiredColumns` of one of `layouts`, in any letter case.
- * Returns that `layout` and the `rows`, each with its `rowNumber` and a trimmed cell for each key of
- * `layout.columns`. Where that names several columns, the key holds their cells in order.
+ * Returns that `layout`, whether it `hasAllColumns`, and the `rows`, each with its `rowNumber` and a
+ * trimmed cell for each key of `layout.columns`. Where that names several columns, the key holds
+ * their cells in order.
  */
-export function readTable(fileText, layouts) {
+export function* readTable(fileText, layouts) {
   assertFileSize(fileText.length);
-  const text = fileText.replace(/\r\n?/g, '\n');
-  const header = findHeader(text, layouts);
+  const text = fileText.replaceAll('\uFEFF', '').replace(/\r\n?/g, '\n');
+  const header = yield* findHeader(text, layouts);
   if (!header) throw new FailureError('rosterFileUnknown');
 
-  const { layout, lineIndex, offset, delimiter } = header;
-  const { data, errors } = Papa.parse(text.slice(offset, findContentEnd(text)), {
-    delimiter,
-    newline: '\n',
-    preview: MAX_ROW_COUNT + 2,
-  });
-  if (data.length > MAX_ROW_COUNT + 1) throw new FailureError('tooManyRows');
-  const quoteError = errors.find(({ code }) => code === 'MissingQuotes');
-  if (quoteError) {
-    throw new FailureError('quoteUnclosed', { rowNumber: lineIndex + quoteError.row + 1 });
-  }
-
-  const [headerCells, ...cellRows] = data;
+  const { layout, lineIndex, offset } = header;
+  const tableText = text.slice(offset, findContentEnd(text));
+  const [headerCells, ...cellRows] = yield* readCellRows(tableText, header);
   const names = headerCells.map(normaliseColumnName);
   function createCellReader(columnName) {
     if (Array.isArray(columnName)) {
@@ -75,7 +100,7 @@ export function readTable(fileText, layouts) {
     createCellReader(name),
   ]);
 
-  const rows = cellRows.flatMap((cells, rowIndex) => {
+  const rows = yield* mapInSteps(cellRows, (cells, rowIndex) => {
     const isEmptyOrHeader = cells.every(
       (cell, index) => cell.trim() === '' || cell === headerCells[index],
     );
@@ -84,5 +109,8 @@ export function readTable(fileText, layouts) {
     for (const [key, readCell] of cellReaders) row[key] = readCell(cells);
     return row;
   });
-  return { layout, rows };
+  const hasAllColumns = Object.values(layout.columns)
+    .flat()
+    .every((name) => names.includes(normaliseColumnName(name)));
+  return { layout, hasAllColumns, rows: rows.flat() };
 }

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { parseDayIndex } from '../../../domain/ftl/calendarDates.js';
 import { listCumulativeTotals } from '../../../domain/ftl/rules/cumulativeLimits.js';
 import { writeDutyExport } from '../../../domain/roster/export/writeDutyExport.js';
+import { runSteps } from '../../../domain/roster/steps.js';
 import { selectRoster } from '../../../store/ftl/rosterSelectors.js';
 import { applyChanges, selectRosterData } from '../../../store/roster/importThunks.js';
 import { catchFailure } from '../../domain/roster/readEvents.js';
@@ -14,7 +15,7 @@ import { createRosterStore, importIntoNewStore, PILOT_SETTINGS } from './rosterS
 const ROSTER = [buildAimsEvent('07:00', ['9101 - FRA (0800) - OSL (1000)'])];
 
 const exportDuties = (store) =>
-  writeDutyExport(selectRosterData(store.getState()), parseTime('12:00-5'));
+  runSteps(writeDutyExport(selectRosterData(store.getState()), parseTime('12:00-5')));
 
 function describeDevice({ getState }) {
   const { results, ledger } = selectRoster(getState(), '2027-01');

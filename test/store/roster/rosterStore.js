@@ -1,11 +1,12 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { readImportFile } from '../../../domain/roster/readImportFile.js';
+import { runSteps } from '../../../domain/roster/steps.js';
 import { selectDuties } from '../../../store/ftl/dutiesSlice.js';
 import { dutySettingsChanged } from '../../../store/ftl/dutySettingsSlice.js';
 import { saveDuty } from '../../../store/ftl/dutyThunks.js';
 import { rootReducer } from '../../../store/rootReducer.js';
 import { saveImport } from '../../../store/roster/importThunks.js';
-import { NO_ANSWERS, selectImportReview } from '../../../store/roster/reviewSelectors.js';
+import { NO_ANSWERS, reviewImport } from '../../../store/roster/reviewImport.js';
 import { summariseDuty } from '../../domain/roster/readEvents.js';
 import { parseTime } from '../../fixtures/ftlDuties.js';
 import { buildCalendar } from '../../fixtures/rosterFiles.js';
@@ -22,12 +23,9 @@ export function createRosterStore(settings = PILOT_SETTINGS) {
   dispatch(dutySettingsChanged(settings));
 
   function reviewFile(file, { time = '12:00-5', calendar, ...answers } = {}) {
-    const content = readImportFile(Array.isArray(file) ? buildCalendar(...file) : file);
-    return selectImportReview(
-      getState(),
-      { ...content, calendar, readAt: parseTime(time) },
-      { ...NO_ANSWERS, ...answers },
-    );
+    const bytes = new TextEncoder().encode(Array.isArray(file) ? buildCalendar(...file) : file);
+    const source = { ...runSteps(readImportFile(bytes)), calendar, readAt: parseTime(time) };
+    return runSteps(reviewImport(getState(), source, { ...NO_ANSWERS, ...answers }));
   }
   const getDuty = () => selectDuties(getState())[0];
 
