@@ -54,6 +54,10 @@ export const importSettingsSchema = object({
       ),
     }),
   ),
+  /** Whether the flights with an airline's prefix are positioning. */
+  carrierMeanings: createListSchema(
+    object({ carrier: requiredTextSchema, isPositioning: flagSchema }),
+  ),
   /** The airline's standard time from the report to the first off-blocks. */
   reportLeadMinutes: createOptionalSchema(createIntegerSchema(0, MAX_REPORT_LEAD_MINUTES)),
   /** Of the events that the user has said are no duty; see readCalendarEvents.js. */

@@ -21,6 +21,8 @@ import {
   isDeepEqual,
   keepSectorIds,
 } from './merge/rosteredDuties.js';
+import { splitPositioning } from './merge/splitPositioning.js';
+import { listRouteBreaks } from './routeBreaks.js';
 import { mapInSteps } from './steps.js';
 
 const ROSTER_MARGIN_DAY_COUNT = 28;
@@ -97,8 +99,18 @@ function planDuty(rostered, context) {
   return { ...entry, change: (isIncluded ?? !wasDeleted) ? 'new' : 'leftOut' };
 }
 
+/** The duties after the import, with those that the user has left out on purpose. */
+function listPlannedDuties(storedDuties, entries) {
+  const dutiesById = indexById(storedDuties);
+  for (const { change, duty } of entries) {
+    if (change === 'removed') dutiesById.delete(duty.id);
+    else dutiesById.set(duty.id, duty);
+  }
+  return [...dutiesById.values()];
+}
+
 /** The days of the unread events in and around the roster. */
-function listUnreadPeriods({ unreadEvents, coveredPeriods }) {
+function listUnreadPeriods(unreadEvents, coveredPeriods) {
   const periods = subtractPeriods(unreadEvents, [
     {
       firstDate: '0001-01-01',
@@ -116,18 +128,22 @@ function listUnreadPeriods({ unreadEvents, coveredPeriods }) {
 /**
  * Compares a `reading` of readCalendarEvents with the `stored` duties, rostered duties and duty
  * settings. `dutyAnswers` holds `{ isIncluded, positioningBySectorId }` by duty id. Returns the
- * `changes` to store, and `entries` of `{ change, duty, savedDuty, rostered, lacksReport }`, where
+ * `changes` to store, the `unreadEvents`, the `dismissedEvents` that the Set `dismissedChecksums`
+ * takes from them, and `entries` of `{ change, duty, savedDuty, rostered, lacksReport }`, where
  * `change` is "new", "changed", "unchanged", "removed", "kept" or "leftOut".
  */
 export function* planCalendarImport(reading, stored, options) {
   const { coveredPeriods } = reading;
-  const {
-    dutyAnswers = {},
-    reportLeadMinutes = null,
-    isFromDevice = false,
-    homeZone,
-    now,
-  } = options;
+  const { dutyAnswers, dismissedChecksums, reportLeadMinutes, isFromDevice, homeZone, now } =
+    options;
+  const partitionEvents = (events) => ({
+    unreadEvents: events.filter(({ checksum }) => !dismissedChecksums.has(checksum)),
+    dismissedEvents: events.filter(({ checksum }) => dismissedChecksums.has(checksum)),
+  });
+  // A calendar without a duty is the wrong one, or not synchronised: it cancels and confirms nothing.
+  if (reading.duties.length === 0)
+    {return { ...partitionEvents(reading.unreadEvents), entries: [], changes: null };}
+
   const [dutiesById, rosteredById] = [stored.duties, stored.rosteredDuties].map(indexById);
   const context = {
     dutiesById,
@@ -139,7 +155,7 @@ export function* planCalendarImport(reading, stored, options) {
     settings: stored.dutySettings,
   };
 
-  const rosteredDuties = yield* identifyDuties(reading.duties, context);
+  const rosteredDuties = yield* identifyDuties(splitPositioning(reading.duties), context);
   const readIds = new Set(rosteredDuties.map(({ id }) => id));
   const getPeriod = (duty) => {
     const date = getZonedDate(getWorkStartAt(duty), homeZone);
@@ -168,13 +184,20 @@ export function* planCalendarImport(reading, stored, options) {
   const changedRosteredDuties = yield* mapInSteps(rosteredDuties, (rostered) =>
     isDeepEqual(rostered, rosteredById.get(rostered.id)) ? [] : rostered,
   );
-  const unreadPeriods = listUnreadPeriods(reading);
+  const routeBreaks = listRouteBreaks(
+    listPlannedDuties(stored.duties, entries),
+    coveredPeriods,
+    homeZone,
+  );
+  const events = partitionEvents([...reading.unreadEvents, ...routeBreaks]);
+  const unreadPeriods = listUnreadPeriods(events.unreadEvents, coveredPeriods);
   const knownPeriods = subtractPeriods(
     [...listKnownPeriods(stored.dutySettings), ...coveredPeriods],
     [...unreadPeriods, ...cancelledDuties.filter((duty) => !isCovered(duty)).map(getPeriod)],
   );
 
   return {
+    ...events,
     entries,
     changes: {
       rosteredDuties: {

@@ -59,7 +59,7 @@ export function* planRestore(exported, stored, { now }) {
     listKnownPeriods(restored),
     listDaysAfterExport(exported, now),
   );
-  const { codeMeanings, reportLeadMinutes } = exported.importSettings;
+  const { codeMeanings, carrierMeanings, reportLeadMinutes } = exported.importSettings;
   const entries = yield* listEntries(exported.duties, stored.duties, now);
   const replacedIds = entries
     .filter(({ change }) => change === 'changed')
@@ -88,6 +88,10 @@ export function* planRestore(exported, stored, { now }) {
         codeMeanings: replaceByKey(
           [...codeMeanings, ...stored.importSettings.codeMeanings],
           'code',
+        ),
+        carrierMeanings: replaceByKey(
+          [...carrierMeanings, ...stored.importSettings.carrierMeanings],
+          'carrier',
         ),
         reportLeadMinutes: stored.importSettings.reportLeadMinutes ?? reportLeadMinutes,
       },

@@ -23,6 +23,7 @@ import { selectRosterData } from './importThunks.js';
 /** What the user has answered in a review. Nothing of it is stored before the import is saved. */
 export const NO_ANSWERS = {
   assumedZone: null,
+  carrierMeanings: [],
   codeMeanings: [],
   dismissedChecksums: [],
   dutyAnswers: {},
@@ -34,6 +35,10 @@ function* planCalendar(state, { events, calendar, readAt }, answers) {
   const { homeBase, airportTimeZones } = stored.dutySettings;
   const remembered = stored.importSettings;
   const codeMeanings = replaceByKey([...remembered.codeMeanings, ...answers.codeMeanings], 'code');
+  const carrierMeanings = replaceByKey(
+    [...remembered.carrierMeanings, ...answers.carrierMeanings],
+    'carrier',
+  );
   const assumedZone = answers.assumedZone ?? calendar?.assumedZone ?? null;
   const reportLeadMinutes = answers.reportLeadMinutes ?? remembered.reportLeadMinutes;
   const checksums = new Set([...remembered.dismissedChecksums, ...answers.dismissedChecksums]);
@@ -42,22 +47,12 @@ function* planCalendar(state, { events, calendar, readAt }, answers) {
     homeBase,
     airportTimeZones,
     codeMeanings,
+    carrierMeanings,
     assumedZone,
   });
-  const unreadEvents = reading.unreadEvents.filter(({ checksum }) => !checksums.has(checksum));
-  const facts = {
-    unreadEvents,
-    dismissedEvents: reading.unreadEvents.filter(({ checksum }) => checksums.has(checksum)),
-    daysOff: reading.daysOff,
-    codeMeanings,
-    reportLeadMinutes,
-    assumedZone,
-  };
-  // A calendar without a duty is the wrong one, or not synchronised: it cancels and confirms nothing.
-  if (reading.duties.length === 0) return { ...facts, entries: [], changes: null };
-
-  const { entries, changes } = yield* planCalendarImport({ ...reading, unreadEvents }, stored, {
+  const plan = yield* planCalendarImport(reading, stored, {
     dutyAnswers: answers.dutyAnswers,
+    dismissedChecksums: checksums,
     reportLeadMinutes,
     isFromDevice: Boolean(calendar),
     homeZone: selectHomeBase(state).timeZone,
@@ -65,11 +60,20 @@ function* planCalendar(state, { events, calendar, readAt }, answers) {
   });
   const importSettings = {
     codeMeanings,
+    carrierMeanings,
     reportLeadMinutes,
     dismissedChecksums: [...checksums].slice(-MAX_DISMISSED_COUNT),
     ...(calendar && { calendar: { ...calendar, assumedZone, savedAt: readAt } }),
   };
-  return { ...facts, entries, changes: { ...changes, importSettings } };
+  return {
+    ...plan,
+    changes: plan.changes && { ...plan.changes, importSettings },
+    daysOff: reading.daysOff,
+    carriers: reading.carriers,
+    codeMeanings,
+    reportLeadMinutes,
+    assumedZone,
+  };
 }
 
 /** What importing a source would change. Its `changes` are null when there is nothing to import. */

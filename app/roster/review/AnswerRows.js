@@ -4,6 +4,7 @@ import { MAX_REPORT_LEAD_MINUTES } from '../../../domain/roster/importSchemas.js
 import { formatCount } from '../../../domain/text/formatNumber.js';
 import { MinutesRow } from '../../ftl/entry/MinutesRow.js';
 import { SheetRow } from '../../ftl/entry/SheetRow.js';
+import { CarriersRow } from './carrierQuestions.js';
 import { EventsSheet } from './EventsSheet.js';
 import { formatAssumedZone, listOfferedZones } from './timeQuestions.js';
 
@@ -23,7 +24,9 @@ export function AnswerRows({ review }) {
   const filledCount = entries.filter(
     ({ lacksReport, duty }) => lacksReport && duty.reportAt !== null,
   ).length;
-  if (!assumedZone && filledCount + dismissedEvents.length + daysOff.length === 0) return null;
+  const carrierCount = review.carriers.filter(({ isPositioning }) => isPositioning !== null).length;
+  const answerCount = filledCount + carrierCount + dismissedEvents.length + daysOff.length;
+  if (!assumedZone && answerCount === 0) return null;
   const zones = [...new Set([...listOfferedZones(review), assumedZone])];
 
   return (
@@ -45,6 +48,7 @@ export function AnswerRows({ review }) {
           onChange={review.setReportLead}
         />
       )}
+      {carrierCount > 0 && <CarriersRow review={review} />}
       {dismissedEvents.length > 0 && (
         <EventsRow title="Not duties" events={dismissedEvents} review={review} />
       )}

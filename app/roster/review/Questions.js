@@ -1,7 +1,9 @@
 import { findAirportZone } from '../../../domain/ftl/rules/locations.js';
+import { CarrierQuestion, listCarriers } from './carrierQuestions.js';
 import {
   CodeQuestion,
   HoursQuestion,
+  MissingSectorQuestion,
   OtherEventsQuestion,
   UnreadableQuestion,
 } from './eventQuestions.js';
@@ -12,7 +14,8 @@ import { AirportQuestion, ReportQuestion, ZoneQuestion } from './timeQuestions.j
 const MAX_SHOWN_QUESTION_COUNT = 5;
 
 /** The open questions of `review`, the most urgent first, each as `{ key, Component, ...props }`. */
-export function listQuestions({ unreadEvents, entries, airportTimeZones }) {
+export function listQuestions(review) {
+  const { unreadEvents, entries, airportTimeZones } = review;
   const listEvents = (code) => unreadEvents.filter(({ failure }) => failure.code === code);
   const askAbout = (code, Component, getGroup = () => '') =>
     groupItems(listEvents(code), getGroup).map(({ key, data }) => ({
@@ -42,9 +45,13 @@ export function listQuestions({ unreadEvents, entries, airportTimeZones }) {
       airportCode,
     })),
     ...(dutyCount > 0 ? [{ key: 'report', Component: ReportQuestion, dutyCount }] : []),
+    ...(listCarriers(review, null).length > 0
+      ? [{ key: 'carriers', Component: CarrierQuestion }]
+      : []),
     ...askAbout('hoursMissing', HoursQuestion, getActivityCode),
     ...askAbout('eventUnreadable', UnreadableQuestion),
     ...askAbout('codeUnknown', CodeQuestion, getActivityCode),
+    ...askAbout('sectorMissing', MissingSectorQuestion),
     ...askAbout('eventUnknown', OtherEventsQuestion),
   ];
 }

@@ -59,6 +59,16 @@ export function UnreadableQuestion({ events, review }) {
   );
 }
 
+export function MissingSectorQuestion({ events, review }) {
+  return (
+    <QuestionCard
+      title={`${formatCount(events.length, 'flight')} may be missing`}
+      message={`${formatEvents(events)}\nYou land at one airport and next leave from another. Add a missing flight by hand after saving.`}
+      answers={[{ label: 'No flight is missing', onPress: () => review.dismissEvents(events) }]}
+    />
+  );
+}
+
 export function OtherEventsQuestion({ events, review }) {
   const sheet = useSheet();
   const answers = [

@@ -13,8 +13,8 @@ export function useReview(source) {
   const [answers, setAnswers] = useState(NO_ANSWERS);
   const { result: review, failure, isOutdated } = useSourceCheck(reviewImport, source, answers);
   const changeAnswers = (changes) => setAnswers({ ...answers, ...changes });
-  const { codeMeanings, dismissedChecksums, dutyAnswers } = answers;
-  const { unreadEvents = [], dismissedEvents = [], daysOff = [] } = review ?? {};
+  const { carrierMeanings, codeMeanings, dismissedChecksums, dutyAnswers } = answers;
+  const { unreadEvents = [], dismissedEvents = [], daysOff = [], carriers = [] } = review ?? {};
 
   return {
     ...review,
@@ -24,12 +24,20 @@ export function useReview(source) {
     unreadEvents,
     dismissedEvents,
     daysOff,
-    needsZone: unreadEvents.some(({ failure }) => ZONE_FAILURE_CODES.includes(failure.code)),
+    carriers,
+    needsZone: unreadEvents.some((event) => ZONE_FAILURE_CODES.includes(event.failure.code)),
     hasAnswers: answers !== NO_ANSWERS,
     assumeZone: (assumedZone) => changeAnswers({ assumedZone }),
     setReportLead: (reportLeadMinutes) => changeAnswers({ reportLeadMinutes }),
     defineCode: (code, type, hours = null) =>
       changeAnswers({ codeMeanings: [...codeMeanings, { code, type, hours }] }),
+    defineCarriers(positioningCarriers) {
+      const meanings = carriers.map(({ carrier }) => ({
+        carrier,
+        isPositioning: positioningCarriers.includes(carrier),
+      }));
+      changeAnswers({ carrierMeanings: [...carrierMeanings, ...meanings] });
+    },
     dismissEvents: (events) =>
       changeAnswers({
         dismissedChecksums: [...dismissedChecksums, ...events.map(({ checksum }) => checksum)],

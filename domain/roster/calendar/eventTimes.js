@@ -61,16 +61,25 @@ export function parseClock(clock) {
   return (Math.floor(digits / 100) % 24) * 60 + (digits % 100);
 }
 
-export const getNearestInstant = (anchorAt, clock, zone) =>
-  getNextZonedInstant(anchorAt - 12 * HOUR_MS, parseClock(clock), zone);
+/** The end of summer time repeats an hour: of the instants with the clock time of `instant`, the nearest. */
+function resolveRepeatedHour(instant, zone, anchorAt) {
+  const [firstAt, secondAt = firstAt] = listWallTimeInstants(getWallTime(instant, zone), zone);
+  return anchorAt > (firstAt + secondAt) / 2 ? secondAt : firstAt;
+}
+
+export function getNearestInstant(anchorAt, clock, zone) {
+  const instant = getNextZonedInstant(anchorAt - 12 * HOUR_MS, parseClock(clock), zone);
+  return resolveRepeatedHour(instant, zone, anchorAt);
+}
 
 /**
  * Returns a function that dates the clock times of `event` in their order: the first nearest its
  * start, and each later one after its predecessor. `dayShift` is a mark such as "+2", which only a
- * rotation in one event needs.
+ * rotation in one event needs. A time that `isArrival` in a repeated hour is the one nearer the end.
  */
 export function createClockSequence(event, firstAirportCode, context) {
   const startAt = getInstant(event.start, firstAirportCode, context);
+  const endAt = getInstant(event.end, firstAirportCode, context);
   const isRotation = event.end.wallTime - event.start.wallTime > DAY_MS;
   let previousAt = null;
 
@@ -87,8 +96,9 @@ export function createClockSequence(event, firstAirportCode, context) {
       : nextAt;
   }
 
-  return (clock, zone, dayShift = 0) => {
-    previousAt = findInstant(clock, zone, dayShift);
+  return (clock, zone, { dayShift = 0, isArrival = false } = {}) => {
+    const instant = findInstant(clock, zone, dayShift);
+    previousAt = isArrival ? Math.max(instant, resolveRepeatedHour(instant, zone, endAt)) : instant;
     return previousAt;
   };
 }

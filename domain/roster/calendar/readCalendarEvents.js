@@ -12,6 +12,7 @@ import {
   resemblesCode,
 } from './activityCodes.js';
 import { assembleDuties } from './assembleDuties.js';
+import { applyCarrierMeanings } from './carriers.js';
 import { getEventDates } from './eventTimes.js';
 import { normaliseLine } from './layouts/layoutParts.js';
 import { LAYOUTS } from './layouts/layouts.js';
@@ -49,7 +50,7 @@ function* expandRecurrences(events, context) {
     if (event.listOccurrences && !event.isCancelled && namesDuty(event.title, context)) {
       const { listOccurrences, ...singleEvent } = event;
       for (const times of yield* listOccurrences())
-        expandedEvents.push({ ...singleEvent, ...times });
+        {expandedEvents.push({ ...singleEvent, ...times });}
     } else {
       expandedEvents.push(event);
     }
@@ -87,12 +88,13 @@ const describeUnreadEvent = (event, failure, context) => ({
 
 /**
  * Reads the events of a file or a device calendar. `options` are `homeBase`, and optionally
- * `airportTimeZones`, the user's `codeMeanings`, and the `assumedZone` of times without one, which
- * can be "station" for each airport's own. Returns:
+ * `airportTimeZones`, the user's `codeMeanings` and `carrierMeanings`, and the `assumedZone` of
+ * times without one, which can be "station" for each airport's own. Returns:
  *
  * - `duties` in order: `{ type, reportAt, sectors }`, with `endAt` and `code` for an activity;
  * - `unreadEvents`: `{ title, firstDate, lastDate, failure, checksum }`;
  * - `daysOff`: `{ title, firstDate, lastDate }`, where `title` is only the code;
+ * - `carriers`: see applyCarrierMeanings;
  * - `coveredPeriods`: the dates that the roster's own events span.
  */
 export function* readCalendarEvents(calendarEvents, options) {
@@ -119,7 +121,8 @@ export function* readCalendarEvents(calendarEvents, options) {
     yield;
   }
 
-  const { duties, unusedEvents } = yield* assembleDuties(allItems);
+  const { items, carriers } = applyCarrierMeanings(allItems, options.carrierMeanings ?? []);
+  const { duties, unusedEvents } = yield* assembleDuties(items);
   assertDutyCount(duties);
   for (const event of unusedEvents) {
     unreadEvents.push(describeUnreadEvent(event, { code: 'eventUnreadable' }, context));
@@ -137,6 +140,7 @@ export function* readCalendarEvents(calendarEvents, options) {
       .filter(concernsRoster)
       .sort((first, second) => Date.parse(first.firstDate) - Date.parse(second.firstDate)),
     daysOff,
+    carriers,
     coveredPeriods,
   };
 }

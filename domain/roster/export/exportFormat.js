@@ -51,7 +51,7 @@ export const RECORD_TYPES = {
   ),
   settings: createRecordType(dutySettingsSchema.omit(['openingBalances'])),
   'import settings': createRecordType(
-    importSettingsSchema.pick(['codeMeanings', 'reportLeadMinutes']),
+    importSettingsSchema.pick(['codeMeanings', 'carrierMeanings', 'reportLeadMinutes']),
   ),
   duty: createRecordType(dutySchema, DUTY_CELLS),
   activity: createRecordType(dutySchema, { ...DUTY_CELLS, end: ['endAt', 'instant'] }),

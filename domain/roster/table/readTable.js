@@ -67,7 +67,7 @@ function* readCellRows(text, { lineIndex, delimiter }) {
   if (cellRows) return cellRows;
   // A tab-separated export need not quote its cells, so a remark can start with a quotation mark.
   if (delimiter === '\t')
-    return (yield* parseRows(text.replaceAll('"', ''), { delimiter })).cellRows;
+    {return (yield* parseRows(text.replaceAll('"', ''), { delimiter })).cellRows;}
   throw new FailureError('quoteUnclosed', { rowNumber: lineIndex + unclosedRowIndex + 1 });
 }
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildDutyState } from '../../fixtures/ftlDuties.js';
 import { buildViennaBlock } from '../../fixtures/ftlRoster.js';
-import { buildCalendar, buildEvent } from '../../fixtures/rosterFiles.js';
+import { buildAimsEvent, buildCalendar, buildEvent } from '../../fixtures/rosterFiles.js';
 import { expectText, tapInOrder } from '../ftl/openDutyTab.js';
 import { openWithCalendar, pickFile, readAllStoredText, VIENNA_STATE } from './importActions.js';
 
@@ -16,6 +16,28 @@ test('a file with nothing recognised says so, and cannot be saved', async () => 
 
   expectText('No duty was recognised');
   expect(screen.queryByText('Save roster')).toBeNull();
+});
+
+test('a duty that repeats without end is refused with its cause', async () => {
+  await openFile(
+    buildCalendar(buildEvent('SBY', '08:00', '12:00', { lines: ['RRULE:FREQ=DAILY'] })),
+  );
+
+  expectText('A duty repeats without end');
+});
+
+test('one of several other airlines can be chosen as positioning', async () => {
+  const lines = [
+    '9101 - VIE (0800) - OSL (1000)',
+    'XX1 - OSL (1100) - FRA (1300)',
+    'YY2 - FRA (1400) - VIE (1500)',
+  ];
+  await openFile(buildCalendar(buildAimsEvent('07:00', lines)));
+
+  await tapInOrder(['Not on all', 'YY', 'Done']);
+
+  // The FDP now ends after 6:00 of its 13:00.
+  expectText('7:00');
 });
 
 test('times without a zone are saved only once the zone is chosen', async () => {

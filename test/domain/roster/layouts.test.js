@@ -72,10 +72,42 @@ describe('SunExpress', () => {
     ]);
   });
 
+  test('marks positioning on its sector line', () => {
+    const event = buildEvent('✈️ (DH) AYT TBS AYT', '20:05', '03:00+1', {
+      notes: notes.with(2, '0005Z-0230Z 0405L-0530L (TBS-AYT) Positioning XQ9102'),
+    });
+
+    expect(summariseDuties([event])).toEqual([
+      'flight 20:05, AYT 21:05 TBS 23:15, DH TBS 00:05+1 AYT 02:30+1',
+    ]);
+  });
+
   test('is not read when the notes lack a sector of the title', () => {
     const event = buildEvent('✈️ AYT TBS AYT', '20:05', '03:00+1', { notes: notes.slice(0, 2) });
 
     expect(listFailureCodes([event])).toEqual(['eventUnreadable']);
+  });
+});
+
+// Day 292 is 31 October 2027, when Frankfurt shows 02:00 at both 00:00 and 01:00 UTC.
+describe('in the hour that the end of summer time repeats', () => {
+  const readDuty = (start, end, ...lines) =>
+    summariseDuties([
+      buildEvent('9101 OSL-FRA', start, end, {
+        notes: [...lines, '* All times in Local Base (FRA)'],
+      }),
+    ]);
+
+  test.each(['00:40+292', '01:40+292'])('an arrival is the one at the event’s end, %s', (end) => {
+    expect(readDuty('22:30+291', end, '9101 - OSL (0030) - FRA (0240)')).toEqual([
+      `flight ?, OSL 22:30+291 FRA ${end}`,
+    ]);
+  });
+
+  test('a report is the one at the event’s start', () => {
+    expect(
+      readDuty('01:10+292', '04:00+292', 'Reporting time : 0210', '9101 - OSL (0255) - FRA (0500)'),
+    ).toEqual(['flight 01:10+292, OSL 01:55+292 FRA 04:00+292']);
   });
 });
 

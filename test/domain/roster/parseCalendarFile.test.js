@@ -44,6 +44,17 @@ describe('time zones', () => {
     expect(summariseDuties(events)).toEqual(['flight ?, FRA 07:00 LHR 08:00']);
   });
 
+  test('a VTIMEZONE at the end of a long file applies to every event', () => {
+    const zone = 'W. Europe Standard Time';
+    const events = Array.from({ length: 120 }, (_, day) =>
+      buildEvent('SIM', `08:00+${day}`, `12:00+${day}`, { zone }),
+    );
+
+    expect(
+      summariseDuties([...events, buildZone('FREQ=YEARLY;BYDAY=-1SU;BYMONTH=10')]),
+    ).toHaveLength(120);
+  });
+
   test('a VTIMEZONE that changes every second is not evaluated', () => {
     expect(
       listFailureCodes([buildZone('FREQ=SECONDLY'), buildFlight('W. Europe Standard Time')]),

@@ -128,6 +128,33 @@ test.each([
   expect(catchFailure(() => readFlights(lines))).toEqual(failure);
 });
 
+test('quotation marks in the remarks of a tab-separated file lose no row', () => {
+  const rows = [
+    '2027-01-04\t1:00\t"Windy" day',
+    '2027-01-05\t2:00\t',
+    '2027-01-06\t3:00\tSaid "thanks"',
+  ];
+
+  expect(listMinutes(['Date\tTotal Time\tRemarks', ...rows])).toEqual([60, 120, 180]);
+});
+
+test('a stray quotation mark that would join rows refuses the file', () => {
+  const rows = ['2027-01-04;90;;"Windy" day', '2027-01-05;90;;Said "thanks"'];
+
+  expect(catchFailure(() => readFlights([PILOTLOG, ...rows]))).toEqual({
+    code: 'quoteUnclosed',
+    rowNumber: 2,
+  });
+});
+
+test('rows with quoted line breaks keep their numbers throughout a long file', () => {
+  const rows = Array(999).fill('2027-01-04;90;;"First line\nSecond line"');
+
+  expect(
+    catchFailure(() => readFlights([`\uFEFF${PILOTLOG}`, ...rows, '2027-02-30;90;'])).rowNumber,
+  ).toBe(1001);
+});
+
 test('refuses more rows than the limit', () => {
   const rows = '2027-01-04;90;\n'.repeat(MAX_ROW_COUNT + 1);
 

@@ -1,8 +1,12 @@
+import { buildSampleCalendarFile } from '../../../dev/sampleRoster/sampleCalendar.js';
 import { LAST_DATE } from '../../../domain/ftl/calendarDates.js';
 import { dutiesChanged } from '../../../store/ftl/dutiesSlice.js';
 import { selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
 import { deleteDuty } from '../../../store/ftl/dutyThunks.js';
+import { selectRoster } from '../../../store/ftl/rosterSelectors.js';
 import { storedDataDamaged } from '../../../store/lifecycleActions.js';
+import { saveImport } from '../../../store/roster/importThunks.js';
+import { parseTime } from '../../fixtures/ftlDuties.js';
 import { buildEvent, readSample } from '../../fixtures/rosterFiles.js';
 import { createRosterStore, importIntoNewStore, PILOT_SETTINGS } from './rosterStore.js';
 
@@ -122,6 +126,40 @@ describe('the next import remembers', () => {
     expect(store.reviewFile(WITH_DENTIST).unreadEvents).toEqual([]);
     expect(JSON.stringify(store.getState())).not.toContain('Dentist');
   });
+});
+
+describe('a departure from another airport than the last arrival', () => {
+  const homeward = buildEvent('LH 9103: BGO-FRA', '08:00+1', '10:00+1');
+
+  test('is asked about', () => {
+    expect(createRosterStore().reviewFile([FLIGHT, homeward]).unreadEvents).toMatchObject([
+      { title: 'OSL – BGO', failure: { code: 'sectorMissing' } },
+    ]);
+  });
+
+  test('leaves the days between them unconfirmed', () => {
+    expect(getSettings(importIntoNewStore([FLIGHT, homeward])).rosterGaps[0]).toEqual({
+      firstDate: '2027-01-12',
+      lastDate: '2027-01-13',
+    });
+  });
+
+  test('is not asked about when a stored sector links them', () => {
+    const store = importIntoNewStore([FLIGHT, buildEvent('LH 9102: OSL-BGO', '11:00', '12:00')]);
+
+    expect(store.reviewFile([FLIGHT, homeward], { time: '20:00' }).unreadEvents).toEqual([]);
+  });
+});
+
+test('the review of a year has the results that the saved roster has', () => {
+  const store = createRosterStore({ ...PILOT_SETTINGS, homeBase: 'VIE' });
+  const review = store.reviewFile(buildSampleCalendarFile(parseTime('12:00'), -365, -1));
+
+  store.dispatch(saveImport(review));
+
+  expect(review.entries.map(({ result }) => result)).toEqual(
+    selectRoster(store.getState(), '2027-01').results,
+  );
 });
 
 describe('an import confirms', () => {

@@ -1,6 +1,7 @@
 import { parseDayIndex } from '../../../domain/ftl/calendarDates.js';
 import { listCumulativeTotals } from '../../../domain/ftl/rules/cumulativeLimits.js';
 import { selectRoster } from '../../../store/ftl/rosterSelectors.js';
+import { catchFailure } from '../../domain/roster/readEvents.js';
 import { DUTY_DATE } from '../../fixtures/ftlDuties.js';
 import { buildEvent } from '../../fixtures/rosterFiles.js';
 import { createRosterStore, importIntoNewStore, PILOT_SETTINGS } from './rosterStore.js';
@@ -64,6 +65,13 @@ test('an opening balance is not added to the flights that it covers', () => {
   store.importFile(LOGBOOK, OPTIONS);
 
   expect(getTotal(store, 'flight12CalendarMonths').totalMinutes).toBe(600 + 180);
+});
+
+test.each([
+  ['PILOTLOG', 'PILOTLOG_DATE,TIME_TOTAL\n11/10/2026,90'],
+  ['AIMS', 'Date,FltTime\n11/10/26,01:30'],
+])('the date order of %s is asked, since a spreadsheet can have swapped it', (_name, text) => {
+  expect(catchFailure(() => createRosterStore().reviewFile(text)).code).toBe('dateOrderAmbiguous');
 });
 
 test('no name in a logbook is stored', () => {

@@ -114,5 +114,6 @@ export const rosterArbitrary = fc.record({
   importSettings: fc.record({
     reportLeadMinutes: fc.option(chooseInteger(0, 120)),
     codeMeanings: fc.subarray([{ code: 'FTGD', type: 'ground', hours: null }]),
+    carrierMeanings: fc.subarray([{ carrier: 'XX', isPositioning: true }]),
   }),
 });

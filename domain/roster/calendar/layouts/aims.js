@@ -52,12 +52,13 @@ export function readAimsNotes(event, context) {
 
   const basis = readTimeBasis(lines, context);
   const dateClock = createClockSequence(event, origins[0], context);
-  function readTime(time, airportCode) {
+  function readTime(time, airportCode, { isArrival } = {}) {
     const { mark, clock, dayShift } = TIME_PATTERN.exec(
       time.normalize('NFKC').toUpperCase(),
     ).groups;
     const zone = resolveZone(basis, airportCode, context);
-    return { instant: dateClock(clock, zone, Number(dayShift ?? 0)), isActual: mark === 'A' };
+    const instant = dateClock(clock, zone, { dayShift: Number(dayShift ?? 0), isArrival });
+    return { instant, isActual: mark === 'A' };
   }
 
   const items = [];
@@ -71,7 +72,8 @@ export function readAimsNotes(event, context) {
       items.at(-1).debriefAt = readTime(debriefTime, items.at(-1).sector.to).instant;
     } else if (sectorLines[index]) {
       const { offTime, onTime, ...fields } = sectorLines[index];
-      const [offBlocks, onBlocks] = [readTime(offTime, fields.from), readTime(onTime, fields.to)];
+      const offBlocks = readTime(offTime, fields.from);
+      const onBlocks = readTime(onTime, fields.to, { isArrival: true });
       const item = createSectorItem({
         ...fields,
         offBlocksAt: offBlocks.instant,

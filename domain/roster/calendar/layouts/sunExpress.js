@@ -14,7 +14,7 @@ import {
 } from './layoutParts.js';
 
 const REPORT_LINE_PATTERN = compilePattern`(${CLOCK})Z \S+ Report`;
-const SECTOR_LINE_PATTERN = compilePattern`(?<offClock>${CLOCK})Z\S*-(?<onClock>${CLOCK})Z\S* \S+ ${FROM} ?- ?${TO}(?<isPositioning> \(?DH\b\)?)?(?: ${FLIGHT})?`;
+const SECTOR_LINE_PATTERN = compilePattern`(?<offClock>${CLOCK})Z\S*-(?<onClock>${CLOCK})Z\S* \S+ \(?${FROM} ?- ?${TO}\)?(?<isPositioning> Positioning| \(?DH\b\)?)?(?: ${FLIGHT})?`;
 
 function readDuty(event, { route }, context) {
   const airportCodes = route.trim().split(' ');
@@ -35,5 +35,8 @@ function readDuty(event, { route }, context) {
 }
 
 export const SUN_EXPRESS_RULES = [
-  { title: compilePattern`✈ ?(?<route>${AIRPORT}(?: ${AIRPORT})+)$`, readEvent: readDuty },
+  {
+    title: compilePattern`✈ ?(?:\(DH\) )?(?<route>${AIRPORT}(?: ${AIRPORT})+)$`,
+    readEvent: readDuty,
+  },
 ];
