@@ -1,7 +1,9 @@
+import isEqual from 'fast-deep-equal';
 import { FailureError } from '../failure.js';
+import { DAY_MS } from '../time/units.js';
 import { getDayIndex } from './calendarDates.js';
 import { createDuty } from './dutySchema.js';
-import { compareDuties, hasDutyStart } from './dutyTimes.js';
+import { compareDuties, getDutyStartAt, hasDutyStart } from './dutyTimes.js';
 import { checkPeriod, createInitialPeriod } from './rules/checkPeriod.js';
 import { checkCumulativeLimits } from './rules/cumulativeLimits.js';
 import { splitIntoDays } from './rules/dutyDays.js';
@@ -42,17 +44,19 @@ function createContext(settings) {
 
 const EMPTY_ROSTER = { duties: [], periods: [], daysByDuty: [], ownResults: [], lateOutcomes: [] };
 
-/**
- * The work of `roster` that precedes the first changed one of `duties`. That duty can join or
- * shorten the period before it, so this period is not kept either.
- */
+// A duty can join the period before it, and shares its calendar days and logbook dates with others.
+const LOOKBACK_MS = 3 * DAY_MS;
+
+/** The work of `roster` that the first changed one of `duties` cannot affect. */
 function keepUnchangedWork(roster, duties) {
   let sameCount = 0;
   while (sameCount < duties.length && duties[sameCount] === roster.duties[sameCount]) {
     sameCount += 1;
   }
+  const changedDuties = [duties[sameCount], roster.duties[sameCount]].filter(Boolean);
+  const keptBeforeAt = Math.min(...changedDuties.map(getDutyStartAt)) - LOOKBACK_MS;
   const lastIndex = roster.periods.findLastIndex(
-    ({ lastEntry }) => lastEntry.dutyIndex < sameCount - 1,
+    ({ lastEntry, endAt }) => lastEntry.dutyIndex < sameCount && endAt < keptBeforeAt,
   );
   const keptCount = lastIndex === -1 ? 0 : roster.periods[lastIndex].lastEntry.dutyIndex + 1;
 
@@ -64,6 +68,15 @@ function keepUnchangedWork(roster, duties) {
   };
 }
 
+/** The period of `roster` that follows `periods`, if it was checked from the same inputs; or null. */
+function findUnchangedPeriod(roster, periods, { entries }) {
+  const index = periods.length;
+  const isUnchanged =
+    isEqual(roster.periods[index]?.entries, entries) &&
+    isEqual(roster.periods[index - 1], periods[index - 1]);
+  return isUnchanged ? roster.periods[index] : null;
+}
+
 /** The outcomes that `period` reports on duties of earlier periods. */
 const listLateOutcomes = ({ outcomes, firstEntry: { dutyIndex: sourceIndex } }) =>
   outcomes
@@ -72,8 +85,8 @@ const listLateOutcomes = ({ outcomes, firstEntry: { dutyIndex: sourceIndex } }) 
 
 /**
  * Checks complete `duties` in the order of compareDuties. Returns their `results`, with the
- * `periods` and the `ledger` that gave them. With the same `settings` object, the work that
- * `previousRoster` did before the first changed duty is reused.
+ * `periods` and the `ledger` that gave them. With the same `settings` object, the work of
+ * `previousRoster` that no changed duty affects is reused.
  */
 export function evaluateRoster(duties, settings, previousRoster = null) {
   const reused = previousRoster?.context.settings === settings ? previousRoster : EMPTY_ROSTER;
@@ -83,7 +96,9 @@ export function evaluateRoster(duties, settings, previousRoster = null) {
   const checkedDuties = [];
   for (const periodTimes of groupIntoPeriods(duties, ownResults.length)) {
     const previous = periods.at(-1) ?? createInitialPeriod(context);
-    const period = checkPeriod(previous, periodTimes, context);
+    const period =
+      findUnchangedPeriod(reused, periods, periodTimes) ??
+      checkPeriod(previous, periodTimes, context);
     periods.push(period);
     lateOutcomes.push(...listLateOutcomes(period));
     for (const entries of groupEntriesByDuty(period)) {

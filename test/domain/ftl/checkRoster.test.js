@@ -5,7 +5,7 @@ import { createDuty } from '../../../domain/ftl/dutySchema.js';
 import { compareDuties } from '../../../domain/ftl/dutyTimes.js';
 import { shiftDuty } from '../../../domain/ftl/reportTimes.js';
 import { HOUR_MS } from '../../../domain/time/units.js';
-import { parseInstants } from '../../fixtures/ftlDuties.js';
+import { buildDuty, parseInstants, ROSTER_SETTINGS } from '../../fixtures/ftlDuties.js';
 import rosterCases from '../../fixtures/rosterCases.json' with { type: 'json' };
 import { createNightDuty, createPeriods, parseUtc } from '../crewRest/fixtures.js';
 
@@ -40,6 +40,18 @@ test('a check that resumes from an earlier one equals a new check', () => {
       expect(resumed.results).toEqual(evaluateRoster(editedDuties, settings).results);
     }),
     { seed: 1, numRuns: 200 },
+  );
+});
+
+test('a resumed check no longer names a completed duty on an earlier one of the same day', () => {
+  const duties = ['06:00', '10:00', '16:00'].map((report) => buildDuty({ report }));
+  const completedDuty = buildDuty({ report: '16:00', sectorTimes: [['17:00', '18:00']] });
+  const roster = evaluateRoster(duties, ROSTER_SETTINGS);
+
+  const { results } = evaluateRoster(duties.with(2, completedDuty), ROSTER_SETTINGS, roster);
+
+  expect(results[0].notChecked.map(({ missing }) => missing.dutyId)).not.toContain(
+    completedDuty.id,
   );
 });
 
