@@ -3,8 +3,8 @@ import { calculateLongestDueRest } from './rules/restBetweenDuties.js';
 import { listLocalNightEnds } from './rules/restPeriods.js';
 
 /**
- * The rest due after a checked `period`, or null until its end is known. An unknown zone counts as
- * distant and a rotation of unknown length as the longest, so `earliestReportAt` is never too early.
+ * The rest due after a checked `period`, or null until its length is known. An unknown zone counts
+ * as distant and a rotation of unknown length as the longest: `earliestReportAt` is never too early.
  */
 export function calculateRestAfter({
   firstEntry,
@@ -12,9 +12,10 @@ export function calculateRestAfter({
   destination,
   rotations,
   endAt,
+  missingStart,
   missingEnd,
 }) {
-  if (missingEnd || firstEntry.type === 'reserve') return null;
+  if (missingStart || missingEnd || firstEntry.type === 'reserve') return null;
   const minimumRest = calculateLongestDueRest(dueRest);
   const localNights = rotations.ended?.maxNightCount ?? 0;
   const nightEnds = listLocalNightEnds({ startAt: endAt }, destination.timeZone);

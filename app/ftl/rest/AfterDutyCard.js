@@ -11,7 +11,7 @@ import { MinimumRestSheet } from './MinimumRestSheet.js';
 import { REST_LOCATION_OPTIONS } from './restText.js';
 
 export function AfterDutyCard({ evaluation }) {
-  const { rest, destination } = evaluation;
+  const { duty, rest, destination } = evaluation;
   const clock = createClock(
     destination.missing ? { timeZone: destination.timeZone } : destination,
     useSelector(selectIsUtcEntry) || Boolean(destination.missing),
@@ -28,7 +28,9 @@ export function AfterDutyCard({ evaluation }) {
     <RowGroup label="After this duty">
       <SheetRow
         title="Minimum rest"
-        subtitle={restText ?? 'Needs the last on-blocks'}
+        subtitle={
+          restText ?? `Needs the ${duty.reportAt === null ? 'report time' : 'last on-blocks'}`
+        }
         value={rest ? formatDuration(rest.minRestMinutes) : undefined}
         renderSheet={(onClose) => (
           <MinimumRestSheet evaluation={evaluation} clock={clock} onClose={onClose} />

@@ -32,7 +32,7 @@ export function MinimumRestSheet({ evaluation, clock, onClose }) {
       ) : (
         <Banner
           tone="neutral"
-          message="Enter the last on-blocks to see the earliest next report."
+          message="Enter the report and the last on-blocks to see the earliest next report."
         />
       )}
       <SegmentedControl

@@ -45,7 +45,7 @@ function applyRest(previous, period, { home }) {
   const { move } = track;
   return {
     ...track,
-    band,
+    band: origin.missing ? null : band,
     missing: isKnown ? null : track.missing,
     move: move && { ...move, nightCount: Math.max(move.nightCount, rest.nightCount) },
   };
@@ -97,14 +97,15 @@ function deriveState(track, localZone, reportAt) {
   );
 }
 
-function applyTravel(track, { entries, origin, destination, endAt }) {
+function applyTravel(track, { entries, origin, destination, endAt, missingStart }) {
   if (destination.missing) return { ...track, band: null, missing: destination.missing };
   const differenceMinutes = getZoneDifferenceMinutes(track.timeZone, destination.timeZone, endAt);
   const maxDifferenceMinutes = Math.max(track.maxDifferenceMinutes, differenceMinutes);
 
   if (track.leftAt === null) {
     if (!isDistantZone(track.timeZone, destination.timeZone, endAt)) return track;
-    return { ...track, maxDifferenceMinutes, leftAt: entries.find(hasSectors).startAt };
+    const leftAt = entries.find(hasSectors).startAt;
+    return { ...track, maxDifferenceMinutes, leftAt, missing: track.missing ?? missingStart };
   }
   const hasMoved = getZoneDifferenceMinutes(origin.timeZone, destination.timeZone, endAt) > 0;
   const move = hasMoved

@@ -43,6 +43,8 @@ export function classifySchedule(previous, period, { disruptiveScheduleType }) {
   const zone = period.acclimatisation.referenceTimeZone ?? period.origin.timeZone;
   const { earlyStartBeforeMinute, lateFinishFromMinute } = SCHEDULE_TYPES[disruptiveScheduleType];
   const { startAt } = firstDutyEntry;
+  const missingStart = period.missingStart ?? period.origin.missing;
+  const missing = missingEnd ?? missingStart;
   const startMinute = getZonedMinuteOfDay(startAt, zone);
   const endMinute = getZonedMinuteOfDay(endAt, zone);
   const isNightUntil = (instant) =>
@@ -62,32 +64,40 @@ export function classifySchedule(previous, period, { disruptiveScheduleType }) {
   return {
     before,
     zone,
+    sectorCount,
     isEarlyStart,
     isDisruptive: isEarlyStart || isLateFinish || isNight,
     lastNightDuty: isNight || mayBeNight ? { entry: flightEntry, sectorCount } : null,
     needsLocalNight: flightEntry ? isLateFinish || isNight : before.needsLocalNight,
-    missingLastDuty: missingEnd,
-    missingLastFlight: flightEntry ? missingEnd : before.missingLastFlight,
+    missingStart,
+    missingLastDuty: missing,
+    missingLastFlight: flightEntry ? missing : before.missingLastFlight,
   };
 }
 
 export function checkDisruptiveTransition(_previous, period) {
   const { firstDutyEntry, flightEntry, origin, rest, schedule } = period;
-  if (!flightEntry || !schedule.isEarlyStart || !origin.isHome) return null;
+  const { isEarlyStart, missingStart } = schedule;
+  if (!flightEntry || !(isEarlyStart || missingStart) || !origin.isHome) return null;
   const { needsLocalNight, missingLastFlight } = schedule.before;
   if (!needsLocalNight) {
     return reportNotChecked(firstDutyEntry, 'disruptiveTransition', missingLastFlight);
   }
+  if (missingStart) return reportNotChecked(firstDutyEntry, 'disruptiveTransition', missingStart);
   const [earliestStartAt] = listLocalNightEnds({ startAt: rest.startAt }, origin.timeZone);
   return reportFinding(firstDutyEntry, 'disruptiveTransition', { earliestStartAt });
 }
 
 export function checkConsecutiveNights(_previous, { firstDutyEntry, flightEntry, schedule }) {
   const rule = 'consecutiveNightSectors';
-  const nightDuty = firstDutyEntry && schedule.lastNightDuty;
-  if (!nightDuty) return null;
+  if (!firstDutyEntry) return null;
+  const { lastNightDuty: nightDuty, missingStart } = schedule;
   const { lastNightDuty, missingLastDuty } = schedule.before;
   const exceedsLimit = ({ sectorCount }) => sectorCount > NIGHT.maxSectorCountWhenConsecutive;
+  if (!nightDuty) {
+    const mayExceedLimit = lastNightDuty && [lastNightDuty, schedule].some(exceedsLimit);
+    return mayExceedLimit && reportNotChecked(firstDutyEntry, rule, missingStart);
+  }
   if (!lastNightDuty) {
     return exceedsLimit(nightDuty) && reportNotChecked(flightEntry, rule, missingLastDuty);
   }

@@ -77,7 +77,7 @@ function applyRecordedDuty(previous, { last, dutyMinutes, day, startAt, endAt },
       },
       recordedMinutes: last.rest ? getMinutesBetween(endAt, last.rest.earliestReportAt) : 0,
       takenMinutes: 0,
-      missingEnd: missing,
+      missingTime: missing,
     },
   };
 }

@@ -19,6 +19,7 @@ export function trackRecovery(previous, { rest, startAt, flightEntry, schedule }
       }
     : { ...previous.recovery };
   if (schedule.isDisruptive) recovery.disruptiveCount += 1;
+  recovery.missingSchedule ??= schedule.missingLastDuty;
   if (flightEntry?.duty.restReductionMinutes > 0) recovery.reducedRestCount += 1;
   return recovery;
 }
@@ -41,7 +42,8 @@ export function checkDisruptiveRecoveryRest({ recovery }, { firstEntry, rest }) 
   const requiredMinutes = RULES.afterDisruptiveDutiesMinutes;
   if (!isRecoveryRest(rest) || rest.known.minutes >= requiredMinutes) return null;
   if (rest.minutes >= requiredMinutes || recovery.disruptiveCount < RULES.disruptiveDutyCount) {
-    return reportNotChecked(firstEntry, 'disruptiveRecoveryRest', rest.missing ?? recovery.missing);
+    const missing = rest.missing ?? recovery.missing ?? recovery.missingSchedule;
+    return reportNotChecked(firstEntry, 'disruptiveRecoveryRest', missing);
   }
   return reportFinding(firstEntry, 'disruptiveRecoveryRest', {
     disruptiveCount: recovery.disruptiveCount,

@@ -70,7 +70,7 @@ export function describeDueRest(previous, period) {
       isFarFromHome ||
       input.afterInFlightRest ||
       input.afterPlannedExtension,
-    missingEnd: period.missingEnd,
+    missingTime: period.missingEnd ?? period.missingStart,
     missingZone: unknownLocation ? unknownLocation.missing : null,
   };
 }
@@ -101,14 +101,15 @@ export function checkMinimumRest(previous, period, context) {
   const { dueRest } = previous;
   const { entries, firstEntry, flightEntry, rest } = period;
   const isDue = flightEntry || entries.some(isStandby) || dueRest?.isDueBeforeAnyDuty;
-  if (!isDue || firstEntry.type === 'reserve' || rest.minutes < 0) return null;
+  const mayBeDue = isDue || dueRest?.missingZone;
+  if (!mayBeDue || firstEntry.type === 'reserve' || rest.minutes < 0) return null;
 
-  const missing = isRecoveryRest(rest.known) ? null : (rest.missing ?? dueRest?.missingEnd);
+  const missing = isRecoveryRest(rest.known) ? null : (rest.missing ?? dueRest?.missingTime);
   if (!dueRest) return reportNotChecked(firstEntry, 'minimumRest', missing);
 
   const requiredMinutes = calculateRequiredMinutes(dueRest, period, context);
   const restMinutes = Math.max(dueRest.takenMinutes, rest.minutes);
-  if (restMinutes < requiredMinutes) {
+  if (isDue && restMinutes < requiredMinutes) {
     return reportFinding(firstEntry, 'minimumRest', {
       reference: findRestReference(dueRest.input),
       requiredMinutes,

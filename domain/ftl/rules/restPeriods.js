@@ -4,6 +4,7 @@ import { getWallTime, listWallTimeInstants } from '../../time/timeZones.js';
 import { DAY_MS } from '../../time/units.js';
 import { isDistantZone } from '../acclimatisation.js';
 import { getDayIndex } from '../calendarDates.js';
+import tables from '../tables.json' with { type: 'json' };
 import { EARLIER_DUTIES } from './outcomes.js';
 
 // ORO.FTL.105(16): 8 hours, both elapsed and on the clock, within 22:00–08:00.
@@ -67,6 +68,10 @@ function followsDirectly(previous, period, { home }) {
 export function measureRest(previous, period, context) {
   const { timeZone } = previous.destination;
   const rest = measureInterval(previous.endAt, period.startAt, timeZone);
+  // In an unknown zone, any rest that is long enough may hold the nights of a recovery rest.
+  const { minMinutes, localNights } = tables.recoveryRest;
+  const missingZone = rest.minutes >= minMinutes ? previous.destination.missing : null;
+  if (missingZone) rest.nightCount = Math.max(rest.nightCount, localNights);
   const measureKnownFrom = (knownStartAt, missing) => ({
     ...rest,
     known: measureInterval(Math.min(knownStartAt, period.startAt), period.startAt, timeZone),
@@ -82,16 +87,17 @@ export function measureRest(previous, period, context) {
     ({ startAt, endAt, isOpenEnded }) =>
       startAt < period.startAt && endAt > previous.endAt && !(isOpenEnded && isDirect),
   );
-  if (gap)
-    {return measureKnownFrom(
+  if (gap) {
+    return measureKnownFrom(
       period.missingStart ? period.startAt : Math.max(gap.endAt, context.knownFromAt),
       gap.missing,
-    );}
+    );
+  }
   if (!isDirect && context.knownFromAt > previous.endAt) {
     const knownStartAt = period.missingStart ? period.startAt : context.knownFromAt;
     return measureKnownFrom(knownStartAt, EARLIER_DUTIES);
   }
-  const missingTime = period.missingStart ?? previous.missingEnd;
-  if (missingTime) return measureKnownFrom(period.startAt, missingTime);
+  const missing = period.missingStart ?? previous.missingEnd ?? missingZone;
+  if (missing) return measureKnownFrom(period.startAt, missing);
   return { ...rest, known: rest, missing: null };
 }

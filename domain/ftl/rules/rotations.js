@@ -2,6 +2,7 @@
 // with the first duty period that ends at home base.
 import { getMinutesBetween } from '../../time/intervals.js';
 import { getZoneDifferenceMinutes, getZoneShiftMinutes } from '../../time/timeZones.js';
+import { MINUTES_PER_DAY } from '../../time/units.js';
 import { calculateTimeZoneRest } from '../minimumRest.js';
 import tables from '../tables.json' with { type: 'json' };
 import { EARLIER_DUTIES, lacksDuties, reportFinding, reportNotChecked } from './outcomes.js';
@@ -18,15 +19,19 @@ export const INITIAL_ROTATIONS = {
   last: { directions: [], missing: EARLIER_DUTIES },
 };
 
+/** 1 is east and -1 is west. A shift of 12:00 is both. */
+function listDirections(shiftMinutes) {
+  if (Math.abs(shiftMinutes) === MINUTES_PER_DAY / 2) return [1, -1];
+  return Math.abs(shiftMinutes) >= DISTANT_FROM_MINUTES ? [Math.sign(shiftMinutes)] : [];
+}
+
 function addRestAway(rotation, { timeZone, missing }, { acclimatisation, endAt }, { home }) {
   const shiftMinutes = getZoneShiftMinutes(home.timeZone, timeZone, endAt);
-  const isDistant = Math.abs(shiftMinutes) >= DISTANT_FROM_MINUTES;
   return {
     ...rotation,
     missing: rotation.missing ?? missing,
-    directions: isDistant
-      ? [...new Set([...rotation.directions, Math.sign(shiftMinutes)])]
-      : rotation.directions,
+    missingZone: rotation.missingZone ?? missing,
+    directions: [...new Set([...rotation.directions, ...listDirections(shiftMinutes)])],
     maxDifferenceMinutes: Math.max(
       rotation.maxDifferenceMinutes,
       Math.abs(shiftMinutes),
@@ -46,6 +51,7 @@ function openRotation(period, context) {
     directions: [],
     maxDifferenceMinutes: 0,
     missing: origin.isHome ? period.missingStart : EARLIER_DUTIES,
+    missingZone: null,
   };
   return origin.isHome ? rotation : addRestAway(rotation, origin, period, context);
 }
@@ -97,12 +103,13 @@ export function trackRotations({ rotations }, period, context) {
     return { current: open, open, ended: null, preceding: last, last };
   }
   const isDistant = rotation.hasFlight && rotation.directions.length > 0;
+  const { directions, missing } = isDistant ? { ...rotation, missing: null } : last;
   return {
     current: rotation,
     open: null,
     ended: rotation.hasFlight ? endRotation(rotation, period) : null,
     preceding: last,
-    last: isDistant ? { directions: rotation.directions, missing: null } : last,
+    last: { directions, missing: rotation.missingZone ?? missing },
   };
 }
 
@@ -125,8 +132,11 @@ export function checkTimeZoneRest({ rotations: { ended } }, { firstEntry, origin
 }
 
 export function checkEastWestTransition(_previous, { rotations: { current, preceding } }) {
-  if (!current.hasFlight || current.directions.length === 0) return null;
-  return current.directions.some((direction) => preceding.directions.includes(-direction))
-    ? reportFinding(current.firstEntry, 'eastWestTransition')
-    : reportNotChecked(current.firstEntry, 'eastWestTransition', preceding.missing);
+  const { firstEntry, hasFlight, directions, missingZone } = current;
+  const mayBeDistant = hasFlight && (directions.length > 0 || missingZone);
+  const mayFollowDistant = preceding.directions.length > 0 || preceding.missing;
+  if (!mayBeDistant || !mayFollowDistant) return null;
+  return directions.some((direction) => preceding.directions.includes(-direction))
+    ? reportFinding(firstEntry, 'eastWestTransition')
+    : reportNotChecked(firstEntry, 'eastWestTransition', missingZone ?? preceding.missing);
 }

@@ -147,3 +147,9 @@ describe('later findings', () => {
     ).toMatchObject([{ finding: { rule: 'minimumRest' }, isCausedByDelay: true }]);
   });
 });
+
+test('gives no earliest next report while the report time is missing', () => {
+  const duty = buildDuty({ report: null, sectorTimes: [['08:00', '20:00']] });
+
+  expect(evaluateInRoster([duty]).rest).toBeNull();
+});

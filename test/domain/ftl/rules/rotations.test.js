@@ -63,3 +63,9 @@ test('the east-west transition is not checked until 3 nights at home base are kn
 
   expect(findMissingCode('eastWestTransition', [WEST_ROTATION[0]], settings)).toBe('earlierDuties');
 });
+
+test('a rest 12:00 from home base is opposite to a westward rotation', () => {
+  const duties = [...WEST_ROTATION, buildFlight(4, 'LHR NAN', '10:00', '22:00')];
+
+  expect(listViolations(duties)[2]).toEqual(['eastWestTransition']);
+});
