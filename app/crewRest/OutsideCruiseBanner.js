@@ -11,8 +11,8 @@ import { moveRestPlan } from '../../store/crewRest/crewRestThunks.js';
 function describeCruise(plan) {
   const cruise = plan.sector && hasSectorTimes(plan.sector) && getCruiseBounds(plan);
   return cruise && cruise.startAt < cruise.endAt
-    ? `the cruise, ${formatTimeRange(cruise)} UTC,`
-    : 'the cruise';
+    ? `, assumed to be ${formatTimeRange(cruise)} UTC until you type other times`
+    : '';
 }
 
 /** For a `plan` that isPlanOutsideCruise. It offers to move the plan, and then `action`. */
@@ -27,7 +27,7 @@ export function OutsideCruiseBanner({ plan, action }) {
   return (
     <Banner
       title="The rest plan no longer fits the flight"
-      message={`Only rest within ${describeCruise(plan)} counts. Periods and alarms have not moved.`}
+      message={`Rest counts only in the cruise${describeCruise(plan)}. Periods and alarms have not moved.`}
       actions={[moveAction, action].filter(Boolean)}
     />
   );

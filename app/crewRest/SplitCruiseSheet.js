@@ -17,7 +17,8 @@ import { splitCruise } from '../../domain/crewRest/splitCruise.js';
 import { resolveTimeRange } from '../../domain/crewRest/timeRange.js';
 import { assignCrewRest } from '../../domain/ftl/editSectors.js';
 import { listOperatedSectors } from '../../domain/ftl/sectors.js';
-import { formatUtcTime } from '../../domain/time/formatTime.js';
+import { formatDuration, formatUtcTime } from '../../domain/time/formatTime.js';
+import { getMinutesBetween } from '../../domain/time/intervals.js';
 import {
   selectLastCrew,
   selectLastCrewId,
@@ -47,6 +48,16 @@ const listSectorOptions = (duty) =>
       sector.offBlocksAt && `Off-blocks ${formatUtcTime(sector.offBlocksAt)}`,
     ]),
   }));
+
+/** The distance of each end of `range` from its block time. */
+function describeMargins({ startAt, endAt }, sector) {
+  const describeMargin = (fromAt, toAt, text) =>
+    fromAt && toAt > fromAt && `${formatDuration(getMinutesBetween(fromAt, toAt))} ${text}`;
+  return {
+    startAt: describeMargin(sector?.offBlocksAt, startAt, 'after off-blocks'),
+    endAt: describeMargin(endAt, sector?.onBlocksAt, 'before on-blocks'),
+  };
+}
 
 /** An imported duty names no crew, so its first split starts from the last one. */
 function suggestDutyChanges({ duty, periods }, lastCrew) {
@@ -122,7 +133,12 @@ export function SplitCruiseSheet({ plan: savedPlan, onClose }) {
       onClose={onClose}
       footer={footer}
     >
-      <TimeRangeEntry range={range} digits={digits} onChangeDigits={handleChangeDigits} />
+      <TimeRangeEntry
+        range={range}
+        digits={digits}
+        notes={describeMargins(range, sector)}
+        onChangeDigits={handleChangeDigits}
+      />
       <SheetRows>
         <SheetRow
           title="Pattern"

@@ -3,7 +3,7 @@ import { ClockTimeEntry } from '../../components/ClockTimeEntry.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { formatClockDigits, parseClockDigits } from '../../domain/time/clockTime.js';
 import { formatClockTime } from '../../domain/time/formatTime.js';
-import { formatDay } from '../ftl/dutyText.js';
+import { formatDay, joinTexts } from '../ftl/dutyText.js';
 
 export const EMPTY_RANGE_DIGITS = { startAt: null, endAt: null };
 
@@ -14,8 +14,11 @@ const formatTime = (instant) =>
 const isTimeComplete = (digits) =>
   parseClockDigits(digits) !== null && parseClockDigits(`${digits}0`) === null && digits.length > 2;
 
-/** One keypad for a start and an end in UTC. `range` is from resolveTimeRange for `digits`. */
-export function TimeRangeEntry({ range, digits, onChangeDigits }) {
+/**
+ * One keypad for a start and an end in UTC. `range` is from resolveTimeRange for `digits`, and
+ * `notes` can hold a text for each of the two.
+ */
+export function TimeRangeEntry({ range, digits, notes = {}, onChangeDigits }) {
   const [field, setField] = useState('startAt');
   // The first key after selecting a field replaces its time.
   const [isTyping, setIsTyping] = useState(false);
@@ -47,7 +50,7 @@ export function TimeRangeEntry({ range, digits, onChangeDigits }) {
         digits={isTyping ? digits[field] : null}
         onChangeDigits={handleChangeDigits}
         currentText={formatTime(shownAt)}
-        hint={shownAt === null ? 'UTC' : `${formatDay(shownAt)}, UTC`}
+        hint={shownAt === null ? 'UTC' : joinTexts([`${formatDay(shownAt)}, UTC`, notes[field]])}
       />
     </>
   );

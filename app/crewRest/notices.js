@@ -1,4 +1,5 @@
 import { NUDGE_TITLE } from '../../domain/crewRest/restNotifications.js';
+import { formatTimeRange } from '../../domain/crewRest/rotations.js';
 import { formatUtcTime } from '../../domain/time/formatTime.js';
 
 export const CREW_REST_NOTICES = {
@@ -12,6 +13,7 @@ export const CREW_REST_NOTICES = {
     message: `No time is left to divide before ${formatUtcTime(endAt)}`,
   }),
   restRedivided: ({ endAt }) => ({ message: `Rest redivided up to ${formatUtcTime(endAt)}` }),
+  restPlanned: (range) => ({ message: `Rest planned, ${formatTimeRange(range)} UTC` }),
   restReplanned: () => ({ message: 'Cruise split again' }),
   restMoved: () => ({ message: 'Rest and alarms moved' }),
   restCleared: () => ({ message: 'Crew rest cleared' }),

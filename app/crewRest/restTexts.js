@@ -29,8 +29,8 @@ const FAILURE_TEXTS = {
   overlap: () => 'Overlaps another rest: does not count',
   outsideCruise: ({ countedMinutes }) =>
     countedMinutes > 0
-      ? `Only ${formatDuration(countedMinutes)} is in the cruise`
-      : 'Outside the cruise: does not count',
+      ? `Only ${formatDuration(countedMinutes)} is in the assumed cruise`
+      : 'Outside the assumed cruise: does not count',
   tooShort: ({ minMinutes }) => `Below the ${formatDuration(minMinutes)} minimum`,
 };
 

@@ -1,16 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
 import { TapGuardView } from '../../components/TapGuard.js';
 import { SPACING } from '../../constants/layout.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useIsPortraitTablet } from '../../hooks/useIsTablet.js';
 
 /**
  * The results span a portrait tablet, and stand beside the other cards on a landscape one. Both
  * orientations have the same tree, so turning the tablet keeps an open sheet.
  */
 export function DutyLayout({ results, inputs, totals }) {
-  const { width, height } = useWindowDimensions();
-  const isPortraitTablet = useIsTablet() && width < height;
+  const isPortraitTablet = useIsPortraitTablet();
   const columnStyle = [styles.column, isPortraitTablet && styles.half];
 
   const details = (

@@ -1,5 +1,7 @@
+import { TONES } from '../../constants/colors.js';
 import { addDays, LAST_DATE } from '../../domain/ftl/calendarDates.js';
 import { listRouteCodes } from '../../domain/ftl/editSectors.js';
+import tables from '../../domain/ftl/tables.json' with { type: 'json' };
 import { formatCount } from '../../domain/text/formatNumber.js';
 import { formatDate, formatDayAndMonth, formatWeekday } from '../../domain/time/formatTime.js';
 import { formatZoneCity } from '../../domain/time/timeZones.js';
@@ -26,6 +28,16 @@ export const DUTY_TYPE_LABELS = {
 };
 
 export const STATUS_TONES = { green: 'success', amber: 'caution', red: 'warning' };
+
+/**
+ * The tone and icon for a result of checkRoster. A tick needs the duty's own limit and rest checked;
+ * the cumulative limits show their state on their bars.
+ */
+export function getStatusPillProps({ status, notChecked }) {
+  const tone = STATUS_TONES[status];
+  const isChecked = notChecked.every(({ rule }) => rule in tables.cumulativeLimits.limitMinutes);
+  return { tone, icon: status === 'green' && !isChecked ? 'help-circle' : TONES[tone].icon };
+}
 
 /** "Tue 12 Jan" in UTC, or for a wall time. */
 export const formatDay = (instant) => `${formatWeekday(instant)} ${formatDayAndMonth(instant)}`;

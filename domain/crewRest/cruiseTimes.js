@@ -70,7 +70,7 @@ export function widenCruise({ sector, cruiseMargins = null }, { startAt, endAt }
   };
 }
 
-function suggestCruise({ duty, sector }, crewId) {
+export function suggestCruise({ duty, sector }, crewId) {
   // Controlled rest is short, so two pilots type their times.
   if (crewId === 'twoPilots' || !sector || getBlockMinutes(sector) === 0) return null;
   const bounds = getCruiseBounds({ duty, sector });

@@ -77,6 +77,13 @@ export const saveSplit =
     dispatch(changeRestPlan(changes, notice, duty));
   };
 
+/** Replaces `duty` with `plannedDuty`, a result of planSuggestedRest. */
+export const saveSuggestedRest = (duty, plannedDuty) =>
+  applyRestAction(dutiesChanged({ saved: [plannedDuty] }), dutiesChanged({ saved: [duty] }), {
+    code: 'restPlanned',
+    ...getRestWindow(plannedDuty.restPlan.periods),
+  });
+
 /** Moves the plan without a duty into the shown duty, if it belongs there. */
 export const assignPlanToDuty = () => (dispatch, getState) => {
   const duty = selectDuty(getState());

@@ -105,23 +105,27 @@ export function ZoneRow({ title, timeZone, onChange }) {
   );
 }
 
-/** The zone of an airport. The user's choice applies to every duty. */
-export function AirportZoneRow({ airportCode }) {
+/** Sets the zone of an airport for every duty. */
+export function AirportZoneSheet({ airportCode, onClose }) {
   const dispatch = useDispatch();
-  const timeZone = findAirportZone(airportCode, useSelector(selectAirportTimeZones));
-  const title = `Time zone of ${airportCode}`;
-  const chooseZone = (location) =>
-    dispatch(airportTimeZoneChosen({ airportCode, timeZone: location.timeZone }));
+  return (
+    <LocationSheet
+      title={`Time zone of ${airportCode}`}
+      onSelect={({ timeZone }) => dispatch(airportTimeZoneChosen({ airportCode, timeZone }))}
+      onClose={onClose}
+    />
+  );
+}
 
+export function AirportZoneRow({ airportCode }) {
+  const timeZone = findAirportZone(airportCode, useSelector(selectAirportTimeZones));
   return (
     <SheetRow
       title={airportCode}
       subtitle={findAirport(airportCode)?.name ?? 'Not in the airport list'}
       value={timeZone ? formatLocation({ timeZone }) : 'Choose its zone'}
       valueColor={timeZone ? 'primary' : 'caution'}
-      renderSheet={(onClose) => (
-        <LocationSheet title={title} onSelect={chooseZone} onClose={onClose} />
-      )}
+      renderSheet={(onClose) => <AirportZoneSheet airportCode={airportCode} onClose={onClose} />}
     />
   );
 }

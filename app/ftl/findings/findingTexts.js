@@ -147,3 +147,7 @@ export const RULE_TEXTS = {
       'A recovery rest or another duty separates two night duties; home standby and reserve do not. A duty without its last on-blocks is taken to run to its limit.',
   },
 };
+
+/** "acclimatisation, rest, totals" */
+export const formatTopics = (notChecked) =>
+  [...new Set(notChecked.map(({ rule }) => RULE_TEXTS[rule].topic ?? 'rest'))].join(', ');

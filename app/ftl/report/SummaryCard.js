@@ -6,6 +6,7 @@ import { Touchable } from '../../../components/Touchable.js';
 import { ROW_MIN_HEIGHT, SPACING } from '../../../constants/layout.js';
 import { getActualReportAt } from '../../../domain/ftl/delayedReporting.js';
 import { getZonedDate } from '../../../domain/time/timeZones.js';
+import { formatFacility } from '../../crewRest/restTexts.js';
 import {
   DUTY_TYPE_LABELS,
   formatAcclimatisation,
@@ -27,6 +28,7 @@ export function SummaryCard({ evaluation, onPress }) {
       : `${dayText} ${formatTime(duty.reportAt)}`,
     duty.delay && `Delayed to ${formatClock(getActualReportAt(duty))}`,
     isFlight ? formatCrew(duty) : DUTY_TYPE_LABELS[duty.type],
+    isFlight && formatFacility(duty),
     isFlight && formatAcclimatisation(acclimatisation),
     (duty.standby ?? input?.standby) && 'After standby',
     duty.restReductionMinutes > 0 && 'After reduced rest',

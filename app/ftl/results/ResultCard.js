@@ -5,11 +5,10 @@ import { Divider } from '../../../components/Divider.js';
 import { Icon } from '../../../components/Icon.js';
 import { StatusPill } from '../../../components/StatusPill.js';
 import { Touchable } from '../../../components/Touchable.js';
-import { TONES } from '../../../constants/colors.js';
 import { SPACING } from '../../../constants/layout.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { useSheet } from '../../../hooks/useSheet.js';
-import { STATUS_TONES } from '../dutyText.js';
+import { getStatusPillProps } from '../dutyText.js';
 import { NotCheckedRow } from '../findings/NotCheckedRow.js';
 import { useDutyClocks } from '../useDutyClocks.js';
 import { CalculationSheet } from './CalculationSheet.js';
@@ -17,6 +16,7 @@ import { LimitOptions } from './LimitOptions.js';
 import { MarginScale } from './MarginScale.js';
 import { ResultTime } from './ResultTime.js';
 import { TimeLeft } from './TimeLeft.js';
+import { UnplannedRestBanner } from './UnplannedRestBanner.js';
 
 function MarginPill({ evaluation, onEnterTimes }) {
   const { marginMinutes, marginStatus } = evaluation.fdp;
@@ -31,8 +31,7 @@ function MarginPill({ evaluation, onEnterTimes }) {
   const label = `${formatDuration(Math.abs(marginMinutes))} ${marginMinutes < 0 ? 'over the limit' : 'margin'}`;
   // A margin must not look safe while another limit is exceeded.
   if (marginStatus !== evaluation.status) return <StatusPill label={label} />;
-  const tone = STATUS_TONES[marginStatus];
-  return <StatusPill tone={tone} icon={TONES[tone].icon} label={label} />;
+  return <StatusPill {...getStatusPillProps(evaluation)} label={label} />;
 }
 
 export function ResultCard({ evaluation, onEnterTimes }) {
@@ -65,6 +64,7 @@ export function ResultCard({ evaluation, onEnterTimes }) {
           <TimeLeft evaluation={evaluation} />
         </View>
         <MarginScale status={status} marginMinutes={fdp.marginMinutes} />
+        <UnplannedRestBanner evaluation={evaluation} />
       </View>
       <Divider />
       <LimitOptions evaluation={evaluation} />

@@ -1,20 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
+import { LargeFigure } from '../../../components/LargeFigure.js';
 import { SPACING } from '../../../constants/layout.js';
+import { useIsPortraitTablet } from '../../../hooks/useIsTablet.js';
 
 /** The large time of a result card, with its day, its zone and the time in the other zone. */
 export function ResultTime({ instant, clock, isWarning }) {
+  const variant = useIsPortraitTablet() ? 'body' : 'caption';
   return (
     <View style={styles.row}>
-      <AppText variant="result" color={isWarning ? 'warning' : 'text'}>
-        {clock.formatClock(instant)}
-      </AppText>
+      <LargeFigure color={isWarning ? 'warning' : 'text'}>{clock.formatClock(instant)}</LargeFigure>
       <View>
         <AppText
-          variant="caption"
+          variant={variant}
           color="textSecondary"
         >{`${clock.formatWeekday(instant)}, ${clock.label}`}</AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant={variant} color="textSecondary">
           {clock.formatOtherZoneTime(instant)}
         </AppText>
       </View>

@@ -1,25 +1,24 @@
 import { StatusPill } from '../../../components/StatusPill.js';
-import { TONES } from '../../../constants/colors.js';
 import { getDayIndex, parseDayIndex } from '../../../domain/ftl/calendarDates.js';
 import { isDutyEndKnown } from '../../../domain/ftl/dutyTimes.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { getZonedDate } from '../../../domain/time/timeZones.js';
-import { formatDutyName, formatRoute, joinTexts, STATUS_TONES } from '../dutyText.js';
+import { formatDutyName, formatRoute, getStatusPillProps, joinTexts } from '../dutyText.js';
 import { RULE_TEXTS } from '../findings/findingTexts.js';
 import { DayBar } from './DayBar.js';
 import { RosterRow } from './RosterRow.js';
 
 /** The first finding of a result of checkRoster, otherwise the margin of a flight duty. */
-export function DutyPill({ result: { duty, findings, marginMinutes, status } }) {
+function DutyPill({ result }) {
+  const { duty, findings, marginMinutes, status } = result;
   const [finding] = findings;
   if (status === null) {
     return duty.type === 'flight' && <StatusPill icon="help-circle" label="Not checked" />;
   }
-  const tone = STATUS_TONES[status];
   const label = finding
     ? RULE_TEXTS[finding.rule].getLabel(finding)
     : formatDuration(marginMinutes);
-  return <StatusPill tone={tone} icon={TONES[tone].icon} label={label} />;
+  return <StatusPill {...getStatusPillProps(result)} label={label} />;
 }
 
 /**

@@ -33,15 +33,22 @@ function LatestOffBlocks({ fdp, remainingMs, clock, isCurrent }) {
   );
 }
 
-/** `remainingMs` is from listRemainingDurationsMs, or null. The current sector has `buttons`. */
-export function SectorRow({ evaluation, index, remainingMs, buttons, onEditTime, onOpenMenu }) {
+/** `remainingMs` is from listRemainingDurationsMs, or null. The current sector shows any `buttons`. */
+export function SectorRow({
+  evaluation,
+  index,
+  remainingMs,
+  isCurrent,
+  buttons,
+  onEditTime,
+  onOpenMenu,
+}) {
   const { duty, startAt, fdp } = evaluation;
   const { colors } = useTheme();
   const { report, getSectorClock } = useDutyClocks(evaluation);
   const sector = duty.sectors[index];
   const { from, to, offBlocksAt, onBlocksAt } = sector;
   const [offBlocksIndex, onBlocksIndex] = [getOffBlocksIndex(index), getOnBlocksIndex(index)];
-  const isCurrent = buttons.length > 0;
   const delayMinutes = getDelayMinutes(sector);
 
   function formatBlockTime(instant, timeIndex) {
@@ -122,7 +129,7 @@ export function SectorRow({ evaluation, index, remainingMs, buttons, onEditTime,
           onPress={onOpenMenu}
         />
       </View>
-      {isCurrent && <ButtonRow buttons={buttons} style={styles.buttons} />}
+      {isCurrent && buttons && <ButtonRow buttons={buttons} style={styles.buttons} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/ListRow.js';
 import { RowGroup } from '../../../components/RowGroup.js';
 import { Screen } from '../../../components/Screen.js';
 import { TwoColumnBody } from '../../../components/ScreenBody.js';
+import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import {
   addDays,
   addMonths,
@@ -14,6 +15,7 @@ import {
 import { listCumulativeTotals } from '../../../domain/ftl/rules/cumulativeLimits.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { formatZoneCity } from '../../../domain/time/timeZones.js';
+import { useIsTablet } from '../../../hooks/useIsTablet.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
 import { selectHomeBase, selectRoster } from '../../../store/ftl/rosterSelectors.js';
@@ -26,6 +28,7 @@ import { OpeningBalanceSheet } from './OpeningBalanceSheet.js';
 import { TotalBars } from './TotalBars.js';
 
 const BALANCE_MONTH_COUNT = 12;
+const TABLET_TOTALS_SCALE = 1.4;
 
 /** The periods of the last 12 months that are over: this month ends with yesterday. */
 function listBalancePeriods(today) {
@@ -41,6 +44,7 @@ export function DutyTotalsScreen() {
   const homeBase = useSelector(selectHomeBase);
   const today = useToday(homeBase.timeZone);
   const { ledger } = useSelector((state) => selectRoster(state, getMonthOfDate(today)));
+  const isTablet = useIsTablet();
   const balanceSheet = useSheet();
   // Days are usually added in sequence, so a new one starts from the last one saved.
   const [lastSavedDate, setLastSavedDate] = useState(null);
@@ -69,9 +73,14 @@ export function DutyTotalsScreen() {
 
   const totals = (
     <>
-      <Card isPadded={false}>
-        <TotalBars totals={listCumulativeTotals(ledger, parseDayIndex(today))} />
-      </Card>
+      <TextScaleContext value={isTablet ? TABLET_TOTALS_SCALE : 1}>
+        <Card isPadded={false}>
+          <TotalBars
+            totals={listCumulativeTotals(ledger, parseDayIndex(today))}
+            columnCount={isTablet ? 3 : 2}
+          />
+        </Card>
+      </TextScaleContext>
       <RowGroup>
         <KnownFromRow />
         <SheetRow
@@ -89,15 +98,23 @@ export function DutyTotalsScreen() {
     </>
   );
 
+  const rows = periods.map(renderPeriod);
+  const firstColumnLength = isTablet ? BALANCE_MONTH_COUNT / 2 : BALANCE_MONTH_COUNT;
+
   return (
     <Screen
       title="Totals"
       subtitle={`Today, in calendar days on ${formatZoneCity(homeBase.timeZone)} time`}
     >
       <TwoColumnBody
-        primary={totals}
+        header={totals}
+        primary={
+          <RowGroup label="Opening balances · flight time">
+            {rows.slice(0, firstColumnLength)}
+          </RowGroup>
+        }
         secondary={
-          <RowGroup label="Opening balances · flight time">{periods.map(renderPeriod)}</RowGroup>
+          isTablet && <RowGroup label="Earlier months">{rows.slice(firstColumnLength)}</RowGroup>
         }
       />
       {balanceSheet.isOpen && (

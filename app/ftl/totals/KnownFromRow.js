@@ -7,28 +7,31 @@ import { DateSheet } from '../entry/DateSheet.js';
 import { SheetRow } from '../entry/SheetRow.js';
 import { useToday } from '../useToday.js';
 
-/** The date since which the roster omits no duty. Only then does a day without one count as rest. */
-export function KnownFromRow() {
+/** Sets the date since which the roster omits no duty. Only then does a free day count as rest. */
+export function KnownFromSheet({ onClose }) {
   const dispatch = useDispatch();
-  const { knownFromDate, rosterGaps } = useSelector(selectDutySettings);
+  const { knownFromDate } = useSelector(selectDutySettings);
   const today = useToday(useSelector(selectHomeBase).timeZone);
 
+  return (
+    <DateSheet
+      title="Roster complete since"
+      message="From this date on, every duty is in your roster and the other days count as rest. Start on a day at home base. The longest check needs 28 days."
+      date={knownFromDate ?? today}
+      onSelect={(date) => dispatch(dutySettingsChanged({ knownFromDate: date, rosterGaps: [] }))}
+      onClose={onClose}
+    />
+  );
+}
+
+export function KnownFromRow() {
+  const { knownFromDate, rosterGaps } = useSelector(selectDutySettings);
   return (
     <SheetRow
       title="Roster complete since"
       subtitle={rosterGaps.length > 0 && `Except ${rosterGaps.map(formatDatePeriod).join(', ')}`}
       value={knownFromDate ? formatDate(Date.parse(knownFromDate)) : 'Select'}
-      renderSheet={(onClose) => (
-        <DateSheet
-          title="Roster complete since"
-          message="From this date on, every duty is in your roster and the other days count as rest. Start on a day at home base."
-          date={knownFromDate ?? today}
-          onSelect={(date) =>
-            dispatch(dutySettingsChanged({ knownFromDate: date, rosterGaps: [] }))
-          }
-          onClose={onClose}
-        />
-      )}
+      renderSheet={(onClose) => <KnownFromSheet onClose={onClose} />}
     />
   );
 }

@@ -10,7 +10,7 @@ import { getZonedDate } from '../../../domain/time/timeZones.js';
 import { useIsTablet } from '../../../hooks/useIsTablet.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { CREW_TYPE_OPTIONS, formatLocation, formatMonth, joinTexts } from '../../ftl/dutyText.js';
-import { formatTopics } from '../../ftl/findings/NotCheckedRow.js';
+import { formatTopics } from '../../ftl/findings/findingTexts.js';
 import { HourScale } from '../../ftl/roster/RosterRow.js';
 import { AnswerRows } from './AnswerRows.js';
 import { EntryRow } from './EntryRow.js';

@@ -152,11 +152,17 @@ export const longHaul = createScenario(
     dayTotals: [buildDayTotal(-4, { flightMinutes: 310 })],
   }),
   '12:00-4',
-  async ({ capture, pressTexts }) => {
+  async ({ page, capture, pressTexts }) => {
     await pressTexts('Roster');
     await capture('roster-long-haul');
     await pressTexts('SIN FRA');
     await capture('duty-report-missing');
+    await pressTexts('Enter report time');
+    await pressKeys(page, '2220');
+    await pressTexts('Done');
+    await capture('duty-pilot-count');
+    await pressTexts('3 pilots');
+    await capture('duty-rest-planned');
   },
 );
 

@@ -49,7 +49,7 @@ describe('after an off-blocks 50 minutes into the first period', () => {
   test('the period says how much of it counts', async () => {
     await pressButton('Crew rest');
 
-    expect(screen.getByText('Only 0:55 is in the cruise')).toBeOnTheScreen();
+    expect(screen.getByText('Only 0:55 is in the assumed cruise')).toBeOnTheScreen();
   });
 
   test('one tap moves the rest and its alarm by the delay', async () => {

@@ -50,7 +50,7 @@ describe('a crew and a facility that are chosen for the split', () => {
   test('are those of the next duty', async () => {
     await tapInOrder(['Back', 'New duty', 'Tomorrow', ...'2200', 'Done']);
 
-    expect(screen.getByText(/With class 1 rest for every pilot/)).toBeOnTheScreen();
+    expect(screen.getByText(/With class 1 rest/)).toBeOnTheScreen();
   });
 });
 

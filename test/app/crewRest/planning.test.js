@@ -118,7 +118,7 @@ test('refuses an edit that leaves another pilot no rest', async () => {
 test.each([
   ['Below the 2:00 minimum', { periods: createPeriods({ captain: { endAt: parseUtc('07:29') } }) }],
   [
-    'Only 3:00 is in the cruise',
+    'Only 3:00 is in the assumed cruise',
     { periods: createPeriods({ captain: { endAt: parseUtc('09:30') } }) },
   ],
   [

@@ -71,14 +71,36 @@ test('a call-out after the end of standby can be joined with it from the finding
   expectText('Max FDP 11:00');
 });
 
-test('cabin crew extend their limit by planning cabin rest from the result', async () => {
-  await openDutyTab(
-    buildDuty({ crewType: 'CC', augmentation: '3FC', sectorTimes: [['09:00', '20:00']] }),
-  );
+describe('a long flight', () => {
+  const buildLongFlight = (fields) => buildDuty({ sectorTimes: [['09:00', '22:00']], ...fields });
 
-  await tapInOrder(['Plan cabin rest', 'Plan crew rest', 'Split the cruise', 'Back']);
+  test.each([
+    [{ augmentation: '3FC' }, ['Plan rest'], 'Max FDP 15:00'],
+    [{ augmentation: 'none' }, ['4 pilots'], 'Max FDP 16:00'],
+    [{ crewType: 'CC' }, ['3 pilots', 'Plan rest', 'Split the cruise'], 'Max FDP 15:00'],
+  ])('of %j has the augmented limit after the taps %j', async (fields, names, expectedText) => {
+    await openDutyTab(buildLongFlight(fields));
 
-  expectText('Max FDP 15:00');
+    await tapInOrder(names);
+
+    expectText(expectedText);
+  });
+
+  test('returns to the limit for two pilots with Undo', async () => {
+    await openDutyTab(buildLongFlight());
+
+    await tapInOrder(['3 pilots', 'Undo']);
+
+    expectText('Max FDP 13:00');
+  });
+});
+
+test('"Plan rest" asks for the cruise while the sectors have no times', async () => {
+  await openDutyTab(buildDuty({ augmentation: '3FC' }));
+
+  await pressText('Plan rest');
+
+  expectText('Cruise time for rest');
 });
 
 test('a received duty needs a new check of a changed report time', async () => {

@@ -51,7 +51,7 @@ test('a past duty opens from the earlier days', async () => {
 test('free days count as rest once the user confirms that the roster is complete', async () => {
   await openRoster([buildDayDuty(0), buildDayDuty(3)]);
 
-  await tapInOrder([/^Not checked/, 'Roster complete since', 'Fri 1 Jan 2027', 'Close']);
+  await tapInOrder([/^Not checked/, 'All are entered', 'Fri 1 Jan 2027', 'Close']);
 
   expectText('Recovery rest 62:00');
 });

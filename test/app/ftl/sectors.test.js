@@ -42,6 +42,12 @@ test('"On-blocks now" follows "Off-blocks now" and moves the next sector', async
   expectText('15:05 – 20:20');
 });
 
+test('a running duty says when its latest off-blocks has passed unrecorded', async () => {
+  await openDutyAt('10:01');
+
+  expectText('Latest off-blocks was 10:00 LHR');
+});
+
 test('a later sector is delayed from its menu', async () => {
   await openDutyAt('08:30');
 
@@ -141,6 +147,7 @@ describe('the sector menu', () => {
 });
 
 test('a typed delay survives turning the tablet', async () => {
+  jest.setSystemTime(parseTime('08:30'));
   await renderAppWithoutData({ state: buildDutyState(DUTY), isTablet: true });
   await tapInOrder([/^FTL,/, 'Delay', ...'55']);
 
