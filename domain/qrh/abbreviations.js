@@ -6,6 +6,7 @@ const LONG_FORMS = {
   alt: ['altitude'],
   altn: ['alternate'],
   ap: ['autopilot'],
+  apch: ['approach'],
   appr: ['approach'],
   athr: ['autothrust', 'autothrottle'],
   avncs: ['avionics'],
@@ -28,6 +29,7 @@ const LONG_FORMS = {
   eng: ['engine', 'engines'],
   evac: ['evacuation'],
   extn: ['extension'],
+  fail: ['failure'],
   fctl: ['flight control', 'flight controls'],
   flt: ['flight'],
   fwd: ['forward'],
@@ -50,6 +52,7 @@ const LONG_FORMS = {
   oxy: ['oxygen'],
   pax: ['passenger', 'passengers'],
   pr: ['pressure'],
+  press: ['pressure'],
   pwr: ['power'],
   qty: ['quantity'],
   ra: ['radio altimeter'],
@@ -81,6 +84,26 @@ const LONG_FORMS = {
   xwind: ['crosswind'],
 };
 
+// Other names that pilots use for a word or phrase of a heading.
+const SYNONYMS = {
+  'all engines': ['dual', 'double', 'both'],
+  'cabin altitude': ['decompression', 'depressurisation', 'depressurization', 'pressure'],
+  ditching: ['water landing'],
+  'emergency descent': ['decompression', 'depressurisation', 'depressurization'],
+  'engine failure': ['flameout', 'out'],
+  'engine inoperative': ['failure', 'flameout', 'out', 'shutdown', 'single'],
+  'engines failure': ['flameout', 'out'],
+  evacuation: ['evacuate'],
+  fault: ['failure'],
+  'go around': ['balked landing', 'missed approach'],
+  goaround: ['balked landing', 'missed approach'],
+  'gravity extension': ['manual', 'alternate'],
+  inspection: ['walkaround'],
+  'pressure low': ['failure', 'loss'],
+  relight: ['restart'],
+  restart: ['relight'],
+};
+
 const equivalentsByForm = new Map();
 for (const [abbreviation, longForms] of Object.entries(LONG_FORMS)) {
   for (const longForm of longForms) {
@@ -95,10 +118,12 @@ export function listEquivalents(form) {
 }
 
 const PHRASES = [...equivalentsByForm.keys()].filter((form) => form.includes(' '));
+const SYNONYM_KEYS = Object.keys(SYNONYMS);
 
-/** Returns the equivalents of each of the normalised `words`, and of the phrases that they form. */
+/** Returns the equivalents and synonyms of the normalised `words`, and of the phrases that they form. */
 export function expandWords(words) {
   const text = words.join(' ');
   const phrases = PHRASES.filter((phrase) => text.includes(phrase));
-  return [...words, ...phrases].flatMap(listEquivalents);
+  const synonyms = SYNONYM_KEYS.filter((key) => text.includes(key)).flatMap((key) => SYNONYMS[key]);
+  return [...words, ...phrases].flatMap(listEquivalents).concat(synonyms);
 }

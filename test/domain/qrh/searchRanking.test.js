@@ -20,6 +20,8 @@ const DOCUMENTS = [
   ['Limitations', 'Speed and wind limits', 'Gusts count.'],
   ['Systems', 'GEAR GRAVITY EXTENSION', 'Pull the handle.'],
   ['Systems', 'LOW GENERATOR OUTPUT', 'Shed load.'],
+  ['Systems', 'ONE ENGINE INOPERATIVE', 'Trim the rudder.'],
+  ['Systems', 'CABIN ALTITUDE HIGH', 'Use the masks.'],
   ['Systems', 'HYD LO PR', 'Switch the pump off.'],
 ];
 
@@ -50,6 +52,14 @@ test.each([
   ['hydraulic low pressure', 'HYD LO PR'],
   ['wet runway', 'Landing distance'],
 ])('reads the abbreviations for %j', (query, expectedTitle) => {
+  expect(listTitles(query)).toEqual([expectedTitle]);
+});
+
+test.each([
+  ['engine failure', 'ONE ENGINE INOPERATIVE'],
+  ['eng out', 'ONE ENGINE INOPERATIVE'],
+  ['decompression', 'CABIN ALTITUDE HIGH'],
+])('finds a procedure by its other name %j', (query, expectedTitle) => {
   expect(listTitles(query)).toEqual([expectedTitle]);
 });
 
