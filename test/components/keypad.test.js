@@ -110,6 +110,7 @@ describe('a CG', () => {
   });
 
   test.each([
+    ['no pause', () => {}],
     ['a pause', () => advanceTime(PAUSE_MS)],
     ['a check', () => pressText('Pitch trim')],
     ['another tab', () => openTab('EMR').then(() => openTab('CKL'))],

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { SPACING } from '../../../constants/layout.js';
 import { TextScaleContext } from '../../../context/TextScaleContext.js';
+import { applyCgKey } from '../../../domain/checklist/cgEntry.js';
 import { useCatalog } from '../../../hooks/useHandbook.js';
 import { selectTrimTable } from '../../../store/checklist/checklistSelectors.js';
-import { enterCg } from '../../../store/checklist/checklistThunks.js';
 import { selectSelectedAircraft } from '../../../store/packages/packagesSlice.js';
 import { Banner } from '../../Banner.js';
 import { Keypad } from '../../Keypad.js';
@@ -13,16 +13,8 @@ import { CgCrossCheck } from './CgCrossCheck.js';
 import { TrimResult } from './TrimResult.js';
 import { useCgEntry } from './useCgEntry.js';
 
-const CG_DIGIT_COUNT = 4;
-
 function CgEditor({ document, trimTable }) {
-  const dispatch = useDispatch();
-  const { entry, isUnfinished, onKeyPress } = useCgEntry(document, trimTable);
-
-  function handleChange({ text }) {
-    onKeyPress();
-    dispatch(enterCg(text));
-  }
+  const { entry, isUnfinished, changeEntry } = useCgEntry(document, trimTable);
 
   return (
     <TextScaleContext value={1}>
@@ -32,12 +24,7 @@ function CgEditor({ document, trimTable }) {
           <CgCrossCheck />
         </View>
         <View style={styles.column}>
-          <Keypad
-            entry={entry}
-            onChange={handleChange}
-            maxDigitCount={CG_DIGIT_COUNT}
-            extraKey="decimal"
-          />
+          <Keypad entry={entry} onChange={changeEntry} applyKey={applyCgKey} extraKey="decimal" />
         </View>
       </View>
     </TextScaleContext>
