@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../constants/colors.js';
 import { SPACING, TAP_GUARD_DURATION_MS, TOUCH_TARGET_SIZE } from '../constants/layout.js';
 import { useTheme } from '../context/ThemeProvider.js';
 import { useIsRecent } from '../hooks/useIsRecent.js';
+import { useIsLandscapePhone } from '../hooks/useIsTablet.js';
 import { useRestartTapGuard } from '../hooks/useTapGuard.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -22,6 +24,9 @@ export function StatusStrip({
   const { colors } = useTheme();
   const { color, surface } = TONES[tone];
   const restartTapGuard = useRestartTapGuard();
+  const [width, setWidth] = useState(0);
+  // Two bars share a row where three rows of them would leave room for one step.
+  const flexBasis = useIsLandscapePhone() ? '40%' : '100%';
 
   // The action usually removes the strip, which uncovers the end of the screen.
   function handlePress() {
@@ -32,7 +37,12 @@ export function StatusStrip({
   return (
     <Touchable
       onPress={handlePress}
-      style={[styles.strip, { backgroundColor: colors[surface], borderColor: colors.border }]}
+      tapGuardKey={width}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={[
+        styles.strip,
+        { flexBasis, backgroundColor: colors[surface], borderColor: colors.border },
+      ]}
     >
       <Icon name={icon} color={color} />
       <AppText
@@ -58,6 +68,7 @@ export function RemovedStripShield() {
 
 const styles = StyleSheet.create({
   strip: {
+    flexGrow: 1,
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

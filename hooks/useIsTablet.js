@@ -10,3 +10,8 @@ export function useIsPortraitTablet() {
   const { width, height } = useWindowDimensions();
   return useIsTablet() && height > width;
 }
+
+export function useIsLandscapePhone() {
+  const { width, height } = useWindowDimensions();
+  return !useIsTablet() && width > height;
+}

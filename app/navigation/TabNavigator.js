@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TapGuardView } from '../../components/TapGuard.js';
 import { useTabs } from '../../hooks/useTabs.js';
@@ -14,10 +15,10 @@ function TabStack({ route }) {
   return <ScreenStack homeScreen={getTabScreen(route.name)} homeParams={{ tabId: route.name }} />;
 }
 
-function renderTabBar({ state, navigation }) {
+function renderTabBar({ state, navigation, insets }) {
   return (
     <>
-      <TapGuardView>
+      <TapGuardView style={[styles.strips, { marginLeft: insets.left, marginRight: insets.right }]}>
         <StatusStrips activeTabId={state.routes[state.index].name} />
       </TapGuardView>
       <TabBar state={state} navigation={navigation} />
@@ -42,3 +43,7 @@ export function TabNavigator() {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  strips: { flexDirection: 'row', flexWrap: 'wrap' },
+});

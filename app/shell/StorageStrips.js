@@ -20,10 +20,18 @@ export const FEATURE_LABELS = {
   versions: 'version records',
 };
 
+// A longer list would take the space of the procedure above the bar.
+const MAX_LISTED_FEATURE_COUNT = 3;
+
+const formatFeatures = (features) =>
+  features.length > MAX_LISTED_FEATURE_COUNT
+    ? 'alarms and every tab'
+    : features.map((name) => FEATURE_LABELS[name]).join(', ');
+
 export function StorageStrips() {
   const dispatch = useDispatch();
   const saveFailure = useSelector(selectSaveFailure);
-  const damagedLabels = useSelector(selectDamagedFeatures).map((name) => FEATURE_LABELS[name]);
+  const damagedFeatures = useSelector(selectDamagedFeatures);
   const remedy =
     saveFailure?.code === 'storageFailed'
       ? 'Free some storage and keep the app open.'
@@ -31,10 +39,10 @@ export function StorageStrips() {
 
   return (
     <>
-      {damagedLabels.length > 0 && (
+      {damagedFeatures.length > 0 && (
         <StatusStrip
           tone="caution"
-          message={`Some saved data could not be read. Review your ${damagedLabels.join(', ')}.`}
+          message={`Some saved data could not be read. Review your ${formatFeatures(damagedFeatures)}.`}
           actionLabel="OK"
           onPress={() => dispatch(damageAcknowledged())}
         />

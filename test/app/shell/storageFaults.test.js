@@ -69,7 +69,9 @@ async function renderAppWithEditedDocument(documentId, editDocument) {
   const services = createFakeServices();
   await seedHandbook(services);
   const { files } = services.fileStorage;
-  const [path, json] = [...files].find(([, text]) => text.startsWith?.(`{"id":"${documentId}"`));
+  const [path, json] = [...files].find(
+    ([filePath, text]) => filePath.includes('/documents/') && JSON.parse(text).id === documentId,
+  );
   files.set(path, JSON.stringify(editDocument(JSON.parse(json))));
   return renderApp({ services });
 }
