@@ -7,7 +7,7 @@ import { Touchable } from './Touchable.js';
 const INSET = 3;
 
 /** `options` is `[{ value, label }]`. `label` is the accessibility label of the group. */
-export function SegmentedControl({ label, options, value, onChange }) {
+export function SegmentedControl({ label, options, value, hasTapGuard, onChange }) {
   const { colors } = useTheme();
   // Segments are equal while their labels fit, and wrap when the text is enlarged.
   const widthStyle = { minWidth: `${Math.floor(99 / options.length)}%` };
@@ -25,6 +25,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             key={option.label}
             role="radio"
             aria-checked={isSelected}
+            hasTapGuard={hasTapGuard}
             onPress={() => onChange(option.value)}
             style={[styles.touchTarget, widthStyle]}
           >

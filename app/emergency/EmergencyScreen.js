@@ -8,6 +8,7 @@ import { HandbookScreen } from '../../components/HandbookScreen.js';
 import { SidebarLayout } from '../../components/Sidebar.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 import { useRecordView } from '../../hooks/useRecordView.js';
+import { selectStartedIds } from '../../store/checklist/checklistSelectors.js';
 import {
   selectHandbookKey,
   useGetEmergencyIndexQuery,
@@ -31,7 +32,7 @@ function getDefaultSelection(summaries = []) {
   return emergencyType ? { emergencyType } : { documentId: id };
 }
 
-function EmergencyProcedures() {
+function EmergencyProcedures({ isFromTabPress }) {
   const { width, height } = useWindowDimensions();
   // Above the procedure, the selector would leave a phone in landscape only two steps.
   const hasSidebar = useIsTablet() || width > height;
@@ -46,6 +47,9 @@ function EmergencyProcedures() {
     ({ id, emergencyType }) =>
       id === selection.documentId || emergencyType === selection.emergencyType,
   );
+  const isStarted = useSelector((state) => selectStartedIds(state).includes(openSummary?.id));
+  // EVAC also shows at launch, and must not then read to the other pilot as a call to evacuate.
+  const isChosen = isFromTabPress || chosenSelection !== null || isStarted;
   useEvacuationShortcut(openSummary);
   useRecordView(selection.documentId);
 
@@ -61,6 +65,8 @@ function EmergencyProcedures() {
       isSidebar={hasSidebar}
       summaries={summaries}
       selection={selection}
+      // The second tap of a double tap on the tab cannot land here.
+      hasTapGuard={!isFromTabPress}
       onSelect={setSelection}
     />
   );
@@ -68,7 +74,7 @@ function EmergencyProcedures() {
     <SidebarLayout sidebar={hasSidebar && selector}>
       {!hasSidebar && selector}
       {openSummary ? (
-        <SingleDocument summary={openSummary} />
+        <SingleDocument summary={openSummary} isAnnounced={isChosen} />
       ) : (
         <NoDocumentsView title={MISSING_PROCEDURE_TITLES[selection.emergencyType]} />
       )}
@@ -77,10 +83,10 @@ function EmergencyProcedures() {
   );
 }
 
-export function EmergencyScreen() {
+export function EmergencyScreen({ route }) {
   return (
     <HandbookScreen title="Emergency" status={<ProcedureSyncStatus tabId="EMR" />}>
-      <EmergencyProcedures />
+      <EmergencyProcedures isFromTabPress={Boolean(route.params.isFromTabPress)} />
     </HandbookScreen>
   );
 }

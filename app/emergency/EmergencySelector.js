@@ -21,12 +21,13 @@ function breakTitle(title) {
   return `${title.slice(0, breakIndex)}\n${title.slice(breakIndex + 1)}`;
 }
 
-function ProcedureButton({ title, isSelected, onPress }) {
+function ProcedureButton({ title, isSelected, hasTapGuard, onPress }) {
   const { colors } = useTheme();
   const backgroundColor = isSelected ? colors.primary : colors.surfaceRaised;
   return (
     <Touchable
       aria-selected={isSelected}
+      hasTapGuard={hasTapGuard}
       onPress={onPress}
       style={[styles.button, { backgroundColor }]}
     >
@@ -43,7 +44,7 @@ function ProcedureButton({ title, isSelected, onPress }) {
 }
 
 /** The toggle and the other EMR documents. `selection` is `{ emergencyType }` or `{ documentId }`. */
-export function EmergencySelector({ summaries, selection, isSidebar, onSelect }) {
+export function EmergencySelector({ summaries, selection, isSidebar, hasTapGuard, onSelect }) {
   const otherSummaries = summaries.filter((summary) => !summary.emergencyType);
   const hasOtherDocuments = otherSummaries.length > 0;
   const DocumentButton = isSidebar ? SidebarRow : ProcedureButton;
@@ -53,6 +54,7 @@ export function EmergencySelector({ summaries, selection, isSidebar, onSelect })
       label="Emergency procedure"
       options={TOGGLE_OPTIONS}
       value={selection.emergencyType}
+      hasTapGuard={hasTapGuard}
       onChange={(emergencyType) => onSelect({ emergencyType })}
     />
   );
@@ -62,6 +64,7 @@ export function EmergencySelector({ summaries, selection, isSidebar, onSelect })
       title={title}
       leading={<SeverityIcon severity={severity} />}
       isSelected={id === selection.documentId}
+      hasTapGuard={hasTapGuard}
       onPress={() => onSelect({ documentId: id })}
     />
   ));

@@ -18,7 +18,7 @@ export function useEvacuationShortcut(openSummary) {
         selectStartedIds(store.getState()).includes(openSummary.id);
       // A return from another tab then keeps the scroll position.
       if (isEvacuationInProgress && !tabNavigation.isFocused()) return;
-      navigation.reset({ routes: [{ name: 'Home' }] });
+      navigation.reset({ routes: [{ name: 'Home', params: { isFromTabPress: true } }] });
     });
   }, [navigation, openSummary, store]);
 }

@@ -51,6 +51,7 @@ function useListRows(documents, expandedIds, collapsedSectionKeys) {
  * The document renderer: one card per document, virtualised by block.
  *
  * - Cards collapse when `onToggleDocument` is given, and omit their title without `hasTitles`.
+ * - With `isAnnounced`, the procedure being read counts as open, also for the paired device.
  * - Each new `scrollRequest`, `{ documentId }`, scrolls to that card.
  * - The list opens at `initialItemId`. With `followsChecklist` it opens at the checklist in
  *   progress, and keeps that in view.
@@ -59,6 +60,7 @@ export function DocumentList({
   documents,
   expandedIds,
   hasTitles = true,
+  isAnnounced = true,
   followsChecklist = false,
   footer,
   onToggleDocument,
@@ -72,7 +74,7 @@ export function DocumentList({
   const [collapsedSectionKeys, toggleSection] = useToggleList();
   const rows = useListRows(documents, expandedIds, collapsedSectionKeys);
   const scroll = useDocumentScroll(rows, scrollRequest);
-  useOpenProcedure(scroll.openDocument);
+  useOpenProcedure(isAnnounced ? scroll.openDocument : null);
 
   const matchRowIndex = useMatchRowIndex(rows);
   const [initialPosition] = useState(() =>
@@ -86,9 +88,9 @@ export function DocumentList({
     onToggleDocument(documentId);
   }
 
-  const renderItem = ({ item: row, index }) => (
+  const renderItem = ({ item: row }) => (
     <View onStartShouldSetResponderCapture={() => scroll.recordTouch(row.document.id)}>
-      <TapGuard changeKey={index}>
+      <TapGuard changeKey={scroll.moveCounts[row.key]}>
         <DocumentRow
           row={row}
           hasTitle={hasTitles}

@@ -5,7 +5,7 @@ import { DocumentList } from './DocumentList.js';
 import { QueryFallback } from './QueryFallback.js';
 
 /** Loads and shows the document of a catalog `summary`, always expanded. */
-export function SingleDocument({ summary, hasTitle, initialItemId }) {
+export function SingleDocument({ summary, hasTitle, isAnnounced, initialItemId }) {
   const query = useDocument(summary.fileName);
   const document = query.currentData;
   const listProps = useMemo(
@@ -17,7 +17,12 @@ export function SingleDocument({ summary, hasTitle, initialItemId }) {
   // The key makes each document start at its first step.
   return (
     <ErrorBoundary key={document.id}>
-      <DocumentList hasTitles={hasTitle} initialItemId={initialItemId} {...listProps} />
+      <DocumentList
+        hasTitles={hasTitle}
+        isAnnounced={isAnnounced}
+        initialItemId={initialItemId}
+        {...listProps}
+      />
     </ErrorBoundary>
   );
 }

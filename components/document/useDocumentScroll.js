@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { findHeaderIndex } from '../../domain/documentLayout/buildListRows.js';
+import { findHeaderIndex, listMovedKeys } from '../../domain/documentLayout/buildListRows.js';
 
 // A card that opens below this fraction of the viewport is scrolled to the top.
 const MAX_OPENED_HEADER_FRACTION = 0.4;
@@ -11,6 +11,7 @@ function measureViewport(list, rows) {
   const offset = list.getAbsoluteLastScrollOffset();
   return {
     rows,
+    offset,
     startIndex,
     visibleRows: rows.slice(startIndex, endIndex + 1),
     height: list.getWindowSize().height,
@@ -21,8 +22,8 @@ function measureViewport(list, rows) {
 
 /**
  * Controls the scroll position of a FlashList of `rows`. `pinnedDocument` is the open card whose
- * header has scrolled away, and `openDocument` the one being read. `jumpKey` changes whenever rows
- * have moved by themselves.
+ * header has scrolled away, and `openDocument` the one being read. `jumpKey` changes when all rows
+ * have moved by themselves, and `moveCounts[row.key]` when that row has.
  */
 export function useDocumentScroll(rows, scrollRequest) {
   const listRef = useRef(null);
@@ -32,6 +33,7 @@ export function useDocumentScroll(rows, scrollRequest) {
   const [pinnedDocument, setPinnedDocument] = useState(null);
   const [openDocument, setOpenDocument] = useState(null);
   const [jumpCount, setJumpCount] = useState(0);
+  const [moveCounts, setMoveCounts] = useState({});
   const [correction, setCorrection] = useState(null);
 
   function updateViewport() {
@@ -55,25 +57,42 @@ export function useDocumentScroll(rows, scrollRequest) {
     listRef.current.scrollToIndex({ index, animated: false }).then(updateViewport);
   }
 
+  const recordJump = () => setJumpCount((count) => count + 1);
+
+  function recordMoves(previousRows, fixedRow) {
+    const movedKeys = listMovedKeys(previousRows, rows, fixedRow.key);
+    const newCounts = movedKeys.map((key) => [key, (moveCounts[key] ?? 0) + 1]);
+    setMoveCounts({ ...moveCounts, ...Object.fromEntries(newCounts) });
+  }
+
   function jumpToRow(index) {
-    setJumpCount((count) => count + 1);
+    recordJump();
     scrollToIndex(index);
   }
 
   // FlashList holds only the top row still, so a card that opens below it would move the next ones.
   function holdAnchor({ rows: previousRows, startIndex, anchor, height, contentHeight }) {
     const topRow = previousRows[startIndex];
-    if (!topRow || !anchor) return;
+    if (!topRow) return;
     const topIndex = rows.findIndex(({ key }) => key === topRow.key);
-    const anchorIndex = findHeaderIndex(rows, anchor.documentId);
-    const previousDistance = findHeaderIndex(previousRows, anchor.documentId) - startIndex;
+    const anchorIndex = findHeaderIndex(rows, anchor?.documentId);
+    const previousDistance = findHeaderIndex(previousRows, anchor?.documentId) - startIndex;
 
-    if (previousDistance <= 0) {
+    if (previousDistance > 0 && (topIndex === -1 || anchorIndex - topIndex !== previousDistance)) {
+      const offset = listRef.current.getLayout(anchorIndex).y - anchor.y;
+      setCorrection({
+        offset: Math.max(0, offset),
+        paddingBottom: Math.max(0, height - contentHeight),
+      });
+      if (offset < 0) recordJump();
+      else recordMoves(previousRows, rows[anchorIndex]);
+    } else if (topIndex !== -1) {
+      recordMoves(previousRows, topRow);
+    } else if (anchor) {
       // The card being read has collapsed, which would leave the offset in an unrelated one.
-      if (topIndex === -1) jumpToRow(anchorIndex);
-    } else if (topIndex === -1 || anchorIndex - topIndex !== previousDistance) {
-      const offset = Math.max(0, listRef.current.getLayout(anchorIndex).y - anchor.y);
-      setCorrection({ offset, paddingBottom: Math.max(0, height - contentHeight) });
+      jumpToRow(anchorIndex);
+    } else {
+      recordJump();
     }
   }
 
@@ -81,9 +100,10 @@ export function useDocumentScroll(rows, scrollRequest) {
     const previousViewport = viewportRef.current;
     updateViewport();
     if (!previousViewport || previousViewport.rows === rows) return;
-    if (rows.length < previousViewport.rows.length) setJumpCount((count) => count + 1);
 
-    const { getRowY, height } = viewportRef.current;
+    const { getRowY, height, contentHeight } = viewportRef.current;
+    // A list that has become too short for its offset scrolls back.
+    if (previousViewport.offset > Math.max(0, contentHeight - height)) recordJump();
     const openedIndex = findHeaderIndex(rows, openingIdRef.current);
     openingIdRef.current = null;
     if (
@@ -113,6 +133,7 @@ export function useDocumentScroll(rows, scrollRequest) {
     pinnedDocument,
     openDocument,
     jumpKey: useMemo(() => [jumpCount, scrollRequest], [jumpCount, scrollRequest]),
+    moveCounts,
     paddingBottom: correction?.paddingBottom ?? 0,
     listProps: { ref: listRef, onScroll: updateViewport, onCommitLayoutEffect: handleLayout },
     jumpToRow,

@@ -52,3 +52,12 @@ export function findLeadInIndex(rows, position) {
     ? firstIndex
     : itemIndex - LEAD_IN_ROW_COUNT;
 }
+
+/** Lists the keys of the rows that have moved relative to the row `fixedKey`, which is in both lists. */
+export function listMovedKeys(previousRows, rows, fixedKey) {
+  const previousIndices = new Map(previousRows.map(({ key }, index) => [key, index]));
+  const shift = rows.findIndex(({ key }) => key === fixedKey) - previousIndices.get(fixedKey);
+  return rows
+    .filter(({ key }, index) => previousIndices.get(key) !== index - shift)
+    .map(({ key }) => key);
+}

@@ -162,6 +162,29 @@ describe('a quick tap is accepted by', () => {
     expect(getItem('Start', firstOfficer)).toBeChecked();
   });
 
+  test('an item above the checklist that the paired device collapses', async () => {
+    const { captain, firstOfficer } = await openPairedChecklists();
+    await pressText('Taxi', captain);
+    await firstOfficer.findByText('Taxi item');
+    await advanceTime(SYNC_DELAY_MS);
+    await pressText('Taxi', captain);
+    await waitForElementToBeRemoved(() => firstOfficer.getByText('Taxi item'));
+
+    await tapQuickly(getItem('Start', firstOfficer));
+
+    expect(getItem('Start', firstOfficer)).toBeChecked();
+  });
+
+  test('EMER LANDING after the EMR tab', async () => {
+    await renderAppWithHandbook();
+    await openTab('SET');
+    await openTab('EMR');
+
+    await tapQuickly(screen.getByText('EMER LANDING'));
+
+    expect(screen.getByRole('radio', { name: 'EMER LANDING' })).toBeChecked();
+  });
+
   test('the next key after one that changed the height of the sheet', async () => {
     await openQnhSheet();
     await pressKeys('9');

@@ -86,6 +86,14 @@ test('an engine fire leads to deferred items on both devices, across a restart a
   }
 });
 
+test('the EVAC of a restarted device is not shown to the other pilot', async () => {
+  await captain.reload();
+  await getRole(captain, 'button', 'Sync status: Synced').waitFor();
+  await firstOfficer.waitForTimeout(SETTLE_DELAY_MS);
+
+  expect(await getText(firstOfficer, /has EMERGENCY EVACUATION open/).count()).toBe(0);
+});
+
 test('a device that only follows keeps the active checklist in view', async () => {
   await pressButton(captain, /^Approach/);
   await checkItems(captain, 'Arrival briefing');
