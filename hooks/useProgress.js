@@ -5,5 +5,5 @@ import { selectProgress } from '../store/checklist/progressSelectors.js';
 export const useProgress = (document) =>
   useSelector((state) => {
     const { skippedItemIds, statusByItemId, ...totals } = selectProgress(state, document);
-    return { ...totals, skippedCount: skippedItemIds.size };
+    return totals;
   }, shallowEqual);

@@ -95,6 +95,12 @@ async function listScheduled() {
   return [...entriesById.values()];
 }
 
+// Android 13 and later report "denied" before the first prompt.
+async function getPermission() {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+}
+
 async function requestPermission() {
   await createAlertChannel();
   const { status } = await Notifications.requestPermissionsAsync({
@@ -130,7 +136,7 @@ export function createLocalNotifications() {
     cancel: cancelNotifications,
     listScheduled,
     requestPermission,
-    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    getPermission,
     getCapabilities,
   };
 }

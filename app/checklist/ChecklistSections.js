@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { ProgressStatus } from '../../components/document/checklist/ProgressStatus.js';
 import { DocumentList } from '../../components/document/DocumentList.js';
@@ -20,7 +20,7 @@ function SectionList({ sections }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const isTablet = useIsTablet();
-  const expandedIds = useSelector((state) => selectExpandedIds(state, sections));
+  const expandedIds = useSelector((state) => selectExpandedIds(state, sections), shallowEqual);
   const [scrollRequest, setScrollRequest] = useState(null);
 
   function openSection(section) {

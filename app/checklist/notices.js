@@ -9,7 +9,12 @@ export const CHECKLIST_NOTICES = {
   deferredItemsRemoved: ({ conditionText }) => ({ message: `Does not apply: ${conditionText}` }),
   stepTimerStopped: () => ({ message: 'Timer stopped' }),
   checksReset: (work) => ({ message: `Cleared ${formatCrewWork(work)}` }),
-  checksResetByPeer: ({ peerName, ...work }) => ({
-    message: `A reset on ${peerName} cleared ${formatCrewWork(work)}`,
+  checksResetByPeer: ({ peerName, title, ...work }) => ({
+    tone: title && 'caution',
+    message: `A reset on ${peerName} cleared ${title ?? formatCrewWork(work)}`,
+  }),
+  answerChangedByPeer: ({ peerName, title }) => ({
+    tone: 'caution',
+    message: `${peerName} changed a Yes to No in ${title}`,
   }),
 };

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../constants/layout.js';
-import { formatUtcDateTime } from '../../domain/time/formatTime.js';
 import { useProgress } from '../../hooks/useProgress.js';
 import { selectStartedIds } from '../../store/checklist/checklistSelectors.js';
 import { Button } from '../Button.js';
+import { ProgressEndMarker } from './checklist/ProgressEndMarker.js';
 import { ResetButton } from './checklist/ResetButton.js';
-import { EndMarker } from './EndMarker.js';
 
 export function ProcedureFooter({ document }) {
   const navigation = useNavigation();
@@ -17,11 +16,7 @@ export function ProcedureFooter({ document }) {
 
   return (
     <>
-      {completedAt ? (
-        <EndMarker label={`Complete ${formatUtcDateTime(completedAt)}`} color="success" />
-      ) : (
-        <EndMarker label="End of procedure" />
-      )}
+      <ProgressEndMarker document={document} label="End of procedure" />
       {isStarted && (
         <View style={styles.buttons}>
           <Button

@@ -1,7 +1,8 @@
 import { formatUtcTime } from '../../domain/time/formatTime.js';
 
 /** "Started 10:42 UTC · 5 done", for the progress of a started procedure. */
-export const formatProcedureProgress = ({ startedAt, completedAt, doneCount }) =>
-  completedAt
-    ? `Complete ${formatUtcTime(completedAt)}`
-    : `Started ${formatUtcTime(startedAt)} · ${doneCount} done`;
+export function formatProcedureProgress({ startedAt, completedAt, doneCount, skippedCount }) {
+  if (completedAt) return `Complete ${formatUtcTime(completedAt)}`;
+  const countText = skippedCount > 0 ? `${skippedCount} skipped` : `${doneCount} done`;
+  return `Started ${formatUtcTime(startedAt)} · ${countText}`;
+}

@@ -1,8 +1,12 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { countCrewWork, listClearedEntries } from '../../domain/checklist/checklistEntries.js';
+import { countCrewWork } from '../../domain/checklist/checklistEntries.js';
 import { formatUtcDateTime } from '../../domain/time/formatTime.js';
-import { selectChecklistEntries } from '../../store/checklist/checklistSelectors.js';
-import { acceptResets, declineResets } from '../../store/checklist/resetThunks.js';
+import { selectResetTitle } from '../../store/checklist/checklistSelectors.js';
+import {
+  acceptResets,
+  declineResets,
+  selectEntriesToClear,
+} from '../../store/checklist/resetThunks.js';
 import { selectPeerName } from '../../store/pairing/pairingSlice.js';
 import { selectHeldEntries, selectIsPeerReviewing } from '../../store/sync/syncSlice.js';
 import { Banner } from '../Banner.js';
@@ -10,13 +14,15 @@ import { formatCrewWork } from './syncTexts.js';
 
 function ResetQuestion({ resets, peerName, style }) {
   const dispatch = useDispatch();
-  const clearedEntries = listClearedEntries(useSelector(selectChecklistEntries), resets);
-  const workText = formatCrewWork(countCrewWork(clearedEntries));
+  const workText = useSelector((state) =>
+    formatCrewWork(countCrewWork(selectEntriesToClear(state, resets))),
+  );
+  const title = useSelector((state) => selectResetTitle(state, resets)) ?? 'its checklists';
 
   return (
     <Banner
       title={`Clear ${workText}?`}
-      message={`${peerName} reset without a link on ${formatUtcDateTime(resets.at(-1).enteredAt)}.`}
+      message={`${peerName} reset ${title} without a link on ${formatUtcDateTime(resets.at(-1).enteredAt)}.`}
       actions={[
         { label: 'Keep mine', onPress: () => dispatch(declineResets(resets)) },
         { label: 'Reset here too', onPress: () => dispatch(acceptResets(resets)) },

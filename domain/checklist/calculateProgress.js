@@ -1,11 +1,20 @@
 import { isTrimCheckCurrent } from './calculateTrim.js';
-import { getConditionStatus, isChecklist, listItems, listItemStates } from './documentItems.js';
+import {
+  DONE_VALUES,
+  getConditionStatus,
+  hasUnreadableBlock,
+  isChecklist,
+  listItems,
+  listItemStates,
+} from './documentItems.js';
 
-const DONE_STATUSES = ['checked', 'yes', 'no'];
 const NO_TRIM = { cgStatus: 'noTable', cgEntries: [] };
 
-const isDone = ({ status }) => DONE_STATUSES.includes(status);
+const isDone = ({ status }) => DONE_VALUES.includes(status);
 const isOpen = ({ status }) => status === 'open';
+
+const listInstants = (states, answers) =>
+  states.flatMap(({ block }) => answers[block.itemId]?.enteredAt ?? []);
 
 const usesTrimCalculator = (block, answers) =>
   block.type === 'trimCalculator' ||
@@ -23,6 +32,32 @@ function omitOutdatedChecks(document, answers, cgEntries) {
 }
 
 /**
+ * Returns the `nextState` and the `skippedStates` among `states`. An item that was deferred after
+ * the items below it were done has not been skipped, and comes next.
+ */
+function findPosition(states, answers) {
+  const firstRemainingIndex = states.findLastIndex(isDone) + 1;
+  const remainingStates = states.slice(firstRemainingIndex);
+  const passedStates = states
+    .slice(0, firstRemainingIndex)
+    .filter((state) => isOpen(state) && !state.isUndecided);
+  const isSkipped = (state) =>
+    !state.deferredAt ||
+    listInstants(states.slice(states.indexOf(state)), answers).some(
+      (doneAt) => doneAt > state.deferredAt,
+    );
+  const markedState = remainingStates.find(
+    ({ block }) => answers[block.itemId]?.value === 'marked',
+  );
+  const addedState = passedStates.find((state) => !isSkipped(state));
+
+  return {
+    nextState: markedState ?? addedState ?? remainingStates[0] ?? passedStates[0],
+    skippedStates: passedStates.filter(isSkipped),
+  };
+}
+
+/**
  * Derives the progress of a checklist or a procedure. `deferredGroups` precede a checklist's own
  * items, and are null while they are unknown. `cgStatus` is a result of getCgStatus.
  */
@@ -31,43 +66,44 @@ export function calculateProgress(document, allAnswers, deferredGroups = [], tri
   const answers = usesCg ? omitOutdatedChecks(document, allAnswers, trim.cgEntries) : allAnswers;
   const cgProblem = usesCg && trim.cgStatus !== 'valid' ? trim.cgStatus : null;
 
-  const deferredStates = listItemStates(deferredGroups ?? [], answers);
+  const groups = deferredGroups ?? [];
+  const deferredStates = groups.flatMap(({ blocks, deferredAt }) =>
+    listItemStates(blocks, answers).map((state) => ({ ...state, deferredAt })),
+  );
   const states = [...deferredStates, ...listItemStates(document.blocks, answers)];
   // A condition that was answered in its procedure is no step of this checklist.
   const ownStates = states.filter((state) => !state.block.isContext || isOpen(state));
   const requiredStates = ownStates.filter((state) => isDone(state) || isOpen(state));
   const doneCount = requiredStates.filter(isDone).length;
-  const firstRemainingIndex = requiredStates.findLastIndex(isDone) + 1;
-  const remainingStates = requiredStates.slice(firstRemainingIndex);
-  const skippedStates = requiredStates
-    .slice(0, firstRemainingIndex)
-    .filter((state) => isOpen(state) && !state.isUndecided);
-  const markedState = remainingStates.find(
-    ({ block }) => answers[block.itemId]?.value === 'marked',
-  );
-  const nextState = markedState ?? remainingStates[0] ?? skippedStates[0];
+  const { nextState, skippedStates } = findPosition(requiredStates, answers);
 
-  const listInstants = (someStates) =>
-    someStates.flatMap(({ block }) => answers[block.itemId]?.enteredAt ?? []);
-  const isStarted = listInstants(ownStates).length > 0;
-  const lastDoneAt = Math.max(0, ...listInstants(requiredStates));
+  const answerInstants = listInstants(ownStates, answers);
+  const startedAt = answerInstants.length > 0 ? Math.min(...answerInstants) : null;
+  const lastDoneAt = Math.max(0, ...listInstants(requiredStates, answers));
+  const lastDeferredAt = Math.max(0, ...groups.map(({ deferredAt }) => deferredAt));
+  const isUnreadable = hasUnreadableBlock([...groups, ...document.blocks]);
   const isComplete =
     doneCount > 0 &&
     !nextState &&
-    Boolean(deferredGroups?.every(({ isUnreadable }) => !isUnreadable)) &&
+    deferredGroups !== null &&
+    !isUnreadable &&
     // Without a CG on this device, the checks rest on the other pilot's.
     (!cgProblem || cgProblem === 'missing');
 
   return {
     doneCount,
     requiredCount: requiredStates.length,
+    skippedCount: skippedStates.length,
     deferredCount: deferredStates.filter((state) => isOpen(state) && !state.isUndecided).length,
-    startedAt: isStarted ? Math.min(...listInstants(ownStates)) : null,
+    startedAt,
     lastDoneAt,
     completedAt: isComplete ? lastDoneAt : null,
+    // When items were last deferred to a checklist that had been started, or else 0.
+    reopenedAt: startedAt && lastDeferredAt > startedAt ? lastDeferredAt : 0,
+    isUnreadable,
     cgProblem,
     // A procedure that is only being read has no next item.
-    nextItemId: (isStarted || isChecklist(document)) && nextState ? nextState.block.itemId : null,
+    nextItemId: (startedAt || isChecklist(document)) && nextState ? nextState.block.itemId : null,
     skippedItemIds: new Set(skippedStates.map(({ block }) => block.itemId)),
     statusByItemId: new Map(states.map(({ block, status }) => [block.itemId, status])),
   };

@@ -46,6 +46,17 @@ export function listClearedEntries(entries, incomingEntries) {
   );
 }
 
+/**
+ * Lists the answers of `deviceId` that are newer than `resets` but within their scope. They were
+ * given before `resets` arrived, so they continue what those clear.
+ */
+export function listAnswersAfterResets(entries, resets, deviceId) {
+  const latestResets = resets.map((reset) => ({ ...reset, updatedAt: Infinity }));
+  return listClearedEntries(mergeChecklistEntries(entries, resets), latestResets).filter(
+    (entry) => isAnswer(entry) && entry.updatedBy === deviceId,
+  );
+}
+
 /** Whether `entry` is a reset that would remove work done on another device than its own. */
 export const clearsOtherPilotsWork = (entries, entry) =>
   isReset(entry) &&

@@ -20,6 +20,16 @@ function extractBlocks(blocks, answers, isMatch) {
   });
 }
 
+/** The first answer of a procedure defers `extractedBlocks`, and a later Yes can add to them. */
+function getDeferredAt(allBlocks, extractedBlocks, answers) {
+  const listInstants = (items) => items.flatMap(({ itemId }) => answers[itemId]?.enteredAt ?? []);
+  const [startedAt = 0] = listInstants(listItems(allBlocks)).sort(
+    (first, second) => first - second,
+  );
+  const conditions = listItems(extractedBlocks).filter(({ isContext }) => isContext);
+  return Math.max(startedAt, ...listInstants(conditions));
+}
+
 /**
  * Returns one "deferredGroup" block for each of the started `procedures` that defers something to
  * the checklist `checklistId`. An unreadable procedure could do so to any checklist.
@@ -29,7 +39,8 @@ export function listDeferredGroups(checklistId, procedures, answers, summaries) 
   return procedures.flatMap(({ id, title, isUnreadable, blocks: allBlocks }) => {
     const blocks = isUnreadable ? allBlocks : extractBlocks(allBlocks, answers, isMatch);
     if (blocks.length === 0) return [];
-    return { type: 'deferredGroup', procedureId: id, title, isUnreadable, blocks };
+    const deferredAt = getDeferredAt(allBlocks, blocks, answers);
+    return { type: 'deferredGroup', procedureId: id, title, deferredAt, blocks };
   });
 }
 

@@ -1,22 +1,51 @@
 // An item is an action or a condition. `answers` maps item ids to `{ value, enteredAt }`.
 import { flattenBlocks } from '../qrh/documentContent.js';
 
+export const DONE_VALUES = ['checked', 'yes', 'no'];
+
+// The field without which a block of each type cannot be shown.
+const REQUIRED_FIELDS = {
+  action: 'itemId',
+  actionBlock: 'blocks',
+  caution: 'content',
+  condition: 'itemId',
+  deferred: 'blocks',
+  deferredGroup: 'blocks',
+  ecamRef: 'text',
+  image: 'fileName',
+  list: 'items',
+  note: 'content',
+  section: 'blocks',
+  table: 'rows',
+  text: 'content',
+  trimCalculator: 'type',
+  warning: 'content',
+};
+
 export const isProcedure = ({ tab }) => tab === 'EMR' || tab === 'ABN';
 export const isChecklist = ({ tab }) => tab === 'CKL';
 export const isRunnable = (document) => isProcedure(document) || isChecklist(document);
 
 export const listItems = (blocks) => flattenBlocks(blocks).filter(({ itemId }) => itemId);
 
+export const hasUnreadableBlock = (blocks) =>
+  flattenBlocks(blocks).some((block) => !block[REQUIRED_FIELDS[block.type]]);
+
 /** Returns "open", "yes", "no", or "checked" for a condition that format 1 recorded as read. */
 export function getConditionStatus({ itemId, blocks }, answers) {
-  const value = answers[itemId]?.value;
-  if (value === 'yes' || value === 'no') return value;
+  const { value, enteredAt } = answers[itemId] ?? {};
+  if (value === 'yes') return value;
   const innerItems = listItems(blocks);
   // In format 1, a checked condition with items meant "Does not apply".
   if (value === 'checked') return innerItems.length > 0 ? 'no' : 'checked';
-  // Doing an item of a branch says that the branch applies.
-  const isDone = (item) => ['checked', 'yes', 'no'].includes(answers[item.itemId]?.value);
-  return innerItems.some(isDone) ? 'yes' : 'open';
+
+  // Doing an item of a branch says that the branch applies. That also outranks an earlier No, which
+  // the other device had not received.
+  const innerAnswers = innerItems
+    .map((item) => answers[item.itemId])
+    .filter((answer) => DONE_VALUES.includes(answer?.value));
+  if (value !== 'no') return innerAnswers.length > 0 ? 'yes' : 'open';
+  return innerAnswers.some((answer) => answer.enteredAt > enteredAt) ? 'yes' : 'no';
 }
 
 /**

@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { findTrimTable, getCgStatus } from '../../domain/checklist/calculateTrim.js';
-import { isAnswer, isCrewWork } from '../../domain/checklist/checklistEntries.js';
+import { isAnswer, isCrewWork, isReset } from '../../domain/checklist/checklistEntries.js';
 import { createKey, parseKey } from '../../domain/checklist/entryKeys.js';
 import { selectCatalog } from '../handbook/handbookApi.js';
 import { selectSelectedAircraft } from '../packages/packagesSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
 
 /** Selector options that keep the previous array or object while its members are the same. */
-export const SHALLOW_RESULT = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
+const SHALLOW_RESULT = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
 
 export const selectChecklistEntries = (state) => state.checklist.entries;
 
@@ -83,3 +83,13 @@ export const selectTrim = createSelector(
     return { cgStatus: getCgStatus(trimTable, cgText, otherTexts), cgEntries };
   },
 );
+
+/** The catalog's summary of the document that an entry belongs to, if it has one. */
+export const selectEntrySummary = (state, { key }) =>
+  selectCatalog(state)?.documents.find(({ id }) => id === parseKey(key).documentId);
+
+/** The title of the document that `entries` reset, unless they reset several or none. */
+export function selectResetTitle(state, entries) {
+  const resets = entries.filter(isReset);
+  return resets.length === 1 ? selectEntrySummary(state, resets[0])?.title : undefined;
+}

@@ -54,7 +54,10 @@ export const toggleAction =
 export const answerCondition =
   (document, { itemId, text }, value) =>
   (dispatch, getState, { haptics }) => {
-    const previousValue = selectEntry(getState(), 'answer', itemId)?.value ?? null;
+    const storedValue = selectEntry(getState(), 'answer', itemId)?.value;
+    const status = selectProgress(getState(), document).statusByItemId.get(itemId);
+    // A check in the branch can have outranked the stored answer.
+    const previousValue = storedValue === status ? storedValue : null;
     if (value === previousValue && isSimultaneousTap(getState(), 'answer', itemId)) return;
     dispatch(setAnswer(itemId, value === previousValue ? null : value));
     haptics.playTick();

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { calculateProgress } from '../../domain/checklist/calculateProgress.js';
+import { listContinuationIds } from '../../domain/checklist/continuations.js';
 import { listDeferredGroups } from '../../domain/checklist/deferredItems.js';
 import { isChecklist, isProcedure } from '../../domain/checklist/documentItems.js';
-import { createKey } from '../../domain/checklist/entryKeys.js';
 import { listTimers } from '../../domain/checklist/stepTimers.js';
 import { selectCatalog } from '../handbook/handbookApi.js';
 import { selectClockLeadMs } from '../pairing/pairingSlice.js';
@@ -12,7 +12,6 @@ import {
   selectEntry,
   selectStartedIds,
   selectTrim,
-  SHALLOW_RESULT,
 } from './checklistSelectors.js';
 import { selectDocumentsById } from './startedDocumentsSlice.js';
 
@@ -64,10 +63,28 @@ export const selectProgress = createSelector(
   calculateProgress,
 );
 
+/** The ids of the started documents, and of the procedures that a completed one continues with. */
+export function selectRequiredIds(state) {
+  const summaries = selectCatalog(state)?.documents ?? [];
+  const continuationIds = selectStartedDocuments(state)
+    .filter((document) => isProcedure(document) && selectProgress(state, document).completedAt)
+    .flatMap((procedure) =>
+      listContinuationIds(procedure, selectAnswersByItemId(state), summaries),
+    );
+  return [...new Set([...selectStartedIds(state), ...continuationIds])];
+}
+
 export const selectUnfinishedProcedures = (state) =>
-  selectStartedDocuments(state).filter(
-    (document) => isProcedure(document) && !selectProgress(state, document).completedAt,
-  );
+  selectRequiredIds(state)
+    .flatMap((id) => selectDocumentsById(state)[id] ?? [])
+    .filter(isProcedure)
+    .filter((procedure) => {
+      const { completedAt, requiredCount, isUnreadable } = selectProgress(state, procedure);
+      // A continuation that holds only text could never be completed.
+      const isTextOnly =
+        requiredCount === 0 && !isUnreadable && !selectStartedIds(state).includes(procedure.id);
+      return !completedAt && !isTextOnly;
+    });
 
 export const selectTimers = createSelector(
   [selectStartedDocuments, selectAnswersByItemId, selectChecklistEntries, selectClockLeadMs],
@@ -76,30 +93,34 @@ export const selectTimers = createSelector(
   EQUAL_JSON_RESULT,
 );
 
-/** Called as `(state, checklists)`. The first checklist is open until the crew closes it. */
-export const selectExpandedIds = createSelector(
-  [(_state, checklists) => checklists, selectChecklistEntries],
-  (checklists, entries) =>
-    checklists
-      .map(({ id }) => id)
-      .filter((id, index) => entries[createKey('expansion', id)]?.value ?? index === 0),
-  SHALLOW_RESULT,
-);
+/** The first checklist, and one that deferred items have reopened, are open until the crew closes them. */
+export const selectExpandedIds = (state, checklists) =>
+  checklists
+    .filter((checklist, index) => {
+      const expansion = selectEntry(state, 'expansion', checklist.id);
+      const isReopened = selectProgress(state, checklist).reopenedAt > (expansion?.enteredAt ?? 0);
+      return isReopened || (expansion?.value ?? index === 0);
+    })
+    .map(({ id }) => id);
 
 /** The checklist that the crew is running, or else the first that it has opened since the last one. */
 function selectActiveChecklist(state, checklists) {
-  const getLastDoneAt = (checklist) => selectProgress(state, checklist).lastDoneAt;
+  const expandedIds = selectExpandedIds(state, checklists);
   const getExpandedAt = ({ id }) => selectEntry(state, 'expansion', id)?.enteredAt ?? 0;
   const isPending = (checklist) =>
-    selectExpandedIds(state, checklists).includes(checklist.id) &&
-    !selectProgress(state, checklist).completedAt;
+    expandedIds.includes(checklist.id) && !selectProgress(state, checklist).completedAt;
 
-  const lastDoneAt = Math.max(...checklists.map(getLastDoneAt));
-  const lastChecklist = checklists.find((checklist) => getLastDoneAt(checklist) === lastDoneAt);
+  function getChangedAt(checklist) {
+    const { lastDoneAt, reopenedAt } = selectProgress(state, checklist);
+    return Math.max(lastDoneAt, reopenedAt);
+  }
+
+  const lastChangedAt = Math.max(...checklists.map(getChangedAt));
+  const lastChecklist = checklists.find((checklist) => getChangedAt(checklist) === lastChangedAt);
   if (isPending(lastChecklist)) return lastChecklist;
 
   const [openedChecklist] = checklists
-    .filter((checklist) => isPending(checklist) && getExpandedAt(checklist) >= lastDoneAt)
+    .filter((checklist) => isPending(checklist) && getExpandedAt(checklist) >= lastChangedAt)
     .sort((first, second) => getExpandedAt(first) - getExpandedAt(second));
   return openedChecklist ?? lastChecklist;
 }

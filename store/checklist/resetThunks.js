@@ -3,6 +3,7 @@ import {
   countCrewWork,
   isCrewWork,
   listClearedEntries,
+  listAnswersAfterResets,
 } from '../../domain/checklist/checklistEntries.js';
 import { listDeferredItemIds } from '../../domain/checklist/deferredItems.js';
 import { listItems } from '../../domain/checklist/documentItems.js';
@@ -10,10 +11,12 @@ import { createKey } from '../../domain/checklist/entryKeys.js';
 import { mergeEntries } from '../../domain/sync/lastWriteWins.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { selectSelectedAircraft } from '../packages/packagesSlice.js';
+import { selectDeviceId } from '../settings/settingsSlice.js';
 import { createLocalEntries } from '../syncedState/createLocalEntries.js';
 import {
   selectAnswersByItemId,
   selectChecklistEntries,
+  selectEntrySummary,
   selectReceivedKeys,
 } from './checklistSelectors.js';
 import { checklistEntriesMerged } from './checklistSlice.js';
@@ -55,11 +58,25 @@ export const startNextSector = () => writeWithUndo([{ key: createKey('nextSector
 export const resetReceivedChecks = () => (dispatch, getState) =>
   dispatch(writeWithUndo(selectReceivedKeys(getState()).map((key) => ({ key, value: null }))));
 
+// A late Parking checklist must not pass for the next sector's. A later procedure can be in progress.
+const selectChecksAfterResets = (state, resets) =>
+  listAnswersAfterResets(selectChecklistEntries(state), resets, selectDeviceId(state)).filter(
+    (entry) => selectEntrySummary(state, entry)?.tab === 'CKL',
+  );
+
+/** The entries that acceptResets clears. */
+export const selectEntriesToClear = (state, resets) => [
+  ...listClearedEntries(selectChecklistEntries(state), resets),
+  ...selectChecksAfterResets(state, resets),
+];
+
 /** Applies `resets`, which the paired device made without a link. */
 export const acceptResets = (resets) => (dispatch, getState) => {
-  const clearedEntries = listClearedEntries(selectChecklistEntries(getState()), resets);
-  dispatch(checklistEntriesMerged(resets));
-  dispatch(showUndoNotice({ code: 'checksReset' }, clearedEntries));
+  const state = getState();
+  const unchecks = selectChecksAfterResets(state, resets).map(({ key }) => ({ key, value: null }));
+  const entries = mergeEntries(selectChecklistEntries(state), resets);
+  dispatch(checklistEntriesMerged([...resets, ...createLocalEntries(state, entries, unchecks)]));
+  dispatch(showUndoNotice({ code: 'checksReset' }, selectEntriesToClear(state, resets)));
 };
 
 /** Keeps, on both devices, what `resets` would clear on this one. */

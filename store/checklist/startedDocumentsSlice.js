@@ -1,8 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 /**
- * The content of the documents that have answers, by id, for their timers and deferred items on any
- * tab. It is null for a document that this aircraft does not have.
+ * The content of the documents of selectRequiredIds, by id, for their timers and deferred items on
+ * any tab. It is null for a document that this aircraft does not have.
  */
 export const startedDocumentsSlice = createSlice({
   name: 'startedDocuments',

@@ -39,7 +39,7 @@ export const aircraftSchema = object({
   variant: optionalTextSchema,
 });
 
-/** `documents` holds summaries: a document without `blocks`, plus `fileName` and `contentHash`. */
+/** `documents` holds summaries, with `fileName`, `contentHash` and `hasTimers` in place of `blocks`. */
 export const catalogSchema = object({
   aircraft: array().required(),
   trimTables: array().required(),

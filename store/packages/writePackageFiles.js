@@ -1,3 +1,4 @@
+import { flattenBlocks } from '../../domain/qrh/documentContent.js';
 import { streamPackage } from '../../domain/qrh/readPackage.js';
 import { createSearchEntry } from '../../domain/qrh/searchEntries.js';
 import { createDerivedFileWriter, EMERGENCY_INDEX, SEARCH_ENTRIES } from './derivedFiles.js';
@@ -39,7 +40,8 @@ export async function writePackageFiles({ fileStorage, crypto }, packageId, zipB
     const fileName = `${summaries.length}.json`;
     const { contentJson, documentJson } = serializeDocument(document);
     const contentHash = computeContentHash(crypto, contentJson, imageHashes);
-    const summary = { ...metadata, fileName, contentHash };
+    const hasTimers = flattenBlocks(blocks).some(({ timerSeconds }) => timerSeconds);
+    const summary = { ...metadata, fileName, contentHash, ...(hasTimers && { hasTimers }) };
     // Copied, because a substring can keep the text of its whole file in memory.
     summaries.push(JSON.parse(JSON.stringify(summary)));
     await fileStorage.writeFile(getDocumentPath(packageId, fileName), documentJson);

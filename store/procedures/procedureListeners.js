@@ -3,8 +3,8 @@ import {
   selectChecklistEntries,
   selectCrewWork,
   selectSectorStartedAt,
-  selectStartedIds,
 } from '../checklist/checklistSelectors.js';
+import { selectRequiredIds } from '../checklist/progressSelectors.js';
 import {
   lookupsEnabled,
   selectAreLookupsEnabled,
@@ -45,7 +45,7 @@ async function loadStartedDocuments(_action, { dispatch, getState }) {
     dispatch(startedDocumentLoaded({ documentId, document }));
   }
 
-  await Promise.all(selectStartedIds(getState()).map(loadDocument));
+  await Promise.all(selectRequiredIds(getState()).map(loadDocument));
 }
 
 function logRemovedEntries(action, { dispatch, getState, getOriginalState }) {
@@ -88,7 +88,10 @@ export function addProcedureListeners(startListening) {
 
   startListening({
     predicate: (action, state, previousState) =>
-      isRetry(action) || selectChecklistEntries(state) !== selectChecklistEntries(previousState),
+      isRetry(action) ||
+      selectChecklistEntries(state) !== selectChecklistEntries(previousState) ||
+      (startedDocumentLoaded.match(action) &&
+        selectRequiredIds(state).length > selectRequiredIds(previousState).length),
     effect: loadStartedDocuments,
   });
 

@@ -2,22 +2,33 @@ import { createAction, createSlice } from '@reduxjs/toolkit';
 
 export const alertPermissionAnswered = createAction('timerAlerts/alertPermissionAnswered');
 
-/** Whether the running step timers lack their notifications, and so are silent in the background. */
+/** Whether step timers can signal in the background. */
 export const timerAlertsSlice = createSlice({
   name: 'timerAlerts',
-  initialState: { areAlertsMissing: false },
+  initialState: { areAlertsMissing: false, permission: null, isPromptAnswered: false },
   reducers: {
     timerAlertsChecked(state, { payload: outcomes }) {
       state.areAlertsMissing = outcomes.some(({ status }) => ['denied', 'failed'].includes(status));
     },
+    alertPermissionRead(state, { payload: permission }) {
+      state.permission = permission;
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(alertPermissionAnswered, (state) => {
+      state.isPromptAnswered = true;
+    });
   },
   selectors: {
     selectAreAlertsMissing: (state) => state.areAlertsMissing,
+    // Android allows a second prompt after a refusal.
+    selectNeedsAlertPrompt: (state) =>
+      state.permission === 'undetermined' && !state.isPromptAnswered,
   },
 });
 
-export const { timerAlertsChecked } = timerAlertsSlice.actions;
-export const { selectAreAlertsMissing } = timerAlertsSlice.selectors;
+export const { timerAlertsChecked, alertPermissionRead } = timerAlertsSlice.actions;
+export const { selectAreAlertsMissing, selectNeedsAlertPrompt } = timerAlertsSlice.selectors;
 
 /** Shows the system's prompt, or its settings once that prompt has been refused. */
 export const requestTimerAlerts =

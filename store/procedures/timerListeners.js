@@ -6,8 +6,11 @@ import { selectTimers } from '../checklist/progressSelectors.js';
 import { selectDocumentsById, startedDocumentLoaded } from '../checklist/startedDocumentsSlice.js';
 import { appClosed, isAppActivated } from '../lifecycleActions.js';
 import { reconcileNotifications } from '../notifications/reconcileNotifications.js';
-import { aircraftSelected } from '../packages/packagesSlice.js';
-import { alertPermissionAnswered, timerAlertsChecked } from './timerAlertsSlice.js';
+import {
+  alertPermissionAnswered,
+  alertPermissionRead,
+  timerAlertsChecked,
+} from './timerAlertsSlice.js';
 
 const needsReconciling = isAnyOf(
   isAppActivated,
@@ -48,9 +51,10 @@ export function addTimerListeners(startListening) {
       appClosed.match(action) ? clearTimeout(expiryTimeoutId) : scheduleSignals(listenerApi),
   });
 
-  // Asked on the ground, because the system's prompt would cover a procedure.
   startListening({
-    actionCreator: aircraftSelected,
-    effect: (_action, { extra }) => extra.notificationGateway.requestPermission(),
+    matcher: isAppActivated,
+    async effect(_action, { dispatch, extra }) {
+      dispatch(alertPermissionRead(await extra.notificationGateway.getPermission()));
+    },
   });
 }

@@ -193,6 +193,13 @@ describe('Android', () => {
     );
   });
 
+  test('reports the permission as undetermined while the system can still ask', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+    expect(await createGateway('android', createNativeModule()).getPermission()).toBe(
+      'undetermined',
+    );
+  });
+
   test('creates the channel that an alert names', async () => {
     await createGateway('android', createNativeModule()).schedule('a', FIRES_AT, ALERT);
     const [channelId] = Notifications.setNotificationChannelAsync.mock.lastCall;

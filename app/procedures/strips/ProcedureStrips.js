@@ -15,6 +15,7 @@ import {
   selectPeerProcedureId,
 } from '../../../store/procedures/openProcedureSlice.js';
 import { selectIsExchanging } from '../../../store/sync/syncSlice.js';
+import { AlertPermissionStrip } from './AlertPermissionStrip.js';
 import { TimerStrip } from './TimerStrip.js';
 import { UnfinishedStrip } from './UnfinishedStrip.js';
 
@@ -22,6 +23,13 @@ function selectPeerProcedure(state) {
   const procedureId = selectIsExchanging(state) && selectPeerProcedureId(state);
   if (!procedureId || procedureId === selectOpenProcedureId(state)) return undefined;
   return selectCatalog(state)?.documents.find(({ id }) => id === procedureId);
+}
+
+function selectFirstOpenItemId(state, documentId) {
+  const document = selectStartedDocuments(state).find(({ id }) => id === documentId);
+  if (!document) return undefined;
+  const { skippedItemIds, nextItemId } = selectProgress(state, document);
+  return [...skippedItemIds][0] ?? nextItemId;
 }
 
 /** Step timers on every tab; on handbook tabs also the procedures that are open elsewhere. */
@@ -39,9 +47,7 @@ export function ProcedureStrips({ activeTabId }) {
   const isHandbookTab = !TOOL_TAB_IDS.includes(activeTabId);
 
   function openDocument(documentId, itemId) {
-    const state = store.getState();
-    const document = selectStartedDocuments(state).find(({ id }) => id === documentId);
-    const initialItemId = itemId ?? (document && selectProgress(state, document).nextItemId);
+    const initialItemId = itemId ?? selectFirstOpenItemId(store.getState(), documentId);
     navigation.dispatch(
       StackActions.push('Document', { documentIds: [documentId], initialItemId }),
     );
@@ -71,6 +77,7 @@ export function ProcedureStrips({ activeTabId }) {
       {isHandbookTab && unattendedProcedures.length > 0 && (
         <UnfinishedStrip procedures={unattendedProcedures} onResume={openDocument} />
       )}
+      {activeTabId === 'CKL' && unfinishedProcedures.length === 0 && <AlertPermissionStrip />}
     </>
   );
 }

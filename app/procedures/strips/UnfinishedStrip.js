@@ -1,3 +1,4 @@
+import { useSelector } from 'react-redux';
 import { formatProcedureProgress } from '../../../components/document/formatProcedureProgress.js';
 import { SeverityIcon } from '../../../components/document/SeverityIcon.js';
 import { ListRow } from '../../../components/ListRow.js';
@@ -6,6 +7,7 @@ import { Sheet } from '../../../components/Sheet.js';
 import { StatusStrip } from '../../../components/StatusStrip.js';
 import { useProgress } from '../../../hooks/useProgress.js';
 import { useSheet } from '../../../hooks/useSheet.js';
+import { selectStartedIds } from '../../../store/checklist/checklistSelectors.js';
 
 function UnfinishedRow({ procedure, onPress }) {
   const progress = useProgress(procedure);
@@ -14,7 +16,19 @@ function UnfinishedRow({ procedure, onPress }) {
       leading={<SeverityIcon severity={procedure.severity} />}
       title={procedure.title}
       titleWeight="medium"
-      subtitle={progress.startedAt && formatProcedureProgress(progress)}
+      subtitle={progress.startedAt ? formatProcedureProgress(progress) : 'Not started'}
+      onPress={onPress}
+    />
+  );
+}
+
+function SingleProcedureStrip({ procedure: { id, title }, onPress }) {
+  const isStarted = useSelector((state) => selectStartedIds(state).includes(id));
+  return (
+    <StatusStrip
+      tone="caution"
+      message={isStarted ? `${title} is not complete` : `Continue with ${title}`}
+      actionLabel={isStarted ? 'Resume' : 'Open'}
       onPress={onPress}
     />
   );
@@ -32,12 +46,7 @@ export function UnfinishedStrip({ procedures, onResume }) {
   if (procedures.length === 1) {
     const [procedure] = procedures;
     return (
-      <StatusStrip
-        tone="caution"
-        message={`${procedure.title} is not complete`}
-        actionLabel="Resume"
-        onPress={() => resumeProcedure(procedure)}
-      />
+      <SingleProcedureStrip procedure={procedure} onPress={() => resumeProcedure(procedure)} />
     );
   }
   return (

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { SPACING } from '../../../constants/layout.js';
 import { reloadTabDocuments } from '../../../store/handbook/handbookApi.js';
 import { Banner } from '../../Banner.js';
 
@@ -17,6 +19,11 @@ export function UnreadableBlock() {
         { label: 'Try again', onPress: () => dispatch(reloadTabDocuments()) },
         { label: 'Load the package', onPress: () => navigation.navigate('Packages') },
       ]}
+      style={styles.banner}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginVertical: SPACING.sm },
+});

@@ -12,7 +12,6 @@ import { SkippedMark } from './SkippedMark.js';
 import { useItemProgress } from './useItemProgress.js';
 
 const ICON_SIZE = 28;
-const TEXT_OFFSET = SPACING.sm + ICON_SIZE + SPACING.sm;
 
 const STATUS_APPEARANCES = {
   open: { icon: 'ellipse-outline' },
@@ -40,7 +39,7 @@ export function ChecklistItemRow({ document, action }) {
       onPress={() => dispatch(toggleAction(document, action))}
       style={[styles.row, rowStyle]}
     >
-      <SkippedMark document={document} itemId={action.itemId} labelOffset={TEXT_OFFSET} />
+      <SkippedMark document={document} itemId={action.itemId} labelStyle={styles.label} />
       <View style={[styles.icon, iconStyle]}>
         <Icon name={icon} size={ICON_SIZE} color={isNext ? 'primary' : color} />
       </View>
@@ -54,5 +53,6 @@ export function ChecklistItemRow({ document, action }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   icon: { top: -1 },
+  label: { left: SPACING.sm + ICON_SIZE + SPACING.sm, bottom: -1 },
   content: { flex: 1 },
 });

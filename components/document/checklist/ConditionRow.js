@@ -7,6 +7,7 @@ import { AppText } from '../../AppText.js';
 import { Touchable } from '../../Touchable.js';
 import { HighlightedText } from '../HighlightedText.js';
 import { useCaptionScale } from '../useCaptionScale.js';
+import { ItemLabel } from './ItemLabel.js';
 import { SkippedMark } from './SkippedMark.js';
 import { useItemProgress } from './useItemProgress.js';
 
@@ -38,7 +39,15 @@ export function ConditionRow({ document, condition }) {
 
   return (
     <View style={[styles.row, rowStyle]}>
-      <SkippedMark document={document} itemId={condition.itemId} labelOffset={SPACING.sm} />
+      <SkippedMark document={document} itemId={condition.itemId} labelStyle={styles.label} />
+      {status === 'no' && (
+        <ItemLabel
+          label="Does not apply"
+          icon="remove-circle-outline"
+          color="textSecondary"
+          style={styles.label}
+        />
+      )}
       <AppText
         weight="medium"
         accessibilityHint={isNext ? 'Next item' : undefined}
@@ -64,7 +73,8 @@ export function ConditionRow({ document, condition }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  text: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
+  text: { flexGrow: 1, flexShrink: 1, paddingTop: SPACING.lg, paddingBottom: 20 },
+  label: { left: SPACING.sm, bottom: 3 },
   answers: {
     flexDirection: 'row',
     gap: SPACING.sm,

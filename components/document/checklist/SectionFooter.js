@@ -1,7 +1,6 @@
-import { formatUtcDateTime } from '../../../domain/time/formatTime.js';
 import { useProgress } from '../../../hooks/useProgress.js';
 import { Button } from '../../Button.js';
-import { EndMarker } from '../EndMarker.js';
+import { ProgressEndMarker } from './ProgressEndMarker.js';
 import { ResetButton } from './ResetButton.js';
 
 export function SectionFooter({ document, nextDocument, onContinue }) {
@@ -9,11 +8,7 @@ export function SectionFooter({ document, nextDocument, onContinue }) {
 
   return (
     <>
-      {completedAt ? (
-        <EndMarker label={`Complete ${formatUtcDateTime(completedAt)}`} color="success" />
-      ) : (
-        <EndMarker label="End of checklist" />
-      )}
+      <ProgressEndMarker document={document} label="End of checklist" />
       {nextDocument && onContinue && (
         <Button
           label={`Next: ${nextDocument.title}`}

@@ -1,18 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { RADIUS, SPACING } from '../../../constants/layout.js';
-import { TextScaleContext } from '../../../context/TextScaleContext.js';
+import { RADIUS } from '../../../constants/layout.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { selectProgress } from '../../../store/checklist/progressSelectors.js';
-import { AppText } from '../../AppText.js';
-import { Icon } from '../../Icon.js';
+import { ItemLabel } from './ItemLabel.js';
 
 /**
- * The background of a skipped row, with its label in the row's bottom padding, so the row keeps
- * its height. One check can skip many items: the mark has its own subscription and the rows do
- * not render again.
+ * The background and label of a skipped row. One check can skip many items: the mark has its own
+ * subscription and the rows do not render again.
  */
-export function SkippedMark({ document, itemId, labelOffset }) {
+export function SkippedMark({ document, itemId, labelStyle }) {
   const { colors } = useTheme();
   const isSkipped = useSelector((state) =>
     selectProgress(state, document).skippedItemIds.has(itemId),
@@ -23,19 +20,11 @@ export function SkippedMark({ document, itemId, labelOffset }) {
     <View
       style={[StyleSheet.absoluteFill, styles.mark, { backgroundColor: colors.cautionSurface }]}
     >
-      <View style={[styles.label, { marginLeft: labelOffset }]}>
-        <Icon name="alert-circle" size={14} color="caution" />
-        <TextScaleContext value={1}>
-          <AppText variant="small" weight="medium" color="caution" maxFontSizeMultiplier={1}>
-            Skipped
-          </AppText>
-        </TextScaleContext>
-      </View>
+      <ItemLabel label="Skipped" icon="alert-circle" color="caution" style={labelStyle} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: { justifyContent: 'flex-end', borderRadius: RADIUS.control - 2 },
-  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginBottom: -1 },
+  mark: { borderRadius: RADIUS.control - 2 },
 });

@@ -51,6 +51,9 @@ export const engineFire = {
     await getText(page, /elapsed: Agent 1/).waitFor();
     await capture('procedure-timer-ended');
     await pressText(page, 'OK');
+    await answerCondition(page, 'No: If the warning');
+    await capture('procedure-continues');
+    await answerCondition(page, 'Yes: If the warning');
 
     await pressLocator(getRole(page, 'link', 'ONE ENGINE INOPERATIVE'));
     await checkItems(page, 'Thrust', 'Rudder trim', 'APU', 'Wing tanks');
@@ -86,6 +89,20 @@ export const emergency = {
     await capture('emergency-stale');
     await pressText(page, 'Same flight');
     if (!isTablet) await captureScreen(page, 'emergency-running', PHONE_LANDSCAPE);
+  },
+};
+
+export const alertPermission = {
+  async run({ page, capture }) {
+    await loadSampleHandbook(page);
+    await page.evaluate(() => {
+      window.previewServices.notificationGateway.permission = 'undetermined';
+      // The app reads the permission on its return to the foreground.
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+    await openTab(page, 'CKL');
+    await getText(page, 'Allow').waitFor();
+    await capture('checklists-alert-permission');
   },
 };
 

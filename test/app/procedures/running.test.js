@@ -36,6 +36,43 @@ test('a No dims its branch, and a Yes restores it', async () => {
   expect(screen.getByText('ONE ENGINE INOPERATIVE')).toHaveStyle({ color: DARK_COLORS.primary });
 });
 
+test('a No says "Does not apply"', async () => {
+  await openEngineFire();
+
+  await pressRole('radio', 'No: If in flight:');
+
+  expect(screen.getByText('Does not apply')).toBeOnTheScreen();
+});
+
+test('the end of a procedure counts its skipped items', async () => {
+  await openEngineFire();
+
+  await pressText('ATC');
+
+  expect(screen.getByText('End · 4 skipped')).toBeOnTheScreen();
+});
+
+test('the procedure that a Yes leads to is one tap away after a restart', async () => {
+  const app = await openEngineFire();
+  for (const name of [
+    /^Thrust/,
+    /^Engine master/,
+    /^Fire switch/,
+    /^Agent 1/,
+    /^ATC/,
+    /^Agent 2/,
+  ]) {
+    await pressRole('checkbox', name);
+  }
+  await pressRole('radio', 'No: If on the ground:');
+  await pressRole('radio', 'Yes: If in flight:');
+  await restartApp(app);
+
+  await pressText('Continue with ONE ENGINE INOPERATIVE');
+
+  expect(screen.getByText('Rudder trim')).toBeOnTheScreen();
+});
+
 test('checking item 4 of a procedure renders 2 rows', async () => {
   await openEngineFire();
   ActionLine.mockClear();

@@ -42,6 +42,22 @@ test('a No also excludes a nested branch that was answered Yes', () => {
   );
 });
 
+test.each([
+  [{ inner: 'checked', if: 'no' }, 'no'],
+  [{ if: 'no', inner: 'checked' }, 'yes'],
+])('the later of a No and a check in its branch decides: %j is %s', (values, expectedStatus) => {
+  expect(getProgress(values).statusByItemId.get('if')).toBe(expectedStatus);
+});
+
+test.each([{ type: 'unreadable' }, { type: 'warning' }, { type: 'action' }])(
+  'a document with the block %j is never complete',
+  (block) => {
+    expect(
+      getProgress({ first: 'checked' }, [createAction('first'), block]).completedAt,
+    ).toBeNull();
+  },
+);
+
 test('a procedure completes without its deferred items', () => {
   const blocks = [createAction('first'), createDeferred(createAction('later'))];
   expect(getProgress({ first: 'checked' }, blocks).completedAt).toBe(1000);
@@ -61,7 +77,9 @@ describe('format 1 data', () => {
   });
 
   test('a noted condition is done without a Yes or No', () => {
-    const progress = getProgress({ if: 'checked' }, [createCondition('if', { type: 'warning' })]);
+    const progress = getProgress({ if: 'checked' }, [
+      createCondition('if', { type: 'warning', content: [] }),
+    ]);
     expect(progress).toMatchObject({
       completedAt: 1000,
       statusByItemId: new Map([['if', 'checked']]),

@@ -39,8 +39,25 @@ test('a checklist completes with its deferred items', () => {
   );
 });
 
+describe('a deferred item above a checked one', () => {
+  const procedure = { ...PROCEDURE, blocks: [createAction('thrust'), PROCEDURE.blocks[0]] };
+
+  test('is skipped when it was deferred before that check', () => {
+    const values = { thrust: 'checked', briefing: 'checked' };
+    expect(getApproachProgress(values, procedure).skippedCount).toBe(1);
+  });
+
+  test('is next, and not skipped, when it was deferred after that check', () => {
+    const values = { briefing: 'checked', thrust: 'checked' };
+    expect(getApproachProgress(values, procedure)).toMatchObject({
+      nextItemId: 'flaps',
+      skippedCount: 0,
+    });
+  });
+});
+
 test('a deferred caution must be acknowledged', () => {
-  const procedure = { ...PROCEDURE, blocks: [createDeferred({ type: 'caution' })] };
+  const procedure = { ...PROCEDURE, blocks: [createDeferred({ type: 'caution', content: [] })] };
   expect(getApproachProgress({ briefing: 'checked' }, procedure).completedAt).toBeNull();
 });
 

@@ -1,4 +1,8 @@
-import { setAnswer } from '../../../store/checklist/checklistThunks.js';
+import { setAnswer, setSectionExpanded } from '../../../store/checklist/checklistThunks.js';
+import {
+  selectChecklistPosition,
+  selectExpandedIds,
+} from '../../../store/checklist/progressSelectors.js';
 import { resetDocument } from '../../../store/checklist/resetThunks.js';
 import { launchSampleStore, waitForLoads } from './sampleStore.js';
 
@@ -43,4 +47,30 @@ test('resetting the checklist unchecks its deferred items and keeps them', async
   await waitForLoads();
 
   expect((await app.getProgress('approach')).statusByItemId.get(LANDING_FLAPS_ID)).toBe('open');
+});
+
+describe('a closed checklist that gets deferred items after the next one was started', () => {
+  let checklists;
+
+  beforeEach(async () => {
+    checklists = [await app.loadDocument('approach'), await app.loadDocument('landing')];
+    app.dispatch(resetDocument(PROCEDURE_ID));
+    app.dispatch(setSectionExpanded('approach', false));
+    await app.toggleActions('landing');
+    await app.toggleActions(PROCEDURE_ID, 'Rudder trim');
+  });
+
+  test('is expanded', () => {
+    expect(selectExpandedIds(app.getState(), checklists)).toEqual(['approach']);
+  });
+
+  test('is where CKL opens', () => {
+    expect(selectChecklistPosition(app.getState(), checklists).itemId).toBe(LANDING_FLAPS_ID);
+  });
+
+  test('can be closed again', () => {
+    app.dispatch(setSectionExpanded('approach', false));
+
+    expect(selectExpandedIds(app.getState(), checklists)).toEqual([]);
+  });
 });

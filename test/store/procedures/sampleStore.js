@@ -28,6 +28,7 @@ export async function launchSampleStore() {
 
   return {
     services,
+    loadDocument,
     dispatch: (action) => store.dispatch(action),
     getState: () => store.getState(),
 

@@ -4,7 +4,7 @@ import {
   selectCgText,
   selectReceivedCheckCount,
 } from '../../../store/checklist/checklistSelectors.js';
-import { enterCg } from '../../../store/checklist/checklistThunks.js';
+import { enterCg, setAnswer } from '../../../store/checklist/checklistThunks.js';
 import {
   acceptResets,
   declineResets,
@@ -15,6 +15,7 @@ import {
 import { selectNotice } from '../../../store/notices/noticeSlice.js';
 import { selectHeldEntries } from '../../../store/sync/syncSlice.js';
 import { createFakeBluetoothNetwork } from '../../fakes/bluetoothNetwork.js';
+import { createActionXml, createEvacuationXml } from '../../support/documentXml.js';
 import {
   createDevices,
   moveIntoRange,
@@ -124,6 +125,29 @@ describe.each([
       expect(getCheckedIds()).toEqual([[], []]);
     });
 
+    test('also clears, once it is accepted, what was checked before it arrived', async () => {
+      await moveOutOfRange(network);
+      firstOfficer.dispatch(resetAction);
+      await waitForDelivery();
+      captain.toggleItem('taxi:1');
+      await moveIntoRange(network);
+
+      await answerOnCaptain(acceptResets);
+
+      expect(getCheckedIds()).toEqual([[], []]);
+    });
+
+    test('loses no check that crosses it when it is undone', async () => {
+      captain.toggleItem('taxi:1');
+      firstOfficer.dispatch(resetAction);
+      await waitForDelivery();
+
+      pressUndo(captain);
+      await waitForDelivery();
+
+      expect(firstOfficer.getCheckedIds()).toEqual(['taxi:0', 'taxi:1']);
+    });
+
     test.each([0, 1])('is undone on both, with the first time, from device %i', async (index) => {
       const [{ key, enteredAt }] = selectAnswers(captain.getState());
       firstOfficer.dispatch(resetAction);
@@ -145,6 +169,39 @@ describe.each([
 
       expect(captain.getCheckedIds()).toEqual([]);
     });
+  });
+});
+
+test('accepting "Next sector" keeps a procedure that was started after it', async () => {
+  const otherXml = createEvacuationXml(createActionXml('Parking brake'));
+  ({ captain, firstOfficer } = await createDevices(createFakeBluetoothNetwork(), { otherXml }));
+  captain.toggleItem('taxi:0');
+  await waitForDelivery();
+  firstOfficer.dispatch(startNextSector());
+  await waitForDelivery();
+  captain.toggleItem('evacuation:0');
+  await pairDevices(captain, firstOfficer);
+
+  await answerOnCaptain(acceptResets);
+
+  expect(getCheckedIds()).toEqual([['evacuation:0'], ['evacuation:0']]);
+});
+
+describe('after a synced Yes', () => {
+  beforeEach(async () => {
+    await pairDevices(captain, firstOfficer);
+    captain.dispatch(setAnswer('taxi:condition0', 'yes'));
+    await waitForDelivery();
+  });
+
+  test.each([
+    ['checksResetByPeer', resetDocument('taxi')],
+    ['answerChangedByPeer', setAnswer('taxi:condition0', 'no')],
+  ])('the notice %s names the document', async (code, action) => {
+    firstOfficer.dispatch(action);
+    await waitForDelivery();
+
+    expect(selectNotice(captain.getState())).toMatchObject({ code, title: 'taxi' });
   });
 });
 

@@ -38,7 +38,8 @@ test('syncs the expansion of a section', async () => {
   firstOfficer.dispatch(setSectionExpanded('taxi', true));
   await waitForDelivery();
 
-  expect(selectExpandedIds(captain.getState(), [{ id: 'trim' }, { id: 'taxi' }])).toContain('taxi');
+  const checklists = ['trim', 'taxi'].map((id) => ({ id, blocks: [] }));
+  expect(selectExpandedIds(captain.getState(), checklists)).toContain('taxi');
 });
 
 test('two devices restored from one backup do not send a change back and forth', async () => {
@@ -81,8 +82,9 @@ test("a full reset clears the peer's CG", async () => {
 });
 
 test('a different CG from a device without a link can be discarded', async () => {
-  for (const device of [captain, firstOfficer])
-    {await device.installHandbook({ files: { 'trim.xml': TRIM_XML } });}
+  for (const device of [captain, firstOfficer]) {
+    await device.installHandbook({ files: { 'trim.xml': TRIM_XML } });
+  }
   firstOfficer.dispatch(enterCg('37.5'));
   await waitForDelivery();
   await moveOutOfRange(network);
