@@ -34,8 +34,7 @@ function getDefaultSelection(summaries = []) {
 
 function EmergencyProcedures({ isFromTabPress }) {
   const { width, height } = useWindowDimensions();
-  // Above the procedure, the selector would leave a phone in landscape only two steps.
-  const hasSidebar = useIsTablet() || width > height;
+  const isTablet = useIsTablet();
   const handbookKey = useSelector(selectHandbookKey);
   const indexQuery = useGetEmergencyIndexQuery(handbookKey);
   const prefetchDocument = usePrefetch('getDocument');
@@ -60,6 +59,9 @@ function EmergencyProcedures({ isFromTabPress }) {
   }, [handbookKey, prefetchDocument, summaries]);
 
   if (!summaries) return <QueryFallback query={indexQuery} />;
+  const hasOtherProcedures = summaries.some(({ emergencyType }) => !emergencyType);
+  // Above the procedure, the selector would leave a phone in landscape only two steps.
+  const hasSidebar = width > height || (isTablet && hasOtherProcedures);
   const selector = (
     <EmergencySelector
       isSidebar={hasSidebar}

@@ -45,5 +45,5 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  strips: { flexDirection: 'row', flexWrap: 'wrap' },
+  strips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2 },
 });
