@@ -14,6 +14,7 @@ import {
   setSectionExpanded,
 } from '../../store/checklist/checklistThunks.js';
 import { selectExpandedIds } from '../../store/checklist/progressSelectors.js';
+import { ReopenedStrip } from './ReopenedStrip.js';
 import { ChecklistBanners } from './SectorBanners.js';
 
 function SectionList({ sections }) {
@@ -66,6 +67,9 @@ function SectionList({ sections }) {
         }
       />
       <ChecklistBanners />
+      {sections.map((section) => (
+        <ReopenedStrip key={section.id} checklist={section} onPress={() => openSection(section)} />
+      ))}
     </SidebarLayout>
   );
 }

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { StatusStrip } from '../../../components/StatusStrip.js';
 import { TOOL_TAB_IDS } from '../../../constants/tabs.js';
+import { selectStartedIds } from '../../../store/checklist/checklistSelectors.js';
 import {
   selectProgress,
   selectStartedDocuments,
@@ -44,6 +45,9 @@ export function ProcedureStrips({ activeTabId }) {
   const unattendedProcedures = unfinishedProcedures.filter(
     ({ id }) => id !== openProcedureId && id !== peerProcedure?.id,
   );
+  const isPeerProcedureInProgress =
+    useSelector(selectStartedIds).includes(peerProcedure?.id) &&
+    unfinishedProcedures.some(({ id }) => id === peerProcedure.id);
   const isHandbookTab = !TOOL_TAB_IDS.includes(activeTabId);
 
   function openDocument(documentId, itemId) {
@@ -68,9 +72,7 @@ export function ProcedureStrips({ activeTabId }) {
           key={peerProcedure.id}
           icon="people"
           message={`${peerName} has ${peerProcedure.title} open`}
-          actionLabel={
-            unfinishedProcedures.some(({ id }) => id === peerProcedure.id) ? 'Resume' : 'Open'
-          }
+          actionLabel={isPeerProcedureInProgress ? 'Resume' : 'Open'}
           onPress={() => openDocument(peerProcedure.id)}
         />
       )}

@@ -73,6 +73,21 @@ test('the procedure that a Yes leads to is one tap away after a restart', async 
   expect(screen.getByText('Rudder trim')).toBeOnTheScreen();
 });
 
+test('CKL names a started checklist that a procedure defers to', async () => {
+  await renderAppWithHandbook();
+  await openTab('CKL');
+  await pressButton(/^Approach/);
+  await pressText('Arrival briefing');
+  await openTab('ABN');
+  await pressText('Engines');
+  await pressText('ONE ENGINE INOPERATIVE');
+  await pressText('Rudder trim');
+
+  await openTab('CKL');
+
+  expect(screen.getByText('Approach has 3 deferred items left')).toBeOnTheScreen();
+});
+
 test('checking item 4 of a procedure renders 2 rows', async () => {
   await openEngineFire();
   ActionLine.mockClear();
