@@ -12,7 +12,11 @@ const COLUMN_TITLES = {
   required: 'Required',
   app: 'App',
   lastReport: 'Last report',
+  deviceId: 'Device ID',
 };
+
+/** Shortens the UUID to its first group, which admin:retire-device takes. */
+export const formatDeviceId = (deviceId) => deviceId.slice(0, 8);
 
 // Devices write these texts, and a control character could rewrite the terminal's lines.
 const replaceControlCharacters = (text) => text.replace(/[\p{Cc}\p{Cf}]/gu, ' ');
@@ -37,6 +41,7 @@ function describeDevice(report, revisions, now) {
       .join('; '),
     app: `v${report.appVersion}`,
     lastReport: `${new Date(report.reportedAt).toISOString().slice(0, 16).replace('T', ' ')} UTC`,
+    deviceId: formatDeviceId(report.deviceId),
   };
 }
 
@@ -54,8 +59,9 @@ export function buildReportRows({ members, reports, revisions }, now) {
   for (const { ownerId, deviceId } of memberReports) {
     const report = latestByDeviceId.get(deviceId);
     const device = describeDevice(report, revisions, now);
-    if (report.ownerId !== ownerId)
-      {device.lastReport += ` by ${emailsByUserId.get(report.ownerId)}`;}
+    if (report.ownerId !== ownerId) {
+      device.lastReport += ` by ${emailsByUserId.get(report.ownerId)}`;
+    }
     devicesByUserId.get(ownerId).push(device);
   }
 

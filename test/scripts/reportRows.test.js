@@ -13,11 +13,13 @@ const createRevision = (qrhVersion, fields) => ({
 });
 const REVISIONS = [createRevision('3'), createRevision('4', { effectiveDate: '2027-02-01' })];
 
+const getDeviceId = (index) => `4f2a000${index}-0000-4000-8000-000000000000`;
+
 const buildRows = (...reportFields) => buildRowsOfMembers([MEMBER], reportFields);
 
 function buildRowsOfMembers(members, reportFields) {
   const reports = reportFields.map((fields, index) => ({
-    deviceId: index,
+    deviceId: getDeviceId(index),
     ownerId: 'pilot',
     deviceName: 'Left tablet',
     appVersion: '1.0.0',
@@ -40,6 +42,7 @@ test('a device with the effective revision is current', () => {
       required: '',
       app: 'v1.0.0',
       lastReport: '2027-01-12 06:00 UTC',
+      deviceId: '4f2a0000',
     },
   ]);
 });
@@ -71,7 +74,12 @@ test('a member without a report is never seen, whatever former members reported'
 
 test('a shared device has the state of its latest report', () => {
   const purser = { uid: 'purser', email: 'purser@airline.example' };
-  const laterReport = { ownerId: 'purser', deviceId: 0, packages: [], reportedAt: NOW + 1 };
+  const laterReport = {
+    ownerId: 'purser',
+    deviceId: getDeviceId(0),
+    packages: [],
+    reportedAt: NOW + 1,
+  };
   expect(buildRowsOfMembers([MEMBER, purser], [{}, laterReport])[0]).toMatchObject({
     member: MEMBER.email,
     status: 'outdated',

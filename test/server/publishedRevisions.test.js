@@ -121,6 +121,19 @@ describe('admin:report', () => {
     expect(await runReport()).toMatch(/never seen +purser@.*\ncurrent +captain@\S+ +Left tablet/);
   });
 
+  test('omits a device after admin:retire-device', async () => {
+    const [, device] = /UTC +(\w+)/.exec(await runReport());
+    await runAdminScript('retireDevice', { airline: airlineId, device });
+    expect(await runReport()).toMatch(/never seen +captain@/);
+  });
+
+  test('admin:retire-device refuses an ID that the report lacks', () =>
+    expect(
+      runAdminScript('retireDevice', { airline: airlineId, device: 'x' }),
+    ).rejects.toMatchObject({
+      stderr: expect.stringContaining('has the ID x'),
+    }));
+
   test('writes the device as outdated to the CSV after the next publication', async () => {
     await publishRevision('3');
     const directory = await mkdtemp(path.join(tmpdir(), 'crosscheck-'));
