@@ -159,8 +159,9 @@ table {
 }
 .action {
   display: flex;
-  align-items: baseline;
-  gap: 0.4em;
+  align-items: last baseline;
+  /* The last dot of a leader must not read as a decimal point. */
+  gap: 0.7em;
 }
 .action > span {
   min-width: 0;
