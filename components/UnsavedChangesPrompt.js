@@ -4,12 +4,17 @@ import { Prompt } from './Prompt.js';
 import { createDiscardPrompt } from './Sheet.js';
 
 /** Asks before any navigation that would remove the enclosing screen while it `hasChanges`. */
-export function UnsavedChangesPrompt({ hasChanges }) {
+export function UnsavedChangesPrompt({ hasChanges, onDiscard }) {
   const navigation = useNavigation();
   const prompt = useSheet();
   usePreventRemove(hasChanges, ({ data }) => prompt.open(data.action));
 
   if (!prompt.isOpen) return null;
-  const leaveScreen = () => navigation.dispatch(prompt.value);
+
+  function leaveScreen() {
+    onDiscard?.();
+    navigation.dispatch(prompt.value);
+  }
+
   return <Prompt {...createDiscardPrompt({ onDiscard: leaveScreen, onClose: prompt.close })} />;
 }

@@ -101,7 +101,7 @@ async function convertFile() {
   }
 
   const source = await readSourceFile(positionals[0]);
-  const draft = nameAircraft(createMappedDraft(source, values.columns), {
+  const draft = nameAircraft(await createMappedDraft(source, values.columns), {
     aircraftType: values['aircraft-type'],
     qrhVersion: values['qrh-version'],
     aircraft: values.msn.flatMap(splitList).map((msn) => ({ msn })),

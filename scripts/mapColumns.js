@@ -48,13 +48,15 @@ const formatUndecidedRange = (range) =>
     `  --columns '${range.id}=${range.keys}'`,
   ].join('\n');
 
-/** Returns the draft of `source` under the values of --columns. Throws while a range is undecided. */
-export function createMappedDraft(source, columnsOptions = []) {
-  let draft = createDraft(source);
+/** Resolves to the draft of `source` under the values of --columns. Rejects while a range is undecided. */
+export async function createMappedDraft(source, columnsOptions = []) {
+  let draft = await createDraft(source);
   const mappingEntries = columnsOptions
     .map(parseColumnsOption)
     .flatMap((parsed) => listTargetRanges(parsed, draft.ranges).map(({ id }) => [id, parsed.keys]));
-  if (mappingEntries.length > 0) draft = createDraft(source, Object.fromEntries(mappingEntries));
+  if (mappingEntries.length > 0) {
+    draft = await createDraft(source, Object.fromEntries(mappingEntries));
+  }
 
   const messages = draft.ranges.filter(({ isDecided }) => !isDecided).map(formatUndecidedRange);
   if (messages.length === 0) return draft;

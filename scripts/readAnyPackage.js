@@ -8,5 +8,5 @@ import { readSourceFile } from './readSourceFile.js';
 /** Resolves to the result of readPackage for a ZIP file or a workbook. */
 export async function readAnyPackage(typedPath) {
   if (!isConvertibleFile(typedPath)) return (await readPackageFile(typedPath)).qrhPackage;
-  return readPackage(await writePackage(createMappedDraft(await readSourceFile(typedPath))));
+  return readPackage(await writePackage(await createMappedDraft(await readSourceFile(typedPath))));
 }

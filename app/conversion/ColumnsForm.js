@@ -32,7 +32,7 @@ const OPTIONS = [
 ];
 
 /** `onSubmit` receives a key for each column of `range`, or null to keep it as a table. */
-export function ColumnsForm({ range, onSubmit }) {
+export function ColumnsForm({ range, isBusy, onSubmit }) {
   const samples = useMemo(() => listColumnSamples(range), [range]);
   const [keys, setKeys] = useState(range.keys ?? range.suggestedKeys);
   const hasChallenge = keys.includes('text');
@@ -64,11 +64,21 @@ export function ColumnsForm({ range, onSubmit }) {
             </View>
           ))}
         </RowGroup>
-        <Button label="Keep as a table" variant="secondary" onPress={() => onSubmit(null)} />
+        <Button
+          label="Keep as a table"
+          variant="secondary"
+          disabled={isBusy}
+          onPress={() => onSubmit(null)}
+        />
       </ScreenBody>
       <ScreenFooter>
         {!hasChallenge && <Banner message="One column must be the challenge." />}
-        <Button label="Use these columns" disabled={!hasChallenge} onPress={() => onSubmit(keys)} />
+        <Button
+          label="Use these columns"
+          isBusy={isBusy}
+          disabled={!hasChallenge}
+          onPress={() => onSubmit(keys)}
+        />
       </ScreenFooter>
     </>
   );

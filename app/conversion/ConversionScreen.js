@@ -1,9 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { UnsavedChangesPrompt } from '../../components/UnsavedChangesPrompt.js';
 import { nameAircraft } from '../../domain/conversion/createDraft.js';
+import { listEditedRows } from '../../domain/conversion/editRows.js';
 import { stageDraft } from '../../store/conversion/conversionThunks.js';
+import { discardReview, saveReview } from '../../store/conversion/savedReview.js';
 import { ImportSheet } from '../packages/ImportSheet.js';
 import { useInstallation } from '../packages/useInstallation.js';
 import { AircraftForm } from './AircraftForm.js';
@@ -14,16 +17,26 @@ import { useAircraftForm } from './useAircraftForm.js';
 import { useReview } from './useReview.js';
 
 export function ConversionScreen() {
+  const dispatch = useDispatch();
   const review = useReview();
-  const { fileName, draft } = review;
+  const { fileName, draft, mappings, savedReview } = review;
   const aircraftForm = useAircraftForm(review);
   const [chosenRange, setChosenRange] = useState(null);
   const [installedPackage, setInstalledPackage] = useState(null);
   const installation = useInstallation(setInstalledPackage);
   const range = chosenRange ?? draft.ranges.find(({ isDecided }) => !isDecided);
 
-  function mapColumns(keys) {
-    review.mapColumns(range, keys);
+  const { values: aircraftValues, dirty: isFormDirty } = aircraftForm.form;
+  const hasChanges = isFormDirty || review.canUndo || savedReview.aircraftValues !== null;
+
+  useEffect(() => {
+    if (!hasChanges) return;
+    const editedRows = listEditedRows(draft.rows);
+    dispatch(saveReview({ ...savedReview, mappings, aircraftValues, editedRows }));
+  }, [dispatch, hasChanges, savedReview, mappings, aircraftValues, draft.rows]);
+
+  async function mapColumns(keys) {
+    await review.mapColumns(range, keys);
     setChosenRange(null);
   }
 
@@ -45,7 +58,14 @@ export function ConversionScreen() {
     if (range) {
       return {
         title: 'Map the columns',
-        body: <ColumnsForm key={range.id} range={range} onSubmit={mapColumns} />,
+        body: (
+          <ColumnsForm
+            key={range.id}
+            range={range}
+            isBusy={review.isMapping}
+            onSubmit={mapColumns}
+          />
+        ),
       };
     }
     return {
@@ -79,7 +99,8 @@ export function ConversionScreen() {
       {body}
       <ImportSheet installation={installation} />
       <UnsavedChangesPrompt
-        hasChanges={!installedPackage && (aircraftForm.form.dirty || review.canUndo)}
+        hasChanges={hasChanges && !installedPackage}
+        onDiscard={() => dispatch(discardReview())}
       />
     </Screen>
   );

@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { ActionLine } from '../../components/document/blocks/ActionLine.js';
 import { CalloutBlock } from '../../components/document/blocks/CalloutBlock.js';
+import { InlineContent } from '../../components/document/InlineContent.js';
 import { Icon } from '../../components/Icon.js';
 import { ILLUSTRATION_BACKGROUND } from '../../constants/colors.js';
 import { RADIUS, SPACING } from '../../constants/layout.js';
+import { listSpans } from '../../domain/conversion/boldText.js';
 import { CONTAINER_TYPES, getFullText } from '../../domain/conversion/rows.js';
 import { ROW_TYPES } from '../../domain/conversion/workbook/columns.js';
 
@@ -28,9 +30,9 @@ function Picture({ image: { bytes, extension, width, height } }) {
   return <Image alt="Picture" source={uri} style={[styles.picture, size]} />;
 }
 
-export function StepLine({ step: { role, text, response } }) {
+export function StepLine({ step: { role, text, response, segments } }) {
   const action = {
-    challenge: [{ text }],
+    challenge: listSpans(text, segments),
     response: response ? [{ text: response }] : null,
     crewRole: role || null,
   };
@@ -47,18 +49,20 @@ export function StepLine({ step: { role, text, response } }) {
 function LineContent({ row }) {
   const { type, image } = row;
   const text = getFullText(row);
+  const spans = listSpans(text, row.segments);
   if (type === 'step') return <StepLine step={row} />;
   if (['note', 'caution', 'warning'].includes(type)) {
-    return <CalloutBlock block={{ type, content: [{ text }] }} />;
+    return <CalloutBlock block={{ type, content: spans }} />;
   }
   return (
     <>
       {!UNLABELLED_TYPES.includes(type) && <AppText variant="label">{getTypeTitle(type)}</AppText>}
       {image && <Picture image={image} />}
       {Boolean(text) && (
-        <AppText weight={EMPHASISED_TYPES.includes(type) ? 'semibold' : undefined}>
-          {type === 'listItem' ? `•  ${text}` : text}
-        </AppText>
+        <InlineContent
+          weight={EMPHASISED_TYPES.includes(type) ? 'semibold' : undefined}
+          content={type === 'listItem' ? [{ text: '•  ' }, ...spans] : spans}
+        />
       )}
     </>
   );

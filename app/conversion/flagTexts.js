@@ -28,10 +28,18 @@ export const FLAGS = {
   missingChallenge: defineFlag('A response alone: kept as text', MAKE_STEP, KEEP_TEXT),
   severalLines: defineFlag('Several lines in both cells: kept as text', MAKE_STEP, KEEP_TEXT),
   unknownType: defineFlag('Unknown type of line: kept as text', MAKE_STEP, KEEP_TEXT),
+  columnNames: defineFlag('May only name the columns: kept as text', LEAVE_OUT, EDIT, KEEP_TEXT),
+  colorLegend: defineFlag(
+    'May explain the file’s colors: kept as text',
+    LEAVE_OUT,
+    MAKE_STEP,
+    KEEP_TEXT,
+  ),
   titleOrStep: defineFlag('Read as a heading, but may be a step', MAKE_STEP, KEEP),
   uncertainTitle: defineFlag('Read as the start of a checklist', MAKE_HEADING, KEEP),
   emptyTitle: defineFlag('A title without lines: kept as a heading', LEAVE_OUT, KEEP),
   missingTitle: defineFlag('These lines have no title', EDIT, KEEP),
+  duplicateTitle: defineFlag('An earlier checklist has the same title', EDIT, KEEP),
   severalProcedures: defineFlag('May be a procedure of its own', MAKE_TITLE, KEEP),
   condition: defineFlag(
     'May be a condition: the lines below do not depend on it',
@@ -46,6 +54,7 @@ export const FLAGS = {
   continuedColumn: defineFlag('Top of a column: added to the checklist before it', EDIT, KEEP),
   contents: defineFlag('A contents page starts here: kept as text', KEEP_TEXT),
   keptAsTable: defineFlag('Kept as a table, with nothing to check', MAP_COLUMNS, KEEP),
+  stepsOrTable: defineFlag('Read as steps from here, but may be a table', MAP_COLUMNS, KEEP),
   extraColumn: defineFlag('This column is kept as text under each line', MAP_COLUMNS, KEEP),
   trackedChange: defineFlag('Tracked change: read as accepted', EDIT, ACCEPT),
   hiddenText: defineFlag('Hidden in the file', EDIT, LEAVE_OUT, KEEP),
@@ -61,9 +70,16 @@ export const FLAGS = {
   floatingPicture: defineFlag('A floating picture, which may belong elsewhere', LEAVE_OUT, KEEP),
   shape: defineFlag('A drawn line or shape is not converted', ACCEPT),
   embeddedFile: defineFlag('An embedded file is not converted', LEAVE_OUT, KEEP),
+  unknownMsn: defineFlag('Names an MSN that is not on the Fleet sheet', ACCEPT),
+  toCheck: defineFlag('The To check cell is not cleared', EDIT, ACCEPT),
 };
 
-const DETAIL_LABELS = { trackedChange: 'Deleted', comment: 'It says', unknownType: 'Its type is' };
+const DETAIL_LABELS = {
+  trackedChange: 'Deleted',
+  comment: 'It says',
+  toCheck: 'It says',
+  unknownType: 'Its type is',
+};
 
 export const listFlagCodes = (row) => [...new Set(row.flags.map(({ code }) => code))];
 

@@ -1,5 +1,7 @@
 // Hands a file's content from the import button to the review screen. It holds picture bytes, which
 // belong neither in the store nor in navigation parameters.
+import { noticeShown } from '../../store/notices/noticeSlice.js';
+
 let pickedSource = null;
 
 export const getPickedSource = () => pickedSource;
@@ -9,13 +11,19 @@ export function clearPickedSource() {
 }
 
 /** Reads `file`, `{ name, bytes }`. Only this loads the readers and their libraries. */
-export async function readPickedSource(file, options) {
-  const { readSource } = await import('../../domain/conversion/readSource.js');
-  const { createDraft } = await import('../../domain/conversion/createDraft.js');
-  const { checkDraft } = await import('../../domain/conversion/package/writePackage.js');
-  const source = await readSource(file, options);
-  const draft = createDraft(source);
-  // A cell's defect is corrected in the file, so it is shown before the user spends time on a review.
-  await checkDraft(draft, { signal: options.signal });
-  pickedSource = { fileName: file.name, source, draft };
-}
+export const readPickedSource =
+  (file, options) =>
+  async (dispatch, _getState, { crypto }) => {
+    const { readSource } = await import('../../domain/conversion/readSource.js');
+    const { createDraft } = await import('../../domain/conversion/createDraft.js');
+    const { checkDraft } = await import('../../domain/conversion/package/writePackage.js');
+    const { loadReview } = await import('../../store/conversion/savedReview.js');
+    const { signal } = options;
+    const source = await readSource(file, options);
+    const savedReview = await dispatch(loadReview(crypto.computeSha256(file.bytes)));
+    const draft = await createDraft(source, savedReview.mappings, { signal });
+    // A cell's defect is corrected in the file, so it is shown before the user spends time on a review.
+    if (savedReview.aircraftValues) dispatch(noticeShown({ code: 'reviewResumed' }));
+    else await checkDraft(draft, { signal });
+    pickedSource = { fileName: file.name, source, draft, savedReview };
+  };

@@ -29,6 +29,7 @@ const CELL_MESSAGES = {
   notChecklistTitle: 'must be the Title of a checklist on CKL',
   ambiguousTitle: 'is the Title of several procedures; rename one, or give each its MSNs',
   unusedCell: 'does not apply to this Type of line',
+  unevenTable: 'must have as many cells as the first row of its table',
   msnsWithinBlock: 'differs from the first row of this list or table',
 };
 

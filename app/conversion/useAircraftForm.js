@@ -29,11 +29,11 @@ function parseDetails({ aircraftType, qrhVersion, msns, registrations }) {
 }
 
 /** `details` is the argument for nameAircraft, or null while the user has to fill in `form`. */
-export function useAircraftForm({ draft, suggestedAircraftType }) {
+export function useAircraftForm({ draft, suggestedAircraftType, savedReview }) {
   const { handbook, fleet } = draft;
   const [details, setDetails] = useState(isAircraftNamed(draft) ? {} : null);
   const form = useFormik({
-    initialValues: {
+    initialValues: savedReview.aircraftValues ?? {
       aircraftType: handbook.aircraftType || suggestedAircraftType,
       qrhVersion: handbook.qrhVersion ?? '',
       msns: '',

@@ -34,7 +34,7 @@ export function ImportZipCard() {
       if (isPackageFile(file.name, bytes)) {
         return dispatch(stagePackage(bytes, { source: 'zip', ...options }));
       }
-      await readPickedSource({ name: file.name, bytes }, options);
+      await dispatch(readPickedSource({ name: file.name, bytes }, options));
       navigation.navigate('Conversion');
       return null;
     };

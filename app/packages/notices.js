@@ -1,3 +1,4 @@
 export const PACKAGES_NOTICES = {
   packageInstalled: ({ qrhVersion }) => ({ message: `QRH ${qrhVersion} installed` }),
+  reviewResumed: () => ({ message: 'Continuing your review of this file' }),
 };

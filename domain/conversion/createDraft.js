@@ -1,16 +1,19 @@
 import { FailureError } from '../failure.js';
-import { isSameMsn } from '../qrh/applicability.js';
+import { isApplicable, isSameMsn, normalizeMsn } from '../qrh/applicability.js';
+import { createTimeSlicer } from '../qrh/timeSlicer.js';
+import { removeUsualBold } from './boldText.js';
 import { applyOutline } from './layout/applyOutline.js';
 import { readGrid } from './layout/readGrid.js';
 import { getHeadingStyle, readParagraph } from './layout/readParagraph.js';
 import {
   completeTitles,
+  flagDuplicateTitles,
   flagScopeHeading,
   joinCalloutLabels,
   keepContentsAsText,
   separateProcedures,
 } from './layout/refineRows.js';
-import { getFullText } from './rows.js';
+import { addFlag, getFullText } from './rows.js';
 import { isGrid } from './sourceParts.js';
 import { GUIDE_SHEET, PROCEDURES_SHEET, RECORD_SHEETS } from './workbook/columns.js';
 import { createEmptyRecord, readRecordSheet } from './workbook/readRecordSheet.js';
@@ -20,8 +23,25 @@ const DEFAULT_SHEET_NAME_PATTERN = /^(sheet|tabelle|feuil|hoja|foglio|blad|ли�
 
 const isSpacing = (row) => row.type === 'text' && !row.flags[0] && !row.link && !getFullText(row);
 
-const inferStructure = (rows) =>
-  applyOutline(joinCalloutLabels(keepContentsAsText(rows))).map(flagScopeHeading);
+async function inferStructure(sourceRows, { timeSlicer }) {
+  let rows = sourceRows;
+  for (const applyRule of [keepContentsAsText, joinCalloutLabels, applyOutline]) {
+    rows = applyRule(rows);
+    await timeSlicer.yieldIfDue();
+  }
+  return rows.map(flagScopeHeading);
+}
+
+async function readParts(parts, context) {
+  const rowLists = [];
+  for (const part of parts) {
+    rowLists.push(
+      isGrid(part) ? await readGrid(part, context) : readParagraph(part, getHeadingStyle(part)),
+    );
+    await context.timeSlicer.yieldIfDue();
+  }
+  return rowLists.flat();
+}
 
 const finishRows = (rows, fallbackTitle) =>
   completeTitles(
@@ -29,11 +49,11 @@ const finishRows = (rows, fallbackTitle) =>
     fallbackTitle,
   );
 
-function readSheet(grid, context, hasOtherSheets) {
+async function readSheet(grid, context, hasOtherSheets) {
   const isNamed =
     grid.name !== PROCEDURES_SHEET.name && !DEFAULT_SHEET_NAME_PATTERN.test(grid.name);
   const sheetName = isNamed ? grid.name : '';
-  const rows = finishRows(inferStructure(readGrid(grid, context)), sheetName);
+  const rows = finishRows(await inferStructure(await readGrid(grid, context), context), sheetName);
   const lacksCategory = ({ type, category }) => hasOtherSheets && type === 'title' && !category;
   return rows.map((row) => (lacksCategory(row) ? { ...row, category: sheetName } : row));
 }
@@ -50,34 +70,45 @@ function readRecordSheets(sheets) {
   return { records, procedureSheets: [...otherSheets].filter(hasContent) };
 }
 
+/** A mistyped MSN would hide the line from its aircraft. */
+function flagUnknownMsns(rows, fleet) {
+  if (fleet.length === 0) return rows;
+  const isInFleet = (entry) => fleet.some(({ msn }) => isApplicable([normalizeMsn(entry)], msn));
+  const areInFleet = (msns) => splitList(msns.replace(/ ?[-–] ?/g, '-')).every(isInFleet);
+  return rows.map((row) => (row.msns && !areInFleet(row.msns) ? addFlag(row, 'unknownMsn') : row));
+}
+
 /**
  * Interprets the result of readSource. `mappings` has the user's keys for range ids (see
- * findRanges.js). Returns a draft: `rows`, the `handbook` record, the records of `fleet`, `trim`
+ * findRanges.js). Resolves to a draft: `rows`, the `handbook` record, the records of `fleet`, `trim`
  * and `tabs`, the `ranges` of columns that were read, and the `defects` of single cells.
  */
-export function createDraft(source, mappings = {}) {
+export async function createDraft(source, mappings = {}, { signal } = {}) {
   const defects = [];
   const context = {
     mappings,
     ranges: [],
+    timeSlicer: createTimeSlicer({ signal }),
     reportDefect: (code, columnKey, { text: value, location }) =>
       defects.push({ code, columnKey, value, location }),
   };
-  const readPart = (part) =>
-    isGrid(part) ? readGrid(part, context) : readParagraph(part, getHeadingStyle(part));
   const { records, procedureSheets } = readRecordSheets(source.sheets);
 
+  const sheetRowLists = [];
+  for (const grid of procedureSheets) {
+    sheetRowLists.push(await readSheet(grid, context, procedureSheets.length > 1));
+  }
   const rows = [
     separateProcedures(finishRows(source.rows.map(flagScopeHeading))),
-    finishRows(inferStructure(source.parts.flatMap(readPart))),
-    ...procedureSheets.map((grid) => readSheet(grid, context, procedureSheets.length > 1)),
-    finishRows(source.marginParts.flatMap(readPart), MARGIN_TITLE),
+    finishRows(await inferStructure(await readParts(source.parts, context), context)),
+    ...sheetRowLists,
+    finishRows(await readParts(source.marginParts, context), MARGIN_TITLE),
   ].flat();
   if (rows.length === 0) throw new FailureError('sourceEmpty');
 
   const { handbook, fleet, trim, tabs } = records;
   return {
-    rows,
+    rows: flagUnknownMsns(flagDuplicateTitles(removeUsualBold(rows)), fleet),
     handbook: handbook[0] ?? createEmptyRecord(RECORD_SHEETS.handbook),
     fleet,
     trim,

@@ -6,6 +6,13 @@ import { CONTAINER_TYPES, getFullText, groupDocuments, nestRows } from './rows.j
 const flattenNodes = (nodes, level) =>
   nodes.flatMap(({ row, children }) => [{ ...row, level }, ...flattenNodes(children, level + 1)]);
 
+/** The user can make a heading of the first title, and its lines then need another. */
+function addLeadingTitle(rows) {
+  if (rows[0].type === 'title') return rows;
+  const [titleRow] = completeTitles(rows);
+  return [{ ...titleRow, id: `title of ${rows[0].id}` }, ...rows];
+}
+
 /**
  * Gives each row an `id`, and a `level` that is its true depth. A row that was read the same way
  * before keeps its version in `editedRows`, so that mapping other columns loses no correction.
@@ -13,15 +20,32 @@ const flattenNodes = (nodes, level) =>
 export function prepareRows(allRows, editedRows = []) {
   const editedRowsById = new Map(editedRows.map((row) => [row.id, row]));
   const countsByKey = new Map();
-  return groupDocuments(allRows)
+  function restoreRow(row) {
+    const editedRow = editedRowsById.get(row.id);
+    return editedRow ? { ...editedRow, image: row.image } : row;
+  }
+
+  const preparedRows = groupDocuments(allRows)
     .flatMap(({ titleRow, rows }) => [titleRow, ...flattenNodes(nestRows(rows), 0)])
     .map((row) => {
       const key = [...Object.values(row.location), row.type, row.category, getFullText(row)].join();
       countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
       const id = `${key},${countsByKey.get(key)}`;
-      return editedRowsById.get(id) ?? { ...row, id };
+      return restoreRow({ ...row, id });
     });
+  const [titleRow, ...otherRows] = addLeadingTitle(preparedRows);
+  return [restoreRow(titleRow), ...otherRows];
 }
+
+/** Sets `isEdited` on each of `rows` that is not one of `previousRows`. */
+export function markEditedRows(rows, previousRows) {
+  const unchangedRows = new Set(previousRows);
+  return rows.map((row) => (unchangedRows.has(row) ? row : { ...row, isEdited: true }));
+}
+
+/** Returns the `editedRows` of prepareRows without their pictures, to be stored as JSON. */
+export const listEditedRows = (rows) =>
+  rows.filter(({ isEdited }) => isEdited).map((row) => ({ ...row, image: undefined }));
 
 /** Returns each `{ role, text, response }` that `row` could be as a step. */
 export function listStepChoices({ role, text, response }) {
@@ -70,9 +94,9 @@ export function settleFlag(rows, { code, resolution, rowId }) {
     if (!changes) return row;
     return { ...row, flags: row.flags.filter((flag) => flag.code !== code), ...changes };
   });
-  if (settledRows[0].type === 'title') return adoptNewTitles(settledRows, rows);
-  const [titleRow] = completeTitles(settledRows);
-  return [{ ...titleRow, id: `title of ${rows[0].id}` }, ...settledRows];
+  return settledRows[0].type === 'title'
+    ? adoptNewTitles(settledRows, rows)
+    : addLeadingTitle(settledRows);
 }
 
 function findEndIndex(rows, startIndex, isWithin) {

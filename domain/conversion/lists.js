@@ -1,3 +1,5 @@
+const SLICE_ITEM_COUNT = 100;
+
 /** Returns a Map from each `getKey(item)` to its items, in the order of first appearance. */
 export function groupItems(items, getKey) {
   const groups = new Map();
@@ -15,3 +17,13 @@ export const getMatchingFraction = (items, isMatch) =>
 
 export const sortUniqueNumbers = (numbers) =>
   [...new Set(numbers)].sort((first, second) => first - second);
+
+/** Resolves to `items.map(mapItem)`, and lets the app render meanwhile. */
+export async function mapInSlices(items, mapItem, timeSlicer) {
+  const results = [];
+  for (let index = 0; index < items.length; index += SLICE_ITEM_COUNT) {
+    results.push(...items.slice(index, index + SLICE_ITEM_COUNT).map((item) => mapItem(item)));
+    await timeSlicer.yieldIfDue();
+  }
+  return results;
+}

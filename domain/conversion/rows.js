@@ -12,6 +12,7 @@ const EMERGENCY_PATTERN = /\bemergenc(y|ies)\b(?! (equipment|exit))/i;
 
 /**
  * `source` is the text as the file has it, and `flags` holds `{ code, detail }` for each doubt.
+ * `segments` says what is bold (see boldText.js).
  * Rows of a range also have `rangeId`, and `columnIndexes`, which maps a field to its column.
  */
 export const createRow = (fields) => ({

@@ -2,7 +2,8 @@
 // They return parts. A part is a paragraph or a grid:
 //
 // paragraph  { text, location, style, flags }, and optionally `image` ({ bytes, extension }),
-//            `type` (a row type that the file states), `listLevel` and `hasLeaderTab`
+//            `type` (a row type that the file states), `listLevel`, `hasLeaderTab` and `segments`
+//            (see boldText.js)
 // grid       { name, rows, pageBreaks, attachments }. `rows` holds the non-empty cells of each
 //            non-empty row; `attachments` are the cell-anchored pictures and text boxes of a sheet
 // cell       a paragraph with { rowIndex, columnIndex, rowSpan, columnSpan }, and in Word `parts`
@@ -15,15 +16,16 @@ const UNUSUAL_CHARACTER_PATTERN = /[^ -~]/;
 // Characters that XML forbids, then those that have no width.
 const INVISIBLE_CHARACTER_PATTERN = /[\0-\x08\x0E-\x1F\uFFFE\uFFFF\xAD\u200B\uFEFF]/g;
 
-export function cleanText(text) {
-  if (!UNUSUAL_CHARACTER_PATTERN.test(text)) return text.trim();
+export function normalizeText(text) {
+  if (!UNUSUAL_CHARACTER_PATTERN.test(text)) return text;
   return text
     .normalize('NFC')
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n')
     .replace(/[\xA0\u2000-\u200A\u202F]/g, ' ')
-    .replace(INVISIBLE_CHARACTER_PATTERN, '')
-    .trim();
+    .replace(INVISIBLE_CHARACTER_PATTERN, '');
 }
+
+export const cleanText = (text) => normalizeText(text).trim();
 
 export const createParagraph = (fields) => ({
   text: '',

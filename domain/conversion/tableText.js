@@ -12,6 +12,8 @@ const unescapeCell = (text) => text.replace(/\\([\\|<^])/g, '$1');
 const splitCells = (text) =>
   Array.from(`${text} |`.matchAll(/((?:\\[^]|[^\\|])*)\|/g), ([, cell]) => cell.trim());
 
+export const countCells = (text) => splitCells(text).length;
+
 /** Returns `{ text, colspan, rowspan }` for each unmerged cell of each of `rowTexts`. */
 export function parseTable(rowTexts) {
   const grid = rowTexts.map(splitCells);

@@ -22,9 +22,10 @@ export const listStringRuns = (element) =>
 
 const formatString = (runs, style) =>
   joinRuns(
-    runs.map(({ text, font: { fontName, isSuperscript, concealment } = style }) => ({
+    runs.map(({ text, font: { fontName, isBold, isSuperscript, concealment } = style }) => ({
       text,
       fontName,
+      isBold,
       isSuperscript,
       concealment,
     })),
@@ -67,9 +68,10 @@ function readContent(element, style, workbook) {
 /** Returns the cell of a `c` element, with `isoDate` when it holds a date. */
 export function readExcelCell(element, location, workbook) {
   const style = workbook.styles[element.attributes.s ?? 0] ?? PLAIN_STYLE;
-  const { text, flags, isoDate } = readContent(element, style, workbook);
+  const { text, flags, segments, isoDate } = readContent(element, style, workbook);
   const cell = createCell(text, location, style);
   cell.flags = flags;
+  if (segments) cell.segments = segments;
   if (isoDate) cell.isoDate = isoDate;
   return cell;
 }

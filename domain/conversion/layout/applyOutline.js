@@ -13,10 +13,11 @@ const MAX_CHECKLIST_STEP_COUNT = 100;
 
 const isStep = (row) => row?.type === 'step';
 
-const isPlainTitle = ({ type, text, role, followsGap, isExtraCell }, nextRow) =>
+const isPlainTitle = ({ type, text, role, response, followsGap, isExtraCell }, nextRow) =>
   type === 'text' &&
   isStep(nextRow) &&
   !role &&
+  !response &&
   !isExtraCell &&
   (followsGap || text === text.toUpperCase()) &&
   !text.endsWith('.') &&
@@ -122,6 +123,16 @@ function createTitleRow(row, category, isCertain) {
   return isCertain ? titleRow : addFlag(titleRow, 'uncertainTitle');
 }
 
+/** Returns the `titles` that lack a trait of the others, as a bold "LAND ASAP" within a procedure does. */
+function listUnusualTitles(titles) {
+  const lacksColon = ({ row }) => !row.text.endsWith(':');
+  const standsApart = ({ row }) => row.followsGap || row.headingStyle?.fontSize === undefined;
+  // The first line of a file always counts as following a gap.
+  const traits = titles.slice(1).some(standsApart) ? [lacksColon, standsApart] : [lacksColon];
+  const usualTraits = traits.filter((hasTrait) => getMatchingFraction(titles, hasTrait) >= 0.5);
+  return titles.filter((title) => usualTraits.some((hasTrait) => !hasTrait(title)));
+}
+
 /** Returns `rows` with title rows in place of the headings that start a document. */
 export function applyOutline(rows) {
   const headings = listHeadings(rows);
@@ -133,6 +144,8 @@ export function applyOutline(rows) {
   const outline = headings.filter((heading) => heading.rank <= titleRank && !isFileName(heading));
   const ranksByRow = new Map(outline.map(({ row, rank }) => [row, rank]));
   const hasStyledHeadings = getOutermostRank(headings) < RANKS.banner;
+  const unusualTitles = listUnusualTitles(headingsByRank.get(titleRank) ?? []);
+  const unusualRows = new Set(unusualTitles.map(({ row }) => row));
   let categories = [];
   let titleRow = null;
 
@@ -149,8 +162,8 @@ export function applyOutline(rows) {
     const isRepeat = rank < titleRank || (titleRow && continuesTitle(row.text, titleRow.text));
     if (isRepeat && category === titleRow?.category) return row;
 
-    const isCertain = rank <= RANKS.openingBox || (rank < RANKS.plain && !hasStyledHeadings);
-    titleRow = createTitleRow(row, category, isCertain);
+    const isProminent = rank <= RANKS.openingBox || (rank < RANKS.plain && !hasStyledHeadings);
+    titleRow = createTitleRow(row, category, isProminent && !unusualRows.has(row));
     return titleRow;
   });
 }

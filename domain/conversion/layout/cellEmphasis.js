@@ -29,7 +29,26 @@ export function learnEmphasis(lines) {
     if (getMatchingFraction(fillLines, standsApart) >= 0.5) titleFills.add(fill);
   }
 
+  const isColorSample = (line) =>
+    line?.response &&
+    !line.role &&
+    headingFills.has(line.text?.style.fill) &&
+    line.text.style.fill !== line.response.style.fill &&
+    !isResponse(line.response.text);
+  const legendLines = new Set(
+    lines.filter(
+      (line, index) =>
+        isColorSample(line) &&
+        [lines[index - 1], lines[index + 1]].some(
+          (other) => isColorSample(other) && other.text.style.fill !== line.text.style.fill,
+        ),
+    ),
+  );
+
   return {
+    /** Whether `line` is one of several in a row that each show another fill in their first cell. */
+    isLegend: (line) => legendLines.has(line),
+
     /** Returns the heading style of a cell that is alone in its row, or null. */
     getHeadingStyle({ text, style: { fill, isBold, fontSize, outlineLevel } }, isMerged) {
       if (headingFills.has(fill)) return { box: fill };

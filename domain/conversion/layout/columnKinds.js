@@ -20,7 +20,10 @@ function findKind(cells) {
   const getFraction = (isMatch) => getMatchingFraction(cells, ({ text }) => isMatch(text));
   const isFiller = (text) => text !== '' && (removeLeader(text) === '' || /^[☐□:–-]$/.test(text));
   if (getFraction(isFiller) === 1) return 'filler';
-  if (getFraction(isItemNumber) >= 0.8 && isCounting(cells)) return 'number';
+  // The first cell can name the column, in any language.
+  const bodyCells = cells.length > 2 && !isItemNumber(cells[0].text) ? cells.slice(1) : cells;
+  const numberFraction = getMatchingFraction(bodyCells, ({ text }) => isItemNumber(text));
+  if (numberFraction >= 0.8 && isCounting(bodyCells)) return 'number';
   if (getFraction(isRole) >= 0.8) return 'role';
   if (getFraction(isMark) >= 0.5) return 'mark';
   if (getFraction(isQuantity) >= 0.6) return 'quantity';

@@ -118,7 +118,7 @@ function readHeader(rows, headerIndex) {
   );
   for (const { text, columnIndex } of cells) {
     if (findReviewColumn(text) && knownNames.includes('tab')) {
-      keysByColumnIndex.set(columnIndex, 'ignore');
+      keysByColumnIndex.set(columnIndex, findReviewColumn(text));
     }
   }
 

@@ -70,13 +70,14 @@ function findBlocks(rows) {
   return blocks;
 }
 
-function createRange({ name: gridName }, startIndex, rows, layout) {
+function createRange({ name: gridName, isStacked }, startIndex, rows, layout) {
   const { columnIndexes, keys } = layout;
-  const columnNames = [columnIndexes[0], columnIndexes.at(-1)].map((index = startIndex) =>
-    formatColumnName(index),
-  );
+  const corners = [0, -1].map((position) => {
+    const columnName = formatColumnName(columnIndexes.at(position) ?? startIndex);
+    return isStacked ? `${columnName}${rows.at(position)[0].rowIndex + 1}` : columnName;
+  });
   return {
-    id: `${gridName && `${gridName}!`}${columnNames.join(':')}`,
+    id: `${gridName && `${gridName}!`}${corners.join(':')}`,
     gridName,
     startIndex,
     rows,

@@ -1,6 +1,6 @@
 import { getMatchingFraction } from '../lists.js';
 import { describeColumns } from './columnKinds.js';
-import { isResponse } from './vocabulary.js';
+import { isResponse, isRole, isUpperCase } from './vocabulary.js';
 
 const SIDE_KEYS = { number: 'number', role: 'role', filler: 'ignore' };
 const DATA_KINDS = ['mark', 'quantity'];
@@ -20,6 +20,11 @@ function listMainColumns(columns) {
 
 const holdsBareResponses = ({ cells }) =>
   getMatchingFraction(cells, ({ text }) => /^\p{L}+$/u.test(text) && isResponse(text)) >= 0.5;
+
+/** Two columns of a glossary or a table of limits resemble a checklist in all but their responses. */
+const holdsResponses = ({ kind, cells }) =>
+  kind !== 'quantity' &&
+  (kind !== 'words' || getMatchingFraction(cells, ({ text }) => isUpperCase(text)) >= 0.5);
 
 function decideMainKeys(kinds, isPairDoubtful) {
   const pattern = `${kinds.join(' ')} `;
@@ -71,6 +76,10 @@ export function guessColumns(rows, { hasGap, isWordTable }) {
   if (DATA_KINDS.includes(kinds[0]) || (dataFraction > 0.7 && (kinds.length > 2 || hasMarks))) {
     return { ...tableLayout, isCertain: !hasMarks };
   }
+  // Under "PF" and "PM", each column holds one pilot's actions, and neither answers the other.
+  const roleHeaderCount = mainColumns.filter(({ cells }) => isRole(cells[0].text)).length;
+  if (roleHeaderCount > 1) return { ...tableLayout, isCertain: false };
+
   const isReversed = kinds[1] === 'words' && holdsBareResponses(mainColumns[0]);
   const decidedKeys = kinds.length === 0 ? [] : decideMainKeys(kinds, hasGap || isReversed);
   const hasOneRow = columns.every(({ cells }) => cells.length === 1);
@@ -78,5 +87,6 @@ export function guessColumns(rows, { hasGap, isWordTable }) {
     return { ...tableLayout, isCertain: false };
   }
   const keys = decidedKeys ? mergeKeys(columns, mainColumns, decidedKeys) : suggestedKeys;
-  return { columnIndexes, keys, isDecided: Boolean(decidedKeys), isCertain: true };
+  const isCertain = columns.filter((_, index) => keys[index] === 'response').every(holdsResponses);
+  return { columnIndexes, keys, isDecided: Boolean(decidedKeys), isCertain };
 }

@@ -1,9 +1,11 @@
-import { groupItems, sortUniqueNumbers } from '../lists.js';
-import { isTableRow } from '../tableText.js';
+import { groupItems } from '../lists.js';
+import { isGrid } from '../sourceParts.js';
 import { findRanges, sliceColumns } from './findRanges.js';
+import { orderByPage } from './orderByPage.js';
 import { readList } from './readList.js';
 import { readParagraph } from './readParagraph.js';
 import { readTable } from './readTable.js';
+import { splitStackedGrids } from './splitStackedGrids.js';
 
 const REPEATABLE_KEYS = ['extra', 'note', 'ignore'];
 
@@ -40,77 +42,39 @@ function insertAttachments(entries, attachments) {
   entries.sort((first, second) => first.rowIndex - second.rowIndex);
 }
 
-const isHeading = (row) => ['heading', 'title'].includes(row?.type);
+/** Whether the file names every column of `range`, or they are too few to hide another table. */
+const hasOneLayout = ({ keys, isDecided, headerCells, columnIndexes }) =>
+  headerCells.length > 0
+    ? headerCells.length === columnIndexes.length || keys.includes('title')
+    : Boolean(keys) && isDecided;
 
-/**
- * Returns the row indexes at which the reader of side-by-side lists returns to the left one: a
- * banner across the lists, or a page break after which each list starts with a title.
- */
-function findPageStarts(grid, lists) {
-  const bannerRowIndexes = grid.rows
-    .filter(([cell, otherCell]) => {
-      const { startIndex } = lists[1];
-      return (
-        !otherCell &&
-        cell.columnIndex < startIndex &&
-        cell.columnIndex + cell.columnSpan > startIndex
-      );
-    })
-    .map(([{ rowIndex }]) => rowIndex);
-  for (const { rowIndex, rows } of lists[0].entries) {
-    if (rows[0]?.headingStyle && bannerRowIndexes.includes(rowIndex)) {
-      rows[0].headingStyle = { isBanner: true };
-    }
+function flagFirstStep(entries) {
+  const row = entries.flatMap(({ rows }) => rows).find(({ type }) => type === 'step');
+  if (row) row.flags = [...row.flags, { code: 'stepsOrTable' }];
+}
+
+/** Resolves to a Map from each table within a cell of `grid` to its rows. */
+async function readInnerGrids(grid, context) {
+  const cells = grid.isWordTable ? grid.rows.flat() : [];
+  const rowsByGrid = new Map();
+  for (const innerGrid of cells.flatMap(({ parts }) => parts.filter(isGrid))) {
+    rowsByGrid.set(innerGrid, await readGrid(innerGrid, context));
   }
-
-  const startsWithTitle = ({ entries }, breakIndex) => {
-    const entry = entries.find(({ rowIndex }) => rowIndex >= breakIndex);
-    return !entry || isHeading(entry.rows[0]);
-  };
-  const breakIndexes = grid.pageBreaks.filter((breakIndex) =>
-    lists.every((list) => startsWithTitle(list, breakIndex)),
-  );
-  return sortUniqueNumbers([0, ...bannerRowIndexes, ...breakIndexes]);
+  return rowsByGrid;
 }
 
-function orderByPage(grid, lists) {
-  const pageStarts = findPageStarts(grid, lists);
-  const getPageStart = ({ rowIndex }) => pageStarts.findLast((index) => index <= rowIndex);
-  const pagedLists = lists.map(({ entries }) => groupItems(entries, getPageStart));
-
-  return pageStarts
-    .flatMap((pageStart) => pagedLists.map((pages) => pages.get(pageStart) ?? []))
-    .map((entries) => entries.flatMap(({ rows }) => rows))
-    .filter((rows) => rows.length > 0)
-    .flatMap((rows, index) => {
-      const [firstRow] = rows;
-      if (index > 0 && !isHeading(firstRow) && !isTableRow(firstRow)) {
-        firstRow.flags = [...firstRow.flags, { code: 'continuedColumn' }];
-      }
-      return rows;
-    });
-}
-
-/**
- * Returns the rows of a sheet or a Word table. Adds its ranges to `context.ranges`, with the keys
- * that `context.mappings` has for their ids.
- */
-export function readGrid(grid, context) {
-  const ranges = findRanges(grid).map((range) =>
-    range.id in context.mappings
-      ? { ...range, keys: context.mappings[range.id], isDecided: true, isCertain: true }
-      : range,
-  );
-  context.ranges.push(...ranges.filter(({ columnIndexes }) => columnIndexes.length > 1));
-  if (ranges.length === 0) return grid.attachments.flatMap((part) => readParagraph(part));
-
-  const listContext = { ...context, readGrid: (innerGrid) => readGrid(innerGrid, context) };
+async function readRanges(grid, ranges, context) {
+  const rowsByGrid = await readInnerGrids(grid, context);
+  const listContext = { ...context, getGridRows: (innerGrid) => rowsByGrid.get(innerGrid) };
   const isSingleCell = grid.isWordTable && grid.rows.length === 1 && grid.rows[0].length === 1;
-  const lists = ranges.flatMap(splitIntoLists).map((list) => {
-    const entries = (list.keys ? readList : readTable)({ ...list, isSingleCell }, listContext);
+  const lists = [];
+  for (const list of ranges.flatMap(splitIntoLists)) {
+    const readEntries = list.keys ? readList : readTable;
+    const entries = await readEntries({ ...list, isSingleCell }, listContext);
     for (const { rows } of entries) for (const row of rows) row.rangeId ??= list.id;
-    return { startIndex: list.startIndex, entries };
-  });
+    if (list.keys && !list.isCertain) flagFirstStep(entries);
+    lists.push({ startIndex: list.startIndex, entries });
+  }
 
   const findList = ({ columnIndex }) =>
     lists.findLast(({ startIndex }) => startIndex <= columnIndex) ?? lists[0];
@@ -118,4 +82,30 @@ export function readGrid(grid, context) {
     insertAttachments(list.entries, attachments);
   }
   return lists.length > 1 ? orderByPage(grid, lists) : lists[0].entries.flatMap(({ rows }) => rows);
+}
+
+/**
+ * Resolves to the rows of a sheet or a Word table. Adds its ranges to `context.ranges`, with the
+ * keys that `context.mappings` has for their ids.
+ */
+export async function readGrid(grid, context) {
+  const foundRanges = findRanges(grid);
+  await context.timeSlicer.yieldIfDue();
+  if (foundRanges.length === 0) return grid.attachments.flatMap((part) => readParagraph(part));
+
+  const canBeStacked = !grid.isStacked && foundRanges.length === 1 && !hasOneLayout(foundRanges[0]);
+  const stackedGrids = canBeStacked ? splitStackedGrids(grid) : [];
+  if (stackedGrids.length > 1) {
+    const rowLists = [];
+    for (const stackedGrid of stackedGrids) rowLists.push(await readGrid(stackedGrid, context));
+    return rowLists.flat();
+  }
+
+  const ranges = foundRanges.map((range) =>
+    range.id in context.mappings
+      ? { ...range, keys: context.mappings[range.id], isDecided: true, isCertain: true }
+      : range,
+  );
+  context.ranges.push(...ranges.filter(({ columnIndexes }) => columnIndexes.length > 1));
+  return readRanges(grid, ranges, context);
 }

@@ -1,9 +1,11 @@
 import { MAX_LEVEL } from '../limits.js';
-import { createRow, joinCellTexts } from '../rows.js';
+import { mapInSlices } from '../lists.js';
+import { addFlag, createRow, joinCellTexts } from '../rows.js';
 import { learnEmphasis } from './cellEmphasis.js';
 import { areColumnNames } from './findHeader.js';
 import { readAttachedParts, readListLine } from './readListLine.js';
 import { createTitleReader } from './readTitleCells.js';
+import { isItemNumber } from './vocabulary.js';
 
 const SETTING_KEYS = ['timer', 'repeats', 'link', 'msns'];
 // A title is often merged from the first column, whatever that column holds.
@@ -22,7 +24,18 @@ function fillMergedCells(rows) {
   });
 }
 
+/** Whether the first of `rows` looks like a header, although its names are unknown. */
+function startsWithUnknownHeader([cells, nextCells], keysByColumn) {
+  if (!nextCells || cells.length < 3) return false;
+  const isBold = (anyCells) => anyCells.every(({ style }) => style.isBold);
+  const findNumber = (anyCells) =>
+    anyCells.find(({ columnIndex }) => keysByColumn.get(columnIndex) === 'number')?.text ?? '';
+  const namesNumbers = /^\D+$/.test(findNumber(cells)) && isItemNumber(findNumber(nextCells));
+  return namesNumbers || (isBold(cells) && !isBold(nextCells));
+}
+
 function createLines(rows, { keysByColumn, headerCells }) {
+  const hasUnknownHeader = headerCells.length === 0 && startsWithUnknownHeader(rows, keysByColumn);
   const headerRowIndex = headerCells[0]?.rowIndex ?? -1;
   const [firstColumnIndex] = keysByColumn.keys();
   const isHeader = (cells) =>
@@ -36,6 +49,7 @@ function createLines(rows, { keysByColumn, headerCells }) {
     const [{ rowIndex, columnIndex, columnSpan }] = cells;
     const followsGap = rows[index - 1]?.[0].rowIndex !== rowIndex - 1;
     const line = { cells, rowIndex, followsGap, extraCells: [] };
+    if (hasUnknownHeader && index === 0) return { ...line, isAboveHeader: true, isHeader: true };
     const isAboveHeader = rowIndex < headerRowIndex;
     const firstKey = keysByColumn.get(columnIndex);
     const isLoneText =
@@ -107,22 +121,22 @@ function applySettings(line, row, titleRow, reportDefect) {
   else reportDefect('notLevel', 'level', line.level);
 }
 
-const readLooseCells = ({ cells }, readGrid) => [
+const readLooseCells = ({ cells, isHeader }, getGridRows) => [
   createRow({
     text: cells.map(({ text }) => text).join(' '),
     source: joinCellTexts(cells.map(({ text }) => text)),
     location: cells[0].location,
-    flags: cells.flatMap(({ flags }) => flags),
+    flags: cells.flatMap(({ flags }) => flags).concat(isHeader ? { code: 'columnNames' } : []),
   }),
-  ...readAttachedParts(cells, readGrid),
+  ...readAttachedParts(cells, getGridRows),
 ];
 
-/** Reads one checklist column downward. Returns `{ rowIndex, rows }` for each row of the grid. */
-export function readList(list, { readGrid, reportDefect }) {
+/** Reads one checklist column downward. Resolves to `{ rowIndex, rows }` for each row of the grid. */
+export function readList(list, { getGridRows, reportDefect, timeSlicer }) {
   const lines = createLines(list.rows, list);
   const columnIndexes = Object.fromEntries([...list.keysByColumn].map((pair) => pair.reverse()));
   const lineContext = {
-    readGrid,
+    getGridRows,
     columnIndexes,
     isSingleCell: list.isSingleCell,
     responseIndex: columnIndexes.response,
@@ -136,7 +150,7 @@ export function readList(list, { readGrid, reportDefect }) {
     if (line.isAboveHeader) {
       return line.text
         ? readListLine(line, { ...lineContext, responseIndex: undefined })
-        : readLooseCells(line, readGrid);
+        : readLooseCells(line, getGridRows);
     }
     const newTitleRow = readTitleCells(line);
     titleRow = newTitleRow ?? titleRow;
@@ -149,8 +163,11 @@ export function readList(list, { readGrid, reportDefect }) {
     const { leadingRows, trailingRows } = readExtraCells(line);
     const rows = leadingRows.concat(newTitleRow ?? [], lineRows, trailingRows);
     for (const row of rows) row.columnIndexes ??= columnIndexes;
-    return rows;
+    return line.toCheck && rows[0]
+      ? rows.with(-1, addFlag(rows.at(-1), 'toCheck', line.toCheck.text))
+      : rows;
   }
 
-  return lines.map((line) => ({ rowIndex: line.rowIndex, rows: readLine(line) }));
+  const createEntry = (line) => ({ rowIndex: line.rowIndex, rows: readLine(line) });
+  return mapInSlices(lines, createEntry, timeSlicer);
 }

@@ -4,7 +4,14 @@ import { isGrid } from '../sourceParts.js';
 import { findRowType } from '../workbook/columns.js';
 import { getHeadingStyle, hasConcealedText, readParagraph } from './readParagraph.js';
 import { removeLeader } from './splitLine.js';
-import { countWords, findCalloutType, isProse, isResponse, isRole } from './vocabulary.js';
+import {
+  countWords,
+  findCalloutType,
+  hasLetter,
+  isProse,
+  isResponse,
+  isRole,
+} from './vocabulary.js';
 
 const TITLE_MARKER_PATTERN = /^\W{0,3}(section|group|title|phase)\W{0,3}$/i;
 const NOTE_MARKER_PATTERN = /^\W{0,3}(info|comment)\W{0,3}$/i;
@@ -19,6 +26,7 @@ function createLineRow(line, type) {
   return createRow({
     type,
     text: prefixNumber(line, text?.text ?? ''),
+    segments: text?.segments,
     response: response?.text ?? '',
     role: role?.text ?? '',
     source: joinCellTexts([number?.text, role?.text, text?.text, response?.text]),
@@ -55,6 +63,7 @@ function readPair(line, { emphasis }) {
   if (calloutType && (countWords(response) > 1 || !isResponse(response))) {
     return { ...row, type: calloutType, text: response, response: '' };
   }
+  if (emphasis?.isLegend(line)) return addFlag(row, 'colorLegend');
   const heading = emphasis?.findPairHeading(line);
   if (heading) {
     const headingRow = { ...row, ...heading, type: 'heading' };
@@ -64,6 +73,7 @@ function readPair(line, { emphasis }) {
   }
   // Which line of one cell belongs to which line of the other is not in the file.
   if (label.includes('\n') && response.includes('\n')) return addFlag(row, 'severalLines');
+  if (!hasLetter(label)) return addFlag(row, 'possibleStep');
   return { ...row, type: 'step', text: removeLeader(row.text) || row.text };
 }
 
@@ -74,7 +84,7 @@ function readLoneCell(line, list) {
   const cellStyle = list.emphasis?.getHeadingStyle(cell, isMerged);
 
   const [firstRow, ...otherRows] = parts.flatMap((part, index) => {
-    if (isGrid(part)) return list.readGrid(part);
+    if (isGrid(part)) return list.getGridRows(part);
     return index === 0
       ? readParagraph({ ...part, followsGap }, role ? null : cellStyle)
       : readParagraph(part, getHeadingStyle(part));
@@ -92,11 +102,11 @@ function readLoneCell(line, list) {
 }
 
 /** Returns the rows of the pictures, footnotes and inner tables of Word `cells`. */
-export const readAttachedParts = (cells, readGrid) =>
+export const readAttachedParts = (cells, getGridRows) =>
   cells
     .flatMap((cell) => cell?.parts ?? [])
     .filter((part) => isGrid(part) || part.type)
-    .flatMap((part) => (isGrid(part) ? readGrid(part) : readParagraph(part)));
+    .flatMap((part) => (isGrid(part) ? getGridRows(part) : readParagraph(part)));
 
 function readMainRow(line, list) {
   const { type, text, response, role, number, timer, link } = line;
@@ -115,5 +125,5 @@ export function readListLine(line, list) {
   const rows = isLone ? readLoneCell(line, list) : [readMainRow(line, list)].flat();
   if (!cells[0].parts) return rows;
   const unreadCells = cells.filter((cell) => !isLone || cell !== text);
-  return [...rows, ...readAttachedParts(unreadCells, list.readGrid)];
+  return [...rows, ...readAttachedParts(unreadCells, list.getGridRows)];
 }

@@ -1,6 +1,6 @@
 import { createRow } from '../rows.js';
 import { splitLine } from './splitLine.js';
-import { isProse, isWholeResponse } from './vocabulary.js';
+import { isCondition, isProse, isWholeResponse } from './vocabulary.js';
 
 const MAX_BOXED_TITLE_LENGTH = 160;
 const CONCEALMENT_CODES = ['hiddenText', 'struckText', 'cellError'];
@@ -17,13 +17,14 @@ export function getHeadingStyle({ style: { outlineLevel, fill, isBold, fontSize 
 }
 
 function readLine(line, paragraph, headingStyle) {
-  const { location, listLevel, followsGap } = paragraph;
+  const { location, listLevel, followsGap, segments } = paragraph;
   const { flagCode, ...fields } = hasConcealedText(paragraph.flags)
     ? { type: 'text' }
     : splitLine(line, paragraph);
   const createLineRow = (rowFields, code) =>
     createRow({
       text: line,
+      segments,
       source: line,
       location,
       followsGap,
@@ -50,17 +51,20 @@ function readLine(line, paragraph, headingStyle) {
   return createLineRow(isBullet ? { type: 'listItem', level: listLevel } : {});
 }
 
+/** Line breaks separate a step from other steps, callouts and conditions, or only wrap it. */
+function areSeparateLines(lines, paragraph) {
+  const types = lines.map((line) => splitLine(line, paragraph).type);
+  const isComplete = (line, index) => types[index] || isCondition(line) || line.endsWith(':');
+  return types.includes('step') && lines.filter(isComplete).length > 1;
+}
+
 /** Returns the rows of a paragraph, or of a cell that is alone in its row. */
 export function readParagraph(paragraph, headingStyle) {
   const { type, text, image, isOmitted, location, flags } = paragraph;
   if (type) return [createRow({ type, text, image, isOmitted, location, flags })];
 
-  // Line breaks separate several steps, or wrap a single one.
   const lines = text.split('\n').flatMap((line) => line.trim() || []);
-  const hasSeveralSteps =
-    lines.length > 1 &&
-    lines.filter((line) => splitLine(line, paragraph).type === 'step').length > 1;
-  return hasSeveralSteps
+  return lines.length > 1 && areSeparateLines(lines, paragraph)
     ? lines.map((line) => readLine(line, paragraph, null))
     : [readLine(text, paragraph, headingStyle)];
 }

@@ -1,7 +1,14 @@
 // Rules that need a row's neighbours.
 import { MAX_LEVEL } from '../limits.js';
 import { getMatchingFraction } from '../lists.js';
-import { addFlag, createRow, getDocumentTab, groupDocuments, isStated } from '../rows.js';
+import {
+  addFlag,
+  createRow,
+  getDocumentTab,
+  getFullText,
+  groupDocuments,
+  isStated,
+} from '../rows.js';
 import { canBeTitle, findCalloutType, isCondition, isMemoryHeading } from './vocabulary.js';
 
 const PAGE_NUMBER_PATTERN = /^\d{1,4}([.-]\d{1,3})*$/;
@@ -64,15 +71,17 @@ export function joinCalloutLabels(rows) {
 }
 
 /** No file says where a condition or the memory items end, so only the user makes them. */
-export function flagScopeHeading(row) {
+export function flagScopeHeading(row, index, rows) {
   const { type, text } = row;
   const isOwnFormat = isStated(row, 'tab') && isStated(row, 'type');
   if (isOwnFormat || !['heading', 'text', 'listItem'].includes(type)) return row;
   const isOpenCondition =
     isCondition(text) && (type === 'heading' || !CLOSED_CONDITION_PATTERN.test(text));
-  if (!isOpenCondition && !isMemoryHeading(text)) return row;
+  // This holds in any language.
+  const introducesSteps = /[:?]$/.test(text) && rows[index + 1]?.type === 'step';
+  if (!isOpenCondition && !introducesSteps && !isMemoryHeading(text)) return row;
   const flags = row.flags.filter(({ code }) => code !== 'missingResponse');
-  return addFlag({ ...row, flags }, isOpenCondition ? 'condition' : 'memoryItems');
+  return addFlag({ ...row, flags }, isMemoryHeading(text) ? 'memoryItems' : 'condition');
 }
 
 /** A checklist of a Garmin or efis-editor file can hold several emergencies, each under a heading. */
@@ -128,4 +137,16 @@ export function completeTitles(allRows, fallbackTitle) {
   const text = fallbackTitle || (hasSteps ? UNTITLED_CHECKLIST : UNTITLED_TEXT);
   const titleRow = createRow({ type: 'title', text, source: '', location: rows[0].location });
   return [hasSteps && !fallbackTitle ? addFlag(titleRow, 'missingTitle') : titleRow, ...rows];
+}
+
+/** The crew could not tell two such documents apart in a list. */
+export function flagDuplicateTitles(rows) {
+  const keys = new Set();
+  return rows.map((row) => {
+    if (row.type !== 'title') return row;
+    const key = [row.tab, row.category, row.msns, getFullText(row)].join('\n').toLowerCase();
+    const isDuplicate = keys.has(key);
+    keys.add(key);
+    return isDuplicate ? addFlag(row, 'duplicateTitle') : row;
+  });
 }

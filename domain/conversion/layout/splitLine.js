@@ -7,11 +7,11 @@ import {
   splitRolePrefix,
 } from './vocabulary.js';
 
-const LEADER_PATTERN = /(?:…|[.·] {0,2}…|[.·] {0,2}[.·] {0,2}[.·…])[.·… ]*|-{3,}/g;
+const LEADER_PATTERN = /(?:…|[.·] {0,2}…|[.·] {0,2}[.·] {0,2}[.·…])[.·… \t]*|-{3,}/g;
 const DASH_PATTERN = /\s(?:--?|[–—])\s/g;
 const WEAK_SEPARATOR_PATTERN = /\t|\s{2,}|:\s|\. ?\.|_{3,}(?=\p{L})/gu;
 const CALLOUT_PATTERN = /^(warning|caution|note) *(?:[:!\t\n]| [-–—] )\s*([^]+)/i;
-const LABEL_TAB_PATTERN = /^(\(?\w{1,2}[.)]|\d{1,3}|\W)\t/;
+const LABEL_TAB_PATTERN = /^(\(?\w{1,2}[.)]|\d{1,3}(?:\.\d+)*\.?|\W)\t/;
 const CHECKBOX_PATTERN = /^[☐□❑]/;
 const MAX_SPLIT_COUNT = 10;
 const MAX_CHALLENGE_WORD_COUNT = 8;
@@ -48,16 +48,18 @@ export const removeLeader = (text) =>
     .replace(LEADER_PATTERN, (leader, index) => (index + leader.length < text.length ? leader : ''))
     .trim();
 
-function readLeaderLine(role, splits) {
+function readLeaderLine(role, body, splits) {
   const [{ text, response, separator }, second] = splits;
   if (splits.length === 2 && !role && isRole(second.response)) {
-    return readLeaderLine(second.response, listSplitsAt(second.text, LEADER_PATTERN));
+    return readLeaderLine(second.response, second.text, listSplitsAt(second.text, LEADER_PATTERN));
   }
   if (second) return { flagCode: 'severalLeaders' };
   const isEllipsis = /^(\.{3}|…)$/.test(separator) && /^\p{Ll}/u.test(response);
   // In "Mach......78", the last dot can be a decimal point.
   const isMachNumber = /^\d\d\b/.test(response) && /\b(mach|m|mmo)\b/i.test(text);
-  const isDoubtful = (isEllipsis && !isResponse(response)) || isMachNumber;
+  // In "OAT------40", the last dash can be a minus sign.
+  const canBeNegative = /-{3}\d/.test(body);
+  const isDoubtful = (isEllipsis && !isResponse(response)) || isMachNumber || canBeNegative;
   return isDoubtful ? { flagCode: 'possibleStep' } : { type: 'step', role, text, response };
 }
 
@@ -92,7 +94,7 @@ export function splitLine(line, { hasLeaderTab } = {}) {
     ? text.replace(LABEL_TAB_PATTERN, '$1 ').replace(/\t+/g, ' ..... ')
     : text;
   const leaderSplits = listSplitsAt(body, LEADER_PATTERN);
-  if (leaderSplits.length > 0) return readLeaderLine(role, leaderSplits);
+  if (leaderSplits.length > 0) return readLeaderLine(role, body, leaderSplits);
   const dashSplits = listSplitsAt(body, DASH_PATTERN).filter(isOutsideBrackets);
   if (dashSplits.length > 0) return readDashLine(role, body, dashSplits);
 

@@ -21,6 +21,9 @@ export const isCondition = (text) => /^\W{0,3}(if|when|unless|in case)\b/i.test(
 export const isMemoryHeading = (text) =>
   /^\W{0,3}(memory|recall|immediate) (items?|actions?)\W*$/i.test(text);
 
+export const hasLetter = (text) => /\p{L}/u.test(text);
+export const isUpperCase = (text) => /\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text);
+
 export const countWords = (text) => text.split(/\s+/).length;
 
 export const isProse = (text, maxLength = MAX_SHORT_LENGTH) =>
@@ -32,7 +35,7 @@ export const isWholeResponse = (text) =>
 
 /** Whether `text` could name a checklist, whatever its look. */
 export const canBeTitle = (text) =>
-  /\p{L}/u.test(text) &&
+  hasLetter(text) &&
   !/^\(.*\)$/.test(text) &&
   !/^\W{0,4}(continued|end of (procedure|checklist))/i.test(text) &&
   !isCondition(text) &&

@@ -1,7 +1,7 @@
-// A run is `{ text, fontName, isSuperscript, concealment }`. `concealment` is the flag code of text
-// that the page does not show as valid: "hiddenText" or "struckText".
+// A run is `{ text, fontName, isBold, isSuperscript, concealment }`. `concealment` is the flag code of
+// text that the page does not show as valid: "hiddenText" or "struckText".
 import { codePoint as findDingbat } from 'dingbat-to-unicode';
-import { cleanText } from '../sourceParts.js';
+import { cleanText, normalizeText } from '../sourceParts.js';
 
 const SYMBOL_FONT_PATTERN = /^(symbol|webdings|wingdings( [23])?)$/i;
 const PRIVATE_USE_PATTERN = /[\uE000-\uF8FF]/g;
@@ -32,21 +32,27 @@ function formatRun({ text, fontName, isSuperscript }, addFlag) {
 }
 
 /**
- * Returns `{ text, flags }`. Concealed text stays, in square brackets, so that a struck-out 2 before
- * a 3 never reads as 23.
+ * Returns `{ text, flags, segments }`. Concealed text stays, in square brackets, so that a struck-out
+ * 2 before a 3 never reads as 23.
  */
 export function joinRuns(runs) {
   const flags = [];
   const addFlag = (code) => flags.some((flag) => flag.code === code) || flags.push({ code });
-  let text = '';
+  const segments = [''];
+  const appendText = (text) => (segments[segments.length - 1] += text);
   let isInBrackets = false;
 
   for (const run of runs) {
-    const isConcealed = Boolean(run.concealment) && (isInBrackets || run.text.trim() !== '');
+    const isBlank = run.text.trim() === '';
+    const isInBold = segments.length % 2 === 0;
+    if (!isBlank && Boolean(run.isBold) !== isInBold) segments.push('');
+    const isConcealed = Boolean(run.concealment) && (isInBrackets || !isBlank);
     if (isConcealed) addFlag(run.concealment);
-    if (isConcealed !== isInBrackets) text += isConcealed ? '[' : ']';
+    if (isConcealed !== isInBrackets) appendText(isConcealed ? '[' : ']');
     isInBrackets = isConcealed;
-    text += formatRun(run, addFlag);
+    appendText(formatRun(run, addFlag));
   }
-  return { text: cleanText(isInBrackets ? `${text}]` : text), flags };
+  if (isInBrackets) appendText(']');
+  const text = cleanText(segments.join(''));
+  return { text, flags, segments: segments.length > 1 ? segments.map(normalizeText) : undefined };
 }

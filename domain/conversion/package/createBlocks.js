@@ -1,6 +1,6 @@
 import { MAX_TIMER_SECONDS } from '../../qrh/limits.js';
-import { CONTAINER_TYPES, getFullText, nestRows } from '../rows.js';
-import { isTableRow, parseTable } from '../tableText.js';
+import { CONTAINER_TYPES, getFullText, isStated, nestRows } from '../rows.js';
+import { countCells, isTableRow, parseTable } from '../tableText.js';
 import { createKeywordLookup } from '../workbook/columns.js';
 import { createElement, formatInline } from './writeXml.js';
 
@@ -13,26 +13,33 @@ const findBoolean = createKeywordLookup([
   { key: 'false', title: 'No', aliases: ['False', 'N', '0'] },
 ]);
 
-/** Consecutive list items are one list, and a table runs up to the next header after a row. */
+const countRowCells = (row) => countCells(getFullText(row));
+
+/** Consecutive list items are one list, and a table runs up to the next table's header. */
+function continuesBlock(row, previousRow) {
+  if (row.type === 'tableRow') return isTableRow(previousRow);
+  if (row.type !== previousRow.type) return false;
+  if (row.type === 'tableHeader') return countRowCells(row) === countRowCells(previousRow);
+  return row.type === 'listItem';
+}
+
 function groupSiblings(nodes) {
   const groups = [];
   for (const node of nodes) {
-    const { row } = node;
-    const previousType = groups.at(-1)?.at(-1).row.type;
-    const continuesGroup =
-      (previousType === 'tableHeader' && isTableRow(row)) ||
-      (previousType === row.type && ['listItem', 'tableRow'].includes(row.type));
-    if (continuesGroup) groups.at(-1).push(node);
+    const previousRow = groups.at(-1)?.at(-1).row;
+    if (previousRow && continuesBlock(node.row, previousRow)) groups.at(-1).push(node);
     else groups.push([node]);
   }
   return groups;
 }
 
-function formatLinkedText(text, row, context) {
+function formatLink(content, row, context) {
   const documentIds = row.link && context.findDocumentIds(row);
-  const content = formatInline(text || (row.link ?? ''));
   return documentIds ? `<link documentIds="${documentIds}">${content}</link>` : content;
 }
+
+const formatLinkedText = (text, row, context) =>
+  formatLink(formatInline(text || (row.link ?? ''), row.segments), row, context);
 
 function readTimer(row, { reportDefect }) {
   const [, amount, unit = 's'] = TIMER_PATTERN.exec(row.timer?.toLowerCase()) ?? [];
@@ -48,7 +55,7 @@ function readTimer(row, { reportDefect }) {
 function createAction(row, context) {
   const { text, response, role: crewRole } = row;
   const content = response
-    ? `<challenge>${formatInline(text)}</challenge><response>${formatLinkedText(response, row, context)}</response>`
+    ? `<challenge>${formatInline(text, row.segments)}</challenge><response>${formatLink(formatInline(response), row, context)}</response>`
     : `<challenge>${formatLinkedText(text, row, context)}</challenge>`;
   return createElement('action', row, { crewRole, ...readTimer(row, context) }, content);
 }
@@ -63,7 +70,13 @@ function createList(nodes, context) {
   return createElement('list', nodes[0].row, {}, nodes.map(createItem));
 }
 
-function createTable(rows) {
+function createTable(rows, { reportDefect }) {
+  // In a typed row, a lost "|" would move each later value under another heading.
+  const cellCount = countRowCells(rows[0]);
+  for (const row of rows) {
+    const isUneven = isStated(row, 'type') && countRowCells(row) !== cellCount;
+    if (isUneven) reportDefect('unevenTable', row, 'text');
+  }
   const createCell = (row, { text, colspan, rowspan }) => {
     const spans = { colspan: colspan > 1 && colspan, rowspan: rowspan > 1 && rowspan };
     return createElement('cell', row, spans, formatInline(text));
@@ -96,7 +109,12 @@ function createBlock(nodes, context) {
   const [{ row }] = nodes;
   const text = getFullText(row);
   if (CONTAINER_TYPES.includes(row.type)) return createContainer(nodes[0], context);
-  if (isTableRow(row)) return createTable(nodes.map((node) => node.row));
+  if (isTableRow(row)) {
+    return createTable(
+      nodes.map((node) => node.row),
+      context,
+    );
+  }
 
   switch (row.type) {
     case 'step':

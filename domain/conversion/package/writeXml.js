@@ -1,3 +1,4 @@
+import { listSpans } from '../boldText.js';
 import { escapeXml } from '../office/writeZip.js';
 
 /**
@@ -11,8 +12,12 @@ export const createElement = (name, record, attributes = {}, content = []) => ({
   content,
 });
 
-export const formatInline = (text) =>
-  escapeXml(text.trim())
+const formatSpan = ({ text, bold }) => (bold ? `<b>${escapeXml(text)}</b>` : escapeXml(text));
+
+export const formatInline = (text, segments) =>
+  listSpans(text.trim(), segments)
+    .map(formatSpan)
+    .join('')
     .replace(/[ \t]+/g, ' ')
     .replace(/ ?\n[ \n]*/g, '<br/>');
 

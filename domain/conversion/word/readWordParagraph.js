@@ -129,14 +129,16 @@ export function readWordParagraph(element, context) {
   const content = { runs: [], flags: [], attachedParts: [], hasLeaderTab: format.hasLeaderTab };
   collectContent(element, styleFormat, content, context);
 
-  const { text, flags } = joinRuns(content.runs);
+  const { text, flags, segments } = joinRuns(content.runs);
   const isDeleted = text === '' && content.flags.length > 0;
   const { label, isBullet } = isDeleted ? {} : context.countListItem(format);
   if (text === '' && !isDeleted) return content.attachedParts;
 
   const visibleRuns = content.runs.filter((run) => run.text.trim() !== '');
+  const prefix = label ? `${label} ` : '';
   const paragraph = {
-    text: label ? `${label} ${text}` : text,
+    text: prefix + text,
+    segments: segments?.with(0, prefix + segments[0].trimStart()),
     location: context.location,
     style: {
       isBold: visibleRuns.every((run) => run.isBold),

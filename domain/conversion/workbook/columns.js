@@ -123,7 +123,7 @@ export const PROCEDURE_COLUMNS = [
   }),
 ];
 
-/** Written for whoever corrects a converted workbook, and not read back. */
+/** Written for whoever corrects a converted workbook. A row stays flagged until `toCheck` is cleared. */
 export const REVIEW_COLUMNS = [
   { key: 'toCheck', title: 'To check', width: 40 },
   { key: 'source', title: 'Converted from', width: 48 },

@@ -1,3 +1,4 @@
+import { listSpans } from '../boldText.js';
 import {
   createRow,
   DEFAULT_CATEGORY,
@@ -45,7 +46,9 @@ const createSheet = ({ name, columns }, records) => ({
   columns,
   pictureColumnIndex: columns.findIndex(({ key }) => key === 'response'),
   rows: records.map((record) => ({
-    values: columns.map(({ key }) => String(record[key] || '')),
+    values: columns.map(({ key }) =>
+      listSpans(String(record[key] || ''), key === 'text' ? record.segments : []),
+    ),
     style: record.style,
     image: record.image,
   })),

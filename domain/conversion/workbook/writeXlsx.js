@@ -14,6 +14,7 @@ const NAMESPACES = `xmlns="${SCHEMA_URL}/spreadsheetml/2006/main" xmlns:r="${REL
 const DEFAULT_COLUMN_WIDTH = 10;
 const PICTURE_HEIGHT_POINTS = 90;
 const EMUS_PER_POINT = 12_700;
+const BOLD_RUN_XML = '<rPr><b/><sz val="11"/><rFont val="Calibri"/></rPr>';
 const STYLE_INDEXES = { plain: 1, header: 2, emphasised: 3 };
 
 // Number format 49 is Text, so that Excel keeps a typed 2.10, 0021 or =A1 as it is.
@@ -33,12 +34,19 @@ const STYLES_XML = `<styleSheet ${NAMESPACES}>
 <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`;
 
+function formatSpans(spans) {
+  const formatText = ({ text }) =>
+    `<t xml:space="preserve">${escapeXml(text).replace(/_(?=x[\dA-F]{4}_)/gi, '_x005F_')}</t>`;
+  const formatRun = (span) => `<r>${span.bold ? BOLD_RUN_XML : ''}${formatText(span)}</r>`;
+  const isPlain = spans.length === 1 && !spans[0].bold;
+  return joinXml(spans, isPlain ? formatText : formatRun);
+}
+
 function formatRow({ values, style = 'plain', image }, rowIndex) {
-  const cells = joinXml(values, (value, columnIndex) => {
+  const cells = joinXml(values, (spans, columnIndex) => {
     const attributes = `r="${formatCellAddress({ rowIndex, columnIndex })}" s="${STYLE_INDEXES[style]}"`;
-    if (!value) return style === 'plain' ? '' : `<c ${attributes}/>`;
-    const text = escapeXml(value).replace(/_(?=x[\dA-F]{4}_)/gi, '_x005F_');
-    return `<c ${attributes} t="inlineStr"><is><t>${text}</t></is></c>`;
+    if (!spans[0]?.text) return style === 'plain' ? '' : `<c ${attributes}/>`;
+    return `<c ${attributes} t="inlineStr"><is>${formatSpans(spans)}</is></c>`;
   });
   const height = image ? ` ht="${PICTURE_HEIGHT_POINTS}" customHeight="1"` : '';
   return `<row r="${rowIndex + 1}"${height}>${cells}</row>`;
@@ -55,7 +63,7 @@ function formatSheet({ columns, rows }, hasDrawing) {
     const columnWidth = width ?? Math.max(DEFAULT_COLUMN_WIDTH, title.length + 4);
     return `<col min="${index + 1}" max="${index + 1}" width="${columnWidth}" style="${STYLE_INDEXES.plain}" customWidth="1"/>`;
   });
-  const header = { values: columns.map(({ title }) => title), style: 'header' };
+  const header = { values: columns.map(({ title }) => [{ text: title }]), style: 'header' };
   const choices = joinXml(columns, formatChoices);
   return `<worksheet ${NAMESPACES}>
 <sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
@@ -105,7 +113,8 @@ function listSheetParts(sheet, sheetIndex) {
 
 /**
  * Resolves to the bytes of a workbook in which every cell is text. A sheet is
- * `{ name, columns, rows, pictureColumnIndex }`, and a row is `{ values, style, image }`.
+ * `{ name, columns, rows, pictureColumnIndex }`, a row is `{ values, style, image }`, and a value is
+ * a list of `{ text, bold }` spans.
  */
 export function writeXlsx(sheets) {
   const sheetList = joinXml(

@@ -108,6 +108,38 @@ test('leaving a half-done review asks first', async () => {
   expect(screen.getByText('Review import')).toBeOnTheScreen();
 });
 
+describe('importing the same file again', () => {
+  async function settleOnlyFlag() {
+    const app = await reviewCsv('Phase,Item,Action', 'Taxi,No smoking,');
+    await pressButton('Make a step');
+    return app;
+  }
+
+  async function importAgain() {
+    await pressText('Import ZIP');
+    await advanceTime(1000);
+  }
+
+  test('continues a review that the end of the app interrupted', async () => {
+    await restartApp(await settleOnlyFlag());
+
+    await importAgain();
+    await pressButton('Continue');
+
+    expect(screen.getByText('Install handbook')).toBeOnTheScreen();
+  });
+
+  test('starts anew after the review was discarded', async () => {
+    await settleOnlyFlag();
+    await pressButton('Back');
+    await pressButton(/^Discard/);
+
+    await importAgain();
+
+    expect(screen.getByLabelText('Aircraft type')).toHaveDisplayValue('');
+  });
+});
+
 test('a long checklist renders only the lines in view', async () => {
   await reviewCsv(
     'Phase,Item,Action',

@@ -1,8 +1,10 @@
 import {
   editLine,
   editTitles,
+  listEditedRows,
   listScopeEnds,
   listStepChoices,
+  markEditedRows,
   prepareRows,
   settleFlag,
 } from '../../../domain/conversion/editRows.js';
@@ -127,5 +129,19 @@ test('a correction survives mapping another column', async () => {
     'title: Taxi',
     'Brakes =',
     'Lights = ON',
+  ]);
+});
+
+test('restored corrections give a title to lines whose first title became a heading', async () => {
+  const { rows } = await readWordDraft(['TAXI', 'Brakes...CHECK']);
+  const preparedRows = prepareRows(rows);
+  const settledRows = settleFlag(preparedRows, { code: 'uncertainTitle', resolution: 'heading' });
+
+  const restoredRows = prepareRows(rows, listEditedRows(markEditedRows(settledRows, preparedRows)));
+
+  expect(summarizeRows({ rows: restoredRows })).toEqual([
+    'title: Checklist [missingTitle]',
+    'heading: TAXI',
+    'Brakes = CHECK',
   ]);
 });

@@ -13,6 +13,7 @@ import {
   readCsvDraft,
   readDraft,
   readExcelDraft,
+  summarizeRows,
 } from './fixtures.js';
 
 const HEADER = 'Tab,Title,Type,Level,Text,Response,Timer,Link,MSNs';
@@ -118,6 +119,48 @@ test.each([
   const draft = await readCsvDraft([HEADER, 'ABN,Fire,Step,,Fuel,OFF', line]);
 
   expect(await listDefectTexts(draft)).toEqual([expect.stringContaining(expected)]);
+});
+
+test('a table row that has lost a cell is a defect', async () => {
+  const draft = await readCsvDraft([
+    HEADER,
+    'OPS,Speeds,Table header,,Mass | V1 | V2',
+    ',,Table row,,5000 | 75',
+  ]);
+
+  expect(await listDefectTexts(draft)).toEqual([
+    expect.stringContaining('Cell E3: Text "5000 | 75" must have as many cells'),
+  ]);
+});
+
+test.each([
+  ['0021', 'Pump = ON'],
+  ['20 - 30', 'Pump = ON'],
+  ['21, 23', 'Pump = ON [unknownMsn]'],
+])('checks the MSNs "%s" against the Fleet sheet', async (msns, expected) => {
+  const draft = await readExcelDraft(
+    {
+      rows: [
+        ['Title', 'Text', 'Response', 'MSNs'],
+        ['Taxi', 'Pump', 'ON', msns],
+      ],
+    },
+    { name: 'Fleet', rows: [['MSN'], ['21'], ['22']] },
+  );
+
+  expect(summarizeRows(draft).at(-1)).toBe(expected);
+});
+
+test('a row stays flagged until its To check cell is cleared', async () => {
+  const draft = await readCsvDraft([
+    'Tab,Title,Type,Text,To check',
+    'EMR,Fire,Text,If hot:,May be a condition',
+    ',,Step,Land,',
+  ]);
+
+  expect(summarizeRows(draft).filter((line) => line.includes('['))).toEqual([
+    'text: If hot: [toCheck]',
+  ]);
 });
 
 test('lists the defects of every sheet together', async () => {
