@@ -27,7 +27,8 @@ export function ConversionScreen() {
   const range = chosenRange ?? draft.ranges.find(({ isDecided }) => !isDecided);
 
   const { values: aircraftValues, dirty: isFormDirty } = aircraftForm.form;
-  const hasChanges = isFormDirty || review.canUndo || savedReview.aircraftValues !== null;
+  const isResumed = savedReview.aircraftValues !== null;
+  const hasChanges = isFormDirty || review.canUndo || isResumed;
 
   useEffect(() => {
     if (!hasChanges) return;
@@ -85,6 +86,7 @@ export function ConversionScreen() {
       body: (
         <ReviewView
           draft={draft}
+          isResumed={isResumed}
           onChangeRows={review.changeRows}
           onMapColumns={setChosenRange}
           onInstall={installDraft}

@@ -10,7 +10,8 @@ import { Icon } from '../../components/Icon.js';
 import { ILLUSTRATION_BACKGROUND } from '../../constants/colors.js';
 import { RADIUS, SPACING } from '../../constants/layout.js';
 import { listSpans } from '../../domain/conversion/boldText.js';
-import { CONTAINER_TYPES, getFullText } from '../../domain/conversion/rows.js';
+import { CONTAINER_TYPES, getFullText, joinCellTexts } from '../../domain/conversion/rows.js';
+import { isTableRow, listCellTexts } from '../../domain/conversion/tableText.js';
 import { ROW_TYPES } from '../../domain/conversion/workbook/columns.js';
 
 const PICTURE_SIZE = 160;
@@ -19,6 +20,9 @@ const EMPHASISED_TYPES = ['title', 'heading', 'tableHeader', ...CONTAINER_TYPES]
 
 export const getTypeTitle = (type) =>
   ROW_TYPES.find(({ key }) => key === type)?.title ?? 'Checklist title';
+
+export const getShownText = (row) =>
+  isTableRow(row) ? joinCellTexts(listCellTexts(getFullText(row))) : getFullText(row);
 
 function Picture({ image: { bytes, extension, width, height } }) {
   const uri = useMemo(() => {
@@ -48,7 +52,7 @@ export function StepLine({ step: { role, text, response, segments } }) {
 
 function LineContent({ row }) {
   const { type, image } = row;
-  const text = getFullText(row);
+  const text = getShownText(row);
   const spans = listSpans(text, row.segments);
   if (type === 'step') return <StepLine step={row} />;
   if (['note', 'caution', 'warning'].includes(type)) {

@@ -3,9 +3,8 @@ import { AppText } from '../../components/AppText.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeProvider.js';
-import { getFullText } from '../../domain/conversion/rows.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
-import { LineResult } from './LineResult.js';
+import { getShownText, LineResult } from './LineResult.js';
 import { formatLocation } from './sourceDefectTexts.js';
 
 /** A leader that crosses a printed page would fill several lines of a screen. */
@@ -17,7 +16,7 @@ export function ReviewLine({ row, onEdit, children }) {
   const { colors } = useTheme();
   const isTablet = useIsTablet();
   const isFlagged = row.flags.length > 0;
-  const isUnchanged = !row.isOmitted && row.source === getFullText(row);
+  const isUnchanged = !row.isOmitted && row.source === getShownText(row);
   const colorStyle = {
     borderColor: colors.border,
     backgroundColor: isFlagged ? colors.cautionSurface : undefined,

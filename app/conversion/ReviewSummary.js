@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner.js';
 import { CountCard } from '../../components/CountCard.js';
 import { SectionLabel } from '../../components/SectionLabel.js';
 import { SPACING } from '../../constants/layout.js';
@@ -10,7 +11,7 @@ import { useIsTablet } from '../../hooks/useIsTablet.js';
 const isLine = ({ type, isOmitted, text, response, image }) =>
   type !== 'title' && (!isOmitted || text || response || image);
 
-export function ReviewSummary({ rows, flaggedCount }) {
+export function ReviewSummary({ rows, flaggedCount, isResumed }) {
   const isTablet = useIsTablet();
   const documents = listKeptDocuments(rows);
   const keptCount = documents.reduce((count, document) => count + document.rows.length, 0);
@@ -18,6 +19,13 @@ export function ReviewSummary({ rows, flaggedCount }) {
 
   return (
     <>
+      {isResumed && (
+        <Banner
+          tone="primary"
+          message="Continuing your earlier review of this file."
+          style={styles.card}
+        />
+      )}
       <CountCard
         count={keptCount}
         caption={`of ${formatCount(lineCount, 'line')} kept\nin ${formatCount(documents.length, 'checklist')}`}

@@ -22,6 +22,7 @@ import { useReviewItems } from './useReviewItems.js';
 
 export function ReviewView({
   draft: { rows, ranges, tabs },
+  isResumed,
   onChangeRows,
   onMapColumns,
   onInstall,
@@ -107,7 +108,9 @@ export function ReviewView({
           renderItem={renderItem}
           keyExtractor={({ key }) => key}
           getItemType={({ type, row }) => row?.type ?? type}
-          ListHeaderComponent={<ReviewSummary rows={rows} flaggedCount={flaggedCount} />}
+          ListHeaderComponent={
+            <ReviewSummary rows={rows} flaggedCount={flaggedCount} isResumed={isResumed} />
+          }
           contentContainerStyle={styles.list}
         />
       </TapGuard>

@@ -1,7 +1,5 @@
 // Hands a file's content from the import button to the review screen. It holds picture bytes, which
 // belong neither in the store nor in navigation parameters.
-import { noticeShown } from '../../store/notices/noticeSlice.js';
-
 let pickedSource = null;
 
 export const getPickedSource = () => pickedSource;
@@ -23,7 +21,7 @@ export const readPickedSource =
     const savedReview = await dispatch(loadReview(crypto.computeSha256(file.bytes)));
     const draft = await createDraft(source, savedReview.mappings, { signal });
     // A cell's defect is corrected in the file, so it is shown before the user spends time on a review.
-    if (savedReview.aircraftValues) dispatch(noticeShown({ code: 'reviewResumed' }));
-    else await checkDraft(draft, { signal });
+    // In a saved review it can come from a mapping, which the user must be able to reach.
+    if (!savedReview.aircraftValues) await checkDraft(draft, { signal });
     pickedSource = { fileName: file.name, source, draft, savedReview };
   };

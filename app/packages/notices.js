@@ -1,4 +1,3 @@
 export const PACKAGES_NOTICES = {
   packageInstalled: ({ qrhVersion }) => ({ message: `QRH ${qrhVersion} installed` }),
-  reviewResumed: () => ({ message: 'Continuing your review of this file' }),
 };

@@ -3,6 +3,7 @@ import { isApplicable, isSameMsn, normalizeMsn } from '../qrh/applicability.js';
 import { createTimeSlicer } from '../qrh/timeSlicer.js';
 import { removeUsualBold } from './boldText.js';
 import { applyOutline } from './layout/applyOutline.js';
+import { assignEmergencyButtons } from './layout/assignEmergencyButtons.js';
 import { readGrid } from './layout/readGrid.js';
 import { getHeadingStyle, readParagraph } from './layout/readParagraph.js';
 import {
@@ -107,8 +108,9 @@ export async function createDraft(source, mappings = {}, { signal } = {}) {
   if (rows.length === 0) throw new FailureError('sourceEmpty');
 
   const { handbook, fleet, trim, tabs } = records;
+  const flaggedRows = flagUnknownMsns(flagDuplicateTitles(rows), fleet);
   return {
-    rows: flagUnknownMsns(flagDuplicateTitles(removeUsualBold(rows)), fleet),
+    rows: assignEmergencyButtons(removeUsualBold(flaggedRows)),
     handbook: handbook[0] ?? createEmptyRecord(RECORD_SHEETS.handbook),
     fleet,
     trim,

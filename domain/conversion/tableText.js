@@ -12,6 +12,12 @@ const unescapeCell = (text) => text.replace(/\\([\\|<^])/g, '$1');
 const splitCells = (text) =>
   Array.from(`${text} |`.matchAll(/((?:\\[^]|[^\\|])*)\|/g), ([, cell]) => cell.trim());
 
+/** Returns the text of each cell, without those that only mark a merge. */
+export const listCellTexts = (text) =>
+  splitCells(text)
+    .filter((cell) => cell !== MERGED_LEFT && cell !== MERGED_UP)
+    .map(unescapeCell);
+
 export const countCells = (text) => splitCells(text).length;
 
 /** Returns `{ text, colspan, rowspan }` for each unmerged cell of each of `rowTexts`. */

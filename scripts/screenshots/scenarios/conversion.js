@@ -99,6 +99,10 @@ export const unnamedColumns = {
     await pressButton(page, 'Next line to check');
     await pressButton(page, 'Settle all 2 like this');
     await capture('conversion-settle-all');
+    await page.reload();
+    await importFile(page, 'Checklists.csv', UNNAMED_COLUMNS_CSV);
+    await pressButton(page, 'Continue');
+    await capture('conversion-resumed');
   },
 };
 

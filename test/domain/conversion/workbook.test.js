@@ -187,3 +187,17 @@ test.each(['Guide', 'Handbook', 'Trim'])('reads a checklist on a sheet named %s'
 
   expect(documents[0].blocks).toHaveLength(3);
 });
+
+test.each([
+  ['Tab,Title,Text,Response', 'evacuation'],
+  ['Tab,Title,Text,Response,EMR button', null],
+])(
+  'under the header "%s", an emergency titled Evacuation has the type %s',
+  async (header, expected) => {
+    const { documents } = await convertDraft(
+      await readCsvDraft([header, 'EMR,Evacuation,Doors,OPEN']),
+    );
+
+    expect(documents[0].emergencyType).toBe(expected);
+  },
+);
