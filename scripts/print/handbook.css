@@ -159,12 +159,17 @@ table {
 }
 .action {
   display: flex;
-  align-items: last baseline;
+  align-items: baseline;
   /* The last dot of a leader must not read as a decimal point. */
   gap: 0.7em;
 }
 .action > span {
   min-width: 0;
+}
+/* Its baseline is its last line, from which the leader then runs to the response's first. */
+.challenge {
+  display: inline-block;
+  max-width: 100%;
 }
 .action > .leader {
   flex: 1 0 1.5em;

@@ -47,7 +47,7 @@ function renderAction(block, context) {
   return renderLine(
     block,
     'action',
-    `<span>${challengeHtml}</span>${leaderHtml}<span class="response">${responseHtml}</span>`,
+    `<span><span class="challenge">${challengeHtml}</span></span>${leaderHtml}<span class="response">${responseHtml}</span>`,
   );
 }
 
