@@ -141,8 +141,9 @@ export function* planCalendarImport(reading, stored, options) {
     dismissedEvents: events.filter(({ checksum }) => dismissedChecksums.has(checksum)),
   });
   // A calendar without a duty is the wrong one, or not synchronised: it cancels and confirms nothing.
-  if (reading.duties.length === 0)
-    {return { ...partitionEvents(reading.unreadEvents), entries: [], changes: null };}
+  if (reading.duties.length === 0) {
+    return { ...partitionEvents(reading.unreadEvents), entries: [], changes: null };
+  }
 
   const [dutiesById, rosteredById] = [stored.duties, stored.rosteredDuties].map(indexById);
   const context = {

@@ -38,6 +38,23 @@ function* listEntries(exportedDuties, storedDuties, now) {
   });
 }
 
+/**
+ * A restored duty brings what its roster last gave, and a deleted one stays deleted, so the next
+ * import tells the user's edits from the roster's changes as it did on the old device.
+ */
+function listRosteredChanges(exported, stored, entries) {
+  const entriesByExportedId = new Map(exported.duties.map(({ id }, index) => [id, entries[index]]));
+  const storedIds = new Set([...stored.duties, ...stored.rosteredDuties].map(({ id }) => id));
+  return {
+    saved: exported.rosteredDuties.flatMap((rostered) => {
+      const entry = entriesByExportedId.get(rostered.id);
+      if (!entry) return storedIds.has(rostered.id) ? [] : rostered;
+      return entry.change === 'unchanged' ? [] : { ...rostered, id: entry.duty.id };
+    }),
+    deletedIds: entries.filter(({ change }) => change === 'changed').map(({ duty }) => duty.id),
+  };
+}
+
 /** The days that have passed since both the export and its last duty. */
 function listDaysAfterExport({ exportedAt, duties }, now) {
   const lastAt = duties.reduce(
@@ -61,15 +78,11 @@ export function* planRestore(exported, stored, { now }) {
   );
   const { codeMeanings, carrierMeanings, reportLeadMinutes } = exported.importSettings;
   const entries = yield* listEntries(exported.duties, stored.duties, now);
-  const replacedIds = entries
-    .filter(({ change }) => change === 'changed')
-    .map(({ duty }) => duty.id);
 
   return {
     entries,
     changes: {
-      // The export's older times would otherwise pass for the user's edits at the next import.
-      rosteredDuties: { saved: [], deletedIds: replacedIds },
+      rosteredDuties: listRosteredChanges(exported, stored, entries),
       dayTotals: { saved: exported.dayTotals.filter(({ id }) => !totalIds.has(id)) },
       dutySettings: {
         ...restored,

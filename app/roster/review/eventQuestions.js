@@ -63,7 +63,7 @@ export function MissingSectorQuestion({ events, review }) {
   return (
     <QuestionCard
       title={`${formatCount(events.length, 'flight')} may be missing`}
-      message={`${formatEvents(events)}\nYou land at one airport and next leave from another. Add a missing flight by hand after saving.`}
+      message={`You land at one airport and next leave from another. Add a missing flight after saving.\n\n${formatEvents(events)}`}
       answers={[{ label: 'No flight is missing', onPress: () => review.dismissEvents(events) }]}
     />
   );

@@ -49,8 +49,9 @@ function* expandRecurrences(events, context) {
   for (const event of events) {
     if (event.listOccurrences && !event.isCancelled && namesDuty(event.title, context)) {
       const { listOccurrences, ...singleEvent } = event;
-      for (const times of yield* listOccurrences())
-        {expandedEvents.push({ ...singleEvent, ...times });}
+      for (const times of yield* listOccurrences()) {
+        expandedEvents.push({ ...singleEvent, ...times });
+      }
     } else {
       expandedEvents.push(event);
     }

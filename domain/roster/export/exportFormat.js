@@ -3,7 +3,7 @@
 import { number, object } from 'yup';
 import { dutySchema, sectorSchema } from '../../ftl/dutySchema.js';
 import { dayTotalSchema, dutySettingsSchema } from '../../ftl/rosterSchemas.js';
-import { importSettingsSchema } from '../importSchemas.js';
+import { importSettingsSchema, rosteredDutySchema } from '../importSchemas.js';
 
 export const EXPORT_VERSION = 1;
 
@@ -62,6 +62,7 @@ export const RECORD_TYPES = {
     start: ['offBlocksAt', 'instant'],
     end: ['onBlocksAt', 'instant'],
   }),
+  'as rostered': createRecordType(rosteredDutySchema),
   'day total': createRecordType(dayTotalSchema, {
     start: ['date', 'date'],
     dutyTime: ['dutyMinutes', 'duration'],

@@ -75,6 +75,13 @@ function* readDuties(dutyRows, sectorRows, readRow) {
   return duties.sort(compareDuties);
 }
 
+function readRosteredDuty(row, readRow) {
+  const rostered = readRow(row);
+  if (!isConsistent(rostered))
+    {throw new FailureError('exportRowInvalid', { rowNumber: row.rowNumber });}
+  return rostered;
+}
+
 /** The inverse of writeDutyExport, with its `exportedAt`, for a `table` of readTable. */
 export function* readDutyExport(table) {
   if (!table.hasAllColumns) throw new FailureError('exportIncomplete');
@@ -107,6 +114,9 @@ export function* readDutyExport(table) {
   return {
     exportedAt,
     duties: yield* readDuties(listRows('duty', 'activity'), listRows('sector'), readRow),
+    rosteredDuties: yield* mapInSteps(listRows('as rostered'), (row) =>
+      readRosteredDuty(row, readRow),
+    ),
     dayTotals: yield* mapInSteps(listRows('day total'), readRow),
     dutySettings: {
       ...settings,

@@ -3,10 +3,13 @@ import { hasSectors, sumFlightMinutes } from '../../ftl/sectors.js';
 import { escapeCellText, formatCsvRows } from '../../text/csv.js';
 import { formatDuration } from '../../time/formatTime.js';
 import { getMinutesBetween } from '../../time/intervals.js';
-import { MINUTE_MS } from '../../time/units.js';
+import { DAY_MS, MINUTE_MS } from '../../time/units.js';
 import { isDeepEqual } from '../merge/rosteredDuties.js';
 import { mapInSteps } from '../steps.js';
 import { EXPORT_LAYOUT, EXPORT_VERSION, RECORD_TYPES, REFERENCE_DATE } from './exportFormat.js';
+
+// A device calendar is not read further back.
+const ROSTERED_SPAN_MS = 366 * DAY_MS;
 
 const formatInstant = (instant) => new Date(instant).toISOString().slice(0, 16).replace('T', ' ');
 
@@ -58,15 +61,21 @@ function listDutyRows(duty, dutyIndex) {
 }
 
 /** The CSV text of all duties, and of everything else that their totals and findings depend on. */
-export function* writeDutyExport({ duties, dayTotals, dutySettings, importSettings }, exportedAt) {
+export function* writeDutyExport(rosterData, exportedAt) {
+  const { duties, rosteredDuties, dayTotals, dutySettings, importSettings } = rosterData;
   const dutyRows = yield* mapInSteps(duties, listDutyRows);
   const totalRows = yield* mapInSteps(dayTotals, (total) => createRow('day total', total));
+  const rosteredRows = yield* mapInSteps(
+    rosteredDuties.filter((rostered) => getWorkStartAt(rostered) > exportedAt - ROSTERED_SPAN_MS),
+    (rostered) => createRow('as rostered', rostered),
+  );
   const rows = [
     ...dutyRows.flat(),
     ...totalRows,
     ...dutySettings.openingBalances.map((balance) =>
       createRow('opening balance', balance, { start: `${balance.month}-01` }),
     ),
+    ...rosteredRows,
     createRow('settings', dutySettings),
     createRow('import settings', importSettings),
   ];

@@ -66,8 +66,9 @@ function* readCellRows(text, { lineIndex, delimiter }) {
   const { cellRows, unclosedRowIndex } = yield* parseRows(text, { delimiter });
   if (cellRows) return cellRows;
   // A tab-separated export need not quote its cells, so a remark can start with a quotation mark.
-  if (delimiter === '\t')
-    {return (yield* parseRows(text.replaceAll('"', ''), { delimiter })).cellRows;}
+  if (delimiter === '\t') {
+    return (yield* parseRows(text.replaceAll('"', ''), { delimiter })).cellRows;
+  }
   throw new FailureError('quoteUnclosed', { rowNumber: lineIndex + unclosedRowIndex + 1 });
 }
 

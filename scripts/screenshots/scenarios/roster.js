@@ -9,7 +9,7 @@ import {
 } from '../../../dev/automation/previewActions.js';
 import { buildSampleLogbook } from '../../../dev/sampleRoster/sampleLogbook.js';
 import { buildDutyState } from '../../../test/fixtures/ftlDuties.js';
-import { buildCalendar, buildEvent } from '../../../test/fixtures/rosterFiles.js';
+import { buildAimsEvent, buildCalendar, buildEvent } from '../../../test/fixtures/rosterFiles.js';
 
 const NOW = Date.parse('2027-01-11T06:00Z');
 
@@ -111,6 +111,32 @@ export const logbook = createScenario(
     await pressTexts('Flight hours from a logbook');
     await pickFile(page, 'Logbook.csv', 'Date,TotalTime\n04/11/2026,1.5');
     await captureAt('4 Nov 2026', 'date-order');
+  },
+);
+
+export const otherAirlines = createScenario(
+  VIENNA_STATE,
+  async ({ page, captureAt, openImport, pressTexts }) => {
+    await openImport();
+    await pressTexts('Roster from a file');
+    const endlessEvent = buildEvent('SBY', '08:00', '16:00', { lines: ['RRULE:FREQ=DAILY'] });
+    await pickFile(page, 'Roster.ics', buildCalendar(endlessEvent));
+    await captureAt('A duty repeats without end', 'endless');
+    await pressTexts('Choose another file');
+    const events = [
+      buildAimsEvent('07:00', [
+        'XX9101 - VIE (0800) - FRA (0930)',
+        '9102 - FRA (1100) - OSL (1300)',
+      ]),
+      buildAimsEvent('07:00+1', [
+        '9103 - BGO (0800) - FRA (1000)',
+        'YY9104 - FRA (1100) - VIE (1230)',
+      ]),
+    ];
+    await pickFile(page, 'Roster.ics', buildCalendar(...events));
+    await captureAt('1 flight may be missing', 'missing-flight');
+    await pressTexts('Not on all', 'XX');
+    await captureAt('Done', 'other-airlines');
   },
 );
 

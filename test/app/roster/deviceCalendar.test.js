@@ -25,7 +25,7 @@ async function returnToApp() {
   await setAppState('active');
 }
 
-test('a new user with every kind of question has a checked month 8 taps after the permission', async () => {
+test('a new user with three questions to answer has a checked month 8 taps after the permission', async () => {
   await openWithCalendar({}, 19);
   await askForCalendar();
 

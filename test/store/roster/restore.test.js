@@ -4,11 +4,12 @@ import { parseDayIndex } from '../../../domain/ftl/calendarDates.js';
 import { listCumulativeTotals } from '../../../domain/ftl/rules/cumulativeLimits.js';
 import { writeDutyExport } from '../../../domain/roster/export/writeDutyExport.js';
 import { runSteps } from '../../../domain/roster/steps.js';
+import { deleteDuty } from '../../../store/ftl/dutyThunks.js';
 import { selectRoster } from '../../../store/ftl/rosterSelectors.js';
 import { applyChanges, selectRosterData } from '../../../store/roster/importThunks.js';
 import { catchFailure } from '../../domain/roster/readEvents.js';
 import { DUTY_DATE, parseTime } from '../../fixtures/ftlDuties.js';
-import { buildAimsEvent } from '../../fixtures/rosterFiles.js';
+import { buildAimsEvent, buildEvent } from '../../fixtures/rosterFiles.js';
 import { rosterArbitrary } from './rosterArbitrary.js';
 import { createRosterStore, importIntoNewStore, PILOT_SETTINGS } from './rosterStore.js';
 
@@ -116,4 +117,25 @@ test.each([
   const text = exportDuties(importIntoNewStore(ROSTER)).replace(original, replacement);
 
   expect(catchFailure(() => createRosterStore().reviewFile(text))).toEqual(failure);
+});
+
+describe('the next import after a restore', () => {
+  const standbys = [0, 1, 2].map((day) => buildEvent('SBY', `08:00+${day}`, `16:00+${day}`));
+
+  test('removes a duty that the roster has cancelled', () => {
+    const store = importIntoNewStore(exportDuties(importIntoNewStore(standbys)));
+
+    expect(store.listChanges(standbys.toSpliced(1, 1))).toEqual([
+      'unchanged',
+      'unchanged',
+      'removed',
+    ]);
+  });
+
+  test('leaves out a duty that the user had deleted', () => {
+    const oldStore = importIntoNewStore(standbys);
+    oldStore.dispatch(deleteDuty(oldStore.getDuty()));
+
+    expect(importIntoNewStore(exportDuties(oldStore)).listChanges(standbys)[0]).toBe('leftOut');
+  });
 });
