@@ -1,7 +1,8 @@
 import { evaluateRoster } from '../ftl/checkRoster.js';
 import { compareDuties } from '../ftl/dutyTimes.js';
 
-const DUTIES_PER_STEP = 100;
+// Each step sums the totals of all earlier duties again, so smaller steps would add much work.
+const DUTIES_PER_STEP = 250;
 
 export const isChange = ({ change }) => ['new', 'changed', 'removed'].includes(change);
 

@@ -77,8 +77,9 @@ function* readDuties(dutyRows, sectorRows, readRow) {
 
 function readRosteredDuty(row, readRow) {
   const rostered = readRow(row);
-  if (!isConsistent(rostered))
-    {throw new FailureError('exportRowInvalid', { rowNumber: row.rowNumber });}
+  if (!isConsistent(rostered)) {
+    throw new FailureError('exportRowInvalid', { rowNumber: row.rowNumber });
+  }
   return rostered;
 }
 
