@@ -86,8 +86,9 @@ export function calculateFdp(partialInput) {
     lookupInstants: lookupInstants.map((instant) => addMinutes(instant, cabinCreditMinutes)),
   };
   const refuseLimit = (code) => ({ ...NO_LIMIT, fdpStartAt, codes: [...codes, code] });
-  if (!Number.isFinite(fdpStartAt) || !canReadTables(context))
-    {return refuseLimit('input_incomplete');}
+  if (!Number.isFinite(fdpStartAt) || !canReadTables(context)) {
+    return refuseLimit('input_incomplete');
+  }
 
   const { lookupAt, minutes: basicFdpMinutes } = findBasicCell(context);
   if (basicFdpMinutes === null) return refuseLimit('sector_count_not_allowed');

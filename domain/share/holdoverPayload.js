@@ -138,8 +138,9 @@ export function readHoldoverPayload(payload, receivedAt) {
 
   const conditions = readConditions(payload, receivedAt);
   const isConsistent = !payload.crosscheck || isExtensionConsistent(payload, conditions);
-  if (!isConsistent || !isFluidListed(conditions.inputs))
-    {return { failure: { code: 'invalidValues' } };}
+  if (!isConsistent || !isFluidListed(conditions.inputs)) {
+    return { failure: { code: 'invalidValues' } };
+  }
 
   const senderName = readDeviceName(payload.sender);
   return {

@@ -14,8 +14,9 @@ export function createPackageFunctions({ firestore }) {
   const getPackageDownloadUrl = onCall(async ({ auth, data }) => {
     if (!auth) throw createRefusal('unauthenticated', 'noLogin', 'The request has no ID token');
     const { airlineId } = auth.token;
-    if (!airlineId)
-      {throw createRefusal('permission-denied', 'noAirline', 'The user has no airlineId claim');}
+    if (!airlineId) {
+      throw createRefusal('permission-denied', 'noAirline', 'The user has no airlineId claim');
+    }
 
     const packageId = data?.packageId;
     if (typeof packageId !== 'string' || !PACKAGE_ID_PATTERN.test(packageId)) {

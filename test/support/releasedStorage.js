@@ -14,8 +14,9 @@ export function createFixtureServices(fixtureName) {
   const paths = readdirSync(directory, { recursive: true }).filter(
     (path) => path.includes('/') && statSync(`${directory}/${path}`).isFile(),
   );
-  for (const path of paths)
-    {services.fileStorage.files.set(path, readFixtureFile(fixtureName, path));}
+  for (const path of paths) {
+    services.fileStorage.files.set(path, readFixtureFile(fixtureName, path));
+  }
 
   const secureItems = JSON.parse(readFixtureFile(fixtureName, SECURE_STORAGE_FILE_NAME));
   for (const [key, value] of Object.entries(secureItems)) {

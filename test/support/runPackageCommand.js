@@ -13,8 +13,9 @@ afterAll(() => {
 export function runPackageCommand(scriptName, commandArguments, files) {
   const directory = mkdtempSync(path.join(tmpdir(), 'crosscheck-'));
   directories.push(directory);
-  for (const [name, content] of Object.entries(files))
-    {writeFileSync(path.join(directory, name), content);}
+  for (const [name, content] of Object.entries(files)) {
+    writeFileSync(path.join(directory, name), content);
+  }
   const result = spawnSync(
     process.execPath,
     ['--no-warnings', `scripts/${scriptName}.js`, ...commandArguments],
