@@ -63,6 +63,11 @@ function readLeaderLine(role, body, splits) {
   return isDoubtful ? { flagCode: 'possibleStep' } : { type: 'step', role, text, response };
 }
 
+function isRemark({ text, response }) {
+  const isMarkedResponse = isResponse(response) || /^\p{Lu}{2}/u.test(response);
+  return !isMarkedResponse && (text.endsWith(':') || isProse(`${text} ${response}`));
+}
+
 const isOutsideBrackets = ({ text }) => text.lastIndexOf('(') <= text.lastIndexOf(')');
 
 function readDashLine(role, body, splits) {
@@ -94,6 +99,8 @@ export function splitLine(line, { hasLeaderTab } = {}) {
     ? text.replace(LABEL_TAB_PATTERN, '$1 ').replace(/\t+/g, ' ..... ')
     : text;
   const leaderSplits = listSplitsAt(body, LEADER_PATTERN);
+  // A remark can share the paragraph style of the steps, with its dotted tab stop.
+  if (body !== text && leaderSplits.some(isRemark)) return { flagCode: 'possibleStep' };
   if (leaderSplits.length > 0) return readLeaderLine(role, body, leaderSplits);
   const dashSplits = listSplitsAt(body, DASH_PATTERN).filter(isOutsideBrackets);
   if (dashSplits.length > 0) return readDashLine(role, body, dashSplits);

@@ -51,3 +51,19 @@ test('reads a line that calls itself a caution', () => {
 test('reads a step whose challenge starts with "Warning"', () => {
   expect(splitLine('Warning lights.....TEST')).toMatchObject({ type: 'step' });
 });
+
+describe('with a dotted tab stop', () => {
+  test.each([
+    'Remark:\tGround crew only',
+    'Cold weather\tThe oil can take several minutes to reach its temperature.',
+  ])('flags the remark "%s"', (line) => {
+    expect(splitLine(line, { hasLeaderTab: true })).toEqual({ flagCode: 'possibleStep' });
+  });
+
+  test.each(['Beacon:\tOn', 'Fuel selector\tFullest tank', 'Weight:\tBELOW MAXIMUM'])(
+    'reads the step "%s"',
+    (line) => {
+      expect(splitLine(line, { hasLeaderTab: true })).toMatchObject({ type: 'step' });
+    },
+  );
+});
