@@ -22,11 +22,21 @@ export function sumFlightsByDate(flights) {
   return [...totalsByDate.values()];
 }
 
+/** The earlier imported totals that lie within the dates of `dayTotals` and are not among them. */
+function listAbsentTotals(dayTotals, storedTotals) {
+  const ids = new Set(dayTotals.map(({ id }) => id));
+  const isSpanned = (date) => dayTotals[0].date < date && date < dayTotals.at(-1).date;
+  return storedTotals.filter(
+    ({ id, date, dutyMinutes }) => dutyMinutes === null && isSpanned(date) && !ids.has(id),
+  );
+}
+
 /**
  * Compares the ordered `dayTotals` of a logbook with the `stored` ones. Returns the `changes` to
- * store, and `months` of `{ month, dayCount, flightMinutes, newCount, changedCount }`.
+ * store, `months` of `{ month, dayCount, flightMinutes, newCount, changedCount }`, and the
+ * `absentTotals`. Those can be from another logbook, so they stay unless `removesAbsentTotals`.
  */
-export function* planLogbookImport(dayTotals, stored, { today }) {
+export function* planLogbookImport(dayTotals, stored, { today, removesAbsentTotals }) {
   const savedMinutesById = new Map(
     stored.dayTotals.map(({ id, flightMinutes }) => [id, flightMinutes]),
   );
@@ -57,11 +67,16 @@ export function* planLogbookImport(dayTotals, stored, { today }) {
   // A planned flight in a logbook does not show that the days before it are complete.
   const lastDate = dayTotals.findLast(({ date }) => date <= today)?.date;
   const periods = lastDate ? [{ firstDate: dayTotals[0].date, lastDate }] : [];
+  const absentTotals = listAbsentTotals(dayTotals, stored.dayTotals);
   return {
     entries: [],
     months: [...summariesByMonth.values()],
+    absentTotals,
     changes: {
-      dayTotals: { saved: dayTotals.filter((total) => !isSaved(total)) },
+      dayTotals: {
+        saved: dayTotals.filter((total) => !isSaved(total)),
+        deletedIds: removesAbsentTotals ? absentTotals.map(({ id }) => id) : [],
+      },
       dutySettings: {
         logbookPeriods: mergePeriods([...stored.dutySettings.logbookPeriods, ...periods]),
       },

@@ -27,6 +27,7 @@ export const NO_ANSWERS = {
   codeMeanings: [],
   dismissedChecksums: [],
   dutyAnswers: {},
+  removesAbsentTotals: false,
   reportLeadMinutes: null,
 };
 
@@ -79,9 +80,10 @@ function* planCalendar(state, { events, calendar, readAt }, answers) {
 /** What importing a source would change. Its `changes` are null when there is nothing to import. */
 const PLANNERS = {
   calendar: planCalendar,
-  logbook: (state, { dayTotals, readAt }) =>
+  logbook: (state, { dayTotals, readAt }, { removesAbsentTotals }) =>
     planLogbookImport(dayTotals, selectRosterData(state), {
       today: getZonedDate(readAt, selectHomeBase(state).timeZone),
+      removesAbsentTotals,
     }),
   export: (state, { exported, readAt }) =>
     planRestore(exported, selectRosterData(state), { now: readAt }),

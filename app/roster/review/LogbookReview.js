@@ -3,6 +3,7 @@ import { Banner } from '../../../components/Banner.js';
 import { Card } from '../../../components/Card.js';
 import { CountCard } from '../../../components/CountCard.js';
 import { ListRow } from '../../../components/ListRow.js';
+import { ToggleRow } from '../../../components/Toggle.js';
 import { getDayIndex } from '../../../domain/ftl/calendarDates.js';
 import { listCumulativeTotals } from '../../../domain/ftl/rules/cumulativeLimits.js';
 import { formatCount } from '../../../domain/text/formatNumber.js';
@@ -13,7 +14,13 @@ import { groupItems } from './groupItems.js';
 import { LegalityChanges } from './LegalityChanges.js';
 import { ReviewList } from './ReviewList.js';
 
-const MAX_LISTED_ROW_COUNT = 8;
+const MAX_LISTED_COUNT = 8;
+
+const formatShortList = (values) =>
+  values.slice(0, MAX_LISTED_COUNT).join(', ') +
+  (values.length > MAX_LISTED_COUNT ? ' and more' : '');
+
+const formatTotalDate = ({ date }) => formatDate(Date.parse(date));
 
 function renderMonth({ month, dayCount, flightMinutes, newCount, changedCount }) {
   const changeText = joinTexts([
@@ -32,12 +39,9 @@ function renderMonth({ month, dayCount, flightMinutes, newCount, changedCount })
 
 export function LogbookReview({ source, review }) {
   const { flightCount, dayTotals, skippedRows, readAt } = source;
-  const { months, ledger, homeBase, changes } = review;
+  const { months, ledger, homeBase, changes, absentTotals } = review;
   const flightMinutes = months.reduce((sum, month) => sum + month.flightMinutes, 0);
   const changeCount = changes.dayTotals.saved.length;
-  const [firstDate, lastDate] = [0, -1].map((index) =>
-    formatDate(Date.parse(dayTotals.at(index).date)),
-  );
   const totals = listCumulativeTotals(ledger, getDayIndex(readAt, homeBase.timeZone));
   const untimedRowNumbers = skippedRows
     .filter(({ reason }) => reason === 'noTime')
@@ -59,14 +63,24 @@ export function LogbookReview({ source, review }) {
       {untimedRowNumbers.length > 0 && (
         <Banner
           title={`${formatCount(untimedRowNumbers.length, 'row')} without a flight time`}
-          message={`Not counted: row ${untimedRowNumbers.slice(0, MAX_LISTED_ROW_COUNT).join(', ')}${untimedRowNumbers.length > MAX_LISTED_ROW_COUNT ? ' and more' : ''}.`}
+          message={`Not counted: row ${formatShortList(untimedRowNumbers)}.`}
         />
+      )}
+      {absentTotals.length > 0 && (
+        <Card isPadded={false}>
+          <ToggleRow
+            title={`Remove ${formatCount(absentTotals.length, 'day')} that this file lacks`}
+            subtitle={`Imported earlier: ${formatShortList(absentTotals.map(formatTotalDate))}. Keep what is from another logbook.`}
+            isOn={review.removesAbsentTotals}
+            onChange={review.setRemovesAbsentTotals}
+          />
+        </Card>
       )}
       <Card isPadded={false}>
         <TotalBars totals={totals.filter(({ field }) => field === 'flightMinutes')} />
       </Card>
       <AppText variant="caption" color="textSecondary">
-        {`${firstDate} to ${lastDate}. `}
+        {`${formatTotalDate(dayTotals[0])} to ${formatTotalDate(dayTotals.at(-1))}. `}
         {excludedCount > 0 &&
           `Left out as simulator or earlier experience: ${formatCount(excludedCount, 'row')}. `}
         A flight that is also in your roster counts once. The duty limits need the roster itself.

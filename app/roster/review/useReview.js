@@ -27,6 +27,8 @@ export function useReview(source) {
     carriers,
     needsZone: unreadEvents.some((event) => ZONE_FAILURE_CODES.includes(event.failure.code)),
     hasAnswers: answers !== NO_ANSWERS,
+    removesAbsentTotals: answers.removesAbsentTotals,
+    setRemovesAbsentTotals: (removesAbsentTotals) => changeAnswers({ removesAbsentTotals }),
     assumeZone: (assumedZone) => changeAnswers({ assumedZone }),
     setReportLead: (reportLeadMinutes) => changeAnswers({ reportLeadMinutes }),
     defineCode: (code, type, hours = null) =>

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildDutyState } from '../../fixtures/ftlDuties.js';
 import { buildViennaBlock } from '../../fixtures/ftlRoster.js';
 import { buildAimsEvent, buildCalendar, buildEvent } from '../../fixtures/rosterFiles.js';
+import { readStoredState } from '../../support/storedState.js';
 import { expectText, tapInOrder } from '../ftl/openDutyTab.js';
 import { openWithCalendar, pickFile, readAllStoredText, VIENNA_STATE } from './importActions.js';
 
@@ -71,6 +72,22 @@ test('a logbook’s ambiguous date is asked about', async () => {
   await tapInOrder(['11 Apr 2026']);
 
   expectText('April 2026');
+});
+
+test('a logbook day that a later export lacks can be removed', async () => {
+  const buildLogbook = (date) => `Date,TotalTime\n2026-11-01,1.0\n${date},2.0\n2026-11-30,1.0`;
+  const app = await openFile(buildLogbook('2026-11-17'));
+  await tapInOrder(['Save flight hours']);
+
+  await pickFile(app, buildLogbook('2026-11-18'));
+  await tapInOrder(['Remove 1 day that this file lacks', 'Save flight hours']);
+
+  const { dayTotals } = await readStoredState(app.services);
+  expect(dayTotals['2026-11'].map(({ date }) => date)).toEqual([
+    '2026-11-01',
+    '2026-11-18',
+    '2026-11-30',
+  ]);
 });
 
 test('a damaged file is refused, and none of its text reaches the storage or the error log', async () => {

@@ -50,6 +50,27 @@ test('a corrected flight replaces its day', () => {
   expect(getTotal(store, 'flight28Days').totalMinutes).toBe(210);
 });
 
+describe('a flight whose date was corrected', () => {
+  const CORRECTED_LOGBOOK = LOGBOOK.replace('2027-01-10', '2027-01-09');
+
+  test('is listed under its former date', () => {
+    const review = importIntoNewStore(LOGBOOK, OPTIONS).reviewFile(CORRECTED_LOGBOOK, OPTIONS);
+
+    expect(review.absentTotals.map(({ date }) => date)).toEqual(['2027-01-10']);
+  });
+
+  test.each([
+    [false, 300],
+    [true, 180],
+  ])('with removesAbsentTotals %s gives %i minutes', (removesAbsentTotals, expectedMinutes) => {
+    const store = importIntoNewStore(LOGBOOK, OPTIONS);
+
+    store.importFile(CORRECTED_LOGBOOK, { ...OPTIONS, removesAbsentTotals });
+
+    expect(getTotal(store, 'flight28Days').totalMinutes).toBe(expectedMinutes);
+  });
+});
+
 test('a flight in both roster and logbook counts once', () => {
   const store = importIntoNewStore(LOGBOOK, OPTIONS);
 
