@@ -30,6 +30,7 @@ import { rosteredDutiesSlice } from './roster/rosteredDutiesSlice.js';
 import { recentDocumentsSlice } from './search/recentDocumentsSlice.js';
 import { serverSlice } from './server/serverSlice.js';
 import { settingsSlice } from './settings/settingsSlice.js';
+import { offersSlice } from './share/offersSlice.js';
 import { shareSlice } from './share/shareSlice.js';
 import { syncSlice } from './sync/syncSlice.js';
 import { versionsSlice } from './versions/versionsSlice.js';
@@ -52,6 +53,7 @@ export const rootReducer = combineSlices(
   holdoverStatusSlice,
   importSettingsSlice,
   noticeSlice,
+  offersSlice,
   openProcedureSlice,
   packagesSlice,
   pairingSlice,

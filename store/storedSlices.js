@@ -23,6 +23,7 @@ import { recentDocumentsSchema } from './search/recentDocumentsSlice.js';
 import { migratePackagesState, migrateServerState } from './server/serverMigrations.js';
 import { serverSchema } from './server/serverSlice.js';
 import { settingsSchema } from './settings/settingsSlice.js';
+import { offersSchema } from './share/offersSlice.js';
 import { migrateVersionsState } from './versions/migrateVersionsState.js';
 import { versionsSchema } from './versions/versionsSlice.js';
 
@@ -94,6 +95,10 @@ export const STORED_SLICES = {
     schema: importSettingsSchema,
     feature: 'settings',
     usesPreviousSave: true,
+  },
+  offers: {
+    schema: offersSchema,
+    feature: 'share',
   },
   packages: {
     schema: packagesSchema,

@@ -5,9 +5,9 @@ import { SPACING } from '../../constants/layout.js';
 import { isHoldoverOfferExpired } from '../../domain/share/holdoverPayload.js';
 import { SECOND_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { offerAnswered } from '../../store/share/offersSlice.js';
 import { acceptDutyOffer, acceptHoldoverOffer } from '../../store/share/offerThunks.js';
 import { selectNeedsRoleForOffer } from '../../store/share/shareSelectors.js';
-import { offerAnswered } from '../../store/share/shareSlice.js';
 
 const ACCEPT_THUNKS = { duty: acceptDutyOffer, holdover: acceptHoldoverOffer };
 

@@ -7,7 +7,7 @@ import { formatUtcTime } from '../../domain/time/formatTime.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { selectRestAlertMinutes } from '../../store/crewRest/crewRestSlice.js';
-import { restPlanChosen } from '../../store/share/shareSlice.js';
+import { restPlanChosen } from '../../store/share/offersSlice.js';
 import { SummaryList } from './SummaryList.js';
 
 const PLAN_OPTIONS = [

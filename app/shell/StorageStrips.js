@@ -17,6 +17,7 @@ export const FEATURE_LABELS = {
   pairing: 'paired device',
   server: 'airline login',
   settings: 'settings',
+  share: 'received shares',
   versions: 'version records',
 };
 

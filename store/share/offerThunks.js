@@ -6,8 +6,8 @@ import { dutiesChanged } from '../ftl/dutiesSlice.js';
 import { showDuty } from '../ftl/dutyThunks.js';
 import { acceptSharedHoldover } from '../holdover/holdoverThunks.js';
 import { selectDutyOfferOutcome } from './dutyOfferSelectors.js';
+import { offerAnswered } from './offersSlice.js';
 import { selectNeedsRoleForOffer, selectPendingOffer } from './shareSelectors.js';
-import { offerAnswered } from './shareSlice.js';
 
 function createAcceptAction({ duty, restPlan, needsConfirmation, usesUnassignedPlan }) {
   if (!duty) return dutiesChanged({ unassignedPlan: restPlan });

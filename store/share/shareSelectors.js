@@ -24,7 +24,7 @@ export const selectIsShareLocked = (state, kind) =>
   kind === 'holdover' && !selectIsHoldoverUnlocked(state);
 
 export const selectPendingOffer = (state, kind) =>
-  selectIsShareLocked(state, kind) ? null : state.share.offers[kind];
+  selectIsShareLocked(state, kind) ? null : state.offers[kind];
 
 /** The report and the limit of a received duty depend on the user's role. */
 export const selectNeedsRoleForOffer = (state) =>

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { offerReceived } from './offersSlice.js';
 
 /** A share's `kind` is "duty" or "holdover". */
 export const shareSlice = createSlice({
@@ -12,8 +13,6 @@ export const shareSlice = createSlice({
     deliveries: [],
     // Why the last incoming payload was refused, or null.
     refusal: null,
-    // The received shares that await the user's answer.
-    offers: { duty: null, holdover: null },
   },
   reducers: {
     sharingStarted(state, { payload: kind }) {
@@ -38,17 +37,11 @@ export const shareSlice = createSlice({
     payloadRefused(state, { payload: refusal }) {
       state.refusal = refusal;
     },
-    offerReceived(state, { payload: { kind, offer } }) {
-      state.offers[kind] = offer;
-      state.refusal = null;
-    },
-    restPlanChosen(state, { payload: usesSharedPlan }) {
-      state.offers.duty.usesSharedPlan = usesSharedPlan;
-    },
-    offerAnswered(state, { payload: kind }) {
-      state.offers[kind] = null;
-    },
   },
+  extraReducers: (builder) =>
+    builder.addCase(offerReceived, (state) => {
+      state.refusal = null;
+    }),
 });
 
 export const {
@@ -58,7 +51,4 @@ export const {
   deliveryChanged,
   deliveryRemoved,
   payloadRefused,
-  offerReceived,
-  restPlanChosen,
-  offerAnswered,
 } = shareSlice.actions;

@@ -3,6 +3,7 @@ import { SHARE_PROTOCOLS } from '../../peer/share/protocols.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { selectDeviceName } from '../pairing/pairingSlice.js';
 import { requestBluetoothAccess } from '../pairing/pairingThunks.js';
+import { offerReceived } from './offersSlice.js';
 import {
   selectActiveShareKind,
   selectIsShareLocked,
@@ -13,7 +14,6 @@ import {
   deliveryChanged,
   deliveryRemoved,
   devicesChanged,
-  offerReceived,
   payloadRefused,
   sharingStarted,
   sharingStopped,

@@ -57,6 +57,17 @@ test('a user with no duty receives one and sees its limit only after confirming'
   expect(firstOfficer.getByText('21:00')).toBeOnTheScreen();
 });
 
+test('an unanswered duty can be accepted after a restart', async () => {
+  const { firstOfficer } = await renderOffer(createNightState(), buildDutyState(null));
+
+  await firstOfficer.restart();
+  await openTab('FTL', firstOfficer);
+  await pressText(/from Captain/, firstOfficer);
+  await pressButton('Accept', firstOfficer);
+
+  expect(await readStoredDuties(firstOfficer)).toHaveLength(1);
+});
+
 test('a new cabin crew device is asked for the role and gets the cabin limit', async () => {
   const { firstOfficer: purser } = await renderOffer(createNightState());
   expect(purser.getByRole('button', { name: 'Accept' })).toBeDisabled();

@@ -50,6 +50,17 @@ test('the receiver sees the shortened limits and gets the same timer, holds and 
   expect((await readStoredState(receiver.services)).holdover).toMatchObject(SHORTENED_HOLDOVER);
 });
 
+test('an unanswered timer can be accepted after a restart', async () => {
+  const receiver = await renderOffer();
+
+  await receiver.restart();
+  await openTab('HOT', receiver);
+  await pressText(/from Captain/, receiver);
+  await pressButton('Accept', receiver);
+
+  expect((await readStoredState(receiver.services)).holdover).toMatchObject(SHORTENED_HOLDOVER);
+});
+
 test('an offer says that it would lengthen the running timer of the receiver', async () => {
   const timer = { ...SHORTENED_HOLDOVER.timer, limits: { minMinutes: 5, maxMinutes: 10 } };
   const receiver = await renderOffer({ holdover: { ...SHORTENED_HOLDOVER, timer } });

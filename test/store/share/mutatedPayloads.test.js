@@ -115,14 +115,14 @@ async function checkMutations(kind, payload, expectCorrectReading) {
     receiver.dispatch(payloadRefused(null));
     const previousData = getUserData();
     const isDelivered = await runWithTimers(deliverBytes(sender, bytes));
-    const { refusal, offers } = receiver.getState().share;
+    const { share, offers } = receiver.getState();
     results.add(isDelivered);
 
     expect(getUserData()).toEqual(previousData);
     if (isDelivered) {
       expectCorrectReading(receiver, JSON.parse(bytes));
     } else {
-      expect(Object.keys(REFUSAL_TEXTS)).toContain(refusal);
+      expect(Object.keys(REFUSAL_TEXTS)).toContain(share.refusal);
       expect(offers[kind]).toBeNull();
     }
   });

@@ -3,8 +3,8 @@ import { splitCruise } from '../../../domain/crewRest/splitCruise.js';
 import { toggleRestAlarm } from '../../../store/crewRest/alarmThunks.js';
 import { selectUnassignedPlan } from '../../../store/crewRest/crewRestSlice.js';
 import { selectNotice } from '../../../store/notices/noticeSlice.js';
+import { restPlanChosen } from '../../../store/share/offersSlice.js';
 import { acceptDutyOffer } from '../../../store/share/offerThunks.js';
-import { restPlanChosen } from '../../../store/share/shareSlice.js';
 import {
   buildRestState,
   createNightDuty,
