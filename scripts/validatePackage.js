@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { indexById } from '../domain/lists.js';
 import { filterDocumentByMsn, isApplicable } from '../domain/qrh/applicability.js';
 import { listLinks } from '../domain/qrh/documentContent.js';
 import { readAnyPackage } from './readAnyPackage.js';
@@ -31,7 +32,7 @@ function listTabCounts({ documents, customTabs }) {
 }
 
 function listInapplicableLinks({ documents, aircraft }) {
-  const documentsById = new Map(documents.map((document) => [document.id, document]));
+  const documentsById = indexById(documents);
   const isIdApplicable = (id, msn) => isApplicable(documentsById.get(id).applicableMsns, msn);
 
   return documents.flatMap((document) => {

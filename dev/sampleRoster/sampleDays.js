@@ -1,6 +1,5 @@
 // A fictional short-haul pilot based in Vienna. Times are UTC.
-import { getStartOfDay } from '../../domain/time/clockTime.js';
-import { DAY_MS } from '../../domain/time/units.js';
+import { DAY_MS, getStartOfDay } from '../../domain/time/units.js';
 
 const parseSectors = (text) =>
   text.split(', ').map((sector) => {

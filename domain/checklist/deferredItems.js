@@ -1,3 +1,4 @@
+import { sortUniqueNumbers } from '../lists.js';
 import { findLinkTarget } from '../qrh/applicability.js';
 import { flattenBlocks } from '../qrh/documentContent.js';
 import { getConditionStatus, listItems } from './documentItems.js';
@@ -23,9 +24,7 @@ function extractBlocks(blocks, answers, isMatch) {
 /** The first answer of a procedure defers `extractedBlocks`, and a later Yes can add to them. */
 function getDeferredAt(allBlocks, extractedBlocks, answers) {
   const listInstants = (items) => items.flatMap(({ itemId }) => answers[itemId]?.enteredAt ?? []);
-  const [startedAt = 0] = listInstants(listItems(allBlocks)).sort(
-    (first, second) => first - second,
-  );
+  const [startedAt = 0] = sortUniqueNumbers(listInstants(listItems(allBlocks)));
   const conditions = listItems(extractedBlocks).filter(({ isContext }) => isContext);
   return Math.max(startedAt, ...listInstants(conditions));
 }

@@ -5,6 +5,7 @@ import { assignCrewRest } from '../ftl/editSectors.js';
 import { getBlockMinutes, listOperatedSectors } from '../ftl/sectors.js';
 import { getSectorBounds } from '../ftl/sectorTimes.js';
 import { addMinutes, getMinutesBetween } from '../time/intervals.js';
+import { roundUp } from '../time/units.js';
 import { getPlannedCruise, getStepMs } from './restPattern.js';
 import { DEFAULT_CRUISE_MARGINS } from './restPlanSchema.js';
 import { isRestPending } from './rotations.js';
@@ -96,8 +97,7 @@ export function getCruiseDefaults(plan, { crewId, now }) {
 export function findPlanShiftMs(plan, now) {
   if (!plan.sector?.offBlocksAt) return null;
   const [bounds, planned] = [getCruiseBounds(plan), getPlannedCruise(plan)];
-  const stepMs = getStepMs(plan.pattern);
-  const shiftMs = Math.ceil((bounds.startAt - planned.startAt) / stepMs) * stepMs;
+  const shiftMs = roundUp(bounds.startAt - planned.startAt, getStepMs(plan.pattern));
   // A move must not rewrite rest that is over.
   const [firstPeriod] = plan.periods;
   const movesIntoPast = (shiftMs < 0 ? firstPeriod.startAt : firstPeriod.endAt) + shiftMs <= now;

@@ -1,3 +1,4 @@
+import { sortUniqueNumbers } from '../lists.js';
 import { formatClockTime } from '../time/formatTime.js';
 import { MINUTE_MS } from '../time/units.js';
 
@@ -5,9 +6,7 @@ export const getDurationMinutes = ({ startAt, endAt }) => Math.floor((endAt - st
 
 /** Returns the distinct instants at which a period starts or ends, in order. */
 export const listRotationTimes = (periods) =>
-  [...new Set(periods.flatMap(({ startAt, endAt }) => [startAt, endAt]))].sort(
-    (first, second) => first - second,
-  );
+  sortUniqueNumbers(periods.flatMap(({ startAt, endAt }) => [startAt, endAt]));
 
 /** Returns the first start and the latest end of one or more periods. */
 export function getRestWindow(periods) {

@@ -1,5 +1,6 @@
+import { sumValues } from '../lists.js';
 import { addMinutes } from '../time/intervals.js';
-import { MINUTE_MS } from '../time/units.js';
+import { MINUTE_MS, roundDown, roundUp } from '../time/units.js';
 import { createPeriodId, getCrewLabel, inheritAlarms } from './editPeriods.js';
 import { REST_CREWS, REST_ROLES } from './restCrews.js';
 import { getCrewPattern, ROUNDING_MINUTES } from './restPattern.js';
@@ -13,10 +14,6 @@ import {
 
 // A slot is a `period` without its times. It follows a gap of `gapMinutes`, and lasts either
 // `fixedMinutes` or a part of the remaining time by its `weight`, if possible `minMinutes` or more.
-
-const sumValues = (values) => values.reduce((total, value) => total + value, 0);
-const roundUp = (value, step) => Math.ceil(value / step) * step;
-const roundDown = (value, step) => Math.floor(value / step) * step;
 
 const getLongestMinutes = (periods, role) =>
   Math.max(...listRolePeriods(periods, role).map(getDurationMinutes));

@@ -1,5 +1,5 @@
 import { parseClockDigits } from '../time/clockTime.js';
-import { getMinuteOfDay, getNextClockInstant } from '../time/intervals.js';
+import { getNextZonedInstant, getZonedMinuteOfDay } from '../time/timeZones.js';
 import { HOUR_MS } from '../time/units.js';
 
 // The longest FDP of CS FTL.1.205(c).
@@ -10,8 +10,8 @@ const START_LOOKBACK_MS = 6 * HOUR_MS;
 /** Returns the first instant from `earliestAt` with the typed UTC time, or else that of `presetAt`. */
 function resolveClockTime(digits, presetAt, earliestAt) {
   const usesPreset = digits === null && presetAt !== null;
-  const minuteOfDay = usesPreset ? getMinuteOfDay(presetAt, 0) : parseClockDigits(digits);
-  return minuteOfDay === null ? null : getNextClockInstant(earliestAt, minuteOfDay, 0);
+  const minuteOfDay = usesPreset ? getZonedMinuteOfDay(presetAt, 0) : parseClockDigits(digits);
+  return minuteOfDay === null ? null : getNextZonedInstant(earliestAt, minuteOfDay, 0);
 }
 
 function findRangeFailure(startAt, endAt) {

@@ -1,5 +1,6 @@
 // Positions in dp of a `tablePage` block on a screen. A table that is too wide pins its label
 // columns, and the other columns scroll in the viewport beside them.
+import { sumValues } from '../lists.js';
 import { joinSpans } from '../qrh/documentContent.js';
 import { measureText } from './measureText.js';
 
@@ -7,7 +8,6 @@ export const CELL_PADDING = 8;
 const CELL_BORDER_WIDTH = 1;
 const ROUNDING_TOLERANCE = 0.01;
 
-const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 const getCellWidth = (widthEm, fontSize) =>
   widthEm * fontSize + 2 * CELL_PADDING + CELL_BORDER_WIDTH;
 const listEdges = (widths) => [
@@ -65,7 +65,7 @@ export function fitTable(page, tableWidth, fontSize) {
     };
   }
 
-  const growthPerEm = spareWidth / sumValues(columns.map((column) => column.preferredWidthEm));
+  const growthPerEm = spareWidth / sumValues(columns, (column) => column.preferredWidthEm);
   const widths = minWidths.map(
     (width, index) => width + columns[index].preferredWidthEm * growthPerEm,
   );

@@ -1,5 +1,11 @@
+import { sumValues } from '../lists.js';
 import { addMinutes } from '../time/intervals.js';
 import { MINUTE_MS, MINUTES_PER_DAY } from '../time/units.js';
+
+export const compareDates = (first, second) =>
+  (first.date > second.date) - (first.date < second.date);
+
+export const sumDutyMinutes = (totals) => sumValues(totals, ({ dutyMinutes }) => dutyMinutes ?? 0);
 
 /**
  * The totals to save for `editedTotal`, with the rest recorded after its duty moved along. Added
@@ -15,7 +21,7 @@ export function listEditedTotals(editedTotal, savedTotals) {
   const savedTotal = dutyTotals.find(({ id }) => id === editedTotal.id);
   const isLastDay = savedTotal === restTotal;
   const addedMinutes = Math.max(0, editedTotal.dutyMinutes - savedTotal.dutyMinutes);
-  const dutyMinutes = dutyTotals.reduce((sum, total) => sum + total.dutyMinutes, addedMinutes);
+  const dutyMinutes = sumDutyMinutes(dutyTotals) + addedMinutes;
   const shiftMs =
     addedMinutes * MINUTE_MS +
     (isLastDay ? Date.parse(editedTotal.date) - Date.parse(savedTotal.date) : 0);
@@ -37,8 +43,10 @@ export function findDayTotalFailure(total, otherTotals) {
   }
   if (total.dutyMinutes === 0) return { code: 'dutyTimeMissing' };
   if (total.flightMinutes > total.dutyMinutes) return { code: 'flightExceedsDuty' };
-  const dayMinutes = otherTotals
-    .filter(({ id, date }) => date === total.date && id !== total.id)
-    .reduce((sum, { dutyMinutes }) => sum + (dutyMinutes ?? 0), total.dutyMinutes);
-  return dayMinutes > MINUTES_PER_DAY ? { code: 'dayOverfilled' } : null;
+  const sameDayTotals = otherTotals.filter(
+    ({ id, date }) => date === total.date && id !== total.id,
+  );
+  return sumDutyMinutes([total, ...sameDayTotals]) > MINUTES_PER_DAY
+    ? { code: 'dayOverfilled' }
+    : null;
 }

@@ -1,6 +1,6 @@
 // A change to one block time keeps the flight's length and moves the rest of the day.
 import { getMinutesBetween } from '../time/intervals.js';
-import { MINUTE_MS } from '../time/units.js';
+import { MINUTE_MS, roundDown } from '../time/units.js';
 import { findLastOperatedIndex, hasSectorTimes } from './sectors.js';
 import { getSectorIndex, isOnBlocksIndex } from './sectorTimes.js';
 
@@ -96,7 +96,7 @@ export function retimeSectors(sectors, { timeIndex, instant, minTurnaroundMinute
 
 /** Records the minute of `now` as the actual time at `timeIndex`. No earlier time stays after it. */
 export function recordActualTime(sectors, { timeIndex, now, minTurnaroundMinutes }) {
-  const instant = now - (now % MINUTE_MS);
+  const instant = roundDown(now, MINUTE_MS);
   const changedIndex = getSectorIndex(timeIndex);
   const actualField = isOnBlocksIndex(timeIndex) ? 'isOnBlocksActual' : 'isOffBlocksActual';
   const limitTime = (time) => (time === null ? null : Math.min(time, instant));

@@ -1,6 +1,5 @@
-import { getStartOfDay } from '../time/clockTime.js';
 import { getWallTime, listWallTimeInstants } from '../time/timeZones.js';
-import { HOUR_MS } from '../time/units.js';
+import { getStartOfDay, HOUR_MS } from '../time/units.js';
 
 const EDGE_PADDING = 18;
 const MIN_TICK_SPACING = 48;

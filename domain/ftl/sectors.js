@@ -1,3 +1,4 @@
+import { sumValues } from '../lists.js';
 import { getMinutesBetween } from '../time/intervals.js';
 
 /** The tables end at 10 operated sectors; the rest leaves room for positioning. */
@@ -19,7 +20,7 @@ export const findLastOperatedIndex = (sectors) =>
   sectors.findLastIndex((sector) => !sector.isPositioning);
 
 export const sumFlightMinutes = (sectors) =>
-  listOperatedSectors(sectors).reduce((total, sector) => total + getBlockMinutes(sector), 0);
+  sumValues(listOperatedSectors(sectors), getBlockMinutes);
 
 /** The longest time on the ground within the FDP, as `{ onBlocksAt, offBlocksAt }`, or null. */
 export function findLongestGroundTime(sectors) {

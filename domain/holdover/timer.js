@@ -9,8 +9,8 @@ import {
   optionalTextSchema,
   requiredTextSchema,
 } from '../schemaFields.js';
-import { getPreviousClockInstant } from '../time/intervals.js';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units.js';
+import { getPreviousZonedInstant } from '../time/timeZones.js';
+import { HOUR_MS, MINUTE_MS, roundDown, SECOND_MS } from '../time/units.js';
 import { conditionsSchema } from './conditions.js';
 
 /** Null until the inputs of a started timer are complete. */
@@ -51,10 +51,11 @@ export const isIncomplete = ({ reason }) =>
 /** A lookup `result` with no time gives limits of 0 minutes, which expire the timer. */
 const getLimits = ({ minMinutes = 0, maxMinutes = 0 }) => ({ minMinutes, maxMinutes });
 
-const floorToSecond = (instant) => instant - (instant % SECOND_MS);
-
 /** Rounds `startAt` down, so that each limit coincides with a tick of the readout. */
-export const setTimerStart = (timer, startAt) => ({ ...timer, startAt: floorToSecond(startAt) });
+export const setTimerStart = (timer, startAt) => ({
+  ...timer,
+  startAt: roundDown(startAt, SECOND_MS),
+});
 
 /** Returns a timer with the limits of the lookup `result`. */
 export function createTimer({ startAt, holds = [], records = [] }, result) {
@@ -132,7 +133,7 @@ export function isTimerLonger(timer, otherTimer) {
 export function getTimerStatus(timer, now) {
   const { lowerLimitAt, expiresAt } = getLimitInstants(timer);
   // A device clock that was set back must not give more than the published time.
-  const effectiveNow = Math.max(floorToSecond(now), timer.startAt);
+  const effectiveNow = Math.max(roundDown(now, SECOND_MS), timer.startAt);
   const remainingMs = expiresAt - effectiveNow;
   const untilLowerLimitMs = lowerLimitAt - effectiveNow;
   const runningPhase = untilLowerLimitMs > 0 ? 'within' : 'pastLowerLimit';
@@ -163,7 +164,7 @@ export function isTimerStale(timer, now) {
  * null when that is more than MAX_START_AGE_HOURS ago, as it is for a time that is still ahead.
  */
 export function resolvePastStart(clockMinutes, now) {
-  const startAt = getPreviousClockInstant(now, clockMinutes, 0);
+  const startAt = getPreviousZonedInstant(now, clockMinutes, 0);
   return now - startAt <= MAX_START_AGE_MS ? startAt : null;
 }
 

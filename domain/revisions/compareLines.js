@@ -1,4 +1,5 @@
 import { diffArrays } from 'diff';
+import { groupItems, sortUniqueNumbers } from '../lists.js';
 
 // The search is quadratic in the number of moves. Beyond this limit every line counts as moved.
 const MAX_EDIT_LENGTH = 1000;
@@ -68,12 +69,7 @@ function pairLines(previousLines, currentLines, equalPairs) {
   const unpairedCurrent = new Set(listUnmatched(currentLines, pairs));
 
   for (const getKey of PAIRING_KEYS) {
-    const candidatesByKey = new Map();
-    for (const line of unpairedPrevious) {
-      const key = getKey(line);
-      if (!candidatesByKey.has(key)) candidatesByKey.set(key, []);
-      candidatesByKey.get(key).push(line);
-    }
+    const candidatesByKey = groupItems(unpairedPrevious, getKey);
     for (const line of unpairedCurrent) {
       const previousLine = candidatesByKey.get(getKey(line))?.pop();
       if (!previousLine) continue;
@@ -86,8 +82,8 @@ function pairLines(previousLines, currentLines, equalPairs) {
 }
 
 function findMovedIndexes(pairs) {
-  const currentIndexes = [...pairs.keys()].sort((first, second) => first - second);
-  const previousIndexes = [...pairs.values()].sort((first, second) => first - second);
+  const currentIndexes = sortUniqueNumbers(pairs.keys());
+  const previousIndexes = sortUniqueNumbers(pairs.values());
   const matches = matchInOrder(
     previousIndexes,
     currentIndexes.map((index) => pairs.get(index)),

@@ -1,6 +1,7 @@
 // A revision is `{ operator, customTabs, catalog, readDocument }`. `readDocument(summary)` resolves
 // to the document with its `imageHashes`, or to null when only its summary is known.
 import { findTrimTable, getTrimDirection } from '../checklist/calculateTrim.js';
+import { indexById } from '../lists.js';
 import {
   filterDocumentByMsn,
   isApplicable,
@@ -95,7 +96,7 @@ async function compareDocuments(previous, current, msn) {
   const [previousSummaries, currentSummaries] = [previous, current].map(({ catalog }) =>
     catalog.documents.filter(({ applicableMsns }) => !msn || isApplicable(applicableMsns, msn)),
   );
-  const previousById = new Map(previousSummaries.map((summary) => [summary.id, summary]));
+  const previousById = indexById(previousSummaries);
   const movedIds = findMovedIds(previousSummaries, currentSummaries);
   const timeSlicer = createTimeSlicer();
 

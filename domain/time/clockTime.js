@@ -1,5 +1,3 @@
-import { DAY_MS, MINUTE_MS } from './units.js';
-
 export const CLOCK_DIGIT_COUNT = 4;
 
 /** Returns minutes after midnight for keypad digits ("815" is 08:15), or null when invalid. */
@@ -19,10 +17,4 @@ export const isOutOfClockRange = (digits) =>
 export function formatClockDigits(digits) {
   const paddedDigits = digits.padStart(4, digits === '' ? '–' : '0');
   return `${paddedDigits.slice(0, 2)}:${paddedDigits.slice(2)}`;
-}
-
-/** Returns the instant of the midnight that starts the day of `instant` at `offsetMinutes`. */
-export function getStartOfDay(instant, offsetMinutes = 0) {
-  const offsetMs = offsetMinutes * MINUTE_MS;
-  return Math.floor((instant + offsetMs) / DAY_MS) * DAY_MS - offsetMs;
 }

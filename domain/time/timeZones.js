@@ -1,7 +1,6 @@
 // A `zone` is an IANA name, or a fixed UTC offset in minutes. A wall time is a clock reading in a
 // zone, expressed as the instant at which UTC shows the same reading.
-import { getStartOfDay } from './clockTime.js';
-import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY } from './units.js';
+import { DAY_MS, getStartOfDay, MINUTE_MS, MINUTES_PER_DAY } from './units.js';
 
 const WALL_CLOCK_FORMAT = {
   year: 'numeric',

@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import { layOutTable } from '../../domain/documentLayout/layOutTable.js';
+import { sumValues } from '../../domain/lists.js';
 
 const CELL_PADDING_EM = 1;
 
@@ -7,7 +8,7 @@ const CELL_PADDING_EM = 1;
 function splitColumns({ columns, labelColumnCount }, maxWidthEm) {
   const labelIndexes = [...columns.keys()].slice(0, labelColumnCount);
   const measureWidthEm = (indexes) =>
-    indexes.reduce((sum, index) => sum + columns[index].minWidthEm + CELL_PADDING_EM, 0);
+    sumValues(indexes, (index) => columns[index].minWidthEm + CELL_PADDING_EM);
   const parts = [[]];
   for (let index = labelColumnCount; index < columns.length; index += 1) {
     const isTooWide = measureWidthEm([...labelIndexes, ...parts.at(-1), index]) > maxWidthEm;

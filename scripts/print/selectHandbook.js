@@ -1,5 +1,6 @@
 import { BUILT_IN_TABS } from '../../constants/tabs.js';
 import { findTrimTable } from '../../domain/checklist/calculateTrim.js';
+import { indexById } from '../../domain/lists.js';
 import { filterDocumentByMsn, isApplicable } from '../../domain/qrh/applicability.js';
 import { compareRevisions } from '../../domain/revisions/compareRevisions.js';
 import { markRevisedLines } from '../../domain/revisions/markRevisedLines.js';
@@ -9,9 +10,7 @@ import { markRevisedLines } from '../../domain/revisions/markRevisedLines.js';
  * document of a tab. With `previousRevision`, whatever differs from it has `isRevised`.
  */
 export async function selectHandbook(revision, previousRevision, { msn, variant }) {
-  const previousById = new Map(
-    previousRevision?.catalog.documents.map((document) => [document.id, document]),
-  );
+  const previousById = indexById(previousRevision?.catalog.documents ?? []);
   const documents = revision.catalog.documents
     .filter(({ applicableMsns }) => isApplicable(applicableMsns, msn))
     .map((document) =>

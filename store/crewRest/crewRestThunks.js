@@ -5,7 +5,7 @@ import { findCrewId } from '../../domain/crewRest/restCrews.js';
 import { EMPTY_REST_PLAN } from '../../domain/crewRest/restPlanSchema.js';
 import { getRestWindow, isRestPending } from '../../domain/crewRest/rotations.js';
 import { redividePeriods } from '../../domain/crewRest/splitCruise.js';
-import { MINUTE_MS } from '../../domain/time/units.js';
+import { MINUTE_MS, roundDown } from '../../domain/time/units.js';
 import { dutiesChanged } from '../ftl/dutiesSlice.js';
 import { saveDuty } from '../ftl/dutyThunks.js';
 import { selectDuty } from '../ftl/dutyViewSlice.js';
@@ -23,7 +23,7 @@ const isRestAction = isAnyOf(dutiesChanged, unassignedPlanChanged);
 const createRestAction = (restPlan, duty) =>
   duty ? dutiesChanged({ saved: [{ ...duty, restPlan }] }) : unassignedPlanChanged(restPlan);
 
-/** Dispatches `action`. Its `undoAction` is offered with `notice`, or with the loss of an alarm. */
+/** Dispatches `action`. Its `undoAction` is shown with `notice`, or with the loss of an alarm. */
 export const applyRestAction = (action, undoAction, notice) => (dispatch, getState) => {
   const previousNotice = selectNotice(getState());
   // The undo of an earlier change would overwrite this one.
@@ -107,7 +107,7 @@ export const stopCruiseTimer = () =>
 export const startCruiseTimer = () => (dispatch, getState) => {
   const plan = selectRestPlan(getState());
   const startedAt = Date.now();
-  const startAt = startedAt - (startedAt % MINUTE_MS);
+  const startAt = roundDown(startedAt, MINUTE_MS);
   const periods = redividePeriods(plan, startAt);
   const { endAt } = getRestWindow(plan.periods);
   if (!periods) {

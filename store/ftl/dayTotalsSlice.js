@@ -1,10 +1,11 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { getMonthOfDate } from '../../domain/ftl/calendarDates.js';
+import { compareDates } from '../../domain/ftl/dayTotals.js';
 import { createMonthPartitions, listEntities } from './monthPartitions.js';
 
 const { partitionByMonth, reduceChanges } = createMonthPartitions({
   getMonth: ({ date }) => getMonthOfDate(date),
-  compare: (first, second) => Date.parse(first.date) - Date.parse(second.date),
+  compare: compareDates,
 });
 
 export const partitionDayTotals = partitionByMonth;

@@ -1,5 +1,6 @@
 // A package keeps what is needed to compare it with the one that it replaced: that catalog, and the
 // previous version of each changed document. Storage format 1 kept only the catalog.
+import { indexById } from '../../domain/lists.js';
 import { flattenBlocks } from '../../domain/qrh/documentContent.js';
 import { createTimeSlicer } from '../../domain/qrh/timeSlicer.js';
 import { isSameDocument } from '../../domain/revisions/isSameDocument.js';
@@ -72,7 +73,7 @@ export async function openPreviousRevision({ fileStorage }, packageId) {
 async function writePreviousRevision(fileStorage, packageId, previous, current) {
   const writeJson = (value, ...segments) =>
     fileStorage.writeFile(getPackagePath(packageId, ...segments), JSON.stringify(value));
-  const previousById = new Map(previous.catalog.documents.map((summary) => [summary.id, summary]));
+  const previousById = indexById(previous.catalog.documents);
   const timeSlicer = createTimeSlicer();
   const indexEntries = [];
 

@@ -1,3 +1,4 @@
+import { indexById } from '../../domain/lists.js';
 import { filterDocumentByMsn } from '../../domain/qrh/applicability.js';
 import { createSearchEntry } from '../../domain/qrh/searchEntries.js';
 import { createTimeSlicer } from '../../domain/qrh/timeSlicer.js';
@@ -6,7 +7,7 @@ import { readDocumentOrPlaceholder, readSearchEntries } from '../packages/packag
 
 /** Resolves to the search entries of the documents and blocks that apply to `msn`. */
 async function readApplicableEntries(services, { packageId, msn }, catalog) {
-  const summariesById = new Map(catalog.documents.map((summary) => [summary.id, summary]));
+  const summariesById = indexById(catalog.documents);
   const timeSlicer = createTimeSlicer();
   const entries = [];
   for (const entry of await readSearchEntries(services, packageId)) {

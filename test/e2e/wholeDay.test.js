@@ -16,8 +16,7 @@ import { buildSampleRevision } from '../../dev/emulators/buildSampleRevision.js'
 import { addMember, publishPackage, startAirline } from '../../dev/emulators/startAirline.js';
 import { TEST_PASSWORD } from '../../dev/emulators/testLogins.js';
 import { buildSampleZip } from '../../dev/samplePackage/buildSampleZip.js';
-import { getStartOfDay } from '../../domain/time/clockTime.js';
-import { DAY_MS, HOUR_MS } from '../../domain/time/units.js';
+import { DAY_MS, getStartOfDay, HOUR_MS } from '../../domain/time/units.js';
 
 const AIRLINE_ID = 'night-air';
 const MEMBER = 'crew@night-air.example';

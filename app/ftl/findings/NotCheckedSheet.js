@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { groupItems } from '../../../domain/lists.js';
 import { getWallTime } from '../../../domain/time/timeZones.js';
 import { DAY_MS } from '../../../domain/time/units.js';
 import { useSheet } from '../../../hooks/useSheet.js';
@@ -16,13 +17,9 @@ import { MISSING_TEXTS } from './missingTexts.js';
 const MAX_NAMED_RULE_COUNT = 3;
 
 function groupByMissingInput(notChecked) {
-  const groups = new Map();
-  for (const item of notChecked) {
-    const { code, dutyId, airportCode, firstDate } = item.missing;
-    const key = `${code} ${dutyId ?? airportCode ?? firstDate}`;
-    groups.set(key, [...(groups.get(key) ?? []), item]);
-  }
-  return [...groups];
+  const getKey = ({ missing: { code, dutyId, airportCode, firstDate } }) =>
+    `${code} ${dutyId ?? airportCode ?? firstDate}`;
+  return [...groupItems(notChecked, getKey)];
 }
 
 function formatRules(notChecked) {

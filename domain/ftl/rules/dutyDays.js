@@ -1,3 +1,4 @@
+import { sumValues } from '../../lists.js';
 import { getMinutesBetween, listWindowOverlaps } from '../../time/intervals.js';
 import { MINUTES_PER_DAY } from '../../time/units.js';
 import { getDayIndex } from '../calendarDates.js';
@@ -13,8 +14,6 @@ const DUTY_PERCENT = { otherStandby: tables.standby.other.dutyPercent, reserve: 
 
 const getOverlapMinutes = (day, startAt, endAt) =>
   Math.max(0, getMinutesBetween(Math.max(day.startAt, startAt), Math.min(day.endAt, endAt)));
-
-const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
 function findMissingTimes(entry, flights) {
   const { duty } = entry;
@@ -48,8 +47,8 @@ export function splitIntoDays(entries, { home, airportTimeZones }) {
 
     return {
       day: getDayIndex(day.startAt, home.timeZone),
-      dutyMinutes: sumValues(entries.map(getDutyMinutes)),
-      flightMinutes: sumValues(dayFlights.map(getFlownMinutes)),
+      dutyMinutes: sumValues(entries, getDutyMinutes),
+      flightMinutes: sumValues(dayFlights, getFlownMinutes),
       flights: dayFlights.map((sector) => ({
         minutes: getFlownMinutes(sector),
         utcDay: getDayIndex(sector.offBlocksAt, 0),

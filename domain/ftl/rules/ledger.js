@@ -1,6 +1,8 @@
 // The duty and flight minutes of each day at home base, from duties, day totals, a logbook and
 // opening balances. A flight that is in several of them counts once.
+import { sumValues } from '../../lists.js';
 import { parseDayIndex, parseDayRange } from '../calendarDates.js';
+import { compareDates } from '../dayTotals.js';
 import { EARLIER_DUTIES } from './outcomes.js';
 
 /** The parts of the ledger that do not depend on the duties. */
@@ -9,7 +11,7 @@ export function readTotals({ dayTotals, openingBalances, logbookPeriods }) {
   const firstDayByDutyId = new Map();
   const records = [];
 
-  for (const total of [...dayTotals].sort((first, second) => (first.date < second.date ? -1 : 1))) {
+  for (const total of [...dayTotals].sort(compareDates)) {
     const { dutyId, dutyMinutes, flightMinutes } = total;
     const day = parseDayIndex(total.date);
     if (dutyMinutes === null) {
@@ -108,10 +110,8 @@ export function createLedger(dutyRecords, { totals, knownFromDay, gaps }) {
     minutes: Math.max(0, balance.flightMinutes - sumRecordedFlightMinutes(balance)),
   }));
   const sumFlightMinutes = (range) =>
-    balanceExcesses.reduce(
-      (total, excess) => total + (containsRange(range, excess) ? excess.minutes : 0),
-      sumRecordedFlightMinutes(range),
-    );
+    sumRecordedFlightMinutes(range) +
+    sumValues(balanceExcesses, (excess) => (containsRange(range, excess) ? excess.minutes : 0));
 
   const statedFlightRanges = [...totals.balances, ...totals.logbookRanges].sort(
     (first, second) => first.firstDay - second.firstDay,

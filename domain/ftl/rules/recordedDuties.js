@@ -1,9 +1,11 @@
 // Day totals have no clock times, but they interrupt rest and keep their extensions, night duties
 // and recorded rest.
+import { groupItems } from '../../lists.js';
 import { addMinutes, getMinutesBetween } from '../../time/intervals.js';
 import { getZonedInstant } from '../../time/timeZones.js';
 import { MINUTES_PER_DAY } from '../../time/units.js';
 import { getDayIndex, parseDayIndex } from '../calendarDates.js';
+import { compareDates, sumDutyMinutes } from '../dayTotals.js';
 import { trackRecovery } from './recoveryRest.js';
 import { measureRest } from './restPeriods.js';
 
@@ -11,7 +13,7 @@ import { measureRest } from './restPeriods.js';
 function describeRecordedDuty(totals, timeZone) {
   const [first] = totals;
   const last = totals.at(-1);
-  const dutyMinutes = totals.reduce((sum, total) => sum + (total.dutyMinutes ?? 0), 0);
+  const dutyMinutes = sumDutyMinutes(totals);
   const { rest } = last;
   return {
     last,
@@ -31,11 +33,10 @@ function describeRecordedDuty(totals, timeZone) {
 
 /** Groups the days of each duty in `dayTotals`, and orders the duties by their start. */
 export function listRecordedDuties(dayTotals, timeZone) {
-  const totalsByDuty = new Map();
-  for (const total of [...dayTotals].sort((first, second) => (first.date < second.date ? -1 : 1))) {
-    const key = total.dutyId ?? total;
-    totalsByDuty.set(key, [...(totalsByDuty.get(key) ?? []), total]);
-  }
+  const totalsByDuty = groupItems(
+    [...dayTotals].sort(compareDates),
+    (total) => total.dutyId ?? total,
+  );
   return [...totalsByDuty.values()]
     .map((totals) => describeRecordedDuty(totals, timeZone))
     .sort((first, second) => first.startAt - second.startAt);

@@ -1,7 +1,6 @@
-import { getStartOfDay } from '../../time/clockTime.js';
 import { addMinutes, getMinutesBetween } from '../../time/intervals.js';
 import { getWallTime, listWallTimeInstants } from '../../time/timeZones.js';
-import { DAY_MS } from '../../time/units.js';
+import { DAY_MS, getStartOfDay } from '../../time/units.js';
 import { isDistantZone } from '../acclimatisation.js';
 import { getDayIndex } from '../calendarDates.js';
 import tables from '../tables.json' with { type: 'json' };

@@ -1,6 +1,7 @@
 import CRC32 from 'crc-32';
 import JSZip from 'jszip';
 import { FailureError } from '../../failure.js';
+import { sumValues } from '../../lists.js';
 import { createPackageError } from '../defects.js';
 import { assertEntryCount, assertUnpackedSize, assertZipSize } from '../limits.js';
 import { listDeclaredNames } from './listDeclaredNames.js';
@@ -11,8 +12,7 @@ export const isXmlName = (name) => /\.xml$/i.test(name);
 export const getDeclaredSize = (entry) => (entry._data.uncompressedSize ?? 0) >>> 0;
 const getDeclaredCrc = (entry) => entry._data.crc32 ?? 0;
 
-export const sumDeclaredSizes = (entries) =>
-  entries.reduce((total, entry) => total + getDeclaredSize(entry), 0);
+export const sumDeclaredSizes = (entries) => sumValues(entries, getDeclaredSize);
 
 /**
  * Works around https://github.com/Stuk/jszip/issues/659: `loadAsync` overwrites every byte with its
