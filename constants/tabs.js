@@ -24,3 +24,5 @@ export const PINNED_TAB_IDS = ['EMR', 'SET'];
 
 export const MAX_PHONE_TAB_COUNT = 6;
 export const MAX_TABLET_TAB_COUNT = 11;
+
+export const PROCEDURE_TAB_IDS = ['EMR', 'ABN'];

@@ -9,6 +9,11 @@ export const flagSchema = boolean().default(false);
 export const instantSchema = number().required();
 export const optionalInstantSchema = number().nullable().default(null);
 
+/** "YYYY-MM-DD" */
+export const dateSchema = requiredTextSchema.matches(
+  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/,
+);
+
 export const createIntegerSchema = (min, max) => number().required().integer().min(min).max(max);
 
 export const createEnumSchema = (values) => mixed().required().oneOf(values);
@@ -23,3 +28,6 @@ export const createMapSchema = (valueSchema) =>
     const fields = Object.keys(map ?? {}).map((key) => [key, valueSchema]);
     return object(Object.fromEntries(fields)).default({});
   });
+
+/** Validates without casting, so the text "5" is not a number. */
+export const matchesSchema = (value, schema) => schema.isValidSync(value, { strict: true });

@@ -1,6 +1,5 @@
 import { array, boolean, object, string } from 'yup';
-import { createIntegerSchema } from '../schemaFields.js';
-import { matchesSchema } from '../share/payloadFields.js';
+import { createIntegerSchema, matchesSchema } from '../schemaFields.js';
 import { HOUR_MS } from '../time/units.js';
 
 export const TEMPERATURE_RANGE_C = { min: -70, max: 50 };

@@ -1,4 +1,5 @@
 // An item is an action or a condition. `answers` maps item ids to `{ value, enteredAt }`.
+import { PROCEDURE_TAB_IDS } from '../../constants/tabs.js';
 import { flattenBlocks } from '../qrh/documentContent.js';
 
 export const DONE_VALUES = ['checked', 'yes', 'no'];
@@ -22,7 +23,7 @@ const REQUIRED_FIELDS = {
   warning: 'content',
 };
 
-export const isProcedure = ({ tab }) => tab === 'EMR' || tab === 'ABN';
+export const isProcedure = ({ tab }) => PROCEDURE_TAB_IDS.includes(tab);
 export const isChecklist = ({ tab }) => tab === 'CKL';
 export const isRunnable = (document) => isProcedure(document) || isChecklist(document);
 

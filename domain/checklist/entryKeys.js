@@ -1,6 +1,6 @@
 // The key of a checklist entry is "TYPE/ID". An item's id is "DOCUMENT_ID:NAME".
 import { boolean, mixed, object, string } from 'yup';
-import { instantSchema, optionalInstantSchema } from '../schemaFields.js';
+import { instantSchema, matchesSchema, optionalInstantSchema } from '../schemaFields.js';
 
 const eventSchema = mixed().oneOf([true]);
 
@@ -34,7 +34,7 @@ const ENTRY_TYPES = {
 
 export const createKey = (type, id = '') => `${type}/${id}`;
 
-export const getItemDocumentId = (itemId) => itemId.slice(0, itemId.lastIndexOf(':'));
+const getItemDocumentId = (itemId) => itemId.slice(0, itemId.lastIndexOf(':'));
 
 /** Returns `{ type, id, idType, documentId }`. `idType` is undefined for an unknown type. */
 export function parseKey(key) {
@@ -49,7 +49,7 @@ export function parseKey(key) {
 export function isValidChecklistValue(key, value) {
   const { type, idType } = parseKey(key);
   if (!idType || value === undefined) return false;
-  return ENTRY_TYPES[type].valueSchema.isValidSync(value, { strict: true });
+  return matchesSchema(value, ENTRY_TYPES[type].valueSchema);
 }
 
 function replaceDocumentId(key, getReplacement) {

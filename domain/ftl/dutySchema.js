@@ -23,7 +23,7 @@ export const DUTY_TYPES = [
   'otherStandby',
   'reserve',
 ];
-export const MAX_DUTY_LABEL_LENGTH = 40;
+const MAX_DUTY_LABEL_LENGTH = 40;
 
 /** The largest value of each typed duration. */
 export const MAX_ENTRY_MINUTES = {
@@ -43,7 +43,7 @@ export const timeZoneSchema = string().test({
   skipAbsent: true,
   test: isTimeZone,
 });
-export const airportCodeSchema = createOptionalSchema(string().matches(/^[A-Z\d]{3,4}$/));
+const airportCodeSchema = createOptionalSchema(string().matches(/^[A-Z\d]{3,4}$/));
 export const crewTypeSchema = createEnumSchema(['FC', 'CC']);
 
 const idSchema = requiredTextSchema.max(64);

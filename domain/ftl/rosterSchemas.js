@@ -6,6 +6,7 @@ import {
   createListSchema,
   createMapSchema,
   createOptionalSchema,
+  dateSchema,
   flagSchema,
   instantSchema,
   optionalTextSchema,
@@ -16,7 +17,6 @@ import { createMinutesSchema, crewTypeSchema, timeZoneSchema } from './dutySchem
 
 export const MAX_MONTH_FLIGHT_MINUTES = 200 * 60;
 
-const dateSchema = requiredTextSchema.matches(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
 const dayMinutesSchema = createIntegerSchema(0, 2 * MINUTES_PER_DAY);
 
 /** Duty and flight time on a date, without clock times. A date can have several. */

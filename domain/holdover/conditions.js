@@ -1,4 +1,5 @@
 // The conditions are the lookup inputs with the source and the age of their weather.
+import isEqual from 'fast-deep-equal';
 import { number, object } from 'yup';
 import {
   createEnumSchema,
@@ -54,7 +55,7 @@ export const pickConditions = ({ inputs, enteredAtByInput, snowVisibility, metar
 });
 
 export const hasEqualConditions = (first, second) =>
-  JSON.stringify(pickConditions(first)) === JSON.stringify(pickConditions(second));
+  isEqual(pickConditions(first), pickConditions(second));
 
 export const isFromMetar = ({ metar }, inputName) => Boolean(metar?.inputNames.includes(inputName));
 

@@ -8,6 +8,8 @@ export const normalizeMsn = (msn) =>
 export const isSameMsn = (firstMsn, secondMsn) =>
   normalizeMsn(firstMsn) === normalizeMsn(secondMsn);
 
+export const findAircraft = (fleet, msn) => fleet.find((aircraft) => isSameMsn(aircraft.msn, msn));
+
 /** Returns the inclusive bounds of text such as '5000-5999', or null when it is not a range. */
 export function parseMsnRange(text) {
   const match = /^(\d+)-(\d+)$/.exec(text);

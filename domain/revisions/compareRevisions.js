@@ -4,6 +4,7 @@ import { findTrimTable, getTrimDirection } from '../checklist/calculateTrim.js';
 import { indexById } from '../lists.js';
 import {
   filterDocumentByMsn,
+  findAircraft,
   isApplicable,
   isSameMsn,
   normalizeMsn,
@@ -51,9 +52,6 @@ const listFleetLines = ({ catalog }, msn) =>
         variant: aircraft.variant ?? undefined,
       }),
     );
-
-const findAircraft = ({ catalog }, msn) =>
-  catalog.aircraft.find((entry) => isSameMsn(entry.msn, msn));
 
 function listTrimLines({ catalog: { trimTables } }, aircraft) {
   const tables = aircraft ? [findTrimTable(trimTables, aircraft.variant)] : trimTables;
@@ -138,7 +136,10 @@ export async function compareRevisions(previous, current, msn = null) {
     fleet: compareParts((revision) => listFleetLines(revision, msn)),
     // A revision can change the variant of an MSN, and with it the table that applies.
     trim: compareParts((revision) =>
-      listTrimLines(revision, msn && (findAircraft(revision, msn) ?? findAircraft(current, msn))),
+      listTrimLines(
+        revision,
+        msn && findAircraft([...revision.catalog.aircraft, ...current.catalog.aircraft], msn),
+      ),
     ),
     documents: await compareDocuments(previous, current, msn),
   };

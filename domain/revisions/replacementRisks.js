@@ -1,4 +1,4 @@
-import { isSameMsn } from '../qrh/applicability.js';
+import { findAircraft } from '../qrh/applicability.js';
 import { getRevisionOrder } from './assessRevision.js';
 
 const ORDER_RISK_CODES = { earlier: 'earlierRevision', uncertain: 'uncertainOrder' };
@@ -20,7 +20,7 @@ function findOperatorRisk(candidate, installed) {
 }
 
 function findAircraftRisk(fleet, { msn, registration: installedRegistration }) {
-  const aircraft = fleet.find((entry) => isSameMsn(entry.msn, msn));
+  const aircraft = findAircraft(fleet, msn);
   if (!aircraft) return { code: 'dropsAircraft', msn };
   const { registration } = aircraft;
   const isChanged =

@@ -1,5 +1,6 @@
 import { array, object, string } from 'yup';
 import { getSchedule } from '../revisions/revisionSchedule.js';
+import { matchesSchema } from '../schemaFields.js';
 
 // The rules cannot validate the entries of a list.
 const reportedPackagesSchema = array(
@@ -28,7 +29,7 @@ export const listReportedPackages = (installedPackages, listings, publisherId) =
  * `currentListing` of its type, or null. A device without a handbook is not current.
  */
 export function assessDeviceReport(report, listings, now) {
-  const isValid = reportedPackagesSchema.isValidSync(report.packages, { strict: true });
+  const isValid = matchesSchema(report.packages, reportedPackagesSchema);
   const packages = (isValid ? report.packages : []).map((entry) => {
     const currentListing = getSchedule(listings, entry.aircraftType, now).current;
     return { ...entry, currentListing, isCurrent: entry.checksum === currentListing?.checksum };

@@ -1,6 +1,11 @@
 import { number, object, string } from 'yup';
 import { FailureError } from '../failure.js';
-import { optionalTextSchema, requiredTextSchema } from '../schemaFields.js';
+import {
+  createOptionalSchema,
+  dateSchema,
+  optionalTextSchema,
+  requiredTextSchema,
+} from '../schemaFields.js';
 import { serverRecordSchema } from '../versions/recordSchema.js';
 
 export const firebaseConfigSchema = object({
@@ -20,7 +25,7 @@ export const listingSchema = object({
   id: requiredTextSchema,
   aircraftType: requiredTextSchema,
   qrhVersion: requiredTextSchema,
-  effectiveDate: optionalTextSchema.matches(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/),
+  effectiveDate: createOptionalSchema(dateSchema),
   checksum: requiredTextSchema.matches(/^[0-9a-f]{64}$/),
   sizeBytes: number().required().integer().positive(),
   publishedAt: number().default(0),

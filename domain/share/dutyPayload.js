@@ -7,12 +7,11 @@ import { restoreSchedule } from '../ftl/delays.js';
 import { dutySchema } from '../ftl/dutySchema.js';
 import { findReportFailure } from '../ftl/reportTimes.js';
 import { listSectorTimes } from '../ftl/sectorTimes.js';
-import { createEnumSchema } from '../schemaFields.js';
+import { createEnumSchema, matchesSchema } from '../schemaFields.js';
 import { DAY_MS, MINUTE_MS } from '../time/units.js';
 import { dutyPayloadSchema, SHARED_DUTY_FIELDS } from './dutySchema.js';
 import {
   findVersionError,
-  matchesSchema,
   readDeviceName,
   sharedInstantSchema,
   versionSchema,

@@ -7,10 +7,11 @@ import { findFluid } from '../holdover/fluids.js';
 import { loadGuidelines } from '../holdover/guidelines.js';
 import { listMissingInputs } from '../holdover/inputs.js';
 import { isTimerShortened } from '../holdover/timer.js';
+import { matchesSchema } from '../schemaFields.js';
 import { MINUTE_MS, SECOND_MS } from '../time/units.js';
 import { buildCompanionFields, readCompanionFields } from './companionInputs.js';
 import { holdoverHeaderSchema, holdoverPayloadSchema, PAYLOAD_TYPE } from './holdoverSchema.js';
-import { findVersionError, matchesSchema, readDeviceName } from './payloadFields.js';
+import { findVersionError, readDeviceName } from './payloadFields.js';
 
 const PROTOCOL_VERSION = 1;
 const EXTENSION_VERSION = 2;

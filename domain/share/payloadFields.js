@@ -9,9 +9,6 @@ export const sharedInstantSchema = createIntegerSchema(MIN_INSTANT, MAX_INSTANT)
 
 export const versionSchema = number().required().integer();
 
-/** Validates without casting, so the text "5" is not a number. */
-export const matchesSchema = (value, schema) => schema.isValidSync(value, { strict: true });
-
 /** Returns "remoteOutdated", "localOutdated", or null for equal versions. */
 export function findVersionError(remoteVersion, localVersion) {
   if (remoteVersion === localVersion) return null;

@@ -19,7 +19,7 @@ export const createEntrySchema = (isValidValue) =>
 export const createEntriesSchema = (isValidValue) =>
   createMapSchema(createEntrySchema(isValidValue));
 
-export const getLatestUpdatedAt = (entries) =>
+const getLatestUpdatedAt = (entries) =>
   Object.values(entries).reduce((latestAt, { updatedAt }) => Math.max(latestAt, updatedAt), 0);
 
 /**

@@ -1,6 +1,6 @@
 // The JSON messages of pairing and sync. docs/bluetooth.md describes each one.
 import { array, boolean, number, object, string } from 'yup';
-import { instantSchema, requiredTextSchema } from '../../domain/schemaFields.js';
+import { instantSchema, matchesSchema, requiredTextSchema } from '../../domain/schemaFields.js';
 import { deviceNameSchema } from '../../domain/sync/deviceName.js';
 import { encodeJson } from '../radio/framing.js';
 
@@ -35,7 +35,7 @@ const MESSAGE_SCHEMAS = {
 
 export const isValidMessage = (message) =>
   Object.hasOwn(MESSAGE_SCHEMAS, message.type) &&
-  MESSAGE_SCHEMAS[message.type].isValidSync(message, { strict: true });
+  matchesSchema(message, MESSAGE_SCHEMAS[message.type]);
 
 export const createProfileMessage = ({ deviceId, name }) => ({
   type: 'profile',

@@ -8,7 +8,7 @@ import { selectSelectedAircraft } from '../packages/packagesSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
 
 /** Selector options that keep the previous array or object while its members are the same. */
-const SHALLOW_RESULT = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
+const SHALLOW_EQUAL_RESULT = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
 
 export const selectChecklistEntries = (state) => state.checklist.entries;
 
@@ -17,7 +17,7 @@ export const selectEntry = (state, type, id) => selectChecklistEntries(state)[cr
 export const selectCrewWork = createSelector(
   [selectChecklistEntries],
   (entries) => Object.values(entries).filter(isCrewWork),
-  SHALLOW_RESULT,
+  SHALLOW_EQUAL_RESULT,
 );
 
 export const selectHasChecklistEntries = (state) => selectCrewWork(state).length > 0;
@@ -41,7 +41,7 @@ export const selectAnswersByItemId = createSelector([selectAnswers], (answers) =
 export const selectStartedIds = createSelector(
   [selectAnswers],
   (answers) => [...new Set(answers.map(({ documentId }) => documentId))],
-  SHALLOW_RESULT,
+  SHALLOW_EQUAL_RESULT,
 );
 
 export const selectReceivedKeys = (state) => state.checklist.receivedKeys;
@@ -62,7 +62,7 @@ export const selectCgEntries = createSelector(
   [selectChecklistEntries],
   (entries) =>
     Object.values(entries).filter(({ key, value }) => value && key.startsWith(createKey('cg'))),
-  SHALLOW_RESULT,
+  SHALLOW_EQUAL_RESULT,
 );
 
 /** `{ deviceId, text }` for the CG of each other pilot. */

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
 import { calculateProgress } from '../../domain/checklist/calculateProgress.js';
 import { listContinuationIds } from '../../domain/checklist/continuations.js';
 import { listDeferredGroups } from '../../domain/checklist/deferredItems.js';
@@ -16,11 +17,7 @@ import {
 import { selectDocumentsById } from './startedDocumentsSlice.js';
 
 // A check recomputes these results, and an equal one must not render its rows again.
-const EQUAL_JSON_RESULT = {
-  memoizeOptions: {
-    resultEqualityCheck: (first, second) => JSON.stringify(first) === JSON.stringify(second),
-  },
-};
+const DEEP_EQUAL_RESULT = { memoizeOptions: { resultEqualityCheck: isEqual } };
 
 /** The started documents that have been loaded. */
 export const selectStartedDocuments = createSelector(
@@ -49,7 +46,7 @@ export const selectDeferredGroupsById = createSelector(
         .map(({ id }) => [id, listDeferredGroups(id, procedures, answers, catalog.documents)]),
     );
   },
-  EQUAL_JSON_RESULT,
+  DEEP_EQUAL_RESULT,
 );
 
 function selectDeferredGroups(state, document) {
@@ -90,7 +87,7 @@ export const selectTimers = createSelector(
   [selectStartedDocuments, selectAnswersByItemId, selectChecklistEntries, selectClockLeadMs],
   (documents, answers, entries, clockLeadMs) =>
     documents.flatMap((document) => listTimers(document, { answers, entries, clockLeadMs })),
-  EQUAL_JSON_RESULT,
+  DEEP_EQUAL_RESULT,
 );
 
 /** The first checklist, and one that deferred items have reopened, are open until the crew closes them. */

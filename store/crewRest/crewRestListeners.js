@@ -5,8 +5,8 @@ import { buildRestActivity, getActivityStartAt } from '../../domain/crewRest/res
 import { dutiesChanged } from '../ftl/dutiesSlice.js';
 import { appBackgrounded, appClosed, isAppActivated } from '../lifecycleActions.js';
 import { noticeShown } from '../notices/noticeSlice.js';
+import { createDeadlineTimer } from '../notifications/createDeadlineTimer.js';
 import { reconcileRestAlarms } from './alarmThunks.js';
-import { createDeadlineTimer } from './createDeadlineTimer.js';
 import { selectPendingRestPlans } from './crewRestSelectors.js';
 import {
   restAlertChanged,

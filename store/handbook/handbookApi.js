@@ -32,6 +32,12 @@ export const getHandbookTag = ({ packageId, msn }) => ({
 /** The `providesTags` of a query whose result leaves the cache with its `{ packageId, msn }`. */
 export const provideHandbookTag = (_result, _error, handbookKey) => [getHandbookTag(handbookKey)];
 
+/** Like provideHandbookTag, for a result that reloadTabDocuments reads again. */
+export const provideTabDocumentsTags = (_result, _error, handbookKey) => [
+  getHandbookTag(handbookKey),
+  'TabDocuments',
+];
+
 /** Loads package files on demand and caches them. Lists and blocks are filtered by MSN here. */
 export const handbookApi = createApi({
   reducerPath: 'handbookApi',
@@ -66,7 +72,7 @@ export const handbookApi = createApi({
         },
     }),
     getTabDocuments: build.query({
-      providesTags: (_result, _error, handbookKey) => [getHandbookTag(handbookKey), 'TabDocuments'],
+      providesTags: provideTabDocumentsTags,
       query:
         ({ packageId, msn, tab, category }) =>
         async (services, dispatch) => {

@@ -11,7 +11,7 @@ export const getImagePath = (packageId, fileName) => getPackagePath(packageId, '
 
 export const isEmergency = ({ tab }) => tab === 'EMR';
 
-const readJson = async (fileStorage, path) => JSON.parse(await fileStorage.readText(path));
+export const readJson = async (fileStorage, path) => JSON.parse(await fileStorage.readText(path));
 
 export const readCatalog = async (fileStorage, packageId) =>
   catalogSchema.validateSync(await readJson(fileStorage, getCatalogPath(packageId)));
@@ -19,11 +19,18 @@ export const readCatalog = async (fileStorage, packageId) =>
 export const readDocument = async (fileStorage, packageId, fileName) =>
   documentSchema.validateSync(await readJson(fileStorage, getDocumentPath(packageId, fileName)));
 
+/** The document that is shown for a `summary` whose file is damaged. */
+export const createPlaceholder = (summary) => ({
+  ...summary,
+  isUnreadable: true,
+  blocks: [{ type: 'unreadable' }],
+});
+
 /** For a list of documents, in which a damaged one must not hide the others. */
 export const readDocumentOrPlaceholder = ({ fileStorage, logger }, packageId, summary) =>
   readDocument(fileStorage, packageId, summary.fileName).catch((error) => {
     logger.logError('packages/readDocument', error);
-    return { ...summary, isUnreadable: true, blocks: [{ type: 'unreadable' }] };
+    return createPlaceholder(summary);
   });
 
 /** Resolves to the summaries of the EMR documents, usually without reading the catalog. */

@@ -1,6 +1,6 @@
 // A ZIP import and a server update install alike: stagePackage, then activatePackage or
 // discardStagedPackage. Only activation changes what is installed, through one rename.
-import { isSameMsn } from '../../domain/qrh/applicability.js';
+import { findAircraft } from '../../domain/qrh/applicability.js';
 import { flushState } from '../persistence/persistenceThunks.js';
 import { deletePackageDirectory, markInstalled, markStaged } from './packageDirectories.js';
 import { qrhPackageSchema, STORED_PACKAGE_VERSION } from './packageSchemas.js';
@@ -72,7 +72,7 @@ export const recordInstallation =
     const replacedPackage = selectInstalledPackageOfType(getState(), qrhPackage.aircraftType);
     const selectedAircraft = selectSelectedAircraft(getState());
     const retainedAircraft =
-      aircraft.find(({ msn }) => selectedAircraft && isSameMsn(msn, selectedAircraft.msn)) ?? null;
+      (selectedAircraft && findAircraft(aircraft, selectedAircraft.msn)) ?? null;
     const changesHandbook = selectChangesHandbook(getState(), qrhPackage);
 
     dispatch(packageInstalled({ qrhPackage, retainedAircraft, changesHandbook }));

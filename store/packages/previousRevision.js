@@ -5,14 +5,11 @@ import { flattenBlocks } from '../../domain/qrh/documentContent.js';
 import { createTimeSlicer } from '../../domain/qrh/timeSlicer.js';
 import { isSameDocument } from '../../domain/revisions/isSameDocument.js';
 import { getPackagePath } from './packageDirectories.js';
-import { getImagePath, readCatalog, readDocument } from './packageFiles.js';
+import { getImagePath, readCatalog, readDocument, readJson } from './packageFiles.js';
 
 export const PREVIOUS_REVISION_FILE_NAME = 'previous-revision.json';
 const INDEX_FILE_NAME = 'previous-documents.json';
 const DOCUMENTS_DIRECTORY = 'previous-documents';
-
-const readJson = async (fileStorage, ...segments) =>
-  JSON.parse(await fileStorage.readText(getPackagePath(...segments)));
 
 /** Resolves to a staged or installed package as a revision of compareRevisions. */
 export async function openRevision({ fileStorage, crypto, logger }, qrhPackage) {
@@ -52,12 +49,14 @@ export async function openPreviousDocuments(fileStorage, packageId) {
   const packageFileNames = await fileStorage.listDirectory(getPackagePath(packageId));
   const hasIndex = packageFileNames.includes(INDEX_FILE_NAME);
   const fileNamesById = new Map(
-    hasIndex ? await readJson(fileStorage, packageId, INDEX_FILE_NAME) : [],
+    hasIndex ? await readJson(fileStorage, getPackagePath(packageId, INDEX_FILE_NAME)) : [],
   );
 
   return async (documentId) => {
     const fileName = fileNamesById.get(documentId);
-    return fileName ? readJson(fileStorage, packageId, DOCUMENTS_DIRECTORY, fileName) : null;
+    return fileName
+      ? readJson(fileStorage, getPackagePath(packageId, DOCUMENTS_DIRECTORY, fileName))
+      : null;
   };
 }
 
@@ -65,7 +64,7 @@ export async function openPreviousDocuments(fileStorage, packageId) {
 export async function openPreviousRevision({ fileStorage }, packageId) {
   const readChange = await openPreviousDocuments(fileStorage, packageId);
   return {
-    ...(await readJson(fileStorage, packageId, PREVIOUS_REVISION_FILE_NAME)),
+    ...(await readJson(fileStorage, getPackagePath(packageId, PREVIOUS_REVISION_FILE_NAME))),
     readDocument: async ({ id }) => (await readChange(id))?.previousDocument ?? null,
   };
 }

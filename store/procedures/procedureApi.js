@@ -1,7 +1,8 @@
 import { addDeferralItems } from '../../domain/checklist/deferredItems.js';
 import { findLinkTarget } from '../../domain/qrh/applicability.js';
 import { listLinks } from '../../domain/qrh/documentContent.js';
-import { getHandbookTag, handbookApi, loadCatalog } from '../handbook/handbookApi.js';
+import { handbookApi, loadCatalog, provideTabDocumentsTags } from '../handbook/handbookApi.js';
+import { createPlaceholder } from '../packages/packageFiles.js';
 
 const { getDocument, getTabDocuments } = handbookApi.endpoints;
 
@@ -15,9 +16,7 @@ export const loadDocumentById = (handbookKey, documentId) => async (dispatch) =>
     { subscribe: false },
   );
   const { data: document } = await dispatch(query);
-  return document
-    ? addDeferralItems(document)
-    : { ...summary, isUnreadable: true, blocks: [{ type: 'unreadable' }] };
+  return document ? addDeferralItems(document) : createPlaceholder(summary);
 };
 
 function indexBulletins(bulletins, summaries) {
@@ -35,18 +34,13 @@ function indexBulletins(bulletins, summaries) {
   return bulletinsById;
 }
 
-const providesTags = (_result, _error, handbookKey) => [
-  getHandbookTag(handbookKey),
-  'TabDocuments',
-];
-
 export const { useGetBulletinsByIdQuery, useGetDocumentsByIdQuery } = handbookApi.injectEndpoints({
   // Fast Refresh evaluates this module again.
   overrideExisting: true,
   endpoints: (build) => ({
     /** Maps each document id to the OEBs that link to it. */
     getBulletinsById: build.query({
-      providesTags,
+      providesTags: provideTabDocumentsTags,
       query: (handbookKey) => async (_services, dispatch) => {
         const catalog = await dispatch(loadCatalog(handbookKey));
         const query = getTabDocuments.initiate(
@@ -57,7 +51,7 @@ export const { useGetBulletinsByIdQuery, useGetDocumentsByIdQuery } = handbookAp
       },
     }),
     getDocumentsById: build.query({
-      providesTags,
+      providesTags: provideTabDocumentsTags,
       keepUnusedDataFor: 0,
       query:
         ({ documentIds, ...handbookKey }) =>

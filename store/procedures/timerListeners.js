@@ -1,10 +1,10 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { listTimerAlerts, TIMER_ALERT_ID_PREFIX } from '../../domain/checklist/stepTimers.js';
-import { DAY_MS } from '../../domain/time/units.js';
 import { selectStartedIds } from '../checklist/checklistSelectors.js';
 import { selectTimers } from '../checklist/progressSelectors.js';
 import { selectDocumentsById, startedDocumentLoaded } from '../checklist/startedDocumentsSlice.js';
 import { appClosed, isAppActivated } from '../lifecycleActions.js';
+import { createDeadlineTimer } from '../notifications/createDeadlineTimer.js';
 import { reconcileNotifications } from '../notifications/reconcileNotifications.js';
 import {
   alertPermissionAnswered,
@@ -20,7 +20,7 @@ const needsReconciling = isAnyOf(
 );
 
 export function addTimerListeners(startListening) {
-  let expiryTimeoutId;
+  const { setDeadline, clearDeadline } = createDeadlineTimer();
 
   async function scheduleSignals(listenerApi) {
     const { dispatch, getState, extra } = listenerApi;
@@ -29,16 +29,13 @@ export function addTimerListeners(startListening) {
     if (selectStartedIds(state).some((id) => selectDocumentsById(state)[id] === undefined)) return;
 
     const alerts = listTimerAlerts(selectTimers(state), Date.now());
-    clearTimeout(expiryTimeoutId);
+    clearDeadline();
     const nextAlert = alerts.find(({ firesAt }) => firesAt > Date.now());
     if (nextAlert) {
-      expiryTimeoutId = setTimeout(
-        () => {
-          extra.haptics.playAlert();
-          scheduleSignals(listenerApi);
-        },
-        Math.min(nextAlert.firesAt - Date.now(), DAY_MS),
-      );
+      setDeadline(nextAlert.firesAt, () => {
+        extra.haptics.playAlert();
+        scheduleSignals(listenerApi);
+      });
     }
     const outcomes = await reconcileNotifications(extra, TIMER_ALERT_ID_PREFIX, alerts);
     dispatch(timerAlertsChecked(outcomes));
@@ -48,7 +45,7 @@ export function addTimerListeners(startListening) {
     predicate: (action, state, previousState) =>
       needsReconciling(action) || selectTimers(previousState) !== selectTimers(state),
     effect: (action, listenerApi) =>
-      appClosed.match(action) ? clearTimeout(expiryTimeoutId) : scheduleSignals(listenerApi),
+      appClosed.match(action) ? clearDeadline() : scheduleSignals(listenerApi),
   });
 
   startListening({

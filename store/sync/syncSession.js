@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { FailureError } from '../../domain/failure.js';
 import { isClockOffsetAllowed } from '../../domain/sync/clockSkew.js';
 import {
@@ -21,7 +22,7 @@ export function startSyncSession(session, peerId, { dispatch, getState, extra: {
   let remoteId = null;
   let pause = null;
   let exchange = null;
-  let publishedJson = null;
+  let publishedSync = null;
   let isClosed = false;
 
   const updatePeer = (fields) => dispatch(peerUpdated({ deviceId: peerId, ...fields }));
@@ -34,8 +35,8 @@ export function startSyncSession(session, peerId, { dispatch, getState, extra: {
     exchange?.sendNewEntries();
     const statuses = Object.keys(SYNC_TOPICS).map((name) => [name, getTopicStatus(name)]);
     const sync = { statusByTopic: Object.fromEntries(statuses), pause, ...exchange?.getDetails() };
-    if (JSON.stringify(sync) === publishedJson) return;
-    publishedJson = JSON.stringify(sync);
+    if (isEqual(sync, publishedSync)) return;
+    publishedSync = sync;
     dispatch(syncChanged(sync));
   }
 

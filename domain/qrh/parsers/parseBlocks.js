@@ -1,3 +1,4 @@
+import { PROCEDURE_TAB_IDS } from '../../../constants/tabs.js';
 import { joinSpans } from '../documentContent.js';
 import {
   checkAttributeNames,
@@ -20,8 +21,6 @@ import { parseList } from './parseList.js';
 import { parseTable } from './parseTable.js';
 import { readApplicableMsns } from './readApplicableMsns.js';
 import { readFileEntry } from './readFileEntry.js';
-
-const PROCEDURE_TAB_IDS = ['EMR', 'ABN'];
 
 export const readSeverity = (element) => readChoice(element, 'severity', ['warning', 'caution']);
 
