@@ -1,6 +1,5 @@
-import { findAircraft, parseCommandLine } from './commandLine.js';
-import { readAnyPackage } from './readAnyPackage.js';
-import { reportInputError } from './readSourceFile.js';
+import { getAircraft, parseCommandLine } from './commandLine.js';
+import { readAnyPackage, reportInputError } from './inputFiles.js';
 import { formatComparison } from './revisions/formatComparison.js';
 
 try {
@@ -11,7 +10,7 @@ try {
   });
   const previousPackage = await readAnyPackage(positionals[0]);
   const qrhPackage = await readAnyPackage(positionals[1]);
-  const msn = values.msn === undefined ? null : findAircraft(qrhPackage, values.msn).msn;
+  const msn = values.msn === undefined ? null : getAircraft(qrhPackage, values.msn).msn;
   console.log(await formatComparison(previousPackage, qrhPackage, msn));
 } catch (error) {
   reportInputError(error);

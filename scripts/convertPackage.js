@@ -1,6 +1,5 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { parseArgs } from 'node:util';
 import { describeFlags } from '../app/conversion/flagTexts.js';
 import { formatLocation } from '../app/conversion/sourceDefectTexts.js';
 import { nameAircraft, splitList } from '../domain/conversion/createDraft.js';
@@ -9,11 +8,11 @@ import { assertNoDefects, writePackage } from '../domain/conversion/package/writ
 import { getDocumentTab, getFullText, listKeptDocuments } from '../domain/conversion/rows.js';
 import { writeWorkbook } from '../domain/conversion/workbook/writeWorkbook.js';
 import { formatCount } from '../domain/text/formatNumber.js';
+import { createUsageError, InputError, parseCommandLine, resolvePath } from './commandLine.js';
+import { readSourceFile, reportInputError } from './inputFiles.js';
 import { createMappedDraft } from './mapColumns.js';
-import { InputError, resolvePath } from './readInputFile.js';
-import { readSourceFile, reportInputError } from './readSourceFile.js';
 
-const USAGE = `Usage: npm run package:convert -- FILE --aircraft-type TYPE --qrh-version VERSION --msn MSN --output OUT.zip
+const USAGE = `npm run package:convert -- FILE --aircraft-type TYPE --qrh-version VERSION --msn MSN --output OUT.zip
   FILE       A .docx, .xlsx, .csv, Garmin .ace or efis-editor .json file
   --msn      Repeat it, or separate several with commas
   --output   OUT.zip for a package, or OUT.xlsx for the rows to edit
@@ -27,16 +26,6 @@ const OPTIONS = {
   output: { type: 'string', default: '' },
 };
 
-const createUsageError = (message, cause) => new InputError(`${message}\n${USAGE}`, { cause });
-
-function parseArguments() {
-  try {
-    return parseArgs({ options: OPTIONS, allowPositionals: true });
-  } catch (error) {
-    throw createUsageError(error.message, error);
-  }
-}
-
 /** A workbook's Handbook and Fleet sheets make the options unnecessary. */
 function assertAircraftNamed({ handbook, fleet }) {
   const missingOptions = [
@@ -44,7 +33,8 @@ function assertAircraftNamed({ handbook, fleet }) {
     !handbook.qrhVersion && '--qrh-version',
     fleet.length === 0 && '--msn',
   ].filter(Boolean);
-  if (missingOptions.length > 0) throw createUsageError(`Missing ${missingOptions.join(', ')}.`);
+  if (missingOptions.length > 0)
+    throw createUsageError(`Missing ${missingOptions.join(', ')}.`, USAGE);
 }
 
 const WRITERS = {
@@ -89,15 +79,18 @@ function formatReport({ rows }, outputPath) {
 }
 
 async function convertFile() {
-  const { values, positionals } = parseArguments();
-  if (positionals.length !== 1) throw createUsageError('Expected the path of one file.');
+  const { values, positionals } = parseCommandLine({
+    usage: USAGE,
+    options: OPTIONS,
+    fileCount: 1,
+  });
   const extension = getFileExtension(values.output);
   if (!Object.hasOwn(WRITERS, extension)) {
-    throw createUsageError('--output must name a .zip or .xlsx file.');
+    throw createUsageError('--output must name a .zip or .xlsx file.', USAGE);
   }
   const outputPath = resolvePath(values.output);
   if (outputPath === resolvePath(positionals[0])) {
-    throw createUsageError('--output must not overwrite FILE.');
+    throw createUsageError('--output must not overwrite FILE.', USAGE);
   }
 
   const source = await readSourceFile(positionals[0]);

@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { chromium } from 'playwright-core';
-import { InputError } from './readInputFile.js';
+import { InputError } from './commandLine.js';
 
 export function launchChromium(args) {
   const executablePath =

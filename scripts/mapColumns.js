@@ -2,7 +2,7 @@ import { formatColumnName } from '../domain/conversion/cellAddress.js';
 import { createDraft } from '../domain/conversion/createDraft.js';
 import { listColumnSamples } from '../domain/conversion/layout/findRanges.js';
 import { createKeywordLookup, PROCEDURE_COLUMNS } from '../domain/conversion/workbook/columns.js';
-import { InputError } from './readInputFile.js';
+import { InputError } from './commandLine.js';
 
 const COLUMNS = [
   ...PROCEDURE_COLUMNS,

@@ -1,14 +1,18 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createUsageError, findAircraft, parseCommandLine } from './commandLine.js';
+import {
+  createUsageError,
+  getAircraft,
+  InputError,
+  parseCommandLine,
+  resolvePath,
+} from './commandLine.js';
+import { readAnyPackage, reportInputError } from './inputFiles.js';
 import { launchChromium } from './launchChromium.js';
 import { printPdf, writePageFiles } from './print/printPdf.js';
 import { PAPERS, renderHandbook } from './print/renderHandbook.js';
 import { selectHandbook } from './print/selectHandbook.js';
-import { readAnyPackage } from './readAnyPackage.js';
-import { InputError, resolvePath } from './readInputFile.js';
-import { reportInputError } from './readSourceFile.js';
 import { createRevision } from './revisions/createRevision.js';
 
 const USAGE =
@@ -40,7 +44,7 @@ async function readPrintJob() {
 
   const qrhPackage = await readAnyPackage(positionals[0]);
   const msns = values.msn?.flatMap((text) => text.split(','));
-  const fleet = msns?.map((msn) => findAircraft(qrhPackage, msn)) ?? qrhPackage.aircraft;
+  const fleet = msns?.map((msn) => getAircraft(qrhPackage, msn)) ?? qrhPackage.aircraft;
   const previousRevision = values.previous
     ? createRevision(await readAnyPackage(values.previous))
     : null;

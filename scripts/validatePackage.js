@@ -1,27 +1,8 @@
-import { parseArgs } from 'node:util';
 import { indexById } from '../domain/lists.js';
 import { filterDocumentByMsn, isApplicable } from '../domain/qrh/applicability.js';
 import { listLinks } from '../domain/qrh/documentContent.js';
-import { readAnyPackage } from './readAnyPackage.js';
-import { InputError } from './readInputFile.js';
-import { reportInputError } from './readSourceFile.js';
-
-const USAGE = 'Usage: npm run package:validate -- FILE.zip|FILE.xlsx [--json]';
-
-const createUsageError = (message) => new InputError(`${message}\n${USAGE}`);
-
-function parseArguments() {
-  const { values, positionals } = parseArgs({
-    options: { json: { type: 'boolean' } },
-    strict: false,
-  });
-  const unknownOption = Object.keys(values).find((name) => name !== 'json');
-  if (unknownOption) throw createUsageError(`Unknown option "${unknownOption}".`);
-  if (positionals.length !== 1) {
-    throw createUsageError('Expected the path of one ZIP file or workbook.');
-  }
-  return { typedPath: positionals[0], printsJson: values.json };
-}
+import { parseCommandLine } from './commandLine.js';
+import { readAnyPackage, reportInputError } from './inputFiles.js';
 
 function listTabCounts({ documents, customTabs }) {
   return [...new Set(documents.map(({ tab }) => tab))].map((tabId) => {
@@ -75,9 +56,13 @@ function formatJson(qrhPackage) {
 }
 
 try {
-  const { typedPath, printsJson } = parseArguments();
-  const qrhPackage = await readAnyPackage(typedPath);
-  console.log(printsJson ? formatJson(qrhPackage) : formatSummary(qrhPackage));
+  const { values, positionals } = parseCommandLine({
+    usage: 'npm run package:validate -- FILE.zip|FILE.xlsx [--json]',
+    options: { json: { type: 'boolean' } },
+    fileCount: 1,
+  });
+  const qrhPackage = await readAnyPackage(positionals[0]);
+  console.log(values.json ? formatJson(qrhPackage) : formatSummary(qrhPackage));
 } catch (error) {
   reportInputError(error);
 }

@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { boolean, string } from 'yup';
-import { readAirline } from './readAirline.js';
-import { airlineIdOption, runAdminCommand } from './runAdminCommand.js';
+import { airlineIdOption, readAirline, runAdminCommand } from './runAdminCommand.js';
 
 const PASSWORD_BYTES = 32;
 const PASSWORD_STEP = 'sets a password with "Forgot password?" in the app';

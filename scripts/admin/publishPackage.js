@@ -5,12 +5,12 @@ import { readPackage } from '../../domain/qrh/readPackage.js';
 import { getRevisionOrder } from '../../domain/revisions/assessRevision.js';
 import { getSchedule, isEffective } from '../../domain/revisions/revisionSchedule.js';
 import { signUrl } from '../../functions/packages/signUrl.js';
-import { readPackageFile, resolvePath } from '../readInputFile.js';
+import { resolvePath } from '../commandLine.js';
+import { readPackageFile } from '../inputFiles.js';
 import { computeChecksum } from '../revisions/createRevision.js';
 import { formatComparison } from '../revisions/formatComparison.js';
 import { formatSchedule, readRevisions, updateRevisions } from './publishedRevisions.js';
-import { readAirline } from './readAirline.js';
-import { airlineIdOption, runAdminCommand } from './runAdminCommand.js';
+import { airlineIdOption, readAirline, runAdminCommand } from './runAdminCommand.js';
 
 /** Downloads the file of `revision` as a device does. */
 async function downloadRevision({ url, checksum }, signingKey) {

@@ -1,8 +1,7 @@
 import { boolean, string } from 'yup';
 import { MAX_FIELD_LENGTHS } from '../../domain/versions/recordForm.js';
 import { isValidStoreIdText, normalizeStoreId } from '../../domain/versions/storeId.js';
-import { readAirline } from './readAirline.js';
-import { airlineIdOption, runAdminCommand } from './runAdminCommand.js';
+import { airlineIdOption, readAirline, runAdminCommand } from './runAdminCommand.js';
 
 await runAdminCommand({
   usage:

@@ -1,10 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import { string } from 'yup';
-import { resolvePath } from '../readInputFile.js';
+import { resolvePath } from '../commandLine.js';
 import { readRevisions } from './publishedRevisions.js';
-import { readAirline } from './readAirline.js';
 import { buildReportRows, formatCsv, formatSummary, formatTable } from './reportRows.js';
-import { airlineIdOption, runAdminCommand } from './runAdminCommand.js';
+import { airlineIdOption, readAirline, runAdminCommand } from './runAdminCommand.js';
 
 async function listMembers(auth, airlineId) {
   const members = [];

@@ -1,7 +1,6 @@
 import { string } from 'yup';
-import { readAirline } from './readAirline.js';
 import { formatDeviceId } from './reportRows.js';
-import { airlineIdOption, runAdminCommand } from './runAdminCommand.js';
+import { airlineIdOption, readAirline, runAdminCommand } from './runAdminCommand.js';
 
 await runAdminCommand({
   usage: 'npm run admin:retire-device -- --project ID --airline ID --device ID',

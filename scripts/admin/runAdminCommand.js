@@ -1,8 +1,8 @@
-import { parseArgs } from 'node:util';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { object, string } from 'yup';
+import { createUsageError, parseCommandLine } from '../commandLine.js';
 
 export const airlineIdOption = string()
   .trim()
@@ -14,15 +14,15 @@ function parseOptions(optionSchemas, usage) {
   const mapSchemas = (getValue) =>
     Object.fromEntries(entries.map(([name, schema]) => [name, getValue(schema, name)]));
 
+  const { values } = parseCommandLine({
+    usage,
+    options: mapSchemas(({ type }) => ({ type: type === 'boolean' ? type : 'string' })),
+  });
+  const labelledSchemas = mapSchemas((schema, name) => schema.label(`--${name}`));
   try {
-    const { values } = parseArgs({
-      options: mapSchemas(({ type }) => ({ type: type === 'boolean' ? type : 'string' })),
-    });
-    const labelledSchemas = mapSchemas((schema, name) => schema.label(`--${name}`));
     return object(labelledSchemas).validateSync({ ...values }, { abortEarly: false });
   } catch (error) {
-    const messages = error.errors ?? [error.message];
-    throw new Error([...messages, `Usage: ${usage}`].join('\n'), { cause: error });
+    throw createUsageError(error.errors.join('\n'), usage, error);
   }
 }
 
@@ -32,11 +32,6 @@ function parseOptions(optionSchemas, usage) {
  * of a rejection is printed with exit code 1.
  */
 export async function runAdminCommand({ usage, options, run }) {
-  if (process.argv.includes('--help')) {
-    console.log(`Usage: ${usage}`);
-    return;
-  }
-
   try {
     const values = parseOptions(options, usage);
     const app = initializeApp({ projectId: values.project });
@@ -49,4 +44,15 @@ export async function runAdminCommand({ usage, options, run }) {
     console.error(error.message);
     process.exitCode = 1;
   }
+}
+
+/** Resolves to `{ baseUrl, signingKey }`. Rejects for an unknown id, which is usually a typing error. */
+export async function readAirline(firestore, airlineId) {
+  const airline = (await firestore.collection('airlines').doc(airlineId).get()).data();
+  if (!airline) {
+    throw new Error(
+      `Airline "${airlineId}" does not exist. Create it with admin:configure-airline.`,
+    );
+  }
+  return airline;
 }

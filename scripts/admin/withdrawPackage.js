@@ -1,7 +1,6 @@
 import { boolean, string } from 'yup';
 import { formatSchedule, readRevisions, updateRevisions } from './publishedRevisions.js';
-import { readAirline } from './readAirline.js';
-import { airlineIdOption, runAdminCommand } from './runAdminCommand.js';
+import { airlineIdOption, readAirline, runAdminCommand } from './runAdminCommand.js';
 
 const formatRevisionNames = (revisions) =>
   [...new Set(revisions.map((entry) => `${entry.aircraftType} QRH ${entry.qrhVersion}`))]
