@@ -61,9 +61,9 @@ export function StatusStrip({
 }
 
 /** Briefly takes the taps that were aimed at a topmost strip which has just disappeared. */
-export function RemovedStripShield() {
+export function RemovedStripOverlay() {
   const isRecent = useIsRecent(null, TAP_GUARD_DURATION_MS);
-  return isRecent && <View collapsable={false} style={styles.shield} />;
+  return isRecent && <View collapsable={false} style={styles.overlay} />;
 }
 
 const styles = StyleSheet.create({
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   message: { flex: 1 },
-  shield: {
+  overlay: {
     position: 'absolute',
     top: -TOUCH_TARGET_SIZE,
     width: '100%',

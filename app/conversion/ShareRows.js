@@ -1,22 +1,17 @@
 import { useDispatch } from 'react-redux';
 import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
-import { useRequest } from '../../hooks/useRequest.js';
+import { useSystemShare } from '../../hooks/useSystemShare.js';
 import { shareConvertedPackage, shareTemplate } from '../../store/conversion/conversionThunks.js';
 
 function ShareRow({ createThunk, subtitle, ...rowProps }) {
   const dispatch = useDispatch();
-  const { status, runTask } = useRequest('conversion/share');
-
-  function shareFile() {
-    // The system rejects a second share sheet while one is open.
-    if (status !== 'pending') runTask(() => dispatch(createThunk()));
-  }
+  const { failure, runShare } = useSystemShare();
 
   return (
     <ListRow
-      subtitle={status === 'failed' ? 'The file could not be shared. Try again.' : subtitle}
-      onPress={shareFile}
+      subtitle={failure ? 'The file could not be shared. Try again.' : subtitle}
+      onPress={() => runShare(() => dispatch(createThunk()))}
       {...rowProps}
     />
   );

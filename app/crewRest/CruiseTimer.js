@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { StatusPill } from '../../components/StatusPill.js';
 import { SPACING } from '../../constants/layout.js';
 import { useServices } from '../../context/ServicesProvider.js';
@@ -20,7 +21,6 @@ import {
   startCruiseTimer,
   stopCruiseTimer,
 } from '../../store/crewRest/crewRestThunks.js';
-import { ButtonRow } from '../ftl/entry/ButtonRow.js';
 
 const STOP_PRESS_DURATION_MS = 800;
 const STOP_ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Stop the timer' }];

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
+import { MinutesRow } from '../../components/MinutesRow.js';
 import { SheetRows } from '../../components/RowGroup.js';
 import { SelectRow } from '../../components/SelectRow.js';
 import { Sheet } from '../../components/Sheet.js';
@@ -8,7 +9,6 @@ import { isCabinCrew } from '../../domain/crewRest/restCrews.js';
 import { getCrewPattern, ROUNDING_MINUTES } from '../../domain/crewRest/restPattern.js';
 import { BREAK_SEQUENCES, PATTERN_RANGES } from '../../domain/crewRest/restPlanSchema.js';
 import { splitCruise } from '../../domain/crewRest/splitCruise.js';
-import { MinutesRow } from '../ftl/entry/MinutesRow.js';
 import { BREAK_OPTIONS } from './restTexts.js';
 import { RestTimeline } from './RestTimeline.js';
 import { SplitSummary } from './SplitSummary.js';

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { swapPeriods } from '../../domain/crewRest/editPeriods.js';
 import { editRestPeriods } from '../../store/crewRest/crewRestThunks.js';
-import { ButtonRow } from '../ftl/entry/ButtonRow.js';
 
 /** The buttons that reorder and delete `period`. */
 export function RestPeriodActions({ period, periods, canMove, onDone }) {

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button.js';
 import { SheetRows } from '../../components/RowGroup.js';
 import { SelectRow } from '../../components/SelectRow.js';
 import { Sheet } from '../../components/Sheet.js';
+import { SheetRow } from '../../components/SheetRow.js';
 import {
   buildPlan,
   getCruiseDefaults,
@@ -17,6 +18,7 @@ import { splitCruise } from '../../domain/crewRest/splitCruise.js';
 import { resolveTimeRange } from '../../domain/crewRest/timeRange.js';
 import { assignCrewRest } from '../../domain/ftl/editSectors.js';
 import { listOperatedSectors } from '../../domain/ftl/sectors.js';
+import { joinTexts } from '../../domain/text/joinTexts.js';
 import { formatDuration, formatUtcTime } from '../../domain/time/formatTime.js';
 import { getMinutesBetween } from '../../domain/time/intervals.js';
 import {
@@ -25,8 +27,7 @@ import {
   selectLastPattern,
 } from '../../store/crewRest/crewRestSlice.js';
 import { saveSplit } from '../../store/crewRest/crewRestThunks.js';
-import { formatCrew, formatRoute, joinTexts } from '../ftl/dutyText.js';
-import { SheetRow } from '../ftl/entry/SheetRow.js';
+import { formatCrew, formatRoute } from '../ftl/dutyText.js';
 import { CrewSheet } from '../ftl/report/CrewSheet.js';
 import { PatternSheet } from './PatternSheet.js';
 import {

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { ClockTimeEntry } from '../../components/ClockTimeEntry.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { joinTexts } from '../../domain/text/joinTexts.js';
 import { formatClockDigits, parseClockDigits } from '../../domain/time/clockTime.js';
 import { formatClockTime } from '../../domain/time/formatTime.js';
-import { formatDay, joinTexts } from '../ftl/dutyText.js';
+import { formatDay } from '../ftl/dutyText.js';
 
 export const EMPTY_RANGE_DIGITS = { startAt: null, endAt: null };
 

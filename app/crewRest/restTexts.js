@@ -1,5 +1,5 @@
+import { joinTexts } from '../../domain/text/joinTexts.js';
 import { formatClockTime, formatDuration } from '../../domain/time/formatTime.js';
-import { joinTexts } from '../ftl/dutyText.js';
 
 export const CREW_LABELS = {
   twoPilots: '2 pilots',

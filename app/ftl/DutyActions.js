@@ -2,11 +2,11 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useDispatch } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
+import { SheetRow } from '../../components/SheetRow.js';
 import { copyDuty } from '../../domain/ftl/reportTimes.js';
 import { getZonedDate } from '../../domain/time/timeZones.js';
 import { deleteDuty, saveDuty } from '../../store/ftl/dutyThunks.js';
 import { DateSheet } from './entry/DateSheet.js';
-import { SheetRow } from './entry/SheetRow.js';
 import { useDutyClocks } from './useDutyClocks.js';
 
 export function DutyActions({ evaluation }) {

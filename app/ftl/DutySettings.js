@@ -1,14 +1,14 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { MinutesRow } from '../../components/MinutesRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { SelectRow } from '../../components/SelectRow.js';
+import { SheetRow } from '../../components/SheetRow.js';
 import { ToggleRow } from '../../components/Toggle.js';
 import { MAX_ENTRY_MINUTES } from '../../domain/ftl/dutySchema.js';
 import { dutySettingsChanged, selectDutySettings } from '../../store/ftl/dutySettingsSlice.js';
 import { chooseCrewType } from '../../store/ftl/dutyThunks.js';
 import { selectHomeBase } from '../../store/ftl/rosterSelectors.js';
 import { CREW_TYPE_OPTIONS, formatLocation } from './dutyText.js';
-import { MinutesRow } from './entry/MinutesRow.js';
-import { SheetRow } from './entry/SheetRow.js';
 import { useEntryZoneSetting } from './entry/useEntryZoneSetting.js';
 import { HomeBaseSheet } from './setup/HomeBaseSheet.js';
 

@@ -92,6 +92,3 @@ export function formatAcclimatisation({ state, referenceTimeZone }) {
   if (state === 'B') return `Acclimatised to ${formatZoneCity(referenceTimeZone)}`;
   return { D: 'Acclimatised', X: 'Unknown state' }[state] ?? 'State needed';
 }
-
-/** Joins the texts that are present with a middle dot. */
-export const joinTexts = (texts) => texts.filter(Boolean).join(' · ');

@@ -6,6 +6,7 @@ import { loadGuidelines } from '../../domain/holdover/guidelines.js';
 import { listMissingInputs } from '../../domain/holdover/inputs.js';
 import { parseMetar } from '../../domain/holdover/metar/findMetars.js';
 import { listSnowIntensities } from '../../domain/holdover/snowIntensity.js';
+import { joinTexts } from '../../domain/text/joinTexts.js';
 
 export const SURFACE_LABELS = { composite: 'Composite', aluminum: 'Aluminium' };
 export const RAMP_TEST_LABELS = { low: 'Low speed', middle: 'Middle speed', high: 'High speed' };
@@ -22,14 +23,12 @@ export function describeFluid(inputs, loggedName) {
   if (fluidType === 1) return `${formatFluidType(fluidType)} · ${SURFACE_LABELS[surface]} wing`;
 
   const brandName = loggedName ?? findFluid(loadGuidelines(authority), fluidId)?.name ?? fluidId;
-  return [
+  return joinTexts([
     formatFluidType(fluidType),
     brandName ?? 'Generic',
     formatDilution(dilution),
     fluidType === 3 && RAMP_TEST_LABELS[rampTestSpeed],
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** "3/8" or "1 1/8" */

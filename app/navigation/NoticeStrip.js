@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { RemovedStripShield, StatusStrip } from '../../components/StatusStrip.js';
+import { RemovedStripOverlay, StatusStrip } from '../../components/StatusStrip.js';
 import { TapGuard } from '../../components/TapGuard.js';
 import { noticeDismissed, selectNotice } from '../../store/notices/noticeSlice.js';
 import { ALTITUDE_NOTICES } from '../altitude/notices.js';
@@ -49,7 +49,7 @@ export function NoticeStrip() {
     if (notice.undoAction) dispatch(notice.undoAction);
   }
 
-  if (!notice) return <RemovedStripShield />;
+  if (!notice) return <RemovedStripOverlay />;
   return (
     <TapGuard changeKey={notice}>
       <StatusStrip

@@ -1,4 +1,5 @@
 // The words for the results of compareRevisions, on screen and in the administrator's commands.
+import { joinTexts } from '../../domain/text/joinTexts.js';
 import { formatTimer } from '../../domain/time/formatTime.js';
 import { SECOND_MS } from '../../domain/time/units.js';
 
@@ -123,7 +124,7 @@ export function describeChange({ type, previous, current, movedAfter }) {
       (movedAfter.kind === 'title' ? 'Now first' : `Now after ${quoteLine(movedAfter)}`),
   ];
   return {
-    heading: [`${KIND_LABELS[kind]} ${type}`, context].filter(Boolean).join(' · '),
+    heading: joinTexts([`${KIND_LABELS[kind]} ${type}`, context]),
     previousText: previousText === text ? null : previousText,
     text,
     isTextNew: previousText !== text,

@@ -2,24 +2,19 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
-import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { describeFailure } from '../../components/failureTexts.js';
 import { LoadingView } from '../../components/LoadingView.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenBody } from '../../components/ScreenBody.js';
+import { ShareTextButton } from '../../components/ShareTextButton.js';
 import { StatusView } from '../../components/StatusView.js';
 import { useServices } from '../../context/ServicesProvider.js';
-import { useRequest } from '../../hooks/useRequest.js';
 import packageManifest from '../../package.json' with { type: 'json' };
 
 const SHARE_TITLE = `Crosscheck ${packageManifest.version} error log`;
 
 function ErrorLog({ lines }) {
-  const { systemShare } = useServices();
-  const { failure, runTask } = useRequest('settings/shareLog');
-  const shareLog = () =>
-    systemShare.shareText({ title: SHARE_TITLE, text: [SHARE_TITLE, ...lines].join('\n') });
+  const formatLog = () => ({ title: SHARE_TITLE, text: [SHARE_TITLE, ...lines].join('\n') });
 
   if (lines.length === 0) {
     return (
@@ -38,8 +33,7 @@ function ErrorLog({ lines }) {
         icon="lock-closed"
         message="The log stays on this device until you share it. It holds no logins, addresses, duties or procedure text."
       />
-      <Button label="Share log" icon="share-outline" onPress={() => runTask(shareLog)} />
-      {failure && <Banner {...describeFailure(failure)} />}
+      <ShareTextButton label="Share log" buildContent={formatLog} />
       <Card>
         {lines.toReversed().map((line) => (
           <AppText key={line} variant="caption" color="textSecondary">

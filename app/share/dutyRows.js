@@ -1,7 +1,8 @@
 // The rows of a SummaryList for a duty offer.
 import { getActualReportAt } from '../../domain/ftl/delayedReporting.js';
 import { isSectorEmpty } from '../../domain/ftl/sectors.js';
-import { formatSectorName, joinTexts, PILOT_COUNT_LABELS } from '../ftl/dutyText.js';
+import { joinTexts } from '../../domain/text/joinTexts.js';
+import { formatSectorName, PILOT_COUNT_LABELS } from '../ftl/dutyText.js';
 
 const isAugmented = ({ augmentation }) => augmentation !== 'none';
 

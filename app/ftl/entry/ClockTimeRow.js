@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button.js';
 import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { SheetRow } from '../../../components/SheetRow.js';
 import { parseClockDigits } from '../../../domain/time/clockTime.js';
-import { SheetRow } from './SheetRow.js';
 
 function ClockTimeSheet({ title, instant, clock, resolveInstant, onChange, onClose }) {
   const [digits, setDigits] = useState(null);

@@ -6,10 +6,12 @@ import { ListRow } from '../../../components/ListRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SearchField } from '../../../components/SearchField.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { SheetRow } from '../../../components/SheetRow.js';
 import { BASE_TIME_ZONES } from '../../../constants/timeZones.js';
 import { useServices } from '../../../context/ServicesProvider.js';
 import { findAirport, searchLocations } from '../../../domain/airports/airports.js';
 import { findAirportZone } from '../../../domain/ftl/rules/locations.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { formatUtcOffset } from '../../../domain/time/formatTime.js';
 import {
   formatZoneCity,
@@ -22,8 +24,7 @@ import {
   airportTimeZoneChosen,
   selectAirportTimeZones,
 } from '../../../store/ftl/dutySettingsSlice.js';
-import { formatLocation, joinTexts } from '../dutyText.js';
-import { SheetRow } from './SheetRow.js';
+import { formatLocation } from '../dutyText.js';
 
 const MIN_QUERY_LENGTH = 2;
 

@@ -10,12 +10,13 @@ import { Touchable } from '../../../components/Touchable.js';
 import { RADIUS, SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { addDays } from '../../../domain/ftl/calendarDates.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { getZonedDate } from '../../../domain/time/timeZones.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { selectIsUtcEntry } from '../../../store/ftl/dutySettingsSlice.js';
 import { createClock } from '../createClock.js';
-import { formatDay, joinTexts } from '../dutyText.js';
+import { formatDay } from '../dutyText.js';
 import { useToday } from '../useToday.js';
 import { RULE_TEXTS } from './findingTexts.js';
 

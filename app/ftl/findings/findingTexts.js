@@ -35,9 +35,9 @@ function createCumulativeTexts([rule, { quantity, period }]) {
 }
 
 /**
- * For each rule: its `name`, its `topic` unless that is rest,
- * the `rule` in short, the `reading` where the regulation leaves a point
- * open, and the pill label and title of a finding. `owner` is "Your" or, for example, "Tuesday’s".
+ * For each rule: its `name`, its `topic` unless that is rest, the `rule` in short, the `reading`
+ * where the regulation leaves a point open, and the pill label and title of a finding.
+ * `owner` is "Your" or, for example, "Tuesday’s".
  */
 export const RULE_TEXTS = {
   ...Object.fromEntries(Object.entries(CUMULATIVE_LIMIT_TEXTS).map(createCumulativeTexts)),

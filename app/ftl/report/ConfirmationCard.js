@@ -6,9 +6,10 @@ import { SheetRows } from '../../../components/RowGroup.js';
 import { getActualReportAt } from '../../../domain/ftl/delayedReporting.js';
 import { calculateDutyRestMinutes } from '../../../domain/ftl/rules/buildFdpInput.js';
 import { formatCount } from '../../../domain/text/formatNumber.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { useToggleList } from '../../../hooks/useToggleList.js';
-import { formatAcclimatisation, formatCrew, joinTexts } from '../dutyText.js';
+import { formatAcclimatisation, formatCrew } from '../dutyText.js';
 import { useDutyClocks } from '../useDutyClocks.js';
 import { useEditDuty } from '../useEditDuty.js';
 

@@ -1,5 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button.js';
+import { MinutesRow } from '../../../components/MinutesRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { SelectRow } from '../../../components/SelectRow.js';
@@ -8,7 +9,6 @@ import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/dutySchema.js';
 import { followSenderReport } from '../../../domain/ftl/senderReport.js';
 import { crewChosen, selectLastCrew } from '../../../store/crewRest/crewRestSlice.js';
 import { CREW_TYPE_OPTIONS, PILOT_COUNT_LABELS } from '../dutyText.js';
-import { MinutesRow } from '../entry/MinutesRow.js';
 
 const PILOT_COUNT_OPTIONS = Object.entries(PILOT_COUNT_LABELS).map(([value, label]) => ({
   value,

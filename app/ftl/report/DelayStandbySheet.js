@@ -1,6 +1,7 @@
 import { AppText } from '../../../components/AppText.js';
 import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
+import { MinutesRow } from '../../../components/MinutesRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SectionLabel } from '../../../components/SectionLabel.js';
 import { Sheet } from '../../../components/Sheet.js';
@@ -9,7 +10,6 @@ import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/dutySchema.js';
 import { findJoinableDuty } from '../../../domain/ftl/evaluateDuty.js';
 import { findReportFailure } from '../../../domain/ftl/reportTimes.js';
 import { formatDutyName } from '../dutyText.js';
-import { MinutesRow } from '../entry/MinutesRow.js';
 import { DelayRows } from './DelayRows.js';
 import { REPORT_FAILURE_TEXTS } from './reportTexts.js';
 import { StandbyFields } from './StandbyFields.js';

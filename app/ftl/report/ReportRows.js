@@ -2,21 +2,16 @@ import { Button } from '../../../components/Button.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SelectRow } from '../../../components/SelectRow.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { SheetRow } from '../../../components/SheetRow.js';
 import { DUTY_TYPES } from '../../../domain/ftl/dutySchema.js';
 import { changeDutyType, replaceSectors } from '../../../domain/ftl/editSectors.js';
 import { hasSectors } from '../../../domain/ftl/sectors.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { getNextZonedInstant } from '../../../domain/time/timeZones.js';
 import { MINUTE_MS } from '../../../domain/time/units.js';
-import {
-  DUTY_TYPE_LABELS,
-  formatAcclimatisation,
-  formatCrew,
-  formatRoute,
-  joinTexts,
-} from '../dutyText.js';
+import { DUTY_TYPE_LABELS, formatAcclimatisation, formatCrew, formatRoute } from '../dutyText.js';
 import { ClockTimeRow } from '../entry/ClockTimeRow.js';
 import { ZoneRow } from '../entry/LocationSheet.js';
-import { SheetRow } from '../entry/SheetRow.js';
 import { useEntryZoneSetting } from '../entry/useEntryZoneSetting.js';
 import { AcclimatisationOptions } from './AcclimatisationOptions.js';
 import { CrewSheet } from './CrewSheet.js';

@@ -5,6 +5,7 @@ import { Icon } from '../../../components/Icon.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { ROW_MIN_HEIGHT, SPACING } from '../../../constants/layout.js';
 import { getActualReportAt } from '../../../domain/ftl/delayedReporting.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { getZonedDate } from '../../../domain/time/timeZones.js';
 import { formatFacility } from '../../crewRest/restTexts.js';
 import {
@@ -12,7 +13,6 @@ import {
   formatAcclimatisation,
   formatCrew,
   formatRelativeDay,
-  joinTexts,
 } from '../dutyText.js';
 import { useDutyClocks } from '../useDutyClocks.js';
 import { useToday } from '../useToday.js';

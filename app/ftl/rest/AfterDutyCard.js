@@ -1,12 +1,12 @@
 import { useSelector } from 'react-redux';
 import { ListRow } from '../../../components/ListRow.js';
 import { RowGroup } from '../../../components/RowGroup.js';
+import { SheetRow } from '../../../components/SheetRow.js';
 import { formatCount } from '../../../domain/text/formatNumber.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { selectIsUtcEntry } from '../../../store/ftl/dutySettingsSlice.js';
 import { createClock } from '../createClock.js';
-import { joinTexts } from '../dutyText.js';
-import { SheetRow } from '../entry/SheetRow.js';
 import { MinimumRestSheet } from './MinimumRestSheet.js';
 import { REST_LOCATION_OPTIONS } from './restText.js';
 

@@ -1,4 +1,5 @@
 import { useDispatch } from 'react-redux';
+import { MinutesRow } from '../../../components/MinutesRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SelectRow } from '../../../components/SelectRow.js';
 import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/dutySchema.js';
@@ -8,7 +9,6 @@ import { formatDuration } from '../../../domain/time/formatTime.js';
 import { dutySettingsChanged } from '../../../store/ftl/dutySettingsSlice.js';
 import { listElapsedOptions } from '../entry/listElapsedOptions.js';
 import { AirportZoneRow, ZoneRow } from '../entry/LocationSheet.js';
-import { MinutesRow } from '../entry/MinutesRow.js';
 import { useEditDuty } from '../useEditDuty.js';
 
 const ELAPSED_OPTIONS = listElapsedOptions(tables.timeZoneRest);

@@ -1,7 +1,7 @@
 import { findRestReference } from '../../../domain/ftl/rules/restBetweenDuties.js';
 import { formatCount } from '../../../domain/text/formatNumber.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
-import { joinTexts } from '../dutyText.js';
 
 export const REST_LOCATION_OPTIONS = [
   { value: 'home', label: 'Home base' },

@@ -1,12 +1,12 @@
 import { Button } from '../../../components/Button.js';
 import { ListRow } from '../../../components/ListRow.js';
+import { MinutesRow } from '../../../components/MinutesRow.js';
 import { OptionRow } from '../../../components/OptionSheet.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { MAX_ENTRY_MINUTES } from '../../../domain/ftl/dutySchema.js';
 import { findLongestGroundTime } from '../../../domain/ftl/sectors.js';
 import tables from '../../../domain/ftl/tables.json' with { type: 'json' };
-import { MinutesRow } from '../entry/MinutesRow.js';
 import { useDutyClocks } from '../useDutyClocks.js';
 import { useEditDuty } from '../useEditDuty.js';
 import { OptionOutcome } from './OptionOutcome.js';

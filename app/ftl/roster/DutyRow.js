@@ -1,9 +1,10 @@
 import { StatusPill } from '../../../components/StatusPill.js';
 import { getDayIndex, parseDayIndex } from '../../../domain/ftl/calendarDates.js';
 import { isDutyEndKnown } from '../../../domain/ftl/dutyTimes.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { getZonedDate } from '../../../domain/time/timeZones.js';
-import { formatDutyName, formatRoute, getStatusPillProps, joinTexts } from '../dutyText.js';
+import { formatDutyName, formatRoute, getStatusPillProps } from '../dutyText.js';
 import { RULE_TEXTS } from '../findings/findingTexts.js';
 import { DayBar } from './DayBar.js';
 import { RosterRow } from './RosterRow.js';

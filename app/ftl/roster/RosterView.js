@@ -8,6 +8,7 @@ import { StatusView } from '../../../components/StatusView.js';
 import { addDays, getMonthOfDate } from '../../../domain/ftl/calendarDates.js';
 import { getWorkStartAt } from '../../../domain/ftl/dutyTimes.js';
 import { listRosterDays } from '../../../domain/ftl/rosterDays.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { getZonedDate } from '../../../domain/time/timeZones.js';
 import { selectDayTotals } from '../../../store/ftl/dayTotalsSlice.js';
 import { selectDuties } from '../../../store/ftl/dutiesSlice.js';
@@ -16,7 +17,7 @@ import { selectDuty, selectSelectedDutyId } from '../../../store/ftl/dutyViewSli
 import { selectHomeBase, selectRoster } from '../../../store/ftl/rosterSelectors.js';
 import { createClock } from '../createClock.js';
 import { DutyTabScreen } from '../DutyTabScreen.js';
-import { formatMonth, joinTexts } from '../dutyText.js';
+import { formatMonth } from '../dutyText.js';
 import { DutySetup } from '../setup/DutySetup.js';
 import { useToday } from '../useToday.js';
 import { RosterMonth } from './RosterMonth.js';

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
+import { ButtonRow } from '../../../components/ButtonRow.js';
 import { SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { getOffBlocksIndex, getOnBlocksIndex } from '../../../domain/ftl/sectorTimes.js';
@@ -7,7 +8,6 @@ import { MINUTE_MS } from '../../../domain/time/units.js';
 import { useIsTablet } from '../../../hooks/useIsTablet.js';
 import { useLastPassedInstant } from '../../../hooks/useLastPassedInstant.js';
 import { formatSectorName } from '../dutyText.js';
-import { ButtonRow } from '../entry/ButtonRow.js';
 import { useDutyClocks } from '../useDutyClocks.js';
 
 // The bar does not scroll, so its text grows only this far.

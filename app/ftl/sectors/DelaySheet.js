@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button.js';
+import { ButtonRow } from '../../../components/ButtonRow.js';
 import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
 import { Sheet } from '../../../components/Sheet.js';
 import {
@@ -12,7 +13,6 @@ import {
 import { parseClockDigits } from '../../../domain/time/clockTime.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { addMinutes, getMinutesBetween } from '../../../domain/time/intervals.js';
-import { ButtonRow } from '../entry/ButtonRow.js';
 import { useDutyClocks } from '../useDutyClocks.js';
 import { useSectorTimeActions } from './useSectorTimeActions.js';
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
+import { ButtonRow } from '../../../components/ButtonRow.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { StatusPill } from '../../../components/StatusPill.js';
 import { Touchable } from '../../../components/Touchable.js';
@@ -10,9 +11,9 @@ import { getDelayMinutes, isSectorFlown } from '../../../domain/ftl/delays.js';
 import { getBlockMinutes, hasSectorTimes, isSectorEmpty } from '../../../domain/ftl/sectors.js';
 import { getOffBlocksIndex, getOnBlocksIndex } from '../../../domain/ftl/sectorTimes.js';
 import { formatSignedNumber } from '../../../domain/text/formatNumber.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
-import { joinTexts, STATUS_TONES } from '../dutyText.js';
-import { ButtonRow } from '../entry/ButtonRow.js';
+import { STATUS_TONES } from '../dutyText.js';
 import { useDutyClocks } from '../useDutyClocks.js';
 
 function LatestOffBlocks({ fdp, remainingMs, clock, isCurrent }) {

@@ -1,6 +1,7 @@
 import { Fragment, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
+import { ButtonRow } from '../../../components/ButtonRow.js';
 import { ClockTimeEntry } from '../../../components/ClockTimeEntry.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { Sheet } from '../../../components/Sheet.js';
@@ -20,11 +21,11 @@ import {
   listSectorTimes,
   resolveSectorTime,
 } from '../../../domain/ftl/sectorTimes.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { CLOCK_DIGIT_COUNT, parseClockDigits } from '../../../domain/time/clockTime.js';
 import { useLastPassedInstant } from '../../../hooks/useLastPassedInstant.js';
 import { selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
-import { formatRoute, joinTexts } from '../dutyText.js';
-import { ButtonRow } from '../entry/ButtonRow.js';
+import { formatRoute } from '../dutyText.js';
 import { useDutyClocks } from '../useDutyClocks.js';
 import { useEditDuty } from '../useEditDuty.js';
 

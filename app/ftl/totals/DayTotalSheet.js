@@ -9,6 +9,7 @@ import { ListRow } from '../../../components/ListRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { SheetRow } from '../../../components/SheetRow.js';
 import { ToggleRow } from '../../../components/Toggle.js';
 import { findDayTotalFailure, listEditedTotals } from '../../../domain/ftl/dayTotals.js';
 import { dayTotalSchema } from '../../../domain/ftl/rosterSchemas.js';
@@ -18,7 +19,6 @@ import { dayTotalsChanged, selectDayTotals } from '../../../store/ftl/dayTotalsS
 import { noticeShown } from '../../../store/notices/noticeSlice.js';
 import { formatCalendarDate } from '../dutyText.js';
 import { DateSheet } from '../entry/DateSheet.js';
-import { SheetRow } from '../entry/SheetRow.js';
 
 const DURATION_FIELDS = {
   dutyMinutes: { name: 'Duty', hint: 'Duty on this day, in hours and minutes' },

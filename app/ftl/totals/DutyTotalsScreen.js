@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/ListRow.js';
 import { RowGroup } from '../../../components/RowGroup.js';
 import { Screen } from '../../../components/Screen.js';
 import { TwoColumnBody } from '../../../components/ScreenBody.js';
+import { SheetRow } from '../../../components/SheetRow.js';
 import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import {
   addDays,
@@ -13,14 +14,14 @@ import {
   parseDayIndex,
 } from '../../../domain/ftl/calendarDates.js';
 import { listCumulativeTotals } from '../../../domain/ftl/rules/cumulativeLimits.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { formatZoneCity } from '../../../domain/time/timeZones.js';
 import { useIsTablet } from '../../../hooks/useIsTablet.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
 import { selectHomeBase, selectRoster } from '../../../store/ftl/rosterSelectors.js';
-import { formatMonth, joinTexts } from '../dutyText.js';
-import { SheetRow } from '../entry/SheetRow.js';
+import { formatMonth } from '../dutyText.js';
 import { useToday } from '../useToday.js';
 import { DayTotalSheet } from './DayTotalSheet.js';
 import { KnownFromRow } from './KnownFromRow.js';

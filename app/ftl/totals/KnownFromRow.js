@@ -1,10 +1,10 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { SheetRow } from '../../../components/SheetRow.js';
 import { formatDate } from '../../../domain/time/formatTime.js';
 import { dutySettingsChanged, selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
 import { selectHomeBase } from '../../../store/ftl/rosterSelectors.js';
 import { formatDatePeriod } from '../dutyText.js';
 import { DateSheet } from '../entry/DateSheet.js';
-import { SheetRow } from '../entry/SheetRow.js';
 import { useToday } from '../useToday.js';
 
 /** Sets the date since which the roster omits no duty. Only then does a free day count as rest. */

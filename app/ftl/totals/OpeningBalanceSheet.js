@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { ButtonRow } from '../../../components/ButtonRow.js';
 import { EntryReadout } from '../../../components/EntryReadout.js';
 import { Keypad } from '../../../components/Keypad.js';
 import { Sheet } from '../../../components/Sheet.js';
@@ -7,7 +8,6 @@ import { MAX_MONTH_FLIGHT_MINUTES } from '../../../domain/ftl/rosterSchemas.js';
 import { formatDayAndMonth, formatDuration } from '../../../domain/time/formatTime.js';
 import { dutySettingsChanged, selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
 import { formatMonth } from '../dutyText.js';
-import { ButtonRow } from '../entry/ButtonRow.js';
 
 const MAX_DIGIT_COUNT = 5;
 const MIN_DIGIT_COUNT = 3;

@@ -1,14 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { AppText } from '../../../components/AppText.js';
-import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
-import { describeFailure } from '../../../components/failureTexts.js';
 import { ListRow } from '../../../components/ListRow.js';
+import { ShareTextButton } from '../../../components/ShareTextButton.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { SPACING } from '../../../constants/layout.js';
-import { useServices } from '../../../context/ServicesProvider.js';
-import { useRequest } from '../../../hooks/useRequest.js';
 import { logEntryAdded, logEntryDeleted } from '../../../store/holdover/deicingLogSlice.js';
 import { noticeShown } from '../../../store/notices/noticeSlice.js';
 import { OptionSection } from '../inputs/OptionSection.js';
@@ -35,9 +32,6 @@ function LogRow({ label, value, details }) {
 
 export function LogEntrySheet({ entry, onClose }) {
   const dispatch = useDispatch();
-  const { systemShare } = useServices();
-  const { failure, runTask } = useRequest('holdover/shareLogEntry');
-  const shareEntry = () => systemShare.shareText(formatLogEntry(entry));
 
   function handleDelete() {
     onClose();
@@ -45,12 +39,7 @@ export function LogEntrySheet({ entry, onClose }) {
     dispatch(noticeShown({ code: 'logEntryDeleted', undoAction: logEntryAdded(entry) }));
   }
 
-  const footer = (
-    <>
-      {failure && <Banner {...describeFailure(failure)} />}
-      <Button label="Share as text" icon="share-outline" onPress={() => runTask(shareEntry)} />
-    </>
-  );
+  const footer = <ShareTextButton buildContent={() => formatLogEntry(entry)} />;
   return (
     <Sheet title={formatLogStart(entry)} footer={footer} onClose={onClose}>
       {listLogSections(entry).map(({ title, rows }) => (

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
+import { ButtonRow } from '../../../components/ButtonRow.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { startTimer } from '../../../store/holdover/holdoverThunks.js';
-import { ButtonPair } from './ButtonPair.js';
 import { StartTimeSheet } from './StartTimeSheet.js';
 
 export function StartControls({ isBlocked }) {
@@ -10,20 +10,22 @@ export function StartControls({ isBlocked }) {
 
   return (
     <>
-      <ButtonPair
-        first={{
-          label: 'Start timer',
-          icon: 'play',
-          variant: 'primary',
-          disabled: isBlocked,
-          onPress: () => dispatch(startTimer(Date.now())),
-        }}
-        second={{
-          label: 'Began earlier',
-          icon: 'time-outline',
-          disabled: isBlocked,
-          onPress: startTimeSheet.open,
-        }}
+      <ButtonRow
+        buttons={[
+          {
+            label: 'Start timer',
+            icon: 'play',
+            disabled: isBlocked,
+            onPress: () => dispatch(startTimer(Date.now())),
+          },
+          {
+            label: 'Began earlier',
+            icon: 'time-outline',
+            disabled: isBlocked,
+            variant: 'secondary',
+            onPress: startTimeSheet.open,
+          },
+        ]}
       />
       {startTimeSheet.isOpen && (
         <StartTimeSheet

@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
+import { ButtonRow } from '../../../components/ButtonRow.js';
 import { formatClockTime } from '../../../domain/time/formatTime.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { moveTimerStart } from '../../../store/holdover/holdoverThunks.js';
-import { ButtonPair } from './ButtonPair.js';
 import { StartTimeSheet } from './StartTimeSheet.js';
 import { StopPrompt } from './StopPrompt.js';
 
@@ -13,13 +13,16 @@ export function TimerControls({ timer }) {
 
   return (
     <>
-      <ButtonPair
-        first={{
-          label: `Start ${formatClockTime(timer.startAt)}`,
-          icon: 'create-outline',
-          onPress: startTimeSheet.open,
-        }}
-        second={{ label: 'Stop and log', icon: 'stop', onPress: stopPrompt.open }}
+      <ButtonRow
+        buttons={[
+          {
+            label: `Start ${formatClockTime(timer.startAt)}`,
+            icon: 'create-outline',
+            variant: 'secondary',
+            onPress: startTimeSheet.open,
+          },
+          { label: 'Stop and log', icon: 'stop', variant: 'secondary', onPress: stopPrompt.open },
+        ]}
       />
       {startTimeSheet.isOpen && (
         <StartTimeSheet

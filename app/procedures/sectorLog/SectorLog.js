@@ -1,15 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
-import { Banner } from '../../../components/Banner.js';
-import { Button } from '../../../components/Button.js';
 import { CardList } from '../../../components/CardList.js';
 import { QueryFallback } from '../../../components/document/QueryFallback.js';
-import { describeFailure } from '../../../components/failureTexts.js';
+import { ShareTextButton } from '../../../components/ShareTextButton.js';
 import { SPACING } from '../../../constants/layout.js';
-import { useServices } from '../../../context/ServicesProvider.js';
 import { parseKey } from '../../../domain/checklist/entryKeys.js';
 import { listLoggedActions } from '../../../domain/checklist/sectorLog.js';
-import { useRequest } from '../../../hooks/useRequest.js';
 import { useGetDocumentsByIdQuery } from '../../../store/procedures/procedureApi.js';
 import {
   formatLoggedAction,
@@ -44,15 +40,12 @@ function LogRow({ action, heading }) {
 
 /** The actions of a `sector` that has some, and the button that shares them. */
 export function SectorLog({ sector: { packageId, aircraft, entries }, aircraftText }) {
-  const { systemShare } = useServices();
-  const shareRequest = useRequest('sectorLog/share');
   const documentIds = [...new Set(entries.flatMap(({ key }) => parseKey(key).documentId ?? []))];
   const query = useGetDocumentsByIdQuery({ packageId, msn: aircraft.msn, documentIds });
   if (!query.currentData) return <QueryFallback query={query} />;
 
   const actions = listLoggedActions(entries, query.currentData);
-  const shareLog = () =>
-    systemShare.shareText({ title: 'Sector log', text: formatSectorLog(aircraftText, actions) });
+  const formatLog = () => ({ title: 'Sector log', text: formatSectorLog(aircraftText, actions) });
 
   return (
     <>
@@ -61,12 +54,7 @@ export function SectorLog({ sector: { packageId, aircraft, entries }, aircraftTe
         renderRow={(rowProps) => <LogRow {...rowProps} />}
       />
       <View style={styles.footer}>
-        {shareRequest.failure && <Banner {...describeFailure(shareRequest.failure)} />}
-        <Button
-          label="Share as text"
-          icon="share-outline"
-          onPress={() => shareRequest.runTask(shareLog)}
-        />
+        <ShareTextButton buildContent={formatLog} />
       </View>
     </>
   );

@@ -1,4 +1,5 @@
 import { joinSpans } from '../../../domain/qrh/documentContent.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { formatDate } from '../../../domain/time/formatTime.js';
 
 const ANSWER_TEXTS = { yes: 'YES', no: 'NO', checked: 'NOTED' };
@@ -25,7 +26,7 @@ export function getLogHeading(actions, index) {
 }
 
 export const formatLogAircraft = ({ aircraftType, qrhVersion }, { registration, msn }) =>
-  [aircraftType, registration, `MSN ${msn}`, `QRH ${qrhVersion}`].filter(Boolean).join(' · ');
+  joinTexts([aircraftType, registration, `MSN ${msn}`, `QRH ${qrhVersion}`]);
 
 export function formatSectorLog(aircraftText, actions) {
   const lines = actions.flatMap((action, index) => {

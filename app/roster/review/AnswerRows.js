@@ -1,9 +1,9 @@
+import { MinutesRow } from '../../../components/MinutesRow.js';
 import { RowGroup } from '../../../components/RowGroup.js';
 import { SelectRow } from '../../../components/SelectRow.js';
+import { SheetRow } from '../../../components/SheetRow.js';
 import { MAX_REPORT_LEAD_MINUTES } from '../../../domain/roster/importSchemas.js';
 import { formatCount } from '../../../domain/text/formatNumber.js';
-import { MinutesRow } from '../../ftl/entry/MinutesRow.js';
-import { SheetRow } from '../../ftl/entry/SheetRow.js';
 import { CarriersRow } from './carrierQuestions.js';
 import { EventsSheet } from './EventsSheet.js';
 import { formatAssumedZone, listOfferedZones } from './timeQuestions.js';

@@ -1,6 +1,7 @@
 import { StatusPill } from '../../../components/StatusPill.js';
 import { isDutyEndKnown } from '../../../domain/ftl/dutyTimes.js';
-import { formatDutyName, joinTexts } from '../../ftl/dutyText.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
+import { formatDutyName } from '../../ftl/dutyText.js';
 import { DutyRow } from '../../ftl/roster/DutyRow.js';
 
 const OMITTED_LABELS = { removed: 'Removed', leftOut: 'Left out' };

@@ -6,7 +6,8 @@ import { SectionLabel } from '../../../components/SectionLabel.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { ToggleRow } from '../../../components/Toggle.js';
 import { hasSectorTimes } from '../../../domain/ftl/sectors.js';
-import { formatDutyName, joinTexts } from '../../ftl/dutyText.js';
+import { joinTexts } from '../../../domain/text/joinTexts.js';
+import { formatDutyName } from '../../ftl/dutyText.js';
 import { FindingBanner } from '../../ftl/findings/FindingBanner.js';
 import { CodeOptions } from './CodeSheet.js';
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
+import { ButtonRow } from '../../../components/ButtonRow.js';
 import { Card } from '../../../components/Card.js';
 import { Icon } from '../../../components/Icon.js';
 import { SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
-import { ButtonRow } from '../../ftl/entry/ButtonRow.js';
 
 const renderAnswers = (answers) =>
   answers && <ButtonRow buttons={answers.map((answer) => ({ ...answer, variant: 'secondary' }))} />;

@@ -4,10 +4,10 @@ import { AppText } from '../../../components/AppText.js';
 import { Button } from '../../../components/Button.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { SheetRow } from '../../../components/SheetRow.js';
 import { ToggleRow } from '../../../components/Toggle.js';
 import { formatCount } from '../../../domain/text/formatNumber.js';
 import { useSheet } from '../../../hooks/useSheet.js';
-import { SheetRow } from '../../ftl/entry/SheetRow.js';
 import { QuestionCard } from './QuestionCard.js';
 
 /** The prefixes with the answer `isPositioning`, which is null for none. */

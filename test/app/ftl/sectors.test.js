@@ -89,6 +89,15 @@ test('used discretion gives a report to share', async () => {
   expect(services.systemShare.texts[0].text).toContain('Discretion used: 0:40');
 });
 
+test('a report that the system cannot share shows the failure', async () => {
+  const { services } = await openDutyAt('21:40');
+  jest.spyOn(services.systemShare, 'shareText').mockRejectedValue(new Error('No activity'));
+
+  await tapInOrder(['On-blocks now', 'Share the report']);
+
+  expectText('Crosscheck ran into a fault');
+});
+
 describe('typed sector times', () => {
   test('are in UTC when the user chooses so', async () => {
     await openDutyAt('07:00', buildDuty({ route: 'CDG ATH', sectorTimes: [[]] }), {

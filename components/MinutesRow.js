@@ -1,4 +1,4 @@
-import { NumberEntrySheet } from '../../../components/NumberEntrySheet.js';
+import { NumberEntrySheet } from './NumberEntrySheet.js';
 import { SheetRow } from './SheetRow.js';
 
 export function MinutesRow({ title, minutes, minMinutes = 0, maxMinutes, onChange, ...rowProps }) {

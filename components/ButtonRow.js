@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button.js';
-import { SPACING } from '../../../constants/layout.js';
+import { SPACING } from '../constants/layout.js';
+import { Button } from './Button.js';
 
 /** Buttons side by side, which wrap when the text is enlarged. `buttons` holds their props. */
 export function ButtonRow({ buttons, style }) {

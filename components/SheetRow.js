@@ -1,5 +1,5 @@
-import { ListRow } from '../../../components/ListRow.js';
-import { useSheet } from '../../../hooks/useSheet.js';
+import { useSheet } from '../hooks/useSheet.js';
+import { ListRow } from './ListRow.js';
 
 /** A ListRow that opens the sheet that `renderSheet(onClose)` returns. */
 export function SheetRow({ renderSheet, ...rowProps }) {
