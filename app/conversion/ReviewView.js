@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -7,6 +6,7 @@ import { Prompt } from '../../components/Prompt.js';
 import { ScreenFooter } from '../../components/ScreenFooter.js';
 import { SectionLabel } from '../../components/SectionLabel.js';
 import { TapGuard } from '../../components/TapGuard.js';
+import { VirtualList } from '../../components/VirtualList.js';
 import { SPACING } from '../../constants/layout.js';
 import { editLine, listStepChoices, settleFlag } from '../../domain/conversion/editRows.js';
 import { useSheet } from '../../hooks/useSheet.js';
@@ -102,7 +102,7 @@ export function ReviewView({
   return (
     <>
       <TapGuard changeKey={tapGuardKey}>
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={items}
           renderItem={renderItem}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
@@ -17,6 +16,7 @@ import {
 } from '../../store/checklist/progressSelectors.js';
 import { selectSettings } from '../../store/settings/settingsSlice.js';
 import { TapGuard } from '../TapGuard.js';
+import { VirtualList } from '../VirtualList.js';
 import { ChecklistFollower } from './checklist/ChecklistFollower.js';
 import { DocumentRow } from './DocumentRow.js';
 import { PinnedHeader } from './PinnedHeader.js';
@@ -106,7 +106,7 @@ export function DocumentList({
     <View style={styles.container}>
       <TextScaleContext value={textScale}>
         <TapGuard changeKey={scroll.jumpKey}>
-          <FlashList
+          <VirtualList
             {...scroll.listProps}
             data={rows}
             renderItem={renderItem}
