@@ -4,18 +4,22 @@ import { Directory, File, Paths } from 'expo-file-system';
 const getFile = (path) => new File(Paths.document, path);
 const getDirectory = (path) => new Directory(Paths.document, path);
 
+/** Writes a string or Uint8Array and creates missing directories. The write is not atomic. */
+export async function writeContent(file, content) {
+  file.create({ intermediates: true, overwrite: true });
+  await file.write(content);
+  // On Android, bytes take one FileChannel.write, which stops without an error as the disk fills.
+  if (typeof content !== 'string' && file.size !== content.byteLength) {
+    throw new Error(`Wrote ${file.size} of ${content.byteLength} bytes to ${file.name}`);
+  }
+}
+
 export function createFileStorage() {
   return {
     readText: (path) => getFile(path).text(),
     readBytes: (path) => getFile(path).bytes(),
     getUri: async (path) => getFile(path).uri,
-
-    /** Writes a string or Uint8Array and creates missing directories. The write is not atomic. */
-    async writeFile(path, content) {
-      const file = getFile(path);
-      file.create({ intermediates: true, overwrite: true });
-      await file.write(content);
-    },
+    writeFile: (path, content) => writeContent(getFile(path), content),
 
     /** Renames a file atomically. Rejects when `destinationPath` exists. */
     moveFile: (sourcePath, destinationPath) => getFile(sourcePath).move(getFile(destinationPath)),

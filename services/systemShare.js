@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { writeContent } from './fileStorage.js';
 
 const RESERVED_CHARACTER_PATTERN = /[^\w. -]/g;
 
@@ -16,8 +17,7 @@ export function createSystemShare() {
       const directory = new Directory(Paths.cache, 'shared');
       if (directory.exists) directory.delete();
       const file = new File(directory, fileName.replace(RESERVED_CHARACTER_PATTERN, '_'));
-      file.create({ intermediates: true });
-      await file.write(content);
+      await writeContent(file, content);
       await shareAsync(file.uri, { mimeType });
     },
   };
