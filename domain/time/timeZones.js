@@ -15,10 +15,33 @@ const WALL_CLOCK_FORMAT = {
 const SPAN_MS = 14 * DAY_MS;
 const zoneCaches = new Map();
 
+// Hermes accepts only the names that the system lists, which can be either name of a renamed zone:
+// https://github.com/facebook/hermes/issues/1100
+const RENAMED_ZONES = [
+  ['America/Godthab', 'America/Nuuk'],
+  ['Asia/Calcutta', 'Asia/Kolkata'],
+  ['Asia/Katmandu', 'Asia/Kathmandu'],
+  ['Asia/Rangoon', 'Asia/Yangon'],
+  ['Asia/Saigon', 'Asia/Ho_Chi_Minh'],
+  ['Europe/Kiev', 'Europe/Kyiv'],
+  ['Pacific/Enderbury', 'Pacific/Kanton'],
+];
+
+function createWallClockFormat(timeZone) {
+  const createFormat = (name) =>
+    new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FORMAT, timeZone: name });
+  try {
+    return createFormat(timeZone);
+  } catch (error) {
+    const names = RENAMED_ZONES.find((pair) => pair.includes(timeZone));
+    if (!names) throw error;
+    return createFormat(names.find((name) => name !== timeZone));
+  }
+}
+
 function getZoneCache(timeZone) {
   if (!zoneCaches.has(timeZone)) {
-    const format = new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FORMAT, timeZone });
-    zoneCaches.set(timeZone, { format, spans: new Map() });
+    zoneCaches.set(timeZone, { format: createWallClockFormat(timeZone), spans: new Map() });
   }
   return zoneCaches.get(timeZone);
 }

@@ -12,3 +12,11 @@ test('follows a change of the system’s zone', () => {
 
   expect(deviceTimeZone.getTimeZone()).toBe('America/New_York');
 });
+
+test.each([null, 'GMT+0530'])('replaces %p, which Intl refuses, with Intl’s zone', (timeZone) => {
+  getCalendars.mockReturnValue([{ timeZone }]);
+
+  expect(createDeviceTimeZone().getTimeZone()).toBe(
+    new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  );
+});
