@@ -1,11 +1,9 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { createKeepAwake } from '../../services/keepAwake.js';
+// The adapter and expo-keep-awake's JavaScript, over a mock of its native module.
 import { createFakeLogger } from '../fakes/logger.js';
 
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(),
-  deactivateKeepAwake: jest.fn(),
-}));
+const nativeModule = { activate: jest.fn(), deactivate: jest.fn() };
+globalThis.expo.modules.ExpoKeepAwake = nativeModule;
+const { createKeepAwake } = require('../../services/keepAwake.js');
 
 let activity;
 
@@ -13,11 +11,11 @@ let activity;
 beforeEach(() => {
   const tags = new Set();
   activity = { keepsScreenOn: false };
-  activateKeepAwakeAsync.mockImplementation(async (tag) => {
+  nativeModule.activate.mockImplementation(async (tag) => {
     if (tags.size === 0) activity.keepsScreenOn = true;
     tags.add(tag);
   });
-  deactivateKeepAwake.mockImplementation(async (tag) => {
+  nativeModule.deactivate.mockImplementation(async (tag) => {
     if (!activity) throw new Error('The current activity is no longer available');
     if (tags.delete(tag)) activity.keepsScreenOn = false;
   });

@@ -22,6 +22,18 @@ test('a line names the function that threw', async () => {
   expect(await logOnce(parseRoster())).toMatch(/parseRoster:\d+:\d+/);
 });
 
+test('a line names the functions of a Hermes bytecode stack', async () => {
+  const stack = [
+    'TypeError: undefined is not a function',
+    '    at parseRoster (address at index.android.bundle:1:52114)',
+    '    at map (native)',
+    '    at anonymous (address at index.android.bundle:1:9870)',
+  ].join('\n');
+  const error = Object.assign(new TypeError('undefined is not a function'), { stack });
+
+  expect(await logOnce(error)).toContain('TypeError [parseRoster:1:52114 < anonymous:1:9870]');
+});
+
 test.each([
   ['a message', new Error('GET https://secret.example/?token=secret')],
   ['a message that resembles a frame', new Error('x\n    at secret (file:10:20)')],

@@ -1,26 +1,23 @@
+// The adapter and expo-notifications' JavaScript, over mocks of the native modules.
 import { requireOptionalNativeModule } from 'expo';
-import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
-import { createNotificationGateway } from '../../services/notificationGateway.js';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { createFakeLogger } from '../fakes/logger.js';
+import { installNativeNotifications } from '../support/nativeNotifications.js';
 
-jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
+jest.mock('expo', () => ({
+  isRunningInExpoGo: () => false,
+  requireOptionalNativeModule: jest.fn(),
+}));
+// The library's iOS build, which Jest resolves here, has no channels.
 jest.mock('expo-notifications', () => ({
-  AndroidAudioUsage: { ALARM: 4 },
-  AndroidImportance: { HIGH: 6 },
-  AndroidNotificationVisibility: { PUBLIC: 1 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  addNotificationResponseReceivedListener: jest.fn(),
-  cancelScheduledNotificationAsync: async (identifier) => mockRequests.delete(identifier),
-  getAllScheduledNotificationsAsync: async () => [...mockRequests.values()],
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: async (request) => mockRequests.set(request.identifier, request),
+  ...jest.requireActual('expo-notifications'),
   setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
 }));
 
-const mockRequests = new Map();
+const { requestsById, permissions, handler } = installNativeNotifications();
+const { setNotificationChannelAsync } = require('expo-notifications');
+const { createNotificationGateway } = require('../../services/notificationGateway.js');
+
 const FIRES_AT = Date.parse('2027-01-13T02:55:00Z');
 const TEXT = { title: 'Rest ends 03:00 UTC', body: 'Captain' };
 const ALARM = { kind: 'alarm', ...TEXT };
@@ -40,11 +37,17 @@ function createGateway(platform, nativeModule) {
   return createNotificationGateway(createFakeLogger());
 }
 
-const listRequests = () => [...mockRequests.values()];
+const listRequests = () => [...requestsById.values()];
+
+async function emitNativeEvent(eventName, request) {
+  DeviceEventEmitter.emit(eventName, { id: request.identifier, notification: { request } });
+  await jest.advanceTimersByTimeAsync(0);
+}
 
 beforeEach(() => {
-  mockRequests.clear();
-  Notifications.getPermissionsAsync.mockResolvedValue({
+  DeviceEventEmitter.removeAllListeners();
+  requestsById.clear();
+  permissions.getPermissionsAsync.mockResolvedValue({
     status: 'granted',
     ios: { allowsSound: true },
   });
@@ -100,7 +103,7 @@ describe('iOS before 26', () => {
     expect(listRequests()).toHaveLength(12);
     expect(listRequests()[0]).toMatchObject({
       content: { sound: 'rest_alarm.wav', interruptionLevel: 'timeSensitive' },
-      trigger: { type: 'date', date: FIRES_AT },
+      trigger: { type: 'date', timestamp: FIRES_AT },
     });
   });
 
@@ -120,13 +123,12 @@ describe('iOS before 26', () => {
     await gateway.schedule('a', FIRES_AT, ALARM);
     await gateway.schedule('ab', FIRES_AT, ALERT);
     await gateway.cancel('a');
-    expect([...mockRequests.keys()]).toEqual(['ab#0']);
+    expect([...requestsById.keys()]).toEqual(['ab#0']);
   });
 
   test('stops the series when the user opens one of its notifications', async () => {
     await gateway.schedule('a', FIRES_AT, ALARM);
-    const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
-    await handleResponse({ notification: { request: listRequests()[0] } });
+    await emitNativeEvent('onDidReceiveNotificationResponse', listRequests()[0]);
     expect(listRequests()).toEqual([]);
   });
 
@@ -134,8 +136,7 @@ describe('iOS before 26', () => {
     await gateway.schedule('a', FIRES_AT, ALARM);
     const [earlierRequest] = listRequests();
     await gateway.schedule('a', FIRES_AT + 600_000, ALARM);
-    const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
-    await handleResponse({ notification: { request: earlierRequest } });
+    await emitNativeEvent('onDidReceiveNotificationResponse', earlierRequest);
     expect(listRequests()).toHaveLength(12);
   });
 
@@ -144,12 +145,12 @@ describe('iOS before 26', () => {
   });
 
   test('reports a muted alarm when notification sounds are off', async () => {
-    Notifications.getPermissionsAsync.mockResolvedValue({ ios: { allowsSound: false } });
+    permissions.getPermissionsAsync.mockResolvedValue({ ios: { allowsSound: false } });
     expect((await gateway.getCapabilities()).isAlarmMuted).toBe(true);
   });
 
   test('uses critical alerts when they are allowed', async () => {
-    Notifications.getPermissionsAsync.mockResolvedValue({ ios: { allowsCriticalAlerts: true } });
+    permissions.getPermissionsAsync.mockResolvedValue({ ios: { allowsCriticalAlerts: true } });
     await gateway.schedule('a', FIRES_AT, ALARM);
     expect(listRequests()[0].content).toMatchObject({
       sound: 'defaultCritical',
@@ -159,8 +160,8 @@ describe('iOS before 26', () => {
 
   test.each([true, false])('honours isHiddenInForeground %s', async (isHiddenInForeground) => {
     await gateway.schedule('a', FIRES_AT, { ...ALERT, isHiddenInForeground });
-    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
-    expect(await handleNotification({ request: listRequests()[0] })).toMatchObject({
+    await emitNativeEvent('onHandleNotification', listRequests()[0]);
+    expect(handler.handleNotificationAsync.mock.lastCall[1]).toMatchObject({
       shouldShowBanner: !isHiddenInForeground,
       shouldPlaySound: !isHiddenInForeground,
     });
@@ -187,14 +188,14 @@ describe('Android', () => {
   });
 
   test('asks for the notification permission for an alarm', async () => {
-    Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
+    permissions.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
     expect(await createGateway('android', createNativeModule()).requestPermission('alarm')).toBe(
       'granted',
     );
   });
 
   test('reports the permission as undetermined while the system can still ask', async () => {
-    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+    permissions.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
     expect(await createGateway('android', createNativeModule()).getPermission()).toBe(
       'undetermined',
     );
@@ -202,7 +203,7 @@ describe('Android', () => {
 
   test('creates the channel that an alert names', async () => {
     await createGateway('android', createNativeModule()).schedule('a', FIRES_AT, ALERT);
-    const [channelId] = Notifications.setNotificationChannelAsync.mock.lastCall;
+    const [channelId] = setNotificationChannelAsync.mock.lastCall;
     expect(listRequests()).toMatchObject([{ trigger: { channelId } }]);
   });
 });

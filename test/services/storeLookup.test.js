@@ -1,7 +1,28 @@
+// The adapter and Expo's fetch, over a mock of its native module.
+import { fetch as expoFetch } from 'expo/fetch';
 import { getLocales } from 'expo-localization';
 import { createStoreLookup } from '../../services/storeLookup.js';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ regionCode: 'DE' }]) }));
+jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => ({
+  ExpoFetchModule: {
+    NativeResponse: class extends globalThis.expo.SharedObject {
+      async text() {
+        return this.replyText;
+      }
+    },
+    NativeRequest: jest.fn((response) => ({
+      async start(url) {
+        const { status, text } = await mockServer(url);
+        Object.defineProperty(response, 'status', { value: status });
+        response.replyText = text;
+      },
+      cancel() {},
+    })),
+  },
+}));
+
+const mockServer = jest.fn();
 
 const CHARTS = {
   wrapperType: 'software',
@@ -18,15 +39,16 @@ const WEATHER = {
 
 const { lookUpVersions } = createStoreLookup();
 
-const createResponse = (body, status = 200) => new Response(JSON.stringify(body), { status });
+const createResponse = (body, status = 200) => ({ status, text: JSON.stringify(body) });
 const mockReply = (body, status) =>
-  fetch.mockImplementation(async () => createResponse(body, status));
+  mockServer.mockImplementation(async () => createResponse(body, status));
 
 const getQueries = () =>
-  fetch.mock.calls.map(([url]) => Object.fromEntries(new URL(url).searchParams));
+  mockServer.mock.calls.map(([url]) => Object.fromEntries(new URL(url).searchParams));
 
 beforeEach(() => {
-  global.fetch = jest.fn();
+  globalThis.fetch = expoFetch;
+  mockServer.mockReset();
   mockReply({ results: [WEATHER, CHARTS] });
 });
 
@@ -46,7 +68,7 @@ test.each([null, '150'])('uses the US store for the region %p', async (regionCod
 
 test('repeats the lookup in the US store for a country without a storefront', async () => {
   getLocales.mockReturnValueOnce([{ regionCode: 'GL' }]);
-  fetch.mockResolvedValueOnce(
+  mockServer.mockResolvedValueOnce(
     createResponse({ errorMessage: 'Invalid value(s) for key(s): [country]' }, 400),
   );
 
@@ -97,8 +119,14 @@ test('rejects a reply without a result list', async () => {
   await expect(lookUpVersions(['11'])).rejects.toMatchObject({ code: 'invalidResponse' });
 });
 
+test('rejects the login page of a captive portal', async () => {
+  mockServer.mockResolvedValue({ status: 200, text: '<!doctype html>' });
+
+  await expect(lookUpVersions(['11'])).rejects.toMatchObject({ code: 'invalidResponse' });
+});
+
 test('rejects after 15 s without a reply', async () => {
-  fetch.mockReturnValue(new Promise(() => {}));
+  mockServer.mockReturnValue(new Promise(() => {}));
 
   const errorPromise = lookUpVersions(['11']).catch((error) => error);
   await jest.advanceTimersByTimeAsync(15_000);
