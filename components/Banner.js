@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../constants/colors.js';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../constants/layout.js';
+import { TextScaleContext } from '../context/TextScaleContext.js';
 import { useTheme } from '../context/ThemeProvider.js';
 import { useRestartTapGuard } from '../hooks/useTapGuard.js';
 import { AppText } from './AppText.js';
@@ -18,6 +20,7 @@ export function Banner({
 }) {
   const { colors } = useTheme();
   const { color, surface } = TONES[tone];
+  const scale = useContext(TextScaleContext);
   const restartTapGuard = useRestartTapGuard();
 
   // An action usually removes the banner, and other content takes its position.
@@ -28,7 +31,7 @@ export function Banner({
 
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[surface] }, style]}>
-      <Icon name={icon} color={color} />
+      <Icon name={icon} size={20 * scale} color={color} />
       <View style={styles.content}>
         {title && (
           <AppText weight="medium" color={color}>

@@ -1,10 +1,13 @@
+import { useContext } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '../constants/layout.js';
+import { TextScaleContext } from '../context/TextScaleContext.js';
 import { useTheme } from '../context/ThemeProvider.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
+const MIN_HEIGHT = 52;
 const VARIANTS = {
   primary: { color: 'onPrimary', surface: 'primary' },
   secondary: { color: 'primary', surface: 'surfaceRaised' },
@@ -22,6 +25,7 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const scale = useContext(TextScaleContext);
   const { color, surface } = VARIANTS[variant];
 
   return (
@@ -32,11 +36,15 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       isDimmed={Boolean(disabled) && !isBusy}
-      style={[styles.button, { backgroundColor: colors[surface] }, style]}
+      style={[
+        styles.button,
+        { minHeight: MIN_HEIGHT * scale, backgroundColor: colors[surface] },
+        style,
+      ]}
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
-      {icon && !isBusy && <Icon name={icon} color={color} />}
+      {icon && !isBusy && <Icon name={icon} size={20 * scale} color={color} />}
       <AppText weight="medium" color={color} style={styles.label}>
         {label}
       </AppText>
@@ -46,7 +54,6 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROW_MIN_HEIGHT, SPACING } from '../constants/layout.js';
+import { TextScaleContext } from '../context/TextScaleContext.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -16,17 +18,22 @@ export function ListRow({
   value,
   valueColor = 'primary',
   icon,
-  leading = icon && <Icon name={icon} size={22} color={titleColor ?? 'primary'} />,
+  leading,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" />,
   style,
   ...containerProps
 }) {
+  const scale = useContext(TextScaleContext);
   const Container = onPress ? Touchable : View;
 
   return (
-    <Container onPress={onPress} style={[styles.row, style]} {...containerProps}>
-      {leading}
+    <Container
+      onPress={onPress}
+      style={[styles.row, { minHeight: ROW_MIN_HEIGHT * scale }, style]}
+      {...containerProps}
+    >
+      {leading ?? (icon && <Icon name={icon} size={22 * scale} color={titleColor ?? 'primary'} />)}
       <View style={styles.content}>
         <View style={styles.titles}>
           <AppText weight={titleWeight} color={titleColor}>
@@ -51,7 +58,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: ROW_MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -1,12 +1,25 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLUMN_MAX_WIDTH, SPACING } from '../constants/layout.js';
-import { TABLET_TEXT_SCALE } from '../constants/typography.js';
+import { FULL_WIDTH_TEXT_SCALE, TABLET_TEXT_SCALE } from '../constants/typography.js';
 import { TextScaleContext } from '../context/TextScaleContext.js';
-import { useIsTablet } from '../hooks/useIsTablet.js';
+import { useIsPortraitTablet, useIsTablet } from '../hooks/useIsTablet.js';
 import { TapGuardView } from './TapGuard.js';
 
 // Below this window width, each of two columns is no wider than a phone.
 const LARGE_TEXT_MIN_WIDTH = 1000;
+
+const useColumnTextScale = () =>
+  useWindowDimensions().width >= LARGE_TEXT_MIN_WIDTH ? TABLET_TEXT_SCALE : 1;
+
+function useFullWidthTextScale() {
+  const columnScale = useColumnTextScale();
+  return useIsPortraitTablet() ? FULL_WIDTH_TEXT_SCALE : columnScale;
+}
+
+/** Enlarges content that spans a tablet, so that it can be read at arm's length. */
+export function FullWidthScale({ children }) {
+  return <TextScaleContext value={useFullWidthTextScale()}>{children}</TextScaleContext>;
+}
 
 /** A scrolling column of cards, centred when the screen is wider than one column. */
 export function ScreenBody({ children, ...scrollViewProps }) {
@@ -16,29 +29,56 @@ export function ScreenBody({ children, ...scrollViewProps }) {
       contentContainerStyle={[styles.content, styles.singleColumn]}
       {...scrollViewProps}
     >
-      <TapGuardView style={styles.column}>{children}</TapGuardView>
+      <TapGuardView style={styles.column}>
+        <FullWidthScale>{children}</FullWidthScale>
+      </TapGuardView>
     </ScrollView>
   );
 }
 
 /** The same column for content that scrolls by itself, such as a virtualised list. */
 export function CentredColumn({ children }) {
-  return <View style={[styles.singleColumn, styles.fill]}>{children}</View>;
+  return (
+    <View style={[styles.singleColumn, styles.fill]}>
+      <FullWidthScale>{children}</FullWidthScale>
+    </View>
+  );
 }
 
 /**
- * `primary` beside `secondary` on a tablet, and above it on a phone or with `isStacked`. `header`
- * spans both.
+ * `primary` beside `secondary` with `isSideBySide`, and otherwise above it. Both arrangements have
+ * the same tree, so a rotation keeps typed input and open sheets.
  */
-export function TwoColumnBody({ header, primary, secondary, isStacked, ...scrollViewProps }) {
-  const hasColumns = useIsTablet() && !isStacked;
-  const textScale = useWindowDimensions().width >= LARGE_TEXT_MIN_WIDTH ? TABLET_TEXT_SCALE : 1;
-  const columnStyle = [styles.column, hasColumns && styles.fill];
+export function ColumnPair({ primary, secondary, isSideBySide }) {
+  const columnScale = useColumnTextScale();
+  const fullWidthScale = useFullWidthTextScale();
+  const columnStyle = [styles.column, isSideBySide && styles.fill];
+
+  return (
+    <TextScaleContext value={isSideBySide ? columnScale : fullWidthScale}>
+      <TapGuardView style={isSideBySide ? styles.twoColumns : styles.column}>
+        <TapGuardView style={columnStyle}>{primary}</TapGuardView>
+        <TapGuardView style={columnStyle}>{secondary}</TapGuardView>
+      </TapGuardView>
+    </TextScaleContext>
+  );
+}
+
+/**
+ * `primary` beside `secondary` on a landscape tablet, and above it elsewhere. `header` spans both.
+ * `hasPortraitColumns` keeps the columns on a portrait tablet, below a result in `header`.
+ */
+export function TwoColumnBody({
+  header,
+  primary,
+  secondary,
+  hasPortraitColumns = false,
+  ...scrollViewProps
+}) {
+  const isTablet = useIsTablet();
+  const isSideBySide = useIsPortraitTablet() ? hasPortraitColumns : isTablet;
   const columns = (
-    <TapGuardView style={hasColumns ? styles.twoColumns : styles.column}>
-      <TapGuardView style={columnStyle}>{primary}</TapGuardView>
-      <TapGuardView style={columnStyle}>{secondary}</TapGuardView>
-    </TapGuardView>
+    <ColumnPair primary={primary} secondary={secondary} isSideBySide={isSideBySide} />
   );
 
   return (
@@ -47,16 +87,14 @@ export function TwoColumnBody({ header, primary, secondary, isStacked, ...scroll
       contentContainerStyle={styles.content}
       {...scrollViewProps}
     >
-      <TextScaleContext value={textScale}>
-        {header ? (
-          <TapGuardView style={styles.column}>
-            {header}
-            {columns}
-          </TapGuardView>
-        ) : (
-          columns
-        )}
-      </TextScaleContext>
+      {header ? (
+        <TapGuardView style={styles.column}>
+          <FullWidthScale>{header}</FullWidthScale>
+          {columns}
+        </TapGuardView>
+      ) : (
+        columns
+      )}
     </ScrollView>
   );
 }

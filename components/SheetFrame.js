@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../constants/layout.js';
+import { TABLET_TEXT_SCALE } from '../constants/typography.js';
 import { TextScaleContext } from '../context/TextScaleContext.js';
 import { useTheme } from '../context/ThemeProvider.js';
 import { useIsTablet } from '../hooks/useIsTablet.js';
@@ -53,7 +54,7 @@ export function SheetFrame({ onClose, children }) {
           onLayout={restartTapGuard}
           style={[styles.panel, isTablet && styles.dialog, panelStyle, slideStyle]}
         >
-          <TextScaleContext value={1}>{children}</TextScaleContext>
+          <TextScaleContext value={isTablet ? TABLET_TEXT_SCALE : 1}>{children}</TextScaleContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </>
@@ -101,7 +102,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  dialog: { borderRadius: RADIUS.sheet, marginBottom: SPACING.xl },
+  dialog: { maxWidth: 560, borderRadius: RADIUS.sheet, marginBottom: SPACING.xl },
   page: { flexShrink: 1 },
   hidden: { display: 'none' },
   header: {

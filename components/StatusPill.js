@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../constants/colors.js';
 import { RADIUS, SPACING } from '../constants/layout.js';
+import { TextScaleContext } from '../context/TextScaleContext.js';
 import { useTheme } from '../context/ThemeProvider.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -8,9 +10,10 @@ import { Icon } from './Icon.js';
 export function StatusPill({ label, icon, tone = 'neutral', style }) {
   const { colors } = useTheme();
   const { color, surface } = TONES[tone];
+  const scale = useContext(TextScaleContext);
   return (
     <View style={[styles.pill, { backgroundColor: colors[surface] }, style]}>
-      {icon && <Icon name={icon} size={16} color={color} />}
+      {icon && <Icon name={icon} size={16 * scale} color={color} />}
       <AppText variant="caption" weight="medium" color={color} style={styles.label}>
         {label}
       </AppText>

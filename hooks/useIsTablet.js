@@ -11,6 +11,11 @@ export function useIsPortraitTablet() {
   return useIsTablet() && height > width;
 }
 
+export function useIsLandscapeTablet() {
+  const { width, height } = useWindowDimensions();
+  return useIsTablet() && width >= height;
+}
+
 export function useIsLandscapePhone() {
   const { width, height } = useWindowDimensions();
   return !useIsTablet() && width > height;

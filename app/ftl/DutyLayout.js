@@ -1,28 +1,22 @@
-import { StyleSheet, View } from 'react-native';
-import { TwoColumnBody } from '../../components/ScreenBody.js';
-import { TapGuardView } from '../../components/TapGuard.js';
-import { SPACING } from '../../constants/layout.js';
-import { useIsPortraitTablet } from '../../hooks/useIsTablet.js';
+import { ColumnPair, TwoColumnBody } from '../../components/ScreenBody.js';
+import { TABLET_TEXT_SCALE } from '../../constants/typography.js';
+import { TextScaleContext } from '../../context/TextScaleContext.js';
+import { useIsPortraitTablet, useIsTablet } from '../../hooks/useIsTablet.js';
 
 /**
- * The results span a portrait tablet, and stand beside the other cards on a landscape one. Both
- * orientations have the same tree, so turning the tablet keeps an open sheet.
+ * The results span a portrait tablet, and stand beside the other cards on a landscape one. Their
+ * text is smaller than other full-width text, which leaves room for the sectors below them.
  */
 export function DutyLayout({ results, inputs, totals }) {
+  const isTablet = useIsTablet();
   const isPortraitTablet = useIsPortraitTablet();
-  const columnStyle = [styles.column, isPortraitTablet && styles.half];
 
-  const details = (
-    <View style={isPortraitTablet ? styles.row : styles.column}>
-      <TapGuardView style={columnStyle}>{inputs}</TapGuardView>
-      <TapGuardView style={columnStyle}>{totals}</TapGuardView>
-    </View>
+  return (
+    <TwoColumnBody
+      primary={
+        <TextScaleContext value={isTablet ? TABLET_TEXT_SCALE : 1}>{results}</TextScaleContext>
+      }
+      secondary={<ColumnPair primary={inputs} secondary={totals} isSideBySide={isPortraitTablet} />}
+    />
   );
-  return <TwoColumnBody isStacked={isPortraitTablet} primary={results} secondary={details} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
-  column: { gap: SPACING.md },
-  half: { flex: 1 },
-});

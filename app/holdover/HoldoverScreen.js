@@ -3,8 +3,6 @@ import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
-import { FULL_WIDTH_TEXT_SCALE } from '../../constants/typography.js';
-import { TextScaleContext } from '../../context/TextScaleContext.js';
 import { evaluateInputs } from '../../domain/holdover/evaluateInputs.js';
 import { formatTableName } from '../../domain/holdover/formatHoldover.js';
 import { loadGuidelines } from '../../domain/holdover/guidelines.js';
@@ -54,9 +52,7 @@ export function HoldoverScreen() {
   const header = (
     <>
       <SeasonBanner season={guidelines.season} />
-      {isPortraitTablet && (
-        <TextScaleContext value={FULL_WIDTH_TEXT_SCALE}>{resultCard}</TextScaleContext>
-      )}
+      {isPortraitTablet && resultCard}
     </>
   );
   const resultColumn = (
@@ -94,7 +90,12 @@ export function HoldoverScreen() {
         </>
       }
     >
-      <TwoColumnBody header={header} primary={resultColumn} secondary={inputColumn} />
+      <TwoColumnBody
+        hasPortraitColumns
+        header={header}
+        primary={resultColumn}
+        secondary={inputColumn}
+      />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText.js';
 import { IconTile } from '../../components/IconTile.js';
 import { SPACING } from '../../constants/layout.js';
 
-/** A centred message inside a card or sheet, below an `icon` or below `children`. */
+/** A centred message inside a sheet, below an `icon` or below `children`. */
 export function PairingMessage({ icon, tone, title, message, children }) {
   return (
     <View aria-live="polite" style={styles.container}>
@@ -23,6 +23,6 @@ export function PairingMessage({ icon, tone, title, message, children }) {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.lg, paddingVertical: SPACING.sm },
-  texts: { width: '100%', maxWidth: 340, gap: SPACING.xs },
+  texts: { width: '100%', maxWidth: 400, gap: SPACING.xs },
   text: { textAlign: 'center' },
 });

@@ -1,7 +1,6 @@
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
-import { useIsPortraitTablet } from '../../hooks/useIsTablet.js';
 import { selectIsLoginExpired } from '../../store/server/serverRequests.js';
 import { selectAccount } from '../../store/server/serverSlice.js';
 import { AccountCard } from './AccountCard.js';
@@ -13,12 +12,10 @@ import { SignInForm } from './SignInForm.js';
 export function ServerScreen() {
   const account = useSelector(selectAccount);
   const isLoginExpired = useSelector(selectIsLoginExpired);
-  const isPortraitTablet = useIsPortraitTablet();
 
   return (
     <Screen title="Airline server" subtitle={account?.airlineName ?? 'Sign in and stay current'}>
       <TwoColumnBody
-        isStacked={isPortraitTablet}
         primary={account && !isLoginExpired ? <PublishedPackages /> : <SignInForm />}
         secondary={
           account ? (

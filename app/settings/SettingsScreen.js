@@ -31,11 +31,11 @@ export function SettingsScreen({ navigation }) {
             <HandbookSettings />
             <ServerSettings />
             <PairingSettings />
+            <DisplaySettings />
           </>
         }
         secondary={
           <>
-            <DisplaySettings />
             <DutySettings />
             <CrewRestSettings />
             <PurchaseSettings />

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
+import { FullWidthScale } from '../../components/ScreenBody.js';
 import { SearchField } from '../../components/SearchField.js';
 import { SidebarLayout } from '../../components/Sidebar.js';
 import { SPACING } from '../../constants/layout.js';
 import { formatUtcDateTime } from '../../domain/time/formatTime.js';
 import { filterRecords, sortRecords } from '../../domain/versions/recordList.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useIsLandscapeTablet } from '../../hooks/useIsTablet.js';
 import { selectIsPending } from '../../store/requests/requestsSlice.js';
 import { REFRESH_KEY, refreshVersions } from '../../store/versions/refreshThunks.js';
 import { selectLastCheckAt, selectRecords } from '../../store/versions/versionSelectors.js';
@@ -25,7 +26,7 @@ const describeLastCheck = (lastCheckAt) =>
 
 export function VersionsScreen({ navigation }) {
   const dispatch = useDispatch();
-  const isTablet = useIsTablet();
+  const hasSidebar = useIsLandscapeTablet();
   const records = useSelector(selectRecords);
   const builtInRecords = useBuiltInRecords();
   const lastCheckAt = useSelector(selectLastCheckAt);
@@ -67,7 +68,7 @@ export function VersionsScreen({ navigation }) {
   );
   const listHeader = (
     <View style={styles.listHeader}>
-      {!isTablet && <ArchiveFilter {...filterProps} />}
+      {!hasSidebar && <ArchiveFilter {...filterProps} />}
       {hasSearch && (
         <SearchField placeholder="Search records" value={query} onChangeText={setQuery} />
       )}
@@ -82,19 +83,25 @@ export function VersionsScreen({ navigation }) {
       actions={actions}
     >
       <SidebarLayout
-        sidebar={isTablet && <ArchiveFilterSidebar records={sortedRecords} {...filterProps} />}
+        sidebar={hasSidebar && <ArchiveFilterSidebar records={sortedRecords} {...filterProps} />}
       >
-        <RecordList
-          records={visibleRecords}
-          header={listHeader}
-          footer={
-            isEmpty ? (
-              <NoRecordsView isSearching={isSearching} isArchived={isArchived} onAdd={handleAdd} />
-            ) : null
-          }
-          isRefreshing={isRefreshing}
-          onRefresh={handleRefresh}
-        />
+        <FullWidthScale>
+          <RecordList
+            records={visibleRecords}
+            header={listHeader}
+            footer={
+              isEmpty ? (
+                <NoRecordsView
+                  isSearching={isSearching}
+                  isArchived={isArchived}
+                  onAdd={handleAdd}
+                />
+              ) : null
+            }
+            isRefreshing={isRefreshing}
+            onRefresh={handleRefresh}
+          />
+        </FullWidthScale>
       </SidebarLayout>
     </Screen>
   );

@@ -2,12 +2,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText.js';
 import { Banner } from '../../../components/Banner.js';
 import { TwoColumnBody } from '../../../components/ScreenBody.js';
-import { FULL_WIDTH_TEXT_SCALE } from '../../../constants/typography.js';
-import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import { TEMPERATURE_MAX_AGE_MS } from '../../../domain/altitude/approach.js';
 import { calculateColdCorrection } from '../../../domain/altitude/calculateColdCorrection.js';
 import { formatSignedNumber } from '../../../domain/text/formatNumber.js';
-import { useIsPortraitTablet } from '../../../hooks/useIsTablet.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { setAerodromeTemperature } from '../../../store/altitude/approachThunks.js';
 import {
@@ -44,7 +41,6 @@ function WarmAirBanner({ temperatureC }) {
 }
 
 export function ColdCorrectionView() {
-  const isPortraitTablet = useIsPortraitTablet();
   const approach = useSelector(selectApproach);
   const temperatureEntry = useSelector(selectTemperatureEntry);
   const temperatureAge = useInputAge(temperatureEntry);
@@ -65,7 +61,6 @@ export function ColdCorrectionView() {
       ({ altitude, correctionFeet }) => altitude.feet > elevationFeet && correctionFeet === 0,
     );
 
-  const table = <CorrectionTable rows={rows} onEdit={altitudeSheet.open} />;
   const banners = (
     <>
       {missingInputsText && rows.length > 0 && <Banner message={missingInputsText} />}
@@ -92,22 +87,16 @@ export function ColdCorrectionView() {
   return (
     <>
       <TwoColumnBody
-        header={
-          <TextScaleContext value={FULL_WIDTH_TEXT_SCALE}>
-            {isPortraitTablet && table}
-          </TextScaleContext>
-        }
         primary={
           <>
-            {!isPortraitTablet && table}
+            <CorrectionTable rows={rows} onEdit={altitudeSheet.open} />
             {banners}
-            {isPortraitTablet && methodNote}
           </>
         }
         secondary={
           <>
             {inputs}
-            {!isPortraitTablet && methodNote}
+            {methodNote}
           </>
         }
       />

@@ -6,7 +6,6 @@ import { RowGroup } from '../../../components/RowGroup.js';
 import { Screen } from '../../../components/Screen.js';
 import { TwoColumnBody } from '../../../components/ScreenBody.js';
 import { SheetRow } from '../../../components/SheetRow.js';
-import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import {
   addDays,
   addMonths,
@@ -17,7 +16,7 @@ import { listCumulativeTotals } from '../../../domain/ftl/rules/cumulativeLimits
 import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { formatZoneCity } from '../../../domain/time/timeZones.js';
-import { useIsTablet } from '../../../hooks/useIsTablet.js';
+import { useIsLandscapeTablet, useIsTablet } from '../../../hooks/useIsTablet.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
 import { selectHomeBase, selectRoster } from '../../../store/ftl/rosterSelectors.js';
@@ -29,7 +28,6 @@ import { OpeningBalanceSheet } from './OpeningBalanceSheet.js';
 import { TotalBars } from './TotalBars.js';
 
 const BALANCE_MONTH_COUNT = 12;
-const TABLET_TOTALS_SCALE = 1.4;
 
 /** The periods of the last 12 months that are over: this month ends with yesterday. */
 function listBalancePeriods(today) {
@@ -46,6 +44,7 @@ export function DutyTotalsScreen() {
   const today = useToday(homeBase.timeZone);
   const { ledger } = useSelector((state) => selectRoster(state, getMonthOfDate(today)));
   const isTablet = useIsTablet();
+  const hasColumns = useIsLandscapeTablet();
   const balanceSheet = useSheet();
   // Days are usually added in sequence, so a new one starts from the last one saved.
   const [lastSavedDate, setLastSavedDate] = useState(null);
@@ -74,14 +73,13 @@ export function DutyTotalsScreen() {
 
   const totals = (
     <>
-      <TextScaleContext value={isTablet ? TABLET_TOTALS_SCALE : 1}>
-        <Card isPadded={false}>
-          <TotalBars
-            totals={listCumulativeTotals(ledger, parseDayIndex(today))}
-            columnCount={isTablet ? 3 : 2}
-          />
-        </Card>
-      </TextScaleContext>
+      <Card isPadded={false}>
+        <TotalBars
+          totals={listCumulativeTotals(ledger, parseDayIndex(today))}
+          figureVariant={isTablet ? 'readout' : 'heading'}
+          columnCount={isTablet ? 3 : 2}
+        />
+      </Card>
       <RowGroup>
         <KnownFromRow />
         <SheetRow
@@ -100,7 +98,7 @@ export function DutyTotalsScreen() {
   );
 
   const rows = periods.map(renderPeriod);
-  const firstColumnLength = isTablet ? BALANCE_MONTH_COUNT / 2 : BALANCE_MONTH_COUNT;
+  const firstColumnLength = hasColumns ? BALANCE_MONTH_COUNT / 2 : BALANCE_MONTH_COUNT;
 
   return (
     <Screen
@@ -115,7 +113,7 @@ export function DutyTotalsScreen() {
           </RowGroup>
         }
         secondary={
-          isTablet && <RowGroup label="Earlier months">{rows.slice(firstColumnLength)}</RowGroup>
+          hasColumns && <RowGroup label="Earlier months">{rows.slice(firstColumnLength)}</RowGroup>
         }
       />
       {balanceSheet.isOpen && (

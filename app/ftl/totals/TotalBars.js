@@ -6,14 +6,14 @@ import { CUMULATIVE_LIMIT_MINUTES } from '../../../domain/ftl/rules/cumulativeLi
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { CUMULATIVE_LIMIT_TEXTS, RULE_TEXTS } from '../findings/findingTexts.js';
 
-function TotalBar({ total: { rule, totalMinutes, leftMinutes, missing }, style }) {
+function TotalBar({ total: { rule, totalMinutes, leftMinutes, missing }, figureVariant, style }) {
   const { quantity, period } = CUMULATIVE_LIMIT_TEXTS[rule];
   const isExceeded = leftMinutes < 0;
 
   return (
     <View style={[styles.bar, style]}>
       <View style={styles.figure}>
-        <AppText variant="heading" color={isExceeded ? 'warning' : 'text'}>
+        <AppText variant={figureVariant} color={isExceeded ? 'warning' : 'text'}>
           {formatDuration(Math.abs(leftMinutes))}
         </AppText>
         {missing && !isExceeded && (
@@ -39,12 +39,12 @@ function TotalBar({ total: { rule, totalMinutes, leftMinutes, missing }, style }
 }
 
 /** The hours left under each limit. `totals` is from listCumulativeTotals. */
-export function TotalBars({ totals, columnCount = 2 }) {
+export function TotalBars({ totals, columnCount = 2, figureVariant = 'heading' }) {
   const widthStyle = { minWidth: `${Math.floor(80 / columnCount)}%`, flexBasis: 0 };
   return (
     <View style={styles.bars}>
       {totals.map((total) => (
-        <TotalBar key={total.rule} total={total} style={widthStyle} />
+        <TotalBar key={total.rule} total={total} figureVariant={figureVariant} style={widthStyle} />
       ))}
     </View>
   );
