@@ -23,6 +23,11 @@
       * {
         overflow-anchor: none;
       }
+      /* Phones keep the layout of a covered screen. Without it, a list renders all its rows. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
