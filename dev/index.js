@@ -1,11 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { App } from '../app/App.js';
+import { createBrowserServices } from './browser/createBrowserServices.js';
+import { createDeviceServices } from './createDeviceServices.js';
 
-// `require` keeps the browser from evaluating native modules.
-const services =
-  Platform.OS === 'web'
-    ? require('./browser/createBrowserServices.js').createBrowserServices()
-    : require('./createDeviceServices.js').createDeviceServices();
+// With inline requires, the browser never evaluates the device's native modules.
+const services = Platform.OS === 'web' ? createBrowserServices() : createDeviceServices();
 
 registerRootComponent(() => <App services={services} />);

@@ -1,14 +1,17 @@
+import {
+  EntityTypes,
+  getCalendarPermissions,
+  getCalendars,
+  listEvents,
+  requestCalendarPermissions,
+} from 'expo-calendar';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { FailureError } from '../domain/failure.js';
 import { getWallTime } from '../domain/time/timeZones.js';
 
 const ANDROID_ACCESS = { granted: 'granted', denied: 'requestable', never_ask_again: 'denied' };
 
-// Most launches read no calendar.
-const loadLibrary = () => require('expo-calendar');
-
 async function listCalendars() {
-  const { getCalendars, EntityTypes } = loadLibrary();
   // Without a type, iOS also requires the permission for reminders.
   const calendars = await getCalendars(EntityTypes.EVENT);
   // Android returns no events of a hidden calendar, which would read as a cancelled roster.
@@ -24,7 +27,7 @@ export function createCalendar(deviceTimeZone) {
   return {
     async hasAccess() {
       if (isAndroid) return PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.READ_CALENDAR);
-      return (await loadLibrary().getCalendarPermissions()).granted;
+      return (await getCalendarPermissions()).granted;
     },
 
     /** Resolves to "granted", "requestable" or "denied". */
@@ -33,7 +36,7 @@ export function createCalendar(deviceTimeZone) {
         const { READ_CALENDAR } = PermissionsAndroid.PERMISSIONS;
         return ANDROID_ACCESS[await PermissionsAndroid.request(READ_CALENDAR)];
       }
-      return (await loadLibrary().requestCalendarPermissions()).granted ? 'granted' : 'denied';
+      return (await requestCalendarPermissions()).granted ? 'granted' : 'denied';
     },
 
     openSettings: () => Linking.openSettings(),
@@ -47,11 +50,7 @@ export function createCalendar(deviceTimeZone) {
       const calendars = await listCalendars();
       if (!calendars.some(({ id }) => id === calendarId)) throw new FailureError('calendarMissing');
 
-      const events = await loadLibrary().listEvents(
-        [calendarId],
-        new Date(startAt),
-        new Date(endAt),
-      );
+      const events = await listEvents([calendarId], new Date(startAt), new Date(endAt));
       // An all-day event starts at midnight in UTC on Android, and in the device's zone on iOS.
       const allDayZone = isAndroid ? 0 : deviceTimeZone.getTimeZone();
 

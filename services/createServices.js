@@ -1,4 +1,5 @@
 import { createAirlineServer } from './airlineServer/createAirlineServer.js';
+import { createFirebaseClient } from './airlineServer/createFirebaseClient.js';
 import { fetchServerConfig } from './airlineServer/fetchServerConfig.js';
 import { createBilling } from './billing.js';
 import { createBluetooth } from './bluetooth/createBluetooth.js';
@@ -16,13 +17,11 @@ import { createLocation } from './location.js';
 import { createLogger } from './logger.js';
 import { createNotificationGateway } from './notificationGateway.js';
 import { QrScannerView } from './QrScannerView.js';
+import { QuickCrypto } from './quickCrypto.js';
 import { createSecureStorage } from './secureStorage.js';
 import { createStoreLookup } from './storeLookup.js';
 import { createSystemShare } from './systemShare.js';
 import { waitForLaunch } from './waitForLaunch.js';
-
-// The library loads at its first use, because opening the handbook needs no cryptography.
-const loadQuickCrypto = () => require('react-native-quick-crypto');
 
 export function createServices() {
   const deviceTimeZone = createDeviceTimeZone();
@@ -35,7 +34,6 @@ export function createServices() {
       fetchServerConfig,
       async createFirebaseClient(firebaseConfig, appName) {
         await waitForLaunch();
-        const { createFirebaseClient } = await import('./airlineServer/createFirebaseClient.js');
         return createFirebaseClient(firebaseConfig, { appName, secureStorage });
       },
     }),
@@ -44,7 +42,7 @@ export function createServices() {
     }),
     calendar: createCalendar(deviceTimeZone),
     clipboard: createClipboard(),
-    crypto: createCrypto(loadQuickCrypto),
+    crypto: createCrypto(() => QuickCrypto),
     filePicker: createFilePicker(),
     fileStorage,
     deviceTimeZone,

@@ -1,5 +1,6 @@
 import { parseEntitlementReply } from '../domain/entitlement/entitlement.js';
 import { SERVER_TIMEOUT_MS } from '../domain/server/runWithTimeout.js';
+import { getPublisherFunction } from './publisherFunctions.js';
 import { waitForLaunch } from './waitForLaunch.js';
 
 /**
@@ -9,7 +10,6 @@ import { waitForLaunch } from './waitForLaunch.js';
 export function createEntitlementServer({ projectId, timeoutMs = SERVER_TIMEOUT_MS }) {
   async function callFunction(functionName, parameters) {
     await waitForLaunch();
-    const { getPublisherFunction } = await import('./publisherFunctions.js');
     const callable = getPublisherFunction(projectId, functionName, timeoutMs);
     const { data } = await callable(parameters);
     return parseEntitlementReply(data);

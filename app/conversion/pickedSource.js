@@ -1,3 +1,8 @@
+import { createDraft } from '../../domain/conversion/createDraft.js';
+import { checkDraft } from '../../domain/conversion/package/writePackage.js';
+import { readSource } from '../../domain/conversion/readSource.js';
+import { loadReview } from '../../store/conversion/savedReview.js';
+
 // Hands a file's content from the import button to the review screen. It holds picture bytes, which
 // belong neither in the store nor in navigation parameters.
 let pickedSource = null;
@@ -8,14 +13,10 @@ export function clearPickedSource() {
   pickedSource = null;
 }
 
-/** Reads `file`, `{ name, bytes }`. Only this loads the readers and their libraries. */
+/** Reads `file`, `{ name, bytes }`. */
 export const readPickedSource =
   (file, options) =>
   async (dispatch, _getState, { crypto }) => {
-    const { readSource } = await import('../../domain/conversion/readSource.js');
-    const { createDraft } = await import('../../domain/conversion/createDraft.js');
-    const { checkDraft } = await import('../../domain/conversion/package/writePackage.js');
-    const { loadReview } = await import('../../store/conversion/savedReview.js');
     const { signal } = options;
     const source = await readSource(file, options);
     const savedReview = await dispatch(loadReview(crypto.computeSha256(file.bytes)));

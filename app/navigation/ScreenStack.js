@@ -14,8 +14,8 @@ export function ScreenStack({ homeScreen, homeParams, bottomInset = 0 }) {
       screenOptions={{ headerShown: false, contentStyle: { paddingBottom: bottomInset } }}
     >
       <Stack.Screen name="Home" component={homeScreen} initialParams={homeParams} />
-      {Object.entries(DETAIL_SCREENS).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {Object.entries(DETAIL_SCREENS).map(([name, getComponent]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Stack.Navigator>
   );

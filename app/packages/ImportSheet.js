@@ -1,19 +1,15 @@
 import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
-import { createLazyComponent } from '../../components/createLazyComponent.js';
 import { describeFailure } from '../../components/failureTexts.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { SheetRows } from '../../components/RowGroup.js';
 import { Sheet } from '../../components/Sheet.js';
 import { ShareTemplateRow } from '../conversion/ShareRows.js';
+import { SourceDefectReport } from '../conversion/SourceDefectReport.js';
 import { SOURCE_FAILURE_TEXTS } from '../conversion/sourceFailureTexts.js';
 import { InstallRiskList } from '../revisions/InstallRiskList.js';
 import { DefectReport } from './DefectReport.js';
-
-const SourceDefectReport = createLazyComponent(
-  () => require('../conversion/SourceDefectReport.js').SourceDefectReport,
-);
 
 function FailureReport({ failure }) {
   if (failure.code === 'invalidPackage') return <DefectReport failure={failure} />;

@@ -1,9 +1,7 @@
 import { Banner } from '../../components/Banner.js';
-import { createLazyComponent } from '../../components/createLazyComponent.js';
 import { formatDate } from '../../domain/time/formatTime.js';
 import { useSheet } from '../../hooks/useSheet.js';
-
-const ChangesModal = createLazyComponent(() => require('./ChangesModal.js').ChangesModal);
+import { ChangesModal } from './ChangesModal.js';
 
 const describeOperator = (operator) => (operator ? `is from ${operator}` : 'names no operator');
 

@@ -5,11 +5,9 @@ import { formatCount } from '../../domain/text/formatNumber.js';
 import { selectNeedsDutySetup } from '../../store/ftl/dutySettingsSlice.js';
 import { selectRequest } from '../../store/requests/requestsSlice.js';
 import { selectRosterCalendar } from '../../store/roster/importSettingsSlice.js';
+import { summariseRefresh } from '../../store/roster/reviewImport.js';
 import { IMPORT_REQUEST, REFRESH_REQUEST } from '../../store/roster/sourceThunks.js';
 import { useSourceCheck } from './useSourceCheck.js';
-
-const summariseRefresh = (state, source) =>
-  require('../../store/roster/reviewImport.js').summariseRefresh(state, source);
 
 function describeSummary({ hasDuties, changeCount, unreadCount, newFindingCount, isChecked }) {
   if (!hasDuties) return { message: 'Your roster calendar holds no duty' };

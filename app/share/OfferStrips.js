@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { StatusStrip } from '../../components/StatusStrip.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { selectActiveShareKind, selectPendingOffer } from '../../store/share/shareSelectors.js';
-import { LazyShareSheet } from './LazyShareSheet.js';
+import { ShareSheet } from './ShareSheet.js';
 import { formatOfferTitle } from './shareTexts.js';
 
 function OfferStrip({ kind }) {
@@ -20,7 +20,7 @@ function OfferStrip({ kind }) {
           onPress={shareSheet.open}
         />
       )}
-      {shareSheet.isOpen && <LazyShareSheet kind={kind} onClose={shareSheet.close} />}
+      {shareSheet.isOpen && <ShareSheet kind={kind} onClose={shareSheet.close} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { IconButton } from '../../components/IconButton.js';
 import { useSheet } from '../../hooks/useSheet.js';
-import { LazyShareSheet } from './LazyShareSheet.js';
+import { ShareSheet } from './ShareSheet.js';
 import { SHARE_TEXTS } from './shareTexts.js';
 
 /** The header action that opens the share sheet of `kind`, "duty" or "holdover". */
@@ -10,7 +10,7 @@ export function ShareButton({ kind }) {
   return (
     <>
       <IconButton icon="share-outline" label={SHARE_TEXTS[kind].title} onPress={shareSheet.open} />
-      {shareSheet.isOpen && <LazyShareSheet kind={kind} onClose={shareSheet.close} />}
+      {shareSheet.isOpen && <ShareSheet kind={kind} onClose={shareSheet.close} />}
     </>
   );
 }

@@ -2,13 +2,14 @@ import { Mutex } from 'async-mutex';
 import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 import { createAndroidActivities } from './createAndroidActivities.js';
+import { createIosActivities } from './createIosActivities.js';
 
 function createPlatformActivities(logger) {
   if (Platform.OS !== 'ios') return createAndroidActivities();
   // Metro treats an error during `require` as fatal, so a missing native module must throw first.
   requireNativeModule('ExpoWidgets');
   requireNativeModule('ExpoUI');
-  return require('./createIosActivities.js').createIosActivities(logger);
+  return createIosActivities(logger);
 }
 
 /** A lock-screen countdown. `show` resolves to false when the device does not allow one. */

@@ -1,4 +1,9 @@
 // A converted package keeps its ZIP file, which exists nowhere else.
+import { writePackage } from '../../domain/conversion/package/writePackage.js';
+import {
+  TEMPLATE_FILE_NAME,
+  writeTemplate,
+} from '../../domain/conversion/workbook/writeWorkbook.js';
 import { getPackagePath } from '../packages/packageDirectories.js';
 import { discardStagedPackage, stagePackage } from '../packages/packageThunks.js';
 
@@ -11,7 +16,6 @@ export const stageDraft =
   (draft, { onProgress, signal }) =>
   async (dispatch, _getState, { fileStorage }) => {
     onProgress(0);
-    const { writePackage } = await import('../../domain/conversion/package/writePackage.js');
     const zipBytes = await writePackage(draft, {
       signal,
       onProgress: (fraction) => onProgress(fraction / 2),
@@ -45,8 +49,6 @@ export const shareConvertedPackage =
 export const shareTemplate =
   () =>
   async (_dispatch, _getState, { systemShare }) => {
-    const { TEMPLATE_FILE_NAME, writeTemplate } =
-      await import('../../domain/conversion/workbook/writeWorkbook.js');
     await systemShare.shareFile({
       fileName: TEMPLATE_FILE_NAME,
       mimeType: XLSX_MIME_TYPE,

@@ -14,6 +14,7 @@ import {
   selectSelectedAircraft,
 } from './packagesSlice.js';
 import { savePreviousRevision } from './previousRevision.js';
+import { writePackageFiles } from './writePackageFiles.js';
 
 /** Never rejects: the next launch deletes a directory that remains. */
 export const deletePackage =
@@ -33,8 +34,6 @@ export const deletePackage =
 export const stagePackage =
   (zipBytes, { source, onProgress, signal }) =>
   async (dispatch, _getState, { fileStorage, crypto }) => {
-    // Loaded here, so that a launch does not evaluate the ZIP and XML libraries.
-    const { writePackageFiles } = await import('./writePackageFiles.js');
     const id = crypto.createUuid();
     let content;
     try {

@@ -1,4 +1,5 @@
 import { filterDocumentByMsn } from '../../domain/qrh/applicability.js';
+import { markRevisedLines } from '../../domain/revisions/markRevisedLines.js';
 import { openPreviousDocuments } from './previousRevision.js';
 
 /** Resolves to `documents` as `msn` sees them, with `isRevised` on the lines that get a revision bar. */
@@ -6,8 +7,6 @@ export async function prepareDocuments({ fileStorage, logger }, { packageId, msn
   async function markDocument(document, readChange) {
     const change = !document.isUnreadable && (await readChange(document.id));
     if (!change) return filterDocumentByMsn(document, msn);
-    // Loaded here, so that a launch evaluates the diff library only for a revised procedure.
-    const { markRevisedLines } = await import('../../domain/revisions/markRevisedLines.js');
     const { imageHashes, previousDocument } = change;
     return markRevisedLines({ ...document, imageHashes }, previousDocument, msn);
   }

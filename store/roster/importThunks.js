@@ -1,4 +1,5 @@
 import { createAction, createSelector } from '@reduxjs/toolkit';
+import { writeDutyExport } from '../../domain/roster/export/writeDutyExport.js';
 import { runStepsInSlices } from '../../domain/roster/steps.js';
 import { getZonedDate } from '../../domain/time/timeZones.js';
 import { dayTotalsChanged, selectDayTotals } from '../ftl/dayTotalsSlice.js';
@@ -74,7 +75,6 @@ export const saveImport =
 export const shareDutyExport =
   (signal) =>
   async (_dispatch, getState, { systemShare }) => {
-    const { writeDutyExport } = await import('../../domain/roster/export/writeDutyExport.js');
     const now = Date.now();
     await systemShare.shareFile({
       fileName: `Crosscheck duties ${getZonedDate(now, 0)}.csv`,

@@ -2,6 +2,7 @@
 // the result of a request, which is never stored.
 import { FailureError, rethrowAs } from '../../domain/failure.js';
 import { assertEventCount, assertFileSize } from '../../domain/roster/limits.js';
+import { readImportFile } from '../../domain/roster/readImportFile.js';
 import { runStepsInSlices } from '../../domain/roster/steps.js';
 import { DAY_MS } from '../../domain/time/units.js';
 import { runRequest } from '../requests/runRequest.js';
@@ -22,7 +23,6 @@ const createSource = (content) => Object.freeze({ ...content, readAt: Date.now()
 export async function readFileSource(file, logbookOptions, signal) {
   assertFileSize(file.sizeBytes);
   const bytes = await file.readBytes().catch(rethrowAs('fileUnreadable'));
-  const { readImportFile } = await import('../../domain/roster/readImportFile.js');
   const content = await runStepsInSlices(readImportFile(bytes, logbookOptions), signal);
   return createSource({ name: file.name, ...content });
 }
