@@ -11,8 +11,26 @@ const ES_MODULE_PACKAGES = [
   'react-redux',
 ];
 
-// The plugin turns import() into require(), since Jest runs the sources as CommonJS.
-const BABEL_OPTIONS = { presets: ['expo/internal/babel-preset'], plugins: ['dynamic-import-node'] };
+// A global is slow to look up in Jest's sandbox, unless each module receives it as an argument.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'JSON',
+  'Math',
+  'Number',
+  'Object',
+  'String',
+];
+
+// Naming the engine selects the transforms of the phone's bundle, which keeps classes and async.
+const createBabelTransform = (caller) => [
+  'babel-jest',
+  {
+    configFile: './test/support/babel.config.cjs',
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', ...caller },
+  },
+];
 
 const getTestPatterns = (directories) =>
   directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`);
@@ -21,26 +39,21 @@ const createNodeProject = (displayName, directories) => ({
   displayName,
   testMatch: getTestPatterns(directories),
   testEnvironment: 'node',
-  transform: { '\\.js$': ['babel-jest', BABEL_OPTIONS] },
+  transform: { '\\.js$': createBabelTransform() },
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
 });
 
 const createAppProject = (platform, directories) => ({
   displayName: platform,
   testMatch: getTestPatterns(directories),
   preset: `jest-expo/${platform}`,
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        ...BABEL_OPTIONS,
-        caller: { name: 'metro', bundler: 'jest', platform },
-      },
-    ],
-  },
+  transform: { '\\.[jt]sx?$': createBabelTransform({ platform }) },
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   fakeTimers: { enableGlobally: true },
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+    '/node_modules/.+/lib/commonjs/.+\\.js$',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

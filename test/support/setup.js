@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
+import './failOnConsole.js';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock(
@@ -16,7 +16,21 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 24 }),
 }));
 
-setUpTests();
+// Each export is a getter that calls require(), which is slow in Jest, on every access.
+jest.mock('react-native', () => {
+  const loadedExports = {};
+  return new Proxy(jest.requireActual('react-native'), {
+    get: (reactNative, name) => (loadedExports[name] ??= reactNative[name]),
+  });
+});
+
+// The preset wraps each of these in a class component, which doubles the tree that React renders
+// and that every query searches.
+jest.mock('react-native/Libraries/Text/Text', () => ({ __esModule: true, default: 'Text' }));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+// React captures a stack for each element, and Jest raises their length to 100 frames.
+Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 10_000 });
 
 // Every test starts at the same instant, so that no result depends on the day of the run.
