@@ -72,6 +72,7 @@ export default [
       'no-restricted-syntax': [
         'error',
         { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
+        { selector: 'ImportExpression', message: 'Inline requires defer a static import.' },
       ],
     },
   },

@@ -1,6 +1,9 @@
 import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
 import { App } from './app/App.js';
 import { createServices } from './services/createServices.js';
+
+SplashScreen.preventAutoHideAsync();
 
 const services = createServices();
 

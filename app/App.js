@@ -15,8 +15,6 @@ import { useAppStore } from './shell/useAppStore.js';
 
 const FONTS = { Rubik_400Regular, Rubik_500Medium, Rubik_600SemiBold, ...Ionicons.font };
 
-SplashScreen.preventAutoHideAsync();
-
 export function App({ services }) {
   const { store, reloadStore } = useAppStore(services);
   const [areFontsLoaded, fontError] = useFonts(FONTS);

@@ -21,24 +21,28 @@ import { QuickCrypto } from './quickCrypto.js';
 import { createSecureStorage } from './secureStorage.js';
 import { createStoreLookup } from './storeLookup.js';
 import { createSystemShare } from './systemShare.js';
-import { waitForLaunch } from './waitForLaunch.js';
+
+const LAUNCH_DURATION_MS = 2000;
 
 export function createServices() {
   const deviceTimeZone = createDeviceTimeZone();
   const fileStorage = createFileStorage();
   const logger = createLogger(fileStorage);
   const secureStorage = createSecureStorage();
+  // The first use of Firebase evaluates it, which must not delay the first screen.
+  const launchDelay = new Promise((resolve) => setTimeout(resolve, LAUNCH_DURATION_MS));
 
   return {
     airlineServer: createAirlineServer({
       fetchServerConfig,
       async createFirebaseClient(firebaseConfig, appName) {
-        await waitForLaunch();
+        await launchDelay;
         return createFirebaseClient(firebaseConfig, { appName, secureStorage });
       },
     }),
     entitlementServer: createEntitlementServer({
       projectId: process.env.EXPO_PUBLIC_PUBLISHER_PROJECT_ID,
+      launchDelay,
     }),
     calendar: createCalendar(deviceTimeZone),
     clipboard: createClipboard(),

@@ -1,15 +1,15 @@
 import { parseEntitlementReply } from '../domain/entitlement/entitlement.js';
 import { SERVER_TIMEOUT_MS } from '../domain/server/runWithTimeout.js';
 import { getPublisherFunction } from './publisherFunctions.js';
-import { waitForLaunch } from './waitForLaunch.js';
 
 /**
  * Each method resolves to `{ id, status }`: "active", "revoked" or "none".
  * Without `projectId`, `isAvailable` is false and no method may be called.
+ * Calls wait for the optional promise `launchDelay`.
  */
-export function createEntitlementServer({ projectId, timeoutMs = SERVER_TIMEOUT_MS }) {
+export function createEntitlementServer({ projectId, launchDelay, timeoutMs = SERVER_TIMEOUT_MS }) {
   async function callFunction(functionName, parameters) {
-    await waitForLaunch();
+    await launchDelay;
     const callable = getPublisherFunction(projectId, functionName, timeoutMs);
     const { data } = await callable(parameters);
     return parseEntitlementReply(data);
