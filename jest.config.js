@@ -11,18 +11,6 @@ const ES_MODULE_PACKAGES = [
   'react-redux',
 ];
 
-// A global is slow to look up in Jest's sandbox, unless each module receives it as an argument.
-const INJECTED_GLOBALS = [
-  'Array',
-  'Boolean',
-  'Error',
-  'JSON',
-  'Math',
-  'Number',
-  'Object',
-  'String',
-];
-
 // Naming the engine selects the transforms of the phone's bundle, which keeps classes and async.
 const createBabelTransform = (caller) => [
   'babel-jest',
@@ -40,7 +28,6 @@ const createNodeProject = (displayName, directories) => ({
   testMatch: getTestPatterns(directories),
   testEnvironment: 'node',
   transform: { '\\.js$': createBabelTransform() },
-  sandboxInjectedGlobals: INJECTED_GLOBALS,
 });
 
 const createAppProject = (platform, directories) => ({
@@ -48,19 +35,18 @@ const createAppProject = (platform, directories) => ({
   testMatch: getTestPatterns(directories),
   preset: `jest-expo/${platform}`,
   transform: { '\\.[jt]sx?$': createBabelTransform({ platform }) },
-  sandboxInjectedGlobals: INJECTED_GLOBALS,
   fakeTimers: { enableGlobally: true },
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
-    '/node_modules/.+/lib/commonjs/.+\\.js$',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
 });
 
 export default {
-  testTimeout: 120_000,
+  // With an empty cache, the first screen test also transforms the app and React Native.
+  testTimeout: 300_000,
   projects: [
     createNodeProject('node', ['domain', 'store', 'peer', 'scripts', 'dev']),
     createAppProject('ios', ['acceptance', 'app', 'components', 'hooks', 'services']),

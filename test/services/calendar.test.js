@@ -1,36 +1,39 @@
 // The adapter and expo-calendar's JavaScript, over a mock of its native module.
+import { requireNativeModule } from 'expo';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { readCalendarEvents } from '../../domain/roster/calendar/readCalendarEvents.js';
 import { runSteps } from '../../domain/roster/steps.js';
 import { createCalendar } from '../../services/calendar.js';
 import { summariseDuty } from '../domain/roster/readEvents.js';
 
-// It has no function that writes, so any such call fails the test.
-const mockNativeModule = {
-  ExpoCalendar: class {},
-  ExpoCalendarAttendee: class {},
-  ExpoCalendarEvent: class {},
-  ExpoCalendarReminder: class {},
-  getCalendarPermissions: jest.fn(),
-  requestCalendarPermissions: jest.fn(),
-  getCalendars: jest.fn(async () => [
-    { id: '1', title: 'Crew roster', source: { name: 'Subscribed' }, color: '#3182CE' },
-    { id: '2', title: 'Hidden', source: null, isVisible: false },
-  ]),
-  listEvents: jest.fn(),
-};
-
 jest.mock('expo-modules-core', () => {
   const core = jest.requireActual('expo-modules-core');
+  // It has no function that writes, so any such call fails the test.
+  const calendarModule = {
+    ExpoCalendar: class {},
+    ExpoCalendarAttendee: class {},
+    ExpoCalendarEvent: class {},
+    ExpoCalendarReminder: class {},
+    getCalendarPermissions: jest.fn(),
+    requestCalendarPermissions: jest.fn(),
+    getCalendars: jest.fn(async () => [
+      { id: '1', title: 'Crew roster', source: { name: 'Subscribed' }, color: '#3182CE' },
+      { id: '2', title: 'Hidden', source: null, isVisible: false },
+    ]),
+    listEvents: jest.fn(),
+  };
+
   return {
     ...core,
     requireNativeModule(name) {
       // In Expo Go, which the Jest preset imitates, the library replaces its module with a stub.
       if (name === 'ExpoGo') throw new Error('Cannot find native module ExpoGo');
-      return name === 'CalendarNext' ? mockNativeModule : core.requireNativeModule(name);
+      return name === 'CalendarNext' ? calendarModule : core.requireNativeModule(name);
     },
   };
 });
+
+const nativeModule = requireNativeModule('CalendarNext');
 
 const PERIOD = { startAt: Date.parse('2027-01-01'), endAt: Date.parse('2027-02-01') };
 
@@ -40,7 +43,7 @@ function createCalendarOn(platform) {
 }
 
 async function readNativeEvent(platform, fields) {
-  mockNativeModule.listEvents.mockResolvedValue([
+  nativeModule.listEvents.mockResolvedValue([
     {
       title: 'LH 9101: FRA-OSL',
       notes: null,
@@ -62,13 +65,13 @@ test('lists the visible event calendars, without reminders', async () => {
   expect(await createCalendarOn('ios').listCalendars()).toEqual([
     { id: '1', title: 'Crew roster', accountName: 'Subscribed', color: '#3182CE' },
   ]);
-  expect(mockNativeModule.getCalendars).toHaveBeenCalledWith('event');
+  expect(nativeModule.getCalendars).toHaveBeenCalledWith('event');
 });
 
 test('reads only the chosen calendar and period', async () => {
   await readNativeEvent('ios');
 
-  expect(mockNativeModule.listEvents).toHaveBeenCalledWith(
+  expect(nativeModule.listEvents).toHaveBeenCalledWith(
     ['1'],
     '2027-01-01T00:00:00.000Z',
     '2027-02-01T00:00:00.000Z',
@@ -126,14 +129,14 @@ test.each([
   [true, 'granted'],
   [false, 'denied'],
 ])('on iOS, granted %p is the access %s', async (granted, access) => {
-  mockNativeModule.requestCalendarPermissions.mockResolvedValue({ granted });
+  nativeModule.requestCalendarPermissions.mockResolvedValue({ granted });
 
   expect(await createCalendarOn('ios').requestAccess()).toBe(access);
 });
 
 test('checking the access shows no permission request', async () => {
-  mockNativeModule.getCalendarPermissions.mockResolvedValue({ granted: false });
+  nativeModule.getCalendarPermissions.mockResolvedValue({ granted: false });
 
   expect(await createCalendarOn('ios').hasAccess()).toBe(false);
-  expect(mockNativeModule.requestCalendarPermissions).not.toHaveBeenCalled();
+  expect(nativeModule.requestCalendarPermissions).not.toHaveBeenCalled();
 });
