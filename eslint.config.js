@@ -86,7 +86,7 @@ export default [
     },
   },
   {
-    files: ['*.config.js', '{dev,functions,plugins,scripts,test}/**/*.{js,cjs}'],
+    files: ['*.config.{js,cjs}', '{dev,functions,plugins,scripts,test}/**/*.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**/*.js'], languageOptions: { globals: globals.jest } },
