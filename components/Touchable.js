@@ -3,7 +3,8 @@ import { useTapGuard } from '../hooks/useTapGuard.js';
 
 /**
  * The app's only Pressable: it has the button role, the pressed and disabled appearance and the tap
- * guard. A change of `tapGuardKey` marks it as another control in the same position.
+ * guard. A change of `tapGuardKey` marks it as another control in the same position. The key of a
+ * toggle defaults to its state, so that the second tap of a double tap does not undo the first.
  */
 export function Touchable({
   style,
@@ -14,7 +15,8 @@ export function Touchable({
   tapGuardKey,
   ...pressableProps
 }) {
-  const isGuarded = useTapGuard(tapGuardKey) && hasTapGuard;
+  const toggleState = pressableProps['aria-checked'] ?? pressableProps['aria-expanded'];
+  const isGuarded = useTapGuard(tapGuardKey ?? toggleState) && hasTapGuard;
 
   return (
     <Pressable

@@ -13,6 +13,7 @@ import {
   openTab,
   pressButton,
   pressKeys,
+  pressRole,
   pressText,
   renderAppWithHandbook,
   renderAppWithoutData,
@@ -125,6 +126,24 @@ describe('a quick tap is ignored by', () => {
     await tapQuickly(screen.getByText('Paired device'));
 
     expect(screen.queryByText('Show my code')).toBeNull();
+  });
+
+  test('the item that the first tap checked', async () => {
+    await openChecklists();
+    await pressText('Start item');
+
+    await tapQuickly(getItem('Start'));
+
+    expect(getItem('Start')).toBeChecked();
+  });
+
+  test('the switch that the first tap turned on', async () => {
+    await openSettings();
+    await pressRole('switch', /^Keep screen awake/);
+
+    await tapQuickly(screen.getByRole('switch', { name: /^Keep screen awake/ }));
+
+    expect(screen.getByRole('switch', { name: /^Keep screen awake/ })).toBeChecked();
   });
 
   test('an item that "Next" reveals', async () => {

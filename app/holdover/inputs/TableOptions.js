@@ -18,8 +18,6 @@ export function TableOptions({ inputs }) {
         title="Flaps/slats deployed"
         subtitle="Before the treatment"
         isOn={inputs.flapsDeployed}
-        // A double tap would turn the switch back and leave the longer times.
-        tapGuardKey={inputs.flapsDeployed}
         onChange={(flapsDeployed) => dispatch(changeInputs({ flapsDeployed }))}
       />
       <SelectRow
