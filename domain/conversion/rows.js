@@ -7,6 +7,12 @@ export const DEFAULT_CATEGORY = 'General';
 /** Types that hold the following rows of a higher `level`. */
 export const CONTAINER_TYPES = ['section', 'condition', 'memory', 'deferred'];
 
+/** The titles that put a procedure on each button of EMR. */
+export const BUTTON_TITLE_PATTERNS = {
+  EVAC: /^(emer(gency)? )?evac(uation)?$/i,
+  'EMER LANDING': /^emer(gency)? landing$/i,
+};
+
 const ABNORMAL_PATTERN = /\b(abnormal|non-? ?normal)/i;
 const EMERGENCY_PATTERN = /\bemergenc(y|ies)\b(?! (equipment|exit))/i;
 
@@ -79,5 +85,9 @@ export function findNamedTab(category = '') {
 
 export function getDocumentTab({ titleRow, rows }) {
   const hasSteps = rows.some(({ type, isOmitted }) => type === 'step' && !isOmitted);
-  return titleRow.tab || findNamedTab(titleRow.category) || (hasSteps ? 'CKL' : 'SOP');
+  const namedTab = titleRow.tab || findNamedTab(titleRow.category);
+  if (namedTab) return namedTab;
+  if (!hasSteps) return 'SOP';
+  const titlePatterns = Object.values(BUTTON_TITLE_PATTERNS);
+  return titlePatterns.some((pattern) => pattern.test(titleRow.text)) ? 'EMR' : 'CKL';
 }

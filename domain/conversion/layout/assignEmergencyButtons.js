@@ -1,9 +1,4 @@
-import { getDocumentTab, groupDocuments, isStated } from '../rows.js';
-
-const TITLE_PATTERNS = {
-  EVAC: /^(emer(gency)? )?evac(uation)?$/i,
-  'EMER LANDING': /^emer(gency)? landing$/i,
-};
+import { BUTTON_TITLE_PATTERNS, getDocumentTab, groupDocuments, isStated } from '../rows.js';
 
 /** Puts a procedure on the EMR button that its title names, unless the file has a column for that. */
 export function assignEmergencyButtons(rows) {
@@ -13,7 +8,7 @@ export function assignEmergencyButtons(rows) {
   if (titleRows.some((row) => isStated(row, 'emergencyButton'))) return rows;
 
   const buttonsByRow = new Map();
-  for (const [button, pattern] of Object.entries(TITLE_PATTERNS)) {
+  for (const [button, pattern] of Object.entries(BUTTON_TITLE_PATTERNS)) {
     const namedRows = titleRows.filter(({ text }) => pattern.test(text));
     if (namedRows.length === 1) buttonsByRow.set(namedRows[0], button);
   }

@@ -5,7 +5,6 @@ import {
   openTab,
   pickFile,
   pressButton,
-  pressLocator,
   pressText,
 } from '../../../dev/automation/previewActions.js';
 
@@ -58,9 +57,6 @@ export const wordFile = {
     await getText(page, 'Agent 2').hover();
     await page.mouse.wheel(0, 2000);
     await pressButton(page, /^Tab of Evacuation/);
-    await pressLocator(getRole(page, 'radio', 'EMR'));
-    await pressText(page, 'Button on EMR');
-    await pressLocator(getRole(page, 'radio', 'EVAC'));
     await capture('conversion-tab');
     await pressButton(page, 'Close');
     await capture('conversion-settled');

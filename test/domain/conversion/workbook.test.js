@@ -201,3 +201,11 @@ test.each([
     expect(documents[0].emergencyType).toBe(expected);
   },
 );
+
+test('a procedure titled Evacuation is on EVAC in a file that names no tab', async () => {
+  const draft = await readCsvDraft(['Title,Text,Response', 'Evacuation,Doors,OPEN']);
+
+  expect((await convertDraft(draft)).documents).toMatchObject([
+    { tab: 'EMR', emergencyType: 'evacuation' },
+  ]);
+});
