@@ -52,7 +52,7 @@ function findBasicCell(context) {
   return { lookupAt: null, minutes: maxFdpMinutes[context.sectorCount - 1] ?? null };
 }
 
-function calculateMargin(limitAt, plannedOnBlocksAt) {
+export function calculateMargin(limitAt, plannedOnBlocksAt) {
   if (!Number.isFinite(plannedOnBlocksAt)) return NO_MARGIN;
   const marginMinutes = getMinutesBetween(plannedOnBlocksAt, limitAt);
   if (marginMinutes < 0) return { marginMinutes, marginStatus: 'red' };

@@ -2,7 +2,13 @@
 import { getMinutesBetween } from '../time/intervals.js';
 import { MINUTE_MS, roundDown } from '../time/units.js';
 import { findLastOperatedIndex, hasSectorTimes } from './sectors.js';
-import { getSectorIndex, isOnBlocksIndex } from './sectorTimes.js';
+import {
+  getOffBlocksIndex,
+  getOnBlocksIndex,
+  getSectorIndex,
+  isOnBlocksIndex,
+  listSectorTimes,
+} from './sectorTimes.js';
 
 const shiftTime = (instant, shiftMs) => (instant === null ? null : instant + shiftMs);
 
@@ -134,6 +140,26 @@ export const findCurrentSectorIndex = (sectors, now) =>
     const passedAt = nextSector && (sector.isOffBlocksActual ? nextSector : sector).onBlocksAt;
     return !isSectorFlown(sectors, index) && now < (passedAt ?? Infinity);
   });
+
+/**
+ * Finds the block time that has passed unrecorded although the one before it was recorded. Returns
+ * its `timeIndex` and the `lastOnBlocksAt` that recording it at `now` would give, or null.
+ */
+export function findOverdueTime(sectors, { now, minTurnaroundMinutes }) {
+  const index = findCurrentSectorIndex(sectors, now);
+  const lastIndex = findLastOperatedIndex(sectors);
+  if (index === -1 || !sectors.slice(index, lastIndex + 1).every(hasSectorTimes)) return null;
+  const hasLeft = sectors[index].isOffBlocksActual;
+  if (!hasLeft && !sectors[index - 1]?.isOnBlocksActual) return null;
+
+  const timeIndex = hasLeft ? getOnBlocksIndex(index) : getOffBlocksIndex(index);
+  // The phase "awaitingOnBlocks" covers the time after the last on-blocks.
+  const isOverdue =
+    now >= listSectorTimes(sectors)[timeIndex] + MINUTE_MS && now < sectors[lastIndex]?.onBlocksAt;
+  if (!isOverdue) return null;
+  const retimed = recordActualTime(sectors, { timeIndex, now, minTurnaroundMinutes });
+  return { timeIndex, lastOnBlocksAt: retimed[lastIndex].onBlocksAt };
+}
 
 /**
  * For each sector, the time from its off-blocks to the last operated on-blocks at minimum

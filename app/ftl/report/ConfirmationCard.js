@@ -24,6 +24,9 @@ function formatInFlightRest({ crewType, facilityClass, cabinFacilityClass }, { c
   return `${formatDuration(cabinRestMinutes)} of class ${cabinFacilityClass} in flight`;
 }
 
+const formatPilotReport = (differenceMinutes) =>
+  `Pilots report ${differenceMinutes === 0 ? 'at the same time' : `${differenceMinutes} min later`}`;
+
 function formatRest(duty, plannedRest) {
   return joinTexts([
     duty.restReductionMinutes > 0
@@ -57,7 +60,7 @@ export function ConfirmationCard({ evaluation, onEdit }) {
       clock.formatWeekdayTime(duty.reportAt),
       duty.delay && `Delayed to ${clock.formatTime(getActualReportAt(duty))}`,
       duty.crewType === 'FC' ? `Flight crew, ${formatCrew(duty)}` : formatCrew(duty),
-      duty.crewType === 'CC' && `Pilots report ${duty.flightCrewReportDifferenceMinutes} min later`,
+      duty.crewType === 'CC' && formatPilotReport(duty.flightCrewReportDifferenceMinutes),
     ]),
     Acclimatisation: formatAcclimatisation(acclimatisation),
     Standby: formatStandby(duty.standby, clock),

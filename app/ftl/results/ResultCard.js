@@ -3,36 +3,17 @@ import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
 import { Divider } from '../../../components/Divider.js';
 import { Icon } from '../../../components/Icon.js';
-import { StatusPill } from '../../../components/StatusPill.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { SPACING } from '../../../constants/layout.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { useSheet } from '../../../hooks/useSheet.js';
-import { getStatusPillProps } from '../dutyText.js';
 import { NotCheckedRow } from '../findings/NotCheckedRow.js';
 import { useDutyClocks } from '../useDutyClocks.js';
 import { CalculationSheet } from './CalculationSheet.js';
 import { LimitOptions } from './LimitOptions.js';
-import { MarginScale } from './MarginScale.js';
+import { MarginStatus } from './MarginStatus.js';
 import { ResultTime } from './ResultTime.js';
-import { TimeLeft } from './TimeLeft.js';
 import { UnplannedRestBanner } from './UnplannedRestBanner.js';
-
-function MarginPill({ evaluation, onEnterTimes }) {
-  const { marginMinutes, marginStatus } = evaluation.fdp;
-  if (marginMinutes === null) {
-    return (
-      <Touchable onPress={onEnterTimes} style={styles.pillButton}>
-        <StatusPill tone="primary" icon="add" label="Enter sector times" />
-      </Touchable>
-    );
-  }
-
-  const label = `${formatDuration(Math.abs(marginMinutes))} ${marginMinutes < 0 ? 'over the limit' : 'margin'}`;
-  // A margin must not look safe while another limit is exceeded.
-  if (marginStatus !== evaluation.status) return <StatusPill label={label} />;
-  return <StatusPill {...getStatusPillProps(evaluation)} label={label} />;
-}
 
 export function ResultCard({ evaluation, onEnterTimes }) {
   const { fdp, status, notChecked } = evaluation;
@@ -59,11 +40,7 @@ export function ResultCard({ evaluation, onEnterTimes }) {
         <ResultTime instant={fdp.limitAt} clock={clock} isWarning={status === 'red'} />
       </Touchable>
       <View style={styles.status}>
-        <View style={styles.spacedRow}>
-          <MarginPill evaluation={evaluation} onEnterTimes={onEnterTimes} />
-          <TimeLeft evaluation={evaluation} />
-        </View>
-        <MarginScale status={status} marginMinutes={fdp.marginMinutes} />
+        <MarginStatus evaluation={evaluation} onEnterTimes={onEnterTimes} />
         <UnplannedRestBanner evaluation={evaluation} />
       </View>
       <Divider />
@@ -79,7 +56,6 @@ export function ResultCard({ evaluation, onEnterTimes }) {
 const styles = StyleSheet.create({
   result: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: 0 },
   status: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  pillButton: { maxWidth: '100%', paddingVertical: SPACING.md, marginVertical: -SPACING.md },
   spacedRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

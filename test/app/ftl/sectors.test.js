@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { buildDuty, buildDutyState, parseTime } from '../../fixtures/ftlDuties.js';
-import { pressButton, renderAppWithoutData } from '../../support/renderApp.js';
+import { pressButton, renderAppWithoutData, setAppState } from '../../support/renderApp.js';
 import { expectText, openDutyTab, openSectorTimes, tapInOrder } from './openDutyTab.js';
 
 // The limit is 21:00, so the margin is 1:00.
@@ -40,6 +40,17 @@ test('"On-blocks now" follows "Off-blocks now" and moves the next sector', async
   await pressButton('On-blocks now');
 
   expectText('15:05 – 20:20');
+});
+
+test('the margin shrinks while an on-blocks is overdue', async () => {
+  await openDutyAt('09:00');
+  await pressButton('Off-blocks now');
+
+  jest.setSystemTime(parseTime('15:15'));
+  await setAppState('active');
+
+  expectText('0:15 over the limit');
+  expectText('If on blocks now. As entered: 1:00 margin.');
 });
 
 test('a running duty says when its latest off-blocks has passed unrecorded', async () => {

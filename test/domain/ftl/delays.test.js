@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import {
   clearSectorTime,
   findCurrentSectorIndex,
+  findOverdueTime,
   keepSchedule,
   listRemainingDurationsMs,
   recordActualTime,
@@ -107,5 +108,34 @@ describe('the time from each off-blocks to the last on-blocks', () => {
     expect(
       listMinutes({ onBlocksAt: parseTime('13:30'), offBlocksAt: parseTime('15:00') }),
     ).toEqual([420, 270, 60]);
+  });
+});
+
+describe('findOverdueTime', () => {
+  function findOverdueTimeAt(time, recordedCount) {
+    const sectors = SECTORS.with(0, {
+      ...SECTORS[0],
+      isOffBlocksActual: recordedCount >= 1,
+      isOnBlocksActual: recordedCount >= 2,
+    });
+    return findOverdueTime(sectors, { now: parseTime(time), minTurnaroundMinutes });
+  }
+
+  test.each([
+    ['an on-blocks', 1, '17:15'],
+    ['an off-blocks', 2, '16:45'],
+  ])('%s after a recorded time delays the last on-blocks', (_name, timeIndex, expectedTime) => {
+    expect(findOverdueTimeAt('13:00', timeIndex)).toEqual({
+      timeIndex,
+      lastOnBlocksAt: parseTime(expectedTime),
+    });
+  });
+
+  test.each([
+    ['in the minute in which it is due', '11:00', 1],
+    ['for a crew that records no times', '13:00', 0],
+    ['once the next sector should have arrived', '13:30', 1],
+  ])('no time is overdue %s', (_description, time, recordedCount) => {
+    expect(findOverdueTimeAt(time, recordedCount)).toBeNull();
   });
 });
