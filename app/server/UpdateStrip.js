@@ -3,6 +3,7 @@ import { Prompt } from '../../components/Prompt.js';
 import { StatusStrip } from '../../components/StatusStrip.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { selectActiveProcedures } from '../../store/checklist/progressSelectors.js';
 import { selectReadyUpdate } from '../../store/server/serverSelectors.js';
 import { selectAccount } from '../../store/server/serverSlice.js';
 import { useInstallPrompt } from '../revisions/useInstallPrompt.js';
@@ -36,8 +37,9 @@ function AccountStrips() {
   );
 }
 
-/** Hidden on EMR, where a stray tap must never replace the procedure being read. */
+/** Hidden on EMR and during a procedure, which needs the space and which an installation clears. */
 export function UpdateStrip({ activeTabId }) {
   const isSignedIn = useSelector(selectAccount) !== null;
-  return isSignedIn && activeTabId !== 'EMR' ? <AccountStrips /> : null;
+  const hasActiveProcedure = useSelector((state) => selectActiveProcedures(state).length > 0);
+  return isSignedIn && activeTabId !== 'EMR' && !hasActiveProcedure ? <AccountStrips /> : null;
 }

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { calculateProgress } from '../../domain/checklist/calculateProgress.js';
 import { listContinuationIds } from '../../domain/checklist/continuations.js';
 import { listDeferredGroups } from '../../domain/checklist/deferredItems.js';
-import { isChecklist, isProcedure } from '../../domain/checklist/documentItems.js';
+import { isChecklist, isProcedure, listItemStates } from '../../domain/checklist/documentItems.js';
 import { listTimers } from '../../domain/checklist/stepTimers.js';
 import { selectCatalog } from '../handbook/handbookApi.js';
 import { selectClockLeadMs } from '../pairing/pairingSlice.js';
@@ -89,6 +89,20 @@ export const selectTimers = createSelector(
     documents.flatMap((document) => listTimers(document, { answers, entries, clockLeadMs })),
   DEEP_EQUAL_RESULT,
 );
+
+/** The unfinished procedures, and the complete ones with an open deferred item or a repeating timer. */
+export function selectActiveProcedures(state) {
+  const hasOpenItem = ({ blocks }) =>
+    listItemStates(blocks, selectAnswersByItemId(state)).some(({ status }) => status === 'open');
+  const deferredGroups = Object.values(selectDeferredGroupsById(state) ?? {}).flat();
+  const repeatingTimers = selectTimers(state).filter(({ isRepeating }) => isRepeating);
+  const activeIds = new Set([
+    ...selectUnfinishedProcedures(state).map(({ id }) => id),
+    ...deferredGroups.filter(hasOpenItem).map(({ procedureId }) => procedureId),
+    ...repeatingTimers.map(({ documentId }) => documentId),
+  ]);
+  return [...activeIds].map((id) => selectDocumentsById(state)[id]).filter(isProcedure);
+}
 
 /** The first checklist, and one that deferred items have reopened, are open until the crew closes them. */
 export const selectExpandedIds = (state, checklists) =>

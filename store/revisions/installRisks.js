@@ -1,7 +1,7 @@
 import { listReplacementRisks } from '../../domain/revisions/replacementRisks.js';
 import { isEffective } from '../../domain/revisions/revisionSchedule.js';
 import { selectHasChecklistEntries } from '../checklist/checklistSelectors.js';
-import { selectUnfinishedProcedures } from '../checklist/progressSelectors.js';
+import { selectActiveProcedures } from '../checklist/progressSelectors.js';
 import {
   selectChangesHandbook,
   selectInstalledPackageOfType,
@@ -17,7 +17,7 @@ export function selectInstallRisks(state, stagedPackage, now) {
   const isReplacement = Boolean(installedPackage) && installedPackage.checksum !== checksum;
   const changesHandbook = selectChangesHandbook(state, qrhPackage);
   const aircraft = changesHandbook ? selectSelectedAircraft(state) : null;
-  const titles = selectUnfinishedProcedures(state).map(({ title }) => title);
+  const titles = selectActiveProcedures(state).map(({ title }) => title);
 
   const risks = [
     ...(isReplacement ? listReplacementRisks(stagedPackage, installedPackage, aircraft) : []),

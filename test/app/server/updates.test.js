@@ -122,14 +122,25 @@ test('EMR says that the revision in use is not effective yet', async () => {
   expect(screen.getByText('QRH 2 is not effective until 1 Feb 2027')).toBeOnTheScreen();
 });
 
-test('asks before clearing a procedure in progress', async () => {
-  await publishRevision(services, '2');
-  const check = { key: 'answer/evacuation:0', value: 'checked' };
-  const entries = createEntries([check], { entries: {}, deviceId: 'captain', now: Date.now() });
-  await renderSignedInApp({ checklist: { entries: mergeEntries({}, entries) } });
-  await openTab('ABN');
-  await pressText(UPDATE_READY_TEXT);
-  expect(screen.getByText('Not complete: EVACUATION.')).toBeOnTheScreen();
+describe('during a procedure', () => {
+  beforeEach(async () => {
+    await publishRevision(services, '2');
+    const check = { key: 'answer/evacuation:0', value: 'checked' };
+    const entries = createEntries([check], { entries: {}, deviceId: 'captain', now: Date.now() });
+    await renderSignedInApp({ checklist: { entries: mergeEntries({}, entries) } });
+  });
+
+  test('no bar offers the update', async () => {
+    await openTab('ABN');
+    expect(screen.queryByText(UPDATE_READY_TEXT)).toBeNull();
+  });
+
+  test('the server screen asks before clearing it', async () => {
+    await openTab('SET');
+    await pressText('Update ready');
+    await pressButton(/^Install/);
+    expect(screen.getByText('Not complete: EVACUATION.')).toBeOnTheScreen();
+  });
 });
 
 describe('an update whose download failed', () => {
