@@ -15,6 +15,8 @@ export function TabButton({ tab, isActive, onPress, onLongPress }) {
       aria-selected={isActive}
       accessibilityHint={onLongPress && 'Long press for more tabs'}
       hasTapGuard={tab.id !== 'EMR'}
+      // A tap on the active tab closes its open procedure, which a double tap must not do.
+      tapGuardKey={isActive}
       onPress={onPress}
       onLongPress={onLongPress}
       style={styles.button}

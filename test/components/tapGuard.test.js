@@ -146,6 +146,18 @@ describe('a quick tap is ignored by', () => {
     expect(screen.getByRole('switch', { name: /^Keep screen awake/ })).toBeChecked();
   });
 
+  test('the tab that the first tap opened', async () => {
+    await openSettings();
+    await pressText('Paired device');
+    await openTab('FTL');
+    await openTab('SET');
+
+    await tapQuickly(screen.getByLabelText(/^SET,/));
+    await advanceTime(TAP_GUARD_DURATION_MS);
+
+    expect(screen.getByText('Show my code')).toBeOnTheScreen();
+  });
+
   test('an item that "Next" reveals', async () => {
     await openChecklists();
     await pressText('Start item');
