@@ -30,14 +30,10 @@ const RISK_BANNERS = {
     message: `This revision is not effective until ${formatDate(Date.parse(effectiveDate))}.`,
   }),
   clearsChecks: () => ({
-    message: 'Installing clears your checked items, the entered CG and the sector log.',
+    message: 'Installing clears your checked items and the entered CG.',
   }),
   clearsProcedures: ({ titles }) => ({
     message: `Not complete: ${titles.join(', ')}.`,
-  }),
-  clearsSectorLog: () => ({
-    message:
-      'Installing clears the log of the previous sector, which holds a procedure. Share it first.',
   }),
 };
 

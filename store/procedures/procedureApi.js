@@ -34,7 +34,7 @@ function indexBulletins(bulletins, summaries) {
   return bulletinsById;
 }
 
-export const { useGetBulletinsByIdQuery, useGetDocumentsByIdQuery } = handbookApi.injectEndpoints({
+export const { useGetBulletinsByIdQuery } = handbookApi.injectEndpoints({
   // Fast Refresh evaluates this module again.
   overrideExisting: true,
   endpoints: (build) => ({
@@ -49,16 +49,6 @@ export const { useGetBulletinsByIdQuery, useGetDocumentsByIdQuery } = handbookAp
         );
         return indexBulletins(await dispatch(query).unwrap(), catalog.documents);
       },
-    }),
-    getDocumentsById: build.query({
-      providesTags: provideTabDocumentsTags,
-      keepUnusedDataFor: 0,
-      query:
-        ({ documentIds, ...handbookKey }) =>
-        async (_services, dispatch) => {
-          const loadDocument = (id) => dispatch(loadDocumentById(handbookKey, id));
-          return (await Promise.all(documentIds.map(loadDocument))).filter(Boolean);
-        },
     }),
   }),
 });

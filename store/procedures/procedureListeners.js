@@ -1,10 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { listLoggedActions } from '../../domain/checklist/sectorLog.js';
 import {
   selectChecklistEntries,
   selectCrewWork,
   selectSectorStartedAt,
 } from '../checklist/checklistSelectors.js';
-import { selectRequiredIds } from '../checklist/progressSelectors.js';
+import { selectRequiredIds, selectStartedDocuments } from '../checklist/progressSelectors.js';
 import {
   lookupsEnabled,
   selectAreLookupsEnabled,
@@ -14,14 +15,10 @@ import {
 } from '../checklist/startedDocumentsSlice.js';
 import { handbookApi, selectHandbookKey } from '../handbook/handbookApi.js';
 import { appForegrounded, appLaunched } from '../lifecycleActions.js';
-import {
-  isHandbookChanged,
-  selectActivePackageId,
-  selectSelectedAircraft,
-} from '../packages/packagesSlice.js';
+import { isHandbookChanged, selectSelectedAircraft } from '../packages/packagesSlice.js';
 import { setOpenProcedure } from './openProcedureSlice.js';
 import { loadDocumentById } from './procedureApi.js';
-import { entriesReset, sectorClosed } from './sectorLogSlice.js';
+import { actionsReset, sectorClosed, selectCurrentSector } from './sectorLogSlice.js';
 
 const FIRST_DOCUMENT_TIMEOUT_MS = 500;
 const FIRST_RENDER_DELAY_MS = 100;
@@ -50,16 +47,16 @@ async function loadStartedDocuments(_action, { dispatch, getState }) {
 
 function logRemovedEntries(action, { dispatch, getState, getOriginalState }) {
   const [state, previousState] = [getState(), getOriginalState()];
-  const aircraft = selectSelectedAircraft(previousState);
-  if (!aircraft) return;
   const entries = selectCrewWork(previousState).filter(
     ({ key }) => !selectChecklistEntries(state)[key],
   );
+  const listActions = () => listLoggedActions(entries, selectStartedDocuments(previousState));
   const isNewSector = selectSectorStartedAt(state) !== selectSectorStartedAt(previousState);
   if (isNewSector || isHandbookChanged(action)) {
-    dispatch(sectorClosed({ packageId: selectActivePackageId(previousState), aircraft, entries }));
+    const sector = selectCurrentSector(previousState);
+    if (sector) dispatch(sectorClosed({ ...sector, actions: listActions() }));
   } else if (entries.length > 0) {
-    dispatch(entriesReset(entries));
+    dispatch(actionsReset(listActions()));
   }
 }
 

@@ -1,30 +1,27 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { object } from 'yup';
-import { isAnswer } from '../../domain/checklist/checklistEntries.js';
-import { isProcedure } from '../../domain/checklist/documentItems.js';
-import { isValidChecklistValue, parseKey } from '../../domain/checklist/entryKeys.js';
+import { listLoggedActions, loggedActionSchema } from '../../domain/checklist/sectorLog.js';
 import {
   createListSchema,
   createOptionalSchema,
-  flagSchema,
   requiredTextSchema,
 } from '../../domain/schemaFields.js';
-import { createEntrySchema } from '../../domain/sync/lastWriteWins.js';
 import { selectCrewWork } from '../checklist/checklistSelectors.js';
 import { checklistEntriesMerged } from '../checklist/checklistSlice.js';
-import { selectCatalog } from '../handbook/handbookApi.js';
+import { selectStartedDocuments } from '../checklist/progressSelectors.js';
 import { aircraftSchema } from '../packages/packageSchemas.js';
-import { selectActivePackageId, selectSelectedAircraft } from '../packages/packagesSlice.js';
-
-const entriesSchema = createListSchema(
-  createEntrySchema(isValidChecklistValue).shape({ isReset: flagSchema }),
-);
+import { selectActivePackage, selectSelectedAircraft } from '../packages/packagesSlice.js';
 
 export const sectorLogSchema = object({
   // What the reset of one checklist or procedure has removed in this sector.
-  resetEntries: entriesSchema,
+  resetActions: createListSchema(loggedActionSchema),
   previousSector: createOptionalSchema(
-    object({ packageId: requiredTextSchema, aircraft: aircraftSchema, entries: entriesSchema }),
+    object({
+      aircraftType: requiredTextSchema,
+      qrhVersion: requiredTextSchema,
+      aircraft: aircraftSchema,
+      actions: createListSchema(loggedActionSchema),
+    }),
   ),
 });
 
@@ -33,15 +30,15 @@ export const sectorLogSlice = createSlice({
   name: 'sectorLog',
   initialState: sectorLogSchema.cast({}),
   reducers: {
-    entriesReset(state, { payload: entries }) {
-      state.resetEntries.push(...entries.map((entry) => ({ ...entry, isReset: true })));
+    actionsReset(state, { payload: actions }) {
+      state.resetActions.push(...actions.map((action) => ({ ...action, isReset: true })));
     },
-    sectorClosed(state, { payload: { entries, ...sector } }) {
-      const allEntries = [...state.resetEntries, ...entries];
+    sectorClosed(state, { payload: sector }) {
+      const actions = [...state.resetActions, ...sector.actions];
       // Both pilots may press "Next sector".
-      if (!allEntries.some(isAnswer)) return;
-      state.previousSector = { ...sector, entries: allEntries };
-      state.resetEntries = [];
+      if (actions.every(({ cgText }) => cgText)) return;
+      state.previousSector = { ...sector, actions };
+      state.resetActions = [];
     },
   },
   extraReducers: (builder) => {
@@ -51,9 +48,9 @@ export const sectorLogSlice = createSlice({
       if (restoredEntries.length === 0) return;
       const isStillCleared = ({ key, enteredAt }) =>
         !restoredEntries.some((entry) => entry.key === key && entry.enteredAt === enteredAt);
-      state.resetEntries = state.resetEntries.filter(isStillCleared);
-      if (!state.previousSector?.entries.some(isStillCleared)) state.previousSector = null;
-      else state.previousSector.entries = state.previousSector.entries.filter(isStillCleared);
+      state.resetActions = state.resetActions.filter(isStillCleared);
+      if (!state.previousSector?.actions.some(isStillCleared)) state.previousSector = null;
+      else state.previousSector.actions = state.previousSector.actions.filter(isStillCleared);
     });
   },
   selectors: {
@@ -61,29 +58,22 @@ export const sectorLogSlice = createSlice({
   },
 });
 
-export const { entriesReset, sectorClosed } = sectorLogSlice.actions;
+export const { actionsReset, sectorClosed } = sectorLogSlice.actions;
 export const { selectPreviousSector } = sectorLogSlice.selectors;
 
+/** Has the form of the previous sector, and is null without a selected aircraft. */
 export const selectCurrentSector = createSelector(
   [
-    selectActivePackageId,
+    selectActivePackage,
     selectSelectedAircraft,
-    (state) => state.sectorLog.resetEntries,
+    (state) => state.sectorLog.resetActions,
     selectCrewWork,
+    selectStartedDocuments,
   ],
-  (packageId, aircraft, resetEntries, entries) => ({
-    packageId,
-    aircraft,
-    entries: [...resetEntries, ...entries],
-  }),
+  (qrhPackage, aircraft, resetActions, entries, documents) => {
+    if (!qrhPackage || !aircraft) return null;
+    const { aircraftType, qrhVersion } = qrhPackage;
+    const actions = [...resetActions, ...listLoggedActions(entries, documents)];
+    return { aircraftType, qrhVersion, aircraft, actions };
+  },
 );
-
-/** Whether the previous sector ran an emergency or abnormal procedure of the handbook in use. */
-export function selectHasLoggedProcedure(state) {
-  const sector = selectPreviousSector(state);
-  if (sector?.packageId !== selectActivePackageId(state)) return false;
-  const documentIds = new Set(sector.entries.map(({ key }) => parseKey(key).documentId));
-  return (selectCatalog(state)?.documents ?? []).some(
-    (summary) => isProcedure(summary) && documentIds.has(summary.id),
-  );
-}

@@ -7,7 +7,6 @@ import {
   selectInstalledPackageOfType,
   selectSelectedAircraft,
 } from '../packages/packagesSlice.js';
-import { selectHasLoggedProcedure } from '../procedures/sectorLogSlice.js';
 
 /** Returns `{ code, ...values }` for each reason to ask before installing `stagedPackage`. */
 export function selectInstallRisks(state, stagedPackage, now) {
@@ -24,7 +23,6 @@ export function selectInstallRisks(state, stagedPackage, now) {
     !isEffective(qrhPackage, now) && { code: 'notYetEffective', effectiveDate },
     changesHandbook && selectHasChecklistEntries(state) && { code: 'clearsChecks' },
     changesHandbook && titles.length > 0 && { code: 'clearsProcedures', titles },
-    changesHandbook && selectHasLoggedProcedure(state) && { code: 'clearsSectorLog' },
   ].filter(Boolean);
 
   // The question is the only chance to compare a file, which is not kept as a download is.

@@ -1,12 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { CardList } from '../../../components/CardList.js';
-import { QueryFallback } from '../../../components/document/QueryFallback.js';
 import { ShareTextButton } from '../../../components/ShareTextButton.js';
 import { SPACING } from '../../../constants/layout.js';
-import { parseKey } from '../../../domain/checklist/entryKeys.js';
-import { listLoggedActions } from '../../../domain/checklist/sectorLog.js';
-import { useGetDocumentsByIdQuery } from '../../../store/procedures/procedureApi.js';
 import {
   formatLoggedAction,
   formatLogTime,
@@ -18,7 +14,7 @@ function LogRow({ action, heading }) {
   return (
     <View style={styles.row}>
       {heading && (
-        <AppText role="heading" variant="label" color={action.document?.severity ?? undefined}>
+        <AppText role="heading" variant="label" color={action.severity ?? undefined}>
           {heading}
         </AppText>
       )}
@@ -39,13 +35,9 @@ function LogRow({ action, heading }) {
 }
 
 /** The actions of a `sector` that has some, and the button that shares them. */
-export function SectorLog({ sector: { packageId, aircraft, entries }, aircraftText }) {
-  const documentIds = [...new Set(entries.flatMap(({ key }) => parseKey(key).documentId ?? []))];
-  const query = useGetDocumentsByIdQuery({ packageId, msn: aircraft.msn, documentIds });
-  if (!query.currentData) return <QueryFallback query={query} />;
-
-  const actions = listLoggedActions(entries, query.currentData);
-  const formatLog = () => ({ title: 'Sector log', text: formatSectorLog(aircraftText, actions) });
+export function SectorLog({ sector }) {
+  const actions = [...sector.actions].sort((first, second) => first.enteredAt - second.enteredAt);
+  const formatLog = () => ({ title: 'Sector log', text: formatSectorLog(sector, actions) });
 
   return (
     <>

@@ -7,13 +7,11 @@ import { CentredColumn } from '../../../components/ScreenBody.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { StatusView } from '../../../components/StatusView.js';
 import { SPACING } from '../../../constants/layout.js';
-import { selectInstalledPackages } from '../../../store/packages/packagesSlice.js';
 import {
   selectCurrentSector,
   selectPreviousSector,
 } from '../../../store/procedures/sectorLogSlice.js';
 import { SectorLog } from './SectorLog.js';
-import { formatLogAircraft } from './sectorLogText.js';
 
 const SECTOR_OPTIONS = [
   { value: 'current', label: 'This sector' },
@@ -25,22 +23,16 @@ export function SectorLogScreen({ navigation }) {
     current: useSelector(selectCurrentSector),
     previous: useSelector(selectPreviousSector),
   };
-  const packages = useSelector(selectInstalledPackages);
-  const findPackage = (sector) => packages.find(({ id }) => id === sector?.packageId);
-  // A log holds no procedure text, so it ends when its package is replaced.
-  const hasPreviousSector = Boolean(findPackage(sectors.previous));
   const [sectorName, setSectorName] = useState(
-    sectors.current.entries.length > 0 ? 'current' : 'previous',
+    sectors.current?.actions.length > 0 ? 'current' : 'previous',
   );
 
-  const sector = hasPreviousSector ? sectors[sectorName] : sectors.current;
-  const qrhPackage = findPackage(sector);
-  const aircraftText = qrhPackage && formatLogAircraft(qrhPackage, sector.aircraft);
+  const sector = sectors.previous ? sectors[sectorName] : sectors.current;
 
   return (
-    <Screen title="Sector log" subtitle={qrhPackage && `MSN ${sector.aircraft.msn} · Times in UTC`}>
+    <Screen title="Sector log" subtitle={sector && `MSN ${sector.aircraft.msn} · Times in UTC`}>
       <CentredColumn>
-        {hasPreviousSector && (
+        {sectors.previous && (
           <View style={styles.selector}>
             <SegmentedControl
               label="Sector"
@@ -50,8 +42,8 @@ export function SectorLogScreen({ navigation }) {
             />
           </View>
         )}
-        {qrhPackage && sector.entries.length > 0 ? (
-          <SectorLog key={sectorName} sector={sector} aircraftText={aircraftText} />
+        {sector?.actions.length > 0 ? (
+          <SectorLog key={sectorName} sector={sector} />
         ) : (
           <StatusView
             icon="time-outline"

@@ -1,15 +1,13 @@
 import { resetDocument, startNextSector } from '../../../store/checklist/resetThunks.js';
 import { selectNotice } from '../../../store/notices/noticeSlice.js';
-import {
-  aircraftSelected,
-  selectActivePackage,
-  selectActivePackageId,
-} from '../../../store/packages/packagesSlice.js';
+import { aircraftSelected, selectActivePackageId } from '../../../store/packages/packagesSlice.js';
+import { activatePackage, stagePackage } from '../../../store/packages/packageThunks.js';
 import {
   selectCurrentSector,
   selectPreviousSector,
 } from '../../../store/procedures/sectorLogSlice.js';
-import { selectInstallRisks } from '../../../store/revisions/installRisks.js';
+import { buildRevisionZip } from '../../support/buildRevisionZip.js';
+import { runWithTimers } from '../../support/runWithTimers.js';
 import { launchSampleStore } from './sampleStore.js';
 
 const CHECK = { key: 'answer/engine-fire:0' };
@@ -27,7 +25,7 @@ test('a procedure that is run twice is logged twice', async () => {
   app.dispatch(resetDocument('engine-fire'));
   await app.toggleActions('engine-fire', 'Thrust lever');
 
-  expect(selectCurrentSector(app.getState()).entries).toMatchObject([
+  expect(selectCurrentSector(app.getState()).actions).toMatchObject([
     { ...CHECK, isReset: true },
     CHECK,
   ]);
@@ -38,7 +36,7 @@ test('the previous sector outlasts a second "Next sector" and a restart', async 
   app.dispatch(startNextSector());
   await app.restartStore();
 
-  expect(selectPreviousSector(app.getState()).entries).toMatchObject([CHECK]);
+  expect(selectPreviousSector(app.getState()).actions).toMatchObject([CHECK]);
 });
 
 test('a change of aircraft closes the sector under the aircraft that flew it', () => {
@@ -51,7 +49,7 @@ test('a change of aircraft closes the sector under the aircraft that flew it', (
 
   expect(selectPreviousSector(app.getState())).toMatchObject({
     aircraft: { msn: '5678' },
-    entries: [CHECK],
+    actions: [CHECK],
   });
 });
 
@@ -62,15 +60,20 @@ test.each([
   app.dispatch(resetAction);
   app.dispatch(selectNotice(app.getState()).undoAction);
 
-  expect(selectCurrentSector(app.getState()).entries).toMatchObject([CHECK]);
+  expect(selectCurrentSector(app.getState()).actions).toMatchObject([CHECK]);
   expect(selectPreviousSector(app.getState())).toBeNull();
 });
 
-test('an update asks before it clears the logged procedure of the previous sector', () => {
-  app.dispatch(startNextSector());
-  const qrhPackage = { ...selectActivePackage(app.getState()), checksum: 'other' };
+test('the log outlasts a revision that removes its procedure', async () => {
+  const zipBytes = await runWithTimers(buildRevisionZip('2027.2'));
+  const stagedPackage = await runWithTimers(
+    app.dispatch(stagePackage(zipBytes, { source: 'zip' })),
+  );
 
-  const risks = selectInstallRisks(app.getState(), { qrhPackage, aircraft: [] }, Date.now());
+  await runWithTimers(app.dispatch(activatePackage(stagedPackage)));
 
-  expect(risks).toContainEqual({ code: 'clearsSectorLog' });
+  expect(selectPreviousSector(app.getState())).toMatchObject({
+    qrhVersion: '2027.1',
+    actions: [{ documentTitle: 'ENGINE FIRE', itemText: 'Thrust lever (affected engine) … IDLE' }],
+  });
 });
