@@ -32,6 +32,10 @@ const pickFluid = ({ fluidType, fluidId, dilution, surface, rampTestSpeed }) => 
   rampTestSpeed,
 });
 
+export const FluidTypeControl = ({ value, onChange }) => (
+  <SegmentedControl label="Fluid type" options={TYPE_OPTIONS} value={value} onChange={onChange} />
+);
+
 /** Edits a draft, so that a running timer never meets a fluid that is half selected. */
 export function FluidSheet({ inputs, onSubmit, onClose }) {
   const [draft, setDraft] = useState(pickFluid(inputs));
@@ -100,12 +104,7 @@ export function FluidSheet({ inputs, onSubmit, onClose }) {
       footer={<Button label="Done" disabled={!isComplete(draft)} onPress={() => submitFluid()} />}
       onClose={onClose}
     >
-      <SegmentedControl
-        label="Fluid type"
-        options={TYPE_OPTIONS}
-        value={draft.fluidType}
-        onChange={handleChangeType}
-      />
+      <FluidTypeControl value={draft.fluidType} onChange={handleChangeType} />
       <View style={[styles.options, { minHeight }]}>
         {draft.fluidType === 1 ? surfaceOptions : brandOptions}
       </View>

@@ -6,7 +6,7 @@ import { findWeatherCondition } from '../../../domain/holdover/weatherConditions
 import { useSheet } from '../../../hooks/useSheet.js';
 import { changeInputs } from '../../../store/holdover/holdoverThunks.js';
 import { describeFluid, describeSnowVisibility } from '../conditionTexts.js';
-import { FluidSheet } from './FluidSheet.js';
+import { FluidSheet, FluidTypeControl } from './FluidSheet.js';
 import { PlannedTakeoffRow } from './PlannedTakeoffRow.js';
 import { TemperatureSheet, WeatherSheet } from './WeatherSheet.js';
 
@@ -20,6 +20,12 @@ export function HoldoverInputs({ holdover, result }) {
 
   return (
     <>
+      {inputs.fluidType === null && (
+        <FluidTypeControl
+          value={null}
+          onChange={(fluidType) => dispatch(changeInputs({ fluidType }))}
+        />
+      )}
       <RowGroup>
         <ListRow
           title="Fluid"

@@ -23,6 +23,14 @@ test('the default inputs show no time and name the missing entries', async () =>
   expect(screen.queryByText(/\d min/)).toBeNull();
 });
 
+test('the first fluid takes one tap', async () => {
+  await renderHoldover(DEFAULT_INPUTS);
+
+  await pressText('Type IV');
+
+  expect(screen.getByText('Type IV · Generic · 100/0')).toBeOnTheScreen();
+});
+
 test.each([
   [{ oatC: -11 }, /light freezing rain below −10 °C/],
   [{ weatherCondition: 'rainOnColdSoakedWing' }, /cold-soaked wing at 0 °C and below/],
