@@ -33,8 +33,9 @@ function assertAircraftNamed({ handbook, fleet }) {
     !handbook.qrhVersion && '--qrh-version',
     fleet.length === 0 && '--msn',
   ].filter(Boolean);
-  if (missingOptions.length > 0)
+  if (missingOptions.length > 0) {
     throw createUsageError(`Missing ${missingOptions.join(', ')}.`, USAGE);
+  }
 }
 
 const WRITERS = {

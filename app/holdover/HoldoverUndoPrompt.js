@@ -1,8 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { Prompt } from '../../components/Prompt.js';
-import { formatTimerLimits } from '../../domain/holdover/formatHoldover.js';
 import { holdoverRestored } from '../../store/holdover/holdoverSlice.js';
 import { pendingUndoChanged, selectPendingUndo } from '../../store/holdover/holdoverStatusSlice.js';
+import { formatTimerLimits } from './holdoverTexts.js';
 
 /** Confirms an undo that lengthens the timer. The Undo can be pressed on any tab. */
 export function HoldoverUndoPrompt() {

@@ -1,12 +1,13 @@
 import { formatAltitude } from '../../domain/altitude/altitudeUnits.js';
 import { isFromMetar } from '../../domain/holdover/conditions.js';
 import { findFluid } from '../../domain/holdover/fluids.js';
-import { formatDilution, formatFluidType } from '../../domain/holdover/formatHoldover.js';
+import { formatDilution } from '../../domain/holdover/formatHoldover.js';
 import { loadGuidelines } from '../../domain/holdover/guidelines.js';
 import { listMissingInputs } from '../../domain/holdover/inputs.js';
 import { parseMetar } from '../../domain/holdover/metar/findMetars.js';
 import { listSnowIntensities } from '../../domain/holdover/snowIntensity.js';
 import { joinTexts } from '../../domain/text/joinTexts.js';
+import { formatFluidType } from './holdoverTexts.js';
 
 export const SURFACE_LABELS = { composite: 'Composite', aluminum: 'Aluminium' };
 export const RAMP_TEST_LABELS = { low: 'Low speed', middle: 'Middle speed', high: 'High speed' };

@@ -4,11 +4,11 @@ import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Sheet } from '../../components/Sheet.js';
-import { passwordResetSchema } from '../../domain/server/signInSchema.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import { sendPasswordReset } from '../../store/server/serverThunks.js';
 import { AccountFields } from './AccountFields.js';
 import { FormFailureBanner } from './FailureBanner.js';
+import { passwordResetSchema } from './signInSchema.js';
 
 export function PasswordResetSheet({ initialValues, onClose }) {
   const dispatch = useDispatch();

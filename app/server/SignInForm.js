@@ -9,7 +9,6 @@ import { TextField } from '../../components/TextField.js';
 import { UnsavedChangesPrompt } from '../../components/UnsavedChangesPrompt.js';
 import { SPACING } from '../../constants/layout.js';
 import { formatServerAddress } from '../../domain/server/serverAddress.js';
-import { signInSchema } from '../../domain/server/signInSchema.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { selectCheckFailure } from '../../store/server/serverRequests.js';
@@ -18,6 +17,7 @@ import { signIn } from '../../store/server/serverThunks.js';
 import { AccountFields } from './AccountFields.js';
 import { FailureBanner, FormFailureBanner } from './FailureBanner.js';
 import { PasswordResetSheet } from './PasswordResetSheet.js';
+import { signInSchema } from './signInSchema.js';
 
 export function SignInForm() {
   const dispatch = useDispatch();

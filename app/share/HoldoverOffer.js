@@ -1,7 +1,6 @@
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { evaluateInputs } from '../../domain/holdover/evaluateInputs.js';
-import { formatTableName } from '../../domain/holdover/formatHoldover.js';
 import { loadGuidelines } from '../../domain/holdover/guidelines.js';
 import {
   createSharedTimer,
@@ -18,6 +17,7 @@ import { formatUtcTime } from '../../domain/time/formatTime.js';
 import { SECOND_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
+import { formatTableName } from '../holdover/holdoverTexts.js';
 import { listConditionRows, listTimerRows } from './holdoverRows.js';
 import { SummaryList } from './SummaryList.js';
 

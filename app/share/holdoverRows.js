@@ -1,13 +1,10 @@
 // The rows of a SummaryList for a holdover offer. An input that was not matched has no value.
-import {
-  formatLimits,
-  formatTemperature,
-  getTimeName,
-} from '../../domain/holdover/formatHoldover.js';
+import { getTimeName } from '../../domain/holdover/formatHoldover.js';
 import { getLimitInstants, hasHoldoverTime, isTimerExpired } from '../../domain/holdover/timer.js';
 import { findWeatherCondition } from '../../domain/holdover/weatherConditions.js';
 import { formatAge, formatUtcTime } from '../../domain/time/formatTime.js';
 import { describeFluid, describeSnowVisibility } from '../holdover/conditionTexts.js';
+import { formatLimits, formatTemperature } from '../holdover/holdoverTexts.js';
 
 export const listTimerRows = (timer, now) => [
   { label: 'Began', value: formatUtcTime(timer.startAt) },

@@ -35,6 +35,7 @@ export function useBuiltInRecords() {
         APP_RECORD,
         ...handbookRecords.map((record) => ({
           ...record,
+          name: `${record.aircraftType} handbook`,
           icon: 'book-outline',
           screenName: record.latestVersion ? 'Server' : 'Packages',
         })),

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useSheet } from '../../hooks/useSheet.js';
+import { noticeShown } from '../../store/notices/noticeSlice.js';
+import { createRecord, deleteRecord, updateRecord } from '../../store/versions/recordThunks.js';
+import { selectAccountKey, selectRecord } from '../../store/versions/versionSelectors.js';
 import {
   createFormValues,
   parseChangedValues,
   parseFormValues,
   recordFormSchema,
-} from '../../domain/versions/recordForm.js';
-import { useSheet } from '../../hooks/useSheet.js';
-import { noticeShown } from '../../store/notices/noticeSlice.js';
-import { createRecord, deleteRecord, updateRecord } from '../../store/versions/recordThunks.js';
-import { selectAccountKey, selectRecord } from '../../store/versions/versionSelectors.js';
+} from './recordForm.js';
 
 /**
  * The form and actions of the record `recordId`, or of a new record when it is absent.

@@ -9,6 +9,9 @@ import {
 
 export const EDITABLE_FIELD_NAMES = ['name', 'installed', 'latest', 'storeId', 'notes', 'archived'];
 
+// firestore.rules enforces the same limits.
+export const MAX_FIELD_LENGTHS = { name: 80, installed: 40, latest: 40, notes: 1000 };
+
 export const recordSchema = object({
   id: requiredTextSchema,
   name: requiredTextSchema,

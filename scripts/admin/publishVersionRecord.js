@@ -1,5 +1,5 @@
 import { boolean, string } from 'yup';
-import { MAX_FIELD_LENGTHS } from '../../domain/versions/recordForm.js';
+import { MAX_FIELD_LENGTHS } from '../../domain/versions/recordSchema.js';
 import { isValidStoreIdText, normalizeStoreId } from '../../domain/versions/storeId.js';
 import { airlineIdOption, readAirline, runAdminCommand } from './runAdminCommand.js';
 

@@ -64,7 +64,7 @@ export const selectHandbookRecords = createSelector(
       const isUnconfirmed = status === 'current' && !isCheckComplete;
       return {
         id: qrhPackage.id,
-        name: `${qrhPackage.aircraftType} handbook`,
+        aircraftType: qrhPackage.aircraftType,
         installed: qrhPackage.qrhVersion,
         latestVersion: currentListing?.qrhVersion,
         status: isUnconfirmed ? 'unchecked' : RECORD_STATUSES_BY_REVISION_STATUS[status],

@@ -3,10 +3,10 @@ import { useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
 import { OptionRow } from '../../../components/OptionSheet.js';
 import { SearchField } from '../../../components/SearchField.js';
-import { formatFluidType } from '../../../domain/holdover/formatHoldover.js';
 import { groupFluids } from '../../../domain/holdover/groupFluids.js';
 import { loadGuidelines } from '../../../domain/holdover/guidelines.js';
 import { selectRecentFluidIds } from '../../../store/holdover/holdoverSlice.js';
+import { formatFluidType } from '../holdoverTexts.js';
 import { OptionSection } from './OptionSection.js';
 
 export function BrandOptions({ authority, fluid, onSelect }) {

@@ -7,9 +7,10 @@ import { OptionRow } from '../../../components/OptionSheet.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { SPACING } from '../../../constants/layout.js';
-import { formatDilution, formatFluidType } from '../../../domain/holdover/formatHoldover.js';
+import { formatDilution } from '../../../domain/holdover/formatHoldover.js';
 import { DILUTIONS, FLUID_TYPES } from '../../../domain/holdover/inputs.js';
 import { describeFluid, RAMP_TEST_LABELS, SURFACE_LABELS } from '../conditionTexts.js';
+import { formatFluidType } from '../holdoverTexts.js';
 import { BrandOptions } from './BrandOptions.js';
 import { OptionSection } from './OptionSection.js';
 

@@ -1,11 +1,11 @@
 import { useDispatch } from 'react-redux';
 import { ListRow } from '../../../components/ListRow.js';
 import { RowGroup } from '../../../components/RowGroup.js';
-import { formatTemperature } from '../../../domain/holdover/formatHoldover.js';
 import { findWeatherCondition } from '../../../domain/holdover/weatherConditions.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { changeInputs } from '../../../store/holdover/holdoverThunks.js';
 import { describeFluid, describeSnowVisibility } from '../conditionTexts.js';
+import { formatTemperature } from '../holdoverTexts.js';
 import { FluidSheet, FluidTypeControl } from './FluidSheet.js';
 import { PlannedTakeoffRow } from './PlannedTakeoffRow.js';
 import { TemperatureSheet, WeatherSheet } from './WeatherSheet.js';

@@ -6,7 +6,6 @@ import { ListRow } from '../../../components/ListRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { SectionLabel } from '../../../components/SectionLabel.js';
 import { evaluateInputs } from '../../../domain/holdover/evaluateInputs.js';
-import { formatLookupResult } from '../../../domain/holdover/formatHoldover.js';
 import { listMissingInputs } from '../../../domain/holdover/inputs.js';
 import {
   FREEZING_CONDITIONS,
@@ -14,6 +13,7 @@ import {
   SNOW_CONDITIONS,
 } from '../../../domain/holdover/weatherConditions.js';
 import { describeSnowVisibility } from '../conditionTexts.js';
+import { formatLookupResult } from '../holdoverTexts.js';
 import { OptionSection } from './OptionSection.js';
 import { VisibilityOptions } from './VisibilityOptions.js';
 import { WeatherOptionRow } from './WeatherOptionRow.js';

@@ -1,10 +1,10 @@
 import { useDispatch } from 'react-redux';
 import { NumberEntrySheet } from '../../../components/NumberEntrySheet.js';
 import { Sheet } from '../../../components/Sheet.js';
-import { formatTemperature } from '../../../domain/holdover/formatHoldover.js';
 import { OAT_RANGE_C } from '../../../domain/holdover/inputs.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { changeConditions, changeInputs } from '../../../store/holdover/holdoverThunks.js';
+import { formatTemperature } from '../holdoverTexts.js';
 import { WeatherOptions } from './WeatherOptions.js';
 
 export const formatWeatherTitle = (oatC) =>

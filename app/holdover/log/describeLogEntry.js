@@ -1,16 +1,11 @@
 import { evaluateInputs } from '../../../domain/holdover/evaluateInputs.js';
-import {
-  formatHold,
-  formatLimits,
-  formatTableName,
-  formatTemperature,
-  getTimeName,
-} from '../../../domain/holdover/formatHoldover.js';
+import { getTimeName } from '../../../domain/holdover/formatHoldover.js';
 import { loadGuidelines } from '../../../domain/holdover/guidelines.js';
 import { getLimitInstants, hasHoldoverTime } from '../../../domain/holdover/timer.js';
 import { findWeatherCondition } from '../../../domain/holdover/weatherConditions.js';
 import { formatDate, formatUtcTime } from '../../../domain/time/formatTime.js';
 import { CONFIRMED_REPORT_TEXT, describeFluid, describeSnowVisibility } from '../conditionTexts.js';
+import { formatHold, formatLimits, formatTableName, formatTemperature } from '../holdoverTexts.js';
 import { OUTCOME_LABELS } from '../timer/StopPrompt.js';
 
 const RECORD_KIND_SUFFIXES = { entry: '', correction: ', corrected', share: ', received' };

@@ -2,15 +2,12 @@ import { ListRow } from '../../../components/ListRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { isFromMetar } from '../../../domain/holdover/conditions.js';
 import { evaluateInputs } from '../../../domain/holdover/evaluateInputs.js';
-import {
-  formatLimits,
-  formatTemperature,
-  getTimeName,
-} from '../../../domain/holdover/formatHoldover.js';
+import { getTimeName } from '../../../domain/holdover/formatHoldover.js';
 import { createTimer, shortenTimer } from '../../../domain/holdover/timer.js';
 import { isTreatmentAbandoned } from '../../../domain/holdover/treatment.js';
 import { findWeatherCondition } from '../../../domain/holdover/weatherConditions.js';
 import { formatUtcDateTime } from '../../../domain/time/formatTime.js';
+import { formatLimits, formatTemperature } from '../holdoverTexts.js';
 
 const PreviewRow = (rowProps) => <ListRow valueColor="text" {...rowProps} />;
 

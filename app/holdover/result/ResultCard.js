@@ -2,11 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
 import { LargeFigure } from '../../../components/LargeFigure.js';
-import {
-  formatHoldoverHours,
-  formatLimitMinutes,
-} from '../../../domain/holdover/formatHoldover.js';
+import { formatLimitMinutes } from '../../../domain/holdover/formatHoldover.js';
 import { isIcePelletCondition } from '../../../domain/holdover/weatherConditions.js';
+import { formatHoldoverHours } from '../holdoverTexts.js';
 import { CardHeading } from './CardHeading.js';
 import { NoTimeSummary } from './NoTimeSummary.js';
 

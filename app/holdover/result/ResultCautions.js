@@ -1,6 +1,6 @@
 import { Banner } from '../../../components/Banner.js';
 import { findFluid } from '../../../domain/holdover/fluids.js';
-import { formatTemperature } from '../../../domain/holdover/formatHoldover.js';
+import { formatTemperature } from '../holdoverTexts.js';
 
 export function ResultCautions({ guidelines, inputs, result }) {
   const fluid = findFluid(guidelines, inputs.fluidId);

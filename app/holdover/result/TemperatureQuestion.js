@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
-import { formatTemperature } from '../../../domain/holdover/formatHoldover.js';
 import { findWeatherCondition } from '../../../domain/holdover/weatherConditions.js';
 import { changeInputs } from '../../../store/holdover/holdoverThunks.js';
+import { formatTemperature } from '../holdoverTexts.js';
 
 export function TemperatureQuestion({ inputs: { oatC, weatherCondition } }) {
   const dispatch = useDispatch();

@@ -4,11 +4,11 @@ import { Card } from '../../../components/Card.js';
 import { SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { evaluateInputs } from '../../../domain/holdover/evaluateInputs.js';
-import { formatLookupResult } from '../../../domain/holdover/formatHoldover.js';
 import {
   FREEZING_CONDITIONS,
   SNOW_CONDITIONS,
 } from '../../../domain/holdover/weatherConditions.js';
+import { formatLookupResult } from '../holdoverTexts.js';
 
 function WeatherTimeRow({ condition, inputs }) {
   const { colors } = useTheme();

@@ -1,6 +1,7 @@
-import { formatDilution, formatTemperature } from '../../../domain/holdover/formatHoldover.js';
+import { formatDilution } from '../../../domain/holdover/formatHoldover.js';
 import { listMissingInputs } from '../../../domain/holdover/inputs.js';
 import { findWeatherCondition } from '../../../domain/holdover/weatherConditions.js';
+import { formatTemperature } from '../holdoverTexts.js';
 
 const INPUT_NAMES = {
   fluidType: 'fluid',

@@ -6,9 +6,9 @@ import { ListRow } from '../../../components/ListRow.js';
 import { SheetRows } from '../../../components/RowGroup.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { TOUCH_TARGET_SIZE } from '../../../constants/layout.js';
-import { formatHold } from '../../../domain/holdover/formatHoldover.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { removeHold } from '../../../store/holdover/holdoverThunks.js';
+import { formatHold } from '../holdoverTexts.js';
 
 function HoldsSheet({ timer, onClose }) {
   const dispatch = useDispatch();

@@ -4,12 +4,12 @@ import { Prompt } from '../../../components/Prompt.js';
 import {
   describeExpiryAction,
   formatHoldoverRange,
-  formatTimerLimits,
 } from '../../../domain/holdover/formatHoldover.js';
 import { createTimer, hasHoldoverTime, isTimerShortened } from '../../../domain/holdover/timer.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { recalculateTimer } from '../../../store/holdover/holdoverThunks.js';
 import { describeFluid } from '../conditionTexts.js';
+import { formatTimerLimits } from '../holdoverTexts.js';
 import { describeReason } from '../result/describeReason.js';
 import { AlertBanner } from './AlertBanner.js';
 import { StopPrompt } from './StopPrompt.js';

@@ -1,5 +1,5 @@
+import { createFormValues, recordFormSchema } from '../../../app/versions/recordForm.js';
 import { assessRecord } from '../../../domain/versions/assessRecord.js';
-import { createFormValues, recordFormSchema } from '../../../domain/versions/recordForm.js';
 import { groupRecords, sortRecords } from '../../../domain/versions/recordList.js';
 import { buildRecord } from '../../support/versionRecords.js';
 

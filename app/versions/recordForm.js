@@ -1,8 +1,6 @@
 import { object, string } from 'yup';
-import { isValidStoreIdText, normalizeStoreId } from './storeId.js';
-
-// firestore.rules enforces the same limits.
-export const MAX_FIELD_LENGTHS = { name: 80, installed: 40, latest: 40, notes: 1000 };
+import { MAX_FIELD_LENGTHS } from '../../domain/versions/recordSchema.js';
+import { isValidStoreIdText, normalizeStoreId } from '../../domain/versions/storeId.js';
 
 const createTextSchema = (maxLength) =>
   string().trim().max(maxLength, `Use at most ${maxLength} characters.`);

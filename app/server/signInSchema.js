@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { parseServerAddress } from './serverAddress.js';
+import { parseServerAddress } from '../../domain/server/serverAddress.js';
 
 function validateAddress(address, { createError }) {
   if (!address || parseServerAddress(address)) return true;
