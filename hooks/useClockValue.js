@@ -1,4 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
+import { SECOND_MS } from '../domain/time/units.js';
 
 // A countdown can start at any fraction of a second.
 const DEFAULT_POLL_INTERVAL_MS = 200;
@@ -13,4 +14,15 @@ export function useClockValue(getValue, pollIntervalMs = DEFAULT_POLL_INTERVAL_M
     [pollIntervalMs],
   );
   return useSyncExternalStore(subscribeToClock, () => getValue(Date.now()));
+}
+
+/**
+ * Returns the latest of `instants` that is not in the future, or 0. It compares with each of them
+ * as the current time does, but renders the component only when one of them passes.
+ */
+export function useLastPassedInstant(instants) {
+  return useClockValue(
+    (now) => Math.max(0, ...instants.filter((instant) => instant <= now)),
+    SECOND_MS,
+  );
 }

@@ -6,7 +6,7 @@ import { altitudeSchema, migrateAltitude } from './altitude/altitudeSlice.js';
 import { coldCorrectionSchema } from './altitude/coldCorrectionSlice.js';
 import { savedApproachesSchema } from './altitude/savedApproachesSlice.js';
 import { checklistSchema } from './checklist/checklistSlice.js';
-import { migrateChecklist } from './checklist/migrateChecklist.js';
+import { migrateChecklist } from './checklist/fromFormat1.js';
 import { crewRestSchema } from './crewRest/crewRestSlice.js';
 import {
   migrateCrewRest,
@@ -20,11 +20,11 @@ import { pairingSchema } from './pairing/pairingSlice.js';
 import { damagedDataSchema } from './persistence/damagedDataSlice.js';
 import { sectorLogSchema } from './procedures/sectorLogSlice.js';
 import { recentDocumentsSchema } from './search/recentDocumentsSlice.js';
-import { migratePackagesState, migrateServerState } from './server/serverMigrations.js';
+import { migratePackages, migrateServer } from './server/fromFormat1.js';
 import { serverSchema } from './server/serverSlice.js';
 import { settingsSchema } from './settings/settingsSlice.js';
 import { offersSchema } from './share/offersSlice.js';
-import { migrateVersionsState } from './versions/migrateVersionsState.js';
+import { migrateVersions } from './versions/fromFormat1.js';
 import { versionsSchema } from './versions/versionsSlice.js';
 
 /**
@@ -104,7 +104,7 @@ export const STORED_SLICES = {
     schema: packagesSchema,
     feature: 'packages',
     usesPreviousSave: true,
-    fromFormat1: migratePackagesState,
+    fromFormat1: migratePackages,
   },
   pairing: {
     schema: pairingSchema,
@@ -134,7 +134,7 @@ export const STORED_SLICES = {
     schema: serverSchema,
     feature: 'server',
     usesPreviousSave: true,
-    fromFormat1: migrateServerState,
+    fromFormat1: migrateServer,
   },
   settings: {
     schema: settingsSchema,
@@ -146,6 +146,6 @@ export const STORED_SLICES = {
     schema: versionsSchema,
     feature: 'versions',
     usesPreviousSave: true,
-    fromFormat1: migrateVersionsState,
+    fromFormat1: migrateVersions,
   },
 };

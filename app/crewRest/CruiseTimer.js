@@ -12,8 +12,8 @@ import { getRestWindow } from '../../domain/crewRest/rotations.js';
 import { MAX_CRUISE_MS } from '../../domain/crewRest/timeRange.js';
 import { formatClockTime, formatTimer, formatUtcDateTime } from '../../domain/time/formatTime.js';
 import { SECOND_MS } from '../../domain/time/units.js';
+import { useLastPassedInstant } from '../../hooks/useClockValue.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { useLastPassedInstant } from '../../hooks/useLastPassedInstant.js';
 import { selectAlarmStatus } from '../../store/crewRest/alarmStatusSlice.js';
 import { armCruiseTimer } from '../../store/crewRest/alarmThunks.js';
 import {

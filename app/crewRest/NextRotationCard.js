@@ -11,8 +11,8 @@ import {
 } from '../../domain/crewRest/rotations.js';
 import { formatClockTime, formatWeekday } from '../../domain/time/formatTime.js';
 import { MINUTE_MS, MINUTES_PER_DAY } from '../../domain/time/units.js';
+import { useLastPassedInstant } from '../../hooks/useClockValue.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { useLastPassedInstant } from '../../hooks/useLastPassedInstant.js';
 import { formatDay } from '../ftl/dutyText.js';
 import { describeRotation } from './restTexts.js';
 

@@ -7,7 +7,7 @@ import {
   isPeriodRunning,
   listRotationTimes,
 } from '../../domain/crewRest/rotations.js';
-import { useLastPassedInstant } from '../../hooks/useLastPassedInstant.js';
+import { useLastPassedInstant } from '../../hooks/useClockValue.js';
 
 export const LABEL_MAX_SCALE = 1.15;
 const MIN_LABELLED_BAR_WIDTH = 132;

@@ -7,7 +7,7 @@ import { getAlarmAt } from '../../domain/crewRest/restNotifications.js';
 import { MAX_PERIOD_COUNT } from '../../domain/crewRest/restPlanSchema.js';
 import { listRotationTimes } from '../../domain/crewRest/rotations.js';
 import { DAY_MS } from '../../domain/time/units.js';
-import { useLastPassedInstant } from '../../hooks/useLastPassedInstant.js';
+import { useLastPassedInstant } from '../../hooks/useClockValue.js';
 import { selectAlarmStatus } from '../../store/crewRest/alarmStatusSlice.js';
 import { toggleRestAlarm } from '../../store/crewRest/alarmThunks.js';
 import { selectRestAlertMinutes } from '../../store/crewRest/crewRestSlice.js';

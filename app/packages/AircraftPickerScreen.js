@@ -9,7 +9,7 @@ import { SearchField } from '../../components/SearchField.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SPACING } from '../../constants/layout.js';
 import { useSheet } from '../../hooks/useSheet.js';
-import { selectHasChecklistEntries } from '../../store/checklist/checklistSelectors.js';
+import { selectHasCrewWork } from '../../store/checklist/checklistSelectors.js';
 import {
   aircraftSelected,
   selectActivePackageId,
@@ -26,7 +26,7 @@ export function AircraftPickerScreen({ navigation, route }) {
   const packages = useSelector(selectInstalledPackages);
   const activePackageId = useSelector(selectActivePackageId);
   const selectedAircraft = useSelector(selectSelectedAircraft);
-  const hasChecklistEntries = useSelector(selectHasChecklistEntries);
+  const hasChecklistEntries = useSelector(selectHasCrewWork);
   const [packageId, setPackageId] = useState(route.params?.packageId ?? activePackageId);
   const [query, setQuery] = useState('');
   const changePrompt = useSheet();

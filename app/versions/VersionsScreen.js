@@ -12,7 +12,7 @@ import { filterRecords, sortRecords } from '../../domain/versions/recordList.js'
 import { useIsLandscapeTablet } from '../../hooks/useIsTablet.js';
 import { selectIsPending } from '../../store/requests/requestsSlice.js';
 import { REFRESH_KEY, refreshVersions } from '../../store/versions/refreshThunks.js';
-import { selectLastCheckAt, selectRecords } from '../../store/versions/versionSelectors.js';
+import { selectRecords, selectVersionsCheckedAt } from '../../store/versions/versionSelectors.js';
 import { ArchiveFilter, ArchiveFilterSidebar } from './ArchiveFilter.js';
 import { NoRecordsView } from './NoRecordsView.js';
 import { RecordList } from './RecordList.js';
@@ -29,7 +29,7 @@ export function VersionsScreen({ navigation }) {
   const hasSidebar = useIsLandscapeTablet();
   const records = useSelector(selectRecords);
   const builtInRecords = useBuiltInRecords();
-  const lastCheckAt = useSelector(selectLastCheckAt);
+  const lastCheckAt = useSelector(selectVersionsCheckedAt);
   const isRefreshing = useSelector((state) => selectIsPending(state, REFRESH_KEY));
   const [isArchived, setIsArchived] = useState(false);
   const [query, setQuery] = useState('');

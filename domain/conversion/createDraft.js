@@ -1,6 +1,6 @@
 import { FailureError } from '../failure.js';
 import { isApplicable, isSameMsn, normalizeMsn } from '../qrh/applicability.js';
-import { createTimeSlicer } from '../qrh/timeSlicer.js';
+import { createTimeSlicer } from '../timeSlicer.js';
 import { removeUsualBold } from './boldText.js';
 import { applyOutline } from './layout/applyOutline.js';
 import { assignEmergencyButtons } from './layout/assignEmergencyButtons.js';

@@ -1,5 +1,5 @@
 import { FailureError } from '../failure.js';
-import { createTimeSlicer } from '../qrh/timeSlicer.js';
+import { createTimeSlicer } from '../timeSlicer.js';
 import { readExcel } from './excel/readExcel.js';
 import { getFileExtension, isConvertibleFile } from './fileFormats.js';
 import { readAce } from './readers/readAce.js';

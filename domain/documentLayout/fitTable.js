@@ -55,8 +55,8 @@ function fitScrollingColumns(minWidths, pinnedCount, tableWidth) {
 export function fitTable(page, tableWidth, fontSize) {
   const { columns } = page;
   const minWidths = columns.map(({ minWidthEm }) => getCellWidth(minWidthEm, fontSize));
-  const spareWidth = tableWidth - sumValues(minWidths);
-  if (spareWidth < 0) {
+  const remainingWidth = tableWidth - sumValues(minWidths);
+  if (remainingWidth < 0) {
     const pinnedCount = countPinnedColumns(page, minWidths, tableWidth, fontSize);
     return {
       tableWidth,
@@ -65,7 +65,7 @@ export function fitTable(page, tableWidth, fontSize) {
     };
   }
 
-  const growthPerEm = spareWidth / sumValues(columns, (column) => column.preferredWidthEm);
+  const growthPerEm = remainingWidth / sumValues(columns, (column) => column.preferredWidthEm);
   const widths = minWidths.map(
     (width, index) => width + columns[index].preferredWidthEm * growthPerEm,
   );

@@ -91,9 +91,11 @@ export function retimeSectors(sectors, { timeIndex, instant, minTurnaroundMinute
     const turnaroundMs = sector.isOffBlocksActual
       ? 0
       : getTurnaroundMs(previousSector, sector, minTurnaroundMinutes);
-    const wasPushed =
+    const isDelayInherited =
       !sector.isOffBlocksActual && firstAt === previousSector.onBlocksAt + turnaroundMs;
-    const ownAt = wasPushed ? Math.min(sector.scheduledOffBlocksAt ?? firstAt, firstAt) : firstAt;
+    const ownAt = isDelayInherited
+      ? Math.min(sector.scheduledOffBlocksAt ?? firstAt, firstAt)
+      : firstAt;
     retimed[index] = shiftSector(sector, Math.max(ownAt, previousAt + turnaroundMs) - firstAt);
     previousAt = retimed[index].onBlocksAt ?? retimed[index].offBlocksAt;
   }

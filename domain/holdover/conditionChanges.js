@@ -40,7 +40,11 @@ function setMetar(conditions, { report, period, isConfirmedCurrent = false }, no
  * - `snowVisibility` replaces the weather with snow of that visibility;
  * - `period` changes day or night of the current visibility.
  */
-export function applyChange(conditions, { metar, inputs = {}, snowVisibility, period }, now) {
+export function applyConditionChange(
+  conditions,
+  { metar, inputs = {}, snowVisibility, period },
+  now,
+) {
   let next = setInputs(metar ? setMetar(conditions, metar, now) : conditions, inputs, now);
   if (snowVisibility) {
     next = { ...setInputs(next, { weatherCondition: null }, now), snowVisibility };

@@ -2,10 +2,10 @@ import { formatUtcTime } from '../time/formatTime.js';
 import { describeExpiryAction, formatHoldoverRange, getTimeName } from './formatHoldover.js';
 import { getLimitInstants, isExpiryDismissed, isTimerExpired } from './timer.js';
 
-export const NOTIFICATION_ID_PREFIX = 'holdover:';
+export const HOLDOVER_ID_PREFIX = 'holdover:';
 
 // Each kind has its own id, so that a change of kind cancels the other entry.
-const getExpiryId = (kind) => `${NOTIFICATION_ID_PREFIX}expiry:${kind}`;
+const getExpiryId = (kind) => `${HOLDOVER_ID_PREFIX}expiry:${kind}`;
 
 /** Returns the entries of reconcileNotifications. `expiryKind` is "alarm" or "alert". */
 export function listTimerNotifications({ timer, inputs }, expiryKind) {
@@ -13,7 +13,7 @@ export function listTimerNotifications({ timer, inputs }, expiryKind) {
   const { lowerLimitAt, expiresAt } = getLimitInstants(timer);
   const timeName = getTimeName(timer);
   const lowerLimitNotification = {
-    id: `${NOTIFICATION_ID_PREFIX}lowerLimit`,
+    id: `${HOLDOVER_ID_PREFIX}lowerLimit`,
     firesAt: lowerLimitAt,
     kind: 'alert',
     title: 'Holdover lower limit reached',
@@ -31,21 +31,21 @@ export function listTimerNotifications({ timer, inputs }, expiryKind) {
     : [expiryNotification];
 }
 
-/** `outcomes` is the result of reconcileNotifications. */
-export const isAlarmUnavailable = (outcomes) =>
-  outcomes.some(
+/** `results` is the result of reconcileNotifications. */
+export const isAlarmUnavailable = (results) =>
+  results.some(
     ({ id, status }) => id === getExpiryId('alarm') && (status === 'denied' || status === 'failed'),
   );
 
 /** Returns "denied", "failed", "inexact", "muted", "noAlarm", "silentMode" or null. */
-export function findAlertWarning(outcomes, capabilities) {
-  const statuses = outcomes.map(({ status }) => status);
+export function findAlertWarning(results, capabilities) {
+  const statuses = results.map(({ status }) => status);
   if (statuses.includes('denied')) return 'denied';
   if (statuses.includes('failed')) return 'failed';
   if (!statuses.includes('scheduled')) return null;
   if (!capabilities.hasExactTiming) return 'inexact';
   if (capabilities.isAlarmMuted) return 'muted';
-  if (outcomes.some(({ id }) => id === getExpiryId('alert'))) return 'noAlarm';
+  if (results.some(({ id }) => id === getExpiryId('alert'))) return 'noAlarm';
   return capabilities.ringsInSilentMode ? null : 'silentMode';
 }
 

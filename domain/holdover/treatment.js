@@ -1,6 +1,6 @@
 // Each function takes the holdover state, `{ ...conditions, timer }`, and returns its changed fields.
 import { HOUR_MS, SECOND_MS } from '../time/units.js';
-import { applyChange } from './conditionChanges.js';
+import { applyConditionChange } from './conditionChanges.js';
 import { pickConditions } from './conditions.js';
 import { listRecords } from './deicingLog.js';
 import { evaluateInputs } from './evaluateInputs.js';
@@ -53,9 +53,9 @@ export function isTreatmentAbandoned(holdover, now) {
   );
 }
 
-/** Applies a `change` of applyChange. A running timer can only become shorter. */
+/** Applies a `change` of applyConditionChange. A running timer can only become shorter. */
 export function changeTreatment(holdover, change, now) {
-  const conditions = applyChange(holdover, change, now);
+  const conditions = applyConditionChange(holdover, change, now);
   if (!holdover.timer) return conditions;
   const timer = shortenTimer(getRecordedTimer(holdover), evaluateInputs(conditions.inputs));
   return {

@@ -1,3 +1,4 @@
+import { createTimeSlicer } from '../timeSlicer.js';
 import { normalizeMsn } from './applicability.js';
 import { MANIFEST_PATH, openArchive } from './archive/openArchive.js';
 import { findDocumentId, readImageFile, readXmlFile } from './archive/readFiles.js';
@@ -7,7 +8,6 @@ import { parseDocument } from './parsers/parseDocument.js';
 import { parseManifest } from './parsers/parseManifest.js';
 import { parseTrim } from './parsers/parseTrim.js';
 import { isCustomTab } from './parsers/tabIds.js';
-import { createTimeSlicer } from './timeSlicer.js';
 
 const TRIM_PATH = 'trim.xml';
 

@@ -86,13 +86,13 @@ export function findCompleteMatches(headingIndex, terms) {
  */
 export function findPartialMatches(headingIndex, terms) {
   const keyTerms = listKeyTerms(terms);
-  // A number is never spare: ENG 3 FIRE is not ENG 1 FIRE.
-  const spareTerms = keyTerms.filter(({ text }) => !NUMBER_PATTERN.test(text));
-  const matches = spareTerms.flatMap((spareTerm) =>
+  // A number is never optional: ENG 3 FIRE is not ENG 1 FIRE.
+  const optionalTerms = keyTerms.filter(({ text }) => !NUMBER_PATTERN.test(text));
+  const matches = optionalTerms.flatMap((optionalTerm) =>
     findMatches(
       headingIndex,
-      keyTerms.filter((term) => term !== spareTerm),
-    ).map((match) => ({ ...match, missingTerm: spareTerm.text })),
+      keyTerms.filter((term) => term !== optionalTerm),
+    ).map((match) => ({ ...match, missingTerm: optionalTerm.text })),
   );
   if (keyTerms.length <= 2) {
     return { wholeTitle: [], severalWords: [], singleWord: sortResults(matches) };

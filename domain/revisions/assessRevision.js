@@ -12,7 +12,7 @@ export function getRevisionOrder(revision, other) {
   return versionOrder === 1 ? 'later' : 'earlier';
 }
 
-function getStatus(qrhPackage, currentListing, publisherId) {
+function getRevisionStatus(qrhPackage, currentListing, publisherId) {
   const isFromServer = qrhPackage.publisher?.id === publisherId;
   if (!currentListing) return isFromServer ? 'withdrawn' : 'unknown';
   if (currentListing.checksum === qrhPackage.checksum) return 'current';
@@ -31,5 +31,5 @@ function getStatus(qrhPackage, currentListing, publisherId) {
 export function assessRevision(qrhPackage, { listings, publisherId }, now) {
   const currentListing = getSchedule(listings, qrhPackage.aircraftType, now).current;
   if (!isEffective(qrhPackage, now)) return { status: 'notYetEffective', currentListing };
-  return { status: getStatus(qrhPackage, currentListing, publisherId), currentListing };
+  return { status: getRevisionStatus(qrhPackage, currentListing, publisherId), currentListing };
 }

@@ -9,7 +9,7 @@ import {
   isSameMsn,
   normalizeMsn,
 } from '../qrh/applicability.js';
-import { createTimeSlicer } from '../qrh/timeSlicer.js';
+import { createTimeSlicer } from '../timeSlicer.js';
 import { compareLines, matchInOrder } from './compareLines.js';
 import { listDocumentLines } from './documentLines.js';
 import { isSameDocument } from './isSameDocument.js';

@@ -1,6 +1,6 @@
 // Reading and checking years of roster takes seconds. Such work is a generator that yields after
 // each short step, so that the app can render in between while a script runs it at once.
-import { createTimeSlicer } from '../qrh/timeSlicer.js';
+import { createTimeSlicer } from '../timeSlicer.js';
 
 export function* mapInSteps(items, mapItem) {
   const results = [];

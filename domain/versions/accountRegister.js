@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { createMapSchema, optionalInstantSchema } from '../schemaFields.js';
-import { applyChange, changeSchema } from './recordChanges.js';
+import { applyRecordChange, changeSchema } from './recordChanges.js';
 import { recordSchema, serverRecordSchema } from './recordSchema.js';
 
 /** The fields of a published record that belong to the device, whoever is signed in. */
@@ -32,6 +32,6 @@ export function listSyncedRecords({ serverRecords, pendingChanges }, deviceField
     );
   const changedRecords = Object.values(pendingChanges)
     .filter((change) => change.record)
-    .map((change) => ({ ...applyChange(change, serverRecords[change.id]), isPending: true }));
+    .map((change) => ({ ...applyRecordChange(change, serverRecords[change.id]), isPending: true }));
   return [...unchangedRecords, ...changedRecords];
 }

@@ -6,7 +6,7 @@ import { getAppStoreId } from './storeId.js';
 const getLatestVersion = (storeVersion, enteredVersion) =>
   !storeVersion || isVersionOutdated(storeVersion, enteredVersion) ? enteredVersion : storeVersion;
 
-function getStatus({ installed, latestVersion, appStoreId, isMissingFromStore }) {
+function getRecordStatus({ installed, latestVersion, appStoreId, isMissingFromStore }) {
   if (!latestVersion) {
     if (isMissingFromStore) return 'notFound';
     return appStoreId ? 'unchecked' : 'latestUnknown';
@@ -32,5 +32,5 @@ export function assessRecord(record, storeVersions) {
     isMissingFromStore: storeVersion === null,
     latestVersion: getLatestVersion(storeVersion, record.latest),
   };
-  return { ...assessedRecord, status: getStatus(assessedRecord) };
+  return { ...assessedRecord, status: getRecordStatus(assessedRecord) };
 }

@@ -28,7 +28,7 @@ export function listEdits(baseRecord, record, queuedEdits = {}) {
 }
 
 /** Returns `serverRecord`, which may be absent, with the edits of a change that is no deletion. */
-export const applyChange = ({ record, edits, updatedAt }, serverRecord) =>
+export const applyRecordChange = ({ record, edits, updatedAt }, serverRecord) =>
   serverRecord ? { ...serverRecord, ...pickFields(record, Object.keys(edits)), updatedAt } : record;
 
 function isLaterEdit({ editedAt, baseValue }, serverRecord, fieldName) {

@@ -20,7 +20,7 @@ export const selectCrewWork = createSelector(
   SHALLOW_EQUAL_RESULT,
 );
 
-export const selectHasChecklistEntries = (state) => selectCrewWork(state).length > 0;
+export const selectHasCrewWork = (state) => selectCrewWork(state).length > 0;
 
 /** The entries of checks, Yes and No, each with its `itemId` and `documentId`, oldest first. */
 export const selectAnswers = createSelector([selectCrewWork], (entries) =>

@@ -3,7 +3,7 @@ import { createKey } from '../../domain/checklist/entryKeys.js';
 import { noticeDismissed, noticeShown, selectNotice } from '../notices/noticeSlice.js';
 import { getSharedTime } from '../pairing/pairingSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
-import { createLocalEntries } from '../syncedState/createLocalEntries.js';
+import { createLocalEntries } from '../syncedState/createSyncedSlice.js';
 import {
   selectCgText,
   selectChecklistEntries,

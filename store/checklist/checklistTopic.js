@@ -22,7 +22,7 @@ import {
 } from './checklistSelectors.js';
 import { checklistEntriesMerged, snapshotReceived } from './checklistSlice.js';
 import { setAnswer } from './checklistThunks.js';
-import { showUndoNotice } from './resetThunks.js';
+import { showResetNotice } from './resetThunks.js';
 
 // Shorter than any turnaround, so that newer answers from the same peer are of this sector.
 const SHORT_LINK_LOSS_MS = 10 * MINUTE_MS;
@@ -73,7 +73,7 @@ const receiveEntries =
       const peerName = selectPeerName(getState());
       const newEntries = entries.filter((entry) => isNewer(entry, previousEntries[entry.key]));
       const title = selectResetTitle(getState(), newEntries);
-      dispatch(showUndoNotice({ code: 'checksResetByPeer', peerName, title }, clearedEntries));
+      dispatch(showResetNotice({ code: 'checksResetByPeer', peerName, title }, clearedEntries));
     }
   };
 

@@ -12,7 +12,7 @@ import { mergeEntries } from '../../domain/sync/lastWriteWins.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { selectSelectedAircraft } from '../packages/packagesSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
-import { createLocalEntries } from '../syncedState/createLocalEntries.js';
+import { createLocalEntries } from '../syncedState/createSyncedSlice.js';
 import {
   selectAnswersByItemId,
   selectChecklistEntries,
@@ -30,7 +30,7 @@ const restoreEntries = (clearedEntries, aircraft) => (dispatch, getState) => {
   dispatch(writeEntries(clearedEntries.filter(isStillCleared)));
 };
 
-export const showUndoNotice = (notice, clearedEntries) => (dispatch, getState) => {
+export const showResetNotice = (notice, clearedEntries) => (dispatch, getState) => {
   const undoAction = restoreEntries(clearedEntries, selectSelectedAircraft(getState()));
   dispatch(noticeShown({ ...notice, ...countCrewWork(clearedEntries), undoAction }));
 };
@@ -39,7 +39,7 @@ const writeWithUndo = (writes) => (dispatch, getState) => {
   const previousEntries = selectChecklistEntries(getState());
   const clearedEntries = listClearedEntries(previousEntries, dispatch(writeEntries(writes)));
   if (clearedEntries.some(isCrewWork)) {
-    dispatch(showUndoNotice({ code: 'checksReset' }, clearedEntries));
+    dispatch(showResetNotice({ code: 'checksReset' }, clearedEntries));
   }
 };
 
@@ -76,7 +76,7 @@ export const acceptResets = (resets) => (dispatch, getState) => {
   const unchecks = selectChecksAfterResets(state, resets).map(({ key }) => ({ key, value: null }));
   const entries = mergeEntries(selectChecklistEntries(state), resets);
   dispatch(checklistEntriesMerged([...resets, ...createLocalEntries(state, entries, unchecks)]));
-  dispatch(showUndoNotice({ code: 'checksReset' }, selectEntriesToClear(state, resets)));
+  dispatch(showResetNotice({ code: 'checksReset' }, selectEntriesToClear(state, resets)));
 };
 
 /** Keeps, on both devices, what `resets` would clear on this one. */

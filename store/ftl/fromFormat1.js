@@ -19,10 +19,13 @@ const OTHER_TIME_ZONES = `Pacific/Pago_Pago Pacific/Marquesas Pacific/Gambier Pa
 /** The first zone, home base before the others, that is nearest to `offsetMinutes` at `instant`. */
 function findTimeZone(offsetMinutes, instant, homeBaseTimeZone) {
   if (!Number.isFinite(offsetMinutes)) return null;
-  const getError = (timeZone) => Math.abs(getZoneOffsetMinutes(timeZone, instant) - offsetMinutes);
+  const getDistanceMinutes = (timeZone) =>
+    Math.abs(getZoneOffsetMinutes(timeZone, instant) - offsetMinutes);
   return [homeBaseTimeZone, ...BASE_TIME_ZONES, ...OTHER_TIME_ZONES]
     .filter(isTimeZone)
-    .reduce((nearest, timeZone) => (getError(timeZone) < getError(nearest) ? timeZone : nearest));
+    .reduce((nearest, timeZone) =>
+      getDistanceMinutes(timeZone) < getDistanceMinutes(nearest) ? timeZone : nearest,
+    );
 }
 
 /** Format 1 counted rest anywhere within its sector, so the cruise is taken to include it. */

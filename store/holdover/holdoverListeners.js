@@ -2,9 +2,9 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import {
   buildLiveActivityContent,
   findAlertWarning,
+  HOLDOVER_ID_PREFIX,
   isAlarmUnavailable,
   listTimerNotifications,
-  NOTIFICATION_ID_PREFIX,
 } from '../../domain/holdover/timerAlerts.js';
 import { isAppActivated } from '../lifecycleActions.js';
 import { noticeDismissed, selectNotice } from '../notices/noticeSlice.js';
@@ -29,15 +29,13 @@ async function requestPermissions(notificationGateway) {
 async function syncNotifications({ dispatch, getState, extra }) {
   function scheduleEntries(expiryKind) {
     const entries = listTimerNotifications(selectHoldover(getState()), expiryKind);
-    return reconcileNotifications(extra, NOTIFICATION_ID_PREFIX, entries);
+    return reconcileNotifications(extra, HOLDOVER_ID_PREFIX, entries);
   }
 
-  const alarmOutcomes = await scheduleEntries('alarm');
-  const outcomes = isAlarmUnavailable(alarmOutcomes)
-    ? await scheduleEntries('alert')
-    : alarmOutcomes;
+  const alarmResults = await scheduleEntries('alarm');
+  const results = isAlarmUnavailable(alarmResults) ? await scheduleEntries('alert') : alarmResults;
   const capabilities = await extra.notificationGateway.getCapabilities();
-  dispatch(alertsChecked(findAlertWarning(outcomes, capabilities)));
+  dispatch(alertsChecked(findAlertWarning(results, capabilities)));
 }
 
 function syncLiveActivity({ getState, extra: { liveActivity } }) {

@@ -18,7 +18,7 @@ const changeWithUndo = (noticeCode, changedFields) => (dispatch, getState) => {
   dispatch(showUndoNotice({ code: noticeCode }, { holdover }));
 };
 
-/** Applies a `change` of applyChange. A running timer can only become shorter. */
+/** Applies a `change` of applyConditionChange. A running timer can only become shorter. */
 export const changeConditions =
   (change) =>
   (dispatch, getState, { haptics }) => {

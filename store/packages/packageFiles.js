@@ -1,5 +1,5 @@
 import { createSearchEntry } from '../../domain/qrh/searchEntries.js';
-import { createTimeSlicer } from '../../domain/qrh/timeSlicer.js';
+import { createTimeSlicer } from '../../domain/timeSlicer.js';
 import { EMERGENCY_INDEX, readDerivedFile, SEARCH_ENTRIES } from './derivedFiles.js';
 import { getPackagePath } from './packageDirectories.js';
 import { catalogSchema, documentSchema } from './packageSchemas.js';

@@ -2,8 +2,8 @@
 // previous version of each changed document. Storage format 1 kept only the catalog.
 import { indexById } from '../../domain/lists.js';
 import { flattenBlocks } from '../../domain/qrh/documentContent.js';
-import { createTimeSlicer } from '../../domain/qrh/timeSlicer.js';
 import { isSameDocument } from '../../domain/revisions/isSameDocument.js';
+import { createTimeSlicer } from '../../domain/timeSlicer.js';
 import { getPackagePath } from './packageDirectories.js';
 import { getImagePath, readCatalog, readDocument, readJson } from './packageFiles.js';
 

@@ -108,12 +108,12 @@ const unlistDeletedPackages = (directories) => (dispatch, getState) => {
 };
 
 /** Deletes what an interrupted import or removal has left. */
-const deleteLeftovers = (directories) => async (dispatch, getState) => {
+const deleteOrphanedDirectories = (directories) => async (dispatch, getState) => {
   const state = getState();
   const listedPackages = [...selectInstalledPackages(state), ...selectDownloadedPackages(state)];
   for (const { id, status } of directories) {
-    const isLeftover = ['staged', 'removed'].includes(status) && !findById(listedPackages, id);
-    if (isLeftover) await dispatch(deletePackage(id));
+    const isOrphaned = ['staged', 'removed'].includes(status) && !findById(listedPackages, id);
+    if (isOrphaned) await dispatch(deletePackage(id));
   }
 };
 
@@ -129,7 +129,7 @@ export const reconcilePackages =
       }
       await dispatch(adoptUnlistedPackages());
       dispatch(unlistDeletedPackages(directories));
-      await dispatch(deleteLeftovers(directories));
+      await dispatch(deleteOrphanedDirectories(directories));
     } catch (error) {
       logError(error);
     }

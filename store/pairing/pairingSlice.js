@@ -94,7 +94,7 @@ export const { selectSavedPeers, selectSavedPeer, selectActivePeer, selectPendin
 export const selectDeviceName = (state) =>
   state.pairing.deviceName ?? formatDefaultDeviceName(selectDeviceId(state));
 
-export const getDeviceProfile = (state) => ({
+export const selectDeviceProfile = (state) => ({
   deviceId: selectDeviceId(state),
   name: selectDeviceName(state),
 });

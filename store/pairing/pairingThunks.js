@@ -1,12 +1,12 @@
 import { parsePairingCode } from '../../peer/link/pairingCode.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import {
-  getDeviceProfile,
   pairingAgreed,
   peerForgotten,
   peerPaired,
   peerRestored,
   selectActivePeer,
+  selectDeviceProfile,
   selectPendingPeer,
   selectSavedPeer,
 } from './pairingSlice.js';
@@ -40,7 +40,7 @@ export const hostPairing =
   () =>
   (dispatch, getState, { peerLink }) => {
     dispatch(pairingProgressed({ step: 'showingCode' }));
-    return peerLink.hostPairing(getDeviceProfile(getState()), createProgressHandler(dispatch));
+    return peerLink.hostPairing(selectDeviceProfile(getState()), createProgressHandler(dispatch));
   };
 
 export const startCodeScan = () => pairingProgressed({ step: 'scanning' });
@@ -56,7 +56,7 @@ export const joinPairing =
       return;
     }
     dispatch(pairingProgressed({ step: 'connecting' }));
-    peerLink.joinPairing(code, getDeviceProfile(getState()), createProgressHandler(dispatch));
+    peerLink.joinPairing(code, selectDeviceProfile(getState()), createProgressHandler(dispatch));
   };
 
 export const confirmPairing =

@@ -7,8 +7,8 @@ export const timerAlertsSlice = createSlice({
   name: 'timerAlerts',
   initialState: { areAlertsMissing: false, permission: null, isPromptAnswered: false },
   reducers: {
-    timerAlertsChecked(state, { payload: outcomes }) {
-      state.areAlertsMissing = outcomes.some(({ status }) => ['denied', 'failed'].includes(status));
+    timerAlertsChecked(state, { payload: results }) {
+      state.areAlertsMissing = results.some(({ status }) => ['denied', 'failed'].includes(status));
     },
     alertPermissionRead(state, { payload: permission }) {
       state.permission = permission;

@@ -37,8 +37,8 @@ export function addTimerListeners(startListening) {
         scheduleSignals(listenerApi);
       });
     }
-    const outcomes = await reconcileNotifications(extra, TIMER_ALERT_ID_PREFIX, alerts);
-    dispatch(timerAlertsChecked(outcomes));
+    const results = await reconcileNotifications(extra, TIMER_ALERT_ID_PREFIX, alerts);
+    dispatch(timerAlertsChecked(results));
   }
 
   startListening({

@@ -1,6 +1,6 @@
 import { listReplacementRisks } from '../../domain/revisions/replacementRisks.js';
 import { isEffective } from '../../domain/revisions/revisionSchedule.js';
-import { selectHasChecklistEntries } from '../checklist/checklistSelectors.js';
+import { selectHasCrewWork } from '../checklist/checklistSelectors.js';
 import { selectActiveProcedures } from '../checklist/progressSelectors.js';
 import {
   selectChangesHandbook,
@@ -21,7 +21,7 @@ export function selectInstallRisks(state, stagedPackage, now) {
   const risks = [
     ...(isReplacement ? listReplacementRisks(stagedPackage, installedPackage, aircraft) : []),
     !isEffective(qrhPackage, now) && { code: 'notYetEffective', effectiveDate },
-    changesHandbook && selectHasChecklistEntries(state) && { code: 'clearsChecks' },
+    changesHandbook && selectHasCrewWork(state) && { code: 'clearsChecks' },
     changesHandbook && titles.length > 0 && { code: 'clearsProcedures', titles },
   ].filter(Boolean);
 

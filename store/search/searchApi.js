@@ -1,7 +1,7 @@
 import { indexById } from '../../domain/lists.js';
 import { filterDocumentByMsn } from '../../domain/qrh/applicability.js';
 import { createSearchEntry } from '../../domain/qrh/searchEntries.js';
-import { createTimeSlicer } from '../../domain/qrh/timeSlicer.js';
+import { createTimeSlicer } from '../../domain/timeSlicer.js';
 import { handbookApi, loadCatalog, provideHandbookTag } from '../handbook/handbookApi.js';
 import { readDocumentOrPlaceholder, readSearchEntries } from '../packages/packageFiles.js';
 

@@ -2,11 +2,10 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { appLaunched, isAppActivated } from '../lifecycleActions.js';
 import { packageInstalled, packageRemoved } from '../packages/packagesSlice.js';
 import { createQueuedEffect } from '../requests/createQueuedEffect.js';
-import { reportDevice } from './reportThunks.js';
 import { cancelDownload, REPORT_KEY } from './serverRequests.js';
 import { selectMissingUpdates } from './serverSelectors.js';
 import { checkAnswered, selectAccount, selectFirebaseConfig, signedIn } from './serverSlice.js';
-import { checkForUpdates } from './serverThunks.js';
+import { checkForUpdates, reportDevice } from './serverThunks.js';
 
 export function addServerListeners(startListening) {
   startListening({

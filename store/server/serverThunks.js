@@ -3,23 +3,31 @@ import {
   getSchedule,
   isEffective,
 } from '../../domain/revisions/revisionSchedule.js';
+import { listReportedPackages } from '../../domain/server/deviceReport.js';
 import { parseServerAddress } from '../../domain/server/serverAddress.js';
 import { parseListings } from '../../domain/server/serverReplies.js';
+import packageManifest from '../../package.json' with { type: 'json' };
+import { selectInstalledPackages } from '../packages/packagesSlice.js';
+import { selectDeviceName } from '../pairing/pairingSlice.js';
 import { runRequest } from '../requests/runRequest.js';
+import { selectDeviceId } from '../settings/settingsSlice.js';
 import { discardObsoleteDownloads, downloadPackage } from './downloadThunks.js';
 import {
   cancelDownload,
   CHECK_KEY,
   clearSessionRequests,
+  REPORT_KEY,
   selectDownload,
   selectIsChecking,
 } from './serverRequests.js';
 import { selectMissingUpdates } from './serverSelectors.js';
 import {
   checkAnswered,
+  deviceReported,
   selectAccount,
   selectHasListings,
   selectListings,
+  selectPublisher,
   signedIn,
   signedOut,
 } from './serverSlice.js';
@@ -116,4 +124,27 @@ export const checkForUpdates =
       const isStillMissing = listMissingUpdates().includes(listing);
       if (isStillMissing && !isSkipped) await dispatch(downloadPackage(listing));
     }
+  };
+
+/** Tells the airline which revisions this device holds. After a failure, the next check does. */
+export const reportDevice =
+  () =>
+  async (dispatch, getState, { airlineServer }) => {
+    const state = getState();
+    if (!selectHasListings(state)) return;
+    const installedPackages = selectInstalledPackages(state);
+    const publisherId = selectPublisher(state).id;
+
+    async function sendReport({ signal }) {
+      await airlineServer.saveDeviceReport({
+        deviceId: selectDeviceId(state),
+        deviceName: selectDeviceName(state),
+        appVersion: packageManifest.version,
+        packages: listReportedPackages(installedPackages, selectListings(state), publisherId),
+      });
+      const isStillTrue = selectInstalledPackages(getState()) === installedPackages;
+      if (isStillTrue && !signal.aborted) dispatch(deviceReported(Date.now()));
+    }
+
+    await dispatch(runRequest(REPORT_KEY, sendReport));
   };

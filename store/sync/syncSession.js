@@ -6,7 +6,7 @@ import {
   findVersionFailure,
   isValidMessage,
 } from '../../peer/link/messages.js';
-import { getDeviceProfile, peerUpdated } from '../pairing/pairingSlice.js';
+import { peerUpdated, selectDeviceProfile } from '../pairing/pairingSlice.js';
 import { selectDeviceId } from '../settings/settingsSlice.js';
 import { createStateExchange } from './stateExchange.js';
 import { syncChanged, syncEnded } from './syncSlice.js';
@@ -26,7 +26,8 @@ export function startSyncSession(session, peerId, { dispatch, getState, extra: {
   let isClosed = false;
 
   const updatePeer = (fields) => dispatch(peerUpdated({ deviceId: peerId, ...fields }));
-  const sendProfile = () => session.sendMessage(createProfileMessage(getDeviceProfile(getState())));
+  const sendProfile = () =>
+    session.sendMessage(createProfileMessage(selectDeviceProfile(getState())));
   const getTopicStatus = (name) =>
     pause ? 'paused' : (exchange?.getTopicStatus(name) ?? 'syncing');
 

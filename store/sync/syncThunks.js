@@ -1,6 +1,6 @@
 import { findTrimTable } from '../../domain/checklist/calculateTrim.js';
 import { hasFutureEntry } from '../../domain/sync/clockSkew.js';
-import { selectHasChecklistEntries } from '../checklist/checklistSelectors.js';
+import { selectHasCrewWork } from '../checklist/checklistSelectors.js';
 import { handbookApi, selectHandbookKey } from '../handbook/handbookApi.js';
 import { clockSetBack } from '../lifecycleActions.js';
 import { noticeShown } from '../notices/noticeSlice.js';
@@ -43,9 +43,9 @@ export const discardFutureEntries = () => (dispatch, getState) => {
   );
   if (!isClockSetBack) return;
 
-  const hadChecklistEntries = selectHasChecklistEntries(getState());
+  const hadChecklistEntries = selectHasCrewWork(getState());
   dispatch(clockSetBack(now));
-  if (hadChecklistEntries && !selectHasChecklistEntries(getState())) {
+  if (hadChecklistEntries && !selectHasCrewWork(getState())) {
     dispatch(noticeShown({ code: 'clockSetBack' }));
   }
 };

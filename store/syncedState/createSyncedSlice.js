@@ -1,9 +1,18 @@
 import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { object } from 'yup';
 import { backdateEntry, isFutureEntry } from '../../domain/sync/clockSkew.js';
-import { createEntriesSchema, mergeEntries } from '../../domain/sync/lastWriteWins.js';
+import {
+  createEntries,
+  createEntriesSchema,
+  mergeEntries,
+} from '../../domain/sync/lastWriteWins.js';
 import { clockSetBack } from '../lifecycleActions.js';
-import { createLocalEntries } from './createLocalEntries.js';
+import { getSharedTime } from '../pairing/pairingSlice.js';
+import { selectDeviceId } from '../settings/settingsSlice.js';
+
+/** Returns `writes` as entries of this device that are newer than all of `entries`. */
+export const createLocalEntries = (state, entries, writes) =>
+  createEntries(writes, { entries, deviceId: selectDeviceId(state), now: getSharedTime(state) });
 
 /**
  * Creates a slice of values by key, of which the later write wins. `isValidValue(key, value)` must

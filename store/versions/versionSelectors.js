@@ -88,7 +88,7 @@ export const selectHasUncheckedApps = (state) =>
   selectAppStoreIds(state).some((id) => !Object.hasOwn(state.versions.storeVersions, id));
 
 /** The time of the last App Store check, or of the last sync when no record is in the App Store. */
-export const selectLastCheckAt = (state) =>
+export const selectVersionsCheckedAt = (state) =>
   selectAppStoreIds(state).length > 0
     ? state.versions.storeCheckedAt
     : selectRegister(state).syncedAt;

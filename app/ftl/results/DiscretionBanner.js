@@ -2,7 +2,7 @@ import { Banner } from '../../../components/Banner.js';
 import { describeFailure } from '../../../components/failureTexts.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
 import { getMinutesBetween } from '../../../domain/time/intervals.js';
-import { useLastPassedInstant } from '../../../hooks/useLastPassedInstant.js';
+import { useLastPassedInstant } from '../../../hooks/useClockValue.js';
 import { useSystemShare } from '../../../hooks/useSystemShare.js';
 import { createDiscretionReport } from './discretionReport.js';
 

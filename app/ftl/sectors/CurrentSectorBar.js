@@ -5,8 +5,8 @@ import { SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { getOffBlocksIndex, getOnBlocksIndex } from '../../../domain/ftl/sectorTimes.js';
 import { MINUTE_MS } from '../../../domain/time/units.js';
+import { useLastPassedInstant } from '../../../hooks/useClockValue.js';
 import { useIsTablet } from '../../../hooks/useIsTablet.js';
-import { useLastPassedInstant } from '../../../hooks/useLastPassedInstant.js';
 import { formatSectorName } from '../dutyText.js';
 import { useDutyClocks } from '../useDutyClocks.js';
 

@@ -23,7 +23,7 @@ import {
 } from '../../../domain/ftl/sectorTimes.js';
 import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { CLOCK_DIGIT_COUNT, parseClockDigits } from '../../../domain/time/clockTime.js';
-import { useLastPassedInstant } from '../../../hooks/useLastPassedInstant.js';
+import { useLastPassedInstant } from '../../../hooks/useClockValue.js';
 import { selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
 import { formatRoute } from '../dutyText.js';
 import { useDutyClocks } from '../useDutyClocks.js';

@@ -4,7 +4,7 @@ import { findCurrentSectorIndex, listRemainingDurationsMs } from '../../../domai
 import { getLatestEndAt } from '../../../domain/ftl/dutyPhase.js';
 import { hasSectorTimes } from '../../../domain/ftl/sectors.js';
 import { getOffBlocksIndex, getOnBlocksIndex } from '../../../domain/ftl/sectorTimes.js';
-import { useLastPassedInstant } from '../../../hooks/useLastPassedInstant.js';
+import { useLastPassedInstant } from '../../../hooks/useClockValue.js';
 import { selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
 import { useSectorTimeActions } from './useSectorTimeActions.js';
 

@@ -6,7 +6,10 @@ import { describeFailure } from '../../../components/failureTexts.js';
 import { InputBox } from '../../../components/InputBox.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Sheet } from '../../../components/Sheet.js';
-import { applyChange, findMetarFailure } from '../../../domain/holdover/conditionChanges.js';
+import {
+  applyConditionChange,
+  findMetarFailure,
+} from '../../../domain/holdover/conditionChanges.js';
 import { findMetars, MAX_TEXT_LENGTH } from '../../../domain/holdover/metar/findMetars.js';
 import { MINUTE_MS } from '../../../domain/time/units.js';
 import { useCurrentTime } from '../../../hooks/useCurrentTime.js';
@@ -43,7 +46,7 @@ export function MetarSheet({ holdover, pastedText, onClose }) {
   const needsStation = reports.length > 1 && !report;
   const metar = { report, period, isConfirmedCurrent: report === confirmedReport };
   const failure = report ? findMetarFailure(holdover, metar, now) : textFailure;
-  const conditions = report && applyChange(holdover, { metar }, now);
+  const conditions = report && applyConditionChange(holdover, { metar }, now);
   const isUsable = Boolean(report) && !failure;
   const needsSelection =
     isUsable && conditions.inputs.weatherCondition === null && conditions.inputs.oatC !== null;
@@ -60,7 +63,7 @@ export function MetarSheet({ holdover, pastedText, onClose }) {
     return (
       <Sheet title={formatWeatherTitle(manualOatC)} hasChanges onClose={onClose}>
         <WeatherOptions
-          conditions={applyChange(holdover, { inputs }, now)}
+          conditions={applyConditionChange(holdover, { inputs }, now)}
           onSelect={(change) =>
             submitChange({ ...change, inputs: { ...inputs, ...change.inputs } })
           }

@@ -120,20 +120,20 @@ function applyTravel(track, { entries, origin, destination, endAt, missingStart 
  */
 export function trackAcclimatisation(previous, period, context) {
   const { origin, firstDutyEntry, flightEntry } = period;
-  const { needsAnswer, ...restedTrack } = applyRest(previous, period, context);
-  if (!firstDutyEntry) return { state: null, track: { ...restedTrack, needsAnswer } };
+  const { needsAnswer, ...trackAfterRest } = applyRest(previous, period, context);
+  if (!firstDutyEntry) return { state: null, track: { ...trackAfterRest, needsAnswer } };
 
   const answer = flightEntry?.duty.acclimatisation;
   const isUnanswered = answer ? !isAnswerComplete(answer, period, context) : Boolean(needsAnswer);
   const appliedAnswer = isUnanswered ? { type: 'unknown' } : answer;
   const report = { origin, startAt: firstDutyEntry.startAt };
   const track = appliedAnswer
-    ? applyAnswer(restedTrack, appliedAnswer, report, context)
-    : restedTrack;
+    ? applyAnswer(trackAfterRest, appliedAnswer, report, context)
+    : trackAfterRest;
 
   const derived = deriveState(track, origin.timeZone, report.startAt);
   const state = appliedAnswer?.type === 'unknown' ? 'X' : derived.state;
-  const reportedTrack =
+  const trackAfterReport =
     state === 'D'
       ? { ...track, ...SETTLED, timeZone: origin.timeZone }
       : { ...track, hasUnknownReport: track.hasUnknownReport || state === 'X' };
@@ -142,8 +142,8 @@ export function trackAcclimatisation(previous, period, context) {
     ...derived,
     state: isUnanswered || origin.missing ? null : state,
     previousTimeZone: track.timeZone,
-    referenceTimeZone: state === 'X' ? null : reportedTrack.timeZone,
+    referenceTimeZone: state === 'X' ? null : trackAfterReport.timeZone,
     missing: origin.missing ?? (answer && !isUnanswered ? null : track.missing),
-    track: applyTravel(reportedTrack, period),
+    track: applyTravel(trackAfterReport, period),
   };
 }

@@ -84,7 +84,7 @@ function applyRecordedDuty(previous, { last, dutyMinutes, day, startAt, endAt },
 }
 
 /** A total dated on a day of either duty cannot be ordered, and may be the logbook's copy of it. */
-function liesBetween(previous, period, { home }) {
+function createBetweenFilter(previous, period, { home }) {
   const listDays = (instant, location) =>
     [home.timeZone, location.timeZone, 0].map((zone) => getDayIndex(instant, zone));
   const afterDay = Number.isFinite(previous.endAt)
@@ -108,7 +108,7 @@ export function applyRecordedDuties(previous, period, context) {
 
   return recordedDuties
     .slice(previous.recordedCount, recordedCount)
-    .filter(liesBetween(previous, period, context))
+    .filter(createBetweenFilter(previous, period, context))
     .reduce((state, duty) => applyRecordedDuty(state, duty, context), {
       ...previous,
       recordedCount,

@@ -1,4 +1,7 @@
-import { applyChange, findMetarFailure } from '../../../domain/holdover/conditionChanges.js';
+import {
+  applyConditionChange,
+  findMetarFailure,
+} from '../../../domain/holdover/conditionChanges.js';
 import { listStaleInputs } from '../../../domain/holdover/conditions.js';
 import { evaluateInputs } from '../../../domain/holdover/evaluateInputs.js';
 import { parseMetar } from '../../../domain/holdover/metar/findMetars.js';
@@ -15,7 +18,10 @@ import {
 const NOW = Date.parse('2027-01-12T06:00Z');
 
 const applyChanges = (...changes) =>
-  changes.reduce((conditions, change) => applyChange(conditions, change, NOW), createConditions());
+  changes.reduce(
+    (conditions, change) => applyConditionChange(conditions, change, NOW),
+    createConditions(),
+  );
 
 const createReport = (time, dateLine = '') =>
   parseMetar(`${dateLine} ${SNOW_METAR.replace('120550', time)}`);

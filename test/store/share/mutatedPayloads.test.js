@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { REFUSAL_TEXTS } from '../../../app/share/shareTexts.js';
 import { DEFAULT_CRUISE_MARGINS } from '../../../domain/crewRest/restPlanSchema.js';
 import { listSectorTimes } from '../../../domain/ftl/sectorTimes.js';
-import { applyChange } from '../../../domain/holdover/conditionChanges.js';
+import { applyConditionChange } from '../../../domain/holdover/conditionChanges.js';
 import { buildDutyPayload } from '../../../domain/share/dutyPayload.js';
 import { buildHoldoverPayload } from '../../../domain/share/holdoverPayload.js';
 import { encodeJson } from '../../../peer/radio/framing.js';
@@ -170,7 +170,7 @@ test('a mutated duty is read as sent, or is refused by name and changes nothing'
 test('a mutated holdover is read as sent, or is refused by name and changes nothing', async () => {
   const share = {
     senderName: 'Captain',
-    ...applyChange(createConditions(LAUNCH), createMetarChange(SNOW_METAR), NOW),
+    ...applyConditionChange(createConditions(LAUNCH), createMetarChange(SNOW_METAR), NOW),
     timer: {
       startAt: NOW - 300_000,
       holds: [NOW - 60_000],

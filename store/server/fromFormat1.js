@@ -1,13 +1,13 @@
 // Each function takes the whole state of format 1.
 import { selectHasListings, selectPublisher } from './serverSlice.js';
 
-export const migrateServerState = (state) => ({
+export const migrateServer = (state) => ({
   ...state.server,
   listingsPublisherId: selectHasListings(state) ? selectPublisher(state).id : null,
 });
 
 /** Format 1 stored no `publisher`. A downloaded package is taken to be the signed-in airline's. */
-export function migratePackagesState(state) {
+export function migratePackages(state) {
   const { installed = [], downloaded = [] } = state.packages;
   const { airlineId, airlineName } = state.server?.account ?? {};
   const publisher = airlineId && airlineName ? selectPublisher(state) : null;

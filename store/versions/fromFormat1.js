@@ -13,7 +13,7 @@ function migrateChange(change, serverRecord) {
 }
 
 /** Format 1 queued whole records, and kept `deviceFields` in the register of each account. */
-export function migrateVersionsState({ versions, server }) {
+export function migrateVersions({ versions, server }) {
   const signedInRegister = versions.registers[getAccountKey(server?.account)];
   const registers = [...Object.values(versions.registers), signedInRegister];
 
