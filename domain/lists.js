@@ -16,3 +16,7 @@ export const sumValues = (items, getValue = (value) => value) =>
 
 export const sortUniqueNumbers = (numbers) =>
   [...new Set(numbers)].sort((first, second) => first - second);
+
+/** Returns the fraction of `items` for which `isMatch` is true, and 0 for no items. */
+export const getMatchingFraction = (items, isMatch) =>
+  items.filter(isMatch).length / Math.max(items.length, 1);

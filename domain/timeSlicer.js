@@ -1,5 +1,6 @@
 // A timer can take a whole frame on a device, so shorter slices would spend much of the time idle.
 const SLICE_DURATION_MS = 80;
+const SLICE_ITEM_COUNT = 100;
 
 /**
  * Divides long work into slices, between which the app renders and handles a cancellation.
@@ -33,4 +34,14 @@ export function createTimeSlicer({ onProgress, signal } = {}) {
       onProgress?.(1);
     },
   };
+}
+
+/** Resolves to `items.map(mapItem)`, and lets the app render meanwhile. */
+export async function mapInSlices(items, mapItem, timeSlicer) {
+  const results = [];
+  for (let index = 0; index < items.length; index += SLICE_ITEM_COUNT) {
+    results.push(...items.slice(index, index + SLICE_ITEM_COUNT).map((item) => mapItem(item)));
+    await timeSlicer.yieldIfDue();
+  }
+  return results;
 }

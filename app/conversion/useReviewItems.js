@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { groupItems } from '../../domain/conversion/lists.js';
 import { groupDocuments } from '../../domain/conversion/rows.js';
+import { groupItems } from '../../domain/lists.js';
 import { useToggleList } from '../../hooks/useToggleList.js';
 import { listFlagCodes } from './flagTexts.js';
 

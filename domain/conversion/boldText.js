@@ -1,6 +1,7 @@
+import { getMatchingFraction } from '../lists.js';
+
 // `segments` is the text of a paragraph or cell, split where its weight changes: plain, bold, plain
 // and so on. It is undefined when nothing is bold.
-import { getMatchingFraction } from './lists.js';
 
 const MIN_USUAL_BOLD_FRACTION = 0.9;
 

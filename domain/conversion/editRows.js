@@ -1,4 +1,5 @@
 // The corrections of a review. Each function returns new rows and keeps the unchanged ones.
+import { indexById } from '../lists.js';
 import { completeTitles } from './layout/refineRows.js';
 import { listPossibleSteps } from './layout/splitLine.js';
 import { CONTAINER_TYPES, getFullText, groupDocuments, nestRows } from './rows.js';
@@ -18,7 +19,7 @@ function addLeadingTitle(rows) {
  * before keeps its version in `editedRows`, so that mapping other columns loses no correction.
  */
 export function prepareRows(allRows, editedRows = []) {
-  const editedRowsById = new Map(editedRows.map((row) => [row.id, row]));
+  const editedRowsById = indexById(editedRows);
   const countsByKey = new Map();
   function restoreRow(row) {
     const editedRow = editedRowsById.get(row.id);

@@ -2,6 +2,9 @@ import { addMinutes } from '../time/intervals.js';
 import { resolveFdpStart } from './delayedReporting.js';
 import { findFirstTime, findPreviousTime } from './sectorTimes.js';
 
+/** The scheduled report, without standby or delay, or else the first sector time. */
+export const getScheduledStartAt = ({ reportAt, sectors }) => reportAt ?? findFirstTime(sectors);
+
 /** The start of `duty` after any standby. The first sector time stands in for a missing report. */
 export function getWorkStartAt(duty) {
   if (duty.reportAt === null) return findFirstTime(duty.sectors);

@@ -10,6 +10,11 @@ export const hasSectorTimes = (sector) => sector.offBlocksAt !== null && sector.
 
 export const isSectorEmpty = (sector) => sector.offBlocksAt === null && sector.onBlocksAt === null;
 
+export const areSectorsOverlapping = (first, second) =>
+  [first, second].every(hasSectorTimes) &&
+  first.offBlocksAt < second.onBlocksAt &&
+  second.offBlocksAt < first.onBlocksAt;
+
 export const getBlockMinutes = (sector) =>
   hasSectorTimes(sector) ? getMinutesBetween(sector.offBlocksAt, sector.onBlocksAt) : 0;
 

@@ -2,7 +2,7 @@
 // `line` counts from 1; each is null when it does not apply. app/packages/ words the codes.
 import { FailureError } from '../failure.js';
 
-const MAX_DEFECT_COUNT = 100;
+export const MAX_DEFECT_COUNT = 100;
 
 const createDefect = (code, values) => ({ code, path: null, line: null, ...values });
 

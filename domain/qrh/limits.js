@@ -13,6 +13,9 @@ export const MAX_TIMER_SECONDS = 12 * 60 * 60;
 export const MAX_IMAGE_MEGAPIXELS = 25;
 export const MAX_IMAGE_SIDE_PIXELS = 10_000;
 
+export const isImageSizeAllowed = (width, height) =>
+  Math.max(width, height) <= MAX_IMAGE_SIDE_PIXELS && width * height <= MAX_IMAGE_MEGAPIXELS * 1e6;
+
 export function assertZipSize(sizeBytes) {
   if (sizeBytes > MAX_ZIP_SIZE_MB * BYTES_PER_MB) {
     throw createPackageError('zipTooLarge', { limitMb: MAX_ZIP_SIZE_MB });

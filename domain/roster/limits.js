@@ -1,5 +1,7 @@
 // Ten years of short-haul flying are about 8,000 sectors, 12,000 events and 7 MB.
 import { FailureError } from '../failure.js';
+import { getScheduledStartAt } from '../ftl/dutyTimes.js';
+import { sumValues } from '../lists.js';
 import { DAY_MS } from '../time/units.js';
 
 export const MAX_FILE_MEGABYTES = 20;
@@ -19,13 +21,12 @@ export function assertEventCount(eventCount) {
 
 /** `duties` are in order. One that lasts several days counts for each. */
 export function assertDutyCount(duties) {
-  const startAts = duties.map(({ reportAt, sectors }) => reportAt ?? sectors[0].offBlocksAt);
+  const startAts = duties.map(getScheduledStartAt);
   const isCrowded = startAts.some(
     (startAt, index) => startAts[index + MAX_DUTIES_PER_DAY] - startAt < DAY_MS,
   );
-  const dayCount = duties.reduce(
-    (count, { reportAt, endAt }) => count + (endAt ? Math.ceil((endAt - reportAt) / DAY_MS) : 1),
-    0,
+  const dayCount = sumValues(duties, ({ reportAt, endAt }) =>
+    endAt ? Math.ceil((endAt - reportAt) / DAY_MS) : 1,
   );
   if (isCrowded || dayCount > MAX_DUTY_DAY_COUNT) throw new FailureError('tooManyDuties');
 }

@@ -1,6 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import { addDays, LAST_DATE } from '../ftl/calendarDates.js';
 import { getWorkStartAt } from '../ftl/dutyTimes.js';
 import { replaceSectors } from '../ftl/editSectors.js';
+import { indexById } from '../lists.js';
 import { addMinutes } from '../time/intervals.js';
 import { getZonedDate } from '../time/timeZones.js';
 import {
@@ -18,7 +20,6 @@ import {
   createRosteredDuty,
   formatIdTime,
   hasSameContent,
-  isDeepEqual,
   keepSectorIds,
 } from './merge/rosteredDuties.js';
 import { splitPositioning } from './merge/splitPositioning.js';
@@ -27,8 +28,6 @@ import { mapInSteps } from './steps.js';
 
 const ROSTER_MARGIN_DAY_COUNT = 28;
 const MAX_GAP_COUNT = 50;
-
-const indexById = (entities) => new Map(entities.map((entity) => [entity.id, entity]));
 
 /** The same at each planning, so that the user's answers about a new duty find it again. */
 function createDutyId(rostered, usedIds) {
@@ -93,7 +92,7 @@ function planDuty(rostered, context) {
   const entry = { duty, savedDuty, rostered, lacksReport: mergedDuty.reportAt === null };
 
   if (savedDuty) {
-    return { ...entry, change: isDeepEqual(duty, savedDuty) ? 'unchanged' : 'changed' };
+    return { ...entry, change: isEqual(duty, savedDuty) ? 'unchanged' : 'changed' };
   }
   const wasDeleted = Boolean(previous) && hasSameContent(previous, rostered);
   return { ...entry, change: (isIncluded ?? !wasDeleted) ? 'new' : 'leftOut' };
@@ -183,7 +182,7 @@ export function* planCalendarImport(reading, stored, options) {
       })),
   ];
   const changedRosteredDuties = yield* mapInSteps(rosteredDuties, (rostered) =>
-    isDeepEqual(rostered, rosteredById.get(rostered.id)) ? [] : rostered,
+    isEqual(rostered, rosteredById.get(rostered.id)) ? [] : rostered,
   );
   const routeBreaks = listRouteBreaks(
     listPlannedDuties(stored.duties, entries),

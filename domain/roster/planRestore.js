@@ -1,5 +1,7 @@
+import isEqual from 'fast-deep-equal';
 import { addDays } from '../ftl/calendarDates.js';
 import { getDutyEndAt } from '../ftl/dutyTimes.js';
+import { indexById } from '../lists.js';
 import { getZonedDate } from '../time/timeZones.js';
 import {
   describeKnownPeriods,
@@ -9,7 +11,6 @@ import {
   subtractPeriods,
 } from './datePeriods.js';
 import { matchDuties } from './merge/matchDuties.js';
-import { isDeepEqual } from './merge/rosteredDuties.js';
 import { mapInSteps } from './steps.js';
 
 /** `items`, where a later one replaces an earlier one with the same `key`. */
@@ -18,7 +19,7 @@ export const replaceByKey = (items, key) => [
 ];
 
 function* listEntries(exportedDuties, storedDuties, now) {
-  const storedById = new Map(storedDuties.map((duty) => [duty.id, duty]));
+  const storedById = indexById(storedDuties);
   const exportedIds = new Set(exportedDuties.map(({ id }) => id));
   const matches = yield* matchDuties(
     exportedDuties.filter(({ id }) => !storedById.has(id)),
@@ -31,7 +32,7 @@ function* listEntries(exportedDuties, storedDuties, now) {
     if (!savedDuty) return { change: 'new', duty: exportedDuty };
     const duty = { ...exportedDuty, id: savedDuty.id };
     // Only the user's own edits set savedAt.
-    const keepsSaved = savedDuty.savedAt > duty.savedAt || isDeepEqual(duty, savedDuty);
+    const keepsSaved = savedDuty.savedAt > duty.savedAt || isEqual(duty, savedDuty);
     return keepsSaved
       ? { change: 'unchanged', duty: savedDuty, savedDuty }
       : { change: 'changed', duty, savedDuty };

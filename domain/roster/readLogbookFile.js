@@ -1,4 +1,5 @@
 import { FailureError } from '../failure.js';
+import { compareDates } from '../ftl/dayTotals.js';
 import { MINUTES_PER_DAY } from '../time/units.js';
 import { LOGBOOK_LAYOUTS } from './logbookLayouts.js';
 import { runSteps } from './steps.js';
@@ -76,7 +77,7 @@ export function* readLogbookTable({ layout, rows }, { dateOrder } = {}) {
     else throw new FailureError('dateUnreadable', { rowNumber, value: row.date });
     yield;
   }
-  flights.sort((first, second) => (first.date > second.date) - (first.date < second.date));
+  flights.sort(compareDates);
   return { flights, skippedRows };
 }
 

@@ -1,7 +1,7 @@
 // Two devices give one flight different ids, so times, airports and flight numbers identify it.
 import { MAX_ENTRY_MINUTES } from '../ftl/dutySchema.js';
+import { getScheduledStartAt } from '../ftl/dutyTimes.js';
 import { hasSectors } from '../ftl/sectors.js';
-import { findFirstTime } from '../ftl/sectorTimes.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units.js';
 
 const MAX_REPORT_DISTANCE_MS = MAX_ENTRY_MINUTES.flightCrewReportDifferenceMinutes * MINUTE_MS;
@@ -39,8 +39,8 @@ function isSameTimedSector(own, shared) {
   return distanceMs <= (mayHaveMoved ? MAX_SAME_ROUTE_DISTANCE_MS : MAX_SECTOR_DISTANCE_MS);
 }
 
-const getStartAt = ({ reportAt, sectors }) => reportAt ?? findFirstTime(sectors);
-const getStartDistanceMs = (first, second) => Math.abs(getStartAt(first) - getStartAt(second));
+const getStartDistanceMs = (first, second) =>
+  Math.abs(getScheduledStartAt(first) - getScheduledStartAt(second));
 
 const hasSameStart = (ownDuty, sharedDuty) =>
   getStartDistanceMs(ownDuty, sharedDuty) <= MAX_REPORT_DISTANCE_MS &&

@@ -1,6 +1,6 @@
 import { getDelayMinutes, separateSectors } from '../ftl/delays.js';
 import { createSectorId } from '../ftl/editSectors.js';
-import { hasSectorTimes, isSectorEmpty, MAX_SECTOR_COUNT } from '../ftl/sectors.js';
+import { areSectorsOverlapping, isSectorEmpty, MAX_SECTOR_COUNT } from '../ftl/sectors.js';
 import { findFirstTime } from '../ftl/sectorTimes.js';
 import { pairSectors } from './matchFlight.js';
 
@@ -43,11 +43,6 @@ function mergeSector(own, shared) {
   };
 }
 
-const isOverlapping = (first, second) =>
-  [first, second].every(hasSectorTimes) &&
-  first.offBlocksAt < second.onBlocksAt &&
-  second.offBlocksAt < first.onBlocksAt;
-
 /** The number of shared sectors that the sender flies before the user joins. */
 function countEarlierSectors(ownDuty, sharedSectors, pairs) {
   const joinIndex = pairs.find(({ ownIndex }) => ownIndex === 0)?.sharedIndex ?? 0;
@@ -73,8 +68,8 @@ export function mergeSharedSectors(ownDuty, sharedDuty) {
   const addedSectors = sectors.filter(({ id }) => !ownIds.includes(id));
   const isPreset = (own) =>
     ownIds.length <= PRESET_SECTOR_COUNT && isSectorEmpty(own) && own.to === null;
-  const isReplaced = (own) => addedSectors.some((added) => isOverlapping(added, own));
-  const precedes = (sector, own) =>
+  const isReplaced = (own) => addedSectors.some((added) => areSectorsOverlapping(added, own));
+  const isAddedBefore = (sector, own) =>
     addedSectors.includes(sector) && findFirstTime([sector]) < (findFirstTime([own]) ?? Infinity);
 
   const ownOnlyIds = [];
@@ -84,7 +79,7 @@ export function mergeSharedSectors(ownDuty, sharedDuty) {
     if (pairedIndex >= 0) {
       nextIndex = pairedIndex + 1;
     } else if (!isPreset(own) && !isReplaced(own) && sectors.length < MAX_SECTOR_COUNT) {
-      while (precedes(sectors[nextIndex], own)) nextIndex += 1;
+      while (isAddedBefore(sectors[nextIndex], own)) nextIndex += 1;
       sectors.splice(nextIndex, 0, { ...own, carriesCrewRest: false });
       ownOnlyIds.push(own.id);
       nextIndex += 1;

@@ -1,7 +1,7 @@
 // Decides which headings are categories, which are titles, and which stay within a checklist.
 // A row's `headingStyle` is { outlineLevel }, { isBanner }, { box } for a filled or merged cell,
 // { fontSize } for bold text, or { isPlain }.
-import { getMatchingFraction, groupItems, sortUniqueNumbers } from '../lists.js';
+import { getMatchingFraction, groupItems, sortUniqueNumbers, sumValues } from '../../lists.js';
 import { addFlag, findNamedTab, getFullText, isStated, joinCategories } from '../rows.js';
 import { canBeTitle, continuesTitle, countWords } from './vocabulary.js';
 
@@ -77,7 +77,7 @@ function listSections(headings, rank) {
   return sections;
 }
 
-const countSteps = (headings) => headings.reduce((sum, { stepCount }) => sum + stepCount, 0);
+const countSteps = (headings) => sumValues(headings, ({ stepCount }) => stepCount);
 
 /**
  * A wrong title would end a procedure early. So headings are categories only when they have too many

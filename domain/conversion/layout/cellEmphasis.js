@@ -1,4 +1,4 @@
-import { getMatchingFraction, groupItems } from '../lists.js';
+import { getMatchingFraction, groupItems } from '../../lists.js';
 import { splitLine } from './splitLine.js';
 import { canBeTitle, countWords, isResponse } from './vocabulary.js';
 

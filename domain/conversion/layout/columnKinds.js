@@ -1,4 +1,4 @@
-import { getMatchingFraction, groupItems } from '../lists.js';
+import { getMatchingFraction, groupItems } from '../../lists.js';
 import { isGrid } from '../sourceParts.js';
 import { removeLeader, splitLine } from './splitLine.js';
 import { isItemNumber, isMark, isQuantity, isResponse, isRole } from './vocabulary.js';

@@ -1,4 +1,4 @@
-import { getMatchingFraction, groupItems, sortUniqueNumbers } from '../lists.js';
+import { getMatchingFraction, groupItems, sortUniqueNumbers } from '../../lists.js';
 import {
   createKeywordLookup,
   findRowType,

@@ -1,5 +1,5 @@
+import { getMatchingFraction, groupItems, sortUniqueNumbers } from '../../lists.js';
 import { formatColumnName } from '../cellAddress.js';
-import { getMatchingFraction, groupItems, sortUniqueNumbers } from '../lists.js';
 import { describeColumns } from './columnKinds.js';
 import { findHeader } from './findHeader.js';
 import { guessColumns } from './guessColumns.js';

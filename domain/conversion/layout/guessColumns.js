@@ -1,4 +1,4 @@
-import { getMatchingFraction } from '../lists.js';
+import { getMatchingFraction } from '../../lists.js';
 import { describeColumns } from './columnKinds.js';
 import { isResponse, isRole, isUpperCase } from './vocabulary.js';
 

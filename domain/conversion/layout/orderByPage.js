@@ -1,4 +1,4 @@
-import { groupItems, sortUniqueNumbers } from '../lists.js';
+import { groupItems, sortUniqueNumbers } from '../../lists.js';
 import { isTableRow } from '../tableText.js';
 
 const isHeading = (row) => ['heading', 'title'].includes(row?.type);

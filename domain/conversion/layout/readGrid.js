@@ -1,4 +1,4 @@
-import { groupItems } from '../lists.js';
+import { groupItems } from '../../lists.js';
 import { isGrid } from '../sourceParts.js';
 import { findRanges, sliceColumns } from './findRanges.js';
 import { orderByPage } from './orderByPage.js';

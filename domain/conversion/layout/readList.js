@@ -1,5 +1,5 @@
+import { mapInSlices } from '../../timeSlicer.js';
 import { MAX_LEVEL } from '../limits.js';
-import { mapInSlices } from '../lists.js';
 import { addFlag, createRow, joinCellTexts } from '../rows.js';
 import { learnEmphasis } from './cellEmphasis.js';
 import { areColumnNames } from './findHeader.js';

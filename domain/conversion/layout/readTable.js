@@ -1,4 +1,4 @@
-import { sortUniqueNumbers } from '../lists.js';
+import { sortUniqueNumbers } from '../../lists.js';
 import { createRow, joinCellTexts } from '../rows.js';
 import { escapeCell, MERGED_LEFT, MERGED_UP } from '../tableText.js';
 import { readAttachedParts } from './readListLine.js';

@@ -1,6 +1,7 @@
 // Rules that need a row's neighbours.
+import { PROCEDURE_TAB_IDS } from '../../../constants/tabs.js';
+import { getMatchingFraction } from '../../lists.js';
 import { MAX_LEVEL } from '../limits.js';
-import { getMatchingFraction } from '../lists.js';
 import {
   addFlag,
   createRow,
@@ -92,7 +93,7 @@ export const separateProcedures = (allRows) =>
     const headingRows = rows.filter(
       (row, index) => isHeading(row) && rows[index + 1] && !isHeading(rows[index + 1]),
     );
-    const isProcedure = ['EMR', 'ABN'].includes(getDocumentTab(document));
+    const isProcedure = PROCEDURE_TAB_IDS.includes(getDocumentTab(document));
     if (!isProcedure || headingRows.length < 2 || headingRows[0] !== rows[0]) {
       return [titleRow, ...rows];
     }

@@ -1,4 +1,4 @@
-import { MAX_IMAGE_MEGAPIXELS, MAX_IMAGE_SIDE_PIXELS } from '../../qrh/limits.js';
+import { isImageSizeAllowed } from '../../qrh/limits.js';
 import { inspectImage } from '../../qrh/parsers/inspectImage.js';
 import { findChild, listDescendants } from './xmlTree.js';
 
@@ -11,10 +11,9 @@ export const MISSING_PICTURE = {
 
 function parseImage(bytes) {
   const { extension, width, height, isComplete } = inspectImage(bytes) ?? {};
-  const isWithinLimits =
-    Math.max(width, height) <= MAX_IMAGE_SIDE_PIXELS &&
-    width * height <= MAX_IMAGE_MEGAPIXELS * 1e6;
-  return isComplete && isWithinLimits ? { bytes, extension, width, height } : null;
+  return isComplete && isImageSizeAllowed(width, height)
+    ? { bytes, extension, width, height }
+    : null;
 }
 
 /** Resolves to a Map from relationship id to image, with null for one that a package refuses. */

@@ -1,6 +1,6 @@
 import CRC32 from 'crc-32';
+import { groupItems } from '../../lists.js';
 import { isCustomTab } from '../../qrh/parsers/tabIds.js';
-import { groupItems } from '../lists.js';
 import { DEFAULT_CATEGORY, getDocumentTab, getFullText, listKeptDocuments } from '../rows.js';
 import { createKeywordLookup, EMERGENCY_BUTTONS, listTitles } from '../workbook/columns.js';
 import { createBlocks } from './createBlocks.js';

@@ -1,11 +1,10 @@
 import { FailureError } from '../../failure.js';
+import { MAX_DEFECT_COUNT } from '../../qrh/defects.js';
 import { streamPackage } from '../../qrh/readPackage.js';
 import { isAircraftNamed } from '../createDraft.js';
 import { writeZip } from '../office/writeZip.js';
 import { createPackageFiles } from './createPackageFiles.js';
 import { writeXml } from './writeXml.js';
-
-const MAX_DEFECT_COUNT = 100;
 
 // The column of an attribute, where the two have different names.
 const ATTRIBUTE_COLUMN_KEYS = {

@@ -1,5 +1,6 @@
 import {
   BYTES_PER_MB,
+  isImageSizeAllowed,
   MAX_IMAGE_MEGAPIXELS,
   MAX_IMAGE_SIDE_PIXELS,
   MAX_XML_SIZE_MB,
@@ -40,10 +41,7 @@ export async function readImageFile(archive, entry) {
   }
 
   if (!isComplete) defects.add('imageTruncated', { path });
-  if (
-    Math.max(width, height) > MAX_IMAGE_SIDE_PIXELS ||
-    width * height > MAX_IMAGE_MEGAPIXELS * 1e6
-  ) {
+  if (!isImageSizeAllowed(width, height)) {
     const limits = { limitMegapixels: MAX_IMAGE_MEGAPIXELS, limitPixels: MAX_IMAGE_SIDE_PIXELS };
     defects.add('imageTooLarge', { width, height, ...limits, path });
   }

@@ -1,5 +1,6 @@
 // Joins the items of layoutParts.js, each with its `event`, into duties.
 import { MAX_ENTRY_MINUTES } from '../../ftl/dutySchema.js';
+import { getScheduledStartAt } from '../../ftl/dutyTimes.js';
 import { canJoin, isStandby } from '../../ftl/rules/dutyPeriods.js';
 import { MAX_SECTOR_COUNT } from '../../ftl/sectors.js';
 import { getMinutesBetween } from '../../time/intervals.js';
@@ -10,7 +11,6 @@ const compareItems = (first, second) =>
   first.startAt - second.startAt ||
   KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind);
 
-const getStartAt = ({ reportAt, sectors }) => reportAt ?? sectors[0].offBlocksAt;
 const getGroupEndAt = ({ items }) => items.at(-1).sector?.onBlocksAt ?? items.at(-1).startAt;
 
 function continuesGroup(group, item) {
@@ -76,7 +76,7 @@ function listActivityDuties(items, flightDuties) {
   for (const { type, code, startAt, endAt } of items) {
     while (flightDuties[flightIndex]?.sectors.at(-1).onBlocksAt <= startAt) flightIndex += 1;
     const flightDuty = isStandby({ type }) && flightDuties[flightIndex];
-    const callOutAt = flightDuty ? getStartAt(flightDuty) : Infinity;
+    const callOutAt = flightDuty ? getScheduledStartAt(flightDuty) : Infinity;
     // Airport standby can also follow a flight that arrives late.
     if (callOutAt === startAt || (callOutAt < startAt && type === 'otherStandby')) continue;
     const isCalledOut = callOutAt > startAt && callOutAt < endAt;
@@ -106,6 +106,6 @@ export function* assembleDuties(items) {
 
   const activityItems = orderedItems.filter(({ kind }) => kind === 'activity');
   const duties = [...listActivityDuties(activityItems, flightDuties), ...flightDuties];
-  duties.sort((first, second) => getStartAt(first) - getStartAt(second));
+  duties.sort((first, second) => getScheduledStartAt(first) - getScheduledStartAt(second));
   return { duties, unusedEvents: [...unusedEvents] };
 }

@@ -11,7 +11,7 @@ import {
   getZonedDate,
   listWallTimeInstants,
 } from '../../time/timeZones.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/units.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, roundDown } from '../../time/units.js';
 
 const LAST_WALL_TIME = Date.parse(LAST_DATE);
 
@@ -39,7 +39,7 @@ export function resolveZone(zone, airportCode, context) {
 /** The instant of an event's `start` or `end`, in whole minutes. */
 export function getInstant({ wallTime, zone }, airportCode, context) {
   const resolvedZone = resolveZone(zone ?? getAssumedZone(context), airportCode, context);
-  return listWallTimeInstants(wallTime - (wallTime % MINUTE_MS), resolvedZone)[0];
+  return listWallTimeInstants(roundDown(wallTime, MINUTE_MS), resolvedZone)[0];
 }
 
 /** The first and last date at home base that `event` touches. */

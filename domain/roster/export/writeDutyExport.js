@@ -1,10 +1,10 @@
+import isEqual from 'fast-deep-equal';
 import { getDutyEndAt, getWorkStartAt, isDutyEndKnown } from '../../ftl/dutyTimes.js';
 import { hasSectors, sumFlightMinutes } from '../../ftl/sectors.js';
 import { escapeCellText, formatCsvRows } from '../../text/csv.js';
 import { formatDuration } from '../../time/formatTime.js';
 import { getMinutesBetween } from '../../time/intervals.js';
 import { DAY_MS, MINUTE_MS } from '../../time/units.js';
-import { isDeepEqual } from '../merge/rosteredDuties.js';
 import { mapInSteps } from '../steps.js';
 import { EXPORT_LAYOUT, EXPORT_VERSION, RECORD_TYPES, REFERENCE_DATE } from './exportFormat.js';
 
@@ -28,7 +28,7 @@ function createRow(record, entity, shownCells) {
   const row = { record, ...shownCells };
   const details = {};
   for (const field of Object.keys(schema.fields)) {
-    if (!isDeepEqual(entity[field], defaults[field])) details[field] = entity[field];
+    if (!isEqual(entity[field], defaults[field])) details[field] = entity[field];
   }
   for (const [column, [field, format]] of cells) {
     if (entity[field] === null) continue;

@@ -1,7 +1,7 @@
 import { getDayIndex } from '../../ftl/calendarDates.js';
-import { isDutyEndKnown } from '../../ftl/dutyTimes.js';
+import { getScheduledStartAt, isDutyEndKnown } from '../../ftl/dutyTimes.js';
 import { hasSectors } from '../../ftl/sectors.js';
-import { findFirstTime, findPreviousTime } from '../../ftl/sectorTimes.js';
+import { findPreviousTime } from '../../ftl/sectorTimes.js';
 import { DAY_MS, HOUR_MS } from '../../time/units.js';
 import { mapInSteps } from '../steps.js';
 
@@ -9,10 +9,8 @@ import { mapInSteps } from '../steps.js';
 const OPEN_DUTY_MS = 4 * HOUR_MS;
 const MAX_MOVE_MS = 12 * HOUR_MS;
 
-const getStartAt = (duty) => duty.reportAt ?? findFirstTime(duty.sectors);
-
 function describeDuty(duty) {
-  const startAt = getStartAt(duty);
+  const startAt = getScheduledStartAt(duty);
   const lastAt = duty.endAt ?? findPreviousTime(duty);
   return {
     duty,
@@ -60,11 +58,14 @@ export function matchNearestPairs(pairs) {
  */
 export function* matchDuties(incomingDuties, knownDuties, now) {
   const earliestAt =
-    incomingDuties.reduce((instant, duty) => Math.min(instant, getStartAt(duty)), Infinity) -
+    incomingDuties.reduce(
+      (instant, duty) => Math.min(instant, getScheduledStartAt(duty)),
+      Infinity,
+    ) -
     2 * DAY_MS;
   const knownByDay = new Map();
   for (const known of knownDuties
-    .filter((duty) => getStartAt(duty) > earliestAt)
+    .filter((duty) => getScheduledStartAt(duty) > earliestAt)
     .map(describeDuty)) {
     knownByDay.set(known.day, [...(knownByDay.get(known.day) ?? []), known]);
     yield;

@@ -1,6 +1,6 @@
 // A three-way merge: `own` is stored, `base` is what the roster gave last time, and `next` is now.
 import { separateSectors } from '../../ftl/delays.js';
-import { hasSectorTimes, isSectorEmpty } from '../../ftl/sectors.js';
+import { areSectorsOverlapping, hasSectorTimes, isSectorEmpty } from '../../ftl/sectors.js';
 
 const BLOCK_TIME_FIELDS = [
   { time: 'offBlocksAt', isActual: 'isOffBlocksActual', scheduled: 'scheduledOffBlocksAt' },
@@ -69,9 +69,6 @@ function pairSectors(ownSectors, nextSectors) {
   return pairs;
 }
 
-const sectorsOverlap = (first, second) =>
-  first.offBlocksAt < second.onBlocksAt && second.offBlocksAt < first.onBlocksAt;
-
 /** A sector that has left does not move, so the ones before it end by then. */
 const removeOverlaps = (sectors) =>
   separateSectors(sectors).map((separatedSector, index) => {
@@ -98,7 +95,7 @@ export function mergeSectors(ownSectors, baseSectors, nextSectors, now) {
 
   function outlivesRoster(own) {
     if (own.isOffBlocksActual || own.isOnBlocksActual) return true;
-    if (!hasSectorTimes(own) || addedSectors.some((added) => sectorsOverlap(added, own))) {
+    if (!hasSectorTimes(own) || addedSectors.some((added) => areSectorsOverlapping(added, own))) {
       return false;
     }
     return own.offBlocksAt <= now || !findBase(own);

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { separateSectors } from '../../ftl/delays.js';
 import { createDuty, createSector } from '../../ftl/dutySchema.js';
 import { MINUTE_MS } from '../../time/units.js';
@@ -33,20 +34,9 @@ export function keepSectorIds(sectors, previousSectors = []) {
   });
 }
 
-/** Compares plain data, in any order of keys. */
-export function isDeepEqual(first, second) {
-  if (first === second) return true;
-  if (!first || !second || typeof first !== 'object' || typeof second !== 'object') return false;
-  const keys = Object.keys(first);
-  return (
-    keys.length === Object.keys(second).length &&
-    keys.every((key) => isDeepEqual(first[key], second[key]))
-  );
-}
-
 export const hasSameContent = (first, second) =>
   ['type', 'code', 'reportAt', 'endAt', 'postFlightMinutes', 'sectors'].every((field) =>
-    isDeepEqual(first[field], second[field]),
+    isEqual(first[field], second[field]),
   );
 
 /** "SIM" says more than "Ground duty"; the other types say more than their codes. */
