@@ -63,8 +63,8 @@ export function createCalendar(deviceTimeZone) {
           title: title ?? '',
           notes: notes ?? '',
           location: location ?? '',
-          start: readTime(startDate),
-          end: readTime(endDate),
+          startTime: readTime(startDate),
+          endTime: readTime(endDate),
           isAllDay: allDay,
           isCancelled: status === 'canceled',
         };

@@ -8,7 +8,7 @@ import { SectionLabel } from '../../components/SectionLabel.js';
 import { TapGuard } from '../../components/TapGuard.js';
 import { VirtualList } from '../../components/VirtualList.js';
 import { SPACING } from '../../constants/layout.js';
-import { editLine, listStepChoices, settleFlag } from '../../domain/conversion/editRows.js';
+import { editLine, listStepChoices, resolveFlag } from '../../domain/conversion/editRows.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { DocumentHeader } from './DocumentHeader.js';
 import { DocumentSheet } from './DocumentSheet.js';
@@ -47,7 +47,7 @@ export function ReviewView({
     if (resolution === 'edit') lineSheet.open({ row, type });
     else if (resolution === 'columns') onMapColumns(ranges.find(({ id }) => id === row.rangeId));
     else if (resolution === 'step' && listStepChoices(row).length > 1) splitSheet.open(row);
-    else onChangeRows(settleFlag(rows, { code, resolution, rowId: row.id }));
+    else onChangeRows(resolveFlag(rows, { code, resolution, rowId: row.id }));
   }
 
   const listBulkActions = (code) =>
@@ -55,7 +55,7 @@ export function ReviewView({
       .filter(({ bulkLabel }) => bulkLabel)
       .map(({ bulkLabel, resolution }) => ({
         label: bulkLabel,
-        onPress: () => onChangeRows(settleFlag(rows, { code, resolution })),
+        onPress: () => onChangeRows(resolveFlag(rows, { code, resolution })),
       }));
 
   function renderCardContent({ type, document, isExpanded, row }) {

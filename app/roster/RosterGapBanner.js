@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
-import { listBoundedGaps, periodsOverlap } from '../../domain/roster/datePeriods.js';
+import { arePeriodsOverlapping, listBoundedGaps } from '../../domain/roster/datePeriods.js';
 import { selectDutySettings } from '../../store/ftl/dutySettingsSlice.js';
 import { closeRosterGaps } from '../../store/ftl/dutyThunks.js';
 import { formatDatePeriod } from '../ftl/dutyText.js';
@@ -11,7 +11,7 @@ export function RosterGapBanner({ month }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const gaps = listBoundedGaps(useSelector(selectDutySettings)).filter((gap) =>
-    periodsOverlap(gap, { firstDate: `${month}-01`, lastDate: `${month}-31` }),
+    arePeriodsOverlapping(gap, { firstDate: `${month}-01`, lastDate: `${month}-31` }),
   );
   if (gaps.length === 0) return null;
 

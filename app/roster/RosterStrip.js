@@ -5,8 +5,8 @@ import { formatCount } from '../../domain/text/formatNumber.js';
 import { selectNeedsDutySetup } from '../../store/ftl/dutySettingsSlice.js';
 import { selectRequest } from '../../store/requests/requestsSlice.js';
 import { selectRosterCalendar } from '../../store/roster/importSettingsSlice.js';
-import { summariseRefresh } from '../../store/roster/reviewImport.js';
-import { IMPORT_REQUEST, REFRESH_REQUEST } from '../../store/roster/sourceThunks.js';
+import { summarizeRefresh } from '../../store/roster/reviewImport.js';
+import { CALENDAR_REFRESH_KEY, IMPORT_KEY } from '../../store/roster/sourceThunks.js';
 import { useSourceCheck } from './useSourceCheck.js';
 
 function describeSummary({ hasDuties, changeCount, unreadCount, newFindingCount, isChecked }) {
@@ -27,8 +27,8 @@ function describeSummary({ hasDuties, changeCount, unreadCount, newFindingCount,
 /** It stays mounted while hidden, so that a return to FTL checks nothing again. */
 function CalendarStrip({ calendar, isHidden }) {
   const navigation = useNavigation();
-  const refresh = useSelector((state) => selectRequest(state, REFRESH_REQUEST));
-  const check = useSourceCheck(summariseRefresh, isHidden ? null : refresh.result);
+  const refresh = useSelector((state) => selectRequest(state, CALENDAR_REFRESH_KEY));
+  const check = useSourceCheck(summarizeRefresh, isHidden ? null : refresh.result);
   const description =
     refresh.failure || check.failure
       ? { message: 'Your roster calendar could not be read' }
@@ -48,9 +48,7 @@ function CalendarStrip({ calendar, isHidden }) {
 /** What waits in the roster calendar. It shows on FTL, except during an import. */
 export function RosterStrip({ activeTabId }) {
   const calendar = useSelector(selectRosterCalendar);
-  const isImporting = useSelector(
-    (state) => selectRequest(state, IMPORT_REQUEST).status !== 'idle',
-  );
+  const isImporting = useSelector((state) => selectRequest(state, IMPORT_KEY).status !== 'idle');
   const needsSetup = useSelector(selectNeedsDutySetup);
   if (!calendar || isImporting || needsSetup) return null;
   return <CalendarStrip calendar={calendar} isHidden={activeTabId !== 'FTL'} />;

@@ -5,7 +5,7 @@ import { rethrowAs } from '../../domain/failure.js';
 import { requestsCleared, selectRequest } from '../../store/requests/requestsSlice.js';
 import { runRequest } from '../../store/requests/runRequest.js';
 import {
-  IMPORT_REQUEST,
+  IMPORT_KEY,
   listDeviceCalendars,
   readCalendarSource,
   readFileSource,
@@ -13,7 +13,7 @@ import {
 
 /** The `progress` of the request is the name of what is being read. */
 const openSource = (name, readSource) =>
-  runRequest(IMPORT_REQUEST, async ({ reportProgress, signal }) => {
+  runRequest(IMPORT_KEY, async ({ reportProgress, signal }) => {
     reportProgress(name);
     return { source: await readSource(signal) };
   });
@@ -25,12 +25,12 @@ const openCalendar = (calendar) => (dispatch) =>
 export function useImportRequest(initialCalendar) {
   const dispatch = useDispatch();
   const { filePicker } = useServices();
-  const request = useSelector((state) => selectRequest(state, IMPORT_REQUEST));
+  const request = useSelector((state) => selectRequest(state, IMPORT_KEY));
   const fileRef = useRef(null);
 
   useEffect(() => {
     if (initialCalendar) dispatch(openCalendar(initialCalendar));
-    return () => dispatch(requestsCleared(IMPORT_REQUEST));
+    return () => dispatch(requestsCleared(IMPORT_KEY));
   }, [dispatch, initialCalendar]);
 
   function openFile(logbookOptions) {
@@ -40,7 +40,7 @@ export function useImportRequest(initialCalendar) {
 
   // The system rejects a second picker or permission request while one is open.
   function askSystem(task) {
-    if (request.status !== 'pending') dispatch(runRequest(IMPORT_REQUEST, task));
+    if (request.status !== 'pending') dispatch(runRequest(IMPORT_KEY, task));
   }
 
   return {

@@ -6,19 +6,19 @@ import { listSampleDays } from './sampleDays.js';
 // What a review asks about, by day.
 const DAY_WITHOUT_REPORT = 3;
 const EXTRA_EVENTS = {
-  5: { title: 'Dentist', start: '0900', end: '0945' },
-  17: { title: 'ELRN  Online course', start: '1445', end: '1645' },
+  5: { title: 'Dentist', startTime: '0900', endTime: '0945' },
+  17: { title: 'ELRN  Online course', startTime: '1445', endTime: '1645' },
 };
 
-function createEvent(dayAt, { title, notes = '', start, end }) {
+function createEvent(dayAt, { title, notes = '', startTime, endTime }) {
   const createTime = (clock) => ({ wallTime: addMinutes(dayAt, parseClockDigits(clock)), zone: 0 });
   return {
     title,
     notes,
     location: '',
-    start: start ? createTime(start) : { wallTime: dayAt, zone: null },
-    end: end ? createTime(end) : { wallTime: dayAt + DAY_MS, zone: null },
-    isAllDay: !start,
+    startTime: startTime ? createTime(startTime) : { wallTime: dayAt, zone: null },
+    endTime: endTime ? createTime(endTime) : { wallTime: dayAt + DAY_MS, zone: null },
+    isAllDay: !startTime,
     isCancelled: false,
   };
 }
@@ -30,8 +30,8 @@ const describeSectors = ({ day, report, sectors }) =>
     return {
       title: `${number}  ${from}-${to}`,
       notes: `${reportLine}${number}  - ${from}  (${offBlocks}) - ${to}  (${onBlocks})\n* All times in UTC`,
-      start: hasReport ? report : offBlocks,
-      end: onBlocks,
+      startTime: hasReport ? report : offBlocks,
+      endTime: onBlocks,
     };
   });
 
@@ -51,12 +51,12 @@ function formatTime({ wallTime, zone }) {
 /** The same as the text of an .ics file. */
 export function buildSampleCalendarFile(now = Date.now(), ...dayRange) {
   const eventLines = listSampleEvents(now, ...dayRange).flatMap(
-    ({ title, notes, start, end }, index) => [
+    ({ title, notes, startTime, endTime }, index) => [
       'BEGIN:VEVENT',
       `UID:sample-${index}`,
       `DTSTAMP${formatTime({ wallTime: now, zone: 0 })}`,
-      `DTSTART${formatTime(start)}`,
-      `DTEND${formatTime(end)}`,
+      `DTSTART${formatTime(startTime)}`,
+      `DTEND${formatTime(endTime)}`,
       `SUMMARY:${title}`,
       `DESCRIPTION:${notes.replaceAll('\n', '\\n')}`,
       'END:VEVENT',

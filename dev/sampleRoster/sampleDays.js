@@ -17,7 +17,7 @@ const WEEK = [
     sectors: parseSectors('9105 VIE 1130 ZRH 1255, 9106 ZRH 1345 VIE 1505, 9107 VIE 1605 LHR 1830'),
   },
   { report: '1100', sectors: parseSectors('9108 LHR 1200 VIE 1415') },
-  { title: 'HSBY  Home Standby', start: '0700', end: '1700' },
+  { title: 'HSBY  Home Standby', startTime: '0700', endTime: '1700' },
   DAY_OFF,
   DAY_OFF,
 ];

@@ -28,7 +28,7 @@ function getAirportsByCode() {
 export const findAirport = (code) => getAirportsByCode().get(code.toUpperCase()) ?? null;
 
 /** The IATA code of a listed airport, otherwise `code` in capitals. */
-export const normaliseAirportCode = (code) => findAirport(code)?.iata ?? code.toUpperCase();
+export const normalizeAirportCode = (code) => findAirport(code)?.iata ?? code.toUpperCase();
 
 /**
  * Reads typed airport codes, such as "VIE CDG VIE" or "loww-lfpg". Returns `{ codes }`, or
@@ -38,7 +38,7 @@ export function parseRoute(text) {
   const words = text.split(/[\s,;./>→–—-]+/).filter(Boolean);
   const word = words.find((candidate) => !/^[a-z][a-z\d]{2,3}$/i.test(candidate));
   if (word) return { failure: { code: 'airportCodeInvalid', word } };
-  return { codes: words.map(normaliseAirportCode) };
+  return { codes: words.map(normalizeAirportCode) };
 }
 
 const MAX_MATCH_COUNT = 8;

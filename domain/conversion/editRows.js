@@ -88,16 +88,16 @@ const RESOLUTIONS = {
 };
 
 /** Clears the flag `code` with a key of RESOLUTIONS: on the row `rowId`, or else on every row. */
-export function settleFlag(rows, { code, resolution, rowId }) {
-  const settledRows = rows.map((row) => {
+export function resolveFlag(rows, { code, resolution, rowId }) {
+  const resolvedRows = rows.map((row) => {
     if ((rowId && row.id !== rowId) || !row.flags.some((flag) => flag.code === code)) return row;
     const changes = RESOLUTIONS[resolution](row);
     if (!changes) return row;
     return { ...row, flags: row.flags.filter((flag) => flag.code !== code), ...changes };
   });
-  return settledRows[0].type === 'title'
-    ? adoptNewTitles(settledRows, rows)
-    : addLeadingTitle(settledRows);
+  return resolvedRows[0].type === 'title'
+    ? adoptNewTitles(resolvedRows, rows)
+    : addLeadingTitle(resolvedRows);
 }
 
 function findEndIndex(rows, startIndex, isWithin) {
@@ -112,7 +112,7 @@ const shiftLevels = (rows, startIndex, endIndex, difference) =>
   );
 
 /** Returns the row's `index`, its `lastChild`, and `rows` with its children moved out of it. */
-function releaseChildren(rows, rowId) {
+function unnestChildren(rows, rowId) {
   const index = rows.findIndex(({ id }) => id === rowId);
   const endIndex = findEndIndex(rows, index + 1, ({ level }) => level > rows[index].level);
   const lastChild = endIndex > index + 1 ? rows[endIndex - 1] : undefined;
@@ -121,7 +121,7 @@ function releaseChildren(rows, rowId) {
 
 /** Returns the `rows` at which a condition in the row `rowId` could end, and its `lastRowId` now. */
 export function listScopeEnds(allRows, rowId) {
-  const { index, lastChild, rows } = releaseChildren(allRows, rowId);
+  const { index, lastChild, rows } = unnestChildren(allRows, rowId);
   const { level, type } = rows[index];
   const endIndex = findEndIndex(rows, index + 1, (row) => row.level >= level);
   const followingRows = rows.slice(index + 1, endIndex);
@@ -135,7 +135,7 @@ export function listScopeEnds(allRows, rowId) {
 
 /** Applies `changes` to a line and clears its flags. A container holds the rows to `lastRowId`. */
 export function editLine(allRows, rowId, { lastRowId, ...changes }) {
-  const { index, rows } = releaseChildren(allRows, rowId);
+  const { index, rows } = unnestChildren(allRows, rowId);
   const row = { ...rows[index], ...changes, flags: [] };
   const holdsRows = CONTAINER_TYPES.includes(row.type) && !row.isOmitted;
   const endIndex = holdsRows ? rows.findIndex(({ id }) => id === lastRowId) + 1 : 0;

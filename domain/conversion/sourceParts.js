@@ -16,7 +16,7 @@ const UNUSUAL_CHARACTER_PATTERN = /[^ -~]/;
 // Characters that XML forbids, then those that have no width.
 const INVISIBLE_CHARACTER_PATTERN = /[\0-\x08\x0E-\x1F\uFFFE\uFFFF\xAD\u200B\uFEFF]/g;
 
-export function normalizeText(text) {
+export function normalizeCharacters(text) {
   if (!UNUSUAL_CHARACTER_PATTERN.test(text)) return text;
   return text
     .normalize('NFC')
@@ -25,7 +25,7 @@ export function normalizeText(text) {
     .replace(INVISIBLE_CHARACTER_PATTERN, '');
 }
 
-export const cleanText = (text) => normalizeText(text).trim();
+export const cleanText = (text) => normalizeCharacters(text).trim();
 
 export const createParagraph = (fields) => ({
   text: '',

@@ -21,7 +21,7 @@ export const listCellTexts = (text) =>
 export const countCells = (text) => splitCells(text).length;
 
 /** Returns `{ text, colspan, rowspan }` for each unmerged cell of each of `rowTexts`. */
-export function parseTable(rowTexts) {
+export function parseTableText(rowTexts) {
   const grid = rowTexts.map(splitCells);
 
   function takeCell(rowIndex, columnIndex) {

@@ -52,11 +52,14 @@ export function shiftFlights(duty, shiftMs) {
 export function moveReport(duty, reportAt, zone) {
   if (reportAt === duty.reportAt) return duty;
   if (duty.reportAt === null) return { ...duty, reportAt };
-  const redate =
+  const createDateResolver =
     (getInstant) =>
     (instant, anchorAt = reportAt) =>
       instant && getInstant(anchorAt, getZonedMinuteOfDay(instant, zone), zone);
-  const [dateAfter, dateBefore] = [redate(getNextZonedInstant), redate(getPreviousZonedInstant)];
+  const [dateAfter, dateBefore] = [
+    createDateResolver(getNextZonedInstant),
+    createDateResolver(getPreviousZonedInstant),
+  ];
   const { delay, standby, acclimatisation } = duty;
   const finalReportAt = delay && dateAfter(delay.finalReportAt);
   // The time since leaving another zone was given for the old report.

@@ -3,7 +3,7 @@ import { addDays, LAST_DATE, parseDayIndex } from '../ftl/calendarDates.js';
 
 export const isPlausibleDate = (date) => date >= '1970-01-03' && date < '2100';
 
-export const periodsOverlap = (first, second) =>
+export const arePeriodsOverlapping = (first, second) =>
   first.firstDate <= second.lastDate && second.firstDate <= first.lastDate;
 
 const comparePeriods = (first, second) => (first.firstDate < second.firstDate ? -1 : 1);
@@ -23,7 +23,7 @@ export function mergePeriods(periods, maxGapDayCount = 0) {
 }
 
 function subtractPeriod(period, removed) {
-  if (!periodsOverlap(period, removed)) return [period];
+  if (!arePeriodsOverlapping(period, removed)) return [period];
   return [
     { firstDate: period.firstDate, lastDate: addDays(removed.firstDate, -1) },
     { firstDate: addDays(removed.lastDate, 1), lastDate: period.lastDate },

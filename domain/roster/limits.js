@@ -22,11 +22,11 @@ export function assertEventCount(eventCount) {
 /** `duties` are in order. One that lasts several days counts for each. */
 export function assertDutyCount(duties) {
   const startAts = duties.map(getScheduledStartAt);
-  const isCrowded = startAts.some(
+  const exceedsDailyLimit = startAts.some(
     (startAt, index) => startAts[index + MAX_DUTIES_PER_DAY] - startAt < DAY_MS,
   );
   const dayCount = sumValues(duties, ({ reportAt, endAt }) =>
     endAt ? Math.ceil((endAt - reportAt) / DAY_MS) : 1,
   );
-  if (isCrowded || dayCount > MAX_DUTY_DAY_COUNT) throw new FailureError('tooManyDuties');
+  if (exceedsDailyLimit || dayCount > MAX_DUTY_DAY_COUNT) throw new FailureError('tooManyDuties');
 }

@@ -6,11 +6,11 @@ import { indexById } from '../lists.js';
 import { addMinutes } from '../time/intervals.js';
 import { getZonedDate } from '../time/timeZones.js';
 import {
+  arePeriodsOverlapping,
   describeKnownPeriods,
   listBoundedGaps,
   listKnownPeriods,
   mergePeriods,
-  periodsOverlap,
   subtractPeriods,
 } from './datePeriods.js';
 import { matchDuties } from './merge/matchDuties.js';
@@ -162,7 +162,7 @@ export function* planCalendarImport(reading, stored, options) {
     return { firstDate: date, lastDate: date };
   };
   const isCovered = (duty) =>
-    coveredPeriods.some((period) => periodsOverlap(period, getPeriod(duty)));
+    coveredPeriods.some((period) => arePeriodsOverlapping(period, getPeriod(duty)));
   // A device calendar is read whole, while a file says nothing beyond its own dates.
   const cancelledDuties = stored.rosteredDuties.filter(
     (previous) =>

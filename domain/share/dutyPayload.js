@@ -9,7 +9,7 @@ import { findReportFailure } from '../ftl/reportTimes.js';
 import { listSectorTimes } from '../ftl/sectorTimes.js';
 import { createEnumSchema, matchesSchema } from '../schemaFields.js';
 import { DAY_MS, MINUTE_MS } from '../time/units.js';
-import { dutyPayloadSchema, SHARED_DUTY_FIELDS } from './dutySchema.js';
+import { dutyPayloadSchema, SHARED_DUTY_FIELDS } from './dutyPayloadSchema.js';
 import {
   findVersionError,
   readDeviceName,

@@ -10,7 +10,11 @@ import { isTimerShortened } from '../holdover/timer.js';
 import { matchesSchema } from '../schemaFields.js';
 import { MINUTE_MS, SECOND_MS } from '../time/units.js';
 import { buildCompanionFields, readCompanionFields } from './companionInputs.js';
-import { holdoverHeaderSchema, holdoverPayloadSchema, PAYLOAD_TYPE } from './holdoverSchema.js';
+import {
+  holdoverHeaderSchema,
+  holdoverPayloadSchema,
+  PAYLOAD_TYPE,
+} from './holdoverPayloadSchema.js';
 import { findVersionError, readDeviceName } from './payloadFields.js';
 
 const PROTOCOL_VERSION = 1;

@@ -12,7 +12,7 @@ const TIME_FIELDS = [
   ['onBlocksAt', 'scheduledOnBlocksAt'],
 ];
 
-const isEqual = (first, second) => first !== null && first === second;
+const isKnownAndEqual = (first, second) => first !== null && first === second;
 const isCompatible = (first, second) => first === null || second === null || first === second;
 
 const hasCompatibleRoute = (first, second) =>
@@ -31,7 +31,10 @@ function getSectorDistanceMs(first, second) {
 
 function isSameTimedSector(own, shared) {
   const distanceMs = getSectorDistanceMs(own, shared);
-  const equalAirports = [isEqual(own.from, shared.from), isEqual(own.to, shared.to)];
+  const equalAirports = [
+    isKnownAndEqual(own.from, shared.from),
+    isKnownAndEqual(own.to, shared.to),
+  ];
   if (!isCompatible(own.flightNumber, shared.flightNumber)) return false;
   // A diversion changes one airport and keeps the schedule.
   if (!hasCompatibleRoute(own, shared)) return distanceMs === 0 && equalAirports.includes(true);

@@ -54,6 +54,6 @@ export function mergeSharedDuty(ownDuty, sharedDuty, sharedPlan) {
     ...mergeCrew(ownDuty, sharedDuty),
     ...replaceSectors(ownDuty, sectors),
   };
-  const restedDuty = duty.type === 'flight' ? mergeRest(duty, ownDuty, sharedPlan) : duty;
-  return { duty: mergeReport(restedDuty, sharedDuty), ownOnlyIds };
+  const dutyWithRest = duty.type === 'flight' ? mergeRest(duty, ownDuty, sharedPlan) : duty;
+  return { duty: mergeReport(dutyWithRest, sharedDuty), ownOnlyIds };
 }

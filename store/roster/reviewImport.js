@@ -128,7 +128,7 @@ export function* reviewImport(state, source, answers) {
 }
 
 /** What waits in the calendar `source`. The rules run only when a duty has changed. */
-export function* summariseRefresh(state, source) {
+export function* summarizeRefresh(state, source) {
   const plan = yield* planCalendar(state, source, NO_ANSWERS);
   const summary = {
     hasDuties: plan.changes !== null,

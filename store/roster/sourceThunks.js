@@ -8,8 +8,8 @@ import { DAY_MS } from '../../domain/time/units.js';
 import { runRequest } from '../requests/runRequest.js';
 import { selectRosterCalendar } from './importSettingsSlice.js';
 
-export const IMPORT_REQUEST = 'roster/import';
-export const REFRESH_REQUEST = 'roster/refresh';
+export const IMPORT_KEY = 'roster/import';
+export const CALENDAR_REFRESH_KEY = 'roster/refresh';
 
 // The first reading reaches back as far as the longest limit, 12 calendar months.
 const READ_SPAN_MS = 366 * DAY_MS;
@@ -63,6 +63,7 @@ export const readCalendarSource =
 export const refreshCalendar = () => (dispatch, getState) => {
   const calendar = selectRosterCalendar(getState());
   return (
-    calendar && dispatch(runRequest(REFRESH_REQUEST, () => dispatch(readCalendarSource(calendar))))
+    calendar &&
+    dispatch(runRequest(CALENDAR_REFRESH_KEY, () => dispatch(readCalendarSource(calendar))))
   );
 };

@@ -8,7 +8,7 @@ import {
   optionalTextSchema,
   requiredTextSchema,
 } from '../../domain/schemaFields.js';
-import { dutyPayloadSchema } from '../../domain/share/dutySchema.js';
+import { dutyPayloadSchema } from '../../domain/share/dutyPayloadSchema.js';
 
 const createOfferSchema = (shareSchema) =>
   createOptionalSchema(

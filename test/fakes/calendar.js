@@ -31,7 +31,7 @@ export function createFakeCalendar(events = []) {
       }
       if (calendarId !== 'roster') return [];
       return this.events.filter(
-        ({ start, end }) => end.wallTime >= startAt && start.wallTime <= endAt,
+        ({ startTime, endTime }) => endTime.wallTime >= startAt && startTime.wallTime <= endAt,
       );
     },
   };

@@ -38,8 +38,10 @@ let client;
 let services;
 let store;
 
-const select = (selector, ...selectorArguments) => selector(store.getState(), ...selectorArguments);
-const getDownloadFailure = () => select(selectDownload, select(selectListings)[0].checksum).failure;
+const runSelector = (selector, ...selectorArguments) =>
+  selector(store.getState(), ...selectorArguments);
+const getDownloadFailure = () =>
+  runSelector(selectDownload, runSelector(selectListings)[0].checksum).failure;
 const stubFileHost = (sendFile) =>
   jest
     .spyOn(airline.fileHost, 'sendFile')
@@ -54,14 +56,14 @@ async function publishRevision(qrhVersion) {
 
 /** Lists `bytes` without the validation of the administrator's command. */
 const listUnvalidatedBytes = (bytes) =>
-  writeServerDocument(`packages/${select(selectListings)[0].id}`, {
+  writeServerDocument(`packages/${runSelector(selectListings)[0].id}`, {
     checksum: createHash('sha256').update(bytes).digest('hex'),
     sizeBytes: bytes.length,
   });
 
 async function expectOnlyRevision(qrhVersion) {
   const { fileStorage } = services;
-  const [{ id }] = select(selectInstalledPackages);
+  const [{ id }] = runSelector(selectInstalledPackages);
   const [{ fileName }] = await readEmergencyIndex({ fileStorage }, id);
   expect(JSON.stringify(await readDocument(fileStorage, id, fileName))).toContain(
     `Revision ${qrhVersion}`,
@@ -92,7 +94,7 @@ beforeEach(async () => {
   store = await createAppStore(services);
   await store.dispatch(signIn({ address: airline.address, ...CREDENTIALS }));
   await waitForState(store, (state) => !selectIsChecking(state));
-  const { id } = await store.dispatch(downloadPackage(select(selectListings)[0]));
+  const { id } = await store.dispatch(downloadPackage(runSelector(selectListings)[0]));
   await store.dispatch(installDownloadedPackage(id));
 });
 
@@ -105,9 +107,11 @@ afterAll(() => airline.fileHost.close());
 test('downloads and installs a published revision', async () => {
   await publishRevision('2');
   await store.dispatch(checkForUpdates());
-  await store.dispatch(installDownloadedPackage(select(selectDownloadedPackages)[0].id));
+  await store.dispatch(installDownloadedPackage(runSelector(selectDownloadedPackages)[0].id));
 
-  expect(select(selectInstalledPackages)).toMatchObject([{ qrhVersion: '2', source: 'server' }]);
+  expect(runSelector(selectInstalledPackages)).toMatchObject([
+    { qrhVersion: '2', source: 'server' },
+  ]);
   await expectOnlyRevision('2');
 });
 
@@ -183,7 +187,7 @@ describe('the installed package keeps working after', () => {
     await stubFirestore(client, ignoreRequest);
     await store.dispatch(checkForUpdates());
 
-    expect(select(selectCheckFailure)).toEqual({ code: 'unreachable' });
+    expect(runSelector(selectCheckFailure)).toEqual({ code: 'unreachable' });
     await expectOnlyRevision('1');
   });
 

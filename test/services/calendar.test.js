@@ -4,7 +4,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { readCalendarEvents } from '../../domain/roster/calendar/readCalendarEvents.js';
 import { runSteps } from '../../domain/roster/steps.js';
 import { createCalendar } from '../../services/calendar.js';
-import { summariseDuty } from '../domain/roster/readEvents.js';
+import { summarizeDuty } from '../domain/roster/readEvents.js';
 
 jest.mock('expo-modules-core', () => {
   const core = jest.requireActual('expo-modules-core');
@@ -79,7 +79,7 @@ test('reads only the chosen calendar and period', async () => {
 });
 
 test('a device event goes through the reader of calendar files', async () => {
-  expect((await readNativeEvent('android')).duties.map(summariseDuty)).toEqual([
+  expect((await readNativeEvent('android')).duties.map(summarizeDuty)).toEqual([
     'flight ?, FRA 08:00 OSL 10:00',
   ]);
 });

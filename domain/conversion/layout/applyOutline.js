@@ -126,9 +126,9 @@ function createTitleRow(row, category, isCertain) {
 /** Returns the `titles` that lack a trait of the others, as a bold "LAND ASAP" within a procedure does. */
 function listUnusualTitles(titles) {
   const lacksColon = ({ row }) => !row.text.endsWith(':');
-  const standsApart = ({ row }) => row.followsGap || row.headingStyle?.fontSize === undefined;
+  const isSeparated = ({ row }) => row.followsGap || row.headingStyle?.fontSize === undefined;
   // The first line of a file always counts as following a gap.
-  const traits = titles.slice(1).some(standsApart) ? [lacksColon, standsApart] : [lacksColon];
+  const traits = titles.slice(1).some(isSeparated) ? [lacksColon, isSeparated] : [lacksColon];
   const usualTraits = traits.filter((hasTrait) => getMatchingFraction(titles, hasTrait) >= 0.5);
   return titles.filter((title) => usualTraits.some((hasTrait) => !hasTrait(title)));
 }

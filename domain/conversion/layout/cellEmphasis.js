@@ -8,10 +8,10 @@ const MAX_MERGED_TITLE_WORD_COUNT = 6;
 const MIN_BODY_FRACTION = 0.4;
 
 /**
- * Learns how a list sets its titles apart, since one sheet is all bold and another is striped.
+ * Infers how a list sets its titles apart, since one sheet is all bold and another is striped.
  * `lines` holds `{ text, response, followsGap }`, where the first two are cells.
  */
-export function learnEmphasis(lines) {
+export function inferEmphasis(lines) {
   const sampleLines = lines.slice(0, SAMPLE_LINE_COUNT).filter(({ text }) => text);
   const stepStyles = sampleLines
     .filter(({ text, response }) => response || splitLine(text.text).response)
@@ -25,8 +25,8 @@ export function learnEmphasis(lines) {
   for (const [fill, fillLines] of groupItems(lines, ({ text }) => text?.style.fill)) {
     if (!fill || isUsual((style) => style.fill === fill && stepStyles.length > 2)) continue;
     headingFills.add(fill);
-    const standsApart = ({ response, followsGap }) => !response || followsGap;
-    if (getMatchingFraction(fillLines, standsApart) >= 0.5) titleFills.add(fill);
+    const isSeparated = ({ response, followsGap }) => !response || followsGap;
+    if (getMatchingFraction(fillLines, isSeparated) >= 0.5) titleFills.add(fill);
   }
 
   const isColorSample = (line) =>
@@ -53,11 +53,11 @@ export function learnEmphasis(lines) {
     getHeadingStyle({ text, style: { fill, isBold, fontSize, outlineLevel } }, isMerged) {
       if (headingFills.has(fill)) return { box: fill };
       if (outlineLevel !== undefined) return { outlineLevel };
-      const isEmphasised = (isBold && !isBodyBold) || fontSize > bodyFontSize;
-      if (isMerged && (isEmphasised || countWords(text) <= MAX_MERGED_TITLE_WORD_COUNT)) {
-        return { box: `merged ${isEmphasised}` };
+      const isEmphasized = (isBold && !isBodyBold) || fontSize > bodyFontSize;
+      if (isMerged && (isEmphasized || countWords(text) <= MAX_MERGED_TITLE_WORD_COUNT)) {
+        return { box: `merged ${isEmphasized}` };
       }
-      return isEmphasised ? { fontSize } : null;
+      return isEmphasized ? { fontSize } : null;
     },
 
     /** Returns `{ headingStyle }` for two cells that only resemble a step, or null. */

@@ -2,7 +2,7 @@ import { getMatchingFraction, groupItems, sortUniqueNumbers } from '../../lists.
 import { formatColumnName } from '../cellAddress.js';
 import { describeColumns } from './columnKinds.js';
 import { findHeader } from './findHeader.js';
-import { guessColumns } from './guessColumns.js';
+import { inferColumns } from './inferColumns.js';
 
 const SAMPLE_TEXT_COUNT = 3;
 
@@ -102,7 +102,7 @@ export function findRanges(grid) {
   }
   return findBlocks(grid.rows).map((block) => {
     const rows = sliceColumns(grid.rows, block);
-    const layout = findHeader(rows) ?? guessColumns(rows, { ...block, ...grid });
+    const layout = findHeader(rows) ?? inferColumns(rows, { ...block, ...grid });
     return createRange(grid, block.startIndex, rows, layout);
   });
 }

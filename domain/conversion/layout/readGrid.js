@@ -34,8 +34,8 @@ function insertAttachments(entries, attachments) {
   const entriesByRow = groupItems(entries, ({ rowIndex }) => rowIndex);
   for (const attachment of attachments) {
     const { rowIndex, image, flags } = attachment;
-    const isVacant = (row) => image && row.type === 'image' && !row.image;
-    const pictureRow = entriesByRow.get(rowIndex)?.[0].rows.find(isVacant);
+    const isEmptyPictureRow = (row) => image && row.type === 'image' && !row.image;
+    const pictureRow = entriesByRow.get(rowIndex)?.[0].rows.find(isEmptyPictureRow);
     if (pictureRow) Object.assign(pictureRow, { image, flags });
     else entries.push({ rowIndex, rows: readParagraph(attachment) });
   }

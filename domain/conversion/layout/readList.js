@@ -1,7 +1,7 @@
 import { mapInSlices } from '../../timeSlicer.js';
 import { MAX_LEVEL } from '../limits.js';
 import { addFlag, createRow, joinCellTexts } from '../rows.js';
-import { learnEmphasis } from './cellEmphasis.js';
+import { inferEmphasis } from './cellEmphasis.js';
 import { areColumnNames } from './findHeader.js';
 import { readAttachedParts, readListLine } from './readListLine.js';
 import { createTitleReader } from './readTitleCells.js';
@@ -80,17 +80,15 @@ function createExtraReader(lines, { keysByColumn, headerCells }) {
     );
   const constantCells = bodyLines.length > 2 ? bodyLines[0].extraCells.filter(isConstant) : [];
   const constantColumns = new Set(constantCells.map(({ columnIndex }) => columnIndex));
-  const settledColumns = new Set(constantColumns);
+  const seenColumns = new Set(constantColumns);
 
   function readExtraCell({ text, columnIndex, location, flags }) {
     if (keysByColumn.get(columnIndex) === 'note') {
       return createRow({ type: 'note', text, location, flags });
     }
     const name = headerCells.find((cell) => cell.columnIndex === columnIndex)?.text;
-    const columnFlags = settledColumns.has(columnIndex)
-      ? []
-      : [{ code: 'extraColumn', detail: name }];
-    settledColumns.add(columnIndex);
+    const columnFlags = seenColumns.has(columnIndex) ? [] : [{ code: 'extraColumn', detail: name }];
+    seenColumns.add(columnIndex);
     const fullText = name ? `${name}: ${text}` : text;
     return createRow({
       text: fullText,
@@ -140,7 +138,7 @@ export function readList(list, { getGridRows, reportDefect, timeSlicer }) {
     columnIndexes,
     isSingleCell: list.isSingleCell,
     responseIndex: columnIndexes.response,
-    emphasis: 'title' in columnIndexes ? null : learnEmphasis(lines),
+    emphasis: 'title' in columnIndexes ? null : inferEmphasis(lines),
   };
   const readTitleCells = createTitleReader();
   const readExtraCells = createExtraReader(lines, list);

@@ -15,18 +15,18 @@ const getValue = (line, key) =>
 export function createTitleReader() {
   const values = { tab: '', aircraft: '', category: '', title: '' };
   // An empty cell repeats the one above, except in a column that spells out its repeats.
-  const spelledOutKeys = new Set();
+  const repeatedKeys = new Set();
 
   return function readTitleCells(line) {
     const isTitleOnly = line.title && !line.type && !line.text && !line.response;
     const isChanged = (key) => line[key] && getValue(line, key) !== values[key];
     if (!isTitleOnly && !isChanged('title') && !GROUP_KEYS.some(isChanged)) {
-      for (const key of GROUP_KEYS) if (line[key]) spelledOutKeys.add(key);
+      for (const key of GROUP_KEYS) if (line[key]) repeatedKeys.add(key);
       return null;
     }
 
     for (const key of GROUP_KEYS) {
-      values[key] = getValue(line, key) ?? (spelledOutKeys.has(key) ? '' : values[key]);
+      values[key] = getValue(line, key) ?? (repeatedKeys.has(key) ? '' : values[key]);
     }
     values.title = line.title?.text ?? values.title;
     const { tab, title: text } = values;

@@ -59,8 +59,8 @@ function readLeaderLine(role, body, splits) {
   const isMachNumber = /^\d\d\b/.test(response) && /\b(mach|m|mmo)\b/i.test(text);
   // In "OAT------40", the last dash can be a minus sign.
   const canBeNegative = /-{3}\d/.test(body);
-  const isDoubtful = (isEllipsis && !isResponse(response)) || isMachNumber || canBeNegative;
-  return isDoubtful ? { flagCode: 'possibleStep' } : { type: 'step', role, text, response };
+  const isAmbiguous = (isEllipsis && !isResponse(response)) || isMachNumber || canBeNegative;
+  return isAmbiguous ? { flagCode: 'possibleStep' } : { type: 'step', role, text, response };
 }
 
 function isRemark({ text, response }) {

@@ -1,7 +1,7 @@
 // A run is `{ text, fontName, isBold, isSuperscript, concealment }`. `concealment` is the flag code of
 // text that the page does not show as valid: "hiddenText" or "struckText".
 import { codePoint as findDingbat } from 'dingbat-to-unicode';
-import { cleanText, normalizeText } from '../sourceParts.js';
+import { cleanText, normalizeCharacters } from '../sourceParts.js';
 
 const SYMBOL_FONT_PATTERN = /^(symbol|webdings|wingdings( [23])?)$/i;
 const PRIVATE_USE_PATTERN = /[\uE000-\uF8FF]/g;
@@ -17,7 +17,7 @@ const translateSymbols = (text, fontName) =>
   );
 
 // Without this, 10³ would read 103.
-const raiseDigits = (text) =>
+const convertToSuperscript = (text) =>
   text.replace(
     /[\d+()-]/g,
     (character) => SUPERSCRIPT_CHARACTERS[BASELINE_CHARACTERS.indexOf(character)],
@@ -28,7 +28,7 @@ function formatRun({ text, fontName, isSuperscript }, addFlag) {
   const translatedText = isSymbolFont ? translateSymbols(text, fontName) : text;
   const shownText = translatedText.replace(PRIVATE_USE_PATTERN, UNKNOWN_SYMBOL);
   if (shownText !== text) addFlag('symbol');
-  return isSuperscript ? raiseDigits(shownText) : shownText;
+  return isSuperscript ? convertToSuperscript(shownText) : shownText;
 }
 
 /**
@@ -54,5 +54,9 @@ export function joinRuns(runs) {
   }
   if (isInBrackets) appendText(']');
   const text = cleanText(segments.join(''));
-  return { text, flags, segments: segments.length > 1 ? segments.map(normalizeText) : undefined };
+  return {
+    text,
+    flags,
+    segments: segments.length > 1 ? segments.map(normalizeCharacters) : undefined,
+  };
 }

@@ -27,7 +27,7 @@ export async function readImages(officeFile, relationships) {
   return new Map(relationships.map(({ id, path }) => [id, imagesByPath.get(path)]));
 }
 
-const isCroppedOrTurned = (drawing) =>
+const isCroppedOrRotated = (drawing) =>
   ['srcRect', 'xfrm']
     .flatMap((name) => listDescendants(drawing, name))
     .some(({ attributes }) => Object.values(attributes).some((value) => value !== '0'));
@@ -36,7 +36,7 @@ const isCroppedOrTurned = (drawing) =>
 export function listPictures(drawing, imagesById) {
   const references = ['blip', 'imagedata'].flatMap((name) => listDescendants(drawing, name));
   const flags = [
-    isCroppedOrTurned(drawing) && { code: 'editedPicture' },
+    isCroppedOrRotated(drawing) && { code: 'editedPicture' },
     findChild(drawing, 'anchor') && { code: 'floatingPicture' },
   ].filter(Boolean);
   return references.map(({ attributes }) => {

@@ -1,6 +1,6 @@
 import { MAX_TIMER_SECONDS } from '../../qrh/limits.js';
 import { CONTAINER_TYPES, getFullText, isStated, nestRows } from '../rows.js';
-import { countCells, isTableRow, parseTable } from '../tableText.js';
+import { countCells, isTableRow, parseTableText } from '../tableText.js';
 import { createKeywordLookup } from '../workbook/columns.js';
 import { createElement, formatInline } from './writeXml.js';
 
@@ -81,7 +81,7 @@ function createTable(rows, { reportDefect }) {
     const spans = { colspan: colspan > 1 && colspan, rowspan: rowspan > 1 && rowspan };
     return createElement('cell', row, spans, formatInline(text));
   };
-  const rowElements = parseTable(rows.map(getFullText)).map((cells, index) => {
+  const rowElements = parseTableText(rows.map(getFullText)).map((cells, index) => {
     const row = rows[index];
     const cellElements = cells.map((cell) => createCell(row, cell));
     return createElement('row', row, { header: row.type === 'tableHeader' }, cellElements);

@@ -65,7 +65,7 @@ function listProcedureRecords(rows, describeFlags) {
         tab: getDocumentTab(document),
         category: category || DEFAULT_CATEGORY,
         title: getFullText(titleRow),
-        ...{ msns, severity, emergencyButton, style: 'emphasised' },
+        ...{ msns, severity, emergencyButton, style: 'emphasized' },
         ...getReviewValues(titleRow),
       },
       ...document.rows.map((row) => ({

@@ -15,7 +15,7 @@ const DEFAULT_COLUMN_WIDTH = 10;
 const PICTURE_HEIGHT_POINTS = 90;
 const EMUS_PER_POINT = 12_700;
 const BOLD_RUN_XML = '<rPr><b/><sz val="11"/><rFont val="Calibri"/></rPr>';
-const STYLE_INDEXES = { plain: 1, header: 2, emphasised: 3 };
+const STYLE_INDEXES = { plain: 1, header: 2, emphasized: 3 };
 
 // Number format 49 is Text, so that Excel keeps a typed 2.10, 0021 or =A1 as it is.
 const formatCellStyle = (fontId, fillId) =>

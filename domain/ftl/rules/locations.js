@@ -1,6 +1,6 @@
 // A location is `{ code, timeZone, isHome, missing }`. `code` is null without an airport. While
 // its zone is `missing`, a location carries the zone of the location before it.
-import { findAirport, normaliseAirportCode } from '../../airports/airports.js';
+import { findAirport, normalizeAirportCode } from '../../airports/airports.js';
 import { getZoneDifferenceMinutes, isTimeZone } from '../../time/timeZones.js';
 import { describeMissing } from './dutyPeriods.js';
 
@@ -16,7 +16,7 @@ export function findAirportZone(code, airportTimeZones) {
 export function locateHomeBase(homeBase, airportTimeZones) {
   const airportZone = findAirportZone(homeBase, airportTimeZones);
   const home = {
-    code: airportZone && normaliseAirportCode(homeBase),
+    code: airportZone && normalizeAirportCode(homeBase),
     timeZone: airportZone ?? homeBase,
     isHome: true,
     missing: null,
@@ -34,7 +34,7 @@ function createLocation({ code, timeZone }, instant, { home }) {
 }
 
 function locateAirport(typedCode, lastLocation, instant, context) {
-  const code = normaliseAirportCode(typedCode);
+  const code = normalizeAirportCode(typedCode);
   const timeZone = findAirportZone(code, context.airportTimeZones);
   if (timeZone) return createLocation({ code, timeZone }, instant, context);
   return { ...lastLocation, code, isHome: false, missing: { code: 'airport', airportCode: code } };

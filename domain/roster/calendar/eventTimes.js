@@ -1,6 +1,6 @@
-// An event is `{ title, notes, location, start, end, isAllDay, isCancelled }`, from a file or the
-// device. `start` and `end` are `{ wallTime, zone }`, as in timeZones.js; `zone` is null for a date
-// and for a time that names no known zone.
+// An event is `{ title, notes, location, startTime, endTime, isAllDay, isCancelled }`, from a file or
+// the device. Both times are `{ wallTime, zone }`, as in timeZones.js; `zone` is null for a date and
+// for a time that names no known zone.
 import { FailureError } from '../../failure.js';
 import { LAST_DATE } from '../../ftl/calendarDates.js';
 import { findAirportZone } from '../../ftl/rules/locations.js';
@@ -36,21 +36,21 @@ export function resolveZone(zone, airportCode, context) {
   return airportCode ? getStationZone(airportCode, context) : context.homeZone;
 }
 
-/** The instant of an event's `start` or `end`, in whole minutes. */
+/** The instant of an event's `startTime` or `endTime`, in whole minutes. */
 export function getInstant({ wallTime, zone }, airportCode, context) {
   const resolvedZone = resolveZone(zone ?? getAssumedZone(context), airportCode, context);
   return listWallTimeInstants(roundDown(wallTime, MINUTE_MS), resolvedZone)[0];
 }
 
 /** The first and last date at home base that `event` touches. */
-export function getEventDates({ start, end }, { homeZone }) {
-  const getHomeTime = ({ wallTime, zone }) =>
+export function getEventDates({ startTime, endTime }, { homeZone }) {
+  const getHomeWallTime = ({ wallTime, zone }) =>
     zone === null ? wallTime : getWallTime(listWallTimeInstants(wallTime, zone)[0], homeZone);
-  const startTime = getHomeTime(start);
+  const firstWallTime = getHomeWallTime(startTime);
   const formatDate = (wallTime) => getZonedDate(Math.min(Math.max(wallTime, 0), LAST_WALL_TIME), 0);
   return {
-    firstDate: formatDate(startTime),
-    lastDate: formatDate(Math.max(startTime, getHomeTime(end) - 1)),
+    firstDate: formatDate(firstWallTime),
+    lastDate: formatDate(Math.max(firstWallTime, getHomeWallTime(endTime) - 1)),
   };
 }
 
@@ -78,9 +78,9 @@ export function getNearestInstant(anchorAt, clock, zone) {
  * rotation in one event needs. A time that `isArrival` in a repeated hour is the one nearer the end.
  */
 export function createClockSequence(event, firstAirportCode, context) {
-  const startAt = getInstant(event.start, firstAirportCode, context);
-  const endAt = getInstant(event.end, firstAirportCode, context);
-  const isRotation = event.end.wallTime - event.start.wallTime > DAY_MS;
+  const startAt = getInstant(event.startTime, firstAirportCode, context);
+  const endAt = getInstant(event.endTime, firstAirportCode, context);
+  const isRotation = event.endTime.wallTime - event.startTime.wallTime > DAY_MS;
   let previousAt = null;
 
   function findInstant(clock, zone, dayShift) {

@@ -47,9 +47,9 @@ function parseEvent([, properties], readTimes) {
   const listTimes = (name) =>
     properties.filter((property) => property[0] === name).flatMap(readTimes);
   const isCancelled = /^CANCELL?ED/i.test(getValue('status'));
-  const [start] = listTimes('dtstart');
-  if (!start && isCancelled) return [];
-  if (!start) throw new FailureError('calendarDamaged');
+  const [startTime] = listTimes('dtstart');
+  if (!startTime && isCancelled) return [];
+  if (!startTime) throw new FailureError('calendarDamaged');
 
   const isAllDay = !/T\d/.test(getValue('dtstart'));
   const duration = getValue('duration') ?? (isAllDay ? 'P1D' : 'PT0S');
@@ -61,8 +61,11 @@ function parseEvent([, properties], readTimes) {
     title: getValue('summary') ?? '',
     notes: getValue('description') ?? '',
     location: getValue('location') ?? '',
-    start,
-    end: listTimes('dtend')[0] ?? { ...start, wallTime: start.wallTime + getDurationMs() },
+    startTime,
+    endTime: listTimes('dtend')[0] ?? {
+      ...startTime,
+      wallTime: startTime.wallTime + getDurationMs(),
+    },
     isAllDay,
     isCancelled,
     recurrence: isRecurring ? { rule, addedTimes, excludedTimes: listTimes('exdate') } : null,

@@ -2,7 +2,7 @@ import CRC32 from 'crc-32';
 import { FailureError } from '../../failure.js';
 import { LAST_DATE } from '../../ftl/calendarDates.js';
 import { locateHomeBase } from '../../ftl/rules/locations.js';
-import { isPlausibleDate, mergePeriods, periodsOverlap } from '../datePeriods.js';
+import { arePeriodsOverlapping, isPlausibleDate, mergePeriods } from '../datePeriods.js';
 import { assertDutyCount, assertEventCount } from '../limits.js';
 import { mapInSteps } from '../steps.js';
 import {
@@ -14,7 +14,7 @@ import {
 import { assembleDuties } from './assembleDuties.js';
 import { applyCarrierMeanings } from './carriers.js';
 import { getEventDates } from './eventTimes.js';
-import { normaliseLine } from './layouts/layoutParts.js';
+import { normalizeLine } from './layouts/layoutParts.js';
 import { LAYOUTS } from './layouts/layouts.js';
 import { namesDuty, readEvent } from './readEvent.js';
 
@@ -83,7 +83,7 @@ const describeUnreadEvent = (event, failure, context) => ({
   ...(event.listOccurrences && { lastDate: LAST_DATE }),
   failure,
   checksum: CRC32.str(
-    `${event.start.wallTime} ${event.end.wallTime} ${event.title.length} ${failure.code}`,
+    `${event.startTime.wallTime} ${event.endTime.wallTime} ${event.title.length} ${failure.code}`,
   ),
 });
 
@@ -101,7 +101,7 @@ const describeUnreadEvent = (event, failure, context) => ({
 export function* readCalendarEvents(calendarEvents, options) {
   const events = yield* mapInSteps(calendarEvents, (event) => ({
     ...event,
-    title: normaliseLine(event.title.slice(0, MAX_TITLE_LENGTH)),
+    title: normalizeLine(event.title.slice(0, MAX_TITLE_LENGTH)),
   }));
   const context = createContext(events, options);
   const allItems = [];
@@ -133,7 +133,7 @@ export function* readCalendarEvents(calendarEvents, options) {
   const concernsRoster = (event) =>
     event.failure.code !== 'eventUnknown' ||
     duties.length === 0 ||
-    coveredPeriods.some((period) => periodsOverlap(period, event));
+    coveredPeriods.some((period) => arePeriodsOverlapping(period, event));
 
   return {
     duties,

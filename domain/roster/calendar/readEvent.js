@@ -66,13 +66,15 @@ function readAllDayActivity(event, { code, type, hours }, context) {
 }
 
 function readActivity(event, meaning, context) {
-  const { start, end, location } = event;
-  const durationMs = end.wallTime - start.wallTime;
+  const { startTime, endTime, location } = event;
+  const durationMs = endTime.wallTime - startTime.wallTime;
   if (durationMs > MAX_ACTIVITY_MS) throw new FailureError('eventUnreadable');
   if (lacksTimes(event)) return readAllDayActivity(event, meaning, context);
 
   const airportCode = findAirport(location)?.iata;
-  const [startAt, endAt] = [start, end].map((time) => getInstant(time, airportCode, context));
+  const [startAt, endAt] = [startTime, endTime].map((time) =>
+    getInstant(time, airportCode, context),
+  );
   const { type, code } = meaning;
   return [{ kind: 'activity', type, code, startAt, endAt: endAt > startAt ? endAt : null }];
 }

@@ -40,15 +40,15 @@ function getLastWallTime({ until }, zone) {
   return convertTime({ wallTime, zone: until.endsWith('Z') ? 0 : null }, zone);
 }
 
-function* listRuleWallTimes({ title, start }, rule) {
+function* listRuleWallTimes({ title, startTime }, rule) {
   if (!rule.count && !rule.until) throw new FailureError('recurrenceEndless', { title });
-  const lastWallTime = getLastWallTime(rule, start.zone);
+  const lastWallTime = getLastWallTime(rule, startTime.zone);
   if (!isSupported(rule) || Number.isNaN(lastWallTime)) {
     throw new FailureError('recurrenceUnsupported', { title });
   }
-  assertEventCount(rule.count || (lastWallTime - start.wallTime) / DAY_MS);
+  assertEventCount(rule.count || (lastWallTime - startTime.wallTime) / DAY_MS);
 
-  const firstTime = ICAL.Time.fromJSDate(new Date(start.wallTime), true);
+  const firstTime = ICAL.Time.fromJSDate(new Date(startTime.wallTime), true);
   const iterator = ICAL.Recur.fromData({ ...rule, until: null }).iterator(firstTime);
   const wallTimes = [];
   for (
@@ -62,16 +62,16 @@ function* listRuleWallTimes({ title, start }, rule) {
   return wallTimes;
 }
 
-/** The `start` and `end` of each occurrence of `event`, at the same clock time in its zone. */
+/** The `startTime` and `endTime` of each occurrence of `event`, at the same clock time in its zone. */
 export function* listOccurrences(event, { rule, addedTimes, excludedTimes }) {
-  const { start, end } = event;
+  const { startTime, endTime } = event;
   const ruleWallTimes = rule ? yield* listRuleWallTimes(event, rule) : [];
-  const wallTimes = new Set([start.wallTime, ...ruleWallTimes]);
-  for (const time of addedTimes) wallTimes.add(convertTime(time, start.zone));
-  for (const time of excludedTimes) wallTimes.delete(convertTime(time, start.zone));
+  const wallTimes = new Set([startTime.wallTime, ...ruleWallTimes]);
+  for (const time of addedTimes) wallTimes.add(convertTime(time, startTime.zone));
+  for (const time of excludedTimes) wallTimes.delete(convertTime(time, startTime.zone));
 
   return [...wallTimes].map((wallTime) => ({
-    start: { ...start, wallTime },
-    end: { ...end, wallTime: end.wallTime + wallTime - start.wallTime },
+    startTime: { ...startTime, wallTime },
+    endTime: { ...endTime, wallTime: endTime.wallTime + wallTime - startTime.wallTime },
   }));
 }

@@ -20,8 +20,8 @@ export const EXPORT_LAYOUT = {
     name: 'Name',
     from: 'From',
     to: 'To',
-    start: 'Start UTC',
-    end: 'End UTC',
+    startUtc: 'Start UTC',
+    endUtc: 'End UTC',
     dutyTime: 'Duty time',
     flightTime: 'Flight time',
     details: 'Details',
@@ -37,7 +37,7 @@ const createRecordType = (schema, cells = {}) => ({
 const DUTY_CELLS = {
   type: ['type', 'dutyType'],
   name: ['label', 'text'],
-  start: ['reportAt', 'instant'],
+  startUtc: ['reportAt', 'instant'],
 };
 
 /** By the text in "Record". `cells` gives the field and the format of each column that is read. */
@@ -54,22 +54,22 @@ export const RECORD_TYPES = {
     importSettingsSchema.pick(['codeMeanings', 'carrierMeanings', 'reportLeadMinutes']),
   ),
   duty: createRecordType(dutySchema, DUTY_CELLS),
-  activity: createRecordType(dutySchema, { ...DUTY_CELLS, end: ['endAt', 'instant'] }),
+  activity: createRecordType(dutySchema, { ...DUTY_CELLS, endUtc: ['endAt', 'instant'] }),
   sector: createRecordType(sectorSchema, {
     name: ['flightNumber', 'text'],
     from: ['from', 'text'],
     to: ['to', 'text'],
-    start: ['offBlocksAt', 'instant'],
-    end: ['onBlocksAt', 'instant'],
+    startUtc: ['offBlocksAt', 'instant'],
+    endUtc: ['onBlocksAt', 'instant'],
   }),
   'as rostered': createRecordType(rosteredDutySchema),
   'day total': createRecordType(dayTotalSchema, {
-    start: ['date', 'date'],
+    startUtc: ['date', 'date'],
     dutyTime: ['dutyMinutes', 'duration'],
     flightTime: ['flightMinutes', 'duration'],
   }),
   'opening balance': createRecordType(dutySettingsSchema.fields.openingBalances.innerType, {
-    end: ['lastDate', 'date'],
+    endUtc: ['lastDate', 'date'],
     flightTime: ['flightMinutes', 'duration'],
   }),
 };

@@ -100,7 +100,7 @@ export function* readDutyExport(table) {
   if (!summaryRow || !settingsRow || !importSettingsRow) throw new FailureError('exportIncomplete');
 
   const cellParsers = createCellParsers(
-    yield* createDateParser(rows.flatMap(({ start, end }) => [start, end])),
+    yield* createDateParser(rows.flatMap(({ startUtc, endUtc }) => [startUtc, endUtc])),
   );
   const readRow = (row) => readRecord(row, cellParsers);
   const { version, exportedAt, rowCount } = readRow(summaryRow);

@@ -42,7 +42,7 @@ function listDutyRows(duty, dutyIndex) {
   const { sectors } = duty;
   const dutyNumber = dutyIndex + 1;
   const endCells = isDutyEndKnown(duty) && {
-    end: formatInstant(getDutyEndAt(duty)),
+    endUtc: formatInstant(getDutyEndAt(duty)),
     dutyTime: formatDuration(getMinutesBetween(getWorkStartAt(duty), getDutyEndAt(duty))),
   };
   if (!hasSectors(duty)) return createRow('activity', duty, { dutyNumber, ...endCells });
@@ -73,7 +73,7 @@ export function* writeDutyExport(rosterData, exportedAt) {
     ...dutyRows.flat(),
     ...totalRows,
     ...dutySettings.openingBalances.map((balance) =>
-      createRow('opening balance', balance, { start: `${balance.month}-01` }),
+      createRow('opening balance', balance, { startUtc: `${balance.month}-01` }),
     ),
     ...rosteredRows,
     createRow('settings', dutySettings),
@@ -81,7 +81,7 @@ export function* writeDutyExport(rosterData, exportedAt) {
   ];
   const summary = { version: EXPORT_VERSION, exportedAt, rowCount: rows.length + 1 };
   rows.push(
-    createRow('crosscheck export', summary, { name: 'Date format', start: REFERENCE_DATE }),
+    createRow('crosscheck export', summary, { name: 'Date format', startUtc: REFERENCE_DATE }),
   );
 
   const { columns } = EXPORT_LAYOUT;

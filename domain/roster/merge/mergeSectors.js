@@ -93,7 +93,7 @@ export function mergeSectors(ownSectors, baseSectors, nextSectors, now) {
   // An unpaired sector that the roster gave before has been deleted by the user.
   const addedSectors = nextSectors.filter((next) => !pairs.has(next) && !findBase(next));
 
-  function outlivesRoster(own) {
+  function isSectorKept(own) {
     if (own.isOffBlocksActual || own.isOnBlocksActual) return true;
     if (!hasSectorTimes(own) || addedSectors.some((added) => areSectorsOverlapping(added, own))) {
       return false;
@@ -101,9 +101,7 @@ export function mergeSectors(ownSectors, baseSectors, nextSectors, now) {
     return own.offBlocksAt <= now || !findBase(own);
   }
   const pairedSectors = [...pairs.values()];
-  const keptSectors = ownSectors.filter(
-    (own) => !pairedSectors.includes(own) && outlivesRoster(own),
-  );
+  const keptSectors = ownSectors.filter((own) => !pairedSectors.includes(own) && isSectorKept(own));
 
   const getStartAt = (sector) => sector.offBlocksAt ?? sector.onBlocksAt;
   const sectors = [...keptSectors, ...mergedSectors, ...addedSectors];

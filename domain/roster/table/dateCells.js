@@ -50,13 +50,15 @@ export function* createDateParser(cells, dateOrder) {
     yield* mapInSteps(new Set(cells), (cell) => [cell, listReadings(cell)]),
   );
   const pairs = [...readingsByCell].filter(([, readings]) => readings.length === 2);
-  const [, settledReadings] =
+  const [, unambiguousReadings] =
     pairs.find(([, [first, second]]) => Boolean(first) !== Boolean(second)) ?? [];
   const [value, dates] = pairs.find(([, [first, second]]) => first !== second) ?? [];
-  if (value && !settledReadings && !dateOrder) {
+  if (value && !unambiguousReadings && !dateOrder) {
     throw new FailureError('dateOrderAmbiguous', { value, dates });
   }
-  const isDayFirst = settledReadings ? settledReadings[0] !== null : dateOrder !== 'monthFirst';
+  const isDayFirst = unambiguousReadings
+    ? unambiguousReadings[0] !== null
+    : dateOrder !== 'monthFirst';
 
   return (cell) => {
     const date = readingsByCell.get(cell).at(isDayFirst ? 0 : -1);

@@ -8,19 +8,19 @@ const MAX_HEADER_OFFSET = 300_000;
 const ROWS_PER_CHUNK = 200;
 const DELIMITER_PATTERN = /[\t;,|]/;
 
-const normaliseColumnName = (name) => name.toLowerCase().replace(/[^a-z\d]/g, '');
+const normalizeColumnName = (name) => name.toLowerCase().replace(/[^a-z\d]/g, '');
 
 /** The header row gives the delimiter, which title rows and decimal commas would obscure. */
 function* findHeader(text, layouts) {
   const requiredNames = layouts.map(({ requiredColumns }) =>
-    requiredColumns.map(normaliseColumnName),
+    requiredColumns.map(normalizeColumnName),
   );
   let offset = 0;
   for (const [lineIndex, line] of text
     .slice(0, MAX_HEADER_OFFSET)
     .split(/\r\n?|\n/)
     .entries()) {
-    const names = line.split(DELIMITER_PATTERN).map(normaliseColumnName);
+    const names = line.split(DELIMITER_PATTERN).map(normalizeColumnName);
     const layout = layouts.find((_, index) =>
       requiredNames[index].every((name) => names.includes(name)),
     );
@@ -87,13 +87,13 @@ export function* readTable(fileText, layouts) {
   const { layout, lineIndex, offset } = header;
   const tableText = text.slice(offset, findContentEnd(text));
   const [headerCells, ...cellRows] = yield* readCellRows(tableText, header);
-  const names = headerCells.map(normaliseColumnName);
+  const names = headerCells.map(normalizeColumnName);
   function createCellReader(columnName) {
     if (Array.isArray(columnName)) {
       const readers = columnName.map(createCellReader);
       return (cells) => readers.map((readCell) => readCell(cells));
     }
-    const columnIndex = names.indexOf(normaliseColumnName(columnName));
+    const columnIndex = names.indexOf(normalizeColumnName(columnName));
     return (cells) => cells[columnIndex]?.trim() ?? '';
   }
   const cellReaders = Object.entries(layout.columns).map(([key, name]) => [
@@ -112,6 +112,6 @@ export function* readTable(fileText, layouts) {
   });
   const hasAllColumns = Object.values(layout.columns)
     .flat()
-    .every((name) => names.includes(normaliseColumnName(name)));
+    .every((name) => names.includes(normalizeColumnName(name)));
   return { layout, hasAllColumns, rows: rows.flat() };
 }

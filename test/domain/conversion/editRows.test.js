@@ -6,7 +6,7 @@ import {
   listStepChoices,
   markEditedRows,
   prepareRows,
-  settleFlag,
+  resolveFlag,
 } from '../../../domain/conversion/editRows.js';
 import { formatHeading } from '../../support/buildWordFile.js';
 import { convertDraft, readCsvDraft, readWordDraft, summarizeRows } from './fixtures.js';
@@ -27,9 +27,9 @@ async function startReview(lines) {
 test('settles one kind of flag on every line and leaves the others', async () => {
   const { rows } = await startReview(['Pump: ON', 'A - B - C', 'Valve\tOPEN']);
 
-  const settledRows = settleFlag(rows, { code: 'possibleStep', resolution: 'step' });
+  const resolvedRows = resolveFlag(rows, { code: 'possibleStep', resolution: 'step' });
 
-  expect(summarizeRows({ rows: settledRows }).slice(1)).toEqual([
+  expect(summarizeRows({ rows: resolvedRows }).slice(1)).toEqual([
     'Pump = ON',
     'text: A - B - C [severalDashes]',
     'Valve = OPEN',
@@ -92,9 +92,9 @@ test('a new title on the first line replaces the title above it', async () => {
 test('refusing the first title leaves its lines a title to rename', async () => {
   const rows = prepareRows((await readCsvDraft(['Taxi', 'Brakes,CHECK'])).rows);
 
-  const settledRows = settleFlag(rows, { code: 'uncertainTitle', resolution: 'heading' });
+  const resolvedRows = resolveFlag(rows, { code: 'uncertainTitle', resolution: 'heading' });
 
-  expect(summarizeRows({ rows: settledRows })).toEqual([
+  expect(summarizeRows({ rows: resolvedRows })).toEqual([
     'title: Checklist [missingTitle]',
     'heading: Taxi',
     'Brakes = CHECK',
@@ -118,7 +118,7 @@ test('the EVAC button moves to the procedure that gets it', async () => {
 
 test('a correction survives mapping another column', async () => {
   const lines = ['Phase,Item,Action,Panel', 'Taxi,Brakes,,Floor', 'Taxi,Lights,ON,Roof'];
-  const editedRows = settleFlag(prepareRows((await readCsvDraft(lines)).rows), {
+  const editedRows = resolveFlag(prepareRows((await readCsvDraft(lines)).rows), {
     code: 'missingResponse',
     resolution: 'step',
   });
@@ -135,9 +135,12 @@ test('a correction survives mapping another column', async () => {
 test('restored corrections give a title to lines whose first title became a heading', async () => {
   const { rows } = await readWordDraft(['TAXI', 'Brakes...CHECK']);
   const preparedRows = prepareRows(rows);
-  const settledRows = settleFlag(preparedRows, { code: 'uncertainTitle', resolution: 'heading' });
+  const resolvedRows = resolveFlag(preparedRows, { code: 'uncertainTitle', resolution: 'heading' });
 
-  const restoredRows = prepareRows(rows, listEditedRows(markEditedRows(settledRows, preparedRows)));
+  const restoredRows = prepareRows(
+    rows,
+    listEditedRows(markEditedRows(resolvedRows, preparedRows)),
+  );
 
   expect(summarizeRows({ rows: restoredRows })).toEqual([
     'title: Checklist [missingTitle]',

@@ -15,8 +15,8 @@ const LEADER_TAB = '<w:tabs><w:tab w:val="right" w:leader="dot" w:pos="9000"/></
 const formatListItem = (text, level = 0) =>
   formatParagraph(text, `<w:numPr><w:ilvl w:val="${level}"/><w:numId w:val="1"/></w:numPr>`);
 
-const formatLevel = (level, start, format, text) =>
-  `<w:lvl w:ilvl="${level}"><w:start w:val="${start}"/><w:numFmt w:val="${format}"/><w:lvlText w:val="${text}"/></w:lvl>`;
+const formatLevel = (level, startNumber, format, text) =>
+  `<w:lvl w:ilvl="${level}"><w:start w:val="${startNumber}"/><w:numFmt w:val="${format}"/><w:lvlText w:val="${text}"/></w:lvl>`;
 
 test('splits at a tab that an inherited style fills with dots', async () => {
   const styles =

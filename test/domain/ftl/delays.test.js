@@ -25,9 +25,9 @@ const SECTORS = keepSchedule(
   }).sectors,
 );
 
-const retime = (sectors, timeIndex, time) =>
+const setBlockTime = (sectors, timeIndex, time) =>
   retimeSectors(sectors, { timeIndex, instant: parseTime(time), minTurnaroundMinutes });
-const record = (sectors, timeIndex, time) =>
+const recordBlockTime = (sectors, timeIndex, time) =>
   recordActualTime(sectors, { timeIndex, now: parseTime(time), minTurnaroundMinutes });
 const formatTimes = (sectors) =>
   listSectorTimes(sectors)
@@ -35,25 +35,33 @@ const formatTimes = (sectors) =>
     .join(' ');
 
 test('a delay keeps block times, and a long stop absorbs it down to the minimum turnaround', () => {
-  expect(formatTimes(retime(SECTORS, 0, '09:55'))).toBe('09:55 11:55 12:25 14:25 15:10 16:10');
+  expect(formatTimes(setBlockTime(SECTORS, 0, '09:55'))).toBe(
+    '09:55 11:55 12:25 14:25 15:10 16:10',
+  );
 });
 
 test('a shorter delay brings later sectors back', () => {
-  expect(formatTimes(retime(retime(SECTORS, 0, '11:00'), 0, '09:10'))).toBe(
+  expect(formatTimes(setBlockTime(setBlockTime(SECTORS, 0, '11:00'), 0, '09:10'))).toBe(
     '09:10 11:10 11:40 13:40 15:00 16:00',
   );
 });
 
 test('an early arrival moves no sector before its schedule', () => {
-  expect(formatTimes(retime(SECTORS, 1, '10:30'))).toBe('09:00 10:30 11:30 13:30 15:00 16:00');
+  expect(formatTimes(setBlockTime(SECTORS, 1, '10:30'))).toBe(
+    '09:00 10:30 11:30 13:30 15:00 16:00',
+  );
 });
 
 test('a later sector keeps a delay of its own', () => {
-  expect(formatTimes(retime(retime(SECTORS, 4, '17:00'), 0, '09:10'))).toContain('17:00 18:00');
+  expect(formatTimes(setBlockTime(setBlockTime(SECTORS, 4, '17:00'), 0, '09:10'))).toContain(
+    '17:00 18:00',
+  );
 });
 
 test('an actual off-blocks before the expected arrival of the last sector ends that sector', () => {
-  expect(formatTimes(record(SECTORS, 2, '10:50'))).toBe('09:00 10:50 10:50 12:50 15:00 16:00');
+  expect(formatTimes(recordBlockTime(SECTORS, 2, '10:50'))).toBe(
+    '09:00 10:50 10:50 12:50 15:00 16:00',
+  );
 });
 
 test('one time can be cleared alone', () => {
@@ -84,12 +92,12 @@ test.each([
   ['by the clock', SECTORS, '11:10', 1],
   [
     'after its actual off-blocks, past its expected arrival',
-    record(SECTORS, 0, '09:00'),
+    recordBlockTime(SECTORS, 0, '09:00'),
     '11:10',
     0,
   ],
-  ['after an actual arrival', record(SECTORS, 1, '10:40'), '10:45', 1],
-  ['as none after the last arrival', record(SECTORS, 5, '16:00'), '16:05', -1],
+  ['after an actual arrival', recordBlockTime(SECTORS, 1, '10:40'), '10:45', 1],
+  ['as none after the last arrival', recordBlockTime(SECTORS, 5, '16:00'), '16:05', -1],
 ])('finds the current sector %s', (_description, sectors, time, expectedIndex) => {
   expect(findCurrentSectorIndex(sectors, parseTime(time))).toBe(expectedIndex);
 });

@@ -3,8 +3,8 @@ import { buildDuty, buildFlight, evaluateInRoster, parseTime } from '../../fixtu
 
 const evaluateFields = (fields, settings) => evaluateInRoster([buildDuty(fields)], settings);
 
-function planRest(crewId, start, end) {
-  const periods = splitCruise(crewId, { startAt: parseTime(start), endAt: parseTime(end) });
+function planRest(crewId, startTime, endTime) {
+  const periods = splitCruise(crewId, { startAt: parseTime(startTime), endAt: parseTime(endTime) });
   return { periods, cruiseTimer: null };
 }
 

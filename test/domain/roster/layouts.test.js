@@ -1,5 +1,5 @@
 import { buildAimsEvent, buildEvent } from '../../fixtures/rosterFiles.js';
-import { listFailureCodes, readEvents, summariseDuties } from './readEvents.js';
+import { listFailureCodes, readEvents, summarizeDuties } from './readEvents.js';
 
 test.each([
   'LH 9101: FRA-OSL',
@@ -14,7 +14,7 @@ test.each([
   '✈️ FRA - OSL',
   'LX9101 FRA 0900 OSL 1100 32Q [FA]',
 ])('"%s" is an operated sector', (title) => {
-  expect(summariseDuties([buildEvent(title, '08:00', '10:00')])).toEqual([
+  expect(summarizeDuties([buildEvent(title, '08:00', '10:00')])).toEqual([
     'flight ?, FRA 08:00 OSL 10:00',
   ]);
 });
@@ -30,7 +30,7 @@ test.each([
   'GRD FRA-OSL',
   'DH SUPERF FRA OSL',
 ])('"%s" is positioning', (title) => {
-  expect(summariseDuties([buildEvent(title, '08:00', '10:00')])).toEqual([
+  expect(summarizeDuties([buildEvent(title, '08:00', '10:00')])).toEqual([
     'positioning ?, DH FRA 08:00 OSL 10:00',
   ]);
 });
@@ -41,13 +41,13 @@ test.each(['Briefing: EW9101', 'C/I', '08:00 LT Briefing FRA'])('"%s" is a repor
     buildEvent('LH 9101: FRA-OSL', '08:00', '10:00'),
   ];
 
-  expect(summariseDuties(events)).toEqual(['flight 07:00, FRA 08:00 OSL 10:00']);
+  expect(summarizeDuties(events)).toEqual(['flight 07:00, FRA 08:00 OSL 10:00']);
 });
 
 test('RosterBuster takes the block times and flight number from the location', () => {
   const event = buildEvent('✈️ FRA - OSL', '06:15', '09:45', { location: '(0715Z-0915Z) XX9101' });
 
-  expect(summariseDuties([event])).toEqual(['flight ?, FRA 07:15 OSL 09:15']);
+  expect(summarizeDuties([event])).toEqual(['flight ?, FRA 07:15 OSL 09:15']);
   expect(readEvents([event]).duties[0].sectors[0].flightNumber).toBe('XX9101');
 });
 
@@ -56,7 +56,7 @@ test('a SWISS report without its UTC time is in station time', () => {
     notes: ['Reporting time: 09:00'],
   });
 
-  expect(summariseDuties([event])).toEqual(['flight 07:00, ATH 08:00 ZRH 10:50']);
+  expect(summarizeDuties([event])).toEqual(['flight 07:00, ATH 08:00 ZRH 10:50']);
 });
 
 describe('SunExpress', () => {
@@ -67,7 +67,7 @@ describe('SunExpress', () => {
   ];
 
   test('has a whole duty in the notes of one event', () => {
-    expect(summariseDuties([buildEvent('✈️ AYT TBS AYT', '20:05', '03:00+1', { notes })])).toEqual([
+    expect(summarizeDuties([buildEvent('✈️ AYT TBS AYT', '20:05', '03:00+1', { notes })])).toEqual([
       'flight 20:05, AYT 21:05 TBS 23:15, TBS 00:05+1 AYT 02:30+1',
     ]);
   });
@@ -77,7 +77,7 @@ describe('SunExpress', () => {
       notes: notes.with(2, '0005Z-0230Z 0405L-0530L (TBS-AYT) Positioning XQ9102'),
     });
 
-    expect(summariseDuties([event])).toEqual([
+    expect(summarizeDuties([event])).toEqual([
       'flight 20:05, AYT 21:05 TBS 23:15, DH TBS 00:05+1 AYT 02:30+1',
     ]);
   });
@@ -91,18 +91,21 @@ describe('SunExpress', () => {
 
 // Day 292 is 31 October 2027, when Frankfurt shows 02:00 at both 00:00 and 01:00 UTC.
 describe('in the hour that the end of summer time repeats', () => {
-  const readDuty = (start, end, ...lines) =>
-    summariseDuties([
-      buildEvent('9101 OSL-FRA', start, end, {
+  const readDuty = (startTime, endTime, ...lines) =>
+    summarizeDuties([
+      buildEvent('9101 OSL-FRA', startTime, endTime, {
         notes: [...lines, '* All times in Local Base (FRA)'],
       }),
     ]);
 
-  test.each(['00:40+292', '01:40+292'])('an arrival is the one at the event’s end, %s', (end) => {
-    expect(readDuty('22:30+291', end, '9101 - OSL (0030) - FRA (0240)')).toEqual([
-      `flight ?, OSL 22:30+291 FRA ${end}`,
-    ]);
-  });
+  test.each(['00:40+292', '01:40+292'])(
+    'an arrival is the one at the event’s end, %s',
+    (endTime) => {
+      expect(readDuty('22:30+291', endTime, '9101 - OSL (0030) - FRA (0240)')).toEqual([
+        `flight ?, OSL 22:30+291 FRA ${endTime}`,
+      ]);
+    },
+  );
 
   test('a report is the one at the event’s start', () => {
     expect(
@@ -113,7 +116,7 @@ describe('in the hour that the end of summer time repeats', () => {
 
 describe('ITA', () => {
   test('station times survive the conversion of their Rome label to UTC', () => {
-    expect(summariseDuties([buildEvent('AZ9101 FCO BOS', '09:25', '12:35')])).toEqual([
+    expect(summarizeDuties([buildEvent('AZ9101 FCO BOS', '09:25', '12:35')])).toEqual([
       'flight ?, FCO 09:25 BOS 18:35',
     ]);
   });
@@ -155,7 +158,7 @@ describe('AIMS', () => {
       'SK9102 - *OSL (1100) - FRA (1300)',
     ]);
 
-    expect(summariseDuties([event])).toEqual([
+    expect(summarizeDuties([event])).toEqual([
       'flight 07:00, FRA 08:00 OSL 10:00, DH OSL 11:00 FRA 13:00',
     ]);
   });
@@ -166,7 +169,7 @@ describe('AIMS', () => {
       '9102 - OSL (1100) - FRA (1300)',
     ]);
 
-    expect(summariseDuties([event])).toEqual([
+    expect(summarizeDuties([event])).toEqual([
       'flight 07:00, FRA 09:10 OSL 11:10, OSL 11:00 FRA 13:00',
     ]);
   });
@@ -178,7 +181,7 @@ describe('AIMS', () => {
       '9102 - JFK (2200⁺²) - FRA (0500+3)',
     ];
 
-    expect(summariseDuties([buildAimsEvent('07:00', lines, '05:30+3')])).toEqual([
+    expect(summarizeDuties([buildAimsEvent('07:00', lines, '05:30+3')])).toEqual([
       'flight 07:00, FRA 08:00 JFK 16:00',
       'flight 21:00+2, JFK 22:00+2 FRA 05:00+3',
     ]);
@@ -192,8 +195,10 @@ describe('AIMS', () => {
     ],
     ['a clock time is invalid', ['9101 - FRA (0800) - OSL (1075)'], '11:00'],
     ['its sectors end days before it does', ['9101 - FRA (0800) - OSL (1000)'], '13:00+2'],
-  ])('an event is not read when %s', (_name, lines, end) => {
-    expect(listFailureCodes([buildAimsEvent('07:00', lines, end)])).toEqual(['eventUnreadable']);
+  ])('an event is not read when %s', (_name, lines, endTime) => {
+    expect(listFailureCodes([buildAimsEvent('07:00', lines, endTime)])).toEqual([
+      'eventUnreadable',
+    ]);
   });
 
   test('notes without a time basis ask for the zone', () => {
@@ -213,7 +218,7 @@ describe('AIMS', () => {
 
   test('station time uses the zone that the user gave an airport', () => {
     expect(
-      summariseDuties([stationEvent], { airportTimeZones: { XQZ: 'Europe/Istanbul' } }),
+      summarizeDuties([stationEvent], { airportTimeZones: { XQZ: 'Europe/Istanbul' } }),
     ).toEqual(['flight ?, FRA 08:00 XQZ 11:00']);
   });
 });

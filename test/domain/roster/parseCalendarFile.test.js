@@ -1,7 +1,7 @@
 import { MAX_EVENT_COUNT } from '../../../domain/roster/limits.js';
 import { readCalendarFile } from '../../../domain/roster/readCalendarFile.js';
 import { buildCalendar, buildEvent } from '../../fixtures/rosterFiles.js';
-import { catchFailure, listFailureCodes, readEvents, summariseDuties } from './readEvents.js';
+import { catchFailure, listFailureCodes, readEvents, summarizeDuties } from './readEvents.js';
 
 const buildFlight = (zone) => buildEvent('LH 9101: FRA-LHR', '08:00', '09:00', { zone });
 const buildSimulator = (...lines) =>
@@ -32,7 +32,7 @@ describe('time zones', () => {
     ['Europe/Berlin', 'FRA 07:00 LHR 08:00'],
     ['station', 'FRA 07:00 LHR 09:00'],
   ])('the answer %s gives %s', (assumedZone, sector) => {
-    expect(summariseDuties([buildFlight(null)], { assumedZone })).toEqual([`flight ?, ${sector}`]);
+    expect(summarizeDuties([buildFlight(null)], { assumedZone })).toEqual([`flight ?, ${sector}`]);
   });
 
   test('a name that is not IANA’s is read from its VTIMEZONE', () => {
@@ -41,7 +41,7 @@ describe('time zones', () => {
       buildFlight('W. Europe Standard Time'),
     ];
 
-    expect(summariseDuties(events)).toEqual(['flight ?, FRA 07:00 LHR 08:00']);
+    expect(summarizeDuties(events)).toEqual(['flight ?, FRA 07:00 LHR 08:00']);
   });
 
   test('a VTIMEZONE at the end of a long file applies to every event', () => {
@@ -51,7 +51,7 @@ describe('time zones', () => {
     );
 
     expect(
-      summariseDuties([...events, buildZone('FREQ=YEARLY;BYDAY=-1SU;BYMONTH=10')]),
+      summarizeDuties([...events, buildZone('FREQ=YEARLY;BYDAY=-1SU;BYMONTH=10')]),
     ).toHaveLength(120);
   });
 
@@ -64,7 +64,7 @@ describe('time zones', () => {
 
 describe('a repeating duty', () => {
   test('keeps its clock time into summer time', () => {
-    expect(summariseDuties([buildSimulator('RRULE:FREQ=WEEKLY;INTERVAL=12;COUNT=2')])).toEqual([
+    expect(summarizeDuties([buildSimulator('RRULE:FREQ=WEEKLY;INTERVAL=12;COUNT=2')])).toEqual([
       'ground 07:00-11:00',
       'ground 06:00+84-10:00+84',
     ]);
@@ -72,13 +72,13 @@ describe('a repeating duty', () => {
 
   test('includes the occurrence at its UNTIL in UTC', () => {
     expect(
-      summariseDuties([buildSimulator('RRULE:FREQ=DAILY;UNTIL=20270114T070000Z')]),
+      summarizeDuties([buildSimulator('RRULE:FREQ=DAILY;UNTIL=20270114T070000Z')]),
     ).toHaveLength(3);
   });
 
   test('omits an excluded occurrence', () => {
     expect(
-      summariseDuties([buildSimulator('RRULE:FREQ=DAILY;COUNT=2', 'EXDATE:20270112T070000Z')]),
+      summarizeDuties([buildSimulator('RRULE:FREQ=DAILY;COUNT=2', 'EXDATE:20270112T070000Z')]),
     ).toEqual(['ground 07:00+1-11:00+1']);
   });
 
@@ -90,7 +90,7 @@ describe('a repeating duty', () => {
       }),
     ];
 
-    expect(summariseDuties(events)).toEqual(['ground 07:00-11:00', 'ground 13:00+1-17:00+1']);
+    expect(summarizeDuties(events)).toEqual(['ground 07:00-11:00', 'ground 13:00+1-17:00+1']);
   });
 
   test.each([
@@ -114,7 +114,7 @@ test('a personal event that repeats forever is asked about once', () => {
 });
 
 test('a DURATION gives the end', () => {
-  expect(summariseDuties([buildSimulator().replace(/DTEND.*/, 'DURATION:PT3H30M')])).toEqual([
+  expect(summarizeDuties([buildSimulator().replace(/DTEND.*/, 'DURATION:PT3H30M')])).toEqual([
     'ground 07:00-10:30',
   ]);
 });

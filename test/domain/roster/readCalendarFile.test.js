@@ -1,5 +1,5 @@
 import { buildEvent } from '../../fixtures/rosterFiles.js';
-import { listFailureCodes, readEvents, summariseDuties } from './readEvents.js';
+import { listFailureCodes, readEvents, summarizeDuties } from './readEvents.js';
 
 const FLIGHT = buildEvent('LH 9101: FRA-OSL', '08:00', '10:00');
 const listTypes = (titles, options) =>
@@ -68,7 +68,7 @@ describe('activity codes', () => {
   test('are never taken from the notes', () => {
     const notes = ['SBY', '9101 - FRA (0800) - OSL (1000)', '* All times in UTC'];
 
-    expect(summariseDuties([buildEvent('Lunch', '08:00', '12:00', { notes })])).toEqual([]);
+    expect(summarizeDuties([buildEvent('Lunch', '08:00', '12:00', { notes })])).toEqual([]);
   });
 });
 
@@ -76,11 +76,14 @@ describe('duty boundaries', () => {
   test.each([
     ['19:59', 1],
     ['20:00', 2],
-  ])('a sector without a report at %s after an arrival at 10:00 gives %i', (start, dutyCount) => {
-    expect(summariseDuties([FLIGHT, buildEvent('LH 9102: OSL-FRA', start, '22:00')])).toHaveLength(
-      dutyCount,
-    );
-  });
+  ])(
+    'a sector without a report at %s after an arrival at 10:00 gives %i',
+    (startTime, dutyCount) => {
+      expect(
+        summarizeDuties([FLIGHT, buildEvent('LH 9102: OSL-FRA', startTime, '22:00')]),
+      ).toHaveLength(dutyCount);
+    },
+  );
 
   test('a report starts a duty after any gap', () => {
     const events = [
@@ -89,7 +92,7 @@ describe('duty boundaries', () => {
       buildEvent('LH 9102: OSL-FRA', '14:00', '16:00'),
     ];
 
-    expect(summariseDuties(events)).toHaveLength(2);
+    expect(summarizeDuties(events)).toHaveLength(2);
   });
 
   test('a report without a sector is asked about', () => {
@@ -97,7 +100,7 @@ describe('duty boundaries', () => {
   });
 
   test('of two exports of a retimed sector, the later arrival counts', () => {
-    expect(summariseDuties([buildEvent('LH 9101: FRA-OSL', '08:20', '10:20'), FLIGHT])).toEqual([
+    expect(summarizeDuties([buildEvent('LH 9101: FRA-OSL', '08:20', '10:20'), FLIGHT])).toEqual([
       'flight ?, FRA 08:20 OSL 10:20',
     ]);
   });
@@ -110,7 +113,7 @@ describe('duty boundaries', () => {
 
   test('home standby is void after an earlier report', () => {
     expect(
-      summariseDuties([buildEvent('C/I', '07:00'), FLIGHT, buildEvent('SBY', '07:30', '18:00')]),
+      summarizeDuties([buildEvent('C/I', '07:00'), FLIGHT, buildEvent('SBY', '07:30', '18:00')]),
     ).toHaveLength(1);
   });
 });
@@ -128,7 +131,7 @@ describe('all-day standby', () => {
       { code: 'SBY', type: 'otherStandby', hours: { startMinute: 20 * 60, endMinute: 4 * 60 } },
     ];
 
-    expect(summariseDuties([buildEvent('SBY', '+0', '+2')], { codeMeanings })).toEqual([
+    expect(summarizeDuties([buildEvent('SBY', '+0', '+2')], { codeMeanings })).toEqual([
       'otherStandby 19:00-03:00+1',
       'otherStandby 19:00+1-03:00+2',
     ]);

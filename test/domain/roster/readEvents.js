@@ -14,18 +14,18 @@ function formatTime(instant) {
   return `${formatClockTime(instant)}${day === 0 ? '' : `+${day}`}`;
 }
 
-const summariseSector = ({ from, to, offBlocksAt, onBlocksAt, isPositioning }) =>
+const summarizeSector = ({ from, to, offBlocksAt, onBlocksAt, isPositioning }) =>
   `${isPositioning ? 'DH ' : ''}${from} ${formatTime(offBlocksAt)} ${to} ${formatTime(onBlocksAt)}`;
 
 /** "flight 07:00, FRA 08:00 OSL 10:00" or "ground 08:00-12:00", in UTC. */
-export const summariseDuty = ({ type, reportAt, endAt, sectors }) =>
+export const summarizeDuty = ({ type, reportAt, endAt, sectors }) =>
   [
     `${type} ${formatTime(reportAt)}${sectors.length > 0 ? '' : `-${formatTime(endAt)}`}`,
-    ...sectors.map(summariseSector),
+    ...sectors.map(summarizeSector),
   ].join(', ');
 
-export const summariseDuties = (events, options) =>
-  readEvents(events, options).duties.map(summariseDuty);
+export const summarizeDuties = (events, options) =>
+  readEvents(events, options).duties.map(summarizeDuty);
 
 export const listFailureCodes = (events, options) =>
   readEvents(events, options).unreadEvents.map(({ failure }) => failure.code);

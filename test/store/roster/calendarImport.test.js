@@ -52,7 +52,7 @@ describe('a duty whose event has vanished', () => {
 
     store.importFile(THREE_DAYS.slice(0, 2), { calendar });
 
-    expect(store.summariseDuties()).toHaveLength(2);
+    expect(store.summarizeDuties()).toHaveLength(2);
     expect(getSettings(store).rosterGaps).toEqual([
       { firstDate: '2027-01-14', lastDate: LAST_DATE },
     ]);
@@ -65,7 +65,7 @@ describe('a duty whose event has vanished', () => {
     store.importFile(WITHOUT_SECOND_DAY, { dutyAnswers: { [duty.id]: { isIncluded: true } } });
     store.importFile(WITHOUT_SECOND_DAY);
 
-    expect(store.summariseDuties()).toHaveLength(3);
+    expect(store.summarizeDuties()).toHaveLength(3);
   });
 });
 
@@ -116,7 +116,7 @@ describe('the next import remembers', () => {
 
     store.importFile([FLIGHT]);
 
-    expect(store.summariseDuties()[0]).toBe('flight 06:45, FRA 08:00 OSL 10:00');
+    expect(store.summarizeDuties()[0]).toBe('flight 06:45, FRA 08:00 OSL 10:00');
   });
 
   test('that an event is no duty, without storing its title', () => {

@@ -39,7 +39,7 @@ test('a time that the user recorded outlasts the roster’s actual time', () => 
   });
   const events = [buildAimsEvent('07:00', ['9101 - FRA (A0812) - OSL (A1005)', INBOUND])];
 
-  expect(refreshAfterEdit(recordOffBlocks, events, { time: '10:30' }).summariseDuties()).toEqual([
+  expect(refreshAfterEdit(recordOffBlocks, events, { time: '10:30' }).summarizeDuties()).toEqual([
     'flight 07:00, FRA 08:10 OSL 10:05, OSL 11:00 FRA 13:00',
   ]);
 });
@@ -48,7 +48,7 @@ test.each([
   ['11:30', 'OSL 12:00 FRA 14:00'],
   ['12:30', 'OSL 12:30 FRA 14:30'],
 ])('of a delay to %s and a retiming to 12:00, the later counts', (time, sector) => {
-  expect(refreshAfterEdit(delayReturn(time), LATER_RETURN).summariseDuties()[0]).toContain(sector);
+  expect(refreshAfterEdit(delayReturn(time), LATER_RETURN).summarizeDuties()[0]).toContain(sector);
 });
 
 test('the crew and an edited report survive a retiming', () => {
@@ -66,13 +66,13 @@ test('positioning that was marked in the review survives a retiming', () => {
 
   store.importFile(LATER_RETURN);
 
-  expect(store.summariseDuties()[0]).toContain('DH OSL 12:00');
+  expect(store.summarizeDuties()[0]).toContain('DH OSL 12:00');
 });
 
 test('a sector that the user deleted stays deleted', () => {
   const deleteOutbound = (duty) => replaceSectors(duty, duty.sectors.slice(1));
 
-  expect(refreshAfterEdit(deleteOutbound, LATER_RETURN).summariseDuties()).toEqual([
+  expect(refreshAfterEdit(deleteOutbound, LATER_RETURN).summarizeDuties()).toEqual([
     'flight 07:00, OSL 12:00 FRA 14:00',
   ]);
 });
@@ -80,7 +80,7 @@ test('a sector that the user deleted stays deleted', () => {
 test('a sector that the roster adds follows a delayed one', () => {
   const events = [buildAimsEvent('07:00', [OUTBOUND, INBOUND, '9103 - FRA (1400) - MUC (1500)'])];
 
-  expect(refreshAfterEdit(delayReturn('12:30'), events).summariseDuties()[0]).toContain(
+  expect(refreshAfterEdit(delayReturn('12:30'), events).summarizeDuties()[0]).toContain(
     'FRA 14:30, FRA 14:30 MUC 15:30',
   );
 });
@@ -107,7 +107,7 @@ test('another route replaces the sectors', () => {
 
   store.importFile([buildAimsEvent('06:00', ['9105 - FRA (0700) - LIS (1000)'])]);
 
-  expect(store.summariseDuties()).toEqual(['flight 06:00, FRA 07:00 LIS 10:00']);
+  expect(store.summarizeDuties()).toEqual(['flight 06:00, FRA 07:00 LIS 10:00']);
 });
 
 test('the report and a flown sector stay when their events vanish during the duty', () => {
@@ -115,7 +115,7 @@ test('the report and a flown sector stay when their events vanish during the dut
 
   store.importFile([buildEvent('9102 OSL-FRA', '12:00', '14:00')], { time: '10:30' });
 
-  expect(store.summariseDuties()).toEqual([LATER_RETURN_SUMMARY]);
+  expect(store.summarizeDuties()).toEqual([LATER_RETURN_SUMMARY]);
 });
 
 test.each([
@@ -128,7 +128,7 @@ test.each([
 
   store.importFile([buildEvent('DE9101 FRA-HER', '10:00', '13:00')], { time });
 
-  expect(store.summariseDuties()).toEqual([`flight ${report}, FRA 10:00 HER 13:00`]);
+  expect(store.summarizeDuties()).toEqual([`flight ${report}, FRA 10:00 HER 13:00`]);
 });
 
 describe('a duty that the user typed', () => {
@@ -147,19 +147,19 @@ describe('a duty that the user typed', () => {
   };
 
   test('is completed, not doubled', () => {
-    expect(importOverTypedDuty({ report: '07:00' }, '07:30').summariseDuties()).toEqual([
+    expect(importOverTypedDuty({ report: '07:00' }, '07:30').summarizeDuties()).toEqual([
       LATER_RETURN_SUMMARY,
     ]);
   });
 
   test('takes the stricter times while it is a plan', () => {
-    expect(importOverTypedDuty(typedTimes, '12:00-1').summariseDuties()).toEqual([
+    expect(importOverTypedDuty(typedTimes, '12:00-1').summarizeDuties()).toEqual([
       LATER_RETURN_SUMMARY,
     ]);
   });
 
   test('keeps its times once it is flown', () => {
-    expect(importOverTypedDuty(typedTimes, '12:00+1').summariseDuties()).toEqual([
+    expect(importOverTypedDuty(typedTimes, '12:00+1').summarizeDuties()).toEqual([
       'flight 07:15, FRA 08:00 OSL 10:00, OSL 11:00 FRA 13:00',
     ]);
   });

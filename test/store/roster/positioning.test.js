@@ -29,7 +29,7 @@ describe('another carrier’s number', () => {
 
     store.importFile([MIXED_DUTY], ANSWER);
 
-    expect(store.summariseDuties()).toEqual([
+    expect(store.summarizeDuties()).toEqual([
       'flight 07:00, FRA 08:00 OSL 10:00, DH OSL 11:00 FRA 13:00',
     ]);
   });
@@ -39,7 +39,7 @@ describe('another carrier’s number', () => {
 
     store.importFile([buildEvent('XX9103 FRA-MUC', '08:00+2', '09:00+2')]);
 
-    expect(store.summariseDuties()[1]).toBe('positioning ?, DH FRA 08:00+2 MUC 09:00+2');
+    expect(store.summarizeDuties()[1]).toBe('positioning ?, DH FRA 08:00+2 MUC 09:00+2');
   });
 });
 

@@ -64,7 +64,7 @@ test('a restore does not double a duty that has another id on this device', () =
 
   store.importFile(exportDuties(importIntoNewStore(ROSTER)));
 
-  expect(store.summariseDuties()).toHaveLength(1);
+  expect(store.summarizeDuties()).toHaveLength(1);
 });
 
 test('a restore keeps an edit made after the export', () => {

@@ -7,7 +7,7 @@ import { saveDuty } from '../../../store/ftl/dutyThunks.js';
 import { rootReducer } from '../../../store/rootReducer.js';
 import { saveImport } from '../../../store/roster/importThunks.js';
 import { NO_ANSWERS, reviewImport } from '../../../store/roster/reviewImport.js';
-import { summariseDuty } from '../../domain/roster/readEvents.js';
+import { summarizeDuty } from '../../domain/roster/readEvents.js';
 import { parseTime } from '../../fixtures/ftlDuties.js';
 import { buildCalendar } from '../../fixtures/rosterFiles.js';
 
@@ -36,7 +36,7 @@ export function createRosterStore(settings = PILOT_SETTINGS) {
     getDuty,
     importFile: (file, options) => dispatch(saveImport(reviewFile(file, options))),
     listChanges: (file, options) => reviewFile(file, options).entries.map(({ change }) => change),
-    summariseDuties: () => selectDuties(getState()).map(summariseDuty),
+    summarizeDuties: () => selectDuties(getState()).map(summarizeDuty),
     editDuty: (getChanges) => dispatch(saveDuty({ ...getDuty(), ...getChanges(getDuty()) })),
   };
 }

@@ -93,7 +93,7 @@ export function readAimsNotes(event, context) {
 function readWithoutNotes(event, { furtherAirports, ...fields }, context) {
   if (furtherAirports || fields.from === fields.to) return null;
   const [item] = readSectorFromLocation(event, fields, context);
-  const startAt = getInstant(event.start, fields.from, context);
+  const startAt = getInstant(event.startTime, fields.from, context);
   return [{ ...item, reportAt: startAt < item.startAt ? startAt : null }];
 }
 

@@ -20,7 +20,11 @@ function correctTime({ wallTime, zone }) {
 }
 
 const readAtStation = (readEvent) => (event, fields, context) =>
-  readEvent({ start: correctTime(event.start), end: correctTime(event.end) }, fields, context);
+  readEvent(
+    { startTime: correctTime(event.startTime), endTime: correctTime(event.endTime) },
+    fields,
+    context,
+  );
 
 /** Only a calendar that has such a title is read this way. */
 export const ITA_TITLE_PATTERN = compilePattern`(?:DH )?AZ ?\d{1,4} ${FROM} ${TO}`;

@@ -2,7 +2,7 @@
 // - `{ kind: 'report', startAt }`
 // - `{ kind: 'sector', startAt, sector, reportAt?, debriefAt? }`
 // - `{ kind: 'activity', startAt, endAt, type, code }`
-import { normaliseAirportCode } from '../../../airports/airports.js';
+import { normalizeAirportCode } from '../../../airports/airports.js';
 import { FailureError } from '../../../failure.js';
 import { createClockSequence, getInstant, MAX_SECTOR_MS } from '../eventTimes.js';
 
@@ -23,7 +23,7 @@ export const compilePattern = (strings, ...parts) =>
   new RegExp(`^${String.raw(strings, ...parts)}`);
 
 /** One space between words, one kind of hyphen, and no emoji variation selector. */
-export const normaliseLine = (text) =>
+export const normalizeLine = (text) =>
   text
     .replace(/\ufe0e|\ufe0f/g, '')
     .replace(/[‐-—−]/g, '-')
@@ -32,7 +32,7 @@ export const normaliseLine = (text) =>
 
 export function listNoteLines({ notes }) {
   if (notes.length > MAX_NOTES_LENGTH) throw new FailureError('eventUnreadable');
-  return notes.split(/\n|<br ?\/?>/).map(normaliseLine);
+  return notes.split(/\n|<br ?\/?>/).map(normalizeLine);
 }
 
 export function createSectorItem({ flightNumber, from, to, isPositioning, ...times }) {
@@ -40,8 +40,8 @@ export function createSectorItem({ flightNumber, from, to, isPositioning, ...tim
   if (durationMs <= 0 || durationMs > MAX_SECTOR_MS) throw new FailureError('eventUnreadable');
   const sector = {
     flightNumber: flightNumber?.replace(' ', '') ?? null,
-    from: from ? normaliseAirportCode(from) : null,
-    to: to ? normaliseAirportCode(to) : null,
+    from: from ? normalizeAirportCode(from) : null,
+    to: to ? normalizeAirportCode(to) : null,
     ...times,
     isPositioning: Boolean(isPositioning) || /^GRD/.test(flightNumber),
   };
@@ -52,14 +52,14 @@ export function createSectorItem({ flightNumber, from, to, isPositioning, ...tim
 export const readSector = (event, fields, context) => [
   createSectorItem({
     ...fields,
-    offBlocksAt: getInstant(event.start, fields.from, context),
-    onBlocksAt: getInstant(event.end, fields.to, context),
+    offBlocksAt: getInstant(event.startTime, fields.from, context),
+    onBlocksAt: getInstant(event.endTime, fields.to, context),
   }),
 ];
 
 /** An event whose location can hold the block times, as in "(0640Z-0835Z) LGW". */
 export function readSectorFromLocation(event, fields, context) {
-  const clocks = LOCATION_TIMES_PATTERN.exec(normaliseLine(event.location))?.slice(1);
+  const clocks = LOCATION_TIMES_PATTERN.exec(normalizeLine(event.location))?.slice(1);
   if (!clocks) return readSector(event, fields, context);
   const dateClock = createClockSequence(event, fields.from, context);
   const [offBlocksAt, onBlocksAt] = clocks.map((clock) => dateClock(clock, 0));
@@ -67,7 +67,7 @@ export function readSectorFromLocation(event, fields, context) {
 }
 
 export const readReport = (event, { from }, context) => [
-  { kind: 'report', startAt: getInstant(event.start, from, context) },
+  { kind: 'report', startAt: getInstant(event.startTime, from, context) },
 ];
 
 export const readNoDuty = () => [];
@@ -75,7 +75,10 @@ export const readNoDuty = () => [];
 /** Throws unless the sector `items` fill `event`, which otherwise hides further duty. */
 export function assertEventFilled(event, items, context) {
   const { sector } = items.at(-1) ?? {};
-  if (!sector || getInstant(event.end, sector.to, context) - sector.onBlocksAt > MAX_SECTOR_MS) {
+  if (
+    !sector ||
+    getInstant(event.endTime, sector.to, context) - sector.onBlocksAt > MAX_SECTOR_MS
+  ) {
     throw new FailureError('eventUnreadable');
   }
 }

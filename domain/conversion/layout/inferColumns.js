@@ -26,10 +26,10 @@ const holdsResponses = ({ kind, cells }) =>
   kind !== 'quantity' &&
   (kind !== 'words' || getMatchingFraction(cells, ({ text }) => isUpperCase(text)) >= 0.5);
 
-function decideMainKeys(kinds, isPairDoubtful) {
+function decideMainKeys(kinds, isPairAmbiguous) {
   const pattern = `${kinds.join(' ')} `;
   if (kinds.length === 1 || /^(steps )+$/.test(pattern)) return kinds.map(() => 'text');
-  const isPair = kinds.length === 2 && kinds[0] !== 'steps' && !isPairDoubtful;
+  const isPair = kinds.length === 2 && kinds[0] !== 'steps' && !isPairAmbiguous;
   if (!isPair && !/^(words (response|quantity) )+$/.test(pattern)) return null;
   return kinds.map((_, index) => (index % 2 === 0 ? 'text' : 'response'));
 }
@@ -61,7 +61,7 @@ function isForm(columns) {
  * Returns `{ columnIndexes, keys, isDecided, isCertain }` for columns that no header names. `keys`
  * is only a suggestion unless `isDecided`. A table has `suggestedKeys` instead.
  */
-export function guessColumns(rows, { hasGap, isWordTable }) {
+export function inferColumns(rows, { hasGap, isWordTable }) {
   // A cell that is alone in its row, such as a title, says nothing about the columns.
   const columns = describeColumns(rows.filter((cells) => cells.length > 1));
   const columnIndexes = columns.map(({ columnIndex }) => columnIndex);
