@@ -36,8 +36,6 @@ export const addFlag = (row, code, detail) => ({ ...row, flags: [...row.flags, {
 
 export const joinCellTexts = (texts) => texts.filter(Boolean).join('  |  ');
 
-export const joinCategories = (names) => names.filter(Boolean).join(' · ');
-
 /** Whether the file has a column for the field `key` of `row`, so that nothing needs inferring. */
 export const isStated = (row, key) => row.columnIndexes?.[key] !== undefined;
 

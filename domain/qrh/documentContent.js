@@ -1,3 +1,5 @@
+import { joinTexts } from '../text/joinTexts.js';
+
 export const joinSpans = (spans) => spans.reduce((text, span) => text + span.text, '');
 
 /** Groups `spans` as `{ spans, documentIds? }`, so that a link with bold text is one group. */
@@ -28,11 +30,7 @@ export function flattenBlocks(blocks) {
 const formatAction = ({ challenge, response }) =>
   response ? `${joinSpans(challenge)} … ${joinSpans(response)}` : joinSpans(challenge);
 
-const formatRow = ({ cells }) =>
-  cells
-    .map(({ content }) => joinSpans(content))
-    .filter(Boolean)
-    .join(' · ');
+const formatRow = ({ cells }) => joinTexts(cells.map(({ content }) => joinSpans(content)));
 
 function getOwnLines(block) {
   switch (block.type) {

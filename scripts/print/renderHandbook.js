@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 import { findLinkTarget } from '../../domain/qrh/applicability.js';
 import { flattenBlocks, listLinks } from '../../domain/qrh/documentContent.js';
+import { joinTexts } from '../../domain/text/joinTexts.js';
 import { formatDate } from '../../domain/time/formatTime.js';
 import { renderBlocks, renderPageNumber, renderReference } from './renderBlocks.js';
 
@@ -70,7 +71,7 @@ function renderContents({ id, title, documents }) {
 // The header of a table is what a browser repeats on each page.
 function renderDocument(document, context) {
   const { id, anchor, tab, category, title, severity, blocks } = document;
-  const label = [tab, category, severity].filter(Boolean).join(' · ');
+  const label = joinTexts([tab, category, severity]);
   const reminders = [...context.remindersById.get(id)].map(
     (html) => `<div class="line reminder">${html}</div>`,
   );
@@ -82,13 +83,13 @@ function renderDocument(document, context) {
 }
 
 function renderPageStyle({ revision, aircraft, paper }) {
-  const joinTexts = (...texts) => formatCssString(texts.filter(Boolean).join(' · '));
+  const formatContent = (...texts) => formatCssString(joinTexts(texts));
   return `html { font-size: ${PAPERS[paper].fontSizePt}pt; }
     @page {
       size: ${paper};
-      @top-left { content: ${joinTexts(revision.operator, revision.aircraftType)}; }
-      @top-right { content: ${joinTexts(aircraft.registration, `MSN ${aircraft.msn}`)}; }
-      @bottom-left { content: ${joinTexts(`QRH ${revision.qrhVersion}`, formatEffectiveDate(revision))}; }
+      @top-left { content: ${formatContent(revision.operator, revision.aircraftType)}; }
+      @top-right { content: ${formatContent(aircraft.registration, `MSN ${aircraft.msn}`)}; }
+      @bottom-left { content: ${formatContent(`QRH ${revision.qrhVersion}`, formatEffectiveDate(revision))}; }
     }`;
 }
 

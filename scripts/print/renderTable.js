@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 import { layOutTable } from '../../domain/documentLayout/layOutTable.js';
 import { sumValues } from '../../domain/lists.js';
+import { joinTexts } from '../../domain/text/joinTexts.js';
 
 const CELL_PADDING_EM = 1;
 
@@ -32,7 +33,7 @@ function renderRow({ header, cells, isRevised }, columnIndexes, renderSpans) {
 }
 
 function renderPage({ title, rows, isRevised }, partText, columnIndexes, renderSpans) {
-  const heading = [title, partText].filter(Boolean).join(' · ');
+  const heading = joinTexts([title, partText]);
   const headerCount = Math.max(
     0,
     rows.findIndex(({ header }) => !header),

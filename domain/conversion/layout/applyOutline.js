@@ -2,7 +2,8 @@
 // A row's `headingStyle` is { outlineLevel }, { isBanner }, { box } for a filled or merged cell,
 // { fontSize } for bold text, or { isPlain }.
 import { getMatchingFraction, groupItems, sortUniqueNumbers, sumValues } from '../../lists.js';
-import { addFlag, findNamedTab, getFullText, isStated, joinCategories } from '../rows.js';
+import { joinTexts } from '../../text/joinTexts.js';
+import { addFlag, findNamedTab, getFullText, isStated } from '../rows.js';
 import { canBeTitle, continuesTitle, countWords } from './vocabulary.js';
 
 // A lower rank is further out.
@@ -157,7 +158,7 @@ export function applyOutline(rows) {
       // A category with lines of its own is their title as well.
       if (ranksByRow.get(rows[index + 1]) > rank && row.flags.length === 0) return [];
     }
-    const category = joinCategories(categories.map(getFullText));
+    const category = joinTexts(categories.map(getFullText));
     // A new page repeats the banner or the title of the procedure that continues on it.
     const isRepeat = rank < titleRank || (titleRow && continuesTitle(row.text, titleRow.text));
     if (isRepeat && category === titleRow?.category) return row;

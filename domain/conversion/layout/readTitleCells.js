@@ -1,4 +1,5 @@
-import { createRow, joinCategories } from '../rows.js';
+import { joinTexts } from '../../text/joinTexts.js';
+import { createRow } from '../rows.js';
 import { findTab } from '../workbook/columns.js';
 
 const GROUP_KEYS = ['tab', 'aircraft', 'category'];
@@ -30,7 +31,7 @@ export function createTitleReader() {
     }
     values.title = line.title?.text ?? values.title;
     const { tab, title: text } = values;
-    const category = joinCategories([values.aircraft, values.category]);
+    const category = joinTexts([values.aircraft, values.category]);
     const { location, flags } = line.title ?? line.category ?? line.aircraft ?? line.tab;
     const msns = isTitleOnly ? line.msns?.text : undefined;
     return createRow({ type: 'title', text, tab, category, msns, location, flags });

@@ -47,7 +47,7 @@ function createRun(text, format) {
   return { text, isBold, fontSize, fontName, isSuperscript, concealment };
 }
 
-const joinTexts = (element, names, separator) =>
+const joinElementTexts = (element, names, separator) =>
   names.flatMap((name) => listDescendants(element, name).map(({ text }) => text)).join(separator);
 
 function collectFootnote(reference, content, context) {
@@ -93,11 +93,14 @@ function collectContent(element, format, content, context) {
       break;
     case 'del':
     case 'moveFrom':
-      flags.push({ code: 'trackedChange', detail: joinTexts(element, ['delText', 't'], '') });
+      flags.push({
+        code: 'trackedChange',
+        detail: joinElementTexts(element, ['delText', 't'], ''),
+      });
       break;
     case 'oMath':
       flags.push({ code: 'equation' });
-      runs.push(createRun(joinTexts(element, ['t'], ' '), format));
+      runs.push(createRun(joinElementTexts(element, ['t'], ' '), format));
       break;
     case 'commentReference':
       flags.push({ code: 'comment', detail: joinParagraphTexts(context.findNote(element)) });
