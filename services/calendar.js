@@ -10,6 +10,14 @@ import { FailureError } from '../domain/failure.js';
 import { getWallTime } from '../domain/time/timeZones.js';
 
 const ANDROID_ACCESS = { granted: 'granted', denied: 'requestable', never_ask_again: 'denied' };
+// The first spelling is Android's and the library's EventStatus. iOS sends the second.
+const CANCELLED_STATUSES = ['canceled', 'cancelled'];
+// Arabic-Indic and Persian digits. The last hexadecimal digit of each code point is its value.
+const EASTERN_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9]/g;
+
+/** Android formats the ISO 8601 `text` with the digits of the device's locale. */
+const parseInstant = (text) =>
+  Date.parse(text.replace(EASTERN_DIGIT_PATTERN, (digit) => digit.charCodeAt(0) % 16));
 
 async function listCalendars() {
   // Without a type, iOS also requires the permission for reminders.
@@ -56,7 +64,7 @@ export function createCalendar(deviceTimeZone) {
 
       return events.map(({ title, notes, location, startDate, endDate, allDay, status }) => {
         const readTime = (date) => ({
-          wallTime: getWallTime(Date.parse(date), allDay ? allDayZone : 0),
+          wallTime: getWallTime(parseInstant(date), allDay ? allDayZone : 0),
           zone: allDay ? null : 0,
         });
         return {
@@ -66,7 +74,7 @@ export function createCalendar(deviceTimeZone) {
           startTime: readTime(startDate),
           endTime: readTime(endDate),
           isAllDay: allDay,
-          isCancelled: status === 'canceled',
+          isCancelled: CANCELLED_STATUSES.includes(status),
         };
       });
     },

@@ -84,12 +84,20 @@ test('a device event goes through the reader of calendar files', async () => {
   ]);
 });
 
-test.each([{ status: 'canceled' }, { title: null }])(
-  'an event with %j is no duty',
-  async (fields) => {
-    expect((await readNativeEvent('android', fields)).duties).toEqual([]);
-  },
-);
+test.each([
+  ['android', { status: 'canceled' }],
+  ['ios', { status: 'cancelled' }],
+  ['android', { title: null }],
+])('on %s, an event with %j is no duty', async (platform, fields) => {
+  expect((await readNativeEvent(platform, fields)).duties).toEqual([]);
+});
+
+test.each([
+  ['Arabic', '٢٠٢٧-٠١-١٢T٠٨:٠٠:٠٠.٠٠٠Z'],
+  ['Persian', '۲۰۲۷-۰۱-۱۲T۰۸:۰۰:۰۰.۰۰۰Z'],
+])('reads the same duty on an Android device set to %s', async (_language, startDate) => {
+  expect(await readNativeEvent('android', { startDate })).toEqual(await readNativeEvent('android'));
+});
 
 test.each([
   ['ios', '2027-01-11T16:00:00.000Z', '2027-01-12T15:59:59.000Z'],
