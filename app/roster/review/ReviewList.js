@@ -10,7 +10,7 @@ const SIDEBAR_MIN_WINDOW_WIDTH = 1000;
 const RENDERED_SCREEN_COUNT = 3;
 
 /**
- * A virtualised card for each of `sections`, `{ key, data }`, under its key. The rows move when
+ * A virtualised card for each of `sections`, `{ key, data }`, under its key. Its content moves when
  * `headerKey` changes. On a tablet the `header` scrolls by itself in both orientations, so that a
  * rotation does not close its sheets.
  */
@@ -18,7 +18,11 @@ export function ReviewList({ header, headerKey, sections, renderRow, keyExtracto
   const isTablet = useIsTablet();
   const hasSidebar = useWindowDimensions().width >= SIDEBAR_MIN_WINDOW_WIDTH;
   const panelStyle = hasSidebar ? styles.sidebar : styles.topPanel;
-  const headerColumn = <TapGuardView style={styles.header}>{header}</TapGuardView>;
+  const headerColumn = (
+    <TapGuardView style={styles.header}>
+      <TapGuard changeKey={headerKey}>{header}</TapGuard>
+    </TapGuardView>
+  );
 
   return (
     <View style={[styles.fill, hasSidebar && styles.columns]}>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { restartApp, setAppState, openTab } from '../../support/renderApp.js';
 import { expectText, tapInOrder } from '../ftl/openDutyTab.js';
 import { openWithCalendar, readAllStoredText, VIENNA_STATE } from './importActions.js';
@@ -115,4 +115,14 @@ test('a withdrawn permission is shown, and not asked for unprompted', async () =
   await returnToApp();
 
   expectText('Your roster calendar could not be read');
+});
+
+test('the question that moves up under a double tap stays unanswered', async () => {
+  await openWithCalendar(VIENNA_STATE, 19);
+  await askForCalendar();
+  await tapInOrder(['Crew roster', '90 min']);
+
+  await userEvent.press(screen.getByText('Not a duty'));
+
+  expectText('Unknown code ELRN');
 });
