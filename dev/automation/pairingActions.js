@@ -1,5 +1,5 @@
 // User actions on two preview tabs, shared by the end-to-end tests and the screenshot scenarios.
-import { getText, openTab, pressButton, pressText } from './previewActions.js';
+import { getRole, getText, openTab, pressButton, pressText } from './previewActions.js';
 
 /** Opens another tab with its own storage, within Bluetooth range of `page`. */
 export async function openOtherDevice(page) {
@@ -12,6 +12,8 @@ export async function openPairing(page) {
   await openTab(page, 'CKL');
   await pressButton(page, /^Sync status/);
 }
+
+export const waitForSync = (page) => getRole(page, 'button', 'Sync status: Synced').waitFor();
 
 /** Pairs two tabs that have a handbook and leaves both on the checklists. */
 export async function pairPages(showingPage, scanningPage) {

@@ -31,6 +31,9 @@ export async function checkItems(page, ...challenges) {
   }
 }
 
+export const waitForCheck = (page, challenge) =>
+  page.getByRole('checkbox', { name: new RegExp(`^${challenge}`), checked: true }).waitFor();
+
 /** `answerText` is the answer and the start of the condition, such as "No: If in flight". */
 export const answerCondition = (page, answerText) =>
   pressLocator(getRole(page, 'radio', new RegExp(`^${answerText}`)));
@@ -49,6 +52,17 @@ export async function openTab(page, tabId) {
   if (await getRole(page, 'tab', name).isVisible()) return pressLocator(getRole(page, 'tab', name));
   await pressLocator(settingsTab, { delay: 900 });
   return pressLocator(getRole(page, 'link', name));
+}
+
+/** Sends the app to the background, waits for the save that this starts, and launches it again. */
+export async function restartApp(page) {
+  await page.bringToFront();
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await page.waitForFunction(() => window.previewServices.fileStorage.getPendingCount() === 0);
+  await page.reload();
 }
 
 /** Starts the app again from a stored state that holds only `slices`. */

@@ -1,5 +1,20 @@
 import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
+/** Adds `getPendingCount`, from which automation can tell that a save has finished. */
+function countPendingCalls(operations) {
+  let pendingCount = 0;
+  const countedEntries = Object.entries(operations).map(([name, runOperation]) => [
+    name,
+    (...operationArguments) => {
+      pendingCount += 1;
+      return runOperation(...operationArguments).finally(() => {
+        pendingCount -= 1;
+      });
+    },
+  ]);
+  return { ...Object.fromEntries(countedEntries), getPendingCount: () => pendingCount };
+}
+
 /** File storage in IndexedDB, keyed by path. */
 export function createBrowserFileStorage(deviceName) {
   const store = createStore(`crosscheck-${deviceName}`, 'files');
@@ -14,7 +29,7 @@ export function createBrowserFileStorage(deviceName) {
     return (await keys(store)).filter((key) => key.startsWith(`${path}/`));
   }
 
-  return {
+  return countPendingCalls({
     readText: readContent,
     readBytes: readContent,
     getUri: async (path) => URL.createObjectURL(new Blob([await readContent(path)])),
@@ -29,5 +44,5 @@ export function createBrowserFileStorage(deviceName) {
       return [...new Set(descendants.map((key) => key.slice(path.length + 1).split('/')[0]))];
     },
     deleteDirectory: async (path) => delMany(await listDescendants(path), store),
-  };
+  });
 }

@@ -1,9 +1,18 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { LOOPBACK_HOST } from './emulatorConfig.js';
+import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from './emulatorConfig.js';
 import { runAdminScript } from './runAdminScript.js';
 import { startFileHost } from './startFileHost.js';
 import { createTestLogin } from './testLogins.js';
+
+const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.functions}/${EMULATOR_PROJECT_ID}/us-central1`;
+const FUNCTION_NAMES = ['getAirlineEntitlement', 'getPackageDownloadUrl', 'verifyPurchase'];
+
+/** The emulator starts a function at its first request, which can outlast the app's timeout. */
+export const startFunctions = () =>
+  Promise.all(
+    FUNCTION_NAMES.map((name) => fetch(`${FUNCTIONS_URL}/${name}`, { method: 'OPTIONS' })),
+  );
 
 const getHostDirectory = (airlineId) => path.resolve('.firebase/file-hosts', airlineId);
 

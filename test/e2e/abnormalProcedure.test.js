@@ -1,5 +1,5 @@
 import { launchPreview } from '../../dev/automation/launchPreview.js';
-import { openOtherDevice, pairPages } from '../../dev/automation/pairingActions.js';
+import { openOtherDevice, pairPages, waitForSync } from '../../dev/automation/pairingActions.js';
 import {
   answerCondition,
   checkItems,
@@ -10,10 +10,12 @@ import {
   pressButton,
   pressLocator,
   pressText,
+  restartApp,
+  waitForCheck,
+  waitForTapGuard,
 } from '../../dev/automation/previewActions.js';
 
 const TAB_BAR_Y = 780;
-const SETTLE_DELAY_MS = 1000;
 
 let preview;
 let captain;
@@ -22,14 +24,23 @@ let firstOfficer;
 const setBluetoothState = (page, state) =>
   page.evaluate((value) => window.previewServices.bluetooth.setState(value), state);
 
-const waitForCheck = (page, name) => page.getByRole('checkbox', { name, checked: true }).waitFor();
-
+/** Waits until the list has stopped moving. */
 async function getTextY(page, text) {
-  await page.waitForTimeout(SETTLE_DELAY_MS);
-  return (await getText(page, text).boundingBox()).y;
+  const locator = getText(page, text);
+  await page.bringToFront();
+  await (await locator.elementHandle()).waitForElementState('stable');
+  await waitForTapGuard(locator);
+  return (await locator.boundingBox()).y;
 }
 
 async function expectInView(page, text) {
+  const isInView = ([element, maxY]) => {
+    const { y } = element.getBoundingClientRect();
+    return y > 0 && y < maxY;
+  };
+  await page.bringToFront();
+  await page.waitForFunction(isInView, [await getText(page, text).elementHandle(), TAB_BAR_Y]);
+
   const y = await getTextY(page, text);
   expect(y).toBeGreaterThan(0);
   expect(y).toBeLessThan(TAB_BAR_Y);
@@ -57,10 +68,10 @@ test('an engine fire leads to deferred items on both devices, across a restart a
   await pressText(firstOfficer, /has ENGINE FIRE open/);
   await checkItems(captain, 'Thrust lever');
   await checkItems(firstOfficer, 'Engine master', 'Fire switch', 'Agent 1', 'ATC');
-  await waitForCheck(captain, /^ATC/);
+  await waitForCheck(captain, 'ATC');
 
   await openTab(captain, 'FTL');
-  await firstOfficer.reload();
+  await restartApp(firstOfficer);
   await pressText(firstOfficer, 'Resume');
   await getText(firstOfficer, /^0:30 elapsed: Agent 1/).waitFor();
   await pressText(captain, /^0:30 elapsed: Agent 1/);
@@ -80,16 +91,21 @@ test('an engine fire leads to deferred items on both devices, across a restart a
   await pressButton(captain, /^Approach/);
   await checkItems(captain, 'Landing flaps');
   for (const page of [captain, firstOfficer]) {
-    await waitForCheck(page, /^Landing flaps/);
+    await waitForCheck(page, 'Landing flaps');
     await expectInView(page, 'Deferred from ONE ENGINE INOPERATIVE');
     expect(await getRole(page, 'checkbox', /Galley power/).count()).toBe(0);
   }
 });
 
 test('the EVAC of a restarted device is not shown to the other pilot', async () => {
-  await captain.reload();
-  await getRole(captain, 'button', 'Sync status: Synced').waitFor();
-  await firstOfficer.waitForTimeout(SETTLE_DELAY_MS);
+  const earlierBar = getText(firstOfficer, /has EMERGENCY LANDING open/);
+  await openTab(captain, 'EMR');
+  await pressText(captain, 'EMER LANDING');
+  await earlierBar.waitFor();
+
+  await restartApp(captain);
+  for (const page of [captain, firstOfficer]) await waitForSync(page);
+  await earlierBar.waitFor({ state: 'hidden' });
 
   expect(await getText(firstOfficer, /has EMERGENCY EVACUATION open/).count()).toBe(0);
 });
@@ -104,9 +120,9 @@ test('a device that only follows keeps the active checklist in view', async () =
 test('a restart opens the checklist in progress', async () => {
   await pressButton(captain, /^Approach/);
   await checkItems(captain, 'Arrival briefing');
-  await waitForCheck(firstOfficer, /^Arrival briefing/);
+  await waitForCheck(firstOfficer, 'Arrival briefing');
 
-  await captain.reload();
+  await restartApp(captain);
   await openTab(captain, 'CKL');
 
   await expectInView(captain, 'Minimums and QNH');
@@ -119,8 +135,8 @@ test('a section that the other pilot opens above moves no row', async () => {
   const expectedY = await getTextY(captain, 'Parking brake');
 
   await pressButton(firstOfficer, /^Cockpit preparation/);
-  await getRole(firstOfficer, 'button', /^Cockpit preparation/)
-    .and(firstOfficer.locator('[aria-expanded=true]'))
+  await getRole(captain, 'button', /^Cockpit preparation/)
+    .and(captain.locator('[aria-expanded=true]'))
     .waitFor();
 
   expect(await getTextY(captain, 'Parking brake')).toBeCloseTo(expectedY, 0);

@@ -35,7 +35,7 @@ test('Back from a link returns to the same scroll offset', async () => {
   await link.hover();
   const expectedBox = await link.boundingBox();
 
-  await link.click();
+  await pressLocator(link);
   await getRole(page, 'heading', /ONE ENGINE INOPERATIVE/).waitFor();
   await pressButton(page, 'Back');
   await link.waitFor();
@@ -60,11 +60,16 @@ test('dragging a tab reorders the bar', async () => {
   await openTab(page, 'SET');
   await pressText(page, 'Tab order and visibility');
   const handle = getRole(page, 'button', 'Reorder Emergency');
+  await waitForTapGuard(handle);
   await handle.hover();
   const { x, y } = await handle.boundingBox();
 
   await page.mouse.down();
-  await page.waitForTimeout(500);
+  // The row scales up once the drag has started.
+  await page.waitForFunction(
+    ([element, restingX]) => element.getBoundingClientRect().x !== restingX,
+    [await handle.elementHandle(), x],
+  );
   await page.mouse.move(x + 24, y + 104, { steps: 16 });
   await page.mouse.up();
 

@@ -1,6 +1,6 @@
 import { acceptFirstDuty } from '../../dev/automation/acceptFirstDuty.js';
 import { launchPreview } from '../../dev/automation/launchPreview.js';
-import { openOtherDevice, pairPages } from '../../dev/automation/pairingActions.js';
+import { openOtherDevice, pairPages, waitForSync } from '../../dev/automation/pairingActions.js';
 import {
   answerDutySetup,
   getText,
@@ -8,7 +8,9 @@ import {
   openTab,
   pressButton,
   pressKeys,
+  pressLocator,
   pressText,
+  restartApp,
 } from '../../dev/automation/previewActions.js';
 
 let preview;
@@ -17,10 +19,10 @@ let firstOfficer;
 
 async function expectCheckToSync(senderPage, receiverPage, itemIndex) {
   const receivedItem = receiverPage.getByRole('checkbox').nth(itemIndex);
-  await getText(receiverPage, 'Synced').waitFor();
+  await waitForSync(receiverPage);
   expect(await receivedItem.isChecked()).toBe(false);
 
-  await senderPage.getByRole('checkbox').nth(itemIndex).click();
+  await pressLocator(senderPage.getByRole('checkbox').nth(itemIndex));
 
   await receivedItem.and(receiverPage.getByRole('checkbox', { checked: true })).waitFor();
 }
@@ -41,7 +43,7 @@ test('a check on one paired tab appears on the other', async () => {
 });
 
 test('a reloaded tab reconnects and syncs again', async () => {
-  await firstOfficer.reload();
+  await restartApp(firstOfficer);
   await openTab(firstOfficer, 'CKL');
 
   await expectCheckToSync(firstOfficer, captain, 1);

@@ -2,18 +2,27 @@
 // Every step ends with a restart, and every step between sign-in and the revision runs offline.
 import { acceptFirstDuty } from '../../dev/automation/acceptFirstDuty.js';
 import { launchPreview } from '../../dev/automation/launchPreview.js';
-import { openOtherDevice, pairPages } from '../../dev/automation/pairingActions.js';
+import { openOtherDevice, pairPages, waitForSync } from '../../dev/automation/pairingActions.js';
 import {
   answerDutySetup,
+  checkItems,
   getRole,
   getText,
   openTab,
   pressButton,
   pressKeys,
+  pressLocator,
   pressText,
+  restartApp,
+  waitForCheck,
 } from '../../dev/automation/previewActions.js';
 import { buildSampleRevision } from '../../dev/emulators/buildSampleRevision.js';
-import { addMember, publishPackage, startAirline } from '../../dev/emulators/startAirline.js';
+import {
+  addMember,
+  publishPackage,
+  startAirline,
+  startFunctions,
+} from '../../dev/emulators/startAirline.js';
 import { TEST_PASSWORD } from '../../dev/emulators/testLogins.js';
 import { buildSampleZip } from '../../dev/samplePackage/buildSampleZip.js';
 import { DAY_MS, getStartOfDay, HOUR_MS } from '../../domain/time/units.js';
@@ -34,10 +43,7 @@ const setUtcHour = (hour) => captain.clock.setSystemTime(DAY_START_AT + hour * H
 const isServerUrl = (url) => url.port !== new URL(captain.url()).port;
 
 async function restartOnTab(page, tabId) {
-  // Leaves time for the save that a phone completes on entering the background.
-  await page.waitForTimeout(1000);
-  await page.bringToFront();
-  await page.reload();
+  await restartApp(page);
   await openTab(page, tabId);
 }
 
@@ -51,6 +57,7 @@ async function signIn(page) {
 
 beforeAll(async () => {
   [airline, preview] = await Promise.all([startAirline(AIRLINE_ID), launchPreview()]);
+  await startFunctions();
   await addMember(AIRLINE_ID, MEMBER);
   await publishPackage(AIRLINE_ID, await buildSampleZip());
   captain = await preview.openPage({ timezoneId: 'UTC' });
@@ -106,10 +113,12 @@ test('an augmented night duty shows the basic limit until rest is planned', asyn
 test('a checklist that two paired pilots share is complete on both devices', async () => {
   await pairPages(captain, colleague);
   await restartOnTab(colleague, 'CKL');
+  await waitForSync(colleague);
 
-  for (const [index, page] of [captain, colleague, captain, colleague].entries()) {
-    await page.getByRole('checkbox').nth(index).click();
-  }
+  await checkItems(captain, 'Gear pins', 'Oxygen masks');
+  await waitForCheck(colleague, 'Oxygen masks');
+  await checkItems(colleague, 'Fuel quantity', 'Altimeters');
+  await getText(captain, 'Complete').waitFor();
   await restartOnTab(captain, 'CKL');
 
   for (const page of [captain, colleague]) {
@@ -144,19 +153,21 @@ test('planned crew rest has an alarm and lengthens the limit', async () => {
   await pressButton(captain, 'Crew rest');
   await pressButton(captain, 'Plan crew rest');
   await pressButton(captain, 'Split the cruise');
-  await getRole(captain, 'switch', 'Alarm for Captain').click();
+  await pressLocator(getRole(captain, 'switch', 'Alarm for Captain'));
+  await captain.getByRole('switch', { checked: true }).waitFor();
   await restartOnTab(captain, 'FTL');
 
   expect(await readText(captain, /^Max FDP/)).toBe('Max FDP 15:00');
   await pressButton(captain, 'Crew rest');
-  expect(await getRole(captain, 'switch', 'Alarm for Captain').isChecked()).toBe(true);
+  const alarmSwitch = captain.getByRole('switch', { checked: true });
+  expect(await alarmSwitch.getAttribute('aria-label')).toBe('Alarm for Captain');
 });
 
 test('ENGINE FIRE opens in three taps plus typing', async () => {
   await openTab(captain, 'EMR');
   await pressButton(captain, 'Search');
-  await getRole(captain, 'textbox', /^Search/).pressSequentially('eng fire');
-  await getRole(captain, 'link', /ENGINE FIRE/).click();
+  await getRole(captain, 'textbox', /^Search/).fill('eng fire');
+  await pressLocator(getRole(captain, 'link', /ENGINE FIRE/));
 
   expect(await readText(captain, /^ECAM/)).toBe('ECAM · ENG 1(2) FIRE');
 });
