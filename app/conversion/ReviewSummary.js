@@ -4,6 +4,7 @@ import { CountCard } from '../../components/CountCard.js';
 import { SectionLabel } from '../../components/SectionLabel.js';
 import { SPACING } from '../../constants/layout.js';
 import { listKeptDocuments } from '../../domain/conversion/rows.js';
+import { sumValues } from '../../domain/lists.js';
 import { formatCount } from '../../domain/text/formatNumber.js';
 import { useIsTablet } from '../../hooks/useIsTablet.js';
 
@@ -14,7 +15,7 @@ const isLine = ({ type, isOmitted, text, response, image }) =>
 export function ReviewSummary({ rows, flaggedCount, isResumed }) {
   const isTablet = useIsTablet();
   const documents = listKeptDocuments(rows);
-  const keptCount = documents.reduce((count, document) => count + document.rows.length, 0);
+  const keptCount = sumValues(documents, (document) => document.rows.length);
   const lineCount = rows.filter(isLine).length;
 
   return (

@@ -8,7 +8,7 @@ import { loadGuidelines } from '../../domain/holdover/guidelines.js';
 import { MINUTE_MS } from '../../domain/time/units.js';
 import { useIsPortraitTablet, useIsTablet } from '../../hooks/useIsTablet.js';
 import { selectHoldover } from '../../store/holdover/holdoverSlice.js';
-import { clearStaleHoldover } from '../../store/holdover/stopThunks.js';
+import { clearStaleHoldover } from '../../store/holdover/holdoverThunks.js';
 import { ShareButton } from '../share/ShareButton.js';
 import { formatTableName } from './holdoverTexts.js';
 import { HoldoverInputs } from './inputs/HoldoverInputs.js';

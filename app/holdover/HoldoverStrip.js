@@ -4,7 +4,7 @@ import { StatusStrip } from '../../components/StatusStrip.js';
 import { isExpiryDismissed } from '../../domain/holdover/timer.js';
 import { formatTimer } from '../../domain/time/formatTime.js';
 import { selectHoldoverTimer } from '../../store/holdover/holdoverSlice.js';
-import { dismissExpiry } from '../../store/holdover/stopThunks.js';
+import { dismissExpiry } from '../../store/holdover/holdoverThunks.js';
 import { describePhase, useTimerStatus } from './timer/timerStatus.js';
 
 const TAB_IDS_WITHOUT_COUNTDOWN = ['EMR', 'HOT'];

@@ -1,4 +1,3 @@
-// The table is large: nothing that launch evaluates may import this module.
 import { splitTerms } from '../qrh/searchText.js';
 import { formatZoneCity } from '../time/timeZones.js';
 import airportTable from './airportTable.json' with { type: 'json' };

@@ -1,4 +1,3 @@
-// Launch evaluates this file, so it imports no reader.
 const CONVERTIBLE_EXTENSIONS = ['docx', 'xlsx', 'xlsm', 'csv', 'tsv', 'ace', 'json'];
 // These are ZIP archives too, and would otherwise be refused as packages without a manifest.
 const OTHER_ARCHIVE_EXTENSIONS = ['odt', 'ods', 'pages', 'numbers', 'pptx', 'xlsb'];

@@ -1,4 +1,3 @@
-// Nothing that the launch evaluates may import this module, since it holds both sets of tables.
 import faaGuidelines from './data/faa-2026-27.json' with { type: 'json' };
 import tcGuidelines from './data/tc-2026-27.json' with { type: 'json' };
 

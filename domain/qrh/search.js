@@ -1,3 +1,4 @@
+import { flattenBlocks, listEcamTexts, listTextLines } from './documentContent.js';
 import {
   findCompleteMatches,
   findPartialMatches,
@@ -7,7 +8,27 @@ import {
 import { listTextTerms, parseQuery } from './searchQuery.js';
 import { normalizeText } from './searchText.js';
 
-export { createSearchBody, createSearchEntry } from './searchEntries.js';
+/** The title is included, so that a query may mix title and body words. */
+export const createSearchBody = (document) =>
+  normalizeText([document.title, ...listTextLines(document)].join(' '));
+
+/**
+ * Returns what is stored at import to search `document` without loading it. An entry that
+ * `variesByMsn` holds the blocks of all aircraft, so it is created again for the selected one.
+ */
+export function createSearchEntry(document) {
+  const blocks = flattenBlocks(document.blocks);
+  return {
+    id: document.id,
+    applicableMsns: document.applicableMsns,
+    variesByMsn: blocks.some((block) => block.applicableMsns),
+    hasMemoryItems: blocks.some((block) => block.memory),
+    title: document.title,
+    category: document.category,
+    ecam: listEcamTexts(document).join('\n'),
+    body: `${createSearchBody(document)} ${normalizeText(document.category ?? '')}`,
+  };
+}
 
 // One or two letters start a word in nearly every text, and the next keystroke replaces the results.
 const UNFINISHED_PHRASE_PATTERN = /^[a-z]{1,2}$| [a-z]$/;

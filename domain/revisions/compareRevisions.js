@@ -12,7 +12,6 @@ import {
 import { createTimeSlicer } from '../timeSlicer.js';
 import { compareLines, matchInOrder } from './compareLines.js';
 import { listDocumentLines } from './documentLines.js';
-import { isSameDocument } from './isSameDocument.js';
 
 /** "1.0° UP". Unlike the calculator's result, a value of the table is not rounded. */
 export function formatTrimValue(thsDeg) {
@@ -89,6 +88,14 @@ async function readLines(revision, summary, msn) {
     includesMsns: !msn,
   });
 }
+
+/**
+ * Compares two summaries, of which `previousSummary` may be absent. For one `msn`, a change of
+ * applicability is an addition, a removal or no change, so it does not count here.
+ */
+export const isSameDocument = (previousSummary, summary, msn) =>
+  previousSummary?.contentHash === summary.contentHash &&
+  (Boolean(msn) || previousSummary.applicableMsns.join() === summary.applicableMsns.join());
 
 async function compareDocuments(previous, current, msn) {
   const [previousSummaries, currentSummaries] = [previous, current].map(({ catalog }) =>

@@ -1,18 +1,16 @@
 import { Buffer } from 'buffer';
 import { encodeJson } from '../radio/framing.js';
 import { readInfo, startDiscovery } from './discovery.js';
+import { SHARE_PROTOCOLS } from './protocols.js';
 
-/**
- * Sends and receives shares between devices that need not be paired. Each `protocol` is a value of
- * SHARE_PROTOCOLS, which the caller imports because it holds the holdover tables.
- */
+/** Sends and receives shares between unpaired devices. A `kind` is a key of SHARE_PROTOCOLS. */
 export function createNearbyShare(services) {
   const { radio, crypto, logger } = services;
   let launchId;
 
-  function readShare({ readPayload }, payload, receivedAt) {
+  function readShare(kind, payload, receivedAt) {
     try {
-      return readPayload(payload, receivedAt);
+      return SHARE_PROTOCOLS[kind].readPayload(payload, receivedAt);
     } catch (error) {
       // Yup overflows the stack when it formats the message for a deeply nested value.
       logger.logError('share/read', error);
@@ -21,16 +19,16 @@ export function createNearbyShare(services) {
   }
 
   /**
-   * Makes this device visible for shares of `protocol` and looks for others. `onShare(share)` returns
+   * Makes this device visible for shares of `kind` and looks for others. `onShare(share)` returns
    * "delivered", "busy" or "locked". Returns a stop function.
    */
-  function startReceiving(protocol, { deviceName, onDevicesChanged, onShare, onRefused }) {
-    const { service, transport, buildInfo } = protocol;
+  function startReceiving(kind, { deviceName, onDevicesChanged, onShare, onRefused }) {
+    const { service, transport, buildInfo } = SHARE_PROTOCOLS[kind];
     const { info } = service.characteristics;
 
     /** Returns the status that the sender sees. */
     function handlePayload(payload, receivedAt) {
-      const { share, failure } = readShare(protocol, payload, receivedAt);
+      const { share, failure } = readShare(kind, payload, receivedAt);
       if (share) return onShare(share);
       onRefused(failure.code);
       return failure.code === 'differentSeasons' ? failure.code : 'refused';
@@ -51,8 +49,9 @@ export function createNearbyShare(services) {
   }
 
   /** Resolves to "delivered", "deliveredPartly" or the code of the failure. */
-  async function sendShare(protocol, address, share) {
-    const { service, transport, findIncompatibility, buildPayload, isPayloadPartial } = protocol;
+  async function sendShare(kind, address, share) {
+    const { service, transport, findIncompatibility, buildPayload, isPayloadPartial } =
+      SHARE_PROTOCOLS[kind];
     let connection;
     try {
       connection = await radio.connect(address);

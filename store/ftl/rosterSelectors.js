@@ -1,4 +1,3 @@
-// These selectors load the rules and the airport table, so only screens may import them.
 import { createSelector } from '@reduxjs/toolkit';
 import { addMonths } from '../../domain/ftl/calendarDates.js';
 import { evaluateRoster } from '../../domain/ftl/checkRoster.js';

@@ -16,7 +16,7 @@ import {
   selectHoldoverTimer,
 } from './holdoverSlice.js';
 import { alertsChecked, pendingUndoChanged } from './holdoverStatusSlice.js';
-import { clearStaleHoldover } from './stopThunks.js';
+import { clearStaleHoldover } from './holdoverThunks.js';
 
 const isUndoAction = isAnyOf(holdoverRestored, pendingUndoChanged);
 

@@ -1,4 +1,4 @@
-import { createSearchEntry } from '../../domain/qrh/searchEntries.js';
+import { createSearchEntry } from '../../domain/qrh/search.js';
 import { createTimeSlicer } from '../../domain/timeSlicer.js';
 import { EMERGENCY_INDEX, readDerivedFile, SEARCH_ENTRIES } from './derivedFiles.js';
 import { getPackagePath } from './packageDirectories.js';

@@ -2,7 +2,7 @@
 // previous version of each changed document. Storage format 1 kept only the catalog.
 import { indexById } from '../../domain/lists.js';
 import { flattenBlocks } from '../../domain/qrh/documentContent.js';
-import { isSameDocument } from '../../domain/revisions/isSameDocument.js';
+import { isSameDocument } from '../../domain/revisions/compareRevisions.js';
 import { createTimeSlicer } from '../../domain/timeSlicer.js';
 import { getPackagePath } from './packageDirectories.js';
 import { getImagePath, readCatalog, readDocument, readJson } from './packageFiles.js';

@@ -1,6 +1,6 @@
 import { flattenBlocks } from '../../domain/qrh/documentContent.js';
 import { streamPackage } from '../../domain/qrh/readPackage.js';
-import { createSearchEntry } from '../../domain/qrh/searchEntries.js';
+import { createSearchEntry } from '../../domain/qrh/search.js';
 import { createDerivedFileWriter, EMERGENCY_INDEX, SEARCH_ENTRIES } from './derivedFiles.js';
 import { getCatalogPath, getDocumentPath, getImagePath, isEmergency } from './packageFiles.js';
 

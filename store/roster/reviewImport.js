@@ -1,5 +1,4 @@
-// The generators here are steps, as in steps.js. They load the readers, the rules and the airport
-// table, so the launch must not import this file.
+// The generators here are steps, as in steps.js.
 import { getMonthOfDate } from '../../domain/ftl/calendarDates.js';
 import { assessImport, isChange, listDutyChanges } from '../../domain/roster/assessImport.js';
 import { readCalendarEvents } from '../../domain/roster/calendar/readCalendarEvents.js';

@@ -1,6 +1,6 @@
 import { indexById } from '../../domain/lists.js';
 import { filterDocumentByMsn } from '../../domain/qrh/applicability.js';
-import { createSearchEntry } from '../../domain/qrh/searchEntries.js';
+import { createSearchEntry } from '../../domain/qrh/search.js';
 import { createTimeSlicer } from '../../domain/timeSlicer.js';
 import { handbookApi, loadCatalog, provideHandbookTag } from '../handbook/handbookApi.js';
 import { readDocumentOrPlaceholder, readSearchEntries } from '../packages/packageFiles.js';

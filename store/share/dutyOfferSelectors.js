@@ -1,4 +1,3 @@
-// This selector loads the duty rules and the airport table, so launch must not import it.
 import { createSelector } from '@reduxjs/toolkit';
 import { assignRestPlan, canCarryRest } from '../../domain/crewRest/cruiseTimes.js';
 import { isRestPending } from '../../domain/crewRest/rotations.js';

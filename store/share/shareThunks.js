@@ -1,5 +1,4 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { SHARE_PROTOCOLS } from '../../peer/share/protocols.js';
 import { noticeShown } from '../notices/noticeSlice.js';
 import { selectDeviceName } from '../pairing/pairingSlice.js';
 import { requestBluetoothAccess } from '../pairing/pairingThunks.js';
@@ -34,7 +33,7 @@ export const startSharing =
 
     dispatch(sharingStarted(kind));
     dispatch(requestBluetoothAccess());
-    const stopNearbyShare = nearbyShare.startReceiving(SHARE_PROTOCOLS[kind], {
+    const stopNearbyShare = nearbyShare.startReceiving(kind, {
       deviceName: selectDeviceName(getState()),
       onDevicesChanged: (devices) => dispatch(devicesChanged(devices)),
       onShare: handleShare,
@@ -53,7 +52,7 @@ export const sendShare =
     const senderName = selectDeviceName(getState());
     const share = { ...selectOutgoingShare(getState(), kind), senderName };
     dispatch(deliveryChanged({ device, status: 'sending' }));
-    const status = await nearbyShare.sendShare(SHARE_PROTOCOLS[kind], device.address, share);
+    const status = await nearbyShare.sendShare(kind, device.address, share);
 
     if (selectActiveShareKind(getState()) === kind) {
       dispatch(deliveryChanged({ device, status }));

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Prompt } from '../../../components/Prompt.js';
 import { listOutcomes } from '../../../domain/holdover/deicingLog.js';
 import { selectHoldover } from '../../../store/holdover/holdoverSlice.js';
-import { stopTimer } from '../../../store/holdover/stopThunks.js';
+import { stopTimer } from '../../../store/holdover/holdoverThunks.js';
 
 export const OUTCOME_LABELS = {
   takeoff: 'Takeoff',

@@ -4,6 +4,7 @@ import { Banner } from '../../../components/Banner.js';
 import { CountCard } from '../../../components/CountCard.js';
 import { SPACING } from '../../../constants/layout.js';
 import { getMonthOfDate } from '../../../domain/ftl/calendarDates.js';
+import { sumValues } from '../../../domain/lists.js';
 import { isChange } from '../../../domain/roster/assessImport.js';
 import { formatCount } from '../../../domain/text/formatNumber.js';
 import { joinTexts } from '../../../domain/text/joinTexts.js';
@@ -16,7 +17,7 @@ import { HourScale } from '../../ftl/roster/RosterRow.js';
 import { AnswerRows } from './AnswerRows.js';
 import { EntryRow } from './EntryRow.js';
 import { EntrySheet } from './EntrySheet.js';
-import { groupItems } from './groupItems.js';
+import { groupIntoSections } from './groupIntoSections.js';
 import { LegalityChanges } from './LegalityChanges.js';
 import { listQuestions, Questions } from './Questions.js';
 import { ReviewList } from './ReviewList.js';
@@ -40,7 +41,7 @@ function listSections(entries, readAt, zone) {
   const isOver = ({ key }) => key < getMonth(readAt);
 
   return Object.entries(CHANGE_LABELS).flatMap(([change, label]) => {
-    const months = groupItems(
+    const months = groupIntoSections(
       orderedEntries.filter((entry) => entry.change === change),
       ({ result }) => getMonth(result.startAt),
     );
@@ -54,7 +55,7 @@ function listSections(entries, readAt, zone) {
 }
 
 function describePill(results, questionCount) {
-  const findingCount = results.reduce((count, { findings }) => count + findings.length, 0);
+  const findingCount = sumValues(results, ({ findings }) => findings.length);
   if (questionCount > 0) return { tone: 'caution', label: `${questionCount} to check` };
   if (findingCount > 0) return { tone: 'warning', label: formatCount(findingCount, 'finding') };
   const isChecked = results.every(({ notChecked }) => notChecked.length === 0);
@@ -94,7 +95,7 @@ export function DutyReview({ source, review, clock }) {
   const results = entries
     .filter(({ change }) => change !== 'removed' && change !== 'leftOut')
     .map(({ result }) => result);
-  const changeTexts = groupItems(entries.filter(isChange), ({ change }) => change).map(
+  const changeTexts = groupIntoSections(entries.filter(isChange), ({ change }) => change).map(
     ({ key, data }) => `${data.length} ${key}`,
   );
 

@@ -6,11 +6,12 @@ import { SheetRows } from '../../../components/RowGroup.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { formatDatePeriod } from '../../ftl/dutyText.js';
 import { CodeOptions } from './CodeSheet.js';
-import { groupItems } from './groupItems.js';
+import { groupIntoSections } from './groupIntoSections.js';
 
 const PAGE_ROW_COUNT = 30;
 
-export const groupByTitle = (events) => groupItems(events, ({ title }) => title || 'No title');
+export const groupByTitle = (events) =>
+  groupIntoSections(events, ({ title }) => title || 'No title');
 
 /** "Tue 12 Jan and 2 more" */
 export const formatEventDates = (events) =>

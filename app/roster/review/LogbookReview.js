@@ -6,12 +6,13 @@ import { ListRow } from '../../../components/ListRow.js';
 import { ToggleRow } from '../../../components/Toggle.js';
 import { getDayIndex } from '../../../domain/ftl/calendarDates.js';
 import { listCumulativeTotals } from '../../../domain/ftl/rules/cumulativeLimits.js';
+import { sumValues } from '../../../domain/lists.js';
 import { formatCount } from '../../../domain/text/formatNumber.js';
 import { joinTexts } from '../../../domain/text/joinTexts.js';
 import { formatDate, formatDuration } from '../../../domain/time/formatTime.js';
 import { formatMonth } from '../../ftl/dutyText.js';
 import { TotalBars } from '../../ftl/totals/TotalBars.js';
-import { groupItems } from './groupItems.js';
+import { groupIntoSections } from './groupIntoSections.js';
 import { LegalityChanges } from './LegalityChanges.js';
 import { ReviewList } from './ReviewList.js';
 
@@ -41,7 +42,7 @@ function renderMonth({ month, dayCount, flightMinutes, newCount, changedCount })
 export function LogbookReview({ source, review }) {
   const { flightCount, dayTotals, skippedRows, readAt } = source;
   const { months, ledger, homeBase, changes, absentTotals } = review;
-  const flightMinutes = months.reduce((sum, month) => sum + month.flightMinutes, 0);
+  const flightMinutes = sumValues(months, (month) => month.flightMinutes);
   const changeCount = changes.dayTotals.saved.length;
   const totals = listCumulativeTotals(ledger, getDayIndex(readAt, homeBase.timeZone));
   const untimedRowNumbers = skippedRows
@@ -92,7 +93,7 @@ export function LogbookReview({ source, review }) {
   return (
     <ReviewList
       header={header}
-      sections={groupItems(months.toReversed(), ({ month }) => month.slice(0, 4))}
+      sections={groupIntoSections(months.toReversed(), ({ month }) => month.slice(0, 4))}
       keyExtractor={({ month }) => month}
       renderRow={renderMonth}
     />

@@ -7,7 +7,7 @@ import {
   OtherEventsQuestion,
   UnreadableQuestion,
 } from './eventQuestions.js';
-import { groupItems } from './groupItems.js';
+import { groupIntoSections } from './groupIntoSections.js';
 import { AirportQuestion, ReportQuestion, ZoneQuestion } from './timeQuestions.js';
 
 // The next ones appear as these are answered.
@@ -18,7 +18,7 @@ export function listQuestions(review) {
   const { unreadEvents, entries, airportTimeZones } = review;
   const listEvents = (code) => unreadEvents.filter(({ failure }) => failure.code === code);
   const askAbout = (code, Component, getGroup = () => '') =>
-    groupItems(listEvents(code), getGroup).map(({ key, data }) => ({
+    groupIntoSections(listEvents(code), getGroup).map(({ key, data }) => ({
       key: `${code} ${key}`,
       Component,
       events: data,

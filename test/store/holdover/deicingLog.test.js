@@ -1,7 +1,6 @@
 import { listOutcomes } from '../../../domain/holdover/deicingLog.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
-import { changeInputs, markHold } from '../../../store/holdover/holdoverThunks.js';
-import { stopTimer } from '../../../store/holdover/stopThunks.js';
+import { changeInputs, markHold, stopTimer } from '../../../store/holdover/holdoverThunks.js';
 import { appForegrounded } from '../../../store/lifecycleActions.js';
 import { LAUNCH } from '../../domain/holdover/fixtures.js';
 import { createStoreWithTimer, START_AT } from './holdoverStore.js';

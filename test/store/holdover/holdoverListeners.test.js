@@ -1,6 +1,11 @@
 import { MINUTE_MS } from '../../../domain/time/units.js';
-import { changeInputs, markHold, moveTimerStart } from '../../../store/holdover/holdoverThunks.js';
-import { dismissExpiry, stopTimer } from '../../../store/holdover/stopThunks.js';
+import {
+  changeInputs,
+  dismissExpiry,
+  markHold,
+  moveTimerStart,
+  stopTimer,
+} from '../../../store/holdover/holdoverThunks.js';
 import { appForegrounded } from '../../../store/lifecycleActions.js';
 import { LAUNCH } from '../../domain/holdover/fixtures.js';
 import { createStoreWithTimer, START_AT } from './holdoverStore.js';

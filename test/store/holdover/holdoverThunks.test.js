@@ -1,8 +1,13 @@
 import * as fc from 'fast-check';
 import { evaluateInputs } from '../../../domain/holdover/evaluateInputs.js';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/units.js';
-import { changeInputs, markHold, startTimer } from '../../../store/holdover/holdoverThunks.js';
-import { clearStaleHoldover, stopTimer } from '../../../store/holdover/stopThunks.js';
+import {
+  changeInputs,
+  clearStaleHoldover,
+  markHold,
+  startTimer,
+  stopTimer,
+} from '../../../store/holdover/holdoverThunks.js';
 import { appForegrounded } from '../../../store/lifecycleActions.js';
 import {
   FREEZING_RAIN_INPUTS,

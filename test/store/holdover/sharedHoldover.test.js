@@ -9,8 +9,8 @@ import {
   changeInputs,
   markHold,
   moveTimerStart,
+  stopTimer,
 } from '../../../store/holdover/holdoverThunks.js';
-import { stopTimer } from '../../../store/holdover/stopThunks.js';
 import { createConditions, createMetarChange, SNOW_METAR } from '../../domain/holdover/fixtures.js';
 import { copyAsJson } from '../../domain/share/fixtures.js';
 import { createHoldoverStore, createStoreWithTimer, START_AT } from './holdoverStore.js';

@@ -8,8 +8,8 @@ import {
   recalculateTimer,
   removeHold,
   startTimer,
+  stopTimer,
 } from '../../../store/holdover/holdoverThunks.js';
-import { stopTimer } from '../../../store/holdover/stopThunks.js';
 import { createMetarChange, SNOW_METAR } from '../../domain/holdover/fixtures.js';
 import { createStoreWithTimer, START_AT } from './holdoverStore.js';
 
