@@ -31,6 +31,15 @@ describe('a single timer', () => {
     expect(app.services.haptics.playedEffects).toEqual(['tick', 'alert']);
   });
 
+  test('gives no haptic alert while it still shows time left after the clock is set back', async () => {
+    await waitForLoads();
+    jest.setSystemTime(Date.now() - 10_000);
+
+    await jest.advanceTimersByTimeAsync(35_000);
+
+    expect(app.services.haptics.playedEffects).toEqual(['tick']);
+  });
+
   test('is unchanged by a restart', async () => {
     const expectedTimer = getTimer();
 
