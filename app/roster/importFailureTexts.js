@@ -56,6 +56,10 @@ export const IMPORT_FAILURE_TEXTS = {
     title: 'The file is too large',
     message: `Crosscheck reads up to ${MAX_FILE_MEGABYTES} MB. Export a shorter period.`,
   },
+  rosterFileNotUtf8: {
+    title: 'The text is not UTF-8',
+    message: 'Choose the file as its app exported it, or save a spreadsheet as “CSV UTF-8”.',
+  },
   rosterFileUnknown: {
     title: 'This is no roster or logbook',
     message:

@@ -8,6 +8,7 @@ import { readLogbookTable } from './readLogbookFile.js';
 import { readTable } from './table/readTable.js';
 
 const BYTES_PER_CHUNK = 64_000;
+const UTF_16_BYTE_ORDER_MARKS = ['\xFF\xFE', '\xFE\xFF'];
 
 /** The app's TextDecoder is written in JavaScript, and takes too long for a whole file. */
 function* decodeText(bytes) {
@@ -22,6 +23,9 @@ function* decodeText(bytes) {
 
 /** Reads a calendar, an export of duties or a logbook, whatever its file name, for reviewImport. */
 export function* readImportFile(bytes, logbookOptions) {
+  if (UTF_16_BYTE_ORDER_MARKS.includes(String.fromCharCode(bytes[0], bytes[1]))) {
+    throw new FailureError('rosterFileNotUtf8');
+  }
   const text = yield* decodeText(bytes);
   if (isCalendarText(text)) return { kind: 'calendar', events: yield* parseCalendarFile(text) };
   const table = yield* readTable(text, [EXPORT_LAYOUT, ...LOGBOOK_LAYOUTS]);

@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
 import { readCalendarFile } from '../../../domain/roster/readCalendarFile.js';
+import { readImportFile } from '../../../domain/roster/readImportFile.js';
 import { readLogbookFile } from '../../../domain/roster/readLogbookFile.js';
+import { runSteps } from '../../../domain/roster/steps.js';
 import { parseInstants } from '../../fixtures/ftlDuties.js';
 import { readExpected, readSample, SAMPLE_DIRECTORY } from '../../fixtures/rosterFiles.js';
 
@@ -32,3 +34,12 @@ test.each([
 
   expect(readDuties(saveAgain(text))).toEqual(readDuties(text));
 });
+
+test.each(['pilotlog.csv', 'ita.ics'])(
+  '%s saved as UTF-16 is refused for its encoding',
+  (fileName) => {
+    const bytes = Buffer.from(`\uFEFF${readSample(fileName)}`, 'utf16le');
+
+    expect(() => runSteps(readImportFile(bytes))).toThrow('"rosterFileNotUtf8"');
+  },
+);
