@@ -2,6 +2,7 @@ import { joinSpans } from '../qrh/documentContent.js';
 import { formatTimer } from '../time/formatTime.js';
 import { SECOND_MS } from '../time/units.js';
 import { listItemStates } from './documentItems.js';
+import { isEntryStale } from './entryAge.js';
 import { createKey } from './entryKeys.js';
 
 export const TIMER_ALERT_ID_PREFIX = 'stepTimer:';
@@ -64,9 +65,14 @@ export function getRemainingSeconds(timer, now) {
 export const isTimerDue = (timer, now) =>
   countExpiries(timer, now) > countExpiries(timer, timer.acknowledgedAt);
 
+// A timer that was left repeating after a flight must not sound during the crew's rest.
+const isAbandoned = ({ startedAt, acknowledgedAt }, now) =>
+  isEntryStale(Math.max(startedAt, acknowledgedAt), { now });
+
 /** Returns the next notifications of `timers`, in the form of reconcileNotifications. */
 export const listTimerAlerts = (timers, now) =>
   timers
+    .filter((timer) => !isAbandoned(timer, now))
     .flatMap((timer) =>
       listExpiryInstants(
         timer,

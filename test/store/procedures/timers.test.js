@@ -1,5 +1,5 @@
 import { isTimerDue } from '../../../domain/checklist/stepTimers.js';
-import { MINUTE_MS } from '../../../domain/time/units.js';
+import { DAY_MS, MINUTE_MS } from '../../../domain/time/units.js';
 import { acknowledgeTimer, stopStepTimer } from '../../../store/checklist/checklistThunks.js';
 import { selectTimers } from '../../../store/checklist/progressSelectors.js';
 import { resetDocument, startNextSector } from '../../../store/checklist/resetThunks.js';
@@ -98,6 +98,15 @@ describe('a repeating timer', () => {
 
     const isDueAfter = (minutes) => isTimerDue(getTimer(), Date.now() + minutes * MINUTE_MS);
     expect([0, 13, 14].map(isDueAfter)).toEqual([false, false, true]);
+  });
+
+  test('schedules nothing at a launch on the next day', async () => {
+    jest.setSystemTime(Date.now() + DAY_MS);
+
+    await app.restartStore();
+    await waitForLoads();
+
+    expect(listAlertDelays(0)).toEqual([]);
   });
 
   test('can be stopped', async () => {
