@@ -10,6 +10,7 @@ import { useSheet } from '../../hooks/useSheet.js';
 import { selectCrewWork, selectEntry } from '../../store/checklist/checklistSelectors.js';
 import { confirmSameFlight } from '../../store/checklist/checklistThunks.js';
 import { resetDocument } from '../../store/checklist/resetThunks.js';
+import { selectHeldEntries } from '../../store/sync/syncSlice.js';
 import { NextSectorPrompt } from './NextSectorPrompt.js';
 
 function selectStaleEntry(state, procedureId, now) {
@@ -26,8 +27,10 @@ export function StaleChecksBanner({ procedureId, style }) {
   const dispatch = useDispatch();
   const now = useCurrentTime(MINUTE_MS);
   const staleEntry = useSelector((state) => selectStaleEntry(state, procedureId, now));
+  // HeldResetBanner asks about the same checks.
+  const hasHeldReset = useSelector(selectHeldEntries).length > 0;
   const resetPrompt = useSheet();
-  if (!staleEntry) return null;
+  if (!staleEntry || hasHeldReset) return null;
 
   const timeText = formatUtcDateTime(staleEntry.enteredAt);
   const texts = isAnswer(staleEntry)

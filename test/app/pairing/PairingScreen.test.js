@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DAY_MS } from '../../../domain/time/units.js';
 import { pairApps, renderTwoApps } from '../../support/pairApps.js';
 import {
   advanceTime,
@@ -84,12 +85,27 @@ describe('with a paired device', () => {
     expect(firstOfficer.queryByText(/came from the other device/)).toBeNull();
   });
 
-  test('"Keep mine" restores a check on the device that reset it without a link', async () => {
+  async function resetWithoutLink() {
     await fireAndSettle(captain.getAllByRole('checkbox')[0], 'press');
     network.isInRange = false;
     await advanceTime(5000);
     await pressButton('Next sector', firstOfficer);
     await pressButton('Reset for next sector', firstOfficer);
+  }
+
+  test('yesterday’s checks get one question when the other device has reset them', async () => {
+    await resetWithoutLink();
+    jest.setSystemTime(Date.now() + DAY_MS);
+    network.isInRange = true;
+    await setAppState('active');
+    await advanceTime(10_000);
+
+    expect(captain.getByText('Keep mine')).toBeOnTheScreen();
+    expect(captain.queryByText('Checks from an earlier flight?')).toBeNull();
+  });
+
+  test('"Keep mine" restores a check on the device that reset it without a link', async () => {
+    await resetWithoutLink();
     network.isInRange = true;
     await advanceTime(10_000);
 
