@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
+import { FullWidthScale } from '../../components/ScreenBody.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SyncStatusButton } from '../../components/sync/SyncStatusButton.js';
 import { SPACING } from '../../constants/layout.js';
@@ -51,10 +52,12 @@ export function AltitudeScreen() {
         </>
       }
     >
-      <View style={styles.viewControl}>
-        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
-      </View>
-      {showsLevels ? <LevelsView onEdit={inputSheet.open} /> : <ColdCorrectionView />}
+      <FullWidthScale>
+        <View style={styles.viewControl}>
+          <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+        </View>
+        {showsLevels ? <LevelsView onEdit={inputSheet.open} /> : <ColdCorrectionView />}
+      </FullWidthScale>
       {inputSheet.isOpen && (
         <AltitudeInputSheet name={inputSheet.value} onClose={inputSheet.close} />
       )}

@@ -5,19 +5,15 @@ import { RADIUS } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeProvider.js';
 import { HOUR_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { useTabs } from '../../hooks/useTabs.js';
 import { selectOutdatedCount } from '../../store/versions/versionSelectors.js';
 
-/** The number of outdated records, shown on VER, and on SET while VER is outside the bar. */
-export function TabBadge({ tabId, style }) {
+/** The number of outdated records, on a control whose `tabIds` include VER. */
+export function TabBadge({ tabIds, style }) {
   const { colors } = useTheme();
-  const { overflowTabs } = useTabs();
   // A revision becomes effective at midnight UTC.
   const now = useCurrentTime(HOUR_MS);
-  const leadsToVersions =
-    tabId === 'VER' || (tabId === 'SET' && overflowTabs.some(({ id }) => id === 'VER'));
   const outdatedCount = useSelector((state) =>
-    leadsToVersions ? selectOutdatedCount(state, now) : 0,
+    tabIds.includes('VER') ? selectOutdatedCount(state, now) : 0,
   );
   if (outdatedCount === 0) return null;
 

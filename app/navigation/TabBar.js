@@ -35,7 +35,7 @@ export function TabBar({ state, navigation }) {
           tab={tab}
           isActive={tab.id === activeTabId}
           onPress={() => openTab(tab.id)}
-          onLongPress={tab.id === 'SET' ? overflowSheet.open : undefined}
+          {...(tab.id === 'SET' && { menuTabs: overflowTabs, onLongPress: overflowSheet.open })}
         />
       ))}
       {overflowSheet.isOpen && (

@@ -5,7 +5,8 @@ import { Touchable } from '../../components/Touchable.js';
 import { ROW_MIN_HEIGHT } from '../../constants/layout.js';
 import { TabBadge } from './TabBadge.js';
 
-export function TabButton({ tab, isActive, onPress, onLongPress }) {
+/** `menuTabs` are the tabs that a long press lists; their badge shows on this button. */
+export function TabButton({ tab, menuTabs = [], isActive, onPress, onLongPress }) {
   const color = isActive ? 'primary' : 'textSecondary';
 
   return (
@@ -31,7 +32,7 @@ export function TabButton({ tab, isActive, onPress, onLongPress }) {
       >
         {tab.id}
       </AppText>
-      <TabBadge tabId={tab.id} style={styles.badge} />
+      <TabBadge tabIds={[tab, ...menuTabs].map(({ id }) => id)} style={styles.badge} />
     </Touchable>
   );
 }

@@ -14,7 +14,7 @@ export function TabLinkRow({ tab, onPress }) {
       valueColor="textSecondary"
       trailing={
         <>
-          <TabBadge tabId={tab.id} />
+          <TabBadge tabIds={[tab.id]} />
           <Icon name="chevron-forward" />
         </>
       }

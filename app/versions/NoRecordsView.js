@@ -23,7 +23,7 @@ export function NoRecordsView({ isSearching, isArchived, onAdd }) {
   return (
     <StatusView
       icon="apps-outline"
-      title="No active records"
+      title="Track your other apps"
       message="Add your EFB apps and systems to see which are outdated."
     >
       <Button icon="add" label="Add an app or system" onPress={onAdd} />

@@ -61,9 +61,8 @@ export function ColdCorrectionView() {
       ({ altitude, correctionFeet }) => altitude.feet > elevationFeet && correctionFeet === 0,
     );
 
-  const banners = (
+  const resultBanners = (
     <>
-      {missingInputsText && rows.length > 0 && <Banner message={missingInputsText} />}
       {isWarm && <WarmAirBanner temperatureC={temperatureC} />}
       {limitations.map((limitation) => (
         <Banner key={limitation} message={LIMITATION_TEXTS[limitation].message} />
@@ -89,8 +88,9 @@ export function ColdCorrectionView() {
       <TwoColumnBody
         primary={
           <>
+            {missingInputsText && rows.length > 0 && <Banner message={missingInputsText} />}
             <CorrectionTable rows={rows} onEdit={altitudeSheet.open} />
-            {banners}
+            {resultBanners}
           </>
         }
         secondary={

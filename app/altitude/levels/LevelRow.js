@@ -24,7 +24,11 @@ const CellText = (textProps) => (
 function ColumnHeading({ title, style }) {
   return (
     <View style={style}>
-      <AppText variant="label" maxFontSizeMultiplier={HEADING_MAX_FONT_SCALE}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={HEADING_MAX_FONT_SCALE}
+        style={styles.heading}
+      >
         {title}
       </AppText>
     </View>
@@ -106,6 +110,7 @@ export const LevelRow = memo(function LevelRow({ level, isMetric, isNearest, isL
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  heading: { letterSpacing: 0 },
   level: {
     flex: 42,
     flexDirection: 'row',

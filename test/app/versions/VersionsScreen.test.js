@@ -172,7 +172,7 @@ describe('form', () => {
     await pressText('Delete');
     await pressText('Delete record');
 
-    expect(screen.getByText('No active records')).toBeOnTheScreen();
+    expect(screen.getByText('Track your other apps')).toBeOnTheScreen();
   });
 
   test('Undo restores a deleted record', async () => {
