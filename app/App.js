@@ -8,6 +8,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { TextScale } from '../components/TextScale.js';
 import { ServicesProvider } from '../context/ServicesProvider.js';
 import { ThemeProvider } from '../context/ThemeProvider.js';
 import { AppShell } from './shell/AppShell.js';
@@ -31,7 +32,9 @@ export function App({ services }) {
         <ServicesProvider services={services}>
           <Provider store={store}>
             <ThemeProvider>
-              <AppShell onReloadStore={reloadStore} />
+              <TextScale>
+                <AppShell onReloadStore={reloadStore} />
+              </TextScale>
             </ThemeProvider>
           </Provider>
         </ServicesProvider>

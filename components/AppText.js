@@ -5,7 +5,14 @@ import { TextScaleContext } from '../context/TextScaleContext.js';
 import { useTheme } from '../context/ThemeProvider.js';
 
 /** Themed text. `variant` is a key of TEXT_VARIANTS and `color` is a theme color name. */
-export function AppText({ variant = 'body', weight, color, style, ...textProps }) {
+export function AppText({
+  variant = 'body',
+  weight,
+  color,
+  maxFontSizeMultiplier,
+  style,
+  ...textProps
+}) {
   const { colors } = useTheme();
   const scale = useContext(TextScaleContext);
   const { fontSize, lineHeight, weight: defaultWeight, maxScale } = TEXT_VARIANTS[variant];
@@ -21,7 +28,7 @@ export function AppText({ variant = 'body', weight, color, style, ...textProps }
     <Text
       // Text, unlike View, does not map aria-live to its native prop.
       accessibilityLiveRegion={textProps['aria-live']}
-      maxFontSizeMultiplier={Math.max(1, maxScale / scale)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? Math.max(1, maxScale / scale)}
       style={[styles.text, isLabel && styles.label, textStyle, style]}
       {...textProps}
     />

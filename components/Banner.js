@@ -1,12 +1,10 @@
-import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../constants/colors.js';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../constants/layout.js';
-import { TextScaleContext } from '../context/TextScaleContext.js';
 import { useTheme } from '../context/ThemeProvider.js';
 import { useRestartTapGuard } from '../hooks/useTapGuard.js';
 import { AppText } from './AppText.js';
-import { Icon } from './Icon.js';
+import { FirstLineIcon } from './FirstLineIcon.js';
 import { Touchable } from './Touchable.js';
 
 /** A message within a screen. `actions` is `[{ label, onPress }]`. */
@@ -20,7 +18,6 @@ export function Banner({
 }) {
   const { colors } = useTheme();
   const { color, surface } = TONES[tone];
-  const scale = useContext(TextScaleContext);
   const restartTapGuard = useRestartTapGuard();
 
   // An action usually removes the banner, and other content takes its position.
@@ -31,7 +28,7 @@ export function Banner({
 
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[surface] }, style]}>
-      <Icon name={icon} size={20 * scale} color={color} />
+      <FirstLineIcon name={icon} color={color} />
       <View style={styles.content}>
         {title && (
           <AppText weight="medium" color={color}>
@@ -69,5 +66,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
+    paddingVertical: SPACING.sm,
   },
 });

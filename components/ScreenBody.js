@@ -1,25 +1,8 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN_MAX_WIDTH, SPACING } from '../constants/layout.js';
-import { FULL_WIDTH_TEXT_SCALE, TABLET_TEXT_SCALE } from '../constants/typography.js';
-import { TextScaleContext } from '../context/TextScaleContext.js';
 import { useIsPortraitTablet, useIsTablet } from '../hooks/useIsTablet.js';
 import { TapGuardView } from './TapGuard.js';
-
-// Below this window width, each of two columns is no wider than a phone.
-const LARGE_TEXT_MIN_WIDTH = 1000;
-
-const useColumnTextScale = () =>
-  useWindowDimensions().width >= LARGE_TEXT_MIN_WIDTH ? TABLET_TEXT_SCALE : 1;
-
-function useFullWidthTextScale() {
-  const columnScale = useColumnTextScale();
-  return useIsPortraitTablet() ? FULL_WIDTH_TEXT_SCALE : columnScale;
-}
-
-/** Enlarges content that spans a tablet, so that it can be read at arm's length. */
-export function FullWidthScale({ children }) {
-  return <TextScaleContext value={useFullWidthTextScale()}>{children}</TextScaleContext>;
-}
+import { TextScale } from './TextScale.js';
 
 /** A scrolling column of cards, centred when the screen is wider than one column. */
 export function ScreenBody({ children, ...scrollViewProps }) {
@@ -30,7 +13,7 @@ export function ScreenBody({ children, ...scrollViewProps }) {
       {...scrollViewProps}
     >
       <TapGuardView style={styles.column}>
-        <FullWidthScale>{children}</FullWidthScale>
+        <TextScale span="full">{children}</TextScale>
       </TapGuardView>
     </ScrollView>
   );
@@ -40,7 +23,7 @@ export function ScreenBody({ children, ...scrollViewProps }) {
 export function CentredColumn({ children }) {
   return (
     <View style={[styles.singleColumn, styles.fill]}>
-      <FullWidthScale>{children}</FullWidthScale>
+      <TextScale span="full">{children}</TextScale>
     </View>
   );
 }
@@ -50,17 +33,15 @@ export function CentredColumn({ children }) {
  * the same tree, so a rotation keeps typed input and open sheets.
  */
 export function ColumnPair({ primary, secondary, isSideBySide }) {
-  const columnScale = useColumnTextScale();
-  const fullWidthScale = useFullWidthTextScale();
   const columnStyle = [styles.column, isSideBySide && styles.fill];
 
   return (
-    <TextScaleContext value={isSideBySide ? columnScale : fullWidthScale}>
+    <TextScale span={isSideBySide ? 'half' : 'full'}>
       <TapGuardView style={isSideBySide ? styles.twoColumns : styles.column}>
         <TapGuardView style={columnStyle}>{primary}</TapGuardView>
         <TapGuardView style={columnStyle}>{secondary}</TapGuardView>
       </TapGuardView>
-    </TextScaleContext>
+    </TextScale>
   );
 }
 
@@ -89,7 +70,7 @@ export function TwoColumnBody({
     >
       {header ? (
         <TapGuardView style={styles.column}>
-          <FullWidthScale>{header}</FullWidthScale>
+          <TextScale span="full">{header}</TextScale>
           {columns}
         </TapGuardView>
       ) : (

@@ -7,10 +7,11 @@ import { Touchable } from './Touchable.js';
 const INSET = 3;
 
 /** `options` is `[{ value, label }]`. `label` is the accessibility label of the group. */
-export function SegmentedControl({ label, options, value, hasTapGuard, onChange }) {
+export function SegmentedControl({ label, options, value, hasTapGuard, maxFontScale, onChange }) {
   const { colors } = useTheme();
-  // Segments are equal while their labels fit, and wrap when the text is enlarged.
-  const widthStyle = { minWidth: `${Math.floor(99 / options.length)}%` };
+  // Segments are nearly equal, and wrap when the text is enlarged.
+  const tolerancePercent = options.length > 2 ? 2 : 1;
+  const widthStyle = { minWidth: `${100 / options.length - tolerancePercent}%` };
 
   return (
     <View
@@ -30,7 +31,11 @@ export function SegmentedControl({ label, options, value, hasTapGuard, onChange 
             style={[styles.touchTarget, widthStyle]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
-              <AppText weight="medium" color={isSelected ? 'onPrimary' : 'textSecondary'}>
+              <AppText
+                weight="medium"
+                color={isSelected ? 'onPrimary' : 'textSecondary'}
+                maxFontSizeMultiplier={maxFontScale}
+              >
                 {option.label}
               </AppText>
             </View>

@@ -1,15 +1,14 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../constants/layout.js';
-import { TABLET_TEXT_SCALE } from '../constants/typography.js';
-import { TextScaleContext } from '../context/TextScaleContext.js';
 import { useTheme } from '../context/ThemeProvider.js';
 import { useIsTablet } from '../hooks/useIsTablet.js';
 import { useRestartTapGuard } from '../hooks/useTapGuard.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
+import { TextScale } from './TextScale.js';
 import { Touchable } from './Touchable.js';
 
 const SLIDE_DISTANCE = 80;
@@ -54,7 +53,7 @@ export function SheetFrame({ onClose, children }) {
           onLayout={restartTapGuard}
           style={[styles.panel, isTablet && styles.dialog, panelStyle, slideStyle]}
         >
-          <TextScaleContext value={isTablet ? TABLET_TEXT_SCALE : 1}>{children}</TextScaleContext>
+          <TextScale>{children}</TextScale>
         </Animated.View>
       </KeyboardAvoidingView>
     </>
@@ -63,7 +62,17 @@ export function SheetFrame({ onClose, children }) {
 
 /** The header, scrolling content and footer within a SheetFrame. A hidden page keeps its state. */
 export function SheetPage({ title, isHidden, onClose, footer, children }) {
+  const { colors } = useTheme();
   const restartTapGuard = useRestartTapGuard();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // A line above the footer shows that the content continues behind it.
+  const borderColor = contentHeight > viewportHeight + 1 ? colors.border : colors.surface;
+
+  function handleContentSizeChange(width, height) {
+    setContentHeight(height);
+    restartTapGuard();
+  }
 
   return (
     <View style={isHidden ? styles.hidden : styles.page}>
@@ -78,11 +87,13 @@ export function SheetPage({ title, isHidden, onClose, footer, children }) {
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        onContentSizeChange={restartTapGuard}
+        persistentScrollbar
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={handleContentSizeChange}
       >
         {children}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, { borderColor }]}>{footer}</View>}
     </View>
   );
 }
@@ -114,5 +125,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm, borderTopWidth: 1 },
 });

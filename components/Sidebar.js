@@ -3,6 +3,7 @@ import { RADIUS, SPACING } from '../constants/layout.js';
 import { useTheme } from '../context/ThemeProvider.js';
 import { Card } from './Card.js';
 import { ListRow } from './ListRow.js';
+import { TextScale } from './TextScale.js';
 
 /** The tablet layout: a scrolling `sidebar` beside `children`. Without a sidebar, only `children`. */
 export function SidebarLayout({ sidebar, children }) {
@@ -10,7 +11,9 @@ export function SidebarLayout({ sidebar, children }) {
     <View style={styles.layout}>
       {sidebar && (
         <View style={styles.sidebar}>
-          <ScrollView contentContainerStyle={styles.sidebarContent}>{sidebar}</ScrollView>
+          <ScrollView contentContainerStyle={styles.sidebarContent}>
+            <TextScale span="half">{sidebar}</TextScale>
+          </ScrollView>
         </View>
       )}
       <View style={styles.content}>{children}</View>

@@ -7,6 +7,9 @@ import { useTheme } from '../context/ThemeProvider.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
+// A pill shares its row with a title.
+const MAX_TEXT_SCALE = 1.6;
+
 export function StatusPill({ label, icon, tone = 'neutral', style }) {
   const { colors } = useTheme();
   const { color, surface } = TONES[tone];
@@ -14,7 +17,13 @@ export function StatusPill({ label, icon, tone = 'neutral', style }) {
   return (
     <View style={[styles.pill, { backgroundColor: colors[surface] }, style]}>
       {icon && <Icon name={icon} size={16 * scale} color={color} />}
-      <AppText variant="caption" weight="medium" color={color} style={styles.label}>
+      <AppText
+        variant="caption"
+        weight="medium"
+        color={color}
+        maxFontSizeMultiplier={Math.max(1, MAX_TEXT_SCALE / scale)}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -3,7 +3,7 @@ import { SPACING } from '../constants/layout.js';
 import { useIsTablet } from '../hooks/useIsTablet.js';
 import { AppText } from './AppText.js';
 import { IconTile } from './IconTile.js';
-import { FullWidthScale } from './ScreenBody.js';
+import { TextScale } from './TextScale.js';
 
 /** An empty, error or refused state. `children` are the buttons of the next action. */
 export function StatusView({ icon, tone, title, message, children }) {
@@ -11,7 +11,7 @@ export function StatusView({ icon, tone, title, message, children }) {
 
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
-      <FullWidthScale>
+      <TextScale span="full">
         <IconTile icon={icon} tone={tone} size={72} />
         <View style={columnStyle}>
           <AppText role="heading" variant="heading" style={styles.text}>
@@ -22,7 +22,7 @@ export function StatusView({ icon, tone, title, message, children }) {
           </AppText>
         </View>
         {children && <View style={columnStyle}>{children}</View>}
-      </FullWidthScale>
+      </TextScale>
     </ScrollView>
   );
 }

@@ -22,5 +22,5 @@ export const PROCEDURE_TEXT_SCALES = { standard: 1, large: 1.2, largest: 1.45 };
 /** Body text is 18 dp on a tablet and 16 dp on a phone. */
 export const TABLET_TEXT_SCALE = 18 / 16;
 
-/** For a result card that spans a portrait tablet. */
+/** For a card that spans a portrait tablet. */
 export const FULL_WIDTH_TEXT_SCALE = 1.3;

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
-import { FullWidthScale } from '../../components/ScreenBody.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SyncStatusButton } from '../../components/sync/SyncStatusButton.js';
+import { TextScale } from '../../components/TextScale.js';
 import { SPACING } from '../../constants/layout.js';
 import { formatAltitude } from '../../domain/altitude/altitudeUnits.js';
 import { TEMPERATURE_MAX_AGE_MS } from '../../domain/altitude/approach.js';
@@ -52,12 +52,12 @@ export function AltitudeScreen() {
         </>
       }
     >
-      <FullWidthScale>
+      <TextScale span="full">
         <View style={styles.viewControl}>
           <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
         </View>
         {showsLevels ? <LevelsView onEdit={inputSheet.open} /> : <ColdCorrectionView />}
-      </FullWidthScale>
+      </TextScale>
       {inputSheet.isOpen && (
         <AltitudeInputSheet name={inputSheet.value} onClose={inputSheet.close} />
       )}

@@ -19,7 +19,8 @@ import { formatRestFailure } from './restTexts.js';
 export function RestPeriodRow({ period, now, failure, alarm, onPress, onToggleAlarm }) {
   const { colors } = useTheme();
   const isRunning = isPeriodRunning(period, now);
-  const hasRestingPill = useIsPortraitTablet() && isRunning;
+  const isPortraitTablet = useIsPortraitTablet();
+  const hasRestingPill = isPortraitTablet && isRunning;
   const hasEnded = period.endAt <= now;
   // The toggle of an ended period remains only to stop an alarm that is still ringing.
   const hasAlarmToggle = !hasEnded || alarm.isScheduled;
@@ -52,10 +53,10 @@ export function RestPeriodRow({ period, now, failure, alarm, onPress, onToggleAl
             <View style={styles.alarmTime}>
               <Icon
                 name={alarm.isScheduled ? 'alarm' : 'alarm-outline'}
-                size={16}
+                size={isPortraitTablet ? 22 : 16}
                 color={alarmColor}
               />
-              <AppText variant="caption" color={alarmColor} maxFontSizeMultiplier={1.3}>
+              <AppText variant={isPortraitTablet ? 'subheading' : 'caption'} color={alarmColor}>
                 {formatClockTime(alarm.firesAt)}
               </AppText>
             </View>

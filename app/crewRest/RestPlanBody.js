@@ -1,8 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { ScreenBody, TwoColumnBody } from '../../components/ScreenBody.js';
-import { TABLET_TEXT_SCALE } from '../../constants/typography.js';
-import { TextScaleContext } from '../../context/TextScaleContext.js';
+import { TextScale } from '../../components/TextScale.js';
 import { useIsPortraitTablet, useIsTablet } from '../../hooks/useIsTablet.js';
 import { CruiseTimer } from './CruiseTimer.js';
 import { NextRotationCard } from './NextRotationCard.js';
@@ -34,13 +33,13 @@ export function RestPlanBody({ plan, onSplitAgain, onEditPeriod, onEditPattern }
     return (
       <TwoColumnBody
         header={
-          <TextScaleContext value={TABLET_TEXT_SCALE}>
+          <TextScale>
             <NextRotationCard periods={plan.periods} aside={timer} />
             {banner}
             {timelineCard}
             {periodList}
             {planRows}
-          </TextScaleContext>
+          </TextScale>
         }
       />
     );

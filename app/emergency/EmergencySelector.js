@@ -13,6 +13,8 @@ const TOGGLE_OPTIONS = [
 ];
 
 const MAX_SINGLE_LINE_LENGTH = 13;
+// The selector does not scroll away, and must leave room for the steps.
+const MAX_FONT_SCALE = 1.3;
 
 // Two lines keep more procedures in view without scrolling sideways.
 function breakTitle(title) {
@@ -35,6 +37,7 @@ function ProcedureButton({ title, isSelected, hasTapGuard, onPress }) {
         variant="caption"
         weight="medium"
         color={isSelected ? 'onPrimary' : 'text'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.buttonTitle}
       >
         {breakTitle(title)}
@@ -53,6 +56,7 @@ export function EmergencySelector({ summaries, selection, isSidebar, hasTapGuard
     <SegmentedControl
       label="Emergency procedure"
       options={TOGGLE_OPTIONS}
+      maxFontScale={MAX_FONT_SCALE}
       value={selection.emergencyType}
       hasTapGuard={hasTapGuard}
       onChange={(emergencyType) => onSelect({ emergencyType })}

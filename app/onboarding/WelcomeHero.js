@@ -8,6 +8,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText.js';
 import { BRAND_COLORS, BRAND_GRADIENT_COLORS } from '../../constants/colors.js';
 import { SPACING } from '../../constants/layout.js';
+import { useIsTablet } from '../../hooks/useIsTablet.js';
 
 const RANGE_RING_RADII = [70, 130, 190, 250, 310, 370];
 const AIRCRAFT_SIZE = 40;
@@ -52,6 +53,7 @@ function FlightPathArtwork() {
 
 export function WelcomeHero({ style }) {
   const isFocused = useIsFocused();
+  const titleVariant = useIsTablet() ? 'result' : 'readout';
 
   return (
     <LinearGradient
@@ -62,7 +64,7 @@ export function WelcomeHero({ style }) {
     >
       {isFocused && <StatusBar style="light" />}
       <FlightPathArtwork />
-      <AppText role="heading" variant="readout" weight="semibold" style={styles.text}>
+      <AppText role="heading" variant={titleVariant} weight="semibold" style={styles.text}>
         Crosscheck
       </AppText>
       <AppText style={styles.text}>

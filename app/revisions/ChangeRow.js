@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
-import { Icon } from '../../components/Icon.js';
+import { FirstLineIcon } from '../../components/FirstLineIcon.js';
 import { SPACING } from '../../constants/layout.js';
 import { FONT_FAMILIES } from '../../constants/typography.js';
 import { useTheme } from '../../context/ThemeProvider.js';
@@ -25,7 +25,7 @@ function LineVersion({ version, text, otherText }) {
 
   return (
     <View accessible aria-label={`${label}: ${text}`} style={styles.version}>
-      <Icon name={icon} size={20} color={isPrevious ? 'textSecondary' : 'primary'} />
+      <FirstLineIcon name={icon} color={isPrevious ? 'textSecondary' : 'primary'} />
       <AppText color={color} style={styles.text}>
         {segments.map((segment, index) => (
           <Text key={index} style={segment.isChanged && [styles.changed, changedStyle]}>

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
-import { FullWidthScale } from '../../components/ScreenBody.js';
 import { SearchField } from '../../components/SearchField.js';
 import { SidebarLayout } from '../../components/Sidebar.js';
+import { TextScale } from '../../components/TextScale.js';
 import { SPACING } from '../../constants/layout.js';
 import { formatUtcDateTime } from '../../domain/time/formatTime.js';
 import { filterRecords, sortRecords } from '../../domain/versions/recordList.js';
@@ -85,7 +85,7 @@ export function VersionsScreen({ navigation }) {
       <SidebarLayout
         sidebar={hasSidebar && <ArchiveFilterSidebar records={sortedRecords} {...filterProps} />}
       >
-        <FullWidthScale>
+        <TextScale span="full">
           <RecordList
             records={visibleRecords}
             header={listHeader}
@@ -101,7 +101,7 @@ export function VersionsScreen({ navigation }) {
             isRefreshing={isRefreshing}
             onRefresh={handleRefresh}
           />
-        </FullWidthScale>
+        </TextScale>
       </SidebarLayout>
     </Screen>
   );

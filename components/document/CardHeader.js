@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { ROW_MIN_HEIGHT, SPACING } from '../../constants/layout.js';
+import { useCaptionScale } from '../../hooks/useCaptionScale.js';
 import { AppText } from '../AppText.js';
 import { CardSegment } from '../CardSegment.js';
 import { ExpandChevron } from '../ExpandChevron.js';
 import { Touchable } from '../Touchable.js';
-import { useCaptionScale } from './useCaptionScale.js';
 
 // The title wraps beside the status down to this width; below it the status takes its own line.
 const MIN_TITLE_WIDTH = 140;

@@ -3,11 +3,19 @@ import { AppText } from '../../../components/AppText.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 
+// The largest scale at which the result column of a 360 dp screen holds its longest word.
+const RESULT_MAX_FONT_SCALE = 1.5;
+
 /** A choice with its optional `resultText` in a right-hand column. Takes the props of ListRow. */
 export function WeatherOptionRow({ resultText, hasTime, isSelected = false, ...rowProps }) {
   const { colors } = useTheme();
   const result = resultText && (
-    <AppText weight="medium" color={hasTime ? 'primary' : 'warning'} style={styles.result}>
+    <AppText
+      weight="medium"
+      color={hasTime ? 'primary' : 'warning'}
+      maxFontSizeMultiplier={RESULT_MAX_FONT_SCALE}
+      style={styles.result}
+    >
       {resultText}
     </AppText>
   );

@@ -2,9 +2,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
+import { useCaptionScale } from '../../../hooks/useCaptionScale.js';
 import { AppText } from '../../AppText.js';
 import { InlineContent } from '../InlineContent.js';
-import { useCaptionScale } from '../useCaptionScale.js';
 
 const BASELINE_OFFSET = 15;
 const MAX_CREW_ROLE_WIDTH = 140;

@@ -5,12 +5,12 @@ import { TEXT_VARIANTS } from '../../../constants/typography.js';
 import { TextScaleContext } from '../../../context/TextScaleContext.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 import { fitTable } from '../../../domain/documentLayout/fitTable.js';
+import { useCaptionScale } from '../../../hooks/useCaptionScale.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { AppText } from '../../AppText.js';
 import { Icon } from '../../Icon.js';
 import { CellSheet } from '../table/CellSheet.js';
 import { TableGrid } from '../table/TableGrid.js';
-import { useCaptionScale } from '../useCaptionScale.js';
 
 // The padding of the list and the card, and two borders. Only an estimate until the first layout.
 const USUAL_MARGIN = 4 * SPACING.lg + 4;

@@ -3,11 +3,11 @@ import { useDispatch } from 'react-redux';
 import { SPACING } from '../../../constants/layout.js';
 import { TEXT_VARIANTS } from '../../../constants/typography.js';
 import { isChecklist } from '../../../domain/checklist/documentItems.js';
+import { useCaptionScale } from '../../../hooks/useCaptionScale.js';
 import { toggleAction } from '../../../store/checklist/checklistThunks.js';
 import { Icon } from '../../Icon.js';
 import { Touchable } from '../../Touchable.js';
 import { ActionLine } from '../blocks/ActionLine.js';
-import { useCaptionScale } from '../useCaptionScale.js';
 import { SkippedMark } from './SkippedMark.js';
 import { useItemProgress } from './useItemProgress.js';
 

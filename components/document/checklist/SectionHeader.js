@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { formatUtcDateTime } from '../../../domain/time/formatTime.js';
+import { useCaptionScale } from '../../../hooks/useCaptionScale.js';
 import { useProgress } from '../../../hooks/useProgress.js';
 import { CardHeader } from '../CardHeader.js';
-import { useCaptionScale } from '../useCaptionScale.js';
 import { DocumentProgressBar } from './DocumentProgressBar.js';
 import { ProgressStatus } from './ProgressStatus.js';
 

@@ -4,6 +4,7 @@ import {
   checkItems,
   loadSampleHandbook,
   openTab,
+  pickFile,
   pressButton,
   pressText,
 } from '../../../dev/automation/previewActions.js';
@@ -27,6 +28,19 @@ export const firstLaunch = {
     await capture('onboarding-aircraft-picker');
     await pressText(page, 'X-SAMB');
     await capture('packages-installed');
+  },
+};
+
+export const pendingAircraft = {
+  async run({ page, capture }) {
+    await pressText(page, 'Import ZIP');
+    await getText(page, 'Choose a file').waitFor();
+    await capture('onboarding-file-dialog');
+    await pickFile(page, 'sample-package.zip');
+    await getText(page, 'X-SAMB').waitFor();
+    await pressButton(page, 'Back');
+    await getText(page, 'Select your aircraft').waitFor();
+    await capture('onboarding-pending-aircraft');
   },
 };
 
@@ -99,7 +113,8 @@ export const faults = {
       fileStorage.writeFile = () => Promise.reject(new Error('ENOSPC'));
       fileStorage.readText = () => Promise.reject(new Error('EIO'));
     });
-    await openTab(page, 'ABN');
+    await openTab(page, 'CKL');
+    await getText(page, /could not be read/).waitFor();
     await capture('fault-document-read');
     await openTab(page, 'EMR');
     await checkItems(page, 'Parking brake');
