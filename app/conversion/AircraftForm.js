@@ -1,9 +1,11 @@
 import { FormikProvider } from 'formik';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { TwoColumnBody } from '../../components/ScreenBody.js';
 import { ScreenFooter } from '../../components/ScreenFooter.js';
 import { TextField } from '../../components/TextField.js';
+import { SPACING } from '../../constants/layout.js';
 import { formatCount } from '../../domain/text/formatNumber.js';
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false };
@@ -18,7 +20,7 @@ export function AircraftForm({ form, fleet }) {
     <FormikProvider value={form}>
       <TwoColumnBody
         primary={
-          <Card>
+          <Card style={styles.card}>
             <TextField
               name="aircraftType"
               label="Aircraft type"
@@ -34,7 +36,7 @@ export function AircraftForm({ form, fleet }) {
           </Card>
         }
         secondary={
-          <Card>
+          <Card style={styles.card}>
             <TextField name="msns" label="MSN" hint={msnHint} {...CODE_INPUT_PROPS} />
             <TextField
               name="registrations"
@@ -52,3 +54,7 @@ export function AircraftForm({ form, fleet }) {
     </FormikProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg },
+});

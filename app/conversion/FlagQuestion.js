@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
-import { Icon } from '../../components/Icon.js';
+import { FirstLineIcon } from '../../components/FirstLineIcon.js';
 import { SPACING } from '../../constants/layout.js';
 import { describeFlag, FLAGS } from './flagTexts.js';
 
@@ -10,7 +10,7 @@ export function FlagQuestion({ row, code, alikeCount, onAnswer, onSettleAll }) {
   return (
     <View style={styles.question}>
       <View style={styles.message}>
-        <Icon name="alert-circle" size={22} color="caution" />
+        <FirstLineIcon name="alert-circle" color="caution" />
         <AppText style={styles.messageText}>{describeFlag(row, code)}</AppText>
       </View>
       <View style={styles.answers}>

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText.js';
 import { ActionLine } from '../../components/document/blocks/ActionLine.js';
 import { CalloutBlock } from '../../components/document/blocks/CalloutBlock.js';
 import { InlineContent } from '../../components/document/InlineContent.js';
-import { Icon } from '../../components/Icon.js';
+import { FirstLineIcon } from '../../components/FirstLineIcon.js';
 import { ILLUSTRATION_BACKGROUND } from '../../constants/colors.js';
 import { RADIUS, SPACING } from '../../constants/layout.js';
 import { listSpans } from '../../domain/conversion/boldText.js';
@@ -42,7 +42,7 @@ export function StepLine({ step: { role, text, response, segments } }) {
   };
   return (
     <View style={styles.step}>
-      <Icon name="ellipse-outline" size={24} />
+      <FirstLineIcon name="ellipse-outline" size={24} />
       <View style={styles.stepText}>
         <ActionLine action={action} />
       </View>
@@ -99,6 +99,6 @@ export function LineResult({ row }) {
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: SPACING.sm },
-  stepText: { flex: 1, paddingTop: 2 },
+  stepText: { flex: 1 },
   picture: { borderRadius: RADIUS.control, backgroundColor: ILLUSTRATION_BACKGROUND },
 });

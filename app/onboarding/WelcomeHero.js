@@ -12,11 +12,14 @@ import { useIsTablet } from '../../hooks/useIsTablet.js';
 
 const RANGE_RING_RADII = [70, 130, 190, 250, 310, 370];
 const AIRCRAFT_SIZE = 40;
+const MIN_TITLE_TOP = 180;
 
-function FlightPathArtwork() {
+/** The flight path stays above `titleTop`, the y coordinate of the app's name. */
+function FlightPathArtwork({ titleTop }) {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const x = width * 0.77;
-  const y = height * 0.3;
+  const y = titleTop * 0.5;
+  const climbHeight = Math.min(x * 0.35, titleTop - y - SPACING.sm);
   const aircraftPosition = { left: x - AIRCRAFT_SIZE / 2, top: y - AIRCRAFT_SIZE / 2 };
 
   return (
@@ -31,7 +34,7 @@ function FlightPathArtwork() {
             <Circle key={radius} cx={x} cy={y} r={radius} strokeOpacity={0.12} />
           ))}
           <Path
-            d={`M${x - 26} ${y + 18} Q${x * 0.55} ${y + x * 0.32} 0 ${y + x * 0.35}`}
+            d={`M${x - 26} ${y + 18} Q${x * 0.55} ${y + 0.9 * climbHeight} 0 ${y + climbHeight}`}
             strokeOpacity={0.65}
             strokeWidth={2}
             strokeDasharray="3 8"
@@ -53,6 +56,7 @@ function FlightPathArtwork() {
 
 export function WelcomeHero({ style }) {
   const isFocused = useIsFocused();
+  const [titleTop, setTitleTop] = useState(MIN_TITLE_TOP);
   const titleVariant = useIsTablet() ? 'result' : 'readout';
 
   return (
@@ -63,8 +67,14 @@ export function WelcomeHero({ style }) {
       style={[styles.hero, style]}
     >
       {isFocused && <StatusBar style="light" />}
-      <FlightPathArtwork />
-      <AppText role="heading" variant={titleVariant} weight="semibold" style={styles.text}>
+      <FlightPathArtwork titleTop={titleTop} />
+      <AppText
+        role="heading"
+        variant={titleVariant}
+        weight="semibold"
+        onLayout={(event) => setTitleTop(event.nativeEvent.layout.y)}
+        style={styles.text}
+      >
         Crosscheck
       </AppText>
       <AppText style={styles.text}>
@@ -75,7 +85,12 @@ export function WelcomeHero({ style }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { justifyContent: 'flex-end', gap: SPACING.xs, padding: SPACING.xl, paddingTop: 180 },
+  hero: {
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    padding: SPACING.xl,
+    paddingTop: MIN_TITLE_TOP,
+  },
   aircraft: { position: 'absolute', transform: [{ rotate: '-34deg' }] },
   text: { color: BRAND_COLORS.white },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { ButtonRow } from '../../../components/ButtonRow.js';
 import { Card } from '../../../components/Card.js';
-import { Icon } from '../../../components/Icon.js';
+import { FirstLineIcon } from '../../../components/FirstLineIcon.js';
 import { SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../context/ThemeProvider.js';
 
@@ -15,7 +15,7 @@ export function QuestionCard({ title, message, answers, moreAnswers, children })
   return (
     <Card style={{ backgroundColor: colors.cautionSurface }}>
       <View style={styles.heading}>
-        <Icon name="alert-circle" size={22} color="caution" />
+        <FirstLineIcon name="alert-circle" color="caution" />
         <View style={styles.texts}>
           <AppText role="heading" weight="medium">
             {title}

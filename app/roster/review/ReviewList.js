@@ -4,6 +4,7 @@ import { Divider } from '../../../components/Divider.js';
 import { SectionLabel } from '../../../components/SectionLabel.js';
 import { TapGuard, TapGuardView } from '../../../components/TapGuard.js';
 import { SPACING } from '../../../constants/layout.js';
+import { useTheme } from '../../../context/ThemeProvider.js';
 import { useIsTablet } from '../../../hooks/useIsTablet.js';
 
 const SIDEBAR_MIN_WINDOW_WIDTH = 1000;
@@ -15,9 +16,12 @@ const RENDERED_SCREEN_COUNT = 3;
  * rotation does not close its sheets.
  */
 export function ReviewList({ header, headerKey, sections, renderRow, keyExtractor }) {
+  const { colors } = useTheme();
   const isTablet = useIsTablet();
   const hasSidebar = useWindowDimensions().width >= SIDEBAR_MIN_WINDOW_WIDTH;
-  const panelStyle = hasSidebar ? styles.sidebar : styles.topPanel;
+  const panelStyle = hasSidebar
+    ? styles.sidebar
+    : [styles.topPanel, { borderColor: colors.border }];
   const headerColumn = (
     <TapGuardView style={styles.header}>
       <TapGuard changeKey={headerKey}>{header}</TapGuard>
@@ -52,7 +56,7 @@ export function ReviewList({ header, headerKey, sections, renderRow, keyExtracto
           stickySectionHeadersEnabled={false}
           initialNumToRender={20}
           windowSize={RENDERED_SCREEN_COUNT}
-          style={styles.fill}
+          style={styles.list}
           contentContainerStyle={styles.content}
         />
       )}
@@ -64,7 +68,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
   sidebar: { width: '36%', flexGrow: 0, marginRight: -SPACING.lg },
-  topPanel: { maxHeight: '60%', flexGrow: 0 },
+  topPanel: { flexGrow: 0, flexShrink: 1, borderBottomWidth: 1 },
+  list: { flex: 1, minHeight: '20%' },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
   content: { paddingHorizontal: SPACING.lg },
   label: { marginBottom: SPACING.sm },

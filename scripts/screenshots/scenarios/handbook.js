@@ -4,7 +4,6 @@ import {
   checkItems,
   loadSampleHandbook,
   openTab,
-  pickFile,
   pressButton,
   pressText,
 } from '../../../dev/automation/previewActions.js';
@@ -28,19 +27,6 @@ export const firstLaunch = {
     await capture('onboarding-aircraft-picker');
     await pressText(page, 'X-SAMB');
     await capture('packages-installed');
-  },
-};
-
-export const pendingAircraft = {
-  async run({ page, capture }) {
-    await pressText(page, 'Import ZIP');
-    await getText(page, 'Choose a file').waitFor();
-    await capture('onboarding-file-dialog');
-    await pickFile(page, 'sample-package.zip');
-    await getText(page, 'X-SAMB').waitFor();
-    await pressButton(page, 'Back');
-    await getText(page, 'Select your aircraft').waitFor();
-    await capture('onboarding-pending-aircraft');
   },
 };
 

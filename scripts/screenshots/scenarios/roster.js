@@ -38,7 +38,8 @@ function createScenario(state, runSteps) {
 /** Moves Tuesday's duty into the night, cancels Friday's standby, and returns to the app. */
 function changeRoster() {
   const { calendar } = window.previewServices;
-  const isOnDate = ({ start }, date) => new Date(start.wallTime).toISOString().startsWith(date);
+  const isOnDate = ({ startTime }, date) =>
+    new Date(startTime.wallTime).toISOString().startsWith(date);
   const shiftClock = (clock) => String(clock - 600).padStart(4, '0');
   calendar.events = calendar.events
     .filter((event) => !isOnDate(event, '2027-01-15'))
