@@ -12,12 +12,16 @@ import { getWallTime } from '../domain/time/timeZones.js';
 const ANDROID_ACCESS = { granted: 'granted', denied: 'requestable', never_ask_again: 'denied' };
 // The first spelling is Android's and the library's EventStatus. iOS sends the second.
 const CANCELLED_STATUSES = ['canceled', 'cancelled'];
-// Arabic-Indic and Persian digits. The last hexadecimal digit of each code point is its value.
-const EASTERN_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9]/g;
+// The zero of the Arabic, Persian, Devanagari, Bengali, Tibetan and Burmese digits.
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xf20, 0x1040];
+
+function parseDigit(digit) {
+  const codePoint = digit.codePointAt(0);
+  return codePoint - ZERO_CODE_POINTS.findLast((zero) => zero <= codePoint);
+}
 
 /** Android formats the ISO 8601 `text` with the digits of the device's locale. */
-const parseInstant = (text) =>
-  Date.parse(text.replace(EASTERN_DIGIT_PATTERN, (digit) => digit.charCodeAt(0) % 16));
+const parseInstant = (text) => Date.parse(text.replace(/[^ -~]/g, parseDigit));
 
 async function listCalendars() {
   // Without a type, iOS also requires the permission for reminders.

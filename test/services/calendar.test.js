@@ -95,6 +95,8 @@ test.each([
 test.each([
   ['Arabic', '٢٠٢٧-٠١-١٢T٠٨:٠٠:٠٠.٠٠٠Z'],
   ['Persian', '۲۰۲۷-۰۱-۱۲T۰۸:۰۰:۰۰.۰۰۰Z'],
+  ['Bengali', '২০২৭-০১-১২T০৮:০০:০০.০০০Z'],
+  ['Nepali', '२०२७-०१-१२T०८:००:००.०००Z'],
 ])('reads the same duty on an Android device set to %s', async (_language, startDate) => {
   expect(await readNativeEvent('android', { startDate })).toEqual(await readNativeEvent('android'));
 });
