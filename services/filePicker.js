@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { readContent } from './fileStorage.js';
 
 // iOS presents the picker from the topmost modal. If the same tap closes that modal, React Native
 // dismisses the picker in its place, the modal stays, and getDocumentAsync never settles.
@@ -29,7 +30,7 @@ export function createFilePicker() {
       const [{ name, uri }] = assets;
       const file = new File(uri);
       deleteEarlierCopies(file);
-      return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
+      return { name, sizeBytes: file.size, readBytes: () => readContent(file) };
     },
   };
 }

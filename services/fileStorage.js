@@ -1,8 +1,24 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+const READ_CHUNK_BYTE_COUNT = 1024 * 1024;
 
 // Paths are relative to the document directory, whose absolute path changes with iOS app updates.
 const getFile = (path) => new File(Paths.document, path);
 const getDirectory = (path) => new Directory(Paths.document, path);
+
+/** `file.bytes()` holds the content twice in Android's Java heap, which a large package exceeds. */
+export async function readContent(file) {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    const bytes = new Uint8Array(file.size);
+    for (let offset = 0; offset < bytes.length; offset += READ_CHUNK_BYTE_COUNT) {
+      bytes.set(handle.readBytes(READ_CHUNK_BYTE_COUNT), offset);
+    }
+    return bytes;
+  } finally {
+    handle.close();
+  }
+}
 
 /** Writes a string or Uint8Array and creates missing directories. The write is not atomic. */
 export async function writeContent(file, content) {
@@ -17,7 +33,7 @@ export async function writeContent(file, content) {
 export function createFileStorage() {
   return {
     readText: (path) => getFile(path).text(),
-    readBytes: (path) => getFile(path).bytes(),
+    readBytes: (path) => readContent(getFile(path)),
     getUri: async (path) => getFile(path).uri,
     writeFile: (path, content) => writeContent(getFile(path), content),
 

@@ -1,4 +1,5 @@
 // The adapter and expo-file-system's JavaScript, over the library's mock of its native module.
+import { randomBytes } from 'node:crypto';
 import { File } from 'expo-file-system';
 import { createFileStorage } from '../../services/fileStorage.js';
 
@@ -18,6 +19,13 @@ test('replaces a longer file with the bytes of a view', async () => {
   await fileStorage.writeFile('state/image', BYTES.subarray(2));
 
   expect([...(await fileStorage.readBytes('state/image'))]).toEqual([254, 255]);
+});
+
+test('reads a file of several chunks whole', async () => {
+  const bytes = randomBytes(2_500_000);
+  await fileStorage.writeFile('state/package.zip', new Uint8Array(bytes));
+
+  expect(bytes.equals(await fileStorage.readBytes('state/package.zip'))).toBe(true);
 });
 
 test('rejects when the native module writes only some of the bytes', async () => {
