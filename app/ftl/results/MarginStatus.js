@@ -8,8 +8,8 @@ import { calculateMargin } from '../../../domain/ftl/calculateFdp.js';
 import { findOverdueTime } from '../../../domain/ftl/delays.js';
 import { isOnBlocksIndex } from '../../../domain/ftl/sectorTimes.js';
 import { formatDuration } from '../../../domain/time/formatTime.js';
-import { MINUTE_MS } from '../../../domain/time/units.js';
-import { useCurrentTime } from '../../../hooks/useCurrentTime.js';
+import { SECOND_MS } from '../../../domain/time/units.js';
+import { useClockValue } from '../../../hooks/useClockValue.js';
 import { selectDutySettings } from '../../../store/ftl/dutySettingsSlice.js';
 import { getStatusPillProps } from '../dutyText.js';
 import { MarginScale } from './MarginScale.js';
@@ -36,10 +36,12 @@ function MarginPill({ margin: { marginMinutes, marginStatus }, status, notChecke
 /** The margin and the time left. An overdue block time counts as happening now. */
 export function MarginStatus({ evaluation, onEnterTimes }) {
   const { duty, fdp, notChecked } = evaluation;
-  const now = useCurrentTime(MINUTE_MS);
   const { minTurnaroundMinutes } = useSelector(selectDutySettings);
-  const overdueTime = findOverdueTime(duty.sectors, { now, minTurnaroundMinutes });
-  const margin = overdueTime ? calculateMargin(fdp.limitAt, overdueTime.lastOnBlocksAt) : fdp;
+  const getOverdueTime = (now) => findOverdueTime(duty.sectors, { now, minTurnaroundMinutes });
+  const overdueTimeIndex = useClockValue((now) => getOverdueTime(now)?.timeIndex, SECOND_MS);
+  const lastOnBlocksAt = useClockValue((now) => getOverdueTime(now)?.lastOnBlocksAt, SECOND_MS);
+  const isOverdue = lastOnBlocksAt !== undefined;
+  const margin = isOverdue ? calculateMargin(fdp.limitAt, lastOnBlocksAt) : fdp;
   const status = evaluation.status === 'red' ? 'red' : margin.marginStatus;
 
   return (
@@ -54,9 +56,9 @@ export function MarginStatus({ evaluation, onEnterTimes }) {
         <TimeLeft evaluation={evaluation} />
       </View>
       <MarginScale status={status} marginMinutes={margin.marginMinutes} />
-      {overdueTime && (
+      {isOverdue && (
         <AppText variant="caption" color="textSecondary">
-          {`If ${isOnBlocksIndex(overdueTime.timeIndex) ? 'on' : 'off'} blocks now. As entered: ${formatMargin(fdp.marginMinutes)}.`}
+          {`If ${isOnBlocksIndex(overdueTimeIndex) ? 'on' : 'off'} blocks now. As entered: ${formatMargin(fdp.marginMinutes)}.`}
         </AppText>
       )}
     </>

@@ -185,3 +185,14 @@ export const staleDuty = createScenario(
   '16:00+3',
   ({ capture }) => capture('duty-stale'),
 );
+
+export const overdueOnBlocks = createScenario(
+  buildDutyState(buildDuty({ reportTime: '17:15', sectorTimes: NIGHT_SECTORS, timeZone })),
+  '18:15',
+  async ({ page, capture }) => {
+    await pressButton(page, 'Off-blocks now');
+    await page.clock.setSystemTime(parseTime('23:50', timeZone));
+    await getText(page, /^If on blocks now/).waitFor();
+    await capture('ftl-overdue-on-blocks');
+  },
+);

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { SECOND_MS } from '../../../domain/time/units.js';
 import { buildDuty, buildDutyState, parseTime } from '../../fixtures/ftlDuties.js';
-import { pressButton, renderAppWithoutData, setAppState } from '../../support/renderApp.js';
+import { advanceTime, pressButton, renderAppWithoutData } from '../../support/renderApp.js';
 import { expectText, openDutyTab, openSectorTimes, tapInOrder } from './openDutyTab.js';
 
 // The limit is 21:00, so the margin is 1:00.
@@ -47,7 +48,7 @@ test('the margin shrinks while an on-blocks is overdue', async () => {
   await pressButton('Off-blocks now');
 
   jest.setSystemTime(parseTime('15:15'));
-  await setAppState('active');
+  await advanceTime(SECOND_MS);
 
   expectText('0:15 over the limit');
   expectText('If on blocks now. As entered: 1:00 margin.');
