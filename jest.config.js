@@ -11,6 +11,18 @@ const ES_MODULE_PACKAGES = [
   'react-redux',
 ];
 
+// A global is slow to look up in Jest's sandbox, unless each module receives it as an argument.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'JSON',
+  'Math',
+  'Number',
+  'Object',
+  'String',
+];
+
 // Naming the engine selects the transforms of the phone's bundle, which keeps classes and async.
 const createBabelTransform = (caller) => [
   'babel-jest',
@@ -28,6 +40,7 @@ const createNodeProject = (displayName, directories) => ({
   testMatch: getTestPatterns(directories),
   testEnvironment: 'node',
   transform: { '\\.js$': createBabelTransform() },
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
 });
 
 const createAppProject = (platform, directories) => ({
@@ -35,6 +48,7 @@ const createAppProject = (platform, directories) => ({
   testMatch: getTestPatterns(directories),
   preset: `jest-expo/${platform}`,
   transform: { '\\.[jt]sx?$': createBabelTransform({ platform }) },
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   fakeTimers: { enableGlobally: true },
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   transformIgnorePatterns: [

@@ -1,9 +1,16 @@
 // Gives each device of a test its own Date.now, on top of Jest's fake timers.
-import { AsyncLocalStorage, AsyncResource } from 'node:async_hooks';
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { createFakeBluetoothNetwork } from '../fakes/bluetoothNetwork.js';
 import { createPeerDevice, pairDevices } from './peerDevices.js';
 
 const clockStorage = new AsyncLocalStorage();
+// While it is enabled, it slows every promise of the worker process, in later test files too.
+afterAll(() => clockStorage.disable());
+
+const bindToClock =
+  (clock, callback) =>
+  (...args) =>
+    clockStorage.run(clock, callback, ...args);
 
 function installDeviceClocks() {
   jest.useFakeTimers();
@@ -11,23 +18,23 @@ function installDeviceClocks() {
   // Unlike real timers, fake timers do not pass the asynchronous context to their callback.
   for (const name of ['setTimeout', 'setInterval']) {
     const setTimer = global[name];
-    const setBoundTimer = (callback, ...args) => setTimer(AsyncResource.bind(callback), ...args);
+    const setBoundTimer = (callback, ...args) =>
+      setTimer(bindToClock(clockStorage.getStore(), callback), ...args);
     global[name] = Object.assign(setBoundTimer, setTimer);
   }
 }
 
 async function createDeviceWithClock(network, name, offsetMs) {
   const clock = { offsetMs };
-  const bindToClock = (callback) => (argument) => clockStorage.run(clock, callback, argument);
   const addPacketListener = (address, listener) =>
-    network.addPacketListener(address, bindToClock(listener));
+    network.addPacketListener(address, bindToClock(clock, listener));
   const device = createPeerDevice({ ...network, addPacketListener }, name);
   await device.installHandbook();
   return {
     ...device,
     clock,
-    dispatch: bindToClock(device.dispatch),
-    toggleItem: bindToClock(device.toggleItem),
+    dispatch: bindToClock(clock, device.dispatch),
+    toggleItem: bindToClock(clock, device.toggleItem),
   };
 }
 

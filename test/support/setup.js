@@ -16,6 +16,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 24 }),
 }));
 
+// Each export is a getter that calls require(), which is slow in Jest, on every access.
+jest.mock('react-native', () => {
+  const loadedExports = {};
+  return new Proxy(jest.requireActual('react-native'), {
+    get: (reactNative, name) => (loadedExports[name] ??= reactNative[name]),
+  });
+});
+
 // The preset wraps each of these in a class component, which doubles the tree that React renders
 // and that every query searches.
 jest.mock('react-native/Libraries/Text/Text', () => ({ __esModule: true, default: 'Text' }));
