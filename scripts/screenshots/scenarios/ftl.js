@@ -187,7 +187,9 @@ export const staleDuty = createScenario(
 );
 
 export const overdueOnBlocks = createScenario(
-  buildDutyState(buildDuty({ reportTime: '17:15', sectorTimes: NIGHT_SECTORS, timeZone })),
+  buildDutyState(buildDuty({ report: '17:15', timeZone, sectorTimes: NIGHT_SECTORS }), {
+    homeBase: timeZone,
+  }),
   '18:15',
   async ({ page, capture }) => {
     await pressButton(page, 'Off-blocks now');
