@@ -194,6 +194,7 @@ export const overdueOnBlocks = createScenario(
   async ({ page, capture }) => {
     await pressButton(page, 'Off-blocks now');
     await page.clock.setSystemTime(parseTime('23:50', timeZone));
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await getText(page, /^If on blocks now/).waitFor();
     await capture('ftl-overdue-on-blocks');
   },
