@@ -31,14 +31,14 @@ import {
 import { pendingUndoChanged } from './holdoverStatusSlice.js';
 
 /** Shows `notice` with an Undo for `undo`, the payload of holdoverRestored. */
-export const showUndoNotice = (notice, undo) => (dispatch, getState) => {
+const showUndoNotice = (notice, undo) => (dispatch, getState) => {
   const addsTime = isTimerLonger(undo.holdover.timer, selectHoldoverTimer(getState()));
   const undoAction = addsTime ? pendingUndoChanged(undo) : holdoverRestored(undo);
   dispatch(noticeShown({ ...notice, undoAction }));
 };
 
 /** Moves the timer to the log. Returns the log entry. */
-export const endTreatment = (outcome) => (dispatch, getState) => {
+const endTreatment = (outcome) => (dispatch, getState) => {
   const logEntry = createLogEntry(selectHoldover(getState()), { outcome, endedAt: Date.now() });
   dispatch(logEntryAdded(logEntry));
   dispatch(holdoverChanged({ timer: null }));
