@@ -31,7 +31,7 @@ export function Banner({
       <FirstLineIcon name={icon} color={color} />
       <View style={styles.content}>
         {title && (
-          <AppText weight="medium" color={color}>
+          <AppText weight="medium" color={tone === 'neutral' ? 'text' : color}>
             {title}
           </AppText>
         )}

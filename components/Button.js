@@ -20,6 +20,7 @@ export function Button({
   icon,
   variant = 'primary',
   isBusy = false,
+  maxFontScale,
   disabled,
   style,
   ...touchableProps
@@ -45,7 +46,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} size={20 * scale} color={color} />}
-      <AppText weight="medium" color={color} style={styles.label}>
+      <AppText
+        weight="medium"
+        color={color}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

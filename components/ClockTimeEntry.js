@@ -3,8 +3,7 @@ import {
   formatClockDigits,
   isOutOfClockRange,
 } from '../domain/time/clockTime.js';
-import { EntryReadout } from './EntryReadout.js';
-import { Keypad } from './Keypad.js';
+import { KeypadEntry } from './KeypadEntry.js';
 
 /**
  * A readout and keypad for a clock time or a duration. The caller owns `digits` and reads them with
@@ -22,14 +21,16 @@ export function ClockTimeEntry({ digits, onChangeDigits, currentText, hint }) {
 
   return (
     <>
-      <EntryReadout
+      <KeypadEntry
         text={formatClockDigits(entry.text)}
         hint={hint}
         errorMessage={
           isOutOfClockRange(entry.text) ? 'Enter a time from 00:00 to 23:59' : undefined
         }
+        entry={entry}
+        onChange={handleChange}
+        maxDigitCount={CLOCK_DIGIT_COUNT}
       />
-      <Keypad entry={entry} onChange={handleChange} maxDigitCount={CLOCK_DIGIT_COUNT} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText.js';
 
-/** The large value above a Keypad, with a hint or an error below it. */
+/** The large value of a KeypadEntry or a countdown, with a hint or an error below it. */
 export function EntryReadout({ text, hint, errorMessage }) {
   return (
     <View>

@@ -8,8 +8,7 @@ import {
   parseNumberEntry,
 } from '../domain/text/keypadEntry.js';
 import { Button } from './Button.js';
-import { EntryReadout } from './EntryReadout.js';
-import { Keypad } from './Keypad.js';
+import { KeypadEntry } from './KeypadEntry.js';
 import { Sheet } from './Sheet.js';
 
 const TEMPERATURE_UNIT = '°C';
@@ -91,12 +90,11 @@ export function NumberEntrySheet({
       onClose={onClose}
       footer={footer}
     >
-      <EntryReadout
+      <KeypadEntry
         text={`${entry.text.replace('-', '−')}${/\d/.test(entry.text) ? '' : '…'} ${unit}`}
         hint={result.code === 'signMissing' ? 'Below or above zero?' : rangeText}
         errorMessage={isRefused || result.code === 'outOfRange' ? `Enter ${rangeText}` : undefined}
-      />
-      <Keypad
+
         entry={entry}
         onChange={handleChange}
         maxDigitCount={getIntegerDigitCount(range)}

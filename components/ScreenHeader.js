@@ -10,7 +10,14 @@ import { Touchable } from './Touchable.js';
 // Without enough width, a short title moves below the actions and a longer one wraps beside them.
 const SINGLE_LINE_TITLE_LENGTH = 12;
 const FULL_SIZE_TITLE_LENGTH = 22;
+const FULL_SIZE_CAPITALS_LENGTH = 16;
 const CAPITAL_WIDTH_EM = 0.68;
+
+function getTitleVariant(title = '') {
+  const isUpperCase = title === title.toUpperCase();
+  const maxLength = isUpperCase ? FULL_SIZE_CAPITALS_LENGTH : FULL_SIZE_TITLE_LENGTH;
+  return title.length > maxLength ? 'heading' : 'title';
+}
 
 /** A title that wraps beside the actions needs the width of its longest word. */
 function estimateLongestWordWidth(title, { fontSize, maxScale }, fontScale) {
@@ -32,7 +39,7 @@ export function ScreenHeader({
   const hasBackButton = useNavigationState((state) => state.routes[0].key !== route.key);
   const SubtitleContainer = onSubtitlePress ? Touchable : View;
   const { fontScale } = useWindowDimensions();
-  const variant = title?.length > FULL_SIZE_TITLE_LENGTH ? 'heading' : 'title';
+  const variant = getTitleVariant(title);
   const longTitleStyle = title?.length > SINGLE_LINE_TITLE_LENGTH && {
     flexGrow: 1,
     flexBasis: estimateLongestWordWidth(title, TEXT_VARIANTS[variant], fontScale),
@@ -74,7 +81,7 @@ export function ScreenHeader({
             <AppText
               variant="caption"
               color="textSecondary"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.25}
               style={styles.subtitle}
             >
               {subtitle}

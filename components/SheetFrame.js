@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../constants/layout.js';
 import { useTheme } from '../context/ThemeProvider.js';
-import { useIsTablet } from '../hooks/useIsTablet.js';
+import { useIsLandscapePhone, useIsTablet } from '../hooks/useIsTablet.js';
 import { useRestartTapGuard } from '../hooks/useTapGuard.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
@@ -18,6 +18,7 @@ export function SheetFrame({ onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
+  const isLandscapePhone = useIsLandscapePhone();
   const restartTapGuard = useRestartTapGuard();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -51,7 +52,13 @@ export function SheetFrame({ onClose, children }) {
       >
         <Animated.View
           onLayout={restartTapGuard}
-          style={[styles.panel, isTablet && styles.dialog, panelStyle, slideStyle]}
+          style={[
+            styles.panel,
+            isTablet && styles.dialog,
+            isLandscapePhone && styles.widePanel,
+            panelStyle,
+            slideStyle,
+          ]}
         >
           <TextScale>{children}</TextScale>
         </Animated.View>
@@ -113,6 +120,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
+  widePanel: { maxWidth: 680 },
   dialog: { maxWidth: 560, borderRadius: RADIUS.sheet, marginBottom: SPACING.xl },
   page: { flexShrink: 1 },
   hidden: { display: 'none' },

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout.js';
-import { useIsTablet } from '../../hooks/useIsTablet.js';
+import { useIsLandscapePhone, useIsTablet } from '../../hooks/useIsTablet.js';
 import { dutyViewChosen, selectDutyView } from '../../store/ftl/dutyViewSlice.js';
 
 const VIEW_OPTIONS = [
@@ -14,11 +14,12 @@ const VIEW_OPTIONS = [
 /** A Screen with the switch between Duty and Roster: in the header on a tablet, below it on a phone. */
 export function DutyTabScreen({ actions, children, ...headerProps }) {
   const dispatch = useDispatch();
-  const isTablet = useIsTablet();
+  const isLandscapePhone = useIsLandscapePhone();
+  const hasHeaderSwitch = useIsTablet() || isLandscapePhone;
   const view = useSelector(selectDutyView);
 
   const viewSwitch = (
-    <View style={isTablet ? styles.headerSwitch : styles.bodySwitch}>
+    <View style={hasHeaderSwitch ? styles.headerSwitch : styles.bodySwitch}>
       <SegmentedControl
         label="View"
         options={VIEW_OPTIONS}
@@ -33,12 +34,12 @@ export function DutyTabScreen({ actions, children, ...headerProps }) {
       {...headerProps}
       actions={
         <>
-          {isTablet && viewSwitch}
-          <View style={[styles.actions, isTablet && styles.tabletActions]}>{actions}</View>
+          {hasHeaderSwitch && viewSwitch}
+          <View style={[styles.actions, hasHeaderSwitch && styles.tabletActions]}>{actions}</View>
         </>
       }
     >
-      {!isTablet && viewSwitch}
+      {!hasHeaderSwitch && viewSwitch}
       {children}
     </Screen>
   );

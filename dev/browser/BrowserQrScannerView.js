@@ -34,7 +34,12 @@ export function BrowserQrScannerView({ onScanned, onUnavailable, style }) {
 
   return (
     <View style={[style, styles.container]}>
-      <AppText variant="caption" color="textSecondary" style={styles.text}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.3}
+        style={styles.text}
+      >
         The preview reads the code shown in another tab.
       </AppText>
     </View>

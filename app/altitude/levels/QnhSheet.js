@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button.js';
-import { EntryReadout } from '../../../components/EntryReadout.js';
-import { Keypad } from '../../../components/Keypad.js';
+import { KeypadEntry } from '../../../components/KeypadEntry.js';
 import { Sheet } from '../../../components/Sheet.js';
 import {
   formatQnhDigits,
@@ -32,14 +31,16 @@ export function QnhSheet({ onClose }) {
       footer={<Button label="Done" disabled={Boolean(code)} onPress={handleDone} />}
       onClose={onClose}
     >
-      <EntryReadout
+      <KeypadEntry
         text={formatQnhDigits(entry.text)}
         hint="In hPa or inHg: 2992 is 29.92 inHg"
         errorMessage={
           code === 'outOfRange' ? 'Enter 870 to 1090 hPa, or 25.70 to 32.18 inHg' : undefined
         }
+        entry={entry}
+        onChange={setEntry}
+        maxDigitCount={QNH_DIGIT_COUNT}
       />
-      <Keypad entry={entry} onChange={setEntry} maxDigitCount={QNH_DIGIT_COUNT} />
     </Sheet>
   );
 }

@@ -11,8 +11,10 @@ import { formatSectorName } from '../dutyText.js';
 import { useDutyClocks } from '../useDutyClocks.js';
 
 // The bar does not scroll, so its text grows only this far.
+const MAX_FONT_SCALE = 1.3;
+
 const BarText = (textProps) => (
-  <AppText variant="caption" maxFontSizeMultiplier={1.3} {...textProps} />
+  <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} {...textProps} />
 );
 
 /** The margin rests on the entered off-blocks, so this says when the latest one has passed. */
@@ -52,7 +54,10 @@ export function CurrentSectorBar({ evaluation, progress }) {
         </BarText>
         <NextBlockTime evaluation={evaluation} progress={progress} />
       </View>
-      <ButtonRow buttons={progress.buttons} style={isTablet && styles.half} />
+      <ButtonRow
+        buttons={progress.buttons.map((button) => ({ ...button, maxFontScale: MAX_FONT_SCALE }))}
+        style={isTablet && styles.half}
+      />
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ButtonRow } from '../../../components/ButtonRow.js';
-import { EntryReadout } from '../../../components/EntryReadout.js';
-import { Keypad } from '../../../components/Keypad.js';
+import { KeypadEntry } from '../../../components/KeypadEntry.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { MAX_MONTH_FLIGHT_MINUTES } from '../../../domain/ftl/rosterSchemas.js';
 import { formatDayAndMonth, formatDuration } from '../../../domain/time/formatTime.js';
@@ -83,7 +82,7 @@ export function OpeningBalanceSheet({ periods, initialIndex, onClose }) {
       onClose={onClose}
       footer={footer}
     >
-      <EntryReadout
+      <KeypadEntry
         text={formatHourDigits(entry.text)}
         hint={`All flight time from 1 to ${formatDayAndMonth(Date.parse(lastDate))}, in hours and minutes`}
         errorMessage={
@@ -91,8 +90,10 @@ export function OpeningBalanceSheet({ periods, initialIndex, onClose }) {
             ? `Enter hours and minutes, up to ${formatDuration(MAX_MONTH_FLIGHT_MINUTES)}`
             : undefined
         }
+        entry={entry}
+        onChange={handleChange}
+        maxDigitCount={MAX_DIGIT_COUNT}
       />
-      <Keypad entry={entry} onChange={handleChange} maxDigitCount={MAX_DIGIT_COUNT} />
     </Sheet>
   );
 }

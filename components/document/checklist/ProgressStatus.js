@@ -23,6 +23,7 @@ export function ProgressStatus({ document }) {
     const label = deferredCount > 0 ? `${deferredCount} deferred` : `${skippedCount} skipped`;
     return <StatusPill label={label} icon="alert-circle" tone="caution" />;
   }
+  if (requiredCount === 0) return null;
   return (
     <AppText variant="caption" color="textSecondary">
       {doneCount > 0 ? `${doneCount} of ${requiredCount}` : formatCount(requiredCount, 'item')}

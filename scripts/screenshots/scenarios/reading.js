@@ -64,10 +64,11 @@ export const table = {
     await capture('document-table-at-match');
     await scrollSideways(page, '50 t', -1000);
     await capture('document-table');
+    await pressButton(page, '1,080');
+    await capture('document-table-cell');
+    await pressButton(page, 'Close');
     await scrollSideways(page, '50 t', 130);
     await capture('document-table-scrolled');
-    await pressButton(page, '1,570');
-    await capture('document-table-cell');
   },
 };
 
