@@ -9,6 +9,8 @@
       body,
       #root {
         height: 100%;
+        /* A horizontal scroll past the edge of a table must not navigate back. */
+        overscroll-behavior: none;
       }
       body {
         margin: 0;

@@ -24,8 +24,6 @@ async function openResult(page, query, resultName) {
 
 async function scrollSideways(page, text, distance) {
   await getText(page, text).hover();
-  // Over a table that fits, the browser would take the wheel as a swipe back.
-  if (await getText(page, 'Scroll sideways for more').isHidden()) return;
   await page.mouse.wheel(distance, 0);
   await page.waitForTimeout(SETTLE_DURATION_MS);
 }
