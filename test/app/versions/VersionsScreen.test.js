@@ -43,6 +43,12 @@ describe('list', () => {
     expect(screen.getByLabelText('1 outdated')).toBeOnTheScreen();
   });
 
+  test('a phone shows the count once while VER is open', async () => {
+    await openVersions({ localRecords: [buildRecord({ latest: '2.1' })] });
+
+    expect(screen.getAllByLabelText('1 outdated')).toHaveLength(1);
+  });
+
   test.each([
     ['Not found in the store', { storeId: '99' }],
     ['Cannot compare', { storeId: '11', installed: 'A320 v5.2' }],
