@@ -6,13 +6,13 @@ import { selectSettings } from '../store/settings/settingsSlice.js';
 import { useIsTablet } from './useIsTablet.js';
 
 /** Returns `{ allTabs, barTabs, overflowTabs }` for this device, package and settings. */
-export function useTabs(activeTabId) {
+export function useTabs() {
   const customTabs = useSelector(selectCustomTabs);
   const tabOrder = useSelector((state) => selectSettings(state).tabOrder);
   const hiddenTabs = useSelector((state) => selectSettings(state).hiddenTabs);
   const isTablet = useIsTablet();
   return useMemo(
-    () => arrangeTabs({ customTabs, tabOrder, hiddenTabs, isTablet, activeTabId }),
-    [customTabs, tabOrder, hiddenTabs, isTablet, activeTabId],
+    () => arrangeTabs({ customTabs, tabOrder, hiddenTabs, isTablet }),
+    [customTabs, tabOrder, hiddenTabs, isTablet],
   );
 }

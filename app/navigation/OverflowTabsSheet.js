@@ -4,10 +4,12 @@ import { AppText } from '../../components/AppText.js';
 import { SheetRows } from '../../components/RowGroup.js';
 import { SectionLabel } from '../../components/SectionLabel.js';
 import { Sheet } from '../../components/Sheet.js';
+import { useTabs } from '../../hooks/useTabs.js';
 import { selectSettings } from '../../store/settings/settingsSlice.js';
 import { TabLinkRow } from './TabLinkRow.js';
 
-export function OverflowTabsSheet({ overflowTabs, onSelectTab, onClose }) {
+export function OverflowTabsSheet({ onSelectTab, onClose }) {
+  const { overflowTabs } = useTabs();
   const hiddenTabIds = useSelector((state) => selectSettings(state).hiddenTabs);
   const enabledTabs = overflowTabs.filter(({ id }) => !hiddenTabIds.includes(id));
   const hiddenTabs = overflowTabs.filter(({ id }) => hiddenTabIds.includes(id));

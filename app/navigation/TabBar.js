@@ -9,9 +9,9 @@ import { TabButton } from './TabButton.js';
 export function TabBar({ state, navigation }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { barTabs } = useTabs();
   const overflowSheet = useSheet();
   const activeTabId = state.routes[state.index].name;
-  const { barTabs, overflowTabs } = useTabs(activeTabId);
   const barStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.border,
@@ -39,11 +39,7 @@ export function TabBar({ state, navigation }) {
         />
       ))}
       {overflowSheet.isOpen && (
-        <OverflowTabsSheet
-          overflowTabs={overflowTabs}
-          onSelectTab={openTab}
-          onClose={overflowSheet.close}
-        />
+        <OverflowTabsSheet onSelectTab={openTab} onClose={overflowSheet.close} />
       )}
     </View>
   );

@@ -21,27 +21,18 @@ function sortTabs(customTabs, orderedTabIds) {
   return [...orderedTabs, ...tabs.filter((tab) => !orderedTabs.includes(tab))];
 }
 
-/** In a full bar, `tab` replaces the last unpinned tab, so that no other tab moves. */
-function insertTab(barTabs, tab, maxTabCount) {
-  if (barTabs.length < maxTabCount) return barTabs.toSpliced(-1, 0, tab);
-  const replacedIndex = barTabs.findLastIndex((barTab) => !isPinnedTab(barTab));
-  return barTabs.toSpliced(replacedIndex, 1, tab);
-}
-
-/**
- * Orders all tabs and divides them between the tab bar and the overflow menu. The tab with
- * `activeTabId` is always in the bar.
- */
-export function arrangeTabs({ customTabs, tabOrder, hiddenTabs, isTablet, activeTabId }) {
-  const maxTabCount = getMaxTabCount(isTablet);
+/** Orders all tabs and divides them between the tab bar and the overflow menu. */
+export function arrangeTabs({ customTabs, tabOrder, hiddenTabs, isTablet }) {
   const defaultOrder = isTablet ? [] : DEFAULT_PHONE_TAB_IDS;
   const allTabs = sortTabs(customTabs, tabOrder.length > 0 ? tabOrder : defaultOrder);
   const unpinnedBarTabs = allTabs
     .filter((tab) => !isPinnedTab(tab) && !hiddenTabs.includes(tab.id))
-    .slice(0, maxTabCount - PINNED_TAB_IDS.length);
-  const regularTabs = allTabs.filter((tab) => isPinnedTab(tab) || unpinnedBarTabs.includes(tab));
-  const temporaryTab = allTabs.find((tab) => tab.id === activeTabId && !regularTabs.includes(tab));
-  const barTabs = temporaryTab ? insertTab(regularTabs, temporaryTab, maxTabCount) : regularTabs;
+    .slice(0, getMaxTabCount(isTablet) - PINNED_TAB_IDS.length);
+  const isInBar = (tab) => isPinnedTab(tab) || unpinnedBarTabs.includes(tab);
 
-  return { allTabs, barTabs, overflowTabs: allTabs.filter((tab) => !barTabs.includes(tab)) };
+  return {
+    allTabs,
+    barTabs: allTabs.filter(isInBar),
+    overflowTabs: allTabs.filter((tab) => !isInBar(tab)),
+  };
 }

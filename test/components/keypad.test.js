@@ -1,5 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Provider } from 'react-redux';
 import { ClockTimeEntry } from '../../components/ClockTimeEntry.js';
@@ -14,12 +14,13 @@ import {
   pressText,
   renderAppWithHandbook,
 } from '../support/renderApp.js';
+import { renderElement } from '../support/renderElement.js';
 
 const PAUSE_MS = 3000;
 
 function renderWithTheme(element) {
   const store = configureStore({ reducer: { settings: settingsSlice.reducer } });
-  render(
+  renderElement(
     <Provider store={store}>
       <ThemeProvider>{element}</ThemeProvider>
     </Provider>,

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { VirtualList } from '../../components/VirtualList.js';
+import { renderElement } from '../support/renderElement.js';
 
 const TALLER_ROW_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 80 } } };
 
@@ -13,7 +14,7 @@ function findLayoutHandler(element) {
 
 /** Renders two rows, removes the second, and returns the layout handler that it had. */
 function removeLastRow(List) {
-  render(<List data={['First', 'Last']} renderItem={renderItem} />);
+  renderElement(<List data={['First', 'Last']} renderItem={renderItem} />);
   const handleLayout = findLayoutHandler(screen.getByText('Last'));
   screen.rerender(<List data={['First']} renderItem={renderItem} />);
   return handleLayout;
@@ -34,7 +35,7 @@ test('ignores the late layout event of a removed row', () => {
 
 test('lays the rows out again when one changes its height', () => {
   const onCommitLayout = jest.fn();
-  render(
+  renderElement(
     <VirtualList data={['First']} renderItem={renderItem} onCommitLayoutEffect={onCommitLayout} />,
   );
   onCommitLayout.mockClear();

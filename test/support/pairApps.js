@@ -1,4 +1,4 @@
-import { act, render, within } from '@testing-library/react-native';
+import { act, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { App } from '../../app/App.js';
@@ -6,16 +6,23 @@ import { createFakeBluetooth } from '../fakes/bluetooth.js';
 import { createFakeBluetoothNetwork } from '../fakes/bluetoothNetwork.js';
 import { createFakeServices } from '../fakes/createFakeServices.js';
 import { advanceTime, openTab, pressText } from './renderApp.js';
+import { renderElement } from './renderElement.js';
+import { seedEntitlement } from './seedEntitlement.js';
 import { seedHandbook } from './seedHandbook.js';
 import { seedStoredState } from './storedState.js';
 
 const LAUNCH_DURATION_MS = 100;
 const CONNECT_DURATION_MS = 5000;
 
-async function seedDevice(network, deviceName, { state, ...handbookOptions } = {}) {
+async function seedDevice(
+  network,
+  deviceName,
+  { state, isHoldoverUnlocked, ...handbookOptions } = {},
+) {
   const bluetooth = createFakeBluetooth({ network, address: deviceName });
   const services = createFakeServices({ bluetooth });
   await seedHandbook(services, handbookOptions);
+  if (isHoldoverUnlocked) await seedEntitlement(services);
   await seedStoredState(services, { ...state, pairing: { deviceName } });
   return { deviceName, services, launchCount: 0 };
 }
@@ -32,7 +39,7 @@ const renderDevices = (devices) => (
 );
 
 /**
- * Launches two apps on one simulated link. Each argument is `{ zip, msn, state }`.
+ * Launches two apps on one simulated link. Each argument is `{ zip, msn, state, isHoldoverUnlocked }`.
  * An app has its own queries, `services` and `restart()`.
  */
 export async function renderTwoApps(captainOptions, firstOfficerOptions) {
@@ -41,7 +48,7 @@ export async function renderTwoApps(captainOptions, firstOfficerOptions) {
     await seedDevice(network, 'Captain', captainOptions),
     await seedDevice(network, 'First officer', firstOfficerOptions),
   ];
-  const view = render(renderDevices(devices));
+  const view = renderElement(renderDevices(devices));
   await advanceTime(LAUNCH_DURATION_MS);
 
   const [captain, firstOfficer] = devices.map((device) => ({

@@ -1,8 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Dimensions, StyleSheet } from 'react-native';
 import { App } from '../../app/App.js';
 import { TAP_GUARD_DURATION_MS } from '../../constants/layout.js';
 import { createFakeServices } from '../fakes/createFakeServices.js';
+import { renderElement } from './renderElement.js';
 import { seedHandbook } from './seedHandbook.js';
 import { expectStoredStateToMatchSchemas, seedStoredState } from './storedState.js';
 
@@ -35,7 +36,7 @@ export async function renderApp({ services = createFakeServices(), isTablet = fa
   const window = isTablet ? TABLET_WINDOW : PHONE_WINDOW;
   act(() => Dimensions.set({ window, screen: window }));
   launchedServices.push(services);
-  const view = render(<App services={services} />);
+  const view = renderElement(<App services={services} />);
   await waitUntilSettled();
   return Object.assign(view, { services, isTablet });
 }

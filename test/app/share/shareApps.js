@@ -1,18 +1,16 @@
 import { renderTwoApps } from '../../support/pairApps.js';
 import { advanceTime, openTab, pressButton, pressText } from '../../support/renderApp.js';
-import { seedEntitlement } from '../../support/seedEntitlement.js';
 
 const DISCOVERY_DURATION_MS = 4000;
 const TRANSFER_DURATION_MS = 3000;
 
 /** Launches two apps with HOT unlocked and the given stored states, and opens `tabId` in both. */
 export async function renderAppsOnTab(tabId, captainState, firstOfficerState) {
-  const apps = await renderTwoApps({ state: captainState }, { state: firstOfficerState });
-  for (const app of [apps.captain, apps.firstOfficer]) {
-    await seedEntitlement(app.services);
-    await app.restart();
-    await openTab(tabId, app);
-  }
+  const apps = await renderTwoApps(
+    { state: captainState, isHoldoverUnlocked: true },
+    { state: firstOfficerState, isHoldoverUnlocked: true },
+  );
+  for (const app of [apps.captain, apps.firstOfficer]) await openTab(tabId, app);
   return apps;
 }
 
