@@ -9,9 +9,10 @@ import { TabButton } from './TabButton.js';
 export function TabBar({ state, navigation }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { barTabs } = useTabs();
+  const { barTabs, overflowTabs } = useTabs();
   const overflowSheet = useSheet();
   const activeTabId = state.routes[state.index].name;
+  const highlightedTabId = overflowTabs.some(({ id }) => id === activeTabId) ? 'SET' : activeTabId;
   const barStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.border,
@@ -33,7 +34,7 @@ export function TabBar({ state, navigation }) {
         <TabButton
           key={tab.id}
           tab={tab}
-          isActive={tab.id === activeTabId}
+          isActive={tab.id === highlightedTabId}
           onPress={() => openTab(tab.id)}
           {...(tab.id === 'SET' && { menuTabs: overflowTabs, onLongPress: overflowSheet.open })}
         />

@@ -36,6 +36,14 @@ test('a tablet shows eleven tabs when a custom tab makes twelve', async () => {
   expect(getBarTabIds()).toBe('EMR ABN OPS CKL SOP OEB ALT FTL HOT VER SET');
 });
 
+test('a tab that is not in the bar highlights SET', async () => {
+  await renderAppWithHandbook();
+
+  await openTab('ALT');
+
+  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName(/^SET,/);
+});
+
 test('a new tab order survives a restart', async () => {
   const app = await openTabOrder();
 
