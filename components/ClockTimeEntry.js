@@ -20,17 +20,13 @@ export function ClockTimeEntry({ digits, onChangeDigits, currentText, hint }) {
   }
 
   return (
-    <>
-      <KeypadEntry
-        text={formatClockDigits(entry.text)}
-        hint={hint}
-        errorMessage={
-          isOutOfClockRange(entry.text) ? 'Enter a time from 00:00 to 23:59' : undefined
-        }
-        entry={entry}
-        onChange={handleChange}
-        maxDigitCount={CLOCK_DIGIT_COUNT}
-      />
-    </>
+    <KeypadEntry
+      text={formatClockDigits(entry.text)}
+      hint={hint}
+      errorMessage={isOutOfClockRange(entry.text) ? 'Enter a time from 00:00 to 23:59' : undefined}
+      entry={entry}
+      onChange={handleChange}
+      maxDigitCount={CLOCK_DIGIT_COUNT}
+    />
   );
 }

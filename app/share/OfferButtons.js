@@ -1,7 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button.js';
-import { SPACING } from '../../constants/layout.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { isHoldoverOfferExpired } from '../../domain/share/holdoverPayload.js';
 import { SECOND_MS } from '../../domain/time/units.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
@@ -22,22 +20,13 @@ export function OfferButtons({ kind, offer, onAccepted }) {
     onAccepted();
   }
 
-  return (
-    <View style={styles.row}>
-      <Button
-        label={isExpired ? 'Dismiss' : 'Decline'}
-        variant="secondary"
-        onPress={() => dispatch(offerAnswered(kind))}
-        style={styles.button}
-      />
-      {!isExpired && (
-        <Button label="Accept" disabled={needsRole} onPress={handleAccept} style={styles.button} />
-      )}
-    </View>
-  );
+  const buttons = [
+    {
+      label: isExpired ? 'Dismiss' : 'Decline',
+      variant: 'secondary',
+      onPress: () => dispatch(offerAnswered(kind)),
+    },
+    !isExpired && { label: 'Accept', disabled: needsRole, onPress: handleAccept },
+  ];
+  return <ButtonRow buttons={buttons.filter(Boolean)} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, minWidth: '40%' },
-});
