@@ -39,7 +39,11 @@ function AccountStrips() {
 
 /** Hidden on EMR and during a procedure, which needs the space and which an installation clears. */
 export function UpdateStrip({ activeTabId }) {
-  const isSignedIn = useSelector(selectAccount) !== null;
-  const hasActiveProcedure = useSelector((state) => selectActiveProcedures(state).length > 0);
-  return isSignedIn && activeTabId !== 'EMR' && !hasActiveProcedure ? <AccountStrips /> : null;
+  const isShown = useSelector(
+    (state) =>
+      selectAccount(state) !== null &&
+      activeTabId !== 'EMR' &&
+      selectActiveProcedures(state).length === 0,
+  );
+  return isShown ? <AccountStrips /> : null;
 }

@@ -5,7 +5,7 @@ import {
   findTypoMatches,
   indexHeadings,
 } from './searchHeadings.js';
-import { listTextTerms, parseQuery } from './searchQuery.js';
+import { listKeyTerms, parseQuery } from './searchQuery.js';
 import { normalizeText } from './searchText.js';
 
 /** The title is included, so that a query may mix title and body words. */
@@ -83,7 +83,7 @@ function mergeResults(...resultLists) {
  */
 export function searchDocuments({ headingIndex, searchEntries }, query) {
   const spellings = parseQuery(query);
-  const terms = listTextTerms(query);
+  const terms = listKeyTerms(spellings.at(-1));
   if (terms.length === 0) return [];
 
   const headingResults = mergeResults(
