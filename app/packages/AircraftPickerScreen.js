@@ -26,7 +26,7 @@ export function AircraftPickerScreen({ navigation, route }) {
   const packages = useSelector(selectInstalledPackages);
   const activePackageId = useSelector(selectActivePackageId);
   const selectedAircraft = useSelector(selectSelectedAircraft);
-  const hasChecklistEntries = useSelector(selectHasCrewWork);
+  const hasCrewWork = useSelector(selectHasCrewWork);
   const [packageId, setPackageId] = useState(route.params?.packageId ?? activePackageId);
   const [query, setQuery] = useState('');
   const changePrompt = useSheet();
@@ -42,7 +42,7 @@ export function AircraftPickerScreen({ navigation, route }) {
 
   function handleSelect(aircraft) {
     if (aircraft.msn === selectedMsn) navigation.goBack();
-    else if (selectedAircraft && hasChecklistEntries) changePrompt.open(aircraft);
+    else if (selectedAircraft && hasCrewWork) changePrompt.open(aircraft);
     else applyAircraft(aircraft);
   }
 

@@ -43,9 +43,9 @@ export const discardFutureEntries = () => (dispatch, getState) => {
   );
   if (!isClockSetBack) return;
 
-  const hadChecklistEntries = selectHasCrewWork(getState());
+  const hadCrewWork = selectHasCrewWork(getState());
   dispatch(clockSetBack(now));
-  if (hadChecklistEntries && !selectHasCrewWork(getState())) {
+  if (hadCrewWork && !selectHasCrewWork(getState())) {
     dispatch(noticeShown({ code: 'clockSetBack' }));
   }
 };
